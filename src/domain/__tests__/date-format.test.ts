@@ -1,0 +1,58 @@
+import {
+  formatDate,
+  formatDuration,
+  formatRelativeTime,
+  formatShortDate,
+  formatTime,
+} from "../date-format";
+import { toInstant } from "../dates";
+
+const TODAY = "2027-01-12";
+
+describe("formatDate", () => {
+  it.each([
+    ["2027-01-12", "Today"],
+    ["2027-01-13", "Tomorrow"],
+    ["2027-01-11", "Yesterday"],
+    ["2027-01-08", "Fri, Jan 8"],
+    ["2026-11-28", "Nov 28, 2026"],
+  ])("formats %s as %s", (date, expectedText) => {
+    expect(formatDate(date, TODAY)).toBe(expectedText);
+  });
+});
+
+describe("formatShortDate", () => {
+  it.each([
+    ["2027-01-08", "Jan 8"],
+    ["2026-11-28", "Nov 28, 2026"],
+  ])("formats %s as %s", (date, expectedText) => {
+    expect(formatShortDate(date, TODAY)).toBe(expectedText);
+  });
+});
+
+describe("formatTime", () => {
+  it("uses the local 12-hour clock", () => {
+    expect(formatTime(toInstant(TODAY, "09:30"))).toBe("9:30 AM");
+  });
+});
+
+describe("formatDuration", () => {
+  it.each([
+    [0, "0m"],
+    [45, "45m"],
+    [65, "1h 5m"],
+    [120, "2h"],
+  ])("formats %d minutes as %s", (minutes, expectedText) => {
+    expect(formatDuration(minutes)).toBe(expectedText);
+  });
+});
+
+describe("formatRelativeTime", () => {
+  it.each([
+    ["12:00", "Just now"],
+    ["11:55", "5 min ago"],
+    ["09:30", "Today, 9:30 AM"],
+  ])("at noon formats %s as %s", (time, expectedText) => {
+    expect(formatRelativeTime(toInstant(TODAY, time), toInstant(TODAY, "12:00"))).toBe(expectedText);
+  });
+});

@@ -1,0 +1,89 @@
+import {
+  addDays,
+  countDaysBetween,
+  countMinutesBetween,
+  getPeriodRange,
+  isDateInRange,
+  isLocalDate,
+  parseLocalDate,
+  splitMinutesByDate,
+  toInstant,
+  toInstantRange,
+  toLocalDate,
+  toLocalTime,
+} from "../dates";
+
+// jest.config.js sets the time zone to America/Los_Angeles.
+
+describe("local dates", () => {
+  it("keeps a date through repeated conversions to Date and back", () => {
+    const convertDate = (date) => toLocalDate(parseLocalDate(date));
+
+    expect(convertDate(convertDate(convertDate("2026-03-31")))).toBe("2026-03-31");
+  });
+
+  it("takes an instant's date from the local clock, not from its UTC text", () => {
+    expect(toLocalDate("2027-01-01T02:30:00.000Z")).toBe("2026-12-31");
+  });
+
+  it("takes an instant's time from the local clock", () => {
+    expect(toLocalTime("2027-01-01T02:30:00.000Z")).toBe("18:30");
+  });
+
+  it("adds calendar days across the end of daylight saving time", () => {
+    expect(addDays("2026-10-31", 2)).toBe("2026-11-02");
+  });
+
+  it("counts calendar days across the start of daylight saving time", () => {
+    expect(countDaysBetween("2026-03-07", "2026-03-09")).toBe(2);
+  });
+
+  it("accepts a leap day", () => {
+    expect(isLocalDate("2028-02-29")).toBe(true);
+  });
+
+  it.each(["2026-02-30", "2026-1-5", "Invalid Date", ""])("rejects %j as a date", (text) => {
+    expect(isLocalDate(text)).toBe(false);
+  });
+});
+
+describe("ranges", () => {
+  it.each([
+    ["day", "2027-01-08", "2027-01-08"],
+    ["week", "2027-01-03", "2027-01-09"],
+    ["month", "2027-01-01", "2027-01-31"],
+    ["year", "2027-01-01", "2027-12-31"],
+  ])("finds the %s that contains a date", (period, startDate, endDate) => {
+    expect(getPeriodRange("2027-01-08", period)).toEqual({ startDate, endDate });
+  });
+
+  it("includes the last day", () => {
+    expect(isDateInRange("2026-12-31", getPeriodRange("2026-06-01", "year"))).toBe(true);
+  });
+
+  it("ends an instant range at the local midnight after the last day", () => {
+    expect(toInstantRange({ startDate: "2026-03-08", endDate: "2026-03-08" })).toEqual({
+      startInstant: "2026-03-08T08:00:00.000Z",
+      endInstant: "2026-03-09T07:00:00.000Z",
+    });
+  });
+});
+
+describe("elapsed time", () => {
+  it("omits the hour that daylight saving time skips", () => {
+    const start = toInstant("2026-03-08", "01:30");
+    const end = toInstant("2026-03-08", "03:30");
+
+    expect(countMinutesBetween(start, end)).toBe(60);
+  });
+
+  it("splits an overnight interval at midnight", () => {
+    const start = toInstant("2026-05-01", "22:00");
+    const end = toInstant("2026-05-02", "06:00");
+
+    expect(splitMinutesByDate(start, end)).toEqual([
+      { date: "2026-05-01", minutes: 120 },
+      { date: "2026-05-02", minutes: 360 },
+    ]);
+  });
+});

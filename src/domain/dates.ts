@@ -1,0 +1,100 @@
+import dayjs from "dayjs";
+
+/** A calendar date in the device's time zone, as `YYYY-MM-DD`. Text order is date order. */
+export type LocalDate = string;
+
+/** A UTC ISO 8601 timestamp with exactly three decimals. Text order is time order. */
+export type Instant = string;
+
+/** Includes both `startDate` and `endDate`. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+/** Includes `startInstant` and excludes `endInstant`. */
+export interface InstantRange {
+  startInstant: Instant;
+  endInstant: Instant;
+}
+
+export type Period = "day" | "week" | "month" | "year";
+
+export const MINUTES_PER_HOUR = 60;
+
+const LOCAL_DATE_FORMAT = "YYYY-MM-DD";
+
+/** The local date on which `instant` falls, which may differ from the date in its UTC text. */
+export function toLocalDate(instant: Instant | Date): LocalDate {
+  return dayjs(instant).format(LOCAL_DATE_FORMAT);
+}
+
+/** The local time of day of `instant`, as `HH:mm`. */
+export function toLocalTime(instant: Instant | Date): string {
+  return dayjs(instant).format("HH:mm");
+}
+
+/** The instant at which the local clock shows `time` (`HH:mm`) on `date`. */
+export function toInstant(date: LocalDate, time = "00:00"): Instant {
+  return dayjs(`${date}T${time}`).toISOString();
+}
+
+/** Local midnight of `date`. `new Date(date)` would give UTC midnight instead. */
+export function parseLocalDate(date: LocalDate): Date {
+  return dayjs(date).toDate();
+}
+
+export function isLocalDate(text: string): boolean {
+  const parsedDate = dayjs(text);
+  return parsedDate.isValid() && parsedDate.format(LOCAL_DATE_FORMAT) === text;
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return dayjs(date).add(dayCount, "day").format(LOCAL_DATE_FORMAT);
+}
+
+/** Calendar days from `startDate` to `endDate`; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return Math.round(dayjs(endDate).diff(startDate, "day", true));
+}
+
+/** Elapsed time, rounded to the minute. A daylight saving change does not affect it. */
+export function countMinutesBetween(start: Instant, end: Instant): number {
+  return Math.round(dayjs(end).diff(start, "minute", true));
+}
+
+/** The day, week (Sunday to Saturday), month or year that contains `date`. */
+export function getPeriodRange(date: LocalDate, period: Period): DateRange {
+  return {
+    startDate: dayjs(date).startOf(period).format(LOCAL_DATE_FORMAT),
+    endDate: dayjs(date).endOf(period).format(LOCAL_DATE_FORMAT),
+  };
+}
+
+export function isDateInRange(date: LocalDate, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}
+
+/** The bounds with which to query a column of instants by local dates. */
+export function toInstantRange(range: DateRange): InstantRange {
+  return {
+    startInstant: toInstant(range.startDate),
+    endInstant: toInstant(addDays(range.endDate, 1)),
+  };
+}
+
+/** Splits an interval at each local midnight. The parts add up to `countMinutesBetween`. */
+export function splitMinutesByDate(
+  start: Instant,
+  end: Instant,
+): { date: LocalDate; minutes: number }[] {
+  const dailyMinutes = [];
+  let allocatedMinutes = 0;
+  for (let date = toLocalDate(start); toInstant(date) < end; date = addDays(date, 1)) {
+    const nextMidnight = toInstant(addDays(date, 1));
+    const elapsedMinutes = countMinutesBetween(start, nextMidnight < end ? nextMidnight : end);
+    dailyMinutes.push({ date, minutes: elapsedMinutes - allocatedMinutes });
+    allocatedMinutes = elapsedMinutes;
+  }
+  return dailyMinutes;
+}

@@ -1,0 +1,38 @@
+import Big from "big.js";
+
+import { roundToInteger } from "./decimal";
+import {
+  calculateExtendedCents,
+  calculateSubtotalCents,
+  type PricedLine,
+} from "./document-totals";
+import { sumCents } from "./money";
+
+export interface DocumentMargin {
+  costCents: number;
+  profitCents: number;
+  marginPercent: number | null;
+}
+
+/** (price - cost) / price as a whole percentage, or null when `priceCents` is not positive. */
+export function calculateMarginPercent(priceCents: number, costCents: number): number | null {
+  if (priceCents <= 0) return null;
+  return roundToInteger(new Big(priceCents - costCents).times(100).div(priceCents));
+}
+
+/** The margin of a quote or invoice, after its discount and before tax. */
+export function calculateDocumentMargin(document: {
+  lineItems: readonly (PricedLine & { unitCostCents?: number })[];
+  discountCents: number;
+}): DocumentMargin {
+  const { lineItems, discountCents } = document;
+  const priceCents = Math.max(calculateSubtotalCents(lineItems) - discountCents, 0);
+  const costCents = sumCents(
+    lineItems.map((line) => calculateExtendedCents(line, line.unitCostCents ?? 0)),
+  );
+  return {
+    costCents,
+    profitCents: priceCents - costCents,
+    marginPercent: calculateMarginPercent(priceCents, costCents),
+  };
+}
