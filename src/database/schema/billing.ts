@@ -1,0 +1,46 @@
+import { isNotNull } from "drizzle-orm";
+import { index, sqliteTable } from "drizzle-orm/sqlite-core";
+
+import type { StoredInvoiceStatus } from "@/domain/entities";
+
+import {
+  defineIntegerField,
+  defineRecordColumns,
+  defineTextField,
+  defineUnsyncedIndex,
+} from "./record-columns";
+
+export const invoices = sqliteTable(
+  "invoices",
+  {
+    ...defineRecordColumns<"invoice">(),
+    number: defineTextField("number", "number"),
+    clientId: defineTextField("client_id", "clientId").notNull(),
+    jobId: defineTextField("job_id", "jobId"),
+    status: defineTextField<StoredInvoiceStatus>("status", "status").notNull(),
+    issuedAt: defineTextField("issued_at", "issuedAt").notNull(),
+    totalCents: defineIntegerField("total_cents", "totalCents").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("invoices", table),
+    index("invoices_by_number").on(table.number),
+    index("invoices_by_client").on(table.clientId, table.issuedAt),
+    index("invoices_by_job").on(table.jobId),
+  ],
+);
+
+export const payments = sqliteTable(
+  "payments",
+  {
+    ...defineRecordColumns<"payment">(),
+    invoiceId: defineTextField("invoice_id", "invoiceId"),
+    quoteId: defineTextField("quote_id", "quoteId"),
+    date: defineTextField("date", "date").notNull(),
+    amountCents: defineIntegerField("amount_cents", "amountCents").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("payments", table),
+    index("payments_by_invoice").on(table.invoiceId),
+    index("payments_by_quote").on(table.quoteId).where(isNotNull(table.quoteId)),
+  ],
+);
