@@ -87,6 +87,13 @@ CREATE TABLE `sync_conflicts` (
 CREATE INDEX `sync_conflicts_unsynced` ON `sync_conflicts` (`updated_at`) WHERE "sync_conflicts"."sync_state" <> 'synced';
 CREATE INDEX `sync_conflicts_by_record` ON `sync_conflicts` (`record_id`);
 CREATE INDEX `sync_conflicts_by_job` ON `sync_conflicts` (`job_id`);
+CREATE TABLE `job_vehicles` (
+	`job_id` text NOT NULL,
+	`vehicle_id` text NOT NULL,
+	PRIMARY KEY(`job_id`, `vehicle_id`)
+);
+
+CREATE INDEX `job_vehicles_by_vehicle` ON `job_vehicles` (`vehicle_id`);
 CREATE TABLE `jobs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -110,6 +117,18 @@ CREATE INDEX `jobs_by_scheduled_at` ON `jobs` (`scheduled_at`);
 CREATE INDEX `jobs_by_sort_at` ON `jobs` (`sort_at`);
 CREATE INDEX `jobs_by_status` ON `jobs` (`status`,`sort_at`);
 CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`,`sort_at`);
+CREATE TABLE `search_entries` (
+	`record_id` text PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`client_id` text NOT NULL,
+	`type` text,
+	`status` text,
+	`sort_key` text NOT NULL,
+	`search_text` text NOT NULL
+);
+
+CREATE INDEX `search_entries_by_sort_key` ON `search_entries` (`entity`,`sort_key`,`record_id`,`status`,`type`,`client_id`,`search_text`);
+CREATE INDEX `search_entries_by_client` ON `search_entries` (`client_id`,`entity`,`sort_key`,`record_id`);
 CREATE TABLE `business_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
