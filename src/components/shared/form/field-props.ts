@@ -1,0 +1,10 @@
+import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
+
+/** Props common to every field. `name` accepts only the paths whose value is a `TValue`. */
+export interface FieldProps<TValues extends FieldValues, TParsed, TValue = string> {
+  control: Control<TValues, unknown, TParsed>;
+  name: FieldPathByValue<TValues, TValue>;
+  label: string;
+  /** Shown under the field while it has no error. */
+  hint?: string;
+}

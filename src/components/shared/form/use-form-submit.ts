@@ -1,0 +1,44 @@
+import { useRef } from "react";
+import { useFormState, type FieldValues } from "react-hook-form";
+
+import { useAdapters } from "@/adapters/adapters-context";
+import { showWriteError } from "@/hooks/database/use-local-mutation";
+
+import type { SchemaForm } from "./use-schema-form";
+
+/** Receives the schema's output. A rejection shows an error and leaves the form as it was typed. */
+export type FormSubmitHandler<TParsed> = (parsedValues: TParsed) => unknown;
+
+interface FormSubmit {
+  /** Validates, then calls the handler or focuses the first invalid input. Ignores re-entry. */
+  submitForm: () => Promise<void>;
+  isSubmitting: boolean;
+  /** Like `isSubmitting`, for event handlers that can run before the next render. */
+  getIsSubmitting: () => boolean;
+}
+
+export function useFormSubmit<TValues extends FieldValues, TParsed>(
+  form: SchemaForm<TValues, TParsed>,
+  onSubmit: FormSubmitHandler<TParsed>,
+): FormSubmit {
+  const { haptics } = useAdapters();
+  const { isSubmitting } = useFormState({ control: form.control });
+  const isSubmittingRef = useRef(false);
+
+  async function submitForm() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(
+        (parsedValues) => onSubmit(parsedValues),
+        () => haptics.notifyError(),
+      )();
+    } catch (error) {
+      showWriteError(error);
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return { submitForm, isSubmitting, getIsSubmitting: () => isSubmittingRef.current };
+}
