@@ -1,0 +1,106 @@
+import { Mutex } from "async-mutex";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+
+import type { SqliteConnection } from "@/adapters/sqlite/sqlite-adapter";
+
+import { applyMigrations } from "./migrate";
+import migrationScripts from "./migrations/bundle.json";
+import type { StaleKeys } from "./projections/projection";
+import { refreshProjections } from "./projections/projection-refresh";
+import { projections } from "./projections/projection-registry";
+import { runInTransaction } from "./transaction";
+
+export type Reader = Pick<SqliteRemoteDatabase, "select" | "selectDistinct" | "values" | "$count">;
+
+export interface DatabaseOptions {
+  /** Returns a random UUID, for record ids and revisions. */
+  createId: () => string;
+  getNow?: () => Date;
+}
+
+export interface Transaction
+  extends
+    Reader,
+    Pick<SqliteRemoteDatabase, "insert" | "update" | "delete" | "run">,
+    Required<DatabaseOptions> {
+  staleKeys: StaleKeys;
+}
+
+export type ChangeListener = (changedTableNames: ReadonlySet<string>) => void;
+
+export interface Database {
+  reader: Reader;
+  /**
+   * Runs `action` in one transaction, which rolls back if it throws. `action` must use only `tx`:
+   * `reader` and `write` wait for the transaction to end.
+   */
+  write<T>(action: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Calls `listener` after each commit that wrote to a table. Returns the unsubscribe function. */
+  subscribe(listener: ChangeListener): () => void;
+  close(): Promise<void>;
+}
+
+// With synchronous = FULL, a commit survives a power loss. A negative cache_size is in KiB.
+const CONNECTION_PRAGMAS =
+  "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16384;";
+
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
+
+function createDrizzle(
+  executeStatement: SqliteConnection["executeStatement"],
+): SqliteRemoteDatabase {
+  return drizzle(async (statement, parameters, method) => {
+    const rows = await executeStatement(statement, parameters);
+    return { rows: method === "get" ? rows[0] : rows };
+  });
+}
+
+/** Migrates the file behind `connection` and serializes all access to it. */
+export async function initializeDatabase(
+  connection: SqliteConnection,
+  { createId, getNow = () => new Date() }: DatabaseOptions,
+): Promise<Database> {
+  await connection.executeScript(CONNECTION_PRAGMAS);
+  await applyMigrations(connection, migrationScripts);
+
+  const mutex = new Mutex();
+  const listeners = new Set<ChangeListener>();
+
+  function createTransaction(changedTableNames: Set<string>): Transaction {
+    const queryBuilder = createDrizzle((statement, parameters) => {
+      const tableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
+      if (tableName) {
+        changedTableNames.add(tableName);
+      }
+      return connection.executeStatement(statement, parameters);
+    });
+    const staleKeys: StaleKeys = new Map(projections.map((projection) => [projection, new Set()]));
+    return Object.assign(queryBuilder, { createId, getNow, staleKeys });
+  }
+
+  return {
+    reader: createDrizzle((statement, parameters) =>
+      mutex.runExclusive(() => connection.executeStatement(statement, parameters)),
+    ),
+    async write(action) {
+      const changedTableNames = new Set<string>();
+      const tx = createTransaction(changedTableNames);
+      const result = await mutex.runExclusive(() =>
+        runInTransaction(connection, async () => {
+          const actionResult = await action(tx);
+          await refreshProjections(tx);
+          return actionResult;
+        }),
+      );
+      if (changedTableNames.size > 0) {
+        listeners.forEach((listener) => listener(changedTableNames));
+      }
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}

@@ -1,0 +1,4 @@
+import type { Projection } from "./projection";
+
+/** Refreshed in this order, so a projection may read the tables of those before it. */
+export const projections: Projection[] = [];

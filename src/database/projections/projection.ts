@@ -1,0 +1,18 @@
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+
+import type { Transaction } from "@/database/database";
+
+/** Keeps an unsynced table, derived from synced records, current through saves and pulls. */
+export interface Projection {
+  /**
+   * Columns of synced tables that hold this projection's key. Writing a record makes its keys
+   * stale, both the one before the write and the one after. For a balance per invoice, they are
+   * `[invoices.id, payments.invoiceId]`.
+   */
+  keyColumns: SQLiteColumn[];
+  /** Recomputes the rows for `keys`. A key's record may be deleted, or may not have arrived yet. */
+  refreshRows(tx: Transaction, keys: string[]): Promise<void>;
+}
+
+/** The keys that each projection must recompute before the transaction commits. */
+export type StaleKeys = Map<Projection, Set<string>>;

@@ -1,0 +1,148 @@
+import type { EntityData, EntityName, StoredRecord } from "@/domain/records";
+import { indexById } from "@/utils/collections";
+
+import { isOneOf } from "./conditions";
+import type { Reader, Transaction } from "./database";
+import { storeVersions } from "./record-storage";
+import { type SyncedTable, syncedTables } from "./schema/synced-tables";
+
+const MAX_ANCESTOR_REVISIONS = 100;
+
+export interface RecordWrite<E extends EntityName> {
+  id: string;
+  data: EntityData<E>;
+  isDeleted?: boolean;
+}
+
+/** The selection that reads a row of `table` as a `StoredRecord`. */
+export function getRecordColumns<T extends SyncedTable>(
+  table: T,
+): Pick<T, keyof StoredRecord<EntityName>> {
+  const { id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, syncState, data } =
+    table;
+  return { id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, syncState, data };
+}
+
+/** Returns the records that exist among `ids`, deleted ones included, in no particular order. */
+export async function findRecords<E extends EntityName>(
+  reader: Reader,
+  entity: E,
+  ids: readonly string[],
+): Promise<StoredRecord<E>[]> {
+  const table: SyncedTable = syncedTables[entity];
+  const rows = await reader
+    .select(getRecordColumns(table))
+    .from(table)
+    .where(isOneOf(table.id, ids));
+  // TypeScript cannot relate a generic entity name to the row type of its table.
+  return rows as StoredRecord<E>[];
+}
+
+/** Returns the record `id`, even if it is deleted. */
+export async function findRecord<E extends EntityName>(
+  reader: Reader,
+  entity: E,
+  id: string,
+): Promise<StoredRecord<E> | undefined> {
+  const [record] = await findRecords(reader, entity, [id]);
+  return record;
+}
+
+/** Like `findRecord`, but throws if the record does not exist. */
+export async function getRecord<E extends EntityName>(
+  reader: Reader,
+  entity: E,
+  id: string,
+): Promise<StoredRecord<E>> {
+  const record = await findRecord(reader, entity, id);
+  if (!record) {
+    throw new Error(`No ${entity} record has id ${id}`);
+  }
+  return record;
+}
+
+function createNextVersion<E extends EntityName>(
+  tx: Transaction,
+  { id, data, isDeleted }: RecordWrite<E>,
+  previous: StoredRecord<E> | undefined,
+): StoredRecord<E> {
+  // An edit must be newer than the version it replaces, even if that came from a faster clock.
+  const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+  const updatedAt = new Date(Math.max(tx.getNow().getTime(), earliestMs)).toISOString();
+  const ancestorRevisions = previous ? [...previous.ancestorRevisions, previous.revision] : [];
+  return {
+    id,
+    revision: tx.createId(),
+    ancestorRevisions: ancestorRevisions.slice(-MAX_ANCESTOR_REVISIONS),
+    createdAt: previous?.createdAt ?? updatedAt,
+    updatedAt,
+    deletedAt: isDeleted ? (previous?.deletedAt ?? updatedAt) : null,
+    syncState: "pending",
+    data,
+  };
+}
+
+/**
+ * Writes a new pending version of each record. Every local change to a synced table goes through
+ * here. `writes` must not repeat an id.
+ */
+export async function writeRecords<E extends EntityName>(
+  tx: Transaction,
+  entity: E,
+  writes: readonly RecordWrite<E>[],
+): Promise<StoredRecord<E>[]> {
+  const ids = writes.map(({ id }) => id);
+  const previousById = indexById(await findRecords(tx, entity, ids));
+  const versions = writes.map((write) => createNextVersion(tx, write, previousById.get(write.id)));
+  await storeVersions(tx, entity, versions, "pending");
+  return versions;
+}
+
+/** Creates the record `id`, or replaces its data. A deleted record is restored. */
+export async function saveRecord<E extends EntityName>(
+  tx: Transaction,
+  entity: E,
+  id: string,
+  data: EntityData<E>,
+): Promise<StoredRecord<E>> {
+  const [record] = await writeRecords(tx, entity, [{ id, data }]);
+  return record;
+}
+
+export function createRecord<E extends EntityName>(
+  tx: Transaction,
+  entity: E,
+  data: EntityData<E>,
+  id: string = tx.createId(),
+): Promise<StoredRecord<E>> {
+  return saveRecord(tx, entity, id, data);
+}
+
+/** Merges `changes` into the record's data; `undefined` removes a field. A deleted record stays deleted. */
+export async function updateRecord<E extends EntityName>(
+  tx: Transaction,
+  entity: E,
+  id: string,
+  changes: Partial<EntityData<E>>,
+): Promise<StoredRecord<E>> {
+  const { data, deletedAt } = await getRecord(tx, entity, id);
+  const [record] = await writeRecords(tx, entity, [
+    { id, data: { ...data, ...changes }, isDeleted: deletedAt !== null },
+  ]);
+  return record;
+}
+
+/** Soft-deletes one record. Deletes never cascade. */
+export async function deleteRecord(tx: Transaction, entity: EntityName, id: string): Promise<void> {
+  const { data } = await getRecord(tx, entity, id);
+  await writeRecords(tx, entity, [{ id, data, isDeleted: true }]);
+}
+
+export async function restoreRecord(
+  tx: Transaction,
+  entity: EntityName,
+  id: string,
+): Promise<void> {
+  const { data } = await getRecord(tx, entity, id);
+  await saveRecord(tx, entity, id, data);
+}
