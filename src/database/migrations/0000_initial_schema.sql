@@ -20,6 +20,22 @@ CREATE INDEX `invoices_unsynced` ON `invoices` (`updated_at`) WHERE "invoices"."
 CREATE INDEX `invoices_by_number` ON `invoices` (`number`);
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`issued_at`);
 CREATE INDEX `invoices_by_job` ON `invoices` (`job_id`);
+CREATE TABLE `payment_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`invoice_id` text GENERATED ALWAYS AS (json_extract(data, '$.invoiceId')) VIRTUAL NOT NULL,
+	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `payment_links_unsynced` ON `payment_links` (`updated_at`) WHERE "payment_links"."sync_state" <> 'synced';
+CREATE INDEX `payment_links_by_invoice` ON `payment_links` (`invoice_id`);
 CREATE TABLE `payments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -87,6 +103,152 @@ CREATE TABLE `sync_conflicts` (
 CREATE INDEX `sync_conflicts_unsynced` ON `sync_conflicts` (`updated_at`) WHERE "sync_conflicts"."sync_state" <> 'synced';
 CREATE INDEX `sync_conflicts_by_record` ON `sync_conflicts` (`record_id`);
 CREATE INDEX `sync_conflicts_by_job` ON `sync_conflicts` (`job_id`);
+CREATE TABLE `diagnostic_scans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
+	`at` text GENERATED ALWAYS AS (json_extract(data, '$.at')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `diagnostic_scans_unsynced` ON `diagnostic_scans` (`updated_at`) WHERE "diagnostic_scans"."sync_state" <> 'synced';
+CREATE INDEX `diagnostic_scans_by_vehicle` ON `diagnostic_scans` (`vehicle_id`,`at`);
+CREATE TABLE `inspections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
+	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `inspections_unsynced` ON `inspections` (`updated_at`) WHERE "inspections"."sync_state" <> 'synced';
+CREATE INDEX `inspections_by_job` ON `inspections` (`job_id`);
+CREATE INDEX `inspections_by_vehicle` ON `inspections` (`vehicle_id`);
+CREATE TABLE `expenses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
+	`category` text GENERATED ALWAYS AS (json_extract(data, '$.category')) VIRTUAL NOT NULL,
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
+	`amount_cents` integer GENERATED ALWAYS AS (json_extract(data, '$.amountCents')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `expenses_unsynced` ON `expenses` (`updated_at`) WHERE "expenses"."sync_state" <> 'synced';
+CREATE INDEX `expenses_by_date` ON `expenses` (`date`);
+CREATE INDEX `expenses_by_job` ON `expenses` (`job_id`) WHERE "expenses"."job_id" is not null;
+CREATE TABLE `import_batches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `import_batches_unsynced` ON `import_batches` (`updated_at`) WHERE "import_batches"."sync_state" <> 'synced';
+CREATE TABLE `job_parts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
+	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL
+);
+
+CREATE INDEX `job_parts_unsynced` ON `job_parts` (`updated_at`) WHERE "job_parts"."sync_state" <> 'synced';
+CREATE INDEX `job_parts_by_job` ON `job_parts` (`job_id`);
+CREATE INDEX `job_parts_by_part` ON `job_parts` (`part_id`);
+CREATE TABLE `parts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`sort_name` text GENERATED ALWAYS AS (lower(json_extract(data, '$.name'))) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `parts_unsynced` ON `parts` (`updated_at`) WHERE "parts"."sync_state" <> 'synced';
+CREATE INDEX `parts_by_name` ON `parts` (`sort_name`);
+CREATE TABLE `purchases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL NOT NULL,
+	`supplier_id` text GENERATED ALWAYS AS (json_extract(data, '$.supplierId')) VIRTUAL,
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `purchases_unsynced` ON `purchases` (`updated_at`) WHERE "purchases"."sync_state" <> 'synced';
+CREATE INDEX `purchases_by_part` ON `purchases` (`part_id`,`date`);
+CREATE INDEX `purchases_by_supplier` ON `purchases` (`supplier_id`,`date`);
+CREATE TABLE `stock_counts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL NOT NULL,
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `stock_counts_unsynced` ON `stock_counts` (`updated_at`) WHERE "stock_counts"."sync_state" <> 'synced';
+CREATE INDEX `stock_counts_by_part` ON `stock_counts` (`part_id`,`date`);
+CREATE TABLE `suppliers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`sort_name` text GENERATED ALWAYS AS (lower(json_extract(data, '$.name'))) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `suppliers_unsynced` ON `suppliers` (`updated_at`) WHERE "suppliers"."sync_state" <> 'synced';
 CREATE TABLE `job_vehicles` (
 	`job_id` text NOT NULL,
 	`vehicle_id` text NOT NULL,
@@ -117,6 +279,273 @@ CREATE INDEX `jobs_by_scheduled_at` ON `jobs` (`scheduled_at`);
 CREATE INDEX `jobs_by_sort_at` ON `jobs` (`sort_at`);
 CREATE INDEX `jobs_by_status` ON `jobs` (`status`,`sort_at`);
 CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`,`sort_at`);
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
+	`remote_id` text GENERATED ALWAYS AS (json_extract(data, '$.remoteId')) VIRTUAL,
+	`taken_at` text GENERATED ALWAYS AS (json_extract(data, '$.takenAt')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `photos_unsynced` ON `photos` (`updated_at`) WHERE "photos"."sync_state" <> 'synced';
+CREATE INDEX `photos_by_job` ON `photos` (`job_id`);
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
+	`done` integer GENERATED ALWAYS AS (json_extract(data, '$.done')) VIRTUAL NOT NULL,
+	`order` integer GENERATED ALWAYS AS (json_extract(data, '$.order')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `tasks_unsynced` ON `tasks` (`updated_at`) WHERE "tasks"."sync_state" <> 'synced';
+CREATE INDEX `tasks_by_job` ON `tasks` (`job_id`);
+CREATE TABLE `timeline_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
+	`at` text GENERATED ALWAYS AS (json_extract(data, '$.at')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `timeline_events_unsynced` ON `timeline_events` (`updated_at`) WHERE "timeline_events"."sync_state" <> 'synced';
+CREATE INDEX `timeline_events_by_job` ON `timeline_events` (`job_id`,`at`);
+CREATE TABLE `vehicle_progress` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `vehicle_progress_unsynced` ON `vehicle_progress` (`updated_at`) WHERE "vehicle_progress"."sync_state" <> 'synced';
+CREATE INDEX `vehicle_progress_by_job` ON `vehicle_progress` (`job_id`);
+CREATE TABLE `maintenance_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL,
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `maintenance_records_unsynced` ON `maintenance_records` (`updated_at`) WHERE "maintenance_records"."sync_state" <> 'synced';
+CREATE INDEX `maintenance_records_by_vehicle` ON `maintenance_records` (`vehicle_id`,`date`);
+CREATE TABLE `maintenance_templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `maintenance_templates_unsynced` ON `maintenance_templates` (`updated_at`) WHERE "maintenance_templates"."sync_state" <> 'synced';
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `reminders_unsynced` ON `reminders` (`updated_at`) WHERE "reminders"."sync_state" <> 'synced';
+CREATE INDEX `reminders_by_vehicle` ON `reminders` (`vehicle_id`);
+CREATE TABLE `message_templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `message_templates_unsynced` ON `message_templates` (`updated_at`) WHERE "message_templates"."sync_state" <> 'synced';
+CREATE TABLE `sent_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`client_id` text GENERATED ALWAYS AS (json_extract(data, '$.clientId')) VIRTUAL NOT NULL,
+	`record_id` text GENERATED ALWAYS AS (json_extract(data, '$.recordId')) VIRTUAL,
+	`at` text GENERATED ALWAYS AS (json_extract(data, '$.at')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `sent_messages_unsynced` ON `sent_messages` (`updated_at`) WHERE "sent_messages"."sync_state" <> 'synced';
+CREATE INDEX `sent_messages_by_client` ON `sent_messages` (`client_id`,`at`);
+CREATE INDEX `sent_messages_by_record` ON `sent_messages` (`record_id`);
+CREATE TABLE `mileage_rates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `mileage_rates_unsynced` ON `mileage_rates` (`updated_at`) WHERE "mileage_rates"."sync_state" <> 'synced';
+CREATE TABLE `service_vehicles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `service_vehicles_unsynced` ON `service_vehicles` (`updated_at`) WHERE "service_vehicles"."sync_state" <> 'synced';
+CREATE TABLE `trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL,
+	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL,
+	`category` text GENERATED ALWAYS AS (json_extract(data, '$.category')) VIRTUAL NOT NULL,
+	`service_vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.serviceVehicleId')) VIRTUAL
+);
+
+CREATE INDEX `trips_unsynced` ON `trips` (`updated_at`) WHERE "trips"."sync_state" <> 'synced';
+CREATE INDEX `trips_by_start` ON `trips` (`start`);
+CREATE TABLE `yearly_odometers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `yearly_odometers_unsynced` ON `yearly_odometers` (`updated_at`) WHERE "yearly_odometers"."sync_state" <> 'synced';
+CREATE TABLE `quote_approvals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`quote_id` text GENERATED ALWAYS AS (json_extract(data, '$.quoteId')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `quote_approvals_unsynced` ON `quote_approvals` (`updated_at`) WHERE "quote_approvals"."sync_state" <> 'synced';
+CREATE INDEX `quote_approvals_by_quote` ON `quote_approvals` (`quote_id`);
+CREATE TABLE `quotes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`number` text GENERATED ALWAYS AS (json_extract(data, '$.number')) VIRTUAL,
+	`client_id` text GENERATED ALWAYS AS (json_extract(data, '$.clientId')) VIRTUAL NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
+	`parent_quote_id` text GENERATED ALWAYS AS (json_extract(data, '$.parentQuoteId')) VIRTUAL,
+	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL,
+	`expires_at` text GENERATED ALWAYS AS (json_extract(data, '$.expiresAt')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `quotes_unsynced` ON `quotes` (`updated_at`) WHERE "quotes"."sync_state" <> 'synced';
+CREATE INDEX `quotes_by_number` ON `quotes` (`number`);
+CREATE INDEX `quotes_by_created_at` ON `quotes` (`created_at`);
+CREATE INDEX `quotes_by_client` ON `quotes` (`client_id`,`created_at`);
+CREATE INDEX `quotes_by_job` ON `quotes` (`job_id`);
+CREATE INDEX `quotes_by_parent` ON `quotes` (`parent_quote_id`) WHERE "quotes"."parent_quote_id" is not null;
+CREATE TABLE `appointments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
+	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL,
+	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `appointments_unsynced` ON `appointments` (`updated_at`) WHERE "appointments"."sync_state" <> 'synced';
+CREATE INDEX `appointments_by_start` ON `appointments` (`start`);
+CREATE INDEX `appointments_by_job` ON `appointments` (`job_id`) WHERE "appointments"."job_id" is not null;
+CREATE TABLE `route_plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL
+);
+
+CREATE INDEX `route_plans_unsynced` ON `route_plans` (`updated_at`) WHERE "route_plans"."sync_state" <> 'synced';
 CREATE TABLE `search_entries` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`entity` text NOT NULL,
@@ -207,6 +636,57 @@ CREATE TABLE `sync_checkpoint` (
 	`last_synced_at` text
 );
 
+CREATE TABLE `blueprints` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`sort_title` text GENERATED ALWAYS AS (lower(json_extract(data, '$.title'))) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `blueprints_unsynced` ON `blueprints` (`updated_at`) WHERE "blueprints"."sync_state" <> 'synced';
+CREATE TABLE `time_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
+	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL,
+	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL,
+	`billable` integer GENERATED ALWAYS AS (json_extract(data, '$.billable')) VIRTUAL NOT NULL,
+	`minutes` integer GENERATED ALWAYS AS (json_extract(data, '$.minutes')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `time_entries_unsynced` ON `time_entries` (`updated_at`) WHERE "time_entries"."sync_state" <> 'synced';
+CREATE INDEX `time_entries_by_job` ON `time_entries` (`job_id`);
+CREATE INDEX `time_entries_by_start` ON `time_entries` (`start`);
+CREATE INDEX `time_entries_by_end` ON `time_entries` (`end`);
+CREATE TABLE `odometer_readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`ancestor_revisions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`data` text NOT NULL,
+	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL,
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+);
+
+CREATE INDEX `odometer_readings_unsynced` ON `odometer_readings` (`updated_at`) WHERE "odometer_readings"."sync_state" <> 'synced';
+CREATE INDEX `odometer_readings_by_vehicle` ON `odometer_readings` (`vehicle_id`,`date`);
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
