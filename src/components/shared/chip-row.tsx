@@ -1,0 +1,70 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { getVerticalHitSlop, layout, radius, spacing } from "@/theme/metrics";
+import { useTheme } from "@/theme/use-theme";
+
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+import { useSingleChoice, type SingleChoiceProps } from "./use-single-choice";
+
+const CHIP_HEIGHT = 36;
+const HIT_SLOP = getVerticalHitSlop(CHIP_HEIGHT);
+
+/** Filters or tabs in one line. Place it inside the gutter; it scrolls out to the screen's edges. */
+export function ChipRow<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SingleChoiceProps<Value>) {
+  const { colors } = useTheme();
+  const getRadioProps = useSingleChoice(value, onChange);
+
+  return (
+    <ScrollView
+      horizontal
+      accessibilityRole="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            {...getRadioProps(option)}
+            hitSlop={HIT_SLOP}
+            style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.fill }]}
+          >
+            <Text variant="control" color={isSelected ? "onPrimary" : "label"}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A ScrollView clips touches, so it is enlarged by the hit slop without taking more space.
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -layout.gutter,
+    marginVertical: -HIT_SLOP.top,
+  },
+  content: { gap: 6, paddingHorizontal: layout.gutter, paddingVertical: HIT_SLOP.top },
+  chip: {
+    minWidth: layout.touchTarget,
+    minHeight: CHIP_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 13,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Tone } from "@/theme/colors";
+import { layout, radius, spacing } from "@/theme/metrics";
+import { useTheme } from "@/theme/use-theme";
+
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Exclude<Tone, "neutral">;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, tone = "info", children }: EmptyStateProps) {
+  const { tones } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+        <Icon name={icon} size={44} tone={tone} />
+      </View>
+      <Text accessibilityRole="header" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {message}
+      </Text>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: "center", gap: spacing.sm, padding: spacing.xl },
+  circle: {
+    width: 88,
+    height: 88,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  actions: { gap: layout.cardGap, marginTop: spacing.lg },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { Column } from "./column";
+import { Row } from "./row";
+import { SplitRow } from "./split-row";
+import { SubtitleLine } from "./subtitle-line";
+import { Text } from "./text";
+
+interface HeaderHeadingProps {
+  title: string;
+  subtitle?: string;
+  plate?: string;
+  /** A second muted line, such as a VIN. */
+  detail?: string;
+  badge?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function HeaderHeading({
+  title,
+  subtitle,
+  plate,
+  detail,
+  badge,
+  leading,
+  trailing,
+}: HeaderHeadingProps) {
+  return (
+    <Row gap="md">
+      {leading}
+      <Column grow gap="xs">
+        <SplitRow trailing={badge}>
+          <Text accessibilityRole="header" variant="heading" numberOfLines={3}>
+            {title}
+          </Text>
+        </SplitRow>
+        <SubtitleLine text={subtitle} plate={plate} />
+        <SubtitleLine text={detail} />
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

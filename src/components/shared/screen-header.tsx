@@ -1,0 +1,75 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { layout, spacing } from "@/theme/metrics";
+
+import { IconButton } from "./icon-button";
+import { SurfaceView } from "./surface-view";
+import { Text } from "./text";
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** Defaults to "back" on a stack screen that has a previous screen, otherwise "none". */
+  navigationButton?: "back" | "close" | "none";
+  /** Replaces the navigation button's default, `navigation.goBack()`. */
+  onBack?: () => void;
+  leadingAction?: ReactNode;
+  /** IconButtons at the trailing edge. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  navigationButton,
+  onBack,
+  leadingAction,
+  actions,
+  children,
+}: ScreenHeaderProps) {
+  const insets = useSafeAreaInsets();
+  // Read from context because start-up and crash screens render outside the navigator.
+  const navigation = useContext(NavigationContext);
+  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  const canGoBack = onBack !== undefined || (!isTabScreen && navigation?.canGoBack());
+  const button = navigationButton ?? (canGoBack ? "back" : "none");
+
+  return (
+    <SurfaceView surface="header" style={{ paddingTop: insets.top }}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {button !== "none" && (
+            <IconButton
+              icon={button === "back" ? "arrow-back" : "close"}
+              accessibilityLabel={button === "back" ? "Back" : "Close"}
+              onPress={onBack ?? (() => navigation?.goBack())}
+            />
+          )}
+          {leadingAction}
+        </View>
+        {title !== undefined && (
+          <Text accessibilityRole="header" variant="screenTitle" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        <View style={[styles.side, styles.trailingSide]}>{actions}</View>
+      </View>
+      {children}
+    </SurfaceView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: layout.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
+  // Equal sides keep the title centered; each holds up to two buttons.
+  side: { flex: 1, flexDirection: "row", alignItems: "center", minWidth: 2 * layout.touchTarget },
+  trailingSide: { justifyContent: "flex-end" },
+});

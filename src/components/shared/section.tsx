@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { layout, spacing } from "@/theme/metrics";
+
+import { Row } from "./row";
+import { Text } from "./text";
+import { TextAction, type LabeledAction } from "./text-action";
+
+interface SectionProps {
+  title: string;
+  action?: LabeledAction;
+  /** Omit it to use the label alone, as a list's header. */
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <Row justify="space-between" style={styles.header}>
+        <Text accessibilityRole="header" variant="sectionLabel" color="muted">
+          {title}
+        </Text>
+        {action && <TextAction {...action} />}
+      </Row>
+      {children ? <View style={styles.content}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 6, marginTop: spacing.xs },
+  // zIndex keeps the action's hit slop above the first card.
+  header: { zIndex: 1, minHeight: 20, paddingHorizontal: 2 },
+  content: { gap: layout.cardGap },
+});

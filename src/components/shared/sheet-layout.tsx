@@ -1,0 +1,103 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useSheetStore } from "@/stores/sheet-store";
+import { layout, spacing } from "@/theme/metrics";
+
+import { BottomInsetContext } from "./bottom-inset-context";
+import { IconButton } from "./icon-button";
+import { Row } from "./row";
+import { SurfaceView } from "./surface-view";
+import { Text } from "./text";
+
+interface SheetLayoutProps {
+  sheetId: string;
+  title: string;
+  footer?: ReactNode;
+  scrollable: boolean;
+  onClosePress: () => void;
+  /** Reports the height at which a scrollable sheet shows all of its content. */
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+/** The inside of a Sheet: a pinned title, the body and a pinned footer. */
+export function SheetLayout({
+  sheetId,
+  title,
+  footer,
+  scrollable,
+  onClosePress,
+  onHeightChange,
+  children,
+}: SheetLayoutProps) {
+  const insets = useSafeAreaInsets();
+  // False under another sheet and during the closing animation, where a second tap must do nothing.
+  const isTopmost = useSheetStore((state) => state.openSheetIds.at(-1) === sheetId);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    if (bodyHeight > 0) onHeightChange(headerHeight + bodyHeight + footerHeight);
+  }, [headerHeight, bodyHeight, footerHeight, onHeightChange]);
+
+  return (
+    <SurfaceView
+      surface="card"
+      role="dialog"
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={onClosePress}
+      style={[styles.fill, !isTopmost && styles.inert]}
+    >
+      <Row
+        justify="space-between"
+        style={styles.header}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <Text accessibilityRole="header" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        <IconButton icon="close" color="muted" accessibilityLabel="Close" onPress={onClosePress} />
+      </Row>
+      {scrollable ? (
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width: number, height: number) => setBodyHeight(height)}
+        >
+          <View style={styles.body}>{children}</View>
+        </BottomSheetScrollView>
+      ) : (
+        <View style={styles.fill}>
+          <BottomInsetContext value={spacing.md}>{children}</BottomInsetContext>
+        </View>
+      )}
+      <View
+        style={{ paddingBottom: insets.bottom }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </SurfaceView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inert: { pointerEvents: "none" },
+  header: { paddingLeft: layout.gutter, paddingRight: spacing.xs },
+  body: {
+    gap: spacing.md,
+    paddingHorizontal: layout.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: layout.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

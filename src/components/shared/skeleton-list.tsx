@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+
+import { layout } from "@/theme/metrics";
+
+import { Card } from "./card";
+import { Row } from "./row";
+import { Skeleton } from "./skeleton";
+
+interface SkeletonListProps {
+  rowCount?: number;
+}
+
+export function SkeletonList({ rowCount = 4 }: SkeletonListProps) {
+  return (
+    <View accessible accessibilityLabel="Loading" aria-busy style={styles.list}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} gap="md">
+          <Row justify="space-between">
+            <Skeleton width="45%" height={18} />
+            <Skeleton width="20%" height={18} />
+          </Row>
+          <Skeleton width="65%" height={14} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: layout.cardGap },
+});

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from "react-native";
+
+import { layout, radius, spacing } from "@/theme/metrics";
+import { useIsLargeText } from "@/theme/use-is-large-text";
+import { useTheme } from "@/theme/use-theme";
+
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+import { useSingleChoice, type ChoiceOption, type SingleChoiceProps } from "./use-single-choice";
+
+export interface TileOption<Value> extends ChoiceOption<Value> {
+  icon: IconName;
+}
+
+/** Up to four options with icons, such as payment methods. */
+export function TileGroup<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SingleChoiceProps<Value, TileOption<Value>>) {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const getRadioProps = useSingleChoice(value, onChange);
+  const selectedColors = { backgroundColor: colors.selected, borderColor: colors.link };
+  const unselectedColors = { backgroundColor: colors.card, borderColor: colors.border };
+
+  return (
+    <View
+      accessibilityRole="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      style={styles.group}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const tone = isSelected ? "info" : undefined;
+        return (
+          <Touchable
+            key={option.label}
+            {...getRadioProps(option)}
+            style={[
+              styles.tile,
+              isLargeText && styles.halfWidth,
+              isSelected ? selectedColors : unselectedColors,
+            ]}
+          >
+            <Icon name={option.icon} tone={tone} />
+            <Text variant="control" tone={tone} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", flexWrap: "wrap", gap: layout.cardGap },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 64,
+    minHeight: 68,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderWidth: 2,
+    borderRadius: radius.button,
+  },
+  halfWidth: { flexBasis: "40%" },
+});
