@@ -1,0 +1,140 @@
+//! The error type of every route, sent as `{ "code", "message" }`.
+
+use axum::Json;
+use axum::extract::rejection::{JsonRejection, QueryRejection};
+use axum::http::{Method, StatusCode};
+use axum::response::{IntoResponse, Response};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+#[derive(Debug, thiserror::Error)]
+pub enum ApiError {
+    #[error("{0}")]
+    InvalidRequest(String),
+    #[error("email must be an address of the form name@example.com")]
+    InvalidEmail,
+    #[error("password must have at least {min_length} characters")]
+    InvalidPassword { min_length: usize },
+    #[error("email or password is incorrect")]
+    InvalidCredentials,
+    #[error("token is missing, invalid, expired or revoked")]
+    Unauthorized,
+    #[error("{0} does not exist")]
+    NotFound(String),
+    #[error("route does not accept method {0}")]
+    MethodNotAllowed(Method),
+    #[error("an account with this email already exists")]
+    EmailTaken,
+    #[error("cursor is unknown to this server; pull again without since")]
+    CursorInvalid,
+    #[error("nextNumber must be greater than {last_reserved_number}, the last reserved number")]
+    NumberReserved { last_reserved_number: i64 },
+    #[error("{0}")]
+    PayloadTooLarge(String),
+    #[error(
+        "X-Schema-Version {client_version} is lower than the server's version {server_version}"
+    )]
+    UpgradeRequired {
+        client_version: u32,
+        server_version: u32,
+    },
+    #[error("internal server error")]
+    Internal(#[from] anyhow::Error),
+    #[error("database is unavailable")]
+    DatabaseUnavailable(#[source] sqlx::Error),
+}
+
+/// Identifies the kind of error. Clients branch on this value, never on `message`.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ErrorCode {
+    InvalidRequest,
+    InvalidEmail,
+    InvalidPassword,
+    InvalidCredentials,
+    Unauthorized,
+    NotFound,
+    MethodNotAllowed,
+    EmailTaken,
+    CursorInvalid,
+    NumberReserved,
+    PayloadTooLarge,
+    UpgradeRequired,
+    InternalError,
+    ServiceUnavailable,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct ErrorBody {
+    code: ErrorCode,
+    /// A description for developers.
+    message: String,
+}
+
+impl ApiError {
+    fn get_status_and_code(&self) -> (StatusCode, ErrorCode) {
+        match self {
+            Self::InvalidRequest(_) => (StatusCode::BAD_REQUEST, ErrorCode::InvalidRequest),
+            Self::InvalidEmail => (StatusCode::BAD_REQUEST, ErrorCode::InvalidEmail),
+            Self::InvalidPassword { .. } => (StatusCode::BAD_REQUEST, ErrorCode::InvalidPassword),
+            Self::InvalidCredentials => (StatusCode::UNAUTHORIZED, ErrorCode::InvalidCredentials),
+            Self::Unauthorized => (StatusCode::UNAUTHORIZED, ErrorCode::Unauthorized),
+            Self::NotFound(_) => (StatusCode::NOT_FOUND, ErrorCode::NotFound),
+            Self::MethodNotAllowed(_) => {
+                (StatusCode::METHOD_NOT_ALLOWED, ErrorCode::MethodNotAllowed)
+            }
+            Self::EmailTaken => (StatusCode::CONFLICT, ErrorCode::EmailTaken),
+            Self::CursorInvalid => (StatusCode::CONFLICT, ErrorCode::CursorInvalid),
+            Self::NumberReserved { .. } => (StatusCode::CONFLICT, ErrorCode::NumberReserved),
+            Self::PayloadTooLarge(_) => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::PayloadTooLarge),
+            Self::UpgradeRequired { .. } => {
+                (StatusCode::UPGRADE_REQUIRED, ErrorCode::UpgradeRequired)
+            }
+            Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, ErrorCode::InternalError),
+            Self::DatabaseUnavailable(_) => (
+                StatusCode::SERVICE_UNAVAILABLE,
+                ErrorCode::ServiceUnavailable,
+            ),
+        }
+    }
+}
+
+impl IntoResponse for ApiError {
+    fn into_response(self) -> Response {
+        let (status, code) = self.get_status_and_code();
+        let message = self.to_string();
+        if status.is_server_error() {
+            // The chain of causes goes to the log only; the response carries the summary.
+            tracing::error!("{:#}", anyhow::Error::new(self));
+        }
+        (status, Json(ErrorBody { code, message })).into_response()
+    }
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        match error {
+            sqlx::Error::Io(_) | sqlx::Error::PoolClosed | sqlx::Error::PoolTimedOut => {
+                Self::DatabaseUnavailable(error)
+            }
+            _ => Self::Internal(error.into()),
+        }
+    }
+}
+
+impl From<JsonRejection> for ApiError {
+    fn from(rejection: JsonRejection) -> Self {
+        match rejection.status() {
+            StatusCode::PAYLOAD_TOO_LARGE => Self::PayloadTooLarge(rejection.body_text()),
+            _ => Self::InvalidRequest(rejection.body_text()),
+        }
+    }
+}
+
+impl From<QueryRejection> for ApiError {
+    fn from(rejection: QueryRejection) -> Self {
+        Self::InvalidRequest(rejection.body_text())
+    }
+}

@@ -1,0 +1,6 @@
+//! Extractors and middleware that every resource shares.
+
+pub mod cors;
+pub mod extract;
+pub mod openapi;
+pub mod schema_version;

@@ -1,0 +1,60 @@
+//! Joins the resources into one router and one OpenAPI document.
+
+use std::time::Duration;
+
+use axum::extract::DefaultBodyLimit;
+use axum::http::{Method, Uri};
+use axum::{Router, middleware};
+use tower_http::CompressionLevel;
+use tower_http::compression::CompressionLayer;
+use tower_http::timeout::RequestBodyTimeoutLayer;
+use tower_http::trace::{DefaultMakeSpan, TraceLayer};
+use tracing::Level;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::error::ApiError;
+use crate::http::cors::build_cors_layer;
+use crate::http::openapi::build_base_document;
+use crate::http::schema_version::check_schema_version;
+use crate::state::AppState;
+
+/// A route that takes larger bodies sets its own `DefaultBodyLimit`.
+const DEFAULT_MAX_BODY_BYTES: usize = 64 * 1024;
+/// Applies between chunks, so a slow upload completes and a stalled one is dropped.
+const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(60);
+/// Sync pages are mostly UUIDs, which higher levels compress little better at several times the cost.
+const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
+
+fn collect_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(build_base_document())
+        .merge(crate::auth::build_routes())
+        .merge(crate::health::build_routes())
+        .merge(crate::numbers::build_routes())
+        .merge(crate::sync::build_routes())
+}
+
+pub fn build_router(state: AppState) -> Router {
+    Router::from(collect_routes())
+        .fallback(reject_unknown_route)
+        .method_not_allowed_fallback(reject_unknown_method)
+        .layer(DefaultBodyLimit::max(DEFAULT_MAX_BODY_BYTES))
+        .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
+        .layer(middleware::map_request(check_schema_version))
+        .layer(CompressionLayer::new().quality(GZIP_LEVEL))
+        .layer(build_cors_layer(&state.config.allowed_origins))
+        .layer(TraceLayer::new_for_http().make_span_with(DefaultMakeSpan::new().level(Level::INFO)))
+        .with_state(state)
+}
+
+/// Returns the contents of `openapi.json`.
+pub fn render_openapi() -> serde_json::Result<String> {
+    Ok(collect_routes().into_openapi().to_pretty_json()? + "\n")
+}
+
+async fn reject_unknown_route(uri: Uri) -> ApiError {
+    ApiError::NotFound(format!("route {}", uri.path()))
+}
+
+async fn reject_unknown_method(method: Method) -> ApiError {
+    ApiError::MethodNotAllowed(method)
+}

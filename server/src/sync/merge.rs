@@ -1,0 +1,84 @@
+//! Decides which version of each record is kept, and which become conflicts. Performs no I/O.
+
+use std::collections::HashMap;
+
+use uuid::Uuid;
+
+use super::record_version::RecordVersion;
+
+/// Merges `incoming`, in order, into `stored`, which holds the stored record for each incoming
+/// `id` and `revision` that has one.
+///
+/// Returns the versions to write, in sequence order and with each id at most once.
+pub fn merge_versions(
+    stored: Vec<RecordVersion>,
+    incoming: Vec<RecordVersion>,
+) -> anyhow::Result<Vec<RecordVersion>> {
+    let mut state = MergeState::new(stored);
+    for version in incoming {
+        state.merge_version(version)?;
+    }
+    Ok(state.into_writes())
+}
+
+struct MergeState {
+    versions_by_id: HashMap<Uuid, RecordVersion>,
+    /// In write order. An id that occurs more than once is sequenced at its last occurrence.
+    written_ids: Vec<Uuid>,
+}
+
+impl MergeState {
+    fn new(stored: Vec<RecordVersion>) -> Self {
+        Self {
+            versions_by_id: stored
+                .into_iter()
+                .map(|version| (version.id, version))
+                .collect(),
+            written_ids: Vec::new(),
+        }
+    }
+
+    fn merge_version(&mut self, incoming: RecordVersion) -> anyhow::Result<()> {
+        let Some(current) = self.versions_by_id.get(&incoming.id) else {
+            self.write_version(incoming);
+            return Ok(());
+        };
+        // Revisions and conflict records are immutable.
+        if current.revision == incoming.revision || current.is_conflict() {
+            return Ok(());
+        }
+
+        if incoming.is_newer_than(current) {
+            if self.is_new_conflict(current, &incoming) {
+                self.write_version(current.to_conflict()?);
+            }
+            self.write_version(incoming);
+        } else if self.is_new_conflict(&incoming, current) {
+            self.write_version(incoming.to_conflict()?);
+            // Sequences the current version again, so that it follows its conflict.
+            self.written_ids.push(incoming.id);
+        }
+        Ok(())
+    }
+
+    fn is_new_conflict(&self, older: &RecordVersion, newer: &RecordVersion) -> bool {
+        let is_preserved = self.versions_by_id.contains_key(&older.revision);
+        !newer.includes_revision(older.revision) && !is_preserved
+    }
+
+    fn write_version(&mut self, version: RecordVersion) {
+        self.written_ids.push(version.id);
+        self.versions_by_id.insert(version.id, version);
+    }
+
+    fn into_writes(mut self) -> Vec<RecordVersion> {
+        let mut writes: Vec<_> = self
+            .written_ids
+            .iter()
+            .rev()
+            .filter_map(|id| self.versions_by_id.remove(id))
+            .collect();
+        writes.reverse();
+        writes
+    }
+}

@@ -1,0 +1,23 @@
+//! Record sync: devices push their changes and pull everyone's in sequence order.
+
+mod cursor;
+mod merge;
+mod pull;
+mod push;
+mod record_version;
+mod store;
+mod write_log;
+
+use axum::extract::DefaultBodyLimit;
+use utoipa_axum::router::{OpenApiRouter, UtoipaMethodRouterExt};
+use utoipa_axum::routes;
+
+use crate::state::AppState;
+
+pub use store::write_records;
+
+pub fn build_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(push::push_records).layer(DefaultBodyLimit::max(push::MAX_BODY_BYTES)))
+        .routes(routes!(pull::pull_records))
+}

@@ -1,0 +1,101 @@
+//! `POST /sync/push`.
+
+use axum::extract::State;
+use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
+use sqlx::PgPool;
+use utoipa::ToSchema;
+
+use super::record_version::RecordVersion;
+use super::store::write_versions;
+use crate::auth::Session;
+use crate::entities::SyncRecord;
+use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::http::extract::Json;
+
+pub const MAX_BODY_BYTES: usize = 16 * 1024 * 1024;
+const MAX_RECORD_COUNT: usize = 1000;
+
+#[derive(Deserialize, ToSchema)]
+pub struct PushRequest {
+    // Parsed one at a time, so that an invalid record cannot fail its batch.
+    #[schema(value_type = Vec<SyncRecord>, max_items = 1000)]
+    records: Vec<Box<RawValue>>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PushResponse {
+    rejected_records: Vec<RejectedRecord>,
+}
+
+/// An invalid record. `id` and `revision` are as pushed, or empty if they could not be read.
+#[derive(Serialize, ToSchema)]
+struct RejectedRecord {
+    id: String,
+    revision: String,
+    error: String,
+}
+
+#[derive(Default, Deserialize)]
+#[serde(default)]
+struct RecordIdentifiers {
+    id: String,
+    revision: String,
+}
+
+/// Store a batch of changed records.
+///
+/// The newer of the stored and pushed versions is kept. The older one becomes a `syncConflict`
+/// record, unless it is an ancestor of the newer one.
+#[utoipa::path(
+    post,
+    path = "/sync/push",
+    tag = "sync",
+    request_body = PushRequest,
+    responses(
+        (status = OK, description = "Every record not listed is committed.", body = PushResponse),
+        (status = PAYLOAD_TOO_LARGE, description = "`payload_too_large`", body = ErrorBody),
+    )
+)]
+pub async fn push_records(
+    State(pool): State<PgPool>,
+    session: Session,
+    Json(request): Json<PushRequest>,
+) -> ApiResult<Json<PushResponse>> {
+    let record_count = request.records.len();
+    if record_count > MAX_RECORD_COUNT {
+        return Err(ApiError::PayloadTooLarge(format!(
+            "records must have at most {MAX_RECORD_COUNT} items, got {record_count}"
+        )));
+    }
+
+    let mut versions = Vec::with_capacity(record_count);
+    let mut rejected_records = Vec::new();
+    for raw_record in request.records {
+        match parse_record(&raw_record) {
+            Ok(version) => versions.push(version),
+            Err(error) => rejected_records.push(build_rejection(&raw_record, &error)),
+        }
+    }
+
+    let mut transaction = pool.begin().await?;
+    write_versions(&mut transaction, session.account_id, versions).await?;
+    transaction.commit().await?;
+    Ok(Json(PushResponse { rejected_records }))
+}
+
+fn parse_record(raw_record: &RawValue) -> anyhow::Result<RecordVersion> {
+    let record: SyncRecord = serde_json::from_str(raw_record.get())?;
+    RecordVersion::try_from(&record)
+}
+
+fn build_rejection(raw_record: &RawValue, error: &anyhow::Error) -> RejectedRecord {
+    let RecordIdentifiers { id, revision } =
+        serde_json::from_str(raw_record.get()).unwrap_or_default();
+    RejectedRecord {
+        id,
+        revision,
+        error: error.to_string(),
+    }
+}

@@ -1,0 +1,121 @@
+//! The only code that writes the `records` table.
+
+use sqlx::types::Json;
+use sqlx::{PgConnection, PgTransaction};
+use uuid::Uuid;
+
+use super::merge::merge_versions;
+use super::record_version::{RawData, RecordVersion};
+use super::write_log;
+use crate::entities::{SyncRecord, Timestamp};
+use crate::error::ApiResult;
+
+/// Writes records that the server itself creates, under the same rules as a push. They commit
+/// with the caller's `transaction`. Writing a stored revision again changes nothing.
+pub async fn write_records(
+    transaction: &mut PgTransaction<'_>,
+    account_id: Uuid,
+    records: &[SyncRecord],
+) -> ApiResult<()> {
+    let versions = records
+        .iter()
+        .map(RecordVersion::try_from)
+        .collect::<Result<_, _>>()?;
+    write_versions(transaction, account_id, versions).await
+}
+
+/// Holds the account's row lock until `transaction` ends. Sequences therefore commit in
+/// ascending order, and a pull never passes a record that commits later.
+pub async fn write_versions(
+    transaction: &mut PgTransaction<'_>,
+    account_id: Uuid,
+    incoming: Vec<RecordVersion>,
+) -> ApiResult<()> {
+    lock_account(transaction, account_id).await?;
+
+    // A revision is the id of the conflict record that may already preserve its version.
+    let ids: Vec<Uuid> = incoming
+        .iter()
+        .flat_map(|version| [version.id, version.revision])
+        .collect();
+    let stored = load_versions(transaction, account_id, &ids).await?;
+    let writes = merge_versions(stored, incoming)?;
+    if writes.is_empty() {
+        return Ok(());
+    }
+
+    let previous_write = write_log::load_latest_entry(transaction, account_id).await?;
+    upsert_versions(
+        transaction,
+        account_id,
+        previous_write.last_sequence,
+        &writes,
+    )
+    .await?;
+    let last_sequence = previous_write.last_sequence + writes.len() as i64;
+    write_log::append_entry(transaction, account_id, last_sequence).await?;
+    Ok(())
+}
+
+/// `NO KEY` lets rows that reference the account, such as new sessions, be inserted meanwhile.
+async fn lock_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
+        account_id
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(())
+}
+
+async fn load_versions(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<RecordVersion>> {
+    sqlx::query_as!(
+        RecordVersion,
+        r#"SELECT entity, id, revision, ancestor_revisions,
+                  created_at AS "created_at: Timestamp", updated_at AS "updated_at: Timestamp",
+                  deleted_at AS "deleted_at: Timestamp", data AS "data: RawData"
+           FROM records
+           WHERE account_id = $1 AND id = ANY($2)"#,
+        account_id,
+        ids,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Assigns consecutive sequences to `versions`, starting after `previous_sequence`.
+async fn upsert_versions(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+    previous_sequence: i64,
+    versions: &[RecordVersion],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        r#"INSERT INTO records (account_id, sequence, entity, id, revision, ancestor_revisions,
+                                created_at, updated_at, deleted_at, data)
+           SELECT $1, $2 + ordinality, entity, id, revision, "ancestorRevisions",
+                  "createdAt", "updatedAt", "deletedAt", data
+           FROM ROWS FROM (
+               jsonb_to_recordset($3) AS (
+                   entity text, id uuid, revision uuid, "ancestorRevisions" uuid[],
+                   "createdAt" timestamptz, "updatedAt" timestamptz, "deletedAt" timestamptz,
+                   data jsonb
+               )
+           ) WITH ORDINALITY
+           ON CONFLICT (account_id, id) DO UPDATE
+           SET sequence = excluded.sequence, entity = excluded.entity,
+               revision = excluded.revision, ancestor_revisions = excluded.ancestor_revisions,
+               created_at = excluded.created_at, updated_at = excluded.updated_at,
+               deleted_at = excluded.deleted_at, data = excluded.data"#,
+        account_id,
+        previous_sequence,
+        Json(versions) as _,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
