@@ -1,4 +1,4 @@
-import type { InvoiceData, PaymentData } from "@/domain/entities";
+import type { InvoiceData, PaymentData, PaymentLinkData } from "@/domain/entities";
 
 import { DEFAULT_DATE, MISSING_RECORD_ID } from "./defaults";
 import { buildDocumentContent } from "./documents";
@@ -22,6 +22,17 @@ export function buildPayment(overrides: Partial<PaymentData> = {}): PaymentData 
     amountCents: 10000,
     method: "cash",
     date: DEFAULT_DATE,
+    ...overrides,
+  };
+}
+
+export function buildPaymentLink(overrides: Partial<PaymentLinkData> = {}): PaymentLinkData {
+  return {
+    invoiceId: MISSING_RECORD_ID,
+    url: "https://pay.example.com/link_1",
+    providerRef: "link_1",
+    amountCents: 10000,
+    status: "active",
     ...overrides,
   };
 }

@@ -1,6 +1,6 @@
-import type { VehicleData } from "@/domain/entities";
+import type { OdometerReadingData, VehicleData } from "@/domain/entities";
 
-import { MISSING_RECORD_ID } from "./defaults";
+import { DEFAULT_DATE, MISSING_RECORD_ID } from "./defaults";
 
 export function buildVehicle(overrides: Partial<VehicleData> = {}): VehicleData {
   return {
@@ -11,4 +11,10 @@ export function buildVehicle(overrides: Partial<VehicleData> = {}): VehicleData 
     odometer: 52000,
     ...overrides,
   };
+}
+
+export function buildOdometerReading(
+  overrides: Partial<OdometerReadingData> = {},
+): OdometerReadingData {
+  return { vehicleId: MISSING_RECORD_ID, date: DEFAULT_DATE, odometer: 52000, ...overrides };
 }

@@ -1,6 +1,7 @@
 //! Invoices and the money received for them.
 
 use serde::{Deserialize, Serialize};
+use serde_with::{apply, skip_serializing_none};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -18,16 +19,14 @@ pub enum StoredInvoiceStatus {
     Void,
 }
 
+#[skip_serializing_none]
+#[apply(Option => #[schema(nullable = false)])]
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct InvoiceData {
     /// Prefix and zero-padded counter. Absent on a draft saved with no reserved number left.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub number: Option<String>,
     pub client_id: Uuid,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub job_id: Option<Uuid>,
     /// The quotes that the invoice bills, supplements included.
     #[serde(default)]
@@ -36,8 +35,6 @@ pub struct InvoiceData {
     pub issued_at: LocalDate,
     pub due_at: LocalDate,
     pub status: StoredInvoiceStatus,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub voided_at: Option<Timestamp>,
     #[serde(flatten)]
     pub content: DocumentContent,
@@ -54,38 +51,48 @@ pub enum PaymentMethod {
 }
 
 /// A payment, a deposit or a refund. It has either `invoiceId` or `quoteId`.
+#[skip_serializing_none]
+#[apply(Option => #[schema(nullable = false)])]
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PaymentData {
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub invoice_id: Option<Uuid>,
     /// Set on a deposit, which counts on the quote's earliest invoice that is not void.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub quote_id: Option<Uuid>,
     /// Negative for a refund.
     pub amount_cents: i64,
     /// The positive amount by which a refund lowers what is owed, so that it does not fall due again.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub credit_cents: Option<i64>,
     pub method: PaymentMethod,
     pub date: LocalDate,
     /// Check number or other reference typed by the owner.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub reference: Option<String>,
     /// The payment provider's id. Set only on records that the server writes.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub provider_ref: Option<String>,
     /// Shared by the payments that split one check across several invoices.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub payment_group_id: Option<Uuid>,
     /// The payment that a refund returns.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub refunded_payment_id: Option<Uuid>,
+}
+
+/// `processing` means that the client has submitted a bank debit that has not settled.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum PaymentLinkStatus {
+    Active,
+    Processing,
+    Paid,
+    Deactivated,
+}
+
+/// A single-use hosted payment page. Only the server writes it, with a UUIDv5 of `providerRef`.
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PaymentLinkData {
+    pub invoice_id: Uuid,
+    pub url: String,
+    /// The payment provider's id for the link.
+    pub provider_ref: String,
+    pub amount_cents: i64,
+    pub status: PaymentLinkStatus,
 }

@@ -6,11 +6,25 @@
 pub mod billing;
 pub mod clients;
 pub mod conflicts;
+pub mod diagnostics;
 pub mod documents;
+pub mod expenses;
+pub mod imports;
+pub mod inventory;
 pub mod jobs;
+pub mod maintenance;
+pub mod messages;
+pub mod mileage;
+pub mod quotes;
 mod scalars;
+pub mod schedule;
 pub mod settings;
+pub mod templates;
+pub mod time;
 pub mod vehicles;
+
+#[cfg(test)]
+mod tests;
 
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -43,9 +57,39 @@ pub struct SyncRecord {
 pub enum EntityData {
     Client(clients::ClientData),
     Vehicle(vehicles::VehicleData),
+    OdometerReading(vehicles::OdometerReadingData),
     Job(jobs::JobData),
+    Task(jobs::TaskData),
+    Photo(jobs::PhotoData),
+    TimelineEvent(jobs::TimelineEventData),
+    VehicleProgress(jobs::VehicleProgressData),
+    TimeEntry(time::TimeEntryData),
+    Part(inventory::PartData),
+    Supplier(inventory::SupplierData),
+    Purchase(inventory::PurchaseData),
+    StockCount(inventory::StockCountData),
+    JobPart(inventory::JobPartData),
+    Blueprint(templates::BlueprintData),
     Invoice(Box<billing::InvoiceData>),
     Payment(billing::PaymentData),
+    PaymentLink(billing::PaymentLinkData),
+    Quote(Box<quotes::QuoteData>),
+    QuoteApproval(Box<quotes::QuoteApprovalData>),
+    SentMessage(messages::SentMessageData),
+    MessageTemplate(messages::MessageTemplateData),
+    Expense(expenses::ExpenseData),
+    Trip(mileage::TripData),
+    ServiceVehicle(mileage::ServiceVehicleData),
+    YearlyOdometer(mileage::YearlyOdometerData),
+    MileageRate(mileage::MileageRateData),
+    Appointment(schedule::AppointmentData),
+    RoutePlan(schedule::RoutePlanData),
+    MaintenanceTemplate(maintenance::MaintenanceTemplateData),
+    MaintenanceRecord(maintenance::MaintenanceRecordData),
+    Reminder(maintenance::ReminderData),
+    DiagnosticScan(diagnostics::DiagnosticScanData),
+    Inspection(diagnostics::InspectionData),
+    ImportBatch(imports::ImportBatchData),
     BusinessSettings(settings::BusinessSettingsData),
     TaxSettings(settings::TaxSettingsData),
     PricingSettings(settings::PricingSettingsData),

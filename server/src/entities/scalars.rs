@@ -7,6 +7,7 @@ use chrono::{DateTime, Datelike, NaiveDate, SecondsFormat, SubsecRound, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+const NANOSECONDS_PER_SECOND: u32 = 1_000_000_000;
 const MAX_DECIMAL_LENGTH: usize = 40;
 const LOCAL_DATE_LENGTH: usize = "YYYY-MM-DD".len();
 
@@ -21,8 +22,11 @@ pub enum ScalarError {
 }
 
 /// A UTC instant, always written with three decimals so that text order is time order.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
+#[derive(
+    Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
 #[serde(try_from = "String", into = "String")]
+#[sqlx(transparent)]
 #[schema(value_type = String, format = DateTime, examples("2027-01-08T15:04:05.000Z"))]
 pub struct Timestamp(DateTime<Utc>);
 
@@ -52,8 +56,10 @@ impl FromStr for Timestamp {
         DateTime::parse_from_rfc3339(text)
             .ok()
             .map(|instant| instant.to_utc())
-            // An offset can move the year out of four digits, which breaks text order.
-            .filter(|instant| (0..=9999).contains(&instant.year()))
+            // PostgreSQL has no year 0, and a fifth digit would break text order.
+            .filter(|instant| (1..=9999).contains(&instant.year()))
+            // chrono holds a leap second as excess nanoseconds; JavaScript cannot parse one.
+            .filter(|instant| instant.timestamp_subsec_nanos() < NANOSECONDS_PER_SECOND)
             .map(Self::from)
             .ok_or_else(|| ScalarError::Timestamp(text.to_owned()))
     }

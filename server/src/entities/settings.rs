@@ -4,41 +4,28 @@
 //! until then, and for an absent field, the app's default applies.
 
 use serde::{Deserialize, Serialize};
+use serde_with::{apply, skip_serializing_none};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::DecimalString;
 
+#[skip_serializing_none]
+#[apply(Option => #[schema(nullable = false)])]
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BusinessSettingsData {
     pub name: String,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub owner_name: Option<String>,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub address: Option<String>,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub phone: Option<String>,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub email: Option<String>,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub website: Option<String>,
     /// Repair shop registration or license number, which some states require on documents.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub registration_number: Option<String>,
     /// Media id of the logo.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub logo_remote_id: Option<Uuid>,
     /// IANA name, such as "America/Chicago". The server dates provider payments in this zone.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub time_zone: Option<String>,
 }
 
@@ -53,55 +40,43 @@ pub struct TaxSettingsData {
     pub fees_taxable: bool,
 }
 
+#[skip_serializing_none]
+#[apply(Option => #[schema(nullable = false)])]
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PricingSettingsData {
     /// Default price of an hour of labor.
     pub hourly_rate_cents: i64,
     /// What an hour of labor costs the business. When absent, labor lines have no cost.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub hourly_cost_cents: Option<i64>,
     /// Percentage added to a part's cost to suggest its price.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub parts_markup_percent: Option<DecimalString>,
 }
 
+#[skip_serializing_none]
+#[apply(Option => #[schema(nullable = false)])]
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct NumberingSettingsData {
     pub invoice_prefix: String,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub quote_prefix: Option<String>,
     /// The last "Next number" that the owner set for invoices; the server holds the live counter.
     /// A device discards its reserved invoice numbers when this value changes.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub invoice_start_number: Option<u32>,
     /// As `invoiceStartNumber`, for quotes.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub quote_start_number: Option<u32>,
 }
 
 /// Defaults for new quotes and invoices.
+#[skip_serializing_none]
+#[apply(Option => #[schema(nullable = false)])]
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DocumentSettingsData {
     /// Days from issue to due date; 0 means due on receipt.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub payment_terms_days: Option<u32>,
     /// Days from issue to expiry.
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub quote_validity_days: Option<u32>,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub terms: Option<String>,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    #[schema(nullable = false)]
     pub warranty: Option<String>,
 }

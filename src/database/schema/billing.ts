@@ -1,7 +1,7 @@
 import { isNotNull } from "drizzle-orm";
 import { index, sqliteTable } from "drizzle-orm/sqlite-core";
 
-import type { StoredInvoiceStatus } from "@/domain/entities";
+import type { PaymentLinkStatus, StoredInvoiceStatus } from "@/domain/entities";
 
 import {
   defineIntegerField,
@@ -42,5 +42,18 @@ export const payments = sqliteTable(
     defineUnsyncedIndex("payments", table),
     index("payments_by_invoice").on(table.invoiceId),
     index("payments_by_quote").on(table.quoteId).where(isNotNull(table.quoteId)),
+  ],
+);
+
+export const paymentLinks = sqliteTable(
+  "payment_links",
+  {
+    ...defineRecordColumns<"paymentLink">(),
+    invoiceId: defineTextField("invoice_id", "invoiceId").notNull(),
+    status: defineTextField<PaymentLinkStatus>("status", "status").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("payment_links", table),
+    index("payment_links_by_invoice").on(table.invoiceId),
   ],
 );

@@ -3,7 +3,13 @@ import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { JobStatus, JobType } from "@/domain/entities";
 
-import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
+import {
+  defineBooleanField,
+  defineIntegerField,
+  defineRecordColumns,
+  defineTextField,
+  defineUnsyncedIndex,
+} from "./record-columns";
 
 export const jobs = sqliteTable(
   "jobs",
@@ -25,5 +31,52 @@ export const jobs = sqliteTable(
     index("jobs_by_sort_at").on(table.sortAt),
     index("jobs_by_status").on(table.status, table.sortAt),
     index("jobs_by_client").on(table.clientId, table.sortAt),
+  ],
+);
+
+export const tasks = sqliteTable(
+  "tasks",
+  {
+    ...defineRecordColumns<"task">(),
+    jobId: defineTextField("job_id", "jobId").notNull(),
+    done: defineBooleanField("done", "done").notNull(),
+    order: defineIntegerField("order", "order").notNull(),
+  },
+  (table) => [defineUnsyncedIndex("tasks", table), index("tasks_by_job").on(table.jobId)],
+);
+
+export const photos = sqliteTable(
+  "photos",
+  {
+    ...defineRecordColumns<"photo">(),
+    jobId: defineTextField("job_id", "jobId").notNull(),
+    remoteId: defineTextField("remote_id", "remoteId"),
+    takenAt: defineTextField("taken_at", "takenAt").notNull(),
+  },
+  (table) => [defineUnsyncedIndex("photos", table), index("photos_by_job").on(table.jobId)],
+);
+
+export const timelineEvents = sqliteTable(
+  "timeline_events",
+  {
+    ...defineRecordColumns<"timelineEvent">(),
+    jobId: defineTextField("job_id", "jobId").notNull(),
+    at: defineTextField("at", "at").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("timeline_events", table),
+    index("timeline_events_by_job").on(table.jobId, table.at),
+  ],
+);
+
+export const vehicleProgress = sqliteTable(
+  "vehicle_progress",
+  {
+    ...defineRecordColumns<"vehicleProgress">(),
+    jobId: defineTextField("job_id", "jobId").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("vehicle_progress", table),
+    index("vehicle_progress_by_job").on(table.jobId),
   ],
 );

@@ -13,3 +13,16 @@ export const vehicles = sqliteTable(
     index("vehicles_by_client").on(table.clientId),
   ],
 );
+
+export const odometerReadings = sqliteTable(
+  "odometer_readings",
+  {
+    ...defineRecordColumns<"odometerReading">(),
+    vehicleId: defineTextField("vehicle_id", "vehicleId").notNull(),
+    date: defineTextField("date", "date").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("odometer_readings", table),
+    index("odometer_readings_by_vehicle").on(table.vehicleId, table.date),
+  ],
+);

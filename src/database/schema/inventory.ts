@@ -1,0 +1,68 @@
+import { sql } from "drizzle-orm";
+import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
+
+export const parts = sqliteTable(
+  "parts",
+  {
+    ...defineRecordColumns<"part">(),
+    sortName: text("sort_name")
+      .generatedAlwaysAs(sql`lower(json_extract(data, '$.name'))`)
+      .notNull(),
+  },
+  (table) => [defineUnsyncedIndex("parts", table), index("parts_by_name").on(table.sortName)],
+);
+
+export const suppliers = sqliteTable(
+  "suppliers",
+  {
+    ...defineRecordColumns<"supplier">(),
+    sortName: text("sort_name")
+      .generatedAlwaysAs(sql`lower(json_extract(data, '$.name'))`)
+      .notNull(),
+  },
+  (table) => [defineUnsyncedIndex("suppliers", table)],
+);
+
+export const purchases = sqliteTable(
+  "purchases",
+  {
+    ...defineRecordColumns<"purchase">(),
+    partId: defineTextField("part_id", "partId").notNull(),
+    supplierId: defineTextField("supplier_id", "supplierId"),
+    date: defineTextField("date", "date").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("purchases", table),
+    index("purchases_by_part").on(table.partId, table.date),
+    index("purchases_by_supplier").on(table.supplierId, table.date),
+  ],
+);
+
+export const stockCounts = sqliteTable(
+  "stock_counts",
+  {
+    ...defineRecordColumns<"stockCount">(),
+    partId: defineTextField("part_id", "partId").notNull(),
+    date: defineTextField("date", "date").notNull(),
+  },
+  (table) => [
+    defineUnsyncedIndex("stock_counts", table),
+    index("stock_counts_by_part").on(table.partId, table.date),
+  ],
+);
+
+export const jobParts = sqliteTable(
+  "job_parts",
+  {
+    ...defineRecordColumns<"jobPart">(),
+    jobId: defineTextField("job_id", "jobId").notNull(),
+    partId: defineTextField("part_id", "partId"),
+  },
+  (table) => [
+    defineUnsyncedIndex("job_parts", table),
+    index("job_parts_by_job").on(table.jobId),
+    index("job_parts_by_part").on(table.partId),
+  ],
+);
