@@ -7,8 +7,12 @@ function getDatabaseName(accountId: string): string {
 }
 
 /** Opens the account's own database file, and creates it on first use. */
-export async function openDeviceDatabase(accountId: string): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(getDatabaseName(accountId));
+export function openDeviceDatabase(accountId: string): Promise<SqliteConnection> {
+  return openExpoSqlite(getDatabaseName(accountId));
+}
+
+export async function openExpoSqlite(databaseName: string): Promise<SqliteConnection> {
+  const database = await openDatabaseAsync(databaseName);
   return {
     executeScript: (script) => database.execAsync(script),
     async executeStatement(statement, parameters) {

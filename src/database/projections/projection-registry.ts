@@ -1,4 +1,6 @@
+import { jobVehiclesProjection } from "./job-vehicles-projection";
 import type { Projection } from "./projection";
+import { searchProjections } from "./search-projections";
 
 /** Refreshed in this order, so a projection may read the tables of those before it. */
-export const projections: Projection[] = [];
+export const projections: Projection[] = [jobVehiclesProjection, ...searchProjections];

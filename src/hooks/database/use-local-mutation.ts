@@ -26,7 +26,7 @@ export function useLocalMutation<Input = void, Result = void>(
   { onSuccess }: LocalMutationOptions<Input, Result> = {},
 ): UseMutationResult<Result, Error, Input> {
   const database = useDatabase();
-  return useMutation({
+  return useMutation<Result, Error, Input>({
     mutationFn: (input: Input) => database.write((tx) => action(tx, input)),
     onSuccess,
     onError: showWriteError,
