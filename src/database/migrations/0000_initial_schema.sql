@@ -1,3 +1,32 @@
+CREATE TABLE `invoice_summaries` (
+	`invoice_id` text PRIMARY KEY NOT NULL,
+	`client_id` text NOT NULL,
+	`job_id` text,
+	`status` text NOT NULL,
+	`is_open` integer NOT NULL,
+	`due_at` text NOT NULL,
+	`balance_cents` integer NOT NULL,
+	`sort_key` text NOT NULL,
+	`search_text` text NOT NULL
+);
+
+CREATE INDEX `invoice_summaries_by_due_date` ON `invoice_summaries` (`is_open`,`due_at`,`sort_key`,`balance_cents`);
+CREATE INDEX `invoice_summaries_by_sort_key` ON `invoice_summaries` (`sort_key`);
+CREATE INDEX `invoice_summaries_by_status` ON `invoice_summaries` (`status`,`sort_key`);
+CREATE INDEX `invoice_summaries_by_client` ON `invoice_summaries` (`client_id`,`sort_key`);
+CREATE INDEX `invoice_summaries_by_job` ON `invoice_summaries` (`job_id`,`sort_key`);
+CREATE TABLE `revenue_entries` (
+	`invoice_id` text NOT NULL,
+	`payment_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`date` text NOT NULL,
+	`revenue_cents` integer NOT NULL,
+	`tax_cents` integer NOT NULL,
+	PRIMARY KEY(`invoice_id`, `payment_id`)
+);
+
+CREATE INDEX `revenue_entries_by_client` ON `revenue_entries` (`client_id`,`revenue_cents`);
+CREATE INDEX `revenue_entries_by_date` ON `revenue_entries` (`date`,`revenue_cents`,`tax_cents`);
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
