@@ -1,6 +1,11 @@
+import { billingProjection } from "./billing-projection";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import type { Projection } from "./projection";
 import { searchProjections } from "./search-projections";
 
 /** Refreshed in this order, so a projection may read the tables of those before it. */
-export const projections: Projection[] = [jobVehiclesProjection, ...searchProjections];
+export const projections: Projection[] = [
+  billingProjection,
+  jobVehiclesProjection,
+  ...searchProjections,
+];
