@@ -1,3 +1,4 @@
+import { formatPercent } from "./decimal";
 import type { EntityData, EntityName } from "./records";
 
 /** The entity that stores each section. An account has at most one record of each. */
@@ -35,4 +36,18 @@ export const DEFAULT_SETTINGS: Settings = {
 /** First-run set-up saves its sections in one transaction, and requires the business name. */
 export function isSetupComplete(settings: Settings): boolean {
   return settings.business.name !== "";
+}
+
+export function formatPaymentTerms(dayCount: number): string {
+  if (dayCount === 0) return "Due on receipt";
+  return dayCount === 1 ? "Due in 1 day" : `Due in ${dayCount} days`;
+}
+
+/** "8.25% tax on parts and labor" or "No sales tax" */
+export function formatTaxSummary({ taxRate, laborTaxable, feesTaxable }: Settings["tax"]): string {
+  if (Number(taxRate) === 0) return "No sales tax";
+  const prefix = `${formatPercent(taxRate)} tax on`;
+  if (laborTaxable && feesTaxable) return `${prefix} everything`;
+  if (laborTaxable) return `${prefix} parts and labor`;
+  return feesTaxable ? `${prefix} parts and fees` : `${prefix} parts`;
 }

@@ -1,9 +1,8 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/shared/button";
-import { PagedList } from "@/components/shared/paged-list";
+import { PagedList, type PagedQueryState } from "@/components/shared/paged-list";
 import { SearchBar } from "@/components/shared/search-bar";
 import { Text } from "@/components/shared/text";
 import { layout, spacing } from "@/theme/metrics";
@@ -12,7 +11,7 @@ import { PickerRow, type PickerOption } from "./picker-row";
 
 export interface PickerSource<TRow> {
   /** A hook that pages the rows matching `search`. It runs only while the list is open. */
-  useOptions: (search: string) => UseInfiniteQueryResult<TRow[]>;
+  useOptions: (search: string) => PagedQueryState<TRow>;
   getOption: (row: TRow) => PickerOption;
 }
 
@@ -66,6 +65,7 @@ export function PickerList<TRow>({
         )}
       </View>
       <PagedList
+        grouped
         query={query}
         keyExtractor={(row) => getOption(row).id}
         renderItem={renderRow}

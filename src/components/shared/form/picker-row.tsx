@@ -1,12 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Column } from "@/components/shared/column";
 import { Icon } from "@/components/shared/icon";
+import { SubtitleLine } from "@/components/shared/subtitle-line";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import { spacing } from "@/theme/metrics";
-import { useTheme } from "@/theme/use-theme";
-
-import { useInputBoxStyle } from "./use-input-box-style";
+import { layout, spacing } from "@/theme/metrics";
 
 const ICONS = {
   radio: { selected: "check-circle", unselected: "radio-button-unchecked" },
@@ -17,6 +16,7 @@ export interface PickerOption {
   id: string;
   title: string;
   subtitle?: string;
+  plate?: string;
 }
 
 interface PickerRowProps {
@@ -27,28 +27,22 @@ interface PickerRowProps {
 }
 
 export function PickerRow({ option, role, isSelected, onPress }: PickerRowProps) {
-  const { colors } = useTheme();
-  const boxStyle = useInputBoxStyle({ isActive: isSelected, isInvalid: false });
-
   return (
     <Touchable
       accessibilityRole={role}
       accessibilityLabel={option.title}
-      accessibilityHint={option.subtitle}
+      accessibilityHint={[option.subtitle, option.plate].filter(Boolean).join(", ")}
       aria-checked={isSelected}
+      feedback="highlight"
       onPress={onPress}
-      style={[boxStyle, styles.row, isSelected && { backgroundColor: colors.selected }]}
+      style={styles.row}
     >
-      <View style={styles.labels}>
+      <Column grow>
         <Text variant="bodyStrong" numberOfLines={2}>
           {option.title}
         </Text>
-        {option.subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {option.subtitle}
-          </Text>
-        ) : null}
-      </View>
+        <SubtitleLine text={option.subtitle} plate={option.plate} />
+      </Column>
       <Icon
         name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
         color={isSelected ? "link" : "muted"}
@@ -58,6 +52,12 @@ export function PickerRow({ option, role, isSelected, onPress }: PickerRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.md, paddingVertical: spacing.md },
-  labels: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: layout.touchTarget,
+    paddingHorizontal: layout.cardPadding,
+    paddingVertical: spacing.md,
+  },
 });

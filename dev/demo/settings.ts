@@ -1,0 +1,32 @@
+import { deriveRecordId } from "@/domain/record-ids";
+import type { EntityData, EntityName } from "@/domain/records";
+
+import type { DemoRecord } from "./demo-record";
+
+export const DEMO_BUSINESS = {
+  name: "Ortega Mobile Auto",
+  ownerName: "Luis Ortega",
+  phone: "(512) 555-0100",
+  email: "luis@ortega-auto.example",
+  address: "2210 Burleson Rd, Austin, TX 78741",
+};
+
+function createSettingsRecord<Entity extends EntityName>(
+  entity: Entity,
+  data: EntityData<Entity>,
+): DemoRecord {
+  return { entity, id: deriveRecordId(entity), data };
+}
+
+export function buildDemoSettings(): DemoRecord[] {
+  return [
+    createSettingsRecord("businessSettings", { ...DEMO_BUSINESS, timeZone: "America/Chicago" }),
+    createSettingsRecord("taxSettings", {
+      taxRate: "8.25",
+      laborTaxable: false,
+      feesTaxable: false,
+    }),
+    createSettingsRecord("pricingSettings", { hourlyRateCents: 12000 }),
+    createSettingsRecord("numberingSettings", { invoicePrefix: "INV-" }),
+  ];
+}

@@ -1,0 +1,24 @@
+import type { Page } from "playwright-core";
+
+import { openTab, pressText } from "@dev/browser/page-actions";
+
+import type { Scenario } from "../scenario";
+
+async function openSettings(page: Page): Promise<void> {
+  await openTab(page, "More");
+  await pressText(page, "Settings");
+}
+
+async function pressSettingsRow(page: Page, title: string): Promise<void> {
+  await openSettings(page);
+  await pressText(page, title);
+}
+
+export const scenarios: Scenario[] = [
+  { name: "more", prepare: (page) => openTab(page, "More") },
+  { name: "settings", prepare: openSettings },
+  { name: "settings-business", prepare: (page) => pressSettingsRow(page, "Business profile") },
+  { name: "settings-rates", prepare: (page) => pressSettingsRow(page, "Tax and rates") },
+  { name: "settings-invoices", prepare: (page) => pressSettingsRow(page, "Invoice settings") },
+  { name: "settings-sign-out", prepare: (page) => pressSettingsRow(page, "Sign out") },
+];

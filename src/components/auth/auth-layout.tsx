@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Column } from "@/components/shared/column";
+import { Logo } from "@/components/shared/logo";
+import { Row } from "@/components/shared/row";
+import { Screen } from "@/components/shared/screen";
+import { Text } from "@/components/shared/text";
+import { spacing } from "@/theme/metrics";
+
+interface AuthLayoutProps {
+  headline: string;
+  message?: string;
+  navigationButton?: "close" | "none";
+  /** Sits at the bottom edge and scrolls with the content, so the keyboard does not lift it. */
+  bottomLink?: ReactNode;
+  children: ReactNode;
+}
+
+/** The dark, branded page of the screens that come before the tabs. */
+export function AuthLayout({
+  headline,
+  message,
+  navigationButton = "none",
+  bottomLink,
+  children,
+}: AuthLayoutProps) {
+  return (
+    <Screen surface="header" navigationButton={navigationButton}>
+      <View style={styles.content}>
+        <Row gap="md">
+          <Logo size={56} />
+          <Text variant="heading">Jackstand</Text>
+        </Row>
+        <Column gap="sm">
+          <Text variant="hero" accessibilityRole="header">
+            {headline}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+        </Column>
+        {children}
+      </View>
+      {bottomLink}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: spacing.xl + spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+});

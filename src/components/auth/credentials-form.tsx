@@ -1,0 +1,91 @@
+import { useFormState } from "react-hook-form";
+
+import { hasErrorCode } from "@/api/api-error";
+import { Banner } from "@/components/shared/banner";
+import { Button } from "@/components/shared/button";
+import { Column } from "@/components/shared/column";
+import { PasswordField } from "@/components/shared/form/password-field";
+import { TextField } from "@/components/shared/form/text-field";
+import { useFormSubmit } from "@/components/shared/form/use-form-submit";
+import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import {
+  type CredentialValues,
+  MIN_PASSWORD_LENGTH,
+  registrationSchema,
+  signInSchema,
+} from "@/schemas/auth";
+
+import { getRequestErrorMessage } from "./request-error-message";
+
+const MODES = {
+  signIn: {
+    schema: signInSchema,
+    submitLabel: "Sign in",
+    passwordProps: { autoComplete: "current-password" },
+  },
+  register: {
+    schema: registrationSchema,
+    submitLabel: "Create account",
+    passwordProps: {
+      autoComplete: "new-password",
+      hint: `${MIN_PASSWORD_LENGTH} characters or more.`,
+    },
+  },
+} as const;
+
+/** The server errors that are shown under a field. */
+const FIELD_ERRORS = [
+  {
+    code: "invalid_credentials",
+    name: "password",
+    message: "That e-mail and password don't match.",
+  },
+  { code: "invalid_email", name: "email", message: "Check this e-mail address for typos." },
+  {
+    code: "email_taken",
+    name: "email",
+    message: "That e-mail already has an account. Sign in instead.",
+  },
+] as const;
+
+interface CredentialsFormProps {
+  mode: keyof typeof MODES;
+  /** When given, the form asks only for this account's password. */
+  accountEmail?: string;
+  onSubmit: (credentials: CredentialValues) => Promise<void>;
+}
+
+export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFormProps) {
+  const { schema, submitLabel, passwordProps } = MODES[mode];
+  const form = useSchemaForm(schema, { email: accountEmail ?? "", password: "" });
+  const { errors } = useFormState({ control: form.control });
+  const { submitForm, isSubmitting } = useFormSubmit(form, (credentials) =>
+    onSubmit(credentials).catch(showRequestError),
+  );
+
+  function showRequestError(error: unknown) {
+    const fieldError = FIELD_ERRORS.find(({ code }) => hasErrorCode(error, code));
+    if (fieldError) {
+      form.setError(fieldError.name, { message: fieldError.message }, { shouldFocus: true });
+    } else {
+      form.setError("root", { message: getRequestErrorMessage(error) });
+    }
+  }
+
+  return (
+    <Column gap="lg">
+      {accountEmail === undefined && (
+        <TextField control={form.control} name="email" label="E-mail" preset="username" />
+      )}
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={submitForm}
+        {...passwordProps}
+      />
+      {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
+      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
+    </Column>
+  );
+}

@@ -1,0 +1,23 @@
+import type { IconName } from "@/components/shared/icon";
+import type { RootStackParamList } from "@/navigation/types";
+
+/** The routes that open without params. */
+type MenuRoute = {
+  [Route in keyof RootStackParamList]: undefined extends RootStackParamList[Route] ? Route : never;
+}[keyof RootStackParamList];
+
+interface MenuGroup {
+  title: string;
+  entries: { route: MenuRoute; icon: IconName; title: string; subtitle: string }[];
+}
+
+/** The menu of the More tab, in display order. */
+export const MENU_GROUPS: MenuGroup[] = [
+  {
+    title: "Account",
+    entries: [
+      { route: "Settings", icon: "settings", title: "Settings", subtitle: "Tax, rates, invoices" },
+      { route: "SyncSettings", icon: "cloud", title: "Sync", subtitle: "Backup status" },
+    ],
+  },
+];

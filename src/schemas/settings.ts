@@ -1,0 +1,87 @@
+import { z } from "zod";
+
+import { formatMoneyInput } from "@/domain/money";
+import type { Settings } from "@/domain/settings";
+
+import {
+  createIntegerSchema,
+  createMoneySchema,
+  createTextSchema,
+  emailSchema,
+  makeOptional,
+  percentSchema,
+  phoneSchema,
+} from "./fields";
+
+export const businessSchema = z.object({
+  name: createTextSchema({ maxLength: 120, requiredMessage: "Enter your business name." }),
+  ownerName: makeOptional(createTextSchema({ maxLength: 120 })),
+  phone: makeOptional(phoneSchema),
+  email: makeOptional(emailSchema),
+  address: makeOptional(createTextSchema({ maxLength: 300 })),
+  website: makeOptional(createTextSchema({ maxLength: 200 })),
+  registrationNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+});
+
+export const ratesSchema = z
+  .object({
+    hourlyRate: createMoneySchema({ requiredMessage: "Enter what you charge for an hour." }),
+    hourlyCost: makeOptional(createMoneySchema()),
+    taxRate: percentSchema,
+    laborTaxable: z.boolean(),
+    feesTaxable: z.boolean(),
+  })
+  .transform(({ hourlyRate, hourlyCost, ...tax }) => ({
+    tax,
+    pricing: { hourlyRateCents: hourlyRate, hourlyCostCents: hourlyCost },
+  }));
+
+export const invoicingSchema = z.object({
+  invoicePrefix: z.string().trim().max(10, "Shorten this to 10 characters or fewer."),
+  /** Blank leaves the counter as it is. */
+  nextNumber: makeOptional(createIntegerSchema({ min: 1, max: 99_999_999 })),
+  paymentTermsDays: createIntegerSchema({
+    min: 0,
+    max: 365,
+    requiredMessage: "Enter a number of days, or 0.",
+  }),
+});
+
+export type BusinessFormValues = z.input<typeof businessSchema>;
+export type ParsedBusiness = z.output<typeof businessSchema>;
+export type RatesFormValues = z.input<typeof ratesSchema>;
+export type ParsedRates = z.output<typeof ratesSchema>;
+export type InvoicingFormValues = z.input<typeof invoicingSchema>;
+export type ParsedInvoicing = z.output<typeof invoicingSchema>;
+
+export function getBusinessFormValues({ business }: Settings): BusinessFormValues {
+  return {
+    name: business.name,
+    ownerName: business.ownerName ?? "",
+    phone: business.phone ?? "",
+    email: business.email ?? "",
+    address: business.address ?? "",
+    website: business.website ?? "",
+    registrationNumber: business.registrationNumber ?? "",
+  };
+}
+
+export function getRatesFormValues({ pricing, tax }: Settings): RatesFormValues {
+  const { hourlyRateCents, hourlyCostCents } = pricing;
+  return {
+    hourlyRate: formatMoneyInput(hourlyRateCents),
+    hourlyCost: hourlyCostCents === undefined ? "" : formatMoneyInput(hourlyCostCents),
+    ...tax,
+  };
+}
+
+export function getInvoicingFormValues(
+  { numbering, documents }: Settings,
+  nextNumber: number | undefined,
+): InvoicingFormValues {
+  return {
+    invoicePrefix: numbering.invoicePrefix,
+    nextNumber: nextNumber?.toString() ?? "",
+    paymentTermsDays: String(documents.paymentTermsDays),
+  };
+}

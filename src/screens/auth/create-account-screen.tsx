@@ -1,0 +1,21 @@
+import { AuthLayout } from "@/components/auth/auth-layout";
+import { AuthLink } from "@/components/auth/auth-link";
+import { CredentialsForm } from "@/components/auth/credentials-form";
+import { useRegister } from "@/hooks/auth/use-register";
+import type { RootScreenProps } from "@/navigation/types";
+
+export function CreateAccountScreen({ navigation }: RootScreenProps<"CreateAccount">) {
+  const register = useRegister();
+
+  return (
+    <AuthLayout
+      headline="Open your shop."
+      message="One account backs up your clients, jobs and invoices, and keeps every phone in step."
+      bottomLink={
+        <AuthLink prompt="Have an account?" label="Sign in" onPress={() => navigation.goBack()} />
+      }
+    >
+      <CredentialsForm mode="register" onSubmit={register.mutateAsync} />
+    </AuthLayout>
+  );
+}

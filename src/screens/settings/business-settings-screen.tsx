@@ -1,0 +1,38 @@
+import { BusinessFields } from "@/components/settings/business-fields";
+import { FormScreen } from "@/components/shared/form/form-screen";
+import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { QueryView } from "@/components/shared/query-view";
+import { Text } from "@/components/shared/text";
+import type { Settings } from "@/domain/settings";
+import { useSaveSettingsForm } from "@/hooks/settings/use-save-settings-form";
+import { useSettings } from "@/hooks/settings/use-settings";
+import { businessSchema, getBusinessFormValues } from "@/schemas/settings";
+
+const TITLE = "Business profile";
+
+export function BusinessSettingsScreen() {
+  return (
+    <QueryView query={useSettings()} screenTitle={TITLE}>
+      {(settings) => <BusinessForm settings={settings} />}
+    </QueryView>
+  );
+}
+
+function BusinessForm({ settings }: { settings: Settings }) {
+  const form = useSchemaForm(businessSchema, getBusinessFormValues(settings));
+  const saveSettings = useSaveSettingsForm();
+
+  return (
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Save"
+      onSubmit={(business) => saveSettings({ business })}
+    >
+      <Text variant="caption" color="muted">
+        Shown on new invoices. The ones you have already sent stay as they are.
+      </Text>
+      <BusinessFields control={form.control} extended />
+    </FormScreen>
+  );
+}
