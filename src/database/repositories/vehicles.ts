@@ -1,0 +1,78 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Reader, Transaction } from "@/database/database";
+import type { Page } from "@/database/page";
+import {
+  createRecord,
+  findRecord,
+  getRecord,
+  getRecordColumns,
+  updateRecord,
+} from "@/database/records";
+import { searchEntries } from "@/database/schema/search";
+import { vehicles } from "@/database/schema/vehicles";
+import { toLocalDate } from "@/domain/dates";
+import type { Client, Vehicle } from "@/domain/entities";
+import { parseSearchTerms } from "@/domain/search";
+import { getOdometerDate, type VehicleInput } from "@/domain/vehicles";
+
+import { matchOwnText } from "./search-conditions";
+import { attachHealthScores, type VehicleListItem } from "./vehicle-health";
+
+export interface VehicleFilter {
+  clientId: string;
+  search?: string;
+}
+
+export interface VehicleDetail extends VehicleListItem {
+  /** Undefined until the client has been pulled. */
+  client?: Client;
+}
+
+/** Lists a client's vehicles by unit number, or by make and model where they have none. */
+export async function listVehicles(
+  reader: Reader,
+  { clientId, search = "" }: VehicleFilter,
+  page: Page,
+): Promise<VehicleListItem[]> {
+  const vehicleRecords = await reader
+    .select(getRecordColumns(vehicles))
+    .from(searchEntries)
+    .innerJoin(vehicles, eq(vehicles.id, searchEntries.recordId))
+    .where(
+      and(
+        eq(searchEntries.clientId, clientId),
+        eq(searchEntries.entity, "vehicle"),
+        ...parseSearchTerms(search).map(matchOwnText),
+      ),
+    )
+    .orderBy(searchEntries.sortKey, searchEntries.recordId)
+    .limit(page.limit)
+    .offset(page.offset);
+  return attachHealthScores(vehicleRecords);
+}
+
+/** Returns a deleted vehicle too, because its jobs still link to it. */
+export async function findVehicleDetail(
+  reader: Reader,
+  vehicleId: string,
+): Promise<VehicleDetail | null> {
+  const vehicle = await findRecord(reader, "vehicle", vehicleId);
+  if (!vehicle) return null;
+  const [listItem] = attachHealthScores([vehicle]);
+  return { ...listItem, client: await findRecord(reader, "client", vehicle.data.clientId) };
+}
+
+/** Updates the vehicle `vehicleId`, or creates one when it is undefined. */
+export async function saveVehicle(
+  tx: Transaction,
+  input: VehicleInput & { clientId: string },
+  vehicleId?: string,
+): Promise<Vehicle> {
+  const previous = vehicleId ? await getRecord(tx, "vehicle", vehicleId) : undefined;
+  const odometerDate = getOdometerDate(previous?.data, input.odometer, toLocalDate(tx.getNow()));
+  const data = { ...input, odometerDate };
+  return previous
+    ? updateRecord(tx, "vehicle", previous.id, data)
+    : createRecord(tx, "vehicle", data);
+}

@@ -1,0 +1,22 @@
+import type { Client, ClientData, ClientType } from "./entities";
+
+/** The fields of a client that its form edits. */
+export type ClientInput = Pick<
+  ClientData,
+  "name" | "type" | "company" | "phone" | "email" | "address" | "taxExempt" | "taxId" | "notes"
+>;
+
+export type ClientStatus = "active" | "archived" | "deleted";
+
+export const CLIENT_TYPES = ["individual", "commercial"] as const satisfies ClientType[];
+
+export const CLIENT_TYPE_LABELS: Record<ClientType, string> = {
+  individual: "Individual",
+  commercial: "Commercial",
+};
+
+/** One device can delete a client while another invoices it. That client reads as archived. */
+export function getClientStatus(client: Client, hasInvoices: boolean): ClientStatus {
+  if (client.deletedAt) return hasInvoices ? "archived" : "deleted";
+  return client.data.archivedAt ? "archived" : "active";
+}

@@ -1,0 +1,18 @@
+export const MAX_HEALTH_SCORE = 100;
+
+const OVERDUE_SERVICE_PENALTY = 10;
+const ACTIVE_CODE_PENALTY = 15;
+
+export interface HealthCounts {
+  overdueServiceCount: number;
+  activeCodeCount: number;
+}
+
+export function calculateHealthScore({
+  overdueServiceCount,
+  activeCodeCount,
+}: HealthCounts): number {
+  const penalty =
+    overdueServiceCount * OVERDUE_SERVICE_PENALTY + activeCodeCount * ACTIVE_CODE_PENALTY;
+  return Math.max(0, MAX_HEALTH_SCORE - penalty);
+}

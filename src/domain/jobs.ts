@@ -1,0 +1,84 @@
+import dayjs from "dayjs";
+
+import type { Instant } from "./dates";
+import type { Job, JobData, JobStatus, JobType } from "./entities";
+
+/** The fields of a job that its form edits. */
+export type JobInput = Pick<
+  JobData,
+  "clientId" | "vehicleIds" | "type" | "title" | "budgetCents" | "scheduledAt" | "address" | "notes"
+>;
+
+export const JOB_TYPES = [
+  "standard",
+  "custom",
+  "fleet_service",
+  "fleet_ops",
+] as const satisfies JobType[];
+
+export const JOB_TYPE_LABELS: Record<JobType, string> = {
+  standard: "Standard Service",
+  custom: "Custom Work",
+  fleet_service: "Fleet Service",
+  fleet_ops: "Fleet Operations",
+};
+
+export const JOB_STATUSES: JobStatus[] = [
+  "scheduled",
+  "in_progress",
+  "completed",
+  "invoiced",
+  "cancelled",
+];
+
+export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
+  scheduled: "Scheduled",
+  in_progress: "In progress",
+  completed: "Completed",
+  invoiced: "Invoiced",
+  cancelled: "Cancelled",
+};
+
+export const OPEN_JOB_STATUSES: JobStatus[] = ["scheduled", "in_progress"];
+
+export type JobStatusFilter = JobStatus | "open" | "all";
+
+/** A job enters and leaves "invoiced" only through its invoices. */
+export type ManualJobStatus = Exclude<JobStatus, "invoiced">;
+
+/** The statuses that the user can move a job to from each status. */
+export const JOB_STATUS_TRANSITIONS: Record<JobStatus, ManualJobStatus[]> = {
+  scheduled: ["in_progress", "completed", "cancelled"],
+  in_progress: ["completed", "scheduled", "cancelled"],
+  completed: ["in_progress", "cancelled"],
+  invoiced: [],
+  cancelled: ["scheduled"],
+};
+
+export function isJobDone(status: JobStatus): boolean {
+  return status === "completed" || status === "invoiced";
+}
+
+/** The changes that move `job` to `status`. `completedAt` is present exactly while a job is done. */
+export function getJobStatusChanges(
+  job: JobData,
+  status: JobStatus,
+  now: Instant,
+): Pick<JobData, "status" | "completedAt"> {
+  return { status, completedAt: isJobDone(status) ? (job.completedAt ?? now) : undefined };
+}
+
+/** The time suggested for a new job: the next full hour, but never later than today. */
+export function getDefaultScheduledAt(now: Date): Instant {
+  const currentHour = dayjs(now).startOf("hour");
+  const nextHour = currentHour.add(1, "hour");
+  return (nextHour.isSame(now, "day") ? nextHour : currentHour).toISOString();
+}
+
+/** The first of `stops` that is in progress, or else the first that has not been started. */
+export function findCurrentStop<T extends Pick<Job, "data">>(stops: T[]): T | undefined {
+  return (
+    stops.find(({ data }) => data.status === "in_progress") ??
+    stops.find(({ data }) => data.status === "scheduled")
+  );
+}

@@ -1,0 +1,34 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Punctuation that is typed inconsistently in names, phone numbers, plates and models.
+const IGNORED_PUNCTUATION = /['‘’"“”().,+#\-\u2010-\u2014]/g;
+const NATIONAL_PHONE_LENGTH = 10;
+
+/** Folds case, accents and punctuation. Applied to both the indexed text and the query. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(COMBINING_MARKS, "")
+    .replace(IGNORED_PUNCTUATION, "")
+    .toLowerCase();
+}
+
+/** Splits `query` into terms. A record matches when its text contains every term. */
+export function parseSearchTerms(query: string): string[] {
+  return [...new Set(normalizeSearchText(query).split(/\s+/).filter(Boolean))];
+}
+
+/** Joins a record's searchable `values` into the text that terms are matched against. */
+export function buildSearchText(values: (string | number | undefined)[]): string {
+  return normalizeSearchText(values.filter(Boolean).join(" "));
+}
+
+/** Returns the digits of `phone` with the US country code, so a query matches with or without it. */
+export function getSearchablePhone(phone: string): string {
+  const digits = phone.replace(/\D/g, "");
+  return digits.length === NATIONAL_PHONE_LENGTH ? `1${digits}` : digits;
+}
+
+/** Returns a key whose byte order is natural order: "Émile" before "Eva", "Van 2" before "Van 10". */
+export function buildSortKey(text: string): string {
+  return normalizeSearchText(text).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+}

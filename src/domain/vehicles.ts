@@ -1,0 +1,48 @@
+import { formatCount } from "@/utils/text";
+
+import type { LocalDate } from "./dates";
+import { formatDecimal } from "./decimal";
+import type { VehicleData } from "./entities";
+
+/** The fields of a vehicle that its form edits. */
+export type VehicleInput = Pick<
+  VehicleData,
+  "vin" | "year" | "make" | "model" | "odometer" | "plate" | "engine" | "unitNumber" | "notes"
+>;
+
+/** "2019 Honda CR-V" */
+export function formatVehicleName({
+  year,
+  make,
+  model,
+}: Pick<VehicleData, "year" | "make" | "model">): string {
+  return `${year} ${make} ${model}`;
+}
+
+/** The name of a sole vehicle, or the count of several: "4 vehicles". */
+export function formatVehicleSelection(
+  vehicleCount: number,
+  firstVehicle?: VehicleData,
+): string | undefined {
+  if (vehicleCount > 1) return formatCount(vehicleCount, "vehicle");
+  return firstVehicle && formatVehicleName(firstVehicle);
+}
+
+/** "61,204 mi", or undefined when the odometer is unknown. */
+export function formatOdometer(odometer: number): string | undefined {
+  return odometer > 0 ? `${formatDecimal(odometer)} mi` : undefined;
+}
+
+/** "Unit 12" for "12". A unit number that starts with a word, such as "Van 3", is unchanged. */
+export function formatUnitNumber(unitNumber: string | undefined): string | undefined {
+  return unitNumber && /^\d/.test(unitNumber) ? `Unit ${unitNumber}` : unitNumber;
+}
+
+/** A changed reading is dated `today`. An unchanged one keeps its date, so newer readings still win. */
+export function getOdometerDate(
+  previous: VehicleData | undefined,
+  odometer: number,
+  today: LocalDate,
+): LocalDate | undefined {
+  return previous?.odometer === odometer ? previous.odometerDate : today;
+}
