@@ -1,0 +1,56 @@
+import { type Control, useWatch } from "react-hook-form";
+
+import { ChoiceField } from "@/components/shared/form/choice-field";
+import { SwitchField } from "@/components/shared/form/switch-field";
+import { TextField } from "@/components/shared/form/text-field";
+import { CLIENT_TYPE_LABELS, CLIENT_TYPES, type ClientInput } from "@/domain/clients";
+import type { ClientFormValues } from "@/schemas/client-schema";
+
+const TYPE_OPTIONS = CLIENT_TYPES.map((value) => ({ value, label: CLIENT_TYPE_LABELS[value] }));
+
+interface ClientFieldsProps {
+  control: Control<ClientFormValues, unknown, ClientInput>;
+}
+
+export function ClientFields({ control }: ClientFieldsProps) {
+  const [isTaxExempt, taxId] = useWatch({ control, name: ["taxExempt", "taxId"] });
+
+  return (
+    <>
+      <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <TextField control={control} name="name" label="Name" preset="name" />
+      <TextField
+        control={control}
+        name="company"
+        label="Company"
+        preset="company"
+        placeholder="Optional"
+      />
+      <TextField control={control} name="phone" label="Phone" preset="phone" />
+      <TextField control={control} name="email" label="E-mail" preset="email" />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        preset="address"
+        placeholder="Street, city, state"
+      />
+      <SwitchField
+        control={control}
+        name="taxExempt"
+        label="Tax-exempt"
+        hint="New invoices carry no sales tax."
+      />
+      {(isTaxExempt || taxId !== "") && (
+        <TextField control={control} name="taxId" label="Tax ID" preset="code" />
+      )}
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        preset="multiline"
+        placeholder="Gate code, where to park, best time to call"
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
+import { IconButton } from "@/components/shared/icon-button";
+import type { ClientDetail } from "@/database/repositories/clients";
+import { useArchiveClient, useDeleteClient, useRestoreClient } from "@/hooks/clients/use-clients";
+
+interface ClientMenuProps {
+  client: ClientDetail;
+}
+
+export function ClientMenu({ client }: ClientMenuProps) {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const archiveClient = useArchiveClient();
+  const deleteClient = useDeleteClient();
+  const restoreClient = useRestoreClient();
+
+  function getStatusAction(): SheetAction {
+    if (client.status !== "active") {
+      return {
+        label: "Restore client",
+        icon: "unarchive",
+        onPress: () => restoreClient.mutate(client.id),
+      };
+    }
+    if (client.hasInvoices) {
+      return {
+        label: "Archive client",
+        description: "A client with invoices can't be deleted. Archiving keeps their history.",
+        icon: "archive",
+        onPress: () => archiveClient.mutate(client.id, { onSuccess: () => navigation.goBack() }),
+      };
+    }
+    return {
+      label: "Delete client",
+      icon: "delete",
+      destructive: true,
+      onPress: () => deleteClient.mutate(client.id, { onSuccess: () => navigation.goBack() }),
+    };
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="edit"
+        accessibilityLabel="Edit client"
+        onPress={() => navigation.navigate("ClientForm", { clientId: client.id })}
+      />
+      <IconButton
+        icon="more-vert"
+        accessibilityLabel="More actions"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        title={client.data.name}
+        actions={[getStatusAction()]}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

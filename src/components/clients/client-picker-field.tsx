@@ -1,0 +1,62 @@
+import { type FieldValues, useWatch } from "react-hook-form";
+
+import type { FieldProps } from "@/components/shared/form/field-props";
+import { PickerField } from "@/components/shared/form/picker-field";
+import type { ClientListItem } from "@/database/repositories/clients";
+import { useClients } from "@/hooks/clients/use-clients";
+import { useRecord } from "@/hooks/database/use-record";
+
+import { formatClientSummary } from "./client-summary";
+import { NewClientSheet } from "./new-client-sheet";
+
+interface ClientPickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
+  FieldProps<TValues, TParsed>,
+  "label"
+> {
+  label?: string;
+  /** Called after the user selects a different client or creates one. */
+  onSelect?: (client: ClientListItem) => void;
+}
+
+function useClientOptions(search: string) {
+  return useClients({ search });
+}
+
+/** Picks an active client or creates one. The field's value is the client's id. */
+export function ClientPickerField<TValues extends FieldValues, TParsed>({
+  label = "Client",
+  onSelect,
+  ...fieldProps
+}: ClientPickerFieldProps<TValues, TParsed>) {
+  const clientId: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const { data: selectedClient } = useRecord("client", clientId);
+
+  return (
+    <PickerField<TValues, TParsed, ClientListItem>
+      {...fieldProps}
+      label={label}
+      placeholder="Choose a client"
+      selectionLabel={selectedClient?.data.name}
+      useOptions={useClientOptions}
+      getOption={(client) => ({
+        id: client.id,
+        title: client.data.name,
+        subtitle: formatClientSummary(client),
+      })}
+      onSelect={onSelect}
+      create={{
+        label: "New client",
+        renderSheet: ({ search, onCreated, onClose }) => (
+          <NewClientSheet
+            search={search}
+            onClose={onClose}
+            onCreated={(client) => {
+              onCreated(client.id);
+              onSelect?.({ ...client, vehicleCount: 0 });
+            }}
+          />
+        ),
+      }}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Avatar } from "@/components/shared/avatar";
+import { ListRow } from "@/components/shared/list-row";
+import type { Client } from "@/domain/entities";
+
+interface ClientRowProps {
+  client: Client;
+  subtitle?: string;
+  plate?: string;
+}
+
+export function ClientRow({ client, subtitle = client.data.phone, plate }: ClientRowProps) {
+  const navigation = useNavigation();
+  const { name, type } = client.data;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle}
+      plate={plate}
+      leading={<Avatar name={name} icon={type === "commercial" ? "business" : undefined} />}
+      unsynced={client.syncState !== "synced"}
+      onPress={() => navigation.navigate("ClientDetail", { clientId: client.id })}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { RecordCard } from "@/components/shared/record-card";
+import type { JobListItem } from "@/database/repositories/jobs";
+import { formatDate, formatTime } from "@/domain/date-format";
+import { type Instant, type LocalDate, toLocalDate } from "@/domain/dates";
+
+import { JOB_STATUS_TONES, JobStatusBadge } from "./job-status-badge";
+import { getJobSummary, type JobContext } from "./job-summary";
+
+interface JobCardProps {
+  job: JobListItem;
+  today: LocalDate;
+  context?: JobContext;
+}
+
+function formatTimeOrDate(instant: Instant, today: LocalDate): string {
+  const date = toLocalDate(instant);
+  return date === today ? formatTime(instant) : formatDate(date, today);
+}
+
+export function JobCard({ job, today, context }: JobCardProps) {
+  const navigation = useNavigation();
+  const { title, status, scheduledAt, completedAt } = job.data;
+  const shownAt = scheduledAt ?? completedAt;
+
+  return (
+    <RecordCard
+      tone={JOB_STATUS_TONES[status]}
+      title={title}
+      subtitle={getJobSummary(job, context).subtitle}
+      value={shownAt ? formatTimeOrDate(shownAt, today) : "No date"}
+      valueVariant="bodyStrong"
+      badge={<JobStatusBadge job={job.data} />}
+      unsynced={job.syncState !== "synced"}
+      onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useWatch } from "react-hook-form";
+
+import { ClientPickerField } from "@/components/clients/client-picker-field";
+import { ChoiceField } from "@/components/shared/form/choice-field";
+import { DateField } from "@/components/shared/form/date-field";
+import { FieldRow } from "@/components/shared/form/field-row";
+import { FormScreen } from "@/components/shared/form/form-screen";
+import { MoneyField } from "@/components/shared/form/money-field";
+import { TextField } from "@/components/shared/form/text-field";
+import { TimeField } from "@/components/shared/form/time-field";
+import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { VehiclePickerField } from "@/components/vehicles/vehicle-picker-field";
+import type { ClientListItem } from "@/database/repositories/clients";
+import { getClientDefaults } from "@/database/repositories/job-drafts";
+import type { Job } from "@/domain/entities";
+import type { JobInput } from "@/domain/jobs";
+import { useRecord } from "@/hooks/database/use-record";
+import { useSaveJob } from "@/hooks/jobs/use-jobs";
+import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
+
+import { JOB_TYPE_OPTIONS } from "./job-type-options";
+
+interface JobFormProps {
+  /** The job to edit. Without it the form creates one. */
+  jobId?: string;
+  draft: Partial<JobInput>;
+  onSaved: (job: Job) => void;
+}
+
+export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
+  const form = useSchemaForm(jobSchema, toJobFormValues(draft));
+  const { control } = form;
+  const [clientId, date] = useWatch({ control, name: ["clientId", "date"] });
+  const { data: selectedClient } = useRecord("client", clientId);
+  const saveJob = useSaveJob(jobId);
+
+  function applyClientDefaults(nextClient: ClientListItem) {
+    const defaults = getClientDefaults(nextClient);
+    const address = form.getValues("address");
+    const hasCustomAddress = address !== "" && address !== selectedClient?.data.address;
+    form.setValue("vehicleIds", defaults.vehicleIds);
+    if (!hasCustomAddress) form.setValue("address", defaults.address);
+  }
+
+  return (
+    <FormScreen
+      title={jobId ? "Edit job" : "New job"}
+      navigationButton="close"
+      form={form}
+      submitLabel="Save job"
+      onSubmit={async (input) => onSaved(await saveJob.mutateAsync(input))}
+    >
+      <ClientPickerField control={control} name="clientId" onSelect={applyClientDefaults} />
+      <VehiclePickerField
+        control={control}
+        name="vehicleIds"
+        label="Vehicles"
+        clientId={clientId}
+      />
+      <TextField control={control} name="title" label="Title" placeholder="What needs doing?" />
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Job type"
+        variant="tiles"
+        options={JOB_TYPE_OPTIONS}
+      />
+      <FieldRow>
+        <DateField control={control} name="date" label="Date" clearable />
+        {date !== "" && <TimeField control={control} name="time" label="Time" />}
+      </FieldRow>
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        preset="address"
+        placeholder="Where the vehicle will be"
+      />
+      <MoneyField control={control} name="budget" label="Budget" placeholder="Optional" />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        preset="multiline"
+        hint="Only you see these."
+      />
+    </FormScreen>
+  );
+}

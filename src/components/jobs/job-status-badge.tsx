@@ -1,0 +1,27 @@
+import { Badge } from "@/components/shared/badge";
+import type { JobData, JobStatus } from "@/domain/entities";
+import { JOB_STATUS_LABELS } from "@/domain/jobs";
+import type { Tone } from "@/theme/colors";
+
+export const JOB_STATUS_TONES: Record<JobStatus, Tone> = {
+  scheduled: "warning",
+  in_progress: "info",
+  completed: "success",
+  invoiced: "success",
+  cancelled: "neutral",
+};
+
+interface JobStatusBadgeProps {
+  job: JobData;
+}
+
+export function JobStatusBadge({ job }: JobStatusBadgeProps) {
+  const isUnscheduled = job.status === "scheduled" && !job.scheduledAt;
+
+  return (
+    <Badge
+      label={isUnscheduled ? "To schedule" : JOB_STATUS_LABELS[job.status]}
+      tone={JOB_STATUS_TONES[job.status]}
+    />
+  );
+}

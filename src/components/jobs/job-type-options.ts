@@ -1,0 +1,16 @@
+import type { IconName } from "@/components/shared/icon";
+import type { JobType } from "@/domain/entities";
+import { JOB_TYPE_LABELS, JOB_TYPES } from "@/domain/jobs";
+
+export const JOB_TYPE_ICONS: Record<JobType, IconName> = {
+  standard: "build",
+  custom: "handyman",
+  fleet_service: "local-shipping",
+  fleet_ops: "assignment",
+};
+
+export const JOB_TYPE_OPTIONS = JOB_TYPES.map((value) => ({
+  value,
+  label: JOB_TYPE_LABELS[value],
+  icon: JOB_TYPE_ICONS[value],
+}));

@@ -1,0 +1,47 @@
+import { ContactButtons } from "@/components/clients/contact-buttons";
+import { DetailLine } from "@/components/clients/detail-line";
+import { Card } from "@/components/shared/card";
+import { Column } from "@/components/shared/column";
+import { Text } from "@/components/shared/text";
+import type { JobListItem } from "@/database/repositories/jobs";
+import { formatDateTime } from "@/domain/date-format";
+import type { LocalDate } from "@/domain/dates";
+import { JOB_TYPE_LABELS } from "@/domain/jobs";
+import { formatMoney } from "@/domain/money";
+import { joinDetails } from "@/utils/text";
+
+interface JobVisitCardProps {
+  job: JobListItem;
+  today: LocalDate;
+}
+
+export function JobVisitCard({ job, today }: JobVisitCardProps) {
+  const { type, poNumber, scheduledAt, completedAt, address, budgetCents, notes } = job.data;
+  const { phone, email } = job.client?.data ?? {};
+  const isReachable = Boolean(phone || email || address);
+
+  return (
+    <Card footer={isReachable && <ContactButtons phone={phone} email={email} address={address} />}>
+      <Column gap="sm">
+        <Column>
+          <Text variant="caption" color="muted">
+            {joinDetails([JOB_TYPE_LABELS[type], poNumber && `PO ${poNumber}`])}
+          </Text>
+          <Text variant="heading">
+            {scheduledAt ? formatDateTime(scheduledAt, today) : "No date set"}
+          </Text>
+        </Column>
+        <DetailLine icon="place" label="Address" value={address} />
+        {budgetCents > 0 && (
+          <DetailLine icon="payments" label="Amount" value={`${formatMoney(budgetCents)} budget`} />
+        )}
+        <DetailLine
+          icon="check-circle"
+          label="Status"
+          value={completedAt && joinDetails(["Finished", formatDateTime(completedAt, today)])}
+        />
+        <DetailLine icon="notes" label="Notes" value={notes} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from "@tanstack/react-query";
+import { useState } from "react";
+
+import { findJobDraft, type JobDraftSource } from "@/database/repositories/job-drafts";
+import {
+  findJobDetail,
+  hasJobs,
+  type JobDetail,
+  type JobFilter,
+  type JobListItem,
+  listJobs,
+  listStops,
+  listVehicleJobs,
+  revertJobStatus,
+  saveJob,
+  setJobStatus,
+} from "@/database/repositories/jobs";
+import { clients } from "@/database/schema/clients";
+import { jobs } from "@/database/schema/jobs";
+import { vehicles } from "@/database/schema/vehicles";
+import type { LocalDate } from "@/domain/dates";
+import type { Job } from "@/domain/entities";
+import { JOB_STATUS_LABELS, type JobInput, type ManualJobStatus } from "@/domain/jobs";
+import { useLocalMutation } from "@/hooks/database/use-local-mutation";
+import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
+import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
+
+const tables = [jobs, clients, vehicles];
+
+export function useJobs(filter: JobFilter): UseInfiniteQueryResult<JobListItem[]> {
+  return useLocalPagedQuery({
+    queryKey: ["jobs", "list", filter],
+    tables,
+    queryFn: (reader, page) => listJobs(reader, filter, page),
+  });
+}
+
+export function useHasJobs(): UseQueryResult<boolean> {
+  return useLocalQuery({ queryKey: ["jobs", "exists"], tables: [jobs], queryFn: hasJobs });
+}
+
+export function useVehicleJobs(vehicleId: string): UseInfiniteQueryResult<JobListItem[]> {
+  return useLocalPagedQuery({
+    queryKey: ["jobs", "vehicle", vehicleId],
+    tables,
+    queryFn: (reader, page) => listVehicleJobs(reader, vehicleId, page),
+  });
+}
+
+export function useStops(date: LocalDate): UseQueryResult<JobListItem[]> {
+  return useLocalQuery({
+    queryKey: ["jobs", "stops", date],
+    tables,
+    queryFn: (reader) => listStops(reader, date),
+  });
+}
+
+export function useJob(jobId: string): UseQueryResult<JobDetail | null> {
+  return useLocalQuery({
+    queryKey: ["jobs", "detail", jobId],
+    tables,
+    queryFn: (reader) => findJobDetail(reader, jobId),
+  });
+}
+
+export function useJobDraft(source: JobDraftSource): UseQueryResult<Partial<JobInput> | null> {
+  const [openedAt] = useState(() => new Date());
+  return useLocalQuery({
+    queryKey: ["jobs", "draft", source, openedAt],
+    tables,
+    queryFn: (reader) => findJobDraft(reader, source, openedAt),
+  });
+}
+
+export function useSaveJob(jobId?: string): UseMutationResult<Job, Error, JobInput> {
+  return useLocalMutation((tx, input: JobInput) => saveJob(tx, input, jobId));
+}
+
+export function useSetJobStatus(jobId: string): UseMutationResult<Job, Error, ManualJobStatus> {
+  return useUndoableMutation({
+    action: (tx, status: ManualJobStatus) => setJobStatus(tx, jobId, status),
+    undoAction: (tx, _status, previous) => revertJobStatus(tx, previous),
+    getMessage: (status) => `Job marked ${JOB_STATUS_LABELS[status].toLowerCase()}`,
+  });
+}

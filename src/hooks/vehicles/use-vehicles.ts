@@ -1,0 +1,50 @@
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from "@tanstack/react-query";
+
+import { restoreRecord } from "@/database/records";
+import type { VehicleListItem } from "@/database/repositories/vehicle-health";
+import {
+  findVehicleDetail,
+  listVehicles,
+  saveVehicle,
+  type VehicleDetail,
+  type VehicleFilter,
+} from "@/database/repositories/vehicles";
+import { clients } from "@/database/schema/clients";
+import { vehicles } from "@/database/schema/vehicles";
+import type { Vehicle } from "@/domain/entities";
+import type { VehicleInput } from "@/domain/vehicles";
+import { useLocalMutation } from "@/hooks/database/use-local-mutation";
+import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
+
+export function useVehicles(filter: VehicleFilter): UseInfiniteQueryResult<VehicleListItem[]> {
+  return useLocalPagedQuery({
+    queryKey: ["vehicles", "list", filter],
+    tables: [vehicles],
+    queryFn: (reader, page) => listVehicles(reader, filter, page),
+  });
+}
+
+export function useVehicle(vehicleId: string): UseQueryResult<VehicleDetail | null> {
+  return useLocalQuery({
+    queryKey: ["vehicles", "detail", vehicleId],
+    tables: [vehicles, clients],
+    queryFn: (reader) => findVehicleDetail(reader, vehicleId),
+  });
+}
+
+export function useSaveVehicle(
+  clientId: string,
+  vehicleId?: string,
+): UseMutationResult<Vehicle, Error, VehicleInput> {
+  return useLocalMutation((tx, input: VehicleInput) =>
+    saveVehicle(tx, { ...input, clientId }, vehicleId),
+  );
+}
+
+export function useRestoreVehicle(): UseMutationResult<void, Error, string> {
+  return useLocalMutation((tx, vehicleId: string) => restoreRecord(tx, "vehicle", vehicleId));
+}

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import { CLIENT_TYPES, type ClientInput } from "@/domain/clients";
+
+import { createTextSchema, emailSchema, makeOptional, phoneSchema } from "./fields";
+
+export const clientSchema = z
+  .object({
+    name: createTextSchema({ maxLength: 120, requiredMessage: "Enter the client's name." }),
+    type: z.enum(CLIENT_TYPES),
+    company: makeOptional(createTextSchema({ maxLength: 120 })),
+    phone: makeOptional(phoneSchema),
+    email: makeOptional(emailSchema),
+    address: makeOptional(createTextSchema({ maxLength: 300 })),
+    taxExempt: z.boolean(),
+    taxId: makeOptional(createTextSchema({ maxLength: 40 })),
+    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+  })
+  .refine(({ taxExempt, taxId }) => !taxExempt || taxId !== undefined, {
+    path: ["taxId"],
+    error: "Enter the tax ID of this tax-exempt client.",
+  })
+  .transform(({ notes = "", ...fields }): ClientInput => ({ ...fields, notes }));
+
+export type ClientFormValues = z.input<typeof clientSchema>;
+
+export function toClientFormValues(client: Partial<ClientInput> = {}): ClientFormValues {
+  return {
+    name: client.name ?? "",
+    type: client.type ?? "individual",
+    company: client.company ?? "",
+    phone: client.phone ?? "",
+    email: client.email ?? "",
+    address: client.address ?? "",
+    taxExempt: client.taxExempt ?? false,
+    taxId: client.taxId ?? "",
+    notes: client.notes ?? "",
+  };
+}

@@ -1,0 +1,81 @@
+import { useState } from "react";
+
+import { ClientHeader } from "@/components/clients/client-header";
+import { ClientInvoiceList } from "@/components/clients/client-invoice-list";
+import { ClientMenu } from "@/components/clients/client-menu";
+import { ClientOverview } from "@/components/clients/client-overview";
+import { ClientVehicleList } from "@/components/clients/client-vehicle-list";
+import { Button } from "@/components/shared/button";
+import { ButtonRow } from "@/components/shared/button-row";
+import { QueryView } from "@/components/shared/query-view";
+import { Screen } from "@/components/shared/screen";
+import { SegmentedControl } from "@/components/shared/segmented-control";
+import { useClient, useRestoreClient } from "@/hooks/clients/use-clients";
+import type { RootScreenProps } from "@/navigation/types";
+
+type ClientTab = "overview" | "vehicles" | "invoices";
+
+const TAB_OPTIONS: { value: ClientTab; label: string }[] = [
+  { value: "overview", label: "Overview" },
+  { value: "vehicles", label: "Vehicles" },
+  { value: "invoices", label: "Invoices" },
+];
+
+export function ClientDetailScreen({ navigation, route }: RootScreenProps<"ClientDetail">) {
+  const { clientId } = route.params;
+  const [tab, setTab] = useState<ClientTab>("overview");
+  const clientQuery = useClient(clientId);
+  const restoreClient = useRestoreClient();
+
+  return (
+    <QueryView query={clientQuery} screenTitle="Client" notFoundTitle="Client not found">
+      {(client) => (
+        <Screen
+          title="Client"
+          scrollable={false}
+          actions={<ClientMenu client={client} />}
+          headerContent={
+            <>
+              <ClientHeader client={client} />
+              <SegmentedControl
+                accessibilityLabel="Client sections"
+                options={TAB_OPTIONS}
+                value={tab}
+                onChange={setTab}
+              />
+            </>
+          }
+          footer={
+            client.status === "active" ? (
+              <ButtonRow>
+                <Button
+                  label="New invoice"
+                  icon="receipt-long"
+                  variant="tinted"
+                  onPress={() => navigation.navigate("InvoiceEditor", { clientId })}
+                />
+                <Button
+                  label="New job"
+                  icon="add"
+                  onPress={() => navigation.navigate("JobForm", { clientId })}
+                />
+              </ButtonRow>
+            ) : (
+              <Button
+                label="Restore client"
+                icon="unarchive"
+                onPress={() => restoreClient.mutate(clientId)}
+              />
+            )
+          }
+        >
+          {tab === "overview" && (
+            <ClientOverview client={client} onShowAllVehicles={() => setTab("vehicles")} />
+          )}
+          {tab === "vehicles" && <ClientVehicleList client={client} />}
+          {tab === "invoices" && <ClientInvoiceList clientId={clientId} />}
+        </Screen>
+      )}
+    </QueryView>
+  );
+}
