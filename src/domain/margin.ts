@@ -1,12 +1,12 @@
 import Big from "big.js";
 
 import { roundToInteger } from "./decimal";
-import {
-  calculateExtendedCents,
-  calculateSubtotalCents,
-  type PricedLine,
-} from "./document-totals";
+import { calculateExtendedCents, calculateSubtotalCents, type PricedLine } from "./document-totals";
 import { sumCents } from "./money";
+
+export interface CostedLine extends PricedLine {
+  unitCostCents: number;
+}
 
 export interface DocumentMargin {
   costCents: number;
@@ -22,13 +22,13 @@ export function calculateMarginPercent(priceCents: number, costCents: number): n
 
 /** The margin of a quote or invoice, after its discount and before tax. */
 export function calculateDocumentMargin(document: {
-  lineItems: readonly (PricedLine & { unitCostCents?: number })[];
+  lineItems: readonly CostedLine[];
   discountCents: number;
 }): DocumentMargin {
   const { lineItems, discountCents } = document;
   const priceCents = Math.max(calculateSubtotalCents(lineItems) - discountCents, 0);
   const costCents = sumCents(
-    lineItems.map((line) => calculateExtendedCents(line, line.unitCostCents ?? 0)),
+    lineItems.map((line) => calculateExtendedCents(line, line.unitCostCents)),
   );
   return {
     costCents,

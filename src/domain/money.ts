@@ -35,6 +35,11 @@ export function formatMoneyInput(cents: number): string {
   return new Big(cents).div(CENTS_PER_DOLLAR).toFixed(2);
 }
 
+/** Like `formatMoneyInput`, but leaves the input blank when `cents` is 0 or undefined. */
+export function formatOptionalMoneyInput(cents: number | undefined): string {
+  return cents ? formatMoneyInput(cents) : "";
+}
+
 /** Multiplies `cents` by the decimal `factor` and rounds the product once. */
 export function multiplyCents(cents: number, factor: string | number): number {
   return roundToInteger(new Big(factor).times(cents));

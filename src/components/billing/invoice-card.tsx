@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Badge } from "@/components/shared/badge";
+import { RecordCard } from "@/components/shared/record-card";
+import type { InvoiceListItem } from "@/database/repositories/invoice-queries";
+import { formatShortDate } from "@/domain/date-format";
+import type { LocalDate } from "@/domain/dates";
+import { isOpenStatus } from "@/domain/invoice-balance";
+import { formatMoney } from "@/domain/money";
+
+import { formatDueDate, getInvoiceBadge } from "./invoice-presentation";
+
+interface InvoiceCardProps {
+  invoice: InvoiceListItem;
+  today: LocalDate;
+  /** False titles the card with its number, for a screen that already names the client. */
+  showsClient?: boolean;
+}
+
+/** Shows the balance of an open invoice, and the total of any other. */
+export function InvoiceCard({ invoice, today, showsClient = true }: InvoiceCardProps) {
+  const navigation = useNavigation();
+  const { number = "No number", billTo, issuedAt, dueAt, totalCents } = invoice.data;
+  const isOpen = isOpenStatus(invoice.status);
+  const badge = getInvoiceBadge(invoice, today);
+  const clientName = showsClient ? billTo?.name : undefined;
+  const dateText = isOpen ? formatDueDate(dueAt, today) : formatShortDate(issuedAt, today);
+
+  return (
+    <RecordCard
+      tone={badge.tone}
+      title={clientName ?? number}
+      subtitle={`${clientName ? number : "Invoice"} · ${dateText}`}
+      value={formatMoney(isOpen ? invoice.balanceCents : totalCents)}
+      badge={<Badge {...badge} />}
+      unsynced={invoice.syncState !== "synced"}
+      onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { IconName } from "@/components/shared/icon";
+import { formatShortDate } from "@/domain/date-format";
+import { countDaysBetween, type LocalDate } from "@/domain/dates";
+import type { InvoiceData, PaymentMethod } from "@/domain/entities";
+import { countDaysLate, type InvoiceStatus } from "@/domain/invoice-balance";
+import { INVOICE_STATUS_LABELS } from "@/domain/invoices";
+import type { Tone } from "@/theme/colors";
+import { formatCount } from "@/utils/text";
+
+const STATUS_TONES: Record<InvoiceStatus, Tone> = {
+  draft: "neutral",
+  sent: "info",
+  partial: "warning",
+  paid: "success",
+  void: "neutral",
+};
+
+export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
+  cash: "payments",
+  check: "edit-note",
+  card: "credit-card",
+  link: "link",
+  other: "account-balance",
+};
+
+/** The status badge of an invoice. Being late takes precedence over "Sent" and "Partial". */
+export function getInvoiceBadge(
+  { status, data }: { status: InvoiceStatus; data: InvoiceData },
+  today: LocalDate,
+): { label: string; tone: Tone } {
+  const daysLate = countDaysLate({ status, dueAt: data.dueAt }, today);
+  if (daysLate === 0) return { label: INVOICE_STATUS_LABELS[status], tone: STATUS_TONES[status] };
+  return { label: `${formatCount(daysLate, "day")} late`, tone: "danger" };
+}
+
+/** "due today", "due tomorrow" or "due Feb 4" */
+export function formatDueDate(dueAt: LocalDate, today: LocalDate): string {
+  const daysUntilDue = countDaysBetween(today, dueAt);
+  if (daysUntilDue === 0) return "due today";
+  return daysUntilDue === 1 ? "due tomorrow" : `due ${formatShortDate(dueAt, today)}`;
+}

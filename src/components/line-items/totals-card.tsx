@@ -1,0 +1,24 @@
+import { Card } from "@/components/shared/card";
+import { KeyValueRow } from "@/components/shared/key-value-row";
+import type { DocumentTotals } from "@/domain/document-totals";
+import type { DocumentContent } from "@/domain/entities";
+import { formatTaxLabel } from "@/domain/line-items";
+import { formatMoney } from "@/domain/money";
+
+interface TotalsCardProps {
+  document: DocumentTotals &
+    Pick<DocumentContent, "lineItems" | "discountCents" | "taxRate" | "taxExempt">;
+}
+
+export function TotalsCard({ document }: TotalsCardProps) {
+  return (
+    <Card>
+      <KeyValueRow label="Subtotal" value={formatMoney(document.subtotalCents)} />
+      {document.discountCents > 0 && (
+        <KeyValueRow label="Discount" value={formatMoney(-document.discountCents)} />
+      )}
+      <KeyValueRow label={formatTaxLabel(document)} value={formatMoney(document.taxCents)} />
+      <KeyValueRow label="Total" value={formatMoney(document.totalCents)} emphasized />
+    </Card>
+  );
+}

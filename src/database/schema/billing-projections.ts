@@ -1,0 +1,52 @@
+import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import type { InvoiceStatus } from "@/domain/invoice-balance";
+
+/** One short row per invoice, with its derived status and balance. */
+export const invoiceSummaries = sqliteTable(
+  "invoice_summaries",
+  {
+    invoiceId: text("invoice_id").primaryKey(),
+    clientId: text("client_id").notNull(),
+    jobId: text("job_id"),
+    status: text("status").$type<InvoiceStatus>().notNull(),
+    isOpen: integer("is_open", { mode: "boolean" }).notNull(),
+    dueAt: text("due_at").notNull(),
+    balanceCents: integer("balance_cents").notNull(),
+    /** Orders by issue date, then by creation time. */
+    sortKey: text("sort_key").notNull(),
+    searchText: text("search_text").notNull(),
+  },
+  (table) => [
+    // Covers the aging sums, and orders the open and overdue lists.
+    index("invoice_summaries_by_due_date").on(
+      table.isOpen,
+      table.dueAt,
+      table.sortKey,
+      table.balanceCents,
+    ),
+    index("invoice_summaries_by_sort_key").on(table.sortKey),
+    index("invoice_summaries_by_status").on(table.status, table.sortKey),
+    index("invoice_summaries_by_client").on(table.clientId, table.sortKey),
+    index("invoice_summaries_by_job").on(table.jobId, table.sortKey),
+  ],
+);
+
+/** One row per payment, split into revenue and tax collected. */
+export const revenueEntries = sqliteTable(
+  "revenue_entries",
+  {
+    invoiceId: text("invoice_id").notNull(),
+    paymentId: text("payment_id").notNull(),
+    clientId: text("client_id").notNull(),
+    /** The date of the payment. */
+    date: text("date").notNull(),
+    revenueCents: integer("revenue_cents").notNull(),
+    taxCents: integer("tax_cents").notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.invoiceId, table.paymentId] }),
+    index("revenue_entries_by_client").on(table.clientId, table.revenueCents),
+    index("revenue_entries_by_date").on(table.date, table.revenueCents, table.taxCents),
+  ],
+);

@@ -1,0 +1,67 @@
+import type { UseMutationResult } from "@tanstack/react-query";
+
+import {
+  assignInvoiceNumbers,
+  deleteDraftInvoice,
+  markInvoiceSent,
+  restoreInvoice,
+  revertInvoiceToDraft,
+  saveInvoice,
+  voidInvoice,
+} from "@/database/repositories/invoices";
+import { correctPayment, recordPayment } from "@/database/repositories/payments";
+import type { Invoice, Payment } from "@/domain/entities";
+import type { InvoiceInput, PaymentInput } from "@/domain/invoices";
+import { useLocalMutation } from "@/hooks/database/use-local-mutation";
+import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
+
+/** A mutation whose input is an invoice id. */
+type InvoiceMutation = UseMutationResult<void, Error, string>;
+
+export function useSaveInvoice(
+  invoiceId?: string,
+): UseMutationResult<Invoice, Error, InvoiceInput> {
+  return useLocalMutation((tx, input: InvoiceInput) => saveInvoice(tx, input, invoiceId));
+}
+
+export function useAssignInvoiceNumbers(): UseMutationResult<void, Error, void> {
+  return useLocalMutation(assignInvoiceNumbers);
+}
+
+export function useMarkInvoiceSent(): InvoiceMutation {
+  return useUndoableMutation({
+    action: markInvoiceSent,
+    undoAction: revertInvoiceToDraft,
+    getMessage: () => "Invoice marked as sent",
+  });
+}
+
+export function useVoidInvoice(): InvoiceMutation {
+  return useUndoableMutation({
+    action: voidInvoice,
+    undoAction: restoreInvoice,
+    getMessage: () => "Invoice voided",
+  });
+}
+
+export function useDeleteDraftInvoice(): InvoiceMutation {
+  return useUndoableMutation({
+    action: deleteDraftInvoice,
+    undoAction: restoreInvoice,
+    getMessage: () => "Draft deleted",
+  });
+}
+
+export function useRestoreInvoice(): InvoiceMutation {
+  return useLocalMutation(restoreInvoice);
+}
+
+/** Corrects the payment `paymentId`, or records a new one when it is undefined. */
+export function useSavePayment(
+  invoiceId: string,
+  paymentId?: string,
+): UseMutationResult<Payment, Error, PaymentInput> {
+  return useLocalMutation((tx, input: PaymentInput) =>
+    paymentId ? correctPayment(tx, paymentId, input) : recordPayment(tx, invoiceId, input),
+  );
+}
