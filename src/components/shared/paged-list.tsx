@@ -32,12 +32,13 @@ interface PagedListProps<Item> {
   grouped?: boolean;
 }
 
-function getDefaultKey(item: object, index: number): string {
-  return String("id" in item ? item.id : index);
+function getDefaultKey(item: unknown, index: number): string {
+  const hasId = typeof item === "object" && item !== null && "id" in item;
+  return String(hasId ? item.id : index);
 }
 
 /** A virtualized list with its loading, empty and error states. Its Screen or Sheet must not scroll. */
-export function PagedList<Item extends object>({
+export function PagedList<Item>({
   query,
   renderItem,
   keyExtractor = getDefaultKey,

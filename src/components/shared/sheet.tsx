@@ -1,5 +1,5 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
-import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import { NavigationContext, NavigationRouteContext, useIsFocused } from "@react-navigation/native";
 import {
   createContext,
   useCallback,
@@ -54,8 +54,10 @@ export function useIsInsideSheet(): boolean {
 }
 
 export function Sheet({ visible, ...props }: SheetProps) {
+  // Sheets are drawn above the navigator, so one would also cover a screen pushed over its owner.
+  const isFocused = useIsFocused();
   // After it unmounts, BottomSheetModal animates out with the content of its last render.
-  return visible ? <OpenSheet {...props} /> : null;
+  return visible && isFocused ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({

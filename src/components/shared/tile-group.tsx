@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { layout, radius, spacing } from "@/theme/metrics";
+import { radius, spacing } from "@/theme/metrics";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 import { useTheme } from "@/theme/use-theme";
 
@@ -13,7 +13,7 @@ export interface TileOption<Value> extends ChoiceOption<Value> {
   icon: IconName;
 }
 
-/** Up to four options with icons, such as payment methods. */
+/** Up to five options with icons, such as payment methods. */
 export function TileGroup<Value>({
   accessibilityLabel,
   options,
@@ -57,10 +57,10 @@ export function TileGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: layout.cardGap },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 64,
+    flexBasis: 52,
     minHeight: 68,
     alignItems: "center",
     justifyContent: "center",
