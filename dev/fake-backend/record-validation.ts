@@ -1,0 +1,32 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { z } from "zod";
+
+import type { SyncRecord } from "@/domain/records";
+
+const OPENAPI_PATH = path.join(__dirname, "../../server/openapi.json");
+
+/** Built from the server's OpenAPI file, so a new entity or field needs no change here. */
+function loadRecordSchema(): z.ZodType<SyncRecord> {
+  // zod resolves references only under $defs.
+  const json = readFileSync(OPENAPI_PATH, "utf8").replaceAll("#/components/schemas/", "#/$defs/");
+  const { schemas } = JSON.parse(json).components;
+  return z.fromJSONSchema({ ...schemas.SyncRecord, $defs: schemas }) as z.ZodType<SyncRecord>;
+}
+
+/** PostgreSQL's JSONB cannot store U+0000. */
+function containsNullCharacter(value: unknown): boolean {
+  return typeof value === "string"
+    ? value.includes("\0")
+    : Object.values(value ?? {}).some(containsNullCharacter);
+}
+
+const recordSchema = loadRecordSchema().refine(
+  (record) => !containsNullCharacter(record),
+  "data must not contain the character U+0000",
+);
+
+export function parseRecord(candidate: unknown): z.ZodSafeParseResult<SyncRecord> {
+  return recordSchema.safeParse(candidate);
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+
+import { Router } from "express";
+import { z } from "zod";
+
+import type { PullResponse, PushResponse, RejectedRecord } from "@/api/api-types";
+import { MAX_PUSH_RECORD_COUNT } from "@/api/sync-api";
+import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/record-versions";
+import type { SyncRecord } from "@/domain/records";
+
+import { authenticateRequest } from "./auth";
+import { HttpError } from "./http-error";
+import { parseRecord } from "./record-validation";
+import type { Account, BackendState } from "./state";
+
+const MAX_PAGE_SIZE = 5000;
+
+const pushRequestSchema = z.object({
+  records: z.array(z.looseObject({ id: z.string(), revision: z.string() })),
+});
+
+const pullQuerySchema = z.object({
+  since: z.string().optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
+});
+
+export function createSyncRouter(state: BackendState): Router {
+  const router = Router();
+
+  router.post("/sync/push", (request, response) => {
+    const { account } = authenticateRequest(state, request);
+    const { records } = pushRequestSchema.parse(request.body);
+    if (records.length > MAX_PUSH_RECORD_COUNT) {
+      const message = `records must have at most ${MAX_PUSH_RECORD_COUNT} items`;
+      throw new HttpError(413, "payload_too_large", message);
+    }
+    const rejectedRecords: RejectedRecord[] = [];
+    for (const candidate of records) {
+      const result = parseRecord(candidate);
+      if (result.success) {
+        mergeRecord(account, result.data);
+      } else {
+        const { id, revision } = candidate;
+        rejectedRecords.push({ id, revision, error: z.prettifyError(result.error) });
+      }
+    }
+    account.writeTokens.push(randomUUID());
+    response.json({ rejectedRecords } satisfies PushResponse);
+  });
+
+  router.get("/sync/pull", (request, response) => {
+    const { account } = authenticateRequest(state, request);
+    const { since, limit } = pullQuerySchema.parse(request.query);
+    response.json(readPage(account, since === undefined ? 0 : parseCursor(account, since), limit));
+  });
+
+  return router;
+}
+
+function mergeRecord(account: Account, pushed: SyncRecord): void {
+  const stored = account.records.get(pushed.id)?.record;
+  if (!stored) {
+    appendRecord(account, pushed);
+    return;
+  }
+  const [older, newer] = isNewerVersion(pushed, stored) ? [stored, pushed] : [pushed, stored];
+  const isNewConflict = isConflicting(older, newer) && !account.records.has(older.revision);
+  if (isNewConflict) {
+    appendRecord(account, createConflictRecord(older));
+  }
+  if (isNewConflict || newer === pushed) {
+    appendRecord(account, newer);
+  }
+}
+
+function appendRecord(account: Account, record: SyncRecord): void {
+  account.lastSequence += 1;
+  // Deleting first moves the entry to the end of the map's iteration order.
+  account.records.delete(record.id);
+  account.records.set(record.id, { record, sequence: account.lastSequence });
+}
+
+function parseCursor(account: Account, cursor: string): number {
+  const [sequence, writeToken] = cursor.split(":");
+  if (!account.writeTokens.includes(writeToken)) {
+    throw new HttpError(409, "cursor_invalid", "since is not a cursor of this account");
+  }
+  return Number(sequence);
+}
+
+function readPage(account: Account, afterSequence: number, limit: number): PullResponse {
+  const remaining = [...account.records.values()].filter(
+    ({ sequence }) => sequence > afterSequence,
+  );
+  const entries = remaining.slice(0, limit);
+  return {
+    records: entries.map(({ record }) => record),
+    cursor: `${entries.at(-1)?.sequence ?? afterSequence}:${account.writeTokens.at(-1)}`,
+    hasMore: remaining.length > limit,
+  };
+}

@@ -1,0 +1,61 @@
+import { type AxiosAdapter, type AxiosRequestConfig, create, isAxiosError } from "axios";
+
+import { ApiError, ConnectionError } from "./api-error";
+import type { ErrorBody } from "./api-types";
+
+/** The version of the record schemas that this build knows. The server refuses older ones. */
+export const SCHEMA_VERSION = 1;
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  httpAdapter?: AxiosAdapter;
+  /** Aborts every running and later request of the client. */
+  signal?: AbortSignal;
+}
+
+export interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  "method" | "url" | "params" | "data" | "timeout"
+> {
+  sessionToken?: string;
+}
+
+export interface ApiClient {
+  /** Resolves to the response body; rejects with an `ApiError` or a `ConnectionError`. */
+  sendRequest<Body>(request: ApiRequest): Promise<Body>;
+}
+
+export function createApiClient({ baseUrl, httpAdapter, signal }: ApiClientOptions): ApiClient {
+  const httpClient = create({
+    baseURL: baseUrl,
+    adapter: httpAdapter,
+    timeout: DEFAULT_TIMEOUT_MS,
+    headers: { "X-Schema-Version": SCHEMA_VERSION },
+  });
+
+  return {
+    async sendRequest<Body>({ sessionToken, ...config }: ApiRequest) {
+      const headers = sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
+      try {
+        const response = await httpClient.request<Body>({ ...config, headers, signal });
+        return response.data;
+      } catch (error) {
+        throw convertError(error);
+      }
+    },
+  };
+}
+
+function convertError(error: unknown): unknown {
+  if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
+    return error;
+  }
+  // A body that was cut off leaves a response with a success status on the error.
+  if (!error.response || error.response.status < 400) {
+    return new ConnectionError(error.message);
+  }
+  const { status, data } = error.response;
+  return new ApiError(status, data?.code, data?.message ?? error.message);
+}

@@ -1,0 +1,15 @@
+import type { components } from "./schema";
+
+type Schemas = components["schemas"];
+
+export type Credentials = Schemas["Credentials"];
+export type SessionTokens = Schemas["SessionTokens"];
+export type ErrorBody = Schemas["ErrorBody"];
+export type ErrorCode = Schemas["ErrorCode"];
+export type PushResponse = Schemas["PushResponse"];
+export type PullResponse = Schemas["PullResponse"];
+export type RejectedRecord = Schemas["RejectedRecord"];
+export type NumberKind = Schemas["NumberKind"];
+export type NumberBlock = Schemas["NumberBlock"];
+export type NextNumbers = Schemas["NextNumbers"];
+export type SetNextNumberRequest = Schemas["SetNextNumberRequest"];

@@ -1,0 +1,24 @@
+import { Card } from "@/components/shared/card";
+import { KeyValueRow } from "@/components/shared/key-value-row";
+import { Section } from "@/components/shared/section";
+import { Text } from "@/components/shared/text";
+import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
+
+export function ReservedNumbersSection() {
+  const { data: invoiceNumbers } = useReservedNumbers("invoice");
+
+  if (!invoiceNumbers) {
+    return null;
+  }
+  return (
+    <Section title="For working offline">
+      <Card>
+        <KeyValueRow label="Invoice numbers" value={`${invoiceNumbers.remainingCount} left`} />
+      </Card>
+      <Text variant="caption" color="muted">
+        Each device keeps its own numbers, so no two invoices share one. They top up whenever you
+        sync.
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import { isConnectionError } from "@/api/api-error";
+import type { IconName } from "@/components/shared/icon";
+import type { UnsyncedCounts } from "@/database/repositories/sync-queue";
+import { formatDecimal } from "@/domain/decimal";
+import type { SchedulerState } from "@/sync/sync-scheduler";
+import type { Tone } from "@/theme/colors";
+
+export interface SyncSummary {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+export function formatChangeCount(count: number): string {
+  return count === 1 ? "1 change" : `${formatDecimal(count)} changes`;
+}
+
+function summarizeQueue({ pending, rejected }: UnsyncedCounts): SyncSummary {
+  if (rejected > 0) {
+    return {
+      icon: "sync-problem",
+      tone: "danger",
+      title: `${formatChangeCount(rejected)} not backed up`,
+      message: "Everything else syncs as usual. The list below says what to fix.",
+    };
+  }
+  if (pending > 0) {
+    return {
+      icon: "cloud-upload",
+      tone: "info",
+      title: `${formatChangeCount(pending)} waiting`,
+      message: "Your latest work will be backed up in a moment.",
+    };
+  }
+  return {
+    icon: "cloud-done",
+    tone: "success",
+    title: "Up to date",
+    message: "Your work is backed up and ready on your other devices.",
+  };
+}
+
+export function summarizeSync(
+  { phase, error }: SchedulerState,
+  counts: UnsyncedCounts,
+): SyncSummary {
+  switch (phase) {
+    case "idle":
+      return summarizeQueue(counts);
+    case "syncing":
+      return {
+        icon: "cloud-sync",
+        tone: "info",
+        title: "Syncing",
+        message: "You can keep working while your changes are sent and received.",
+      };
+    case "offline":
+      return {
+        icon: "cloud-off",
+        tone: "warning",
+        title: "Offline",
+        message: "Your work saves on this phone and syncs when you're back online.",
+      };
+    case "failed":
+      return {
+        icon: "sync-problem",
+        tone: "warning",
+        title: isConnectionError(error) ? "Can't reach Jackstand" : "Sync didn't finish",
+        message: "Your work is saved on this phone. We'll keep trying.",
+      };
+    case "sessionExpired":
+      return {
+        icon: "sync-lock",
+        tone: "danger",
+        title: "Sign in again to sync",
+        message: "Your work is saved on this phone and syncs once you sign in.",
+      };
+    case "updateRequired":
+      return {
+        icon: "system-update",
+        tone: "danger",
+        title: "Update Jackstand to sync",
+        message: "Your work is saved on this phone. Get the update from your app store.",
+      };
+  }
+}

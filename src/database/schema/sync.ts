@@ -1,0 +1,20 @@
+import { integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+/** How far this device has pulled. Holds at most one row. */
+export const syncCheckpoint = sqliteTable("sync_checkpoint", {
+  id: integer("id").primaryKey(),
+  cursor: text("cursor"),
+  /** When a pull last reached the end; null until the first sync completes. */
+  lastSyncedAt: text("last_synced_at"),
+});
+
+/** The unused part of each range of document numbers that the server reserved for this device. */
+export const numberBlocks = sqliteTable(
+  "number_blocks",
+  {
+    kind: text("kind", { enum: ["invoice", "quote"] }).notNull(),
+    nextNumber: integer("next_number").notNull(),
+    lastNumber: integer("last_number").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.lastNumber] })],
+);

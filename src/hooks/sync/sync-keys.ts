@@ -1,0 +1,5 @@
+export const syncKeys = {
+  lastSyncedAt: ["sync", "lastSyncedAt"],
+  unsyncedCounts: ["sync", "unsyncedCounts"],
+  rejectedRecords: ["sync", "rejectedRecords"],
+} as const;

@@ -1,0 +1,21 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { countUnsyncedRecords, type UnsyncedCounts } from "@/database/repositories/sync-queue";
+import { syncedTables } from "@/database/schema/synced-tables";
+import { useLocalQuery } from "@/hooks/database/use-local-query";
+
+import { syncKeys } from "./sync-keys";
+
+export function useUnsyncedCountsByState(): UseQueryResult<UnsyncedCounts> {
+  return useLocalQuery({
+    queryKey: syncKeys.unsyncedCounts,
+    tables: Object.values(syncedTables),
+    queryFn: countUnsyncedRecords,
+  });
+}
+
+/** The number of records whose latest version exists only on this device. */
+export function useUnsyncedCount(): number {
+  const { data: counts } = useUnsyncedCountsByState();
+  return counts ? counts.pending + counts.rejected : 0;
+}

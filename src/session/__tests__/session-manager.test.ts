@@ -1,0 +1,186 @@
+import { randomUUID } from "node:crypto";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { QueryClient } from "@tanstack/react-query";
+
+import { revokeSession } from "@/api/auth-api";
+import { createRecord, findRecord } from "@/database/records";
+import { markRecordRejected } from "@/database/repositories/sync-queue";
+import { addNumberBlock, getReservedNumbers } from "@/sync/number-blocks";
+import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
+import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
+import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
+import { buildClient } from "@test/builders/clients";
+import { openNodeSqlite } from "@test/node-sqlite";
+import { buildCredentials } from "@test/api-account";
+
+import type { SessionAdapters } from "../active-session";
+import { SessionManager } from "../session-manager";
+
+const credentials = buildCredentials();
+
+let backend: FakeBackend;
+let databaseDirectory: string;
+let network: StandInNetwork;
+let adapters: SessionAdapters;
+let queryClient: QueryClient;
+let manager: SessionManager;
+
+beforeEach(async () => {
+  backend = await startFakeBackend();
+  databaseDirectory = mkdtempSync(path.join(tmpdir(), "jackstand-"));
+  network = createStandInNetwork();
+  network.setOnline(false);
+  adapters = {
+    createId: randomUUID,
+    deviceName: "Test phone",
+    network,
+    openDatabase: async (accountId) => openNodeSqlite(path.join(databaseDirectory, accountId)),
+    secureStore: createStandInSecureStore(),
+    server: { baseUrl: backend.url },
+  };
+  queryClient = new QueryClient();
+  manager = new SessionManager(adapters, queryClient);
+  await manager.register(credentials);
+});
+
+afterEach(async () => {
+  await manager.closeSession();
+  await backend.close();
+  rmSync(databaseDirectory, { recursive: true });
+});
+
+function getSession() {
+  const state = manager.store.getState();
+  if (state.status !== "signedIn") {
+    throw new Error(`Expected status "signedIn", got "${state.status}"`);
+  }
+  return state;
+}
+
+function addClient() {
+  return getSession().database.write((tx) => createRecord(tx, "client", buildClient()));
+}
+
+function findClient(id: string) {
+  return findRecord(getSession().database.reader, "client", id);
+}
+
+async function syncOnline() {
+  network.setOnline(true);
+  await getSession().syncScheduler.requestSync();
+}
+
+async function relaunchApp() {
+  await manager.closeSession();
+  manager = new SessionManager(adapters, queryClient);
+  await manager.restoreSession();
+}
+
+describe("launch", () => {
+  it("opens the stored session while the server is unavailable", async () => {
+    const { id } = await addClient();
+    backend.switches.isUnavailable = true;
+
+    await relaunchApp();
+
+    expect(await findClient(id)).toMatchObject({ syncState: "pending" });
+  });
+
+  it("sends a rejected record again", async () => {
+    const client = await addClient();
+    await getSession().database.write((tx) =>
+      markRecordRejected(tx, { entity: "client", ...client }, "Unknown field"),
+    );
+
+    await relaunchApp();
+    await syncOnline();
+
+    expect(await findClient(client.id)).toMatchObject({ syncState: "synced" });
+  });
+
+  it("can be repeated after the database failed to open", async () => {
+    jest.spyOn(adapters, "openDatabase").mockRejectedValueOnce(new Error("Disk full"));
+    await relaunchApp();
+    expect(manager.store.getState().status).toBe("failed");
+
+    await manager.restoreSession();
+
+    expect(getSession().email).toBe(credentials.email);
+  });
+});
+
+describe("sign-out", () => {
+  it("stays signed out on the next launch", async () => {
+    await manager.signOut();
+
+    await relaunchApp();
+
+    expect(manager.store.getState().status).toBe("signedOut");
+  });
+
+  it("does not wait for a stalled server", async () => {
+    backend.switches.delayMs = 600_000;
+    network.setOnline(true);
+
+    await manager.signOut();
+
+    expect(manager.store.getState().status).toBe("signedOut");
+  });
+
+  it("keeps unsynced work for the next sign-in", async () => {
+    const { id } = await addClient();
+
+    await manager.signOut();
+    await manager.signIn(credentials);
+
+    expect(await findClient(id)).toMatchObject({ syncState: "pending" });
+  });
+});
+
+describe("sign-in", () => {
+  it("discards the reserved numbers", async () => {
+    await getSession().database.write((tx) =>
+      addNumberBlock(tx, "invoice", { firstNumber: 1, lastNumber: 20 }),
+    );
+    await manager.signOut();
+
+    await manager.signIn(credentials);
+
+    const reserved = await getReservedNumbers(getSession().database.reader, "invoice");
+    expect(reserved.remainingCount).toBe(0);
+  });
+
+  it("shows a second account nothing of the first", async () => {
+    const client = await addClient();
+    queryClient.setQueryData(["clients"], [client]);
+
+    await manager.register(buildCredentials());
+
+    expect(await findClient(client.id)).toBeUndefined();
+    expect(queryClient.getQueryData(["clients"])).toBeUndefined();
+  });
+});
+
+describe("expired session", () => {
+  let clientId: string;
+  beforeEach(async () => {
+    ({ id: clientId } = await addClient());
+    await revokeSession(getSession().apiClient);
+    await syncOnline();
+  });
+
+  it("stays open with its queue", async () => {
+    expect(getSession().syncScheduler.store.getState().phase).toBe("sessionExpired");
+    expect(await findClient(clientId)).toMatchObject({ syncState: "pending" });
+  });
+
+  it("resumes sync after signing in again", async () => {
+    await manager.signIn(credentials);
+    await syncOnline();
+
+    expect(await findClient(clientId)).toMatchObject({ syncState: "synced" });
+  });
+});

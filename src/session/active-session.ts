@@ -1,0 +1,62 @@
+import type { Adapters } from "@/adapters/adapters";
+import { type ApiClient, createApiClient } from "@/api/api-client";
+import type { SessionTokens } from "@/api/api-types";
+import { createAuthenticatedClient } from "@/api/authenticated-client";
+import type { Database } from "@/database/database";
+import { startSync } from "@/sync/start-sync";
+import type { SyncScheduler } from "@/sync/sync-scheduler";
+
+import { saveStoredSession, type StoredSession } from "./stored-session";
+
+export type SessionAdapters = Pick<
+  Adapters,
+  "createId" | "deviceName" | "network" | "openDatabase" | "secureStore" | "server"
+>;
+
+/** Everything that belongs to one signed-in account. No part is reused for another account. */
+export interface ActiveSession {
+  accountId: string;
+  email: string;
+  database: Database;
+  apiClient: ApiClient;
+  syncScheduler: SyncScheduler;
+  getTokens(): SessionTokens;
+  /** Aborts running requests and resolves once sync has stopped. The database stays open. */
+  disconnect(): Promise<void>;
+}
+
+export function activateSession(
+  adapters: SessionAdapters,
+  { email, ...initialTokens }: StoredSession,
+  database: Database,
+): ActiveSession {
+  let tokens: SessionTokens = initialTokens;
+  const getTokens = () => tokens;
+  const abortController = new AbortController();
+
+  const apiClient = createAuthenticatedClient(
+    createApiClient({ ...adapters.server, signal: abortController.signal }),
+    {
+      getTokens,
+      async saveTokens(refreshedTokens) {
+        // Stored before use: using a refresh token invalidates its predecessor.
+        await saveStoredSession(adapters.secureStore, { email, ...refreshedTokens });
+        tokens = refreshedTokens;
+      },
+    },
+  );
+  const sync = startSync({ database, apiClient }, adapters.network);
+
+  return {
+    accountId: tokens.accountId,
+    email,
+    database,
+    apiClient,
+    syncScheduler: sync.scheduler,
+    getTokens,
+    disconnect() {
+      abortController.abort();
+      return sync.stop();
+    },
+  };
+}

@@ -1,0 +1,151 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { Mutex } from "async-mutex";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { createApiClient } from "@/api/api-client";
+import type { SessionTokens } from "@/api/api-types";
+import { createSession, registerAccount, revokeSession } from "@/api/auth-api";
+import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { type Database, initializeDatabase } from "@/database/database";
+import { discardNumberBlocks } from "@/sync/number-blocks";
+
+import { activateSession, type ActiveSession, type SessionAdapters } from "./active-session";
+import {
+  deleteStoredSession,
+  loadStoredSession,
+  saveStoredSession,
+  type StoredSession,
+} from "./stored-session";
+
+export interface SignInInput {
+  email: string;
+  password: string;
+}
+
+export type SessionState =
+  | { status: "loading" }
+  | { status: "signedOut" }
+  | { status: "failed"; error: unknown; retry: () => Promise<void> }
+  | ({ status: "signedIn" } & ActiveSession);
+
+/** Owns the signed-in account's database, API client and sync. Transitions run one at a time. */
+export class SessionManager {
+  readonly store: StoreApi<SessionState> = createStore<SessionState>(() => ({ status: "loading" }));
+
+  private readonly adapters: SessionAdapters;
+  private readonly queryClient: QueryClient;
+  private readonly transitionMutex = new Mutex();
+
+  constructor(adapters: SessionAdapters, queryClient: QueryClient) {
+    this.adapters = adapters;
+    this.queryClient = queryClient;
+  }
+
+  /** Opens the stored session, if any, without waiting for the server. */
+  restoreSession(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      await this.replaceState({ status: "loading" });
+      try {
+        const storedSession = await loadStoredSession(this.adapters.secureStore);
+        if (storedSession) {
+          await this.enterSession(storedSession, await this.openDatabase(storedSession.accountId));
+        } else {
+          await this.replaceState({ status: "signedOut" });
+        }
+      } catch (error) {
+        await this.replaceState({ status: "failed", error, retry: () => this.restoreSession() });
+      }
+    });
+  }
+
+  /** Releases the database and stops sync. The stored session stays for the next launch. */
+  closeSession(): Promise<void> {
+    return this.transitionMutex.runExclusive(() => this.replaceState({ status: "loading" }));
+  }
+
+  signIn(input: SignInInput): Promise<void> {
+    return this.startSession(createSession, input);
+  }
+
+  register(input: SignInInput): Promise<void> {
+    return this.startSession(registerAccount, input);
+  }
+
+  /** Works offline. The database file stays, so unsynced work is sent after the next sign-in. */
+  signOut(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.getActiveSession();
+      await deleteStoredSession(this.adapters.secureStore);
+      await this.replaceState({ status: "signedOut" });
+      if (session) {
+        void this.revokeTokens(session.getTokens());
+      }
+    });
+  }
+
+  private async startSession(
+    requestTokens: typeof createSession,
+    { email, password }: SignInInput,
+  ): Promise<void> {
+    const { deviceName, secureStore, server } = this.adapters;
+    const tokens = await requestTokens(createApiClient(server), { email, password, deviceName });
+    const storedSession = { email, ...tokens };
+
+    await this.transitionMutex.runExclusive(async () => {
+      const session = this.getActiveSession();
+      const isSameAccount = session?.accountId === tokens.accountId;
+      const database = isSameAccount ? session.database : await this.openDatabase(tokens.accountId);
+      try {
+        // The file may come from a backup, whose numbers have been used since.
+        await database.write(discardNumberBlocks);
+        await saveStoredSession(secureStore, storedSession);
+      } catch (error) {
+        if (!isSameAccount) {
+          await database.close();
+        }
+        throw error;
+      }
+      await this.enterSession(storedSession, database);
+    });
+  }
+
+  private enterSession(storedSession: StoredSession, database: Database): Promise<void> {
+    const session = activateSession(this.adapters, storedSession, database);
+    return this.replaceState({ status: "signedIn", ...session });
+  }
+
+  /** Publishes `nextState`, and releases what the previous session holds and it does not reuse. */
+  private async replaceState(nextState: SessionState): Promise<void> {
+    const previous = this.getActiveSession();
+    const nextDatabase = nextState.status === "signedIn" ? nextState.database : undefined;
+    const isLeavingAccount = previous !== undefined && previous.database !== nextDatabase;
+
+    await previous?.disconnect();
+    if (isLeavingAccount) {
+      this.queryClient.clear();
+    }
+    this.store.setState(nextState, true);
+    if (isLeavingAccount) {
+      await previous.database.close();
+    }
+  }
+
+  private getActiveSession(): ActiveSession | undefined {
+    const state = this.store.getState();
+    return state.status === "signedIn" ? state : undefined;
+  }
+
+  private async openDatabase(accountId: string): Promise<Database> {
+    const connection = await this.adapters.openDatabase(accountId);
+    return initializeDatabase(connection, { createId: this.adapters.createId });
+  }
+
+  private async revokeTokens(tokens: SessionTokens): Promise<void> {
+    const client = createApiClient(this.adapters.server);
+    try {
+      await revokeSession(createAuthenticatedClient(client, createMemoryTokenStorage(tokens)));
+    } catch {
+      // The device no longer holds the tokens, so nothing can use the session that stays open.
+    }
+  }
+}

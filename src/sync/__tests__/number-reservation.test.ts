@@ -1,0 +1,61 @@
+import { getNextNumbers } from "@/api/numbers-api";
+import { saveRecord } from "@/database/records";
+import { deriveRecordId } from "@/domain/record-ids";
+import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
+import { buildBusinessSettings } from "@test/builders/settings";
+import { registerApiAccount } from "@test/api-account";
+import { openTestDatabase } from "@test/test-database";
+
+import { addNumberBlock, getReservedNumbers } from "../number-blocks";
+import { changeNextNumber, refillNumberBlocks } from "../number-reservation";
+import type { SyncContext } from "../sync-context";
+
+let backend: FakeBackend;
+let device: SyncContext;
+
+beforeAll(async () => {
+  backend = await startFakeBackend();
+});
+afterAll(() => backend.close());
+beforeEach(async () => {
+  const { apiClient } = await registerApiAccount(backend.url);
+  device = { apiClient, database: await openTestDatabase() };
+});
+
+it("reserves nothing before set-up", async () => {
+  await refillNumberBlocks(device);
+
+  expect(await getNextNumbers(device.apiClient)).toEqual({
+    nextInvoiceNumber: 1,
+    nextQuoteNumber: 1,
+  });
+});
+
+it.each([
+  [19, 39],
+  [20, 20],
+])("refills %d remaining numbers to %d", async (remainingCount, expectedCount) => {
+  await device.database.write(async (tx) => {
+    await saveRecord(
+      tx,
+      "businessSettings",
+      deriveRecordId("businessSettings"),
+      buildBusinessSettings(),
+    );
+    await addNumberBlock(tx, "invoice", { firstNumber: 101, lastNumber: 100 + remainingCount });
+  });
+
+  await refillNumberBlocks(device);
+
+  const reserved = await getReservedNumbers(device.database.reader, "invoice");
+  expect(reserved.remainingCount).toBe(expectedCount);
+});
+
+it("holds the chosen next number as soon as it is set, even before set-up is saved", async () => {
+  await changeNextNumber(device, { kind: "invoice", nextNumber: 1001 });
+
+  expect(await getReservedNumbers(device.database.reader, "invoice")).toEqual({
+    remainingCount: 20,
+    nextNumber: 1001,
+  });
+});

@@ -1,0 +1,43 @@
+import type { NumberKind, SetNextNumberRequest } from "@/api/api-types";
+import { reserveNumbers, setNextNumber } from "@/api/numbers-api";
+import { findRecord } from "@/database/records";
+import { deriveRecordId } from "@/domain/record-ids";
+
+import { addNumberBlock, getReservedNumbers, NUMBER_KINDS, saveStartNumber } from "./number-blocks";
+import type { SyncContext } from "./sync-context";
+
+/** The size of one block, so a single reservation always restores it. */
+const MIN_RESERVED_COUNT = 20;
+
+async function refillNumbersOfKind(
+  { database, apiClient }: SyncContext,
+  kind: NumberKind,
+): Promise<void> {
+  const { remainingCount } = await getReservedNumbers(database.reader, kind);
+  if (remainingCount < MIN_RESERVED_COUNT) {
+    const block = await reserveNumbers(apiClient, kind);
+    await database.write((tx) => addNumberBlock(tx, kind, block));
+  }
+}
+
+export async function refillNumberBlocks(context: SyncContext): Promise<void> {
+  // A reservation before set-up would stop the owner from choosing a first number inside it.
+  const settingsId = deriveRecordId("businessSettings");
+  if (!(await findRecord(context.database.reader, "businessSettings", settingsId))) {
+    return;
+  }
+  for (const kind of NUMBER_KINDS) {
+    await refillNumbersOfKind(context, kind);
+  }
+}
+
+/** Moves the server's counter, then reserves from it, so that this device gets `nextNumber`. */
+export async function changeNextNumber(
+  context: SyncContext,
+  request: SetNextNumberRequest,
+): Promise<void> {
+  await setNextNumber(context.apiClient, request);
+  await context.database.write((tx) => saveStartNumber(tx, request.kind, request.nextNumber));
+  // The change has taken effect. If this reservation fails, the next sync repeats it.
+  await refillNumbersOfKind(context, request.kind).catch(() => undefined);
+}

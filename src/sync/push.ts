@@ -1,0 +1,68 @@
+import type { ApiClient } from "@/api/api-client";
+import { ApiError } from "@/api/api-error";
+import type { RejectedRecord } from "@/api/api-types";
+import { MAX_PUSH_RECORD_COUNT, pushRecords } from "@/api/sync-api";
+import type { Reader } from "@/database/database";
+import { listQueuedRecords, markRecordRejected } from "@/database/repositories/sync-queue";
+import type { SyncRecord } from "@/domain/records";
+
+import type { SyncContext } from "./sync-context";
+
+/** In UTF-16 code units: at most 3 MB of UTF-8, well under the server's body limit of 16 MiB. */
+export const MAX_BATCH_JSON_LENGTH = 1_000_000;
+
+const PAYLOAD_TOO_LARGE_STATUS = 413;
+
+/** A record that exceeds the length limit by itself forms a batch of one. */
+export async function readPendingBatch(reader: Reader): Promise<SyncRecord[]> {
+  const batch: SyncRecord[] = [];
+  let jsonLength = 0;
+  for (const { record } of await listQueuedRecords(reader, "pending", MAX_PUSH_RECORD_COUNT)) {
+    jsonLength += JSON.stringify(record).length;
+    if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) {
+      break;
+    }
+    batch.push(record);
+  }
+  return batch;
+}
+
+/** Halves a batch that the server or a proxy finds too large, so one record never blocks the rest. */
+async function sendBatch(apiClient: ApiClient, batch: SyncRecord[]): Promise<RejectedRecord[]> {
+  try {
+    const { rejectedRecords } = await pushRecords(apiClient, batch);
+    return rejectedRecords;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.status !== PAYLOAD_TOO_LARGE_STATUS) {
+      throw error;
+    }
+    if (batch.length === 1) {
+      return [{ id: batch[0].id, revision: batch[0].revision, error: error.message }];
+    }
+    const middleIndex = Math.floor(batch.length / 2);
+    return [
+      ...(await sendBatch(apiClient, batch.slice(0, middleIndex))),
+      ...(await sendBatch(apiClient, batch.slice(middleIndex))),
+    ];
+  }
+}
+
+/** Sends `batch` and marks the rejected rows. Accepted rows stay pending until a pull returns them. */
+export async function pushBatch(
+  { database, apiClient }: SyncContext,
+  batch: SyncRecord[],
+): Promise<void> {
+  const rejectedRecords = await sendBatch(apiClient, batch);
+  if (rejectedRecords.length === 0) {
+    return;
+  }
+  const errorsByRevision = new Map(rejectedRecords.map(({ revision, error }) => [revision, error]));
+  await database.write(async (tx) => {
+    for (const record of batch) {
+      const error = errorsByRevision.get(record.revision);
+      if (error !== undefined) {
+        await markRecordRejected(tx, record, error);
+      }
+    }
+  });
+}

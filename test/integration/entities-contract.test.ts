@@ -1,0 +1,21 @@
+import { pullRecords, pushRecords } from "@/api/sync-api";
+import { registerApiAccount } from "@test/api-account";
+import { buildDataByEntity } from "@test/builders/all-entities";
+import { buildSyncConflict } from "@test/builders/conflicts";
+import { buildSyncRecord } from "@test/builders/sync-records";
+
+import { describeBackends } from "./describe-backends";
+
+describeBackends((getUrl) => {
+  it("returns a pushed record of every entity unchanged", async () => {
+    const { apiClient } = await registerApiAccount(getUrl());
+    const records = Object.entries(buildDataByEntity()).map(([entity, data]) =>
+      entity === "syncConflict" ? buildSyncConflict(data) : { ...buildSyncRecord(), entity, data },
+    );
+
+    await pushRecords(apiClient, records);
+
+    const page = await pullRecords(apiClient);
+    expect(page.records).toEqual(records);
+  });
+});

@@ -1,0 +1,199 @@
+import type { ApiClient } from "@/api/api-client";
+import {
+  createRecord,
+  deleteRecord,
+  findRecord,
+  getRecord,
+  saveRecord,
+  updateRecord,
+} from "@/database/records";
+import { syncConflicts } from "@/database/schema/conflicts";
+import { deriveRecordId } from "@/domain/record-ids";
+import { takeDocumentNumber } from "@/sync/number-blocks";
+import { changeNextNumber, refillNumberBlocks } from "@/sync/number-reservation";
+import { pullChanges } from "@/sync/pull";
+import type { SyncContext } from "@/sync/sync-context";
+import { syncRecords } from "@/sync/sync-engine";
+import { buildInvoice } from "@test/builders/billing";
+import { buildClient } from "@test/builders/clients";
+import { buildBusinessSettings, buildNumberingSettings } from "@test/builders/settings";
+import { registerApiAccount } from "@test/api-account";
+import { openTestDatabase } from "@test/test-database";
+
+import { describeBackends } from "./describe-backends";
+
+async function createDevice(apiClient: ApiClient, clockTime: string): Promise<SyncContext> {
+  return { apiClient, database: await openTestDatabase({ getNow: () => new Date(clockTime) }) };
+}
+
+async function syncInOrder(...devices: SyncContext[]) {
+  for (const device of devices) {
+    await syncRecords(device);
+    await refillNumberBlocks(device);
+  }
+}
+
+function addClient({ database }: SyncContext) {
+  return database.write((tx) => createRecord(tx, "client", buildClient()));
+}
+
+function editNotes({ database }: SyncContext, id: string, notes: string) {
+  return database.write((tx) => updateRecord(tx, "client", id, { notes }));
+}
+
+function getClient({ database }: SyncContext, id: string) {
+  return getRecord(database.reader, "client", id);
+}
+
+function listConflicts({ database }: SyncContext) {
+  return database.reader.select().from(syncConflicts);
+}
+
+function completeSetup({ database }: SyncContext) {
+  return database.write(async (tx) => {
+    await saveRecord(
+      tx,
+      "businessSettings",
+      deriveRecordId("businessSettings"),
+      buildBusinessSettings(),
+    );
+    await saveRecord(
+      tx,
+      "numberingSettings",
+      deriveRecordId("numberingSettings"),
+      buildNumberingSettings(),
+    );
+  });
+}
+
+function takeInvoiceNumber({ database }: SyncContext) {
+  return database.write((tx) => takeDocumentNumber(tx, "invoice", "INV-"));
+}
+
+describeBackends((getUrl) => {
+  let phone: SyncContext;
+  /** Its clock is an hour ahead of the phone's. */
+  let tablet: SyncContext;
+
+  beforeEach(async () => {
+    const { apiClient } = await registerApiAccount(getUrl());
+    phone = await createDevice(apiClient, "2027-01-08T09:00:00.000Z");
+    tablet = await createDevice(apiClient, "2027-01-08T10:00:00.000Z");
+  });
+
+  async function addSharedClient() {
+    const { id } = await addClient(phone);
+    await syncInOrder(phone, tablet);
+    return id;
+  }
+
+  it("delivers an invoice with its line items to the other device", async () => {
+    const invoice = await phone.database.write((tx) => createRecord(tx, "invoice", buildInvoice()));
+
+    await syncInOrder(phone, tablet);
+
+    expect(await findRecord(tablet.database.reader, "invoice", invoice.id)).toEqual({
+      ...invoice,
+      syncState: "synced",
+    });
+  });
+
+  it("delivers a record that was saved before the other device's last pull", async () => {
+    const { id } = await addClient(phone);
+    await addClient(tablet);
+
+    await syncInOrder(tablet, phone, tablet);
+
+    expect(await getClient(tablet, id)).toEqual(await getClient(phone, id));
+  });
+
+  it("delivers a deletion", async () => {
+    const id = await addSharedClient();
+    await phone.database.write((tx) => deleteRecord(tx, "client", id));
+
+    await syncInOrder(phone, tablet);
+
+    expect(await getClient(tablet, id)).toMatchObject({ deletedAt: expect.any(String) });
+  });
+
+  it("keeps a correction of an edit that came from a faster clock", async () => {
+    const id = await addSharedClient();
+    await editNotes(tablet, id, "Gate code 1234");
+    await syncInOrder(tablet, phone);
+    await editNotes(phone, id, "Gate code 4321");
+
+    await syncInOrder(phone, tablet);
+
+    expect((await getClient(tablet, id)).data.notes).toBe("Gate code 4321");
+    expect(await listConflicts(tablet)).toEqual([]);
+  });
+
+  describe("after concurrent edits", () => {
+    let id: string;
+    beforeEach(async () => {
+      id = await addSharedClient();
+      await editNotes(phone, id, "Older");
+      await editNotes(tablet, id, "Newer");
+    });
+
+    async function expectNewerEditAndOneConflict() {
+      for (const device of [phone, tablet]) {
+        expect((await getClient(device, id)).data.notes).toBe("Newer");
+        expect(await listConflicts(device)).toMatchObject([
+          { syncState: "synced", data: { id, data: { notes: "Older" } } },
+        ]);
+      }
+    }
+
+    it("converges when the older edit is pushed first", async () => {
+      await syncInOrder(phone, tablet, phone);
+
+      await expectNewerEditAndOneConflict();
+    });
+
+    it("converges when the newer edit is pushed first", async () => {
+      await syncInOrder(tablet, phone, tablet);
+
+      await expectNewerEditAndOneConflict();
+    });
+
+    it("converges when a pull overwrites the older edit before its push", async () => {
+      await syncInOrder(tablet);
+      await pullChanges(phone);
+      await syncInOrder(phone, tablet);
+
+      await expectNewerEditAndOneConflict();
+    });
+  });
+
+  it("refills a server that has lost its records", async () => {
+    const { id } = await addClient(phone);
+    await syncInOrder(phone);
+    // To a device, a new account is a server that was restored to before the first push.
+    const { apiClient } = await registerApiAccount(getUrl());
+
+    await syncInOrder({ ...phone, apiClient }, { ...tablet, apiClient });
+
+    expect(await getClient(tablet, id)).toEqual(await getClient(phone, id));
+  });
+
+  it("gives each device its own invoice numbers", async () => {
+    await completeSetup(phone);
+
+    await syncInOrder(phone, tablet);
+
+    expect(await takeInvoiceNumber(phone)).toBe("INV-00001");
+    expect(await takeInvoiceNumber(tablet)).toBe("INV-00021");
+  });
+
+  it("replaces both devices' blocks when one changes the next number", async () => {
+    await completeSetup(phone);
+    await syncInOrder(phone, tablet);
+
+    await changeNextNumber(phone, { kind: "invoice", nextNumber: 500 });
+    await syncInOrder(phone, tablet);
+
+    expect(await takeInvoiceNumber(phone)).toBe("INV-00500");
+    expect(await takeInvoiceNumber(tablet)).toBe("INV-00520");
+  });
+});
