@@ -1,0 +1,35 @@
+import type { Adapters } from "@/adapters/adapters";
+
+import { createStandInContacts } from "./stand-in-contacts";
+import { StandInDatePicker } from "./stand-in-date-picker";
+import { createStandInHaptics } from "./stand-in-haptics";
+import { createStandInLinking } from "./stand-in-linking";
+import { createStandInMessaging } from "./stand-in-messaging";
+import { createStandInNetwork } from "./stand-in-network";
+import { StandInSafeAreaProvider } from "./stand-in-safe-area";
+import { createStandInSecureStore } from "./stand-in-secure-store";
+import { createStandInServer } from "./stand-in-server";
+
+/** The adapters whose implementation differs between the preview and Jest. */
+type RuntimeAdapters = Pick<Adapters, "createId" | "openDatabase" | "server">;
+
+export type StandIns = ReturnType<typeof createStandIns>;
+
+// The return type is inferred so that it includes each stand-in's controls.
+export function createStandIns({ createId, openDatabase, server }: RuntimeAdapters) {
+  const network = createStandInNetwork();
+  return {
+    contacts: createStandInContacts(),
+    createId,
+    DatePicker: StandInDatePicker,
+    deviceName: "Preview phone",
+    haptics: createStandInHaptics(),
+    linking: createStandInLinking(),
+    messaging: createStandInMessaging(),
+    network,
+    openDatabase,
+    SafeAreaProvider: StandInSafeAreaProvider,
+    secureStore: createStandInSecureStore(),
+    server: createStandInServer(server, network),
+  } satisfies Adapters;
+}

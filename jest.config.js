@@ -1,0 +1,70 @@
+// West of UTC and with daylight saving time, so that a UTC date used as a local one fails a test.
+process.env.TZ = "America/Los_Angeles";
+
+const aliases = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@dev/(.*)$": "<rootDir>/dev/$1",
+  "^@test/(.*)$": "<rootDir>/test/$1",
+};
+const sourcePattern = "\\.[jt]sx?$";
+const roots = ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"];
+
+const nodeProject = {
+  roots,
+  testEnvironment: "node",
+  moduleNameMapper: aliases,
+  transform: {
+    [sourcePattern]: ["babel-jest", { caller: { name: "metro", platform: "web", isServer: true } }],
+  },
+  transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
+};
+
+// With lazy imports, a screen test evaluates only the modules of the screens that it opens.
+const lazyImportOverride = {
+  exclude: "./node_modules",
+  presets: [["babel-preset-expo", { lazyImports: true }]],
+};
+
+function createPlatformProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform[sourcePattern];
+  return {
+    ...preset,
+    displayName: platform,
+    roots,
+    testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/src/adapters/**/*.test.ts"],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...aliases,
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    },
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    transform: {
+      ...preset.transform,
+      [sourcePattern]: [transformer, { ...babelOptions, overrides: [lazyImportOverride] }],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(.pnpm|", "(.pnpm|@shopify|@gorhom|gifted-charts-core|uuid|"),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: "1GB",
+  projects: [
+    {
+      ...nodeProject,
+      displayName: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/src/adapters/", "<rootDir>/test/(integration|e2e)/"],
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+    {
+      ...nodeProject,
+      displayName: "integration",
+      testMatch: ["<rootDir>/test/integration/**/*.test.ts"],
+    },
+  ],
+};

@@ -1,0 +1,31 @@
+import type { ContactsAdapter } from "./contacts/contacts-adapter";
+import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
+import type { HapticsAdapter } from "./haptics/haptics-adapter";
+import type { LinkingAdapter } from "./linking/linking-adapter";
+import type { MessagingAdapter } from "./messaging/messaging-adapter";
+import type { NetworkAdapter } from "./network/network-adapter";
+import type { SafeAreaAdapter } from "./safe-area/safe-area-adapter";
+import type { SecureStoreAdapter } from "./secure-store/secure-store-adapter";
+import type { ServerAdapter } from "./server/server-adapter";
+import type { SqliteConnection } from "./sqlite/sqlite-adapter";
+
+/**
+ * Everything that the app needs from its host. A new capability takes one line here, one in
+ * `createDeviceAdapters` and one in `createStandIns`.
+ */
+export interface Adapters {
+  contacts: ContactsAdapter;
+  /** Returns a random UUID. */
+  createId: () => string;
+  DatePicker: DatePickerAdapter;
+  /** Identifies this device in the account's session list. */
+  deviceName: string;
+  haptics: HapticsAdapter;
+  linking: LinkingAdapter;
+  messaging: MessagingAdapter;
+  network: NetworkAdapter;
+  openDatabase: (accountId: string) => Promise<SqliteConnection>;
+  SafeAreaProvider: SafeAreaAdapter;
+  secureStore: SecureStoreAdapter;
+  server: ServerAdapter;
+}

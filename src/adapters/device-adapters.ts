@@ -1,0 +1,31 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import type { Adapters } from "./adapters";
+import { deviceContacts } from "./contacts/device-contacts";
+import { DeviceDatePicker } from "./date-picker/device-date-picker";
+import { deviceHaptics } from "./haptics/device-haptics";
+import { deviceLinking } from "./linking/device-linking";
+import { deviceMessaging } from "./messaging/device-messaging";
+import { createDeviceNetwork } from "./network/device-network";
+import { deviceSecureStore } from "./secure-store/device-secure-store";
+import { createDeviceServer } from "./server/device-server";
+import { openDeviceDatabase } from "./sqlite/device-sqlite";
+
+export function createDeviceAdapters(): Adapters {
+  return {
+    contacts: deviceContacts,
+    createId: randomUUID,
+    DatePicker: DeviceDatePicker,
+    deviceName: Constants.deviceName ?? "Phone",
+    haptics: deviceHaptics,
+    linking: deviceLinking,
+    messaging: deviceMessaging,
+    network: createDeviceNetwork(),
+    openDatabase: openDeviceDatabase,
+    SafeAreaProvider,
+    secureStore: deviceSecureStore,
+    server: createDeviceServer(),
+  };
+}

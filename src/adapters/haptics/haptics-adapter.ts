@@ -1,0 +1,5 @@
+export interface HapticsAdapter {
+  notifySuccess(): void;
+  notifyError(): void;
+  notifySelection(): void;
+}

@@ -1,0 +1,24 @@
+export interface MessageAttachment {
+  /** A `file://` URI in the app's sandbox. */
+  uri: string;
+  mimeType: string;
+  fileName: string;
+}
+
+export interface SmsMessage {
+  recipient: string;
+  body?: string;
+  attachments?: MessageAttachment[];
+}
+
+export interface MailMessage extends SmsMessage {
+  subject?: string;
+}
+
+/** Android does not report what the user did in the composer, so its result is `unknown`. */
+export type ComposeResult = "sent" | "cancelled" | "unknown" | "unavailable";
+
+export interface MessagingAdapter {
+  composeSms(message: SmsMessage): Promise<ComposeResult>;
+  composeMail(message: MailMessage): Promise<ComposeResult>;
+}

@@ -1,0 +1,15 @@
+/* global jest */
+const { configure } = require("@testing-library/react-native");
+
+require("react-native-gesture-handler/jestSetup");
+require("@shopify/flash-list/jestSetup");
+// FlashList's setup supplies layout measurements, but also replaces FlashList with a missing export.
+jest.dontMock("@shopify/flash-list");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+// The first query for a screen also waits for that screen's lazy imports to be transformed.
+configure({ asyncUtilTimeout: 15_000 });
