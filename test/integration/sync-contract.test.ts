@@ -4,12 +4,12 @@ import { MAX_PUSH_RECORD_COUNT, pullRecords, pushRecords } from "@/api/sync-api"
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncConflict } from "@test/builders/conflicts";
-import { buildFirstVersion, buildNextVersion } from "@test/builders/record-versions";
+import { buildNextVersion, buildSyncRecord } from "@test/builders/sync-records";
 import { registerApiAccount } from "@test/api-account";
 
 import { describeBackends } from "./describe-backends";
 
-const original = buildFirstVersion();
+const original = buildSyncRecord();
 const olderEdit = buildNextVersion(original, 1000);
 const newerEdit = buildNextVersion(original, 2000);
 
@@ -28,7 +28,7 @@ describeBackends((getUrl) => {
     const { syncConflict, ...dataByEntity } = buildDataByEntity();
     const records = [
       ...Object.entries(dataByEntity).map(([entity, data]) =>
-        Object.assign(buildFirstVersion(), { entity, data }),
+        Object.assign(buildSyncRecord(), { entity, data }),
       ),
       buildSyncConflict(syncConflict),
     ];
@@ -39,7 +39,7 @@ describeBackends((getUrl) => {
   });
 
   it("returns only what was pushed after the cursor", async () => {
-    await pushRecords(apiClient, [buildFirstVersion()]);
+    await pushRecords(apiClient, [buildSyncRecord()]);
     const { cursor } = await pullRecords(apiClient);
 
     await pushRecords(apiClient, [original]);
@@ -48,7 +48,7 @@ describeBackends((getUrl) => {
   });
 
   it("returns pages in push order", async () => {
-    const records = [buildFirstVersion(), buildFirstVersion(), buildFirstVersion()];
+    const records = [buildSyncRecord(), buildSyncRecord(), buildSyncRecord()];
     await pushRecords(apiClient, records);
 
     const firstPage = await apiClient.sendRequest<PullResponse>({
@@ -108,7 +108,7 @@ describeBackends((getUrl) => {
     ["a malformed timestamp", { updatedAt: "yesterday" }],
     ["a NUL character", { data: buildClient({ notes: "a\0b" }) }],
   ])("rejects a record with %s and stores the rest of its batch", async (_name, overrides) => {
-    const invalid = Object.assign(buildFirstVersion(), overrides);
+    const invalid = Object.assign(buildSyncRecord(), overrides);
 
     const { rejectedRecords } = await pushRecords(apiClient, [invalid, original]);
 
@@ -119,7 +119,7 @@ describeBackends((getUrl) => {
   });
 
   it("refuses a batch above the record limit", async () => {
-    const records = Array.from({ length: MAX_PUSH_RECORD_COUNT + 1 }, () => buildFirstVersion());
+    const records = Array.from({ length: MAX_PUSH_RECORD_COUNT + 1 }, () => buildSyncRecord());
 
     await expect(pushRecords(apiClient, records)).rejects.toMatchObject({
       status: 413,

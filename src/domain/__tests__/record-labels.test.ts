@@ -1,12 +1,12 @@
 import { buildSyncConflict } from "@test/builders/conflicts";
-import { buildFirstVersion } from "@test/builders/record-versions";
+import { buildSyncRecord } from "@test/builders/sync-records";
 
 import { formatRecordLabel } from "../record-labels";
 
 it("labels a record with its entity and name", () => {
-  expect(formatRecordLabel(buildFirstVersion())).toBe("Client: Dana Ruiz");
+  expect(formatRecordLabel(buildSyncRecord())).toBe("Client: Dana Ruiz");
 });
 
 it("labels a record that has no name with its entity in words", () => {
-  expect(formatRecordLabel(buildSyncConflict(buildFirstVersion()))).toBe("Sync conflict");
+  expect(formatRecordLabel(buildSyncConflict(buildSyncRecord()))).toBe("Sync conflict");
 });

@@ -7,7 +7,7 @@ import { countUnsyncedRecords, listQueuedRecords } from "@/database/repositories
 import { clients } from "@/database/schema/clients";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { buildClient } from "@test/builders/clients";
-import { buildFirstVersion } from "@test/builders/record-versions";
+import { buildSyncRecord } from "@test/builders/sync-records";
 import { registerApiAccount } from "@test/api-account";
 import { openTestDatabase } from "@test/test-database";
 
@@ -168,7 +168,7 @@ describe("pull", () => {
 
   describe("interrupted after its first page", () => {
     beforeEach(async () => {
-      await pushRecords(device.apiClient, [buildFirstVersion(), buildFirstVersion()]);
+      await pushRecords(device.apiClient, [buildSyncRecord(), buildSyncRecord()]);
       const interruptedDevice = interceptRequests(async (request) => {
         if (request.params.since) {
           throw new ConnectionError("Signal lost");
