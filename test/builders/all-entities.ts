@@ -18,7 +18,6 @@ import { buildMaintenanceRecord, buildMaintenanceTemplate, buildReminder } from 
 import { buildMessageTemplate, buildSentMessage } from "./messages";
 import { buildMileageRate, buildServiceVehicle, buildTrip, buildYearlyOdometer } from "./mileage";
 import { buildQuote, buildQuoteApproval } from "./quotes";
-import { buildSyncRecord } from "./records";
 import { buildAppointment, buildRoutePlan } from "./schedule";
 import {
   buildBusinessSettings,
@@ -27,6 +26,7 @@ import {
   buildPricingSettings,
   buildTaxSettings,
 } from "./settings";
+import { buildSyncRecord } from "./sync-records";
 import { buildBlueprint } from "./templates";
 import { buildTimeEntry } from "./time";
 import { buildOdometerReading, buildVehicle } from "./vehicles";
@@ -74,7 +74,7 @@ export function buildDataByEntity(): { [E in EntityName]: EntityData<E> } {
     pricingSettings: buildPricingSettings(),
     numberingSettings: buildNumberingSettings(),
     documentSettings: buildDocumentSettings(),
-    syncConflict: buildSyncRecord({ entity: "client", data: buildClient() }),
+    syncConflict: buildSyncRecord(),
     conflictResolution: buildConflictResolution(),
   };
 }
