@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { LineQuantity } from "@/domain/document-totals";
 import type { LineItem } from "@/domain/entities";
 import { LINE_ITEM_KINDS } from "@/domain/line-items";
 import { formatMoneyInput, formatOptionalMoneyInput } from "@/domain/money";
@@ -9,21 +10,30 @@ import {
   createIntegerSchema,
   createMoneySchema,
   createTextSchema,
+  type FieldSchema,
   makeOptional,
 } from "./fields";
 
 const MAX_MINUTES = 999_999;
 
-/** Exactly one of `qty` and `minutes` is defined, as on the line that is being edited. */
-export const lineItemSchema = z.object({
-  kind: z.enum(LINE_ITEM_KINDS),
-  description: createTextSchema({ maxLength: 500, requiredMessage: "Enter a description." }),
-  qty: createDecimalSchema().optional(),
-  minutes: createIntegerSchema({ min: 1, max: MAX_MINUTES }).optional(),
-  unitPriceCents: createMoneySchema({ requiredMessage: "Enter a price, or 0." }),
-  unitCostCents: makeOptional(createMoneySchema()).transform((cents) => cents ?? 0),
-  taxable: z.boolean(),
-});
+function createLineItemSchema(quantitySchema: FieldSchema<LineQuantity>) {
+  return z.object({
+    kind: z.enum(LINE_ITEM_KINDS),
+    description: createTextSchema({ maxLength: 500, requiredMessage: "Enter a description." }),
+    quantity: quantitySchema,
+    unitPriceCents: createMoneySchema({ requiredMessage: "Enter a price, or 0." }),
+    unitCostCents: makeOptional(createMoneySchema()).transform((cents) => cents ?? 0),
+    taxable: z.boolean(),
+  });
+}
+
+export const lineItemSchema = createLineItemSchema(
+  createDecimalSchema().transform((qty) => ({ qty })),
+);
+
+export const timedLineItemSchema = createLineItemSchema(
+  createIntegerSchema({ min: 1, max: MAX_MINUTES }).transform((minutes) => ({ minutes })),
+);
 
 export function toLineItemFormValues(line: LineItem): z.input<typeof lineItemSchema> {
   // A new line has no price yet; a saved one can be free.
@@ -31,8 +41,7 @@ export function toLineItemFormValues(line: LineItem): z.input<typeof lineItemSch
   return {
     kind: line.kind,
     description: line.description,
-    qty: line.qty,
-    minutes: line.minutes?.toString(),
+    quantity: String(line.minutes ?? line.qty ?? 1),
     unitPriceCents: formatPrice(line.unitPriceCents),
     unitCostCents: formatOptionalMoneyInput(line.unitCostCents),
     taxable: line.taxable,

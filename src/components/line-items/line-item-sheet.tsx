@@ -11,7 +11,11 @@ import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { LineItem, LineItemKind } from "@/domain/entities";
 import { LINE_ITEM_KIND_LABELS, LINE_ITEM_KINDS } from "@/domain/line-items";
-import { lineItemSchema, toLineItemFormValues } from "@/schemas/line-item-schema";
+import {
+  lineItemSchema,
+  timedLineItemSchema,
+  toLineItemFormValues,
+} from "@/schemas/line-item-schema";
 
 import { MarginSummary } from "./margin-summary";
 
@@ -34,24 +38,25 @@ const DESCRIPTION_PLACEHOLDERS: Record<LineItemKind, string> = {
   fee: "Service call, disposal, shop supplies",
 };
 
-const amountsSchema = lineItemSchema.omit({ description: true });
-
 export function LineItemSheet({ line, onSave, onRemove, onClose }: LineItemSheetProps) {
-  const form = useSchemaForm(lineItemSchema, toLineItemFormValues(line));
+  const isTimed = line.minutes !== undefined;
+  const schema = isTimed ? timedLineItemSchema : lineItemSchema;
+  const form = useSchemaForm(schema, toLineItemFormValues(line));
   const { control } = form;
   const values = useWatch({ control });
-  const amounts = amountsSchema.safeParse(values).data;
+  const amounts = schema.omit({ description: true }).safeParse(values).data;
   const isLabor = values.kind === "labor";
+  const quantityLabel = isLabor ? "Hours" : "Quantity";
 
   return (
     <FormSheet
       form={form}
       title={onRemove ? "Edit line" : `New ${LINE_ITEM_KIND_LABELS[line.kind].toLowerCase()} line`}
       submitLabel={onRemove ? "Save line" : "Add line"}
-      onSubmit={(changes) => onSave({ ...line, ...changes })}
+      onSubmit={({ quantity, ...fields }) => onSave({ ...line, ...fields, ...quantity })}
       onClose={onClose}
     >
-      {onRemove && line.minutes === undefined && (
+      {onRemove && !isTimed && (
         <ChoiceField control={control} name="kind" label="Type" options={KIND_OPTIONS} />
       )}
       <TextField
@@ -61,11 +66,12 @@ export function LineItemSheet({ line, onSave, onRemove, onClose }: LineItemSheet
         placeholder={DESCRIPTION_PLACEHOLDERS[line.kind]}
       />
       <FieldRow>
-        {line.minutes === undefined ? (
-          <QuantityField control={control} name="qty" label={isLabor ? "Hours" : "Quantity"} />
-        ) : (
-          <QuantityField control={control} name="minutes" label="Minutes" integer />
-        )}
+        <QuantityField
+          control={control}
+          name="quantity"
+          label={isTimed ? "Minutes" : quantityLabel}
+          integer={isTimed}
+        />
         <MoneyField
           control={control}
           name="unitPriceCents"
@@ -79,7 +85,10 @@ export function LineItemSheet({ line, onSave, onRemove, onClose }: LineItemSheet
         />
       </FieldRow>
       <SwitchField control={control} name="taxable" label="Taxable" />
-      <MarginSummary lineItems={amounts ? [amounts] : []} totalLabel="Line total" />
+      <MarginSummary
+        lineItems={amounts ? [{ ...amounts, ...amounts.quantity }] : []}
+        totalLabel="Line total"
+      />
       {onRemove && <Button label="Remove line" variant="destructiveLink" onPress={onRemove} />}
     </FormSheet>
   );

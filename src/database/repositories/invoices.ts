@@ -14,13 +14,13 @@ import { invoices } from "@/database/schema/billing";
 import { calculateDocumentTotals } from "@/domain/document-totals";
 import type { Invoice } from "@/domain/entities";
 import { findIssuedData, type InvoiceInput } from "@/domain/invoices";
+import { getJobStatusChanges } from "@/domain/jobs";
 import { RuleError } from "@/domain/rule-error";
 import { takeDocumentNumber } from "@/sync/number-blocks";
 
 import { readDocumentSnapshots } from "./document-snapshots";
 import { getEditableInvoice } from "./invoice-details";
 import { listUnnumberedInvoiceIds } from "./invoice-queries";
-import { setJobStatus } from "./jobs";
 import { getSettings } from "./settings";
 
 async function takeInvoiceNumber(tx: Transaction): Promise<string | undefined> {
@@ -39,7 +39,9 @@ async function updateJobInvoicedStatus(tx: Transaction, jobId: string | undefine
   );
   const hasInvoice = invoiceCount > 0;
   if (hasInvoice !== (job.data.status === "invoiced")) {
-    await setJobStatus(tx, job.id, hasInvoice ? "invoiced" : "completed");
+    const status = hasInvoice ? "invoiced" : "completed";
+    const now = tx.getNow().toISOString();
+    await updateRecord(tx, "job", job.id, getJobStatusChanges(job.data, status, now));
   }
 }
 

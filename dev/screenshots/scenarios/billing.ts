@@ -1,0 +1,54 @@
+import type { Page } from "@playwright/test";
+
+import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
+
+import type { Scenario } from "../scenario";
+
+async function openBillingView(page: Page, view: string): Promise<void> {
+  await openTab(page, "Billing");
+  await pressText(page, view);
+}
+
+async function openInvoice(page: Page, number: string): Promise<void> {
+  await openBillingView(page, "All");
+  await pressText(page, new RegExp(number));
+  await waitForText(page, "Line items");
+}
+
+async function pressInvoiceButton(page: Page, name: string): Promise<void> {
+  await openInvoice(page, "INV-01043");
+  await pressButton(page, name);
+}
+
+export const scenarios: Scenario[] = [
+  { name: "billing", prepare: (page) => openBillingView(page, "Open") },
+  { name: "billing-empty", account: "empty", prepare: (page) => openTab(page, "Billing") },
+  {
+    name: "billing-search",
+    prepare: async (page) => {
+      await openTab(page, "Billing");
+      await pressButton(page, "Search");
+      await fillField(page, "Search invoices", "dana");
+    },
+  },
+  { name: "invoice", prepare: (page) => openInvoice(page, "INV-01043") },
+  { name: "invoice-draft", prepare: (page) => openInvoice(page, "INV-01044") },
+  { name: "invoice-paid", prepare: (page) => openInvoice(page, "INV-01034") },
+  { name: "invoice-payment", prepare: (page) => pressInvoiceButton(page, "Record payment") },
+  { name: "invoice-editor", prepare: (page) => pressInvoiceButton(page, "Edit invoice") },
+  {
+    name: "invoice-line",
+    prepare: async (page) => {
+      await pressInvoiceButton(page, "Edit invoice");
+      await waitForText(page, "Invoice total");
+      await pressText(page, "Front rotor");
+    },
+  },
+  {
+    name: "invoice-new",
+    prepare: async (page) => {
+      await openTab(page, "Billing");
+      await pressButton(page, "New invoice");
+    },
+  },
+];
