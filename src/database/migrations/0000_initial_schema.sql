@@ -582,6 +582,7 @@ CREATE TABLE `search_entries` (
 	`type` text,
 	`status` text,
 	`sort_key` text NOT NULL,
+	`own_text` text NOT NULL,
 	`search_text` text NOT NULL
 );
 
