@@ -16,7 +16,10 @@ export const CLIENT_TYPE_LABELS: Record<ClientType, string> = {
 };
 
 /** One device can delete a client while another invoices it. That client reads as archived. */
-export function getClientStatus(client: Client, hasInvoices: boolean): ClientStatus {
+export function getClientStatus(
+  client: Client,
+  { hasInvoices }: { hasInvoices: boolean },
+): ClientStatus {
   if (client.deletedAt) return hasInvoices ? "archived" : "deleted";
   return client.data.archivedAt ? "archived" : "active";
 }

@@ -12,9 +12,10 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-/** Splits `query` into terms. A record matches when its text contains every term. */
+/** Splits `query` into terms, longest first, since the longest tends to rule out the most rows. */
 export function parseSearchTerms(query: string): string[] {
-  return [...new Set(normalizeSearchText(query).split(/\s+/).filter(Boolean))];
+  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return terms.sort((first, second) => second.length - first.length);
 }
 
 /** Joins a record's searchable `values` into the text that terms are matched against. */

@@ -1,4 +1,4 @@
-import { and, count, eq, exists, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, exists, or, type SQL, sql } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
@@ -15,15 +15,14 @@ import {
 } from "@/database/records";
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
-import { searchEntries } from "@/database/schema/search";
+import { isEntryOf, searchEntries } from "@/database/schema/search";
 import { type ClientInput, type ClientStatus, getClientStatus } from "@/domain/clients";
 import type { Client, ClientType, Vehicle } from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
-import { parseSearchTerms } from "@/domain/search";
 import { indexById } from "@/utils/collections";
 
 import { hasClientInvoices } from "./invoice-queries";
-import { matchClient, matchOwnText } from "./search-conditions";
+import { matchAnyTerm, matchEveryTerm } from "./search-conditions";
 
 export interface ClientFilter {
   search?: string;
@@ -45,27 +44,27 @@ export interface ClientDetail extends ClientListItem {
   hasInvoices: boolean;
 }
 
-const isActiveClient = and(isNotDeleted(clients), isNull(clients.archivedAt));
+const isActiveClient = eq(searchEntries.status, "active");
 
 /** Matches the clients for which `getClientStatus` returns "archived". */
 function matchArchivedClients(reader: Reader): SQL | undefined {
   const clientInvoices = reader
     .select({ id: invoices.id })
     .from(invoices)
-    .where(and(eq(invoices.clientId, clients.id), isNotDeleted(invoices)));
+    .where(and(eq(invoices.clientId, searchEntries.recordId), isNotDeleted(invoices)));
   return or(
-    and(isNotDeleted(clients), isNotNull(clients.archivedAt)),
-    and(isNotNull(clients.deletedAt), exists(clientInvoices)),
+    eq(searchEntries.status, "archived"),
+    and(eq(searchEntries.status, "deleted"), exists(clientInvoices)),
   );
 }
 
 async function attachVehicleSummaries(
   reader: Reader,
   clientRecords: Client[],
-  searchTerms: string[] = [],
+  search = "",
 ): Promise<ClientListItem[]> {
   const clientIds = clientRecords.map(({ id }) => id);
-  const isMatch = or(...searchTerms.map(matchOwnText)) ?? sql`false`;
+  const isMatch = matchAnyTerm(search);
   const summaries = await reader
     .select({
       id: searchEntries.clientId,
@@ -76,7 +75,7 @@ async function attachVehicleSummaries(
       end`,
     })
     .from(searchEntries)
-    .where(and(isOneOf(searchEntries.clientId, clientIds), eq(searchEntries.entity, "vehicle")))
+    .where(and(isOneOf(searchEntries.clientId, clientIds), isEntryOf("vehicle")))
     .groupBy(searchEntries.clientId);
   const vehicleIds = summaries.flatMap(({ vehicleId }) => vehicleId ?? []);
   const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
@@ -98,7 +97,6 @@ export async function listClients(
   { search = "", type, isArchived }: ClientFilter,
   page: Page,
 ): Promise<ClientListItem[]> {
-  const searchTerms = parseSearchTerms(search);
   const clientRecords = await reader
     .select(getRecordColumns(clients))
     .from(searchEntries)
@@ -107,22 +105,24 @@ export async function listClients(
       and(
         eq(searchEntries.entity, "client"),
         type && eq(searchEntries.type, type),
-        ...searchTerms.map(matchClient),
+        matchEveryTerm(search),
         isArchived ? matchArchivedClients(reader) : isActiveClient,
       ),
     )
     .orderBy(searchEntries.sortKey, searchEntries.recordId)
     .limit(page.limit)
     .offset(page.offset);
-  return attachVehicleSummaries(reader, clientRecords, searchTerms);
+  return attachVehicleSummaries(reader, clientRecords, search);
 }
 
 /** True when the business has an active or an archived client. */
 export async function hasClients(reader: Reader): Promise<boolean> {
   const rows = await reader
-    .select({ id: clients.id })
-    .from(clients)
-    .where(or(isActiveClient, matchArchivedClients(reader)))
+    .select({ id: searchEntries.recordId })
+    .from(searchEntries)
+    .where(
+      and(eq(searchEntries.entity, "client"), or(isActiveClient, matchArchivedClients(reader))),
+    )
     .limit(1);
   return rows.length > 0;
 }
@@ -135,7 +135,7 @@ export async function findClientDetail(
   if (!client) return null;
   const [listItem] = await attachVehicleSummaries(reader, [client]);
   const hasInvoices = await hasClientInvoices(reader, clientId);
-  return { ...listItem, hasInvoices, status: getClientStatus(client, hasInvoices) };
+  return { ...listItem, hasInvoices, status: getClientStatus(client, { hasInvoices }) };
 }
 
 /** Updates the client `clientId`, or creates one when it is undefined. */

@@ -24,10 +24,9 @@ import {
   OPEN_JOB_STATUSES,
 } from "@/domain/jobs";
 import { RuleError } from "@/domain/rule-error";
-import { parseSearchTerms } from "@/domain/search";
 import { indexById } from "@/utils/collections";
 
-import { matchJob } from "./search-conditions";
+import { matchEveryTerm } from "./search-conditions";
 import { attachHealthScores, type VehicleListItem } from "./vehicle-health";
 
 export interface JobFilter {
@@ -81,7 +80,7 @@ export async function listJobs(
         clientId ? eq(searchEntries.clientId, clientId) : undefined,
         matchStatus(status),
         type && eq(searchEntries.type, type),
-        ...parseSearchTerms(search).map(matchJob),
+        matchEveryTerm(search),
       ),
     )
     .orderBy(applyDirection(searchEntries.sortKey), applyDirection(searchEntries.recordId))
@@ -130,13 +129,22 @@ export async function hasJobs(reader: Reader): Promise<boolean> {
   return rows.length > 0;
 }
 
-export async function findJobDetail(reader: Reader, jobId: string): Promise<JobDetail | null> {
+export async function findJobDetail(
+  reader: Reader,
+  jobId: string,
+  today: LocalDate,
+): Promise<JobDetail | null> {
   const job = await findRecord(reader, "job", jobId);
   if (!job || job.deletedAt) return null;
   const client = await findRecord(reader, "client", job.data.clientId);
   const vehiclesById = indexById(await findRecords(reader, "vehicle", job.data.vehicleIds));
   const vehicles = job.data.vehicleIds.flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? []);
-  return { ...job, client, vehicles: attachHealthScores(vehicles), firstVehicle: vehicles.at(0) };
+  return {
+    ...job,
+    client,
+    vehicles: await attachHealthScores(reader, vehicles, today),
+    firstVehicle: vehicles.at(0),
+  };
 }
 
 /** Updates the job `jobId`, or creates one when it is undefined. */

@@ -11,12 +11,11 @@ import {
 } from "@/database/records";
 import { searchEntries } from "@/database/schema/search";
 import { vehicles } from "@/database/schema/vehicles";
-import { toLocalDate } from "@/domain/dates";
+import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { Client, Vehicle } from "@/domain/entities";
-import { parseSearchTerms } from "@/domain/search";
 import { getOdometerDate, type VehicleInput } from "@/domain/vehicles";
 
-import { matchOwnText } from "./search-conditions";
+import { matchEveryTerm } from "./search-conditions";
 import { attachHealthScores, type VehicleListItem } from "./vehicle-health";
 
 export interface VehicleFilter {
@@ -33,6 +32,7 @@ export interface VehicleDetail extends VehicleListItem {
 export async function listVehicles(
   reader: Reader,
   { clientId, search = "" }: VehicleFilter,
+  today: LocalDate,
   page: Page,
 ): Promise<VehicleListItem[]> {
   const vehicleRecords = await reader
@@ -43,23 +43,24 @@ export async function listVehicles(
       and(
         eq(searchEntries.clientId, clientId),
         eq(searchEntries.entity, "vehicle"),
-        ...parseSearchTerms(search).map(matchOwnText),
+        matchEveryTerm(search),
       ),
     )
     .orderBy(searchEntries.sortKey, searchEntries.recordId)
     .limit(page.limit)
     .offset(page.offset);
-  return attachHealthScores(vehicleRecords);
+  return attachHealthScores(reader, vehicleRecords, today);
 }
 
 /** Returns a deleted vehicle too, because its jobs still link to it. */
 export async function findVehicleDetail(
   reader: Reader,
   vehicleId: string,
+  today: LocalDate,
 ): Promise<VehicleDetail | null> {
   const vehicle = await findRecord(reader, "vehicle", vehicleId);
   if (!vehicle) return null;
-  const [listItem] = attachHealthScores([vehicle]);
+  const [listItem] = await attachHealthScores(reader, [vehicle], today);
   return { ...listItem, client: await findRecord(reader, "client", vehicle.data.clientId) };
 }
 

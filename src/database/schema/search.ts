@@ -1,17 +1,22 @@
+import { type SQL, sql } from "drizzle-orm";
 import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+export type SearchEntity = "client" | "vehicle" | "job";
 
 /** One short row per searchable record, with everything that a list filters or sorts by. */
 export const searchEntries = sqliteTable(
   "search_entries",
   {
     recordId: text("record_id").primaryKey(),
-    entity: text("entity").$type<"client" | "vehicle" | "job">().notNull(),
+    entity: text("entity").$type<SearchEntity>().notNull(),
     /** The client that the record belongs to; for a client, its own id. */
     clientId: text("client_id").notNull(),
     type: text("type"),
     status: text("status"),
     sortKey: text("sort_key").notNull(),
-    /** The record's own fields only, so that an edit refreshes exactly one row. */
+    /** The record's own fields, normalized by `buildSearchText`. */
+    ownText: text("own_text").notNull(),
+    /** `ownText`, plus that of a client's vehicles, or of a job's client and vehicles. */
     searchText: text("search_text").notNull(),
   },
   (table) => [
@@ -33,3 +38,11 @@ export const searchEntries = sqliteTable(
     ),
   ],
 );
+
+/**
+ * Narrows a lookup by id to `entity`. The unary plus stops the planner from scanning every entry
+ * of `entity` in the covering index instead.
+ */
+export function isEntryOf(entity: SearchEntity): SQL {
+  return sql`+${searchEntries.entity} = ${entity}`;
+}

@@ -19,6 +19,7 @@ import {
   saveJob,
   setJobStatus,
 } from "@/database/repositories/jobs";
+import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
@@ -28,6 +29,7 @@ import { JOB_STATUS_LABELS, type JobInput, type ManualJobStatus } from "@/domain
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
+import { useToday } from "@/hooks/time/use-today";
 
 const tables = [jobs, clients, vehicles];
 
@@ -60,10 +62,11 @@ export function useStops(date: LocalDate): UseQueryResult<JobListItem[]> {
 }
 
 export function useJob(jobId: string): UseQueryResult<JobDetail | null> {
+  const today = useToday();
   return useLocalQuery({
-    queryKey: ["jobs", "detail", jobId],
-    tables,
-    queryFn: (reader) => findJobDetail(reader, jobId),
+    queryKey: ["jobs", "detail", jobId, today],
+    tables: [...tables, ...vehicleHealthTables],
+    queryFn: (reader) => findJobDetail(reader, jobId, today),
   });
 }
 

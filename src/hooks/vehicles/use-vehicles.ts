@@ -5,7 +5,7 @@ import type {
 } from "@tanstack/react-query";
 
 import { restoreRecord } from "@/database/records";
-import type { VehicleListItem } from "@/database/repositories/vehicle-health";
+import { vehicleHealthTables, type VehicleListItem } from "@/database/repositories/vehicle-health";
 import {
   findVehicleDetail,
   listVehicles,
@@ -19,20 +19,23 @@ import type { Vehicle } from "@/domain/entities";
 import type { VehicleInput } from "@/domain/vehicles";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
+import { useToday } from "@/hooks/time/use-today";
 
 export function useVehicles(filter: VehicleFilter): UseInfiniteQueryResult<VehicleListItem[]> {
+  const today = useToday();
   return useLocalPagedQuery({
-    queryKey: ["vehicles", "list", filter],
-    tables: [vehicles],
-    queryFn: (reader, page) => listVehicles(reader, filter, page),
+    queryKey: ["vehicles", "list", filter, today],
+    tables: [vehicles, ...vehicleHealthTables],
+    queryFn: (reader, page) => listVehicles(reader, filter, today, page),
   });
 }
 
 export function useVehicle(vehicleId: string): UseQueryResult<VehicleDetail | null> {
+  const today = useToday();
   return useLocalQuery({
-    queryKey: ["vehicles", "detail", vehicleId],
-    tables: [vehicles, clients],
-    queryFn: (reader) => findVehicleDetail(reader, vehicleId),
+    queryKey: ["vehicles", "detail", vehicleId, today],
+    tables: [vehicles, clients, ...vehicleHealthTables],
+    queryFn: (reader) => findVehicleDetail(reader, vehicleId, today),
   });
 }
 

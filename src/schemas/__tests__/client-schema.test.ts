@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import { clientSchema, toClientFormValues } from "@/schemas/client-schema";
+
+function parseClient(overrides) {
+  return clientSchema.safeParse({ ...toClientFormValues({ name: "Dana Ruiz" }), ...overrides });
+}
+
+function getInvalidFields(overrides) {
+  return Object.keys(z.flattenError(parseClient(overrides).error).fieldErrors);
+}
+
+describe("clientSchema", () => {
+  it("needs only a name", () => {
+    expect(parseClient({}).data).toEqual({
+      name: "Dana Ruiz",
+      type: "individual",
+      taxExempt: false,
+      notes: "",
+    });
+  });
+
+  it("requires a tax ID from a tax-exempt client", () => {
+    expect(getInvalidFields({ taxExempt: true, taxId: "  " })).toEqual(["taxId"]);
+  });
+
+  it("reports every invalid field at once", () => {
+    expect(getInvalidFields({ name: "", email: "dana@", taxExempt: true })).toEqual([
+      "name",
+      "email",
+      "taxId",
+    ]);
+  });
+});

@@ -1,0 +1,28 @@
+import { toInstant } from "@/domain/dates";
+import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
+import { buildJob } from "@test/builders/jobs";
+
+const SCHEDULED_AT = toInstant("2027-01-08", "23:30");
+
+function parseJob(overrides) {
+  const job = buildJob({ scheduledAt: SCHEDULED_AT, budgetCents: 40050 });
+  return jobSchema.safeParse({ ...toJobFormValues(job), ...overrides });
+}
+
+describe("jobSchema", () => {
+  it("keeps the time and budget of an unchanged job", () => {
+    expect(parseJob({}).data).toMatchObject({ scheduledAt: SCHEDULED_AT, budgetCents: 40050 });
+  });
+
+  it("unschedules a job whose date is cleared", () => {
+    expect(parseJob({ date: "" }).data).toHaveProperty("scheduledAt", undefined);
+  });
+
+  it("requires a time with a date", () => {
+    expect(parseJob({ time: "" }).error.issues).toMatchObject([{ path: ["time"] }]);
+  });
+
+  it("requires a client", () => {
+    expect(parseJob({ clientId: "" }).error.issues).toMatchObject([{ path: ["clientId"] }]);
+  });
+});
