@@ -10,6 +10,12 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+// A sheet's scrollables look up a native view tag, which the test renderer does not assign.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet"),
+  BottomSheetScrollView: require("react-native").ScrollView,
+  useBottomSheetScrollableCreator: () => undefined,
+}));
 
 // The first query for a screen also waits for that screen's lazy imports to be transformed.
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,9 +1,18 @@
 import { buildDemoBilling } from "./billing";
 import { buildDemoClients } from "./clients";
-import type { DemoRecord } from "./demo-record";
+import type { AccountContent } from "./demo-account";
+import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoVehicles } from "./vehicles";
 
-export function buildDemoBusiness(): DemoRecord[] {
-  return [...buildDemoClients(), ...buildDemoVehicles(), ...buildDemoJobs(), ...buildDemoBilling()];
+export function buildDemoBusiness(): AccountContent {
+  return {
+    records: [
+      ...buildDemoClients(),
+      ...buildDemoVehicles(),
+      ...buildDemoJobs(),
+      ...buildDemoBilling(),
+    ],
+    nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
+  };
 }

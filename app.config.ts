@@ -1,0 +1,85 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const APPLICATION_ID = "app.jackstand.mobile";
+
+// Libraries declare these by default. On iOS, `false` in a plugin's options removes a permission.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "ACCESS_COARSE_LOCATION",
+  "ACCESS_FINE_LOCATION",
+  "BLUETOOTH",
+  "BLUETOOTH_ADMIN",
+  "BLUETOOTH_CONNECT",
+  "BLUETOOTH_SCAN",
+  "CAMERA",
+  "POST_NOTIFICATIONS",
+  "READ_CALENDAR",
+  "READ_EXTERNAL_STORAGE",
+  "RECORD_AUDIO",
+  "SYSTEM_ALERT_WINDOW",
+  "WRITE_CALENDAR",
+  "WRITE_CONTACTS",
+  "WRITE_EXTERNAL_STORAGE",
+];
+
+const config: ExpoConfig = {
+  name: "Jackstand",
+  slug: "jackstand",
+  scheme: "jackstand",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  primaryColor: "#2563EB",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      backgroundColor: "#2563EB",
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+    },
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    ["expo-calendar", { calendarPermission: false, remindersPermission: false }],
+    ["expo-camera", { cameraPermission: false, microphonePermission: false }],
+    [
+      "expo-contacts",
+      { contactsPermission: "Jackstand fills in a client's details from the contact you choose." },
+    ],
+    [
+      "expo-image-picker",
+      { cameraPermission: false, microphonePermission: false, photosPermission: false },
+    ],
+    [
+      "expo-location",
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    "expo-mail-composer",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: "#111827",
+        dark: { backgroundColor: "#030712" },
+      },
+    ],
+    "expo-sqlite",
+  ],
+};
+
+export default config;

@@ -1,0 +1,35 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import { Platform, TextInput } from "react-native";
+
+import { App } from "@/app";
+import type { SessionManager } from "@/session/session-manager";
+
+import { PhoneFrame } from "./preview/phone-frame";
+import { createPreviewAdapters } from "./preview/preview-adapters";
+import { createPreviewControls } from "./preview/preview-controls";
+import { SessionObserver } from "./preview/session-observer";
+
+const isBrowser = Platform.OS === "web";
+const adapters = createPreviewAdapters();
+
+if (isBrowser) {
+  // BottomSheetTextInput calls this function, which react-native-web has only under its old name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+}
+
+function exposeControls(sessionManager: SessionManager): void {
+  globalThis.preview = createPreviewControls(adapters, sessionManager);
+}
+
+function Preview() {
+  const app = (
+    <App adapters={adapters}>
+      <SessionObserver onMount={exposeControls} />
+    </App>
+  );
+  return isBrowser ? <PhoneFrame>{app}</PhoneFrame> : app;
+}
+
+registerRootComponent(Preview);

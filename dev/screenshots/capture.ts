@@ -1,0 +1,121 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { pathToFileURL } from "node:url";
+import { parseArgs } from "node:util";
+
+import type { Page } from "@playwright/test";
+
+import { launchChromium } from "@dev/browser/chromium";
+import { openPreview, setOnline } from "@dev/browser/preview-page";
+import { runScript } from "@dev/stack/run-script";
+import {
+  DEV_PORTS,
+  getStackUrls,
+  isStackRunning,
+  type StackUrls,
+  startTemporaryStack,
+} from "@dev/stack/stack";
+
+import type { Scenario } from "./scenario";
+import { createScenarioSession } from "./scenario-session";
+
+const THEMES = ["light", "dark"] as const;
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const STABILITY_INTERVAL_MS = 200;
+const MAX_STABILITY_CHECK_COUNT = 15;
+
+const { values: options, positionals: namePatterns } = parseArgs({
+  allowPositionals: true,
+  options: {
+    output: { type: "string", default: "screenshots" },
+    small: { type: "boolean", default: false },
+    theme: { type: "string" },
+  },
+});
+const themes = THEMES.filter((theme) => (options.theme ?? theme) === theme);
+
+async function loadScenarios(): Promise<Scenario[]> {
+  const directory = path.resolve("dev/screenshots/scenarios");
+  const modules: { scenarios: Scenario[] }[] = await Promise.all(
+    readdirSync(directory).map((name) => import(pathToFileURL(path.join(directory, name)).href)),
+  );
+  const namePattern = new RegExp(namePatterns.join("|"));
+  return modules.flatMap(({ scenarios }) => scenarios).filter(({ name }) => namePattern.test(name));
+}
+
+/** Waits until queries and animations stop changing the DOM. A running timer never does. */
+async function waitForStableContent(page: Page): Promise<void> {
+  let previousHtml = "";
+  for (let checkCount = 0; checkCount < MAX_STABILITY_CHECK_COUNT; checkCount += 1) {
+    const html = await page.evaluate(() =>
+      document.fonts.ready.then(() => document.body.innerHTML),
+    );
+    if (html === previousHtml) {
+      return;
+    }
+    previousHtml = html;
+    await page.waitForTimeout(STABILITY_INTERVAL_MS);
+  }
+}
+
+async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const filePath = path.join(options.output, `${name}${options.small ? "-small" : ""}.png`);
+  await page.screenshot({ path: filePath });
+  console.log(filePath);
+}
+
+async function captureScenario(page: Page, scenario: Scenario, serverUrl: string): Promise<void> {
+  const session = await createScenarioSession(serverUrl, scenario.account ?? "demo");
+  await page.evaluate((storedSession) => preview.restartApp(storedSession), session);
+  await setOnline(page, !scenario.offline);
+  await scenario.prepare?.(page);
+
+  for (const theme of themes) {
+    await page.emulateMedia({ colorScheme: theme });
+    await waitForStableContent(page);
+    await saveScreenshot(page, `${scenario.name}-${theme}`);
+  }
+}
+
+function reportError(source: string, error: unknown): void {
+  console.error(`${source}: ${String(error).slice(0, 800)}`);
+  process.exitCode = 1;
+}
+
+async function captureScenarios(scenarios: Scenario[], stack: StackUrls): Promise<void> {
+  const browser = await launchChromium();
+  try {
+    const page = await openPreview(browser, stack.previewUrl, {
+      viewport: options.small ? SMALL_VIEWPORT : undefined,
+      onError: (message) => reportError("Page error", message),
+    });
+    for (const scenario of scenarios) {
+      try {
+        await captureScenario(page, scenario, stack.serverUrl);
+      } catch (error) {
+        reportError(`Scenario ${scenario.name} failed`, error);
+        await saveScreenshot(page, `${scenario.name}-failed`);
+      }
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+runScript(async () => {
+  if (themes.length === 0) {
+    throw new Error(`--theme must be "light" or "dark", got "${options.theme}"`);
+  }
+  const scenarios = await loadScenarios();
+  if (scenarios.length === 0) {
+    throw new Error(`No scenario name matches ${namePatterns.join(" or ")}`);
+  }
+
+  const devStack = getStackUrls(DEV_PORTS);
+  const temporaryStack = (await isStackRunning(devStack)) ? undefined : await startTemporaryStack();
+  try {
+    await captureScenarios(scenarios, temporaryStack ?? devStack);
+  } finally {
+    await temporaryStack?.stop();
+  }
+});

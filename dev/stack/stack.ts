@@ -1,0 +1,128 @@
+import { once } from "node:events";
+import { type AddressInfo, createServer } from "node:net";
+import { setTimeout } from "node:timers/promises";
+
+import { concurrently } from "concurrently";
+
+import {
+  createDatabaseIfMissing,
+  DATABASE_URL,
+  dropDatabase,
+  replaceDatabaseName,
+} from "./postgres";
+
+const DEVELOPMENT_JWT_SECRET = "development-secret-for-a-loopback-server";
+const POLL_INTERVAL_MS = 500;
+
+export interface StackPorts {
+  serverPort: number;
+  previewPort: number;
+}
+
+export interface StackUrls {
+  serverUrl: string;
+  previewUrl: string;
+}
+
+/** The Rust server, and Metro serving the dev entry. */
+export interface Stack extends StackUrls {
+  stop(): Promise<void>;
+}
+
+export const DEV_PORTS: StackPorts = {
+  serverPort: Number(process.env.SERVER_PORT ?? 3000),
+  // Metro's default port, 8081, stays free for `npm run android` and `npm run ios`.
+  previewPort: Number(process.env.PREVIEW_PORT ?? 8082),
+};
+
+export function getStackUrls({ serverPort, previewPort }: StackPorts): StackUrls {
+  return {
+    serverUrl: `http://127.0.0.1:${serverPort}`,
+    previewUrl: `http://localhost:${previewPort}`,
+  };
+}
+
+export async function isStackRunning({ serverUrl, previewUrl }: StackUrls): Promise<boolean> {
+  try {
+    const responses = await Promise.all([
+      fetch(`${serverUrl}/health`),
+      fetch(`${previewUrl}/status`),
+    ]);
+    return responses.every((response) => response.ok);
+  } catch {
+    return false;
+  }
+}
+
+/** Resolves once both processes answer. When either exits, the other is stopped. */
+export async function startStack(databaseUrl: string, ports: StackPorts): Promise<Stack> {
+  await createDatabaseIfMissing(databaseUrl);
+  const urls = getStackUrls(ports);
+
+  console.log("Compiling the server. The first build takes a few minutes.");
+  const { commands, result } = concurrently(
+    [
+      {
+        name: "server",
+        command: "cargo run --manifest-path server/Cargo.toml --bin jackstand-server",
+        env: {
+          ALLOWED_ORIGINS: `${urls.previewUrl},http://127.0.0.1:${ports.previewPort}`,
+          BIND_ADDRESS: new URL(urls.serverUrl).host,
+          DATABASE_URL: databaseUrl,
+          JWT_SECRET: DEVELOPMENT_JWT_SECRET,
+        },
+      },
+      {
+        name: "app",
+        command: `npx expo start dev --dev-client --port ${ports.previewPort}`,
+        env: { EXPO_PUBLIC_API_URL: urls.serverUrl },
+      },
+    ],
+    { killOthersOn: ["failure", "success"], prefixColors: ["blue", "green"] },
+  );
+
+  let hasExited = false;
+  const exit = Promise.allSettled([result]).then(() => {
+    hasExited = true;
+  });
+
+  while (!(await isStackRunning(urls))) {
+    if (hasExited) {
+      throw new Error("The server or Metro exited during start-up. Its output is above.");
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+
+  return {
+    ...urls,
+    stop() {
+      commands.forEach((command) => command.kill());
+      return exit;
+    },
+  };
+}
+
+async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), "close");
+  return port;
+}
+
+/** Starts a stack on free ports and a new database, which `stop` drops. */
+export async function startTemporaryStack(): Promise<Stack> {
+  const databaseUrl = replaceDatabaseName(DATABASE_URL, `jackstand_temporary_${process.pid}`);
+  const ports = { serverPort: await findFreePort(), previewPort: await findFreePort() };
+  const stack = await startStack(databaseUrl, ports).catch(async (error: unknown) => {
+    await dropDatabase(databaseUrl);
+    throw error;
+  });
+  return {
+    ...stack,
+    async stop() {
+      await stack.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}

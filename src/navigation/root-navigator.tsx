@@ -1,0 +1,42 @@
+import { LaunchErrorScreen } from "@/screens/launch/launch-error-screen";
+import { SetupGate } from "@/screens/setup/setup-gate";
+import { useSession } from "@/session/session-provider";
+
+import { authRoutes } from "./routes/auth-routes";
+import { billingRoutes } from "./routes/billing-routes";
+import { clientRoutes } from "./routes/client-routes";
+import { jobRoutes } from "./routes/job-routes";
+import { settingsRoutes } from "./routes/settings-routes";
+import { syncRoutes } from "./routes/sync-routes";
+import { vehicleRoutes } from "./routes/vehicle-routes";
+import { Stack } from "./stack";
+import { TabNavigator } from "./tab-navigator";
+
+// Each screen draws its own header with `Screen`.
+const screenOptions = { headerShown: false };
+
+export function RootNavigator() {
+  const session = useSession();
+
+  if (session.status === "failed") {
+    return <LaunchErrorScreen onRetry={session.retry} />;
+  }
+
+  if (session.status !== "signedIn") {
+    return <Stack.Navigator screenOptions={screenOptions}>{authRoutes}</Stack.Navigator>;
+  }
+
+  return (
+    <SetupGate>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {billingRoutes}
+        {clientRoutes}
+        {jobRoutes}
+        {settingsRoutes}
+        {syncRoutes}
+        {vehicleRoutes}
+      </Stack.Navigator>
+    </SetupGate>
+  );
+}

@@ -1,0 +1,53 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+import type { JobStatusFilter } from "@/domain/jobs";
+
+import type { AuthParamList } from "./routes/auth-routes";
+import type { BillingParamList } from "./routes/billing-routes";
+import type { ClientParamList } from "./routes/client-routes";
+import type { JobParamList } from "./routes/job-routes";
+import type { SettingsParamList } from "./routes/settings-routes";
+import type { SyncParamList } from "./routes/sync-routes";
+import type { VehicleParamList } from "./routes/vehicle-routes";
+
+export type TabParamList = {
+  Today: undefined;
+  Jobs: { status: JobStatusFilter } | undefined;
+  Clients: undefined;
+  Billing: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AuthParamList &
+  BillingParamList &
+  ClientParamList &
+  JobParamList &
+  SettingsParamList &
+  SyncParamList &
+  VehicleParamList;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<"Tabs">
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types useNavigation().
+    interface RootParamList extends RootStackParamList {}
+  }
+}
