@@ -15,7 +15,7 @@ export function ClientInvoiceList({ clientId }: ClientInvoiceListProps) {
   return (
     <PagedList
       query={invoicesQuery}
-      renderItem={(invoice) => <InvoiceCard invoice={invoice} today={today} />}
+      renderItem={(invoice) => <InvoiceCard invoice={invoice} today={today} showsClient={false} />}
       empty={
         <EmptyState
           icon="receipt-long"

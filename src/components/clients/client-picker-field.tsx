@@ -10,7 +10,7 @@ import { formatClientSummary } from "./client-summary";
 import { NewClientSheet } from "./new-client-sheet";
 
 interface ClientPickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
-  FieldProps<TValues, TParsed>,
+  FieldProps<TValues, TParsed, string | string[]>,
   "label"
 > {
   label?: string;

@@ -31,7 +31,7 @@ export function JobOverview({ job }: JobOverviewProps) {
       {invoices.length > 0 && (
         <Section title={invoices.length === 1 ? "Invoice" : "Invoices"}>
           {invoices.map((invoice) => (
-            <InvoiceCard key={invoice.id} invoice={invoice} today={today} />
+            <InvoiceCard key={invoice.id} invoice={invoice} today={today} showsClient={false} />
           ))}
         </Section>
       )}

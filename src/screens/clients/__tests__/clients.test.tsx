@@ -1,0 +1,172 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { createRecord } from "@/database/records";
+import { buildInvoice } from "@test/builders/billing";
+import { buildClient } from "@test/builders/clients";
+import { buildVehicle } from "@test/builders/vehicles";
+import { openTab, renderApp } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
+
+async function seedClients(tx) {
+  await createRecord(tx, "client", buildClient({ name: "Harbor Plumbing", type: "commercial" }));
+  const client = await createRecord(
+    tx,
+    "client",
+    buildClient({ name: "Dana Ruiz", phone: "(512) 555-0142", email: "dana@example.com" }),
+  );
+  await createRecord(
+    tx,
+    "vehicle",
+    buildVehicle({ clientId: client.id, model: "CR-V", plate: "8KJT204" }),
+  );
+  return client;
+}
+
+async function seedInvoicedClient(tx) {
+  const client = await seedClients(tx);
+  await createRecord(tx, "invoice", buildInvoice({ clientId: client.id }));
+}
+
+async function openClientList(seed?) {
+  const app = await renderApp({ seed, online: false });
+  await openTab(app.user, "Clients");
+  return app;
+}
+
+async function openClientDetail(seed = seedClients) {
+  const app = await openClientList(seed);
+  await pressButton(app.user, /Dana Ruiz/);
+  await screen.findByText("Service history");
+  return app;
+}
+
+describe("clients list", () => {
+  it("finds a client by plate", async () => {
+    const { user } = await openClientList(seedClients);
+    await screen.findByText("Harbor Plumbing");
+
+    await fillField(user, "Search clients", "8kjt");
+
+    await waitFor(() => expect(screen.queryAllByText("Harbor Plumbing").length).toBe(0));
+    expect(screen.getByText("Dana Ruiz")).toBeOnTheScreen();
+  });
+
+  it("opens the form filled from a picked contact", async () => {
+    const { user, standIns } = await openClientList();
+    standIns.contacts.setResult({ status: "picked", contact: { name: "Mia Chen" } });
+
+    await pressButton(user, "Import from contacts");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Mia Chen");
+  });
+
+  it("links to the settings when access to contacts is denied", async () => {
+    const { user, standIns } = await openClientList();
+    standIns.contacts.setResult({ status: "denied" });
+
+    await pressButton(user, "Import from contacts");
+    await pressButton(user, /settings/i);
+
+    expect(standIns.linking.settingsOpenCount).toBe(1);
+  });
+});
+
+describe("client form", () => {
+  it("asks for the tax ID of a tax-exempt client and keeps the typed name", async () => {
+    const { user } = await openClientList();
+    await pressButton(user, "Add client");
+    await fillField(user, "Name", "Food Bank");
+    await user.press(screen.getByRole("switch", { name: /Tax-exempt/ }));
+
+    await pressButton(user, "Save client");
+
+    expect(await screen.findByText(/Enter the tax ID/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Food Bank");
+  });
+
+  it("shows an edit on the detail screen", async () => {
+    const { user } = await openClientDetail();
+    await pressButton(user, "Edit client");
+    await fillField(user, "Address", "92 Pine Ave");
+
+    await pressButton(user, "Save client");
+
+    expect(await screen.findByText("92 Pine Ave")).toBeOnTheScreen();
+  });
+});
+
+describe("client detail", () => {
+  it("calls the client", async () => {
+    const { user, standIns } = await openClientDetail();
+
+    await pressButton(user, "Call");
+
+    expect(standIns.linking.openedUrls).toEqual(["tel:5125550142"]);
+  });
+
+  it("opens the mail composer from Message", async () => {
+    const { user, standIns } = await openClientDetail();
+
+    await pressButton(user, "Message");
+    await pressButton(user, /^E-mail/);
+
+    expect(standIns.messaging.mailMessages).toEqual([{ recipient: "dana@example.com" }]);
+  });
+
+  it("reports a device that cannot send text messages", async () => {
+    const { user, standIns } = await openClientDetail();
+    standIns.messaging.setResult("unavailable");
+
+    await pressButton(user, "Message");
+    await pressButton(user, /^Text message/);
+
+    expect(await screen.findByText(/can't send text messages/)).toBeOnTheScreen();
+  });
+
+  it("restores a deleted client with Undo", async () => {
+    const { user } = await openClientDetail();
+    await pressButton(user, "More actions");
+    await pressButton(user, "Delete client");
+    await screen.findByText("Harbor Plumbing");
+    await waitFor(() => expect(screen.queryAllByText("Dana Ruiz").length).toBe(0));
+
+    await pressButton(user, "Undo");
+
+    expect(await screen.findByText("Dana Ruiz")).toBeOnTheScreen();
+  });
+
+  it("archives a client that has invoices", async () => {
+    const { user } = await openClientDetail(seedInvoicedClient);
+
+    await pressButton(user, "More actions");
+    await pressButton(user, /^Archive client/);
+    await user.press(await screen.findByRole("radio", { name: "Archived" }));
+
+    expect(await screen.findByRole("button", { name: /Dana Ruiz/ })).toBeOnTheScreen();
+  });
+});
+
+describe("vehicles", () => {
+  it("saves a VIN with a wrong check digit after a warning", async () => {
+    const { user } = await openClientDetail();
+    await pressButton(user, /CR-V/);
+    await pressButton(user, "Edit vehicle");
+    await fillField(user, "VIN", "1hgcm82633a004325");
+    await screen.findByText(/may have a typo/);
+
+    await pressButton(user, "Save vehicle");
+
+    expect(await screen.findByText("VIN 1HGCM82633A004325")).toBeOnTheScreen();
+  });
+
+  it("removes a deleted vehicle from its client", async () => {
+    const { user } = await openClientDetail();
+    await pressButton(user, /CR-V/);
+    await screen.findByText("Owner");
+
+    await pressButton(user, "More actions");
+    await pressButton(user, /^Delete vehicle/);
+
+    expect(await screen.findByText("No vehicles yet")).toBeOnTheScreen();
+  });
+});

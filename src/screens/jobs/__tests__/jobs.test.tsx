@@ -1,0 +1,163 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { createRecord } from "@/database/records";
+import { toInstant, toLocalDate } from "@/domain/dates";
+import { buildClient } from "@test/builders/clients";
+import { buildJob } from "@test/builders/jobs";
+import { buildVehicle } from "@test/builders/vehicles";
+import { openTab, renderApp } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
+
+function renderAppWithJob(jobOverrides = {}) {
+  async function seedRecords(tx) {
+    const address = "418 Alder St";
+    await createRecord(tx, "client", buildClient({ name: "Mia Chen", address: "7 Lakeview Dr" }));
+    const { id: clientId } = await createRecord(
+      tx,
+      "client",
+      buildClient({ name: "Dana Ruiz", address }),
+    );
+    const vehicle = await createRecord(tx, "vehicle", buildVehicle({ clientId }));
+    const scheduledAt = toInstant(toLocalDate(new Date()), "09:00");
+    await createRecord(
+      tx,
+      "job",
+      buildJob({
+        title: "Front brakes",
+        clientId,
+        vehicleIds: [vehicle.id],
+        address,
+        scheduledAt,
+        ...jobOverrides,
+      }),
+    );
+  }
+  return renderApp({ seed: seedRecords, online: false });
+}
+
+async function selectClient(user, name) {
+  await pressButton(user, "Client");
+  await user.press(await screen.findByRole("radio", { name: new RegExp(name) }));
+}
+
+describe("Today", () => {
+  it("counts the stops that are done", async () => {
+    await renderAppWithJob({ status: "completed" });
+
+    expect(await screen.findByText("1 of 1 stop done")).toBeOnTheScreen();
+  });
+
+  it("opens directions to the current stop", async () => {
+    const { user, standIns } = await renderAppWithJob();
+
+    await pressButton(user, "Navigate");
+
+    expect(standIns.linking.openedUrls).toEqual([expect.stringContaining("418%20Alder%20St")]);
+  });
+
+  it("opens the completed jobs from Ready to invoice", async () => {
+    const { user } = await renderAppWithJob({ status: "completed" });
+
+    await pressButton(user, "See all");
+
+    expect(await screen.findByRole("radio", { name: "Completed" })).toBeChecked();
+  });
+});
+
+describe("jobs list", () => {
+  it("widens a search that no open job matches", async () => {
+    const { user } = await renderAppWithJob({ status: "cancelled" });
+    await openTab(user, "Jobs");
+    await fillField(user, "Search jobs", "dana");
+
+    await pressButton(user, "Search all jobs");
+
+    expect(await screen.findByText("Front brakes")).toBeOnTheScreen();
+  });
+
+  it("filters by type", async () => {
+    const { user } = await renderAppWithJob({ type: "custom" });
+    await openTab(user, "Jobs");
+
+    await pressButton(user, "Filter by type");
+    await pressButton(user, "Fleet Service");
+
+    expect(await screen.findByText("No jobs match")).toBeOnTheScreen();
+  });
+});
+
+describe("job form", () => {
+  it("creates the client and the vehicle in place", async () => {
+    const { user } = await renderApp({ online: false });
+    await pressButton(user, "Schedule a job");
+
+    await pressButton(user, "Client");
+    await pressButton(user, "New client");
+    await fillField(user, "Name", "Lee");
+    await pressButton(user, "Save client");
+    await pressButton(user, "Vehicles");
+    await pressButton(user, "New vehicle");
+    await fillField(user, "Year", "2014");
+    await fillField(user, "Make", "Ford");
+    await fillField(user, "Model", "F-150");
+    await pressButton(user, "Save vehicle");
+    await fillField(user, "Title", "No start");
+    await pressButton(user, "Save job");
+
+    expect(await screen.findByText("Lee · 2014 Ford F-150")).toBeOnTheScreen();
+  });
+
+  it("replaces the default address and vehicle when the client changes", async () => {
+    const { user } = await renderAppWithJob();
+    await pressButton(user, "New job");
+    await selectClient(user, "Dana Ruiz");
+
+    await selectClient(user, "Mia Chen");
+
+    expect(await screen.findByLabelText("Address")).toHaveDisplayValue("7 Lakeview Dr");
+    expect(screen.getByText("Choose a vehicle")).toBeOnTheScreen();
+  });
+
+  it("keeps a typed address when the client changes", async () => {
+    const { user } = await renderAppWithJob();
+    await pressButton(user, "New job");
+    await fillField(user, "Address", "Office lot");
+
+    await selectClient(user, "Mia Chen");
+
+    expect(await screen.findByLabelText("Address")).toHaveDisplayValue("Office lot");
+  });
+});
+
+describe("job detail", () => {
+  it("starts a scheduled job", async () => {
+    const { user } = await renderAppWithJob();
+    await pressButton(user, "Open job");
+
+    await pressButton(user, "Start job");
+
+    expect(await screen.findByText("In progress")).toBeOnTheScreen();
+  });
+
+  it("opens a new invoice when the job is finished", async () => {
+    const { user } = await renderAppWithJob({ status: "in_progress" });
+    await pressButton(user, "Open job");
+    await screen.findByRole("button", { name: "Finish and invoice", busy: false });
+
+    await pressButton(user, "Finish and invoice");
+
+    expect(await screen.findByText("New invoice")).toBeOnTheScreen();
+  });
+
+  it("restores a deleted job with Undo", async () => {
+    const { user } = await renderAppWithJob();
+    await pressButton(user, "Open job");
+    await pressButton(user, "More actions");
+    await pressButton(user, "Delete job");
+    await screen.findByText("No jobs today");
+
+    await pressButton(user, "Undo");
+
+    expect(await screen.findByText("Front brakes")).toBeOnTheScreen();
+  });
+});
