@@ -3,11 +3,13 @@ import { buildDemoClients } from "./clients";
 import type { AccountContent } from "./demo-account";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
+import { buildDemoSettings } from "./settings";
 import { buildDemoVehicles } from "./vehicles";
 
 export function buildDemoBusiness(): AccountContent {
   return {
     records: [
+      ...buildDemoSettings(),
       ...buildDemoClients(),
       ...buildDemoVehicles(),
       ...buildDemoJobs(),

@@ -59,9 +59,6 @@ export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFor
   const { schema, submitLabel, passwordProps } = MODES[mode];
   const form = useSchemaForm(schema, { email: accountEmail ?? "", password: "" });
   const { errors } = useFormState({ control: form.control });
-  const { submitForm, isSubmitting } = useFormSubmit(form, (credentials) =>
-    onSubmit(credentials).catch(showRequestError),
-  );
 
   function showRequestError(error: unknown) {
     const fieldError = FIELD_ERRORS.find(({ code }) => hasErrorCode(error, code));
@@ -71,6 +68,10 @@ export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFor
       form.setError("root", { message: getRequestErrorMessage(error) });
     }
   }
+
+  const { submitForm, isSubmitting } = useFormSubmit(form, (credentials) =>
+    onSubmit(credentials).catch(showRequestError),
+  );
 
   return (
     <Column gap="lg">

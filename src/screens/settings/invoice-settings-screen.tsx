@@ -56,7 +56,8 @@ function InvoicingForm({ settings, currentNumber }: InvoicingFormProps) {
   }
 
   async function saveInvoicing({ invoicePrefix, nextNumber, paymentTermsDays }: ParsedInvoicing) {
-    if (nextNumber !== undefined && form.getFieldState("nextNumber").isDirty) {
+    const isNumberEdited = form.getFieldState("nextNumber").isDirty;
+    if (isNumberEdited && nextNumber !== undefined && nextNumber !== currentNumber) {
       const isConfirmed = await requestConfirmation({
         title: `Continue from ${formatDocumentNumber(invoicePrefix, nextNumber)}?`,
         message: "Invoice numbers only go up, so you can't return to a lower one.",

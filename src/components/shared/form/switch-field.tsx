@@ -49,7 +49,7 @@ export function SwitchField<TValues extends FieldValues, TParsed>({
         <View style={styles.indicator} aria-hidden>
           <Switch
             value={field.value}
-            trackColor={{ false: colors.muted, true: colors.primary }}
+            trackColor={{ false: colors.inputBorder, true: colors.primary }}
             thumbColor={colors.onPrimary}
           />
         </View>

@@ -1,0 +1,112 @@
+import { screen } from "@testing-library/react-native";
+
+import { openTab, renderApp } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
+
+async function openSettingsRow(title, options = {}) {
+  const app = await renderApp(options);
+  await openTab(app.user, "More");
+  await app.user.press(await screen.findByText("Settings"));
+  await app.user.press(await screen.findByText(title));
+  return app;
+}
+
+describe("Business profile", () => {
+  it("shows a saved name in Settings", async () => {
+    const { user } = await openSettingsRow("Business profile");
+
+    await fillField(user, "Business name", "Ortega & Sons");
+    await pressButton(user, "Save");
+
+    expect(await screen.findByText("Ortega & Sons")).toBeOnTheScreen();
+  });
+
+  it("keeps the text when the user declines to discard it", async () => {
+    const { user } = await openSettingsRow("Business profile");
+    await fillField(user, "Business name", "Ortega & Sons");
+
+    await pressButton(user, "Back");
+    await pressButton(user, "Keep editing");
+
+    expect(await screen.findByLabelText("Business name")).toHaveDisplayValue("Ortega & Sons");
+  });
+
+  it("leaves without saving when the user discards", async () => {
+    const { user } = await openSettingsRow("Business profile");
+    await fillField(user, "Business name", "Ortega & Sons");
+
+    await pressButton(user, "Back");
+    await pressButton(user, "Discard");
+
+    expect(await screen.findByText("Ortega Mobile Auto")).toBeOnTheScreen();
+  });
+});
+
+describe("Tax and rates", () => {
+  it("summarizes the saved values in Settings", async () => {
+    const { user } = await openSettingsRow("Tax and rates");
+
+    await fillField(user, "Hourly rate", "135");
+    await user.press(screen.getByRole("switch", { name: "Tax labor" }));
+    await pressButton(user, "Save");
+
+    expect(await screen.findByText("$135.00/h · 8% tax on parts and fees")).toBeOnTheScreen();
+  });
+
+  it("explains an out-of-range tax rate and keeps it", async () => {
+    const { user } = await openSettingsRow("Tax and rates");
+
+    await fillField(user, "Tax rate", "825");
+    await pressButton(user, "Save");
+
+    expect(await screen.findByText("Enter a percentage from 0 to 100.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Tax rate")).toHaveDisplayValue("825");
+  });
+});
+
+describe("Invoice settings", () => {
+  async function submitNextNumber(user, text) {
+    await fillField(user, "Next number", text);
+    await pressButton(user, "Save");
+    await pressButton(user, "Change number");
+  }
+
+  it("changes the prefix offline", async () => {
+    const { user } = await openSettingsRow("Invoice settings", { online: false });
+
+    await fillField(user, "Invoice prefix", "OMA-");
+    await pressButton(user, "Save");
+
+    expect(await screen.findByText(/Next OMA-00001/)).toBeOnTheScreen();
+  });
+
+  it("continues from a higher next number", async () => {
+    const { user } = await openSettingsRow("Invoice settings");
+
+    await submitNextNumber(user, "500");
+
+    expect(await screen.findByText(/Next INV-00500/)).toBeOnTheScreen();
+  });
+
+  it("names the lowest free number when the entered one is reserved", async () => {
+    const { user } = await openSettingsRow("Invoice settings");
+
+    await submitNextNumber(user, "7");
+
+    expect(await screen.findByText(/Enter 21 or higher/)).toBeOnTheScreen();
+  });
+
+  it("needs a connection to change the next number", async () => {
+    const { user } = await openSettingsRow("Invoice settings", { online: false });
+
+    await submitNextNumber(user, "500");
+
+    expect(await screen.findByText(/^Needs connection/)).toBeOnTheScreen();
+  });
+});
+
+it("warns before signing out with unsynced records", async () => {
+  await openSettingsRow("Sign out", { online: false });
+
+  expect(await screen.findByText("Sign out with unsynced work?")).toBeOnTheScreen();
+});
