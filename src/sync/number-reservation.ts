@@ -36,6 +36,11 @@ export async function changeNextNumber(
   context: SyncContext,
   request: SetNextNumberRequest,
 ): Promise<void> {
+  const reserved = await getReservedNumbers(context.database.reader, request.kind);
+  // An interrupted set-up repeats its request, which the server would refuse as reserved.
+  if (reserved.nextNumber === request.nextNumber) {
+    return;
+  }
   await setNextNumber(context.apiClient, request);
   await context.database.write((tx) => saveStartNumber(tx, request.kind, request.nextNumber));
   // The change has taken effect. If this reservation fails, the next sync repeats it.

@@ -14,10 +14,10 @@ import { changeNextNumber, refillNumberBlocks } from "@/sync/number-reservation"
 import { pullChanges } from "@/sync/pull";
 import type { SyncContext } from "@/sync/sync-context";
 import { syncRecords } from "@/sync/sync-engine";
+import { registerApiAccount } from "@test/api-account";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildBusinessSettings, buildNumberingSettings } from "@test/builders/settings";
-import { registerApiAccount } from "@test/api-account";
 import { openTestDatabase } from "@test/test-database";
 
 import { describeBackends } from "./describe-backends";

@@ -1,9 +1,9 @@
 import { isConnectionError } from "@/api/api-error";
 import type { IconName } from "@/components/shared/icon";
 import type { UnsyncedCounts } from "@/database/repositories/sync-queue";
-import { formatDecimal } from "@/domain/decimal";
 import type { SchedulerState } from "@/sync/sync-scheduler";
 import type { Tone } from "@/theme/colors";
+import { formatCount } from "@/utils/text";
 
 export interface SyncSummary {
   icon: IconName;
@@ -12,16 +12,12 @@ export interface SyncSummary {
   message: string;
 }
 
-export function formatChangeCount(count: number): string {
-  return count === 1 ? "1 change" : `${formatDecimal(count)} changes`;
-}
-
 function summarizeQueue({ pending, rejected }: UnsyncedCounts): SyncSummary {
   if (rejected > 0) {
     return {
       icon: "sync-problem",
       tone: "danger",
-      title: `${formatChangeCount(rejected)} not backed up`,
+      title: `${formatCount(rejected, "change")} not backed up`,
       message: "Everything else syncs as usual. The list below says what to fix.",
     };
   }
@@ -29,7 +25,7 @@ function summarizeQueue({ pending, rejected }: UnsyncedCounts): SyncSummary {
     return {
       icon: "cloud-upload",
       tone: "info",
-      title: `${formatChangeCount(pending)} waiting`,
+      title: `${formatCount(pending, "change")} waiting`,
       message: "Your latest work will be backed up in a moment.",
     };
   }

@@ -7,13 +7,14 @@ import { Section } from "@/components/shared/section";
 import { RejectedRecordsSection } from "@/components/sync/rejected-records-section";
 import { ReservedNumbersSection } from "@/components/sync/reserved-numbers-section";
 import { SyncStatusCard } from "@/components/sync/sync-status-card";
-import { formatChangeCount, summarizeSync } from "@/components/sync/sync-summary";
+import { summarizeSync } from "@/components/sync/sync-summary";
 import { formatDateTime } from "@/domain/date-format";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useUnsyncedCountsByState } from "@/hooks/sync/use-unsynced-count";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
+import { formatCount } from "@/utils/text";
 
 export function SyncSettingsScreen({ navigation }: RootScreenProps<"SyncSettings">) {
   const today = useToday();
@@ -49,7 +50,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<"SyncSettings
               />
               <KeyValueRow
                 label="Waiting to sync"
-                value={counts.pending > 0 ? formatChangeCount(counts.pending) : "Nothing"}
+                value={counts.pending > 0 ? formatCount(counts.pending, "change") : "Nothing"}
               />
             </Card>
           </Section>

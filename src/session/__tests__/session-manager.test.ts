@@ -12,9 +12,9 @@ import { addNumberBlock, getReservedNumbers } from "@/sync/number-blocks";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
 import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
+import { buildCredentials } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
 import { openNodeSqlite } from "@test/node-sqlite";
-import { buildCredentials } from "@test/api-account";
 
 import type { SessionAdapters } from "../active-session";
 import { SessionManager } from "../session-manager";

@@ -2,8 +2,8 @@ import { getNextNumbers } from "@/api/numbers-api";
 import { saveRecord } from "@/database/records";
 import { deriveRecordId } from "@/domain/record-ids";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
-import { buildBusinessSettings } from "@test/builders/settings";
 import { registerApiAccount } from "@test/api-account";
+import { buildBusinessSettings } from "@test/builders/settings";
 import { openTestDatabase } from "@test/test-database";
 
 import { addNumberBlock, getReservedNumbers } from "../number-blocks";
@@ -58,4 +58,11 @@ it("holds the chosen next number as soon as it is set, even before set-up is sav
     remainingCount: 20,
     nextNumber: 1001,
   });
+});
+
+it("accepts the same next number twice", async () => {
+  const request = { kind: "invoice", nextNumber: 1001 } as const;
+  await changeNextNumber(device, request);
+
+  await expect(changeNextNumber(device, request)).resolves.toBeUndefined();
 });

@@ -6,9 +6,9 @@ import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
 import { countUnsyncedRecords, listQueuedRecords } from "@/database/repositories/sync-queue";
 import { clients } from "@/database/schema/clients";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
+import { registerApiAccount } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";
-import { registerApiAccount } from "@test/api-account";
 import { openTestDatabase } from "@test/test-database";
 
 import { pullChanges } from "../pull";
