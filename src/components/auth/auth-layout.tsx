@@ -49,8 +49,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: "center",
-    gap: spacing.xl + spacing.xs,
+    gap: spacing.xl,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.lg,
   },
 });

@@ -10,7 +10,7 @@ export function CreateAccountScreen({ navigation }: RootScreenProps<"CreateAccou
   return (
     <AuthLayout
       headline="Open your shop."
-      message="One account backs up your clients, jobs and invoices, and keeps every phone in step."
+      message="Your clients, jobs and invoices, backed up and on every phone you use."
       bottomLink={
         <AuthLink prompt="Have an account?" label="Sign in" onPress={() => navigation.goBack()} />
       }

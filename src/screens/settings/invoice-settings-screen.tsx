@@ -86,7 +86,7 @@ function InvoicingForm({ settings, currentNumber }: InvoicingFormProps) {
       <InvoicingFields control={form.control} currentNumber={currentNumber} />
       <Banner
         tone="info"
-        message="Each phone reserves its own numbers so you can invoice offline. Gaps are normal."
+        message="Each phone reserves numbers for offline use, so gaps are normal."
       />
     </FormScreen>
   );

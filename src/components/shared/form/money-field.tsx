@@ -1,9 +1,11 @@
-import type { FieldValues } from "react-hook-form";
+import { useWatch, type FieldValues } from "react-hook-form";
 
 import { Text } from "@/components/shared/text";
 
 import { DisplayMoneyField } from "./display-money-field";
 import { InputField, type KeyboardFieldProps } from "./input-field";
+
+const AMOUNT_PLACEHOLDER = "0.00";
 
 interface MoneyFieldProps<TValues extends FieldValues, TParsed> extends KeyboardFieldProps<
   TValues,
@@ -15,9 +17,13 @@ interface MoneyFieldProps<TValues extends FieldValues, TParsed> extends Keyboard
 
 export function MoneyField<TValues extends FieldValues, TParsed>({
   variant = "boxed",
-  placeholder = "0.00",
+  placeholder = AMOUNT_PLACEHOLDER,
   ...fieldProps
 }: MoneyFieldProps<TValues, TParsed>) {
+  const text: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  // A placeholder in words, such as "Optional", takes no currency symbol.
+  const hasSymbol = text !== "" || placeholder === AMOUNT_PLACEHOLDER;
+
   if (variant === "display") return <DisplayMoneyField {...fieldProps} placeholder={placeholder} />;
 
   return (
@@ -26,9 +32,11 @@ export function MoneyField<TValues extends FieldValues, TParsed>({
       placeholder={placeholder}
       inputProps={{ keyboardType: "decimal-pad", selectTextOnFocus: true }}
       leading={
-        <Text variant="input" color="muted" aria-hidden>
-          $
-        </Text>
+        hasSymbol && (
+          <Text variant="input" color="muted" aria-hidden>
+            $
+          </Text>
+        )
       }
     />
   );
