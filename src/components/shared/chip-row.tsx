@@ -26,6 +26,7 @@ export function ChipRow<Value>({
       accessibilityRole="radiogroup"
       accessibilityLabel={accessibilityLabel}
       keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.content}

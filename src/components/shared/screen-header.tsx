@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout, spacing } from "@/theme/metrics";
@@ -22,6 +22,9 @@ export interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
+/** Taller content, as with large text on a small phone, scrolls so that the body stays usable. */
+const MAX_CONTENT_HEIGHT_RATIO = 0.36;
+
 export function ScreenHeader({
   title,
   navigationButton,
@@ -31,6 +34,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps) {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   // Read from context because start-up and crash screens render outside the navigator.
   const navigation = useContext(NavigationContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
@@ -57,7 +61,16 @@ export function ScreenHeader({
         )}
         <View style={[styles.side, styles.trailingSide]}>{actions}</View>
       </View>
-      {children}
+      {children ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          scrollsToTop={false}
+          style={{ maxHeight: windowHeight * MAX_CONTENT_HEIGHT_RATIO }}
+        >
+          {children}
+        </ScrollView>
+      ) : null}
     </SurfaceView>
   );
 }
