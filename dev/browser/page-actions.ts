@@ -29,3 +29,7 @@ export async function fillField(page: Page, label: TextMatch, value: string): Pr
 export async function waitForText(page: Page, text: TextMatch): Promise<void> {
   await findExposed(page.getByText(text)).waitFor();
 }
+
+export async function waitForLabel(page: Page, label: TextMatch): Promise<void> {
+  await findExposed(page.getByLabel(label, { exact: true })).waitFor();
+}

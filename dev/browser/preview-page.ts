@@ -30,7 +30,7 @@ export async function openPreview(
 
   const [bundleResponse] = await Promise.all([
     page.waitForResponse(/\.bundle\?/, { timeout: BUNDLE_TIMEOUT_MS }),
-    page.goto(`${previewUrl}/?storage=memory`, { timeout: BUNDLE_TIMEOUT_MS }),
+    page.goto(previewUrl, { timeout: BUNDLE_TIMEOUT_MS }),
   ]);
   if (!bundleResponse.ok()) {
     // Chromium discards the body of a failed script request.

@@ -41,7 +41,8 @@ async function pullAllRecords(client: ApiClient, cursor?: string): Promise<SyncR
 }
 
 async function raiseCounters(client: ApiClient, requests: SetNextNumberRequest[]): Promise<void> {
-  const currentNumbers = await getNextNumbers(client);
+  const { nextInvoiceNumber, nextQuoteNumber } = await getNextNumbers(client);
+  const currentNumbers = { invoice: nextInvoiceNumber, quote: nextQuoteNumber };
   for (const request of requests) {
     if (currentNumbers[request.kind] < request.nextNumber) {
       await setNextNumber(client, request);

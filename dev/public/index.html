@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role="switch"]) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

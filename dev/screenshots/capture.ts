@@ -47,9 +47,12 @@ async function loadScenarios(): Promise<Scenario[]> {
 async function waitForStableContent(page: Page): Promise<void> {
   let previousHtml = "";
   for (let checkCount = 0; checkCount < MAX_STABILITY_CHECK_COUNT; checkCount += 1) {
-    const html = await page.evaluate(() =>
-      document.fonts.ready.then(() => document.body.innerHTML),
-    );
+    const html = await page.evaluate(async () => {
+      await document.fonts.ready;
+      // Chromium delivers color scheme and layout events with the next frame.
+      await new Promise(requestAnimationFrame);
+      return document.body.innerHTML;
+    });
     if (html === previousHtml) {
       return;
     }
@@ -66,6 +69,7 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 
 async function captureScenario(page: Page, scenario: Scenario, serverUrl: string): Promise<void> {
   const session = await createScenarioSession(serverUrl, scenario.account ?? "demo");
+  await page.emulateMedia({ colorScheme: themes[0] });
   await page.evaluate((storedSession) => preview.restartApp(storedSession), session);
   await setOnline(page, !scenario.offline);
   await scenario.prepare?.(page);
@@ -85,7 +89,7 @@ function reportError(source: string, error: unknown): void {
 async function captureScenarios(scenarios: Scenario[], stack: StackUrls): Promise<void> {
   const browser = await launchChromium();
   try {
-    const page = await openPreview(browser, stack.previewUrl, {
+    const page = await openPreview(browser, `${stack.previewUrl}/?storage=memory`, {
       viewport: options.small ? SMALL_VIEWPORT : undefined,
       onError: (message) => reportError("Page error", message),
     });

@@ -1,5 +1,9 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
 import type { Route } from "@react-navigation/native";
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/shared/icon";
@@ -23,6 +27,7 @@ const MAX_LABEL_SCALE = 1.5;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route: Route<string>): void {
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -34,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: insets.bottom },
