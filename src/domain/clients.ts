@@ -1,4 +1,4 @@
-import type { Client, ClientData, ClientType } from "./entities";
+import type { Client, ClientData, ClientType, Vehicle } from "./entities";
 
 /** The fields of a client that its form edits. */
 export type ClientInput = Pick<
@@ -7,6 +7,12 @@ export type ClientInput = Pick<
 >;
 
 export type ClientStatus = "active" | "archived" | "deleted";
+
+export interface VehicleSummary {
+  vehicleCount: number;
+  /** The only vehicle that matches the search, or else the client's only vehicle. */
+  featuredVehicle?: Vehicle;
+}
 
 export const CLIENT_TYPES = ["individual", "commercial"] as const satisfies ClientType[];
 

@@ -1,7 +1,8 @@
 import dayjs from "dayjs";
 
+import type { VehicleSummary } from "./clients";
 import type { Instant } from "./dates";
-import type { Job, JobData, JobStatus, JobType } from "./entities";
+import type { Client, Job, JobData, JobStatus, JobType } from "./entities";
 
 /** The fields of a job that its form edits. */
 export type JobInput = Pick<
@@ -66,6 +67,18 @@ export function getJobStatusChanges(
   now: Instant,
 ): Pick<JobData, "status" | "completedAt"> {
   return { status, completedAt: isJobDone(status) ? (job.completedAt ?? now) : undefined };
+}
+
+/** What a job takes from its client: the address, and the vehicle if there is only one. */
+export function getClientDefaults(
+  client: Client & VehicleSummary,
+): Pick<JobInput, "clientId" | "vehicleIds" | "address"> {
+  const onlyVehicle = client.vehicleCount === 1 ? client.featuredVehicle : undefined;
+  return {
+    clientId: client.id,
+    vehicleIds: onlyVehicle ? [onlyVehicle.id] : [],
+    address: client.data.address ?? "",
+  };
 }
 
 /** The time suggested for a new job: the next full hour, but never later than today. */

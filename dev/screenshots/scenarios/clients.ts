@@ -34,6 +34,25 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "New client");
     },
   },
+  {
+    name: "client-form-denied",
+    prepare: async (page) => {
+      await page.evaluate(() => preview.standIns.contacts.setResult({ status: "denied" }));
+      await openTab(page, "Clients");
+      await pressButton(page, "New client");
+      await pressButton(page, "Import from contacts");
+    },
+  },
+  {
+    name: "client-long-name",
+    prepare: async (page) => {
+      await openTab(page, "Clients");
+      await pressButton(page, "New client");
+      await fillField(page, "Name", "Greater Travis County Heating, Cooling and Refrigeration LLC");
+      await pressButton(page, "Save client");
+      await waitForText(page, "Lifetime value");
+    },
+  },
   { name: "client-detail", prepare: (page) => openClient(page, "Dana Ruiz") },
   {
     name: "client-vehicles",
@@ -53,7 +72,7 @@ export const scenarios: Scenario[] = [
     name: "vehicle-detail",
     prepare: async (page) => {
       await openClient(page, "Lee Okafor");
-      await pressText(page, "2014 Ford F-150");
+      await pressButton(page, /^2014 Ford F-150/);
     },
   },
   {

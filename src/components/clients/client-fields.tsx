@@ -26,8 +26,20 @@ export function ClientFields({ control }: ClientFieldsProps) {
         preset="company"
         placeholder="Optional"
       />
-      <TextField control={control} name="phone" label="Phone" preset="phone" />
-      <TextField control={control} name="email" label="E-mail" preset="email" />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone"
+        preset="phone"
+        placeholder="Optional"
+      />
+      <TextField
+        control={control}
+        name="email"
+        label="E-mail"
+        preset="email"
+        placeholder="Optional"
+      />
       <TextField
         control={control}
         name="address"

@@ -14,9 +14,10 @@ interface JobCardProps {
   context?: JobContext;
 }
 
-function formatTimeOrDate(instant: Instant, today: LocalDate): string {
+/** The jobs list shows the time of today's jobs. A service history shows only dates. */
+function formatTimeOrDate(instant: Instant, today: LocalDate, context?: JobContext): string {
   const date = toLocalDate(instant);
-  return date === today ? formatTime(instant) : formatDate(date, today);
+  return date === today && !context ? formatTime(instant) : formatDate(date, today);
 }
 
 export function JobCard({ job, today, context }: JobCardProps) {
@@ -29,7 +30,7 @@ export function JobCard({ job, today, context }: JobCardProps) {
       tone={JOB_STATUS_TONES[status]}
       title={title}
       subtitle={getJobSummary(job, context).subtitle}
-      value={shownAt ? formatTimeOrDate(shownAt, today) : "No date"}
+      value={shownAt ? formatTimeOrDate(shownAt, today, context) : "No date"}
       valueVariant="bodyStrong"
       badge={<JobStatusBadge job={job.data} />}
       unsynced={job.syncState !== "synced"}

@@ -18,7 +18,7 @@ import { useRecord } from "@/hooks/database/use-record";
 import { useSaveJob } from "@/hooks/jobs/use-jobs";
 import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
 
-import { JOB_TYPE_OPTIONS } from "./job-type-options";
+import { JOB_TYPE_TILE_OPTIONS } from "./job-type-options";
 
 interface JobFormProps {
   /** The job to edit. Without it the form creates one. */
@@ -63,7 +63,7 @@ export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
         name="type"
         label="Job type"
         variant="tiles"
-        options={JOB_TYPE_OPTIONS}
+        options={JOB_TYPE_TILE_OPTIONS}
       />
       <FieldRow>
         <DateField control={control} name="date" label="Date" clearable />

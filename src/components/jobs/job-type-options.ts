@@ -14,3 +14,8 @@ export const JOB_TYPE_OPTIONS = JOB_TYPES.map((value) => ({
   label: JOB_TYPE_LABELS[value],
   icon: JOB_TYPE_ICONS[value],
 }));
+
+// "Operations" is wider than a tile on a 360 dp screen.
+export const JOB_TYPE_TILE_OPTIONS = JOB_TYPE_OPTIONS.map((option) =>
+  option.value === "fleet_ops" ? { ...option, label: "Fleet Ops" } : option,
+);

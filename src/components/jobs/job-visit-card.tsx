@@ -38,7 +38,7 @@ export function JobVisitCard({ job, today }: JobVisitCardProps) {
         <DetailLine
           icon="check-circle"
           label="Status"
-          value={completedAt && joinDetails(["Finished", formatDateTime(completedAt, today)])}
+          value={completedAt && `Finished: ${formatDateTime(completedAt, today)}`}
         />
         <DetailLine icon="notes" label="Notes" value={notes} />
       </Column>

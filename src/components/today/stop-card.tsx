@@ -14,7 +14,7 @@ import { useContactActions } from "@/hooks/clients/use-contact-actions";
 interface StopCardProps {
   job: JobListItem;
   stopNumber: number;
-  /** The current stop also has Call, Navigate and Open job. */
+  /** The current stop also has its plate, Call, Navigate and Open job. */
   isCurrent: boolean;
 }
 
@@ -22,15 +22,17 @@ export function StopCard({ job, stopNumber, isCurrent }: StopCardProps) {
   const navigation = useNavigation();
   const { callPhone, openDirections } = useContactActions();
   const { title, status, scheduledAt, address } = job.data;
+  const { subtitle, plate } = getJobSummary(job);
   const phone = job.client?.data.phone;
   const tone = JOB_STATUS_TONES[status];
   const openJob = () => navigation.navigate("JobDetail", { jobId: job.id });
 
   return (
     <RecordCard
-      {...getJobSummary(job)}
       tone={tone}
       title={title}
+      subtitle={subtitle}
+      plate={isCurrent ? plate : undefined}
       value={isJobDone(status) ? "Done" : scheduledAt && formatTime(scheduledAt)}
       valueVariant="bodyStrong"
       leading={<NumberMarker value={stopNumber} tone={tone} />}

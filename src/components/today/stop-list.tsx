@@ -20,7 +20,7 @@ export function StopList({ stops }: StopListProps) {
       <EmptyState
         icon="event-available"
         title="No jobs today"
-        message="Jobs you schedule for today line up here in order."
+        message="Today's stops line up here in order."
       >
         <Button
           label="Schedule a job"

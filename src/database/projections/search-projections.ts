@@ -9,8 +9,10 @@ import { syncedTables } from "@/database/schema/synced-tables";
 import { getClientStatus } from "@/domain/clients";
 import type { StoredRecord } from "@/domain/records";
 import { buildSearchText, buildSortKey, getSearchablePhone } from "@/domain/search";
+import { formatUnitNumber } from "@/domain/vehicles";
 
 import type { Projection } from "./projection";
+import { replaceRows } from "./replace-rows";
 
 type SearchEntry = typeof searchEntries.$inferInsert;
 type EntryFields = Omit<SearchEntry, "recordId" | "entity" | "searchText">;
@@ -61,11 +63,9 @@ function defineSearchProjection<E extends SearchEntity>(
         const entry = buildEntry(record);
         return entry ? [{ ...entry, recordId: record.id, entity, searchText: entry.ownText }] : [];
       });
-      const isStale = isOneOf(searchEntries.recordId, recordIds);
-      await tx.delete(searchEntries).where(isStale);
-      if (entries.length === 0) return;
-      await tx.insert(searchEntries).values(entries);
-      await refreshSearchText(tx, entity, isStale);
+      const keyColumn = searchEntries.recordId;
+      await replaceRows(tx, searchEntries, { keyColumn, keys: recordIds }, entries);
+      await refreshSearchText(tx, entity, isOneOf(keyColumn, recordIds));
     },
   };
 }
@@ -88,7 +88,14 @@ const vehicleSearchProjection = defineSearchProjection("vehicle", ({ data, delet
   return {
     clientId,
     sortKey: buildSortKey(unitNumber ?? `${make} ${model} ${year}`),
-    ownText: buildSearchText([year, make, model, plate?.replace(/\s/g, ""), unitNumber, vin]),
+    ownText: buildSearchText([
+      year,
+      make,
+      model,
+      plate?.replace(/\s/g, ""),
+      formatUnitNumber(unitNumber),
+      vin,
+    ]),
   };
 });
 

@@ -16,8 +16,13 @@ import {
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { isEntryOf, searchEntries } from "@/database/schema/search";
-import { type ClientInput, type ClientStatus, getClientStatus } from "@/domain/clients";
-import type { Client, ClientType, Vehicle } from "@/domain/entities";
+import {
+  type ClientInput,
+  type ClientStatus,
+  getClientStatus,
+  type VehicleSummary,
+} from "@/domain/clients";
+import type { Client, ClientType } from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
 import { indexById } from "@/utils/collections";
 
@@ -29,12 +34,6 @@ export interface ClientFilter {
   type?: ClientType;
   /** Lists the archived clients instead of the active ones. */
   isArchived?: boolean;
-}
-
-interface VehicleSummary {
-  vehicleCount: number;
-  /** The only vehicle that matches the search, or else the client's only vehicle. */
-  featuredVehicle?: Vehicle;
 }
 
 export type ClientListItem = Client & VehicleSummary;

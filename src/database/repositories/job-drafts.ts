@@ -1,26 +1,14 @@
 import type { Reader } from "@/database/database";
 import { findRecord } from "@/database/records";
-import { getDefaultScheduledAt, type JobInput } from "@/domain/jobs";
+import { getClientDefaults, getDefaultScheduledAt, type JobInput } from "@/domain/jobs";
 
-import { type ClientListItem, findClientDetail } from "./clients";
+import { findClientDetail } from "./clients";
 
 /** The job to edit, or the client or vehicle that a new job is for. */
 export interface JobDraftSource {
   jobId?: string;
   clientId?: string;
   vehicleId?: string;
-}
-
-/** What a job takes from its client: the address, and the vehicle if there is only one. */
-export function getClientDefaults(
-  client: ClientListItem,
-): Pick<JobInput, "clientId" | "vehicleIds" | "address"> {
-  const onlyVehicle = client.vehicleCount === 1 ? client.featuredVehicle : undefined;
-  return {
-    clientId: client.id,
-    vehicleIds: onlyVehicle ? [onlyVehicle.id] : [],
-    address: client.data.address ?? "",
-  };
 }
 
 /** Returns the values that the job form opens with, or null if `jobId` is unknown. */

@@ -147,6 +147,24 @@ describe("client detail", () => {
 });
 
 describe("vehicles", () => {
+  it("finds one vehicle in a fleet of 500", async () => {
+    const { user } = await openClientDetail(async (tx) => {
+      const { id: clientId } = await createRecord(tx, "client", buildClient({ name: "Dana Ruiz" }));
+      for (let unitNumber = 1; unitNumber <= 500; unitNumber += 1) {
+        await createRecord(
+          tx,
+          "vehicle",
+          buildVehicle({ clientId, unitNumber: String(unitNumber) }),
+        );
+      }
+    });
+    await pressButton(user, "See all 500 vehicles");
+
+    await fillField(user, "Search vehicles", "unit 499");
+
+    expect(await screen.findByText(/Unit 499/)).toBeOnTheScreen();
+  });
+
   it("saves a VIN with a wrong check digit after a warning", async () => {
     const { user } = await openClientDetail();
     await pressButton(user, /CR-V/);

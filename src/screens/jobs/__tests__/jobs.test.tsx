@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { toInstant, toLocalDate } from "@/domain/dates";
