@@ -1,17 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { openTab, type User } from "./render-app";
-
-export async function pressButton(user: User, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole("button", { name }));
-}
-
-/** Replaces the text of each field, keyed by label. */
-export async function fillFields(user: User, textByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await user.paste(await screen.findByLabelText(label), text);
-  }
-}
+import { fillField, pressButton } from "./screen-actions";
 
 export async function startInvoice(user: User, clientName: string): Promise<void> {
   await openTab(user, "Billing");
@@ -23,7 +13,10 @@ export async function startInvoice(user: User, clientName: string): Promise<void
 
 export async function addPartLine(user: User, textByLabel: Record<string, string>): Promise<void> {
   await pressButton(user, "Add part");
-  await fillFields(user, { Description: "Front rotor", ...textByLabel });
+  await fillField(user, "Description", "Front rotor");
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await fillField(user, label, text);
+  }
   await pressButton(user, "Add line");
 }
 
@@ -35,6 +28,6 @@ export async function openInvoice(user: User, number: string): Promise<void> {
 
 export async function submitPayment(user: User, amount: string): Promise<void> {
   await pressButton(user, "Record payment");
-  await fillFields(user, { Amount: amount });
+  await fillField(user, "Amount", amount);
   await pressButton(user, /^Record /);
 }

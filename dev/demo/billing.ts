@@ -28,6 +28,7 @@ function buildInvoiceData({
   ...fields
 }: Omit<DemoInvoice, "payments">): InvoiceData {
   const { clientKey } = DEMO_VEHICLES[vehicleKeys[0]];
+  const clientId = getDemoId("client", clientKey);
   const client: ClientData = {
     type: "individual",
     taxExempt: false,
@@ -37,7 +38,7 @@ function buildInvoiceData({
   const pricing = { lineItems: fields.lineItems, discountCents: 0, taxExempt: client.taxExempt };
   return {
     status: "sent",
-    clientId: getDemoId("client", clientKey),
+    clientId,
     jobId: jobKey && getDemoId("job", jobKey),
     quoteIds: [],
     issuedAt: getDemoDate(dayOffset),
@@ -46,7 +47,10 @@ function buildInvoiceData({
     billTo: createBillToSnapshot(client),
     business: createBusinessSnapshot(DEMO_BUSINESS),
     vehicles: vehicleKeys.map((key) =>
-      createVehicleSnapshot({ id: getDemoId("vehicle", key), data: DEMO_VEHICLES[key] }),
+      createVehicleSnapshot({
+        id: getDemoId("vehicle", key),
+        data: { ...DEMO_VEHICLES[key], clientId },
+      }),
     ),
     ...pricing,
     ...calculateDocumentTotals({ ...pricing, taxRatePercent: TAX_RATE }),

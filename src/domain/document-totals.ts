@@ -1,8 +1,10 @@
 import Big from "big.js";
 
+import { sumBy } from "@/utils/collections";
+
 import { roundToInteger } from "./decimal";
 import { calculateLaborCents } from "./labor";
-import { multiplyCents, sumCents } from "./money";
+import { multiplyCents } from "./money";
 
 /** A timed line carries `minutes` in place of `qty`, and its unit amounts are hourly rates. */
 export interface LineQuantity {
@@ -40,7 +42,7 @@ export function calculateLineTotalCents(line: PricedLine): number {
 }
 
 export function calculateSubtotalCents(lineItems: readonly PricedLine[]): number {
-  return sumCents(lineItems.map(calculateLineTotalCents));
+  return sumBy(lineItems, calculateLineTotalCents);
 }
 
 /**

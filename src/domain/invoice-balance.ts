@@ -1,6 +1,7 @@
+import { sumBy } from "@/utils/collections";
+
 import { addDays, countDaysBetween, type LocalDate } from "./dates";
 import type { InvoiceData, PaymentData } from "./entities";
-import { sumCents } from "./money";
 
 export type InvoiceStatus = InvoiceData["status"] | "partial" | "paid";
 
@@ -23,8 +24,8 @@ export function calculateInvoiceBalance(
   invoice: Pick<InvoiceData, "status" | "totalCents">,
   payments: readonly Pick<PaymentData, "amountCents" | "creditCents">[],
 ): InvoiceBalance {
-  const paidCents = sumCents(payments.map((payment) => payment.amountCents));
-  const creditCents = sumCents(payments.map((payment) => payment.creditCents ?? 0));
+  const paidCents = sumBy(payments, (payment) => payment.amountCents);
+  const creditCents = sumBy(payments, (payment) => payment.creditCents ?? 0);
   const balanceCents = invoice.totalCents - paidCents - creditCents;
 
   if (invoice.status === "void" && paidCents === 0) {

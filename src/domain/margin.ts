@@ -1,8 +1,9 @@
 import Big from "big.js";
 
+import { sumBy } from "@/utils/collections";
+
 import { roundToInteger } from "./decimal";
 import { calculateExtendedCents, calculateSubtotalCents, type PricedLine } from "./document-totals";
-import { sumCents } from "./money";
 
 export interface CostedLine extends PricedLine {
   unitCostCents: number;
@@ -27,9 +28,7 @@ export function calculateDocumentMargin(document: {
 }): DocumentMargin {
   const { lineItems, discountCents } = document;
   const priceCents = Math.max(calculateSubtotalCents(lineItems) - discountCents, 0);
-  const costCents = sumCents(
-    lineItems.map((line) => calculateExtendedCents(line, line.unitCostCents)),
-  );
+  const costCents = sumBy(lineItems, (line) => calculateExtendedCents(line, line.unitCostCents));
   return {
     costCents,
     profitCents: priceCents - costCents,

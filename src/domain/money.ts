@@ -44,7 +44,3 @@ export function formatOptionalMoneyInput(cents: number | undefined): string {
 export function multiplyCents(cents: number, factor: string | number): number {
   return roundToInteger(new Big(factor).times(cents));
 }
-
-export function sumCents(amountsCents: readonly number[]): number {
-  return amountsCents.reduce((totalCents, amountCents) => totalCents + amountCents, 0);
-}

@@ -2,16 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { updateSettings } from "@/database/repositories/settings";
-import {
-  addPartLine,
-  openInvoice,
-  pressButton,
-  startInvoice,
-  submitPayment,
-} from "@test/billing-actions";
+import { addPartLine, openInvoice, startInvoice, submitPayment } from "@test/billing-actions";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { renderApp } from "@test/render-app";
+import { pressButton } from "@test/screen-actions";
 
 describe("tax-exempt invoice", () => {
   it("charges no tax on 2 × $50 at a rate of 8%", async () => {

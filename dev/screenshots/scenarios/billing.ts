@@ -45,6 +45,31 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "invoice-overpayment",
+    prepare: async (page) => {
+      await pressInvoiceButton(page, "Record payment");
+      await fillField(page, "Amount", "300");
+      await pressButton(page, "Record $300.00");
+    },
+  },
+  {
+    name: "invoice-large-amount",
+    prepare: async (page) => {
+      await pressInvoiceButton(page, "Edit invoice");
+      await pressButton(page, "Add part");
+      await fillField(
+        page,
+        "Description",
+        "Remanufactured long block with gaskets, seals and timing set",
+      );
+      await fillField(page, "Price each", "1,234,567.89");
+      await pressButton(page, "Add line");
+      await pressButton(page, "Save invoice");
+      await waitForText(page, "Invoice saved");
+    },
+  },
+  { name: "invoice-menu", prepare: (page) => pressInvoiceButton(page, "More actions") },
+  {
     name: "invoice-new",
     prepare: async (page) => {
       await openTab(page, "Billing");

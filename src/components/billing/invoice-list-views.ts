@@ -2,15 +2,7 @@ import type { IconName } from "@/components/shared/icon";
 import type { InvoiceFilter } from "@/database/repositories/invoice-queries";
 import type { LocalDate } from "@/domain/dates";
 
-export const INVOICE_VIEW_OPTIONS = [
-  { value: "open", label: "Open" },
-  { value: "overdue", label: "Overdue" },
-  { value: "draft", label: "Draft" },
-  { value: "paid", label: "Paid" },
-  { value: "all", label: "All" },
-] as const;
-
-export type InvoiceView = (typeof INVOICE_VIEW_OPTIONS)[number]["value"];
+export type InvoiceView = "open" | "overdue" | "draft" | "paid" | "all";
 
 export const INVOICE_VIEW_EMPTY_STATES: Record<
   InvoiceView,
@@ -46,4 +38,15 @@ export const INVOICE_VIEW_EMPTY_STATES: Record<
 export function getViewFilter(view: InvoiceView, today: LocalDate): InvoiceFilter {
   if (view === "all") return {};
   return view === "overdue" ? { status: "open", dueBefore: today } : { status: view };
+}
+
+/** Drafts are counted in their label, because no figure in the header includes them. */
+export function getViewOptions(draftCount: number): { value: InvoiceView; label: string }[] {
+  return [
+    { value: "open", label: "Open" },
+    { value: "overdue", label: "Overdue" },
+    { value: "draft", label: draftCount > 0 ? `Draft · ${draftCount}` : "Draft" },
+    { value: "paid", label: "Paid" },
+    { value: "all", label: "All" },
+  ];
 }

@@ -2,7 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { useDeleteDraftInvoice, useVoidInvoice } from "@/hooks/billing/use-invoice-mutations";
+import {
+  useDeleteDraftInvoice,
+  useRevertInvoiceToDraft,
+  useVoidInvoice,
+} from "@/hooks/billing/use-invoice-mutations";
 
 interface InvoiceMenuProps {
   invoice: InvoiceDetail;
@@ -15,7 +19,14 @@ export function InvoiceMenu({ invoice, visible, onRecordPayment, onClose }: Invo
   const navigation = useNavigation();
   const deleteDraft = useDeleteDraftInvoice();
   const voidInvoice = useVoidInvoice();
+  const revertToDraft = useRevertInvoiceToDraft();
+  const isDraft = invoice.status === "draft";
 
+  const revertAction: SheetAction = {
+    label: "Move back to draft",
+    icon: "undo",
+    onPress: () => revertToDraft.mutate(invoice.id),
+  };
   const deleteAction: SheetAction = {
     label: "Delete draft",
     icon: "delete",
@@ -43,7 +54,8 @@ export function InvoiceMenu({ invoice, visible, onRecordPayment, onClose }: Invo
       onClose={onClose}
       actions={[
         { label: "Record payment", icon: "payments", onPress: onRecordPayment },
-        invoice.status === "draft" ? deleteAction : voidAction,
+        ...(!isDraft && invoice.payments.length === 0 ? [revertAction] : []),
+        isDraft ? deleteAction : voidAction,
       ]}
     />
   );

@@ -1,16 +1,12 @@
-import { isOneOf } from "@/database/conditions";
 import { findInvoiceDetails, type InvoiceDetail } from "@/database/repositories/invoice-details";
 import { invoices, payments } from "@/database/schema/billing";
 import { invoiceSummaries, revenueEntries } from "@/database/schema/billing-projections";
 import { isOpenStatus } from "@/domain/invoice-balance";
 import { calculateTaxShares } from "@/domain/revenue";
 import { buildSearchText } from "@/domain/search";
-import { splitIntoChunks } from "@/utils/collections";
 
 import type { Projection } from "./projection";
-
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 1000;
+import { replaceRows } from "./replace-rows";
 
 function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$inferInsert {
   const { clientId, jobId, issuedAt, dueAt, number, poNumber, billTo, vehicles } = invoice.data;
@@ -50,17 +46,16 @@ function buildRevenueEntries(invoice: InvoiceDetail): (typeof revenueEntries.$in
 /** Maintains `invoiceSummaries` and `revenueEntries`, from one read of their source records. */
 export const billingProjection: Projection = {
   keyColumns: [invoices.id, payments.invoiceId],
-  async refreshRows(tx, invoiceIds) {
-    const details = await findInvoiceDetails(tx, invoiceIds);
-
-    await tx.delete(invoiceSummaries).where(isOneOf(invoiceSummaries.invoiceId, invoiceIds));
-    for (const rows of splitIntoChunks(details.map(buildInvoiceSummary), ROWS_PER_INSERT)) {
-      await tx.insert(invoiceSummaries).values(rows);
-    }
-
-    await tx.delete(revenueEntries).where(isOneOf(revenueEntries.invoiceId, invoiceIds));
-    for (const rows of splitIntoChunks(details.flatMap(buildRevenueEntries), ROWS_PER_INSERT)) {
-      await tx.insert(revenueEntries).values(rows);
-    }
+  async refreshRows(tx, keys) {
+    const details = await findInvoiceDetails(tx, keys);
+    const summaries = details.map(buildInvoiceSummary);
+    const entries = details.flatMap(buildRevenueEntries);
+    await replaceRows(
+      tx,
+      invoiceSummaries,
+      { keyColumn: invoiceSummaries.invoiceId, keys },
+      summaries,
+    );
+    await replaceRows(tx, revenueEntries, { keyColumn: revenueEntries.invoiceId, keys }, entries);
   },
 };

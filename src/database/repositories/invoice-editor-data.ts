@@ -2,11 +2,11 @@ import type { Reader } from "@/database/database";
 import { findRecord } from "@/database/records";
 import type { LocalDate } from "@/domain/dates";
 import { calculateDueDate, type InvoiceInput } from "@/domain/invoices";
+import { getClientDefaults } from "@/domain/jobs";
 import type { Settings } from "@/domain/settings";
 
 import { findClientDetail } from "./clients";
 import { findInvoiceDetail, type InvoiceDetail } from "./invoice-details";
-import { getClientDefaults } from "./job-drafts";
 import { getSettings } from "./settings";
 
 /** The invoice to edit, or the job or client that a new invoice is for. */

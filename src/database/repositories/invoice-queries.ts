@@ -112,6 +112,10 @@ export async function hasInvoices(reader: Reader, filter: InvoiceFilter = {}): P
   return rows.length > 0;
 }
 
+export async function countInvoices(reader: Reader, filter: InvoiceFilter): Promise<number> {
+  return reader.$count(invoiceSummaries, matchFilter(filter));
+}
+
 export function hasClientInvoices(reader: Reader, clientId: string): Promise<boolean> {
   return hasInvoices(reader, { clientId });
 }

@@ -36,6 +36,10 @@ export function useMarkInvoiceSent(): InvoiceMutation {
   });
 }
 
+export function useRevertInvoiceToDraft(): InvoiceMutation {
+  return useLocalMutation(revertInvoiceToDraft);
+}
+
 export function useVoidInvoice(): InvoiceMutation {
   return useUndoableMutation({
     action: voidInvoice,

@@ -8,6 +8,7 @@ import {
 } from "@/database/repositories/invoice-editor-data";
 import {
   type AgingSummary,
+  countInvoices,
   getAgingSummary,
   getClientBalanceCents,
   hasInvoices,
@@ -38,6 +39,14 @@ export function useInvoices(filter: InvoiceFilter): UseInfiniteQueryResult<Invoi
 
 export function useHasInvoices(): UseQueryResult<boolean> {
   return useLocalQuery({ queryKey: ["invoices", "exists"], tables, queryFn: hasInvoices });
+}
+
+export function useInvoiceCount(filter: InvoiceFilter): UseQueryResult<number> {
+  return useLocalQuery({
+    queryKey: ["invoices", "count", filter],
+    tables,
+    queryFn: (reader) => countInvoices(reader, filter),
+  });
 }
 
 export function useInvoice(invoiceId: string): UseQueryResult<InvoiceDetail | null> {

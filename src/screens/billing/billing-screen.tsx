@@ -5,7 +5,7 @@ import { InvoiceCard } from "@/components/billing/invoice-card";
 import { InvoiceListEmptyState } from "@/components/billing/invoice-list-empty-state";
 import {
   getViewFilter,
-  INVOICE_VIEW_OPTIONS,
+  getViewOptions,
   type InvoiceView,
 } from "@/components/billing/invoice-list-views";
 import { UnnumberedInvoicesBanner } from "@/components/billing/unnumbered-invoices-banner";
@@ -18,7 +18,12 @@ import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { SyncStatusButton } from "@/components/sync/sync-status-button";
-import { useHasInvoices, useInvoices, useUnnumberedInvoiceIds } from "@/hooks/billing/use-invoices";
+import {
+  useHasInvoices,
+  useInvoiceCount,
+  useInvoices,
+  useUnnumberedInvoiceIds,
+} from "@/hooks/billing/use-invoices";
 import { useToday } from "@/hooks/time/use-today";
 import type { TabScreenProps } from "@/navigation/types";
 import { useIsLargeText } from "@/theme/use-is-large-text";
@@ -26,17 +31,21 @@ import { useIsLargeText } from "@/theme/use-is-large-text";
 export function BillingScreen({ navigation }: TabScreenProps<"Billing">) {
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const [view, setView] = useState<InvoiceView>("open");
+  const [selectedView, setSelectedView] = useState<InvoiceView>();
   // Undefined while the search bar is closed.
   const [search, setSearch] = useState<string>();
+  const isSearching = search !== undefined;
+
+  const { data: openCount } = useInvoiceCount({ status: "open" });
+  const { data: draftCount = 0 } = useInvoiceCount({ status: "draft" });
+  const view = selectedView ?? (isSearching || openCount === 0 ? "all" : "open");
   const invoicesQuery = useInvoices({ ...getViewFilter(view, today), search });
   const { data: hasInvoices = true } = useHasInvoices();
   const unnumberedCount = useUnnumberedInvoiceIds().data?.length ?? 0;
-  const isSearching = search !== undefined;
 
   function toggleSearch() {
     setSearch(isSearching ? undefined : "");
-    setView(isSearching ? "open" : "all");
+    setSelectedView(undefined);
   }
 
   function openNewInvoice() {
@@ -98,21 +107,23 @@ export function BillingScreen({ navigation }: TabScreenProps<"Billing">) {
             {hasInvoices && (
               <ChipRow
                 accessibilityLabel="Invoice status"
-                options={INVOICE_VIEW_OPTIONS}
+                options={getViewOptions(draftCount)}
                 value={view}
-                onChange={setView}
+                onChange={setSelectedView}
               />
             )}
           </>
         }
         empty={
-          <InvoiceListEmptyState
-            view={view}
-            hasSearch={Boolean(search)}
-            hasInvoices={hasInvoices}
-            onCreate={openNewInvoice}
-            onShowAll={() => setView("all")}
-          />
+          !invoicesQuery.isPlaceholderData && (
+            <InvoiceListEmptyState
+              view={view}
+              hasSearch={Boolean(search)}
+              hasInvoices={hasInvoices}
+              onCreate={openNewInvoice}
+              onShowAll={() => setSelectedView("all")}
+            />
+          )
         }
       />
     </Screen>

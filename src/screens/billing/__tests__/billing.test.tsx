@@ -1,20 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { updateSettings } from "@/database/repositories/settings";
 import { addDays, toLocalDate } from "@/domain/dates";
 import { discardNumberBlocks } from "@/sync/number-blocks";
-import {
-  addPartLine,
-  fillFields,
-  openInvoice,
-  pressButton,
-  startInvoice,
-  submitPayment,
-} from "@test/billing-actions";
+import { addPartLine, openInvoice, startInvoice, submitPayment } from "@test/billing-actions";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { openTab, renderApp } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
 
 function getDate(dayOffset) {
   return addDays(toLocalDate(new Date()), dayOffset);
@@ -65,13 +59,23 @@ describe("Billing", () => {
     expect(await screen.findByLabelText("Over 30 days: $420.00")).toBeOnTheScreen();
   });
 
-  it("searches invoices of every status", async () => {
-    const { user } = await renderBilling([{ status: "draft", billTo: { name: "Dana Ruiz" } }]);
-
-    await pressButton(user, "Search");
-    await fillFields(user, { "Search invoices": "ruiz" });
+  it("lists every invoice while none is open", async () => {
+    await renderBilling([{ status: "draft", billTo: { name: "Dana Ruiz" } }]);
 
     expect(await screen.findByText("Dana Ruiz")).toBeOnTheScreen();
+  });
+
+  it("searches invoices of every status", async () => {
+    const { user } = await renderBilling([
+      { status: "draft", billTo: { name: "Dana Ruiz" } },
+      { number: "INV-00002", billTo: { name: "Lee Okafor" } },
+    ]);
+
+    await pressButton(user, "Search");
+    await fillField(user, "Search invoices", "ruiz");
+
+    await waitFor(() => expect(screen.queryAllByText("Lee Okafor").length).toBe(0));
+    expect(screen.getByText("Dana Ruiz")).toBeOnTheScreen();
   });
 });
 
@@ -98,7 +102,7 @@ describe("invoice editor", () => {
     const { user } = await renderNewInvoice();
     await addPartLine(user, { "Price each": "50" });
 
-    await fillFields(user, { Discount: "60" });
+    await fillField(user, "Discount", "60");
     await pressButton(user, "Save invoice");
 
     expect(await screen.findByText("Enter no more than the subtotal.")).toBeOnTheScreen();
@@ -129,7 +133,7 @@ describe("invoice editor", () => {
     await pressButton(user, "Edit invoice");
     await pressButton(user, /Replace front brake pads/);
 
-    await fillFields(user, { Hours: "1.5" });
+    await fillField(user, "Hours", "1.5");
     await pressButton(user, "Save line");
     await pressButton(user, "Save invoice");
 
@@ -161,7 +165,7 @@ describe("invoice detail", () => {
     const { user } = await renderInvoice({ paidCents: 25000 });
     await user.press(await screen.findByText("Cash"));
 
-    await fillFields(user, { Amount: "300" });
+    await fillField(user, "Amount", "300");
     await pressButton(user, "Save $300.00");
 
     expect(await screen.findByText("Paid in full")).toBeOnTheScreen();
@@ -182,6 +186,15 @@ describe("invoice detail", () => {
     await pressButton(user, "Mark as sent");
 
     expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  });
+
+  it("moves a sent invoice back to draft", async () => {
+    const { user } = await renderInvoice();
+
+    await pressButton(user, "More actions");
+    await pressButton(user, /Move back to draft/);
+
+    expect(await screen.findByText("Not sent yet")).toBeOnTheScreen();
   });
 
   it("voids a sent invoice", async () => {
