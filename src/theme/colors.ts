@@ -20,6 +20,7 @@ export interface Colors extends Record<TextColor, string> {
   background: string;
   card: string;
   header: string;
+  toast: string;
   /** Chips and neutral buttons; always distinct from `background`. */
   fill: string;
   border: string;
@@ -49,6 +50,7 @@ const lightCard: Colors = {
   background: "#FFFFFF",
   card: "#FFFFFF",
   header: "#111827",
+  toast: "#111827",
   fill: "#F3F4F6",
   border: "#E5E7EB",
   track: "#E5E7EB",
@@ -70,6 +72,7 @@ const darkCard: Colors = {
   background: "#172033",
   card: "#172033",
   header: "#030712",
+  toast: "#2B3750",
   fill: "#232E44",
   border: "#2B3750",
   track: "#2B3750",
@@ -94,6 +97,7 @@ export const surfaceColors: Record<ColorScheme, Record<Surface, Colors>> = {
       ...darkCard,
       background: lightCard.header,
       header: lightCard.header,
+      toast: lightCard.toast,
       fill: "#1F2937",
       border: "#374151",
       track: "#374151",

@@ -38,6 +38,7 @@ const reducedFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   hero: 1.3,
   heading: 1.5,
+  figure: 1.75,
   screenTitle: 1.4,
 };
 

@@ -1,5 +1,6 @@
 import { useContext } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { create } from "zustand";
 
 import { surfaceColors, toneColors } from "./colors";
 import type { Colors, ColorScheme, Tone, ToneColors } from "./colors";
@@ -11,9 +12,19 @@ export interface Theme {
   tones: Record<Tone, ToneColors>;
 }
 
+function getSystemColorScheme(): ColorScheme {
+  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
+}
+
+// One Appearance listener serves every component, so that all of them switch in the same render.
+const useSystemColorScheme = create<ColorScheme>((setColorScheme) => {
+  Appearance.addChangeListener(() => setColorScheme(getSystemColorScheme()));
+  return getSystemColorScheme();
+});
+
 /** Returns the colors for the system color scheme and the surface that the caller is drawn on. */
 export function useTheme(): Theme {
-  const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const colorScheme = useSystemColorScheme();
   const surface = useContext(SurfaceContext);
   return {
     colorScheme,

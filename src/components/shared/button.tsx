@@ -33,6 +33,9 @@ interface ButtonColors {
 
 const SMALL_HEIGHT = 40;
 
+/** Gives short labels equal widths; two large or three small buttons still fit at 360 dp. */
+const ROW_MIN_WIDTHS = { large: 130, small: 92 };
+
 function getButtonColors(variant: ButtonVariant, { colors, tones }: Theme): ButtonColors {
   switch (variant) {
     case "primary":
@@ -79,7 +82,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor },
-        isInsideRow && styles.insideRow,
+        isInsideRow && [styles.insideRow, { minWidth: ROW_MIN_WIDTHS[size] }],
         disabled && styles.disabled,
       ]}
     >
@@ -116,6 +119,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.smallButton,
   },
-  insideRow: { flexGrow: 1, minWidth: 72, maxWidth: "100%", paddingHorizontal: spacing.sm },
+  insideRow: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
 });

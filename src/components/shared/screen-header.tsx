@@ -23,7 +23,7 @@ export interface ScreenHeaderProps {
 }
 
 /** Taller content, as with large text on a small phone, scrolls so that the body stays usable. */
-const MAX_CONTENT_HEIGHT_RATIO = 0.36;
+const MAX_CONTENT_HEIGHT_RATIO = 0.3;
 
 export function ScreenHeader({
   title,
@@ -65,6 +65,8 @@ export function ScreenHeader({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          persistentScrollbar
           scrollsToTop={false}
           style={{ maxHeight: windowHeight * MAX_CONTENT_HEIGHT_RATIO }}
         >

@@ -15,6 +15,8 @@ import { ToastAvoidingView } from "./toast-avoiding-view";
 interface ScreenProps extends ScreenHeaderProps {
   /** Drawn on the dark header, under the title. */
   headerContent?: ReactNode;
+  /** A ChipRow or SegmentedControl at the bottom of the header. It never scrolls out of view. */
+  headerTabs?: ReactNode;
   /** Pinned to the bottom, and to the top of the keyboard while that is open. */
   footer?: ReactNode;
   floatingAction?: ReactNode;
@@ -29,6 +31,7 @@ const FOCUSED_FIELD_CLEARANCE = 56;
 
 export function Screen({
   headerContent,
+  headerTabs,
   footer,
   floatingAction,
   scrollable = true,
@@ -56,6 +59,11 @@ export function Screen({
   return (
     <SurfaceView surface={surface} style={styles.fill}>
       <ScreenHeader {...headerProps}>{!scrollsHeaderContent && headerPanel}</ScreenHeader>
+      {headerTabs ? (
+        <SurfaceView surface="header" style={styles.headerContent}>
+          {headerTabs}
+        </SurfaceView>
+      ) : null}
       <View style={styles.fill}>
         {scrollable ? (
           <KeyboardAwareScrollView

@@ -14,9 +14,11 @@ interface SectionProps {
   children?: ReactNode;
 }
 
+const LABEL_GAP = 6;
+
 export function Section({ title, action, children }: SectionProps) {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, !children && styles.labelOnly]}>
       <Row justify="space-between" style={styles.header}>
         <Text accessibilityRole="header" variant="sectionLabel" color="muted">
           {title}
@@ -29,7 +31,8 @@ export function Section({ title, action, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 6, marginTop: spacing.xs },
+  section: { gap: LABEL_GAP, marginTop: spacing.xs },
+  labelOnly: { marginBottom: LABEL_GAP - layout.cardGap },
   // zIndex keeps the action's hit slop above the first card.
   header: { zIndex: 1, minHeight: 20, paddingHorizontal: 2 },
   content: { gap: layout.cardGap },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSheetStore } from "@/stores/sheet-store";
 import { layout, spacing } from "@/theme/metrics";
+import { useTheme } from "@/theme/use-theme";
 
 import { BottomInsetContext } from "./bottom-inset-context";
 import { IconButton } from "./icon-button";
@@ -33,16 +34,22 @@ export function SheetLayout({
   onHeightChange,
   children,
 }: SheetLayoutProps) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // False under another sheet and during the closing animation, where a second tap must do nothing.
   const isTopmost = useSheetStore((state) => state.openSheetIds.at(-1) === sheetId);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const contentHeight = headerHeight + bodyHeight + footerHeight;
+  const isMeasured = bodyHeight > 0;
+  const isBodyClipped = !scrollable || Math.floor(contentHeight) > Math.ceil(visibleHeight);
+  const bodyBottomInset = spacing.sm + (footer ? 0 : insets.bottom);
 
   useEffect(() => {
-    if (bodyHeight > 0) onHeightChange(headerHeight + bodyHeight + footerHeight);
-  }, [headerHeight, bodyHeight, footerHeight, onHeightChange]);
+    if (isMeasured) onHeightChange(contentHeight);
+  }, [isMeasured, contentHeight, onHeightChange]);
 
   return (
     <SurfaceView
@@ -50,6 +57,7 @@ export function SheetLayout({
       role="dialog"
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClosePress}
+      onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
       style={[styles.fill, !isTopmost && styles.inert]}
     >
       <Row
@@ -67,18 +75,27 @@ export function SheetLayout({
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_width: number, height: number) => setBodyHeight(height)}
         >
-          <View style={styles.body}>{children}</View>
+          <View style={[styles.body, { paddingBottom: bodyBottomInset }]}>{children}</View>
         </BottomSheetScrollView>
       ) : (
         <View style={styles.fill}>
-          <BottomInsetContext value={spacing.md}>{children}</BottomInsetContext>
+          <BottomInsetContext value={bodyBottomInset}>{children}</BottomInsetContext>
         </View>
       )}
-      <View
-        style={{ paddingBottom: insets.bottom }}
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      >
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                paddingBottom: spacing.md + insets.bottom,
+                borderColor: isBodyClipped ? colors.border : colors.card,
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </View>
     </SurfaceView>
   );
@@ -92,12 +109,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: layout.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: layout.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
   },
 });

@@ -42,6 +42,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   // Text in a row wraps instead of pushing its siblings off the screen.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -8,6 +8,7 @@ import { useAdapters } from "@/adapters/adapters-context";
 import { dismissToast, useToastStore, type Toast } from "@/stores/toast-store";
 import { shadows } from "@/theme/colors";
 import { layout, radius, spacing } from "@/theme/metrics";
+import { useTheme } from "@/theme/use-theme";
 
 import { Column } from "./column";
 import { Icon, toneIcons } from "./icon";
@@ -59,13 +60,15 @@ export function ToastHost() {
 }
 
 function ToastBar({ message, tone = "neutral", onUndo }: Toast) {
+  const { colors } = useTheme();
+
   function undoAction() {
     dismissToast();
     onUndo?.();
   }
 
   return (
-    <SurfaceView surface="header" style={styles.bar}>
+    <SurfaceView surface="header" style={[styles.bar, { backgroundColor: colors.toast }]}>
       {tone !== "neutral" && (
         <Icon name={toneIcons[tone]} size={20} color={tone === "info" ? "link" : tone} />
       )}

@@ -46,6 +46,12 @@ describe.each(["light", "dark"] as const)("the %s color scheme", (colorScheme) =
     },
   );
 
+  it("gives a toast's Undo link AA contrast", () => {
+    const { link, toast } = surfaceColors[colorScheme].header;
+
+    expect(calculateContrast(link, toast)).toBeGreaterThanOrEqual(WCAG_AA_TEXT_CONTRAST);
+  });
+
   it.each(Object.entries(toneColors[colorScheme]))(
     "gives %s text AA contrast on its tint",
     (_tone, { text, tint }) => {
