@@ -54,10 +54,27 @@ export async function isStackRunning({ serverUrl, previewUrl }: StackUrls): Prom
   }
 }
 
+/** Binds and releases `requestedPort`, and returns it. Port 0 requests any free port. */
+async function probePort(requestedPort: number): Promise<number> {
+  const server = createServer().listen(requestedPort, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), "close");
+  return port;
+}
+
+async function checkPortIsFree(port: number, variableName: string): Promise<void> {
+  await probePort(port).catch(() => {
+    throw new Error(`Port ${port} is not available. Stop its process, or set ${variableName}.`);
+  });
+}
+
 /** Resolves once both processes answer. When either exits, the other is stopped. */
 export async function startStack(databaseUrl: string, ports: StackPorts): Promise<Stack> {
   await createDatabaseIfMissing(databaseUrl);
   const urls = getStackUrls(ports);
+  await checkPortIsFree(ports.serverPort, "SERVER_PORT");
+  await checkPortIsFree(ports.previewPort, "PREVIEW_PORT");
 
   console.log("Compiling the server. The first build takes a few minutes.");
   const { commands, result } = concurrently(
@@ -102,18 +119,10 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
   };
 }
 
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
-}
-
 /** Starts a stack on free ports and a new database, which `stop` drops. */
 export async function startTemporaryStack(): Promise<Stack> {
   const databaseUrl = replaceDatabaseName(DATABASE_URL, `jackstand_temporary_${process.pid}`);
-  const ports = { serverPort: await findFreePort(), previewPort: await findFreePort() };
+  const ports = { serverPort: await probePort(0), previewPort: await probePort(0) };
   const stack = await startStack(databaseUrl, ports).catch(async (error: unknown) => {
     await dropDatabase(databaseUrl);
     throw error;

@@ -28,7 +28,7 @@ export function StandInDatePicker({ mode, value, onConfirm, onCancel }: DatePick
         aria-label="Picker value"
         value={parts[mode]}
         onChangeText={(text) => setParts({ ...parts, [mode]: text })}
-        style={[styles.input, { backgroundColor: colors.fill, color: colors.text }]}
+        style={[styles.input, { borderColor: colors.inputBorder, color: colors.text }]}
       />
       <Text variant="caption" color={selection.isValid() ? "muted" : "danger"}>
         {mode === "date" ? "YYYY-MM-DD" : "HH:mm"}. A phone shows its own picker here.
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     ...typography.input,
     marginBottom: spacing.sm,
     padding: spacing.md,
+    borderWidth: 1,
     borderRadius: radius.input,
   },
 });

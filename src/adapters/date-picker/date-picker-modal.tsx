@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
+import { SurfaceView } from "@/components/shared/surface-view";
 import { Text } from "@/components/shared/text";
 import { radius, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -24,12 +25,10 @@ export function DatePickerModal({ mode, onConfirm, onCancel, children }: DatePic
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}>
         <Pressable accessible={false} onPress={onCancel} style={StyleSheet.absoluteFill} />
-        <View
+        <SurfaceView
+          surface="card"
           onAccessibilityEscape={onCancel}
-          style={[
-            styles.panel,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom + spacing.md },
-          ]}
+          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
         >
           <Text variant="figure" role="heading">
             {mode === "date" ? "Choose a date" : "Choose a time"}
@@ -39,7 +38,7 @@ export function DatePickerModal({ mode, onConfirm, onCancel, children }: DatePic
             <Button label="Cancel" variant="tinted" onPress={onCancel} />
             <Button label="OK" onPress={onConfirm} />
           </ButtonRow>
-        </View>
+        </SurfaceView>
       </View>
     </Modal>
   );
