@@ -34,7 +34,7 @@ interface ButtonColors {
 const SMALL_HEIGHT = 40;
 
 /** Gives short labels equal widths; two large or three small buttons still fit at 360 dp. */
-const ROW_MIN_WIDTHS = { large: 130, small: 92 };
+const ROW_MIN_WIDTHS = { large: 130, small: 86 };
 
 function getButtonColors(variant: ButtonVariant, { colors, tones }: Theme): ButtonColors {
   switch (variant) {
