@@ -33,9 +33,6 @@ interface ButtonColors {
 
 const SMALL_HEIGHT = 40;
 
-/** Gives short labels equal widths; two large or three small buttons still fit at 360 dp. */
-const ROW_MIN_WIDTHS = { large: 130, small: 86 };
-
 function getButtonColors(variant: ButtonVariant, { colors, tones }: Theme): ButtonColors {
   switch (variant) {
     case "primary":
@@ -82,7 +79,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor },
-        isInsideRow && [styles.insideRow, { minWidth: ROW_MIN_WIDTHS[size] }],
+        isInsideRow && (isSmall ? styles.smallInRow : styles.largeInRow),
         disabled && styles.disabled,
       ]}
     >
@@ -119,6 +116,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.smallButton,
   },
-  insideRow: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: spacing.sm },
+  // minWidth gives short labels equal widths; two large or three small buttons fit at 360 dp.
+  largeInRow: { flexGrow: 1, minWidth: 130, maxWidth: "100%", paddingHorizontal: spacing.sm },
+  smallInRow: { flexGrow: 1, minWidth: 88, maxWidth: "100%", paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.45 },
 });
