@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
-const { defineConfig, globalIgnores } = require("eslint/config");
 
 const TOOLING = {
   regex: "^(@dev|@test|(\\.\\./)+(dev|test|bench))/",

@@ -2,6 +2,7 @@ import { LaunchErrorScreen } from "@/screens/launch/launch-error-screen";
 import { SetupGate } from "@/screens/setup/setup-gate";
 import { useSession } from "@/session/session-provider";
 
+import { BackgroundServices } from "./background-services";
 import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
@@ -28,6 +29,7 @@ export function RootNavigator() {
 
   return (
     <SetupGate>
+      <BackgroundServices />
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {billingRoutes}

@@ -53,6 +53,8 @@ describe("formatRelativeTime", () => {
     ["11:55", "5 min ago"],
     ["09:30", "Today, 9:30 AM"],
   ])("at noon formats %s as %s", (time, expectedText) => {
-    expect(formatRelativeTime(toInstant(TODAY, time), toInstant(TODAY, "12:00"))).toBe(expectedText);
+    expect(formatRelativeTime(toInstant(TODAY, time), toInstant(TODAY, "12:00"))).toBe(
+      expectedText,
+    );
   });
 });

@@ -34,16 +34,14 @@ export function ClientDetailScreen({ navigation, route }: RootScreenProps<"Clien
           title="Client"
           scrollable={false}
           actions={<ClientMenu client={client} />}
-          headerContent={
-            <>
-              <ClientHeader client={client} />
-              <SegmentedControl
-                accessibilityLabel="Client sections"
-                options={TAB_OPTIONS}
-                value={tab}
-                onChange={setTab}
-              />
-            </>
+          headerContent={<ClientHeader client={client} />}
+          headerTabs={
+            <SegmentedControl
+              accessibilityLabel="Client sections"
+              options={TAB_OPTIONS}
+              value={tab}
+              onChange={setTab}
+            />
           }
           footer={
             client.status === "active" ? (

@@ -1,0 +1,4 @@
+/** Mounts the work that runs on every screen while an account is open. Nothing here is visible. */
+export function BackgroundServices() {
+  return <></>;
+}
