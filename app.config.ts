@@ -12,7 +12,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "BLUETOOTH_ADMIN",
   "BLUETOOTH_CONNECT",
   "BLUETOOTH_SCAN",
-  "CAMERA",
   "POST_NOTIFICATIONS",
   "READ_CALENDAR",
   "READ_EXTERNAL_STORAGE",
@@ -22,6 +21,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "WRITE_CONTACTS",
   "WRITE_EXTERNAL_STORAGE",
 ];
+
+const CAMERA_PERMISSION = "Jackstand uses the camera to photograph your work and your receipts.";
 
 const config: ExpoConfig = {
   name: "Jackstand",
@@ -49,14 +50,18 @@ const config: ExpoConfig = {
   plugins: [
     "@react-native-community/datetimepicker",
     ["expo-calendar", { calendarPermission: false, remindersPermission: false }],
-    ["expo-camera", { cameraPermission: false, microphonePermission: false }],
+    ["expo-camera", { cameraPermission: CAMERA_PERMISSION, microphonePermission: false }],
     [
       "expo-contacts",
       { contactsPermission: "Jackstand fills in a client's details from the contact you choose." },
     ],
     [
       "expo-image-picker",
-      { cameraPermission: false, microphonePermission: false, photosPermission: false },
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        photosPermission: "Jackstand adds the photos you choose to a job, an expense or your logo.",
+      },
     ],
     [
       "expo-location",
