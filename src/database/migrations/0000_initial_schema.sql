@@ -132,6 +132,7 @@ CREATE TABLE `sync_conflicts` (
 CREATE INDEX `sync_conflicts_unsynced` ON `sync_conflicts` (`updated_at`) WHERE "sync_conflicts"."sync_state" <> 'synced';
 CREATE INDEX `sync_conflicts_by_record` ON `sync_conflicts` (`record_id`);
 CREATE INDEX `sync_conflicts_by_job` ON `sync_conflicts` (`job_id`);
+CREATE INDEX `sync_conflicts_by_time` ON `sync_conflicts` (`updated_at`);
 CREATE TABLE `diagnostic_scans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -663,7 +664,10 @@ CREATE TABLE `number_blocks` (
 CREATE TABLE `sync_checkpoint` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` text,
-	`last_synced_at` text
+	`last_synced_at` text,
+	`pulled_count` integer DEFAULT 0 NOT NULL,
+	`remaining_count` integer DEFAULT 0 NOT NULL,
+	`needs_media_reupload` integer DEFAULT false NOT NULL
 );
 
 CREATE TABLE `blueprints` (
