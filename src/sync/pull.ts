@@ -90,7 +90,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     // The server was restored from a backup. What a full pull does not confirm is pushed again.
     await context.database.write(async (tx) => {
       await requeueAllRecords(tx);
-      await updateSyncCheckpoint(tx, { cursor: null });
+      await updateSyncCheckpoint(tx, { cursor: null, pulledCount: 0, needsMediaReupload: true });
     });
     await pullPages(context);
   }

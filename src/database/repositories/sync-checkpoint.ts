@@ -5,11 +5,17 @@ const CHECKPOINT_ID = 1;
 
 export type SyncCheckpoint = Omit<typeof syncCheckpoint.$inferSelect, "id">;
 
+const INITIAL_CHECKPOINT: SyncCheckpoint = {
+  cursor: null,
+  lastSyncedAt: null,
+  pulledCount: 0,
+  remainingCount: 0,
+  needsMediaReupload: false,
+};
+
 export async function getSyncCheckpoint(reader: Reader): Promise<SyncCheckpoint> {
-  const [checkpoint] = await reader
-    .select({ cursor: syncCheckpoint.cursor, lastSyncedAt: syncCheckpoint.lastSyncedAt })
-    .from(syncCheckpoint);
-  return checkpoint ?? { cursor: null, lastSyncedAt: null };
+  const [checkpoint] = await reader.select().from(syncCheckpoint);
+  return checkpoint ?? INITIAL_CHECKPOINT;
 }
 
 export async function updateSyncCheckpoint(

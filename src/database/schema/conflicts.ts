@@ -17,6 +17,7 @@ export const syncConflicts = sqliteTable(
     defineUnsyncedIndex("sync_conflicts", table),
     index("sync_conflicts_by_record").on(table.recordId),
     index("sync_conflicts_by_job").on(table.jobId),
+    index("sync_conflicts_by_time").on(table.updatedAt),
   ],
 );
 

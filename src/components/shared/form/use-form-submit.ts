@@ -3,6 +3,7 @@ import { useFormState, type FieldValues } from "react-hook-form";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
+import { requestConfirmation } from "@/stores/dialog-store";
 
 import type { SchemaForm } from "./use-schema-form";
 
@@ -17,6 +18,15 @@ interface FormSubmit {
   getIsSubmitting: () => boolean;
 }
 
+function confirmOverwrite(): Promise<boolean> {
+  return requestConfirmation({
+    title: "Changed on another device",
+    message:
+      "Something you edited here was also changed on another device while this was open. Saving replaces that change with yours.",
+    confirmLabel: "Save mine",
+  });
+}
+
 export function useFormSubmit<TValues extends FieldValues, TParsed>(
   form: SchemaForm<TValues, TParsed>,
   onSubmit: FormSubmitHandler<TParsed>,
@@ -25,14 +35,22 @@ export function useFormSubmit<TValues extends FieldValues, TParsed>(
   const { isSubmitting } = useFormState({ control: form.control });
   const isSubmittingRef = useRef(false);
 
+  async function submitValidValues(parsedValues: TParsed) {
+    const conflictingFields = form.listConflictingFields();
+    if (conflictingFields.length === 0 || (await confirmOverwrite())) {
+      await onSubmit(parsedValues);
+      return;
+    }
+    for (const name of conflictingFields) {
+      form.setError(name, { message: "This was also changed on another device." });
+    }
+  }
+
   async function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      await form.handleSubmit(
-        (parsedValues) => onSubmit(parsedValues),
-        () => haptics.notifyError(),
-      )();
+      await form.handleSubmit(submitValidValues, () => haptics.notifyError())();
     } catch (error) {
       showWriteError(error);
     } finally {

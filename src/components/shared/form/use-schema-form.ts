@@ -1,17 +1,32 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from "react-hook-form";
 import type { z } from "zod";
+
+import { useStoredValues } from "./use-stored-values";
 
 /** A form that holds the text as typed (`TValues`) and submits the schema's output (`TParsed`). */
 export type SchemaForm<TValues extends FieldValues, TParsed> = UseFormReturn<
   TValues,
   unknown,
   TParsed
->;
+> & {
+  /** The fields that the user edited and whose stored value has changed since the form showed it. */
+  listConflictingFields: () => Path<TValues>[];
+};
 
+/** An edit form derives `defaultValues` from a live query: unedited fields follow their changes. */
 export function useSchemaForm<TValues extends FieldValues, TParsed>(
   schema: z.ZodType<TParsed, TValues>,
   defaultValues: NoInfer<TValues & DefaultValues<TValues>>,
 ): SchemaForm<TValues, TParsed> {
-  return useForm<TValues, unknown, TParsed>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<TValues, unknown, TParsed>({ resolver: zodResolver(schema), defaultValues });
+  const listConflictingFields = useStoredValues<TValues, TParsed>(form, defaultValues);
+  // Assigning keeps the identity of `form`, which effects depend on.
+  return Object.assign(form, { listConflictingFields });
 }

@@ -1,0 +1,54 @@
+import { useEffect, useRef } from "react";
+import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
+
+import { isDeepEqual } from "@/utils/equality";
+
+/** Makes `reset` replace only the default values, which decide whether the form is dirty. */
+const KEEP_FORM_STATE = {
+  keepValues: true,
+  keepDirty: true,
+  keepErrors: true,
+  keepTouched: true,
+  keepIsSubmitted: true,
+  keepSubmitCount: true,
+};
+
+function listChangedFields<TValues extends FieldValues>(
+  values: TValues,
+  other: TValues,
+): Path<TValues>[] {
+  const names = Object.keys({ ...values, ...other }) as Path<TValues>[];
+  return names.filter((name) => !isDeepEqual(values[name], other[name]));
+}
+
+/**
+ * Merges changes of `storedValues`, as a pull makes them, into an open form: a field that the user
+ * has not edited takes the new value, so saving cannot revert it. The returned function lists the
+ * fields that both sides changed to different values.
+ */
+export function useStoredValues<TValues extends FieldValues, TParsed>(
+  form: UseFormReturn<TValues, unknown, TParsed>,
+  storedValues: TValues,
+): () => Path<TValues>[] {
+  /** For each field, the last stored value that the form displayed. */
+  const baseValuesRef = useRef(storedValues);
+
+  useEffect(() => {
+    for (const name of listChangedFields(baseValuesRef.current, storedValues)) {
+      const value = form.getValues(name);
+      if (
+        isDeepEqual(value, baseValuesRef.current[name]) ||
+        isDeepEqual(value, storedValues[name])
+      ) {
+        baseValuesRef.current = { ...baseValuesRef.current, [name]: storedValues[name] };
+        form.setValue(name, storedValues[name]);
+        form.reset(baseValuesRef.current, KEEP_FORM_STATE);
+      }
+    }
+  }, [form, storedValues]);
+
+  return () =>
+    listChangedFields(baseValuesRef.current, storedValues).filter(
+      (name) => !isDeepEqual(form.getValues(name), storedValues[name]),
+    );
+}

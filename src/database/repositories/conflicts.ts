@@ -1,0 +1,68 @@
+import { and, count, desc, eq, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
+import type { Reader } from "@/database/database";
+import type { Page } from "@/database/page";
+import { conflictResolutions, syncConflicts } from "@/database/schema/conflicts";
+import type { EntityData, SyncRecord } from "@/domain/records";
+
+export type ConflictOutcome = EntityData<"conflictResolution">["outcome"];
+
+export type ConflictFilter = "unreviewed" | "reviewed";
+
+export interface Conflict {
+  id: string;
+  /** The version that lost to a concurrent edit. */
+  olderVersion: SyncRecord;
+  /** Null until the owner has reviewed the conflict. */
+  outcome: ConflictOutcome | null;
+}
+
+/** The tables that this module's lists and counts read. */
+export const conflictTables = [syncConflicts, conflictResolutions];
+
+const isResolutionOfConflict = and(
+  eq(conflictResolutions.conflictId, syncConflicts.id),
+  isNotDeleted(conflictResolutions),
+);
+
+function selectConflicts(reader: Reader, condition: SQL | undefined) {
+  const outcome = sql<ConflictOutcome | null>`${conflictResolutions.data} ->> 'outcome'`;
+  return reader
+    .select({ id: syncConflicts.id, olderVersion: syncConflicts.data, outcome })
+    .from(syncConflicts)
+    .leftJoin(conflictResolutions, isResolutionOfConflict)
+    .where(condition)
+    .orderBy(desc(syncConflicts.updatedAt));
+}
+
+/** The conflicts of a job and of the records that belong to it, reviewed or not, newest first. */
+export function listJobConflicts(reader: Reader, jobId: string): Promise<Conflict[]> {
+  return selectConflicts(
+    reader,
+    or(eq(syncConflicts.recordId, jobId), eq(syncConflicts.jobId, jobId)),
+  );
+}
+
+export function listConflicts(
+  reader: Reader,
+  filter: ConflictFilter,
+  page: Page,
+): Promise<Conflict[]> {
+  const condition =
+    filter === "reviewed" ? isNotNull(conflictResolutions.id) : isNull(conflictResolutions.id);
+  return selectConflicts(reader, condition).limit(page.limit).offset(page.offset);
+}
+
+export async function findConflict(reader: Reader, id: string): Promise<Conflict | undefined> {
+  const [conflict] = await selectConflicts(reader, eq(syncConflicts.id, id));
+  return conflict;
+}
+
+export async function countConflicts(reader: Reader): Promise<Record<ConflictFilter, number>> {
+  const [{ total, reviewed }] = await reader
+    .select({ total: count(), reviewed: count(conflictResolutions.id) })
+    .from(syncConflicts)
+    .leftJoin(conflictResolutions, isResolutionOfConflict);
+  return { unreviewed: total - reviewed, reviewed };
+}
