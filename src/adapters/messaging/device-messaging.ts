@@ -4,13 +4,9 @@ import * as Sms from "expo-sms";
 import { Platform } from "react-native";
 
 import { deviceLinking } from "@/adapters/linking/device-linking";
+import type { SharedFile } from "@/adapters/share/share-adapter";
 
-import type {
-  ComposeResult,
-  MailMessage,
-  MessageAttachment,
-  MessagingAdapter,
-} from "./messaging-adapter";
+import type { ComposeResult, MailMessage, MessagingAdapter } from "./messaging-adapter";
 
 const MAIL_RESULTS: Record<MailComposer.MailComposerStatus, ComposeResult> = {
   sent: "sent",
@@ -19,7 +15,7 @@ const MAIL_RESULTS: Record<MailComposer.MailComposerStatus, ComposeResult> = {
   undetermined: "unknown",
 };
 
-function convertSmsAttachment({ uri, mimeType, fileName }: MessageAttachment): Sms.SMSAttachment {
+function convertSmsAttachment({ uri, mimeType, fileName }: SharedFile): Sms.SMSAttachment {
   // Another Android app can read the file only through a content URI.
   const readableUri = Platform.OS === "android" ? new File(uri).contentUri : uri;
   return { uri: readableUri, mimeType, filename: fileName };

@@ -1,14 +1,9 @@
-export interface MessageAttachment {
-  /** A `file://` URI in the app's sandbox. */
-  uri: string;
-  mimeType: string;
-  fileName: string;
-}
+import type { SharedFile } from "@/adapters/share/share-adapter";
 
 export interface SmsMessage {
   recipient: string;
   body?: string;
-  attachments?: MessageAttachment[];
+  attachments?: SharedFile[];
 }
 
 export interface MailMessage extends SmsMessage {
