@@ -6,6 +6,7 @@ import { createStandInHaptics } from "./stand-in-haptics";
 import { createStandInLinking } from "./stand-in-linking";
 import { createStandInMessaging } from "./stand-in-messaging";
 import { createStandInNetwork } from "./stand-in-network";
+import { createStandInPrint } from "./stand-in-print";
 import { StandInSafeAreaProvider } from "./stand-in-safe-area";
 import { createStandInSecureStore } from "./stand-in-secure-store";
 import { createStandInServer } from "./stand-in-server";
@@ -31,5 +32,6 @@ export function createStandIns({ createId, openDatabase, server }: RuntimeAdapte
     SafeAreaProvider: StandInSafeAreaProvider,
     secureStore: createStandInSecureStore(),
     server: createStandInServer(server, network),
+    print: createStandInPrint(),
   } satisfies Adapters;
 }

@@ -4,6 +4,7 @@ import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { LinkingAdapter } from "./linking/linking-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
+import type { PrintAdapter } from "./print/print-adapter";
 import type { SafeAreaAdapter } from "./safe-area/safe-area-adapter";
 import type { SecureStoreAdapter } from "./secure-store/secure-store-adapter";
 import type { ServerAdapter } from "./server/server-adapter";
@@ -28,4 +29,5 @@ export interface Adapters {
   SafeAreaProvider: SafeAreaAdapter;
   secureStore: SecureStoreAdapter;
   server: ServerAdapter;
+  print: PrintAdapter;
 }

@@ -9,6 +9,7 @@ import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceLinking } from "./linking/device-linking";
 import { deviceMessaging } from "./messaging/device-messaging";
 import { createDeviceNetwork } from "./network/device-network";
+import { devicePrint } from "./print/device-print";
 import { deviceSecureStore } from "./secure-store/device-secure-store";
 import { createDeviceServer } from "./server/device-server";
 import { openDeviceDatabase } from "./sqlite/device-sqlite";
@@ -27,5 +28,6 @@ export function createDeviceAdapters(): Adapters {
     SafeAreaProvider,
     secureStore: deviceSecureStore,
     server: createDeviceServer(),
+    print: devicePrint,
   };
 }
