@@ -10,6 +10,7 @@ import { createStandInPrint } from "./stand-in-print";
 import { StandInSafeAreaProvider } from "./stand-in-safe-area";
 import { createStandInSecureStore } from "./stand-in-secure-store";
 import { createStandInServer } from "./stand-in-server";
+import { createStandInShare } from "./stand-in-share";
 
 /** The adapters whose implementation differs between the preview and Jest. */
 type RuntimeAdapters = Pick<Adapters, "createId" | "openDatabase" | "server">;
@@ -33,5 +34,6 @@ export function createStandIns({ createId, openDatabase, server }: RuntimeAdapte
     secureStore: createStandInSecureStore(),
     server: createStandInServer(server, network),
     print: createStandInPrint(),
+    share: createStandInShare(),
   } satisfies Adapters;
 }

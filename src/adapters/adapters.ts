@@ -8,6 +8,7 @@ import type { PrintAdapter } from "./print/print-adapter";
 import type { SafeAreaAdapter } from "./safe-area/safe-area-adapter";
 import type { SecureStoreAdapter } from "./secure-store/secure-store-adapter";
 import type { ServerAdapter } from "./server/server-adapter";
+import type { ShareAdapter } from "./share/share-adapter";
 import type { SqliteConnection } from "./sqlite/sqlite-adapter";
 
 /**
@@ -30,4 +31,5 @@ export interface Adapters {
   secureStore: SecureStoreAdapter;
   server: ServerAdapter;
   print: PrintAdapter;
+  share: ShareAdapter;
 }

@@ -12,6 +12,7 @@ import { createDeviceNetwork } from "./network/device-network";
 import { devicePrint } from "./print/device-print";
 import { deviceSecureStore } from "./secure-store/device-secure-store";
 import { createDeviceServer } from "./server/device-server";
+import { deviceShare } from "./share/device-share";
 import { openDeviceDatabase } from "./sqlite/device-sqlite";
 
 export function createDeviceAdapters(): Adapters {
@@ -29,5 +30,6 @@ export function createDeviceAdapters(): Adapters {
     secureStore: deviceSecureStore,
     server: createDeviceServer(),
     print: devicePrint,
+    share: deviceShare,
   };
 }
