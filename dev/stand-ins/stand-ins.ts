@@ -2,6 +2,7 @@ import type { Adapters } from "@/adapters/adapters";
 
 import { createStandInContacts } from "./stand-in-contacts";
 import { StandInDatePicker } from "./stand-in-date-picker";
+import { createStandInFiles } from "./stand-in-files";
 import { createStandInHaptics } from "./stand-in-haptics";
 import { createStandInLinking } from "./stand-in-linking";
 import { createStandInMessaging } from "./stand-in-messaging";
@@ -35,5 +36,6 @@ export function createStandIns({ createId, openDatabase, server }: RuntimeAdapte
     server: createStandInServer(server, network),
     print: createStandInPrint(),
     share: createStandInShare(),
+    files: createStandInFiles(),
   } satisfies Adapters;
 }

@@ -1,5 +1,6 @@
 import type { ContactsAdapter } from "./contacts/contacts-adapter";
 import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
+import type { FilesAdapter } from "./files/files-adapter";
 import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { LinkingAdapter } from "./linking/linking-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
@@ -32,4 +33,5 @@ export interface Adapters {
   server: ServerAdapter;
   print: PrintAdapter;
   share: ShareAdapter;
+  files: FilesAdapter;
 }

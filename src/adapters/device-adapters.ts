@@ -5,6 +5,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { Adapters } from "./adapters";
 import { deviceContacts } from "./contacts/device-contacts";
 import { DeviceDatePicker } from "./date-picker/device-date-picker";
+import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceLinking } from "./linking/device-linking";
 import { deviceMessaging } from "./messaging/device-messaging";
@@ -31,5 +32,6 @@ export function createDeviceAdapters(): Adapters {
     server: createDeviceServer(),
     print: devicePrint,
     share: deviceShare,
+    files: deviceFiles,
   };
 }
