@@ -7,6 +7,7 @@ import { createStandInHaptics } from "./stand-in-haptics";
 import { createStandInLinking } from "./stand-in-linking";
 import { createStandInMessaging } from "./stand-in-messaging";
 import { createStandInNetwork } from "./stand-in-network";
+import { createStandInPhotoPicker } from "./stand-in-photo-picker";
 import { createStandInPrint } from "./stand-in-print";
 import { StandInSafeAreaProvider } from "./stand-in-safe-area";
 import { createStandInSecureStore } from "./stand-in-secure-store";
@@ -37,5 +38,6 @@ export function createStandIns({ createId, openDatabase, server }: RuntimeAdapte
     print: createStandInPrint(),
     share: createStandInShare(),
     files: createStandInFiles(),
+    photoPicker: createStandInPhotoPicker(),
   } satisfies Adapters;
 }

@@ -5,6 +5,7 @@ import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { LinkingAdapter } from "./linking/linking-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
+import type { PhotoPickerAdapter } from "./photo-picker/photo-picker-adapter";
 import type { PrintAdapter } from "./print/print-adapter";
 import type { SafeAreaAdapter } from "./safe-area/safe-area-adapter";
 import type { SecureStoreAdapter } from "./secure-store/secure-store-adapter";
@@ -34,4 +35,5 @@ export interface Adapters {
   print: PrintAdapter;
   share: ShareAdapter;
   files: FilesAdapter;
+  photoPicker: PhotoPickerAdapter;
 }

@@ -10,6 +10,7 @@ import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceLinking } from "./linking/device-linking";
 import { deviceMessaging } from "./messaging/device-messaging";
 import { createDeviceNetwork } from "./network/device-network";
+import { devicePhotoPicker } from "./photo-picker/device-photo-picker";
 import { devicePrint } from "./print/device-print";
 import { deviceSecureStore } from "./secure-store/device-secure-store";
 import { createDeviceServer } from "./server/device-server";
@@ -33,5 +34,6 @@ export function createDeviceAdapters(): Adapters {
     print: devicePrint,
     share: deviceShare,
     files: deviceFiles,
+    photoPicker: devicePhotoPicker,
   };
 }
