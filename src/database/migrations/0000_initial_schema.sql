@@ -167,6 +167,16 @@ CREATE TABLE `inspections` (
 CREATE INDEX `inspections_unsynced` ON `inspections` (`updated_at`) WHERE "inspections"."sync_state" <> 'synced';
 CREATE INDEX `inspections_by_job` ON `inspections` (`job_id`);
 CREATE INDEX `inspections_by_vehicle` ON `inspections` (`vehicle_id`);
+CREATE TABLE `expense_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source` text NOT NULL,
+	`date` text NOT NULL,
+	`category` text NOT NULL,
+	`amount_cents` integer NOT NULL,
+	`created_at` text NOT NULL
+);
+
+CREATE INDEX `expense_entries_by_date` ON `expense_entries` (`date`,`created_at`,`category`,`amount_cents`);
 CREATE TABLE `expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -418,6 +428,21 @@ CREATE TABLE `reminders` (
 
 CREATE INDEX `reminders_unsynced` ON `reminders` (`updated_at`) WHERE "reminders"."sync_state" <> 'synced';
 CREATE INDEX `reminders_by_vehicle` ON `reminders` (`vehicle_id`);
+CREATE TABLE `capture_targets` (
+	`target` text NOT NULL
+);
+
+CREATE TABLE `media_files` (
+	`remote_id` text PRIMARY KEY NOT NULL,
+	`file_path` text NOT NULL,
+	`thumbnail_path` text NOT NULL,
+	`mime_type` text NOT NULL,
+	`upload_state` text NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`created_at` text NOT NULL
+);
+
+CREATE INDEX `media_files_by_upload_state` ON `media_files` (`upload_state`,`failure_count`,`created_at`);
 CREATE TABLE `message_templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
