@@ -1,5 +1,14 @@
+CREATE TABLE `invoice_quotes` (
+	`quote_id` text NOT NULL,
+	`invoice_id` text NOT NULL,
+	`invoice_created_at` text NOT NULL,
+	PRIMARY KEY(`quote_id`, `invoice_id`)
+);
+
+CREATE INDEX `invoice_quotes_by_invoice` ON `invoice_quotes` (`invoice_id`);
 CREATE TABLE `invoice_summaries` (
 	`invoice_id` text PRIMARY KEY NOT NULL,
+	`number` text,
 	`client_id` text NOT NULL,
 	`job_id` text,
 	`status` text NOT NULL,
@@ -11,20 +20,23 @@ CREATE TABLE `invoice_summaries` (
 );
 
 CREATE INDEX `invoice_summaries_by_due_date` ON `invoice_summaries` (`is_open`,`due_at`,`sort_key`,`balance_cents`);
+CREATE INDEX `invoice_summaries_by_number` ON `invoice_summaries` (`number`,`status`);
 CREATE INDEX `invoice_summaries_by_sort_key` ON `invoice_summaries` (`sort_key`);
 CREATE INDEX `invoice_summaries_by_status` ON `invoice_summaries` (`status`,`sort_key`);
 CREATE INDEX `invoice_summaries_by_client` ON `invoice_summaries` (`client_id`,`sort_key`);
 CREATE INDEX `invoice_summaries_by_job` ON `invoice_summaries` (`job_id`,`sort_key`);
 CREATE TABLE `revenue_entries` (
-	`invoice_id` text NOT NULL,
 	`payment_id` text NOT NULL,
-	`client_id` text NOT NULL,
+	`invoice_id` text,
+	`quote_id` text,
+	`client_id` text,
 	`date` text NOT NULL,
 	`revenue_cents` integer NOT NULL,
-	`tax_cents` integer NOT NULL,
-	PRIMARY KEY(`invoice_id`, `payment_id`)
+	`tax_cents` integer NOT NULL
 );
 
+CREATE INDEX `revenue_entries_by_invoice` ON `revenue_entries` (`invoice_id`);
+CREATE INDEX `revenue_entries_by_quote` ON `revenue_entries` (`quote_id`) WHERE "revenue_entries"."quote_id" is not null;
 CREATE INDEX `revenue_entries_by_client` ON `revenue_entries` (`client_id`,`revenue_cents`);
 CREATE INDEX `revenue_entries_by_date` ON `revenue_entries` (`date`,`revenue_cents`,`tax_cents`);
 CREATE TABLE `invoices` (
