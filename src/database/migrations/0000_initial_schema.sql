@@ -359,12 +359,13 @@ CREATE TABLE `tasks` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
+	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL,
 	`done` integer GENERATED ALWAYS AS (json_extract(data, '$.done')) VIRTUAL NOT NULL,
 	`order` integer GENERATED ALWAYS AS (json_extract(data, '$.order')) VIRTUAL NOT NULL
 );
 
 CREATE INDEX `tasks_unsynced` ON `tasks` (`updated_at`) WHERE "tasks"."sync_state" <> 'synced';
-CREATE INDEX `tasks_by_job` ON `tasks` (`job_id`);
+CREATE INDEX `tasks_by_job` ON `tasks` (`job_id`,`vehicle_id`);
 CREATE TABLE `timeline_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -543,6 +544,37 @@ CREATE TABLE `yearly_odometers` (
 );
 
 CREATE INDEX `yearly_odometers_unsynced` ON `yearly_odometers` (`updated_at`) WHERE "yearly_odometers"."sync_state" <> 'synced';
+CREATE TABLE `declined_work_entries` (
+	`quote_id` text NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`is_declined` integer NOT NULL,
+	`declined_quote_id` text,
+	`sort_key` text NOT NULL
+);
+
+CREATE INDEX `declined_work_entries_by_quote` ON `declined_work_entries` (`quote_id`);
+CREATE INDEX `declined_work_entries_by_vehicle` ON `declined_work_entries` (`vehicle_id`,`sort_key`);
+CREATE TABLE `quote_summaries` (
+	`quote_id` text PRIMARY KEY NOT NULL,
+	`root_quote_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`job_id` text,
+	`invoice_id` text,
+	`stage` text NOT NULL,
+	`is_pending` integer NOT NULL,
+	`expires_at` text NOT NULL,
+	`total_cents` integer NOT NULL,
+	`sort_key` text NOT NULL,
+	`search_text` text NOT NULL
+);
+
+CREATE INDEX `quote_summaries_by_expiry` ON `quote_summaries` (`is_pending`,`expires_at`,`sort_key`);
+CREATE INDEX `quote_summaries_by_sort_key` ON `quote_summaries` (`sort_key`);
+CREATE INDEX `quote_summaries_by_stage` ON `quote_summaries` (`stage`,`sort_key`,`total_cents`);
+CREATE INDEX `quote_summaries_by_client` ON `quote_summaries` (`client_id`,`sort_key`);
+CREATE INDEX `quote_summaries_by_job` ON `quote_summaries` (`job_id`,`sort_key`);
+CREATE INDEX `quote_summaries_by_root` ON `quote_summaries` (`root_quote_id`,`sort_key`);
+CREATE INDEX `quote_summaries_by_invoice` ON `quote_summaries` (`invoice_id`) WHERE "quote_summaries"."invoice_id" is not null;
 CREATE TABLE `quote_approvals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -721,6 +753,16 @@ CREATE TABLE `blueprints` (
 );
 
 CREATE INDEX `blueprints_unsynced` ON `blueprints` (`updated_at`) WHERE "blueprints"."sync_state" <> 'synced';
+CREATE TABLE `daily_time` (
+	`time_entry_id` text NOT NULL,
+	`date` text NOT NULL,
+	`billable` integer NOT NULL,
+	`minutes` integer NOT NULL,
+	`labor_cents` integer NOT NULL,
+	PRIMARY KEY(`time_entry_id`, `date`)
+);
+
+CREATE INDEX `daily_time_by_date` ON `daily_time` (`date`,`billable`,`minutes`,`labor_cents`);
 CREATE TABLE `time_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -753,11 +795,13 @@ CREATE TABLE `odometer_readings` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL
 );
 
 CREATE INDEX `odometer_readings_unsynced` ON `odometer_readings` (`updated_at`) WHERE "odometer_readings"."sync_state" <> 'synced';
 CREATE INDEX `odometer_readings_by_vehicle` ON `odometer_readings` (`vehicle_id`,`date`);
+CREATE INDEX `odometer_readings_by_job` ON `odometer_readings` (`job_id`);
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
