@@ -2,13 +2,32 @@ import dayjs from "dayjs";
 
 import type { VehicleSummary } from "./clients";
 import type { Instant } from "./dates";
-import type { Client, Job, JobData, JobStatus, JobType } from "./entities";
+import type { BlueprintData, Client, Job, JobData, JobStatus, JobType } from "./entities";
 
 /** The fields of a job that its form edits. */
 export type JobInput = Pick<
   JobData,
-  "clientId" | "vehicleIds" | "type" | "title" | "budgetCents" | "scheduledAt" | "address" | "notes"
+  | "clientId"
+  | "vehicleIds"
+  | "type"
+  | "title"
+  | "blueprintId"
+  | "budgetCents"
+  | "scheduledAt"
+  | "durationMinutes"
+  | "address"
+  | "poNumber"
+  | "notes"
 >;
+
+/** The account of a repair that is printed for the client. */
+export type RepairNotes = Pick<JobData, "complaint" | "cause" | "correction">;
+
+export const REPAIR_NOTE_FIELDS = [
+  { name: "complaint", label: "Complaint", prompt: "What the client noticed" },
+  { name: "cause", label: "Cause", prompt: "What you found" },
+  { name: "correction", label: "Correction", prompt: "What you did about it" },
+] as const satisfies { name: keyof RepairNotes; label: string; prompt: string }[];
 
 export const JOB_TYPES = [
   "standard",
@@ -56,6 +75,24 @@ export const JOB_STATUS_TRANSITIONS: Record<JobStatus, ManualJobStatus[]> = {
   cancelled: ["scheduled"],
 };
 
+export function isFleetType(type: JobType): boolean {
+  return type === "fleet_service" || type === "fleet_ops";
+}
+
+export function usesBlueprint(type: JobType): boolean {
+  return type === "standard" || type === "fleet_service";
+}
+
+/** A job that is not cancelled is invoiced exactly while it has an invoice that is not void. */
+export function deriveJobStatus(
+  storedStatus: JobStatus,
+  { hasInvoice }: { hasInvoice: boolean },
+): JobStatus {
+  if (storedStatus === "cancelled") return storedStatus;
+  if (hasInvoice) return "invoiced";
+  return storedStatus === "invoiced" ? "completed" : storedStatus;
+}
+
 export function isJobDone(status: JobStatus): boolean {
   return status === "completed" || status === "invoiced";
 }
@@ -86,6 +123,29 @@ export function getDefaultScheduledAt(now: Date): Instant {
   const currentHour = dayjs(now).startOf("hour");
   const nextHour = currentHour.add(1, "hour");
   return (nextHour.isSame(now, "day") ? nextHour : currentHour).toISOString();
+}
+
+/** The fields of a blank job, to which a caller adds at least a client and a title. */
+export function createDefaultJobData(now: Date): Omit<JobData, "clientId" | "title"> {
+  return {
+    vehicleIds: [],
+    type: "custom",
+    status: "scheduled",
+    budgetCents: 0,
+    scheduledAt: getDefaultScheduledAt(now),
+    address: "",
+    flatRateLineItems: [],
+    maintenanceTemplateIds: [],
+  };
+}
+
+/** A blueprint's duration is for one vehicle, and Fleet Service repeats it for each. */
+export function estimateDurationMinutes(
+  job: Pick<JobData, "type" | "vehicleIds">,
+  blueprint: BlueprintData | undefined,
+): number | undefined {
+  const repeatCount = job.type === "fleet_service" ? Math.max(job.vehicleIds.length, 1) : 1;
+  return blueprint?.durationMinutes ? blueprint.durationMinutes * repeatCount : undefined;
 }
 
 /** The first of `stops` that is in progress, or else the first that has not been started. */

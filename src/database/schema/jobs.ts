@@ -39,10 +39,14 @@ export const tasks = sqliteTable(
   {
     ...defineRecordColumns<"task">(),
     jobId: defineTextField("job_id", "jobId").notNull(),
+    vehicleId: defineTextField("vehicle_id", "vehicleId"),
     done: defineBooleanField("done", "done").notNull(),
     order: defineIntegerField("order", "order").notNull(),
   },
-  (table) => [defineUnsyncedIndex("tasks", table), index("tasks_by_job").on(table.jobId)],
+  (table) => [
+    defineUnsyncedIndex("tasks", table),
+    index("tasks_by_job").on(table.jobId, table.vehicleId),
+  ],
 );
 
 export const photos = sqliteTable(

@@ -20,9 +20,11 @@ export const odometerReadings = sqliteTable(
     ...defineRecordColumns<"odometerReading">(),
     vehicleId: defineTextField("vehicle_id", "vehicleId").notNull(),
     date: defineTextField("date", "date").notNull(),
+    jobId: defineTextField("job_id", "jobId"),
   },
   (table) => [
     defineUnsyncedIndex("odometer_readings", table),
     index("odometer_readings_by_vehicle").on(table.vehicleId, table.date),
+    index("odometer_readings_by_job").on(table.jobId),
   ],
 );

@@ -1,0 +1,24 @@
+import { and, ne } from "drizzle-orm";
+
+import { isOneOf } from "@/database/conditions";
+import type { Reader } from "@/database/database";
+import { invoiceSummaries } from "@/database/schema/billing-projections";
+import type { Job, JobStatus } from "@/domain/entities";
+import { deriveJobStatus } from "@/domain/jobs";
+
+/** Adds each job's derived `status`, which unlike `data.status` accounts for its invoices. */
+export async function attachJobStatuses<T extends Pick<Job, "id" | "data">>(
+  reader: Reader,
+  jobRecords: readonly T[],
+): Promise<(T & { status: JobStatus })[]> {
+  const jobIds = jobRecords.map(({ id }) => id);
+  const rows = await reader
+    .select({ jobId: invoiceSummaries.jobId })
+    .from(invoiceSummaries)
+    .where(and(isOneOf(invoiceSummaries.jobId, jobIds), ne(invoiceSummaries.status, "void")));
+  const invoicedJobIds = new Set(rows.map(({ jobId }) => jobId));
+  return jobRecords.map((job) => ({
+    ...job,
+    status: deriveJobStatus(job.data.status, { hasInvoice: invoicedJobIds.has(job.id) }),
+  }));
+}

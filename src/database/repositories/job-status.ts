@@ -1,0 +1,89 @@
+import type { Reader, Transaction } from "@/database/database";
+import { createRecord, deleteRecord, getRecord, updateRecord } from "@/database/records";
+import type { Job, TimeEntry } from "@/domain/entities";
+import { getJobStatusChanges, isJobDone, type ManualJobStatus } from "@/domain/jobs";
+import { RuleError } from "@/domain/rule-error";
+import { isRunning } from "@/domain/time-entries";
+
+import { attachJobStatuses } from "./invoiced-jobs";
+import { listJobTimeEntries, startTimer, stopTimer, type TimerTarget } from "./time-entries";
+
+/** What `revertJobStatus` needs to undo a change. */
+export interface JobStatusChange {
+  previousJob: Job;
+  timelineEventId?: string;
+}
+
+/** Completion has no event: the timeline reads it from `completedAt`. */
+const STATUS_EVENT_TEXTS = {
+  scheduled: "Moved back to scheduled",
+  in_progress: "Work started",
+  cancelled: "Job cancelled",
+} as const;
+
+async function stopJobTimers(tx: Transaction, jobId: string): Promise<void> {
+  const entries = await listJobTimeEntries(tx, jobId);
+  for (const { id } of entries.filter(isRunning)) {
+    await stopTimer(tx, id);
+  }
+}
+
+/** Stops the job's timers and marks it completed, unless it is. Every completion goes through here. */
+export async function completeJob(tx: Transaction, jobId: string): Promise<void> {
+  await stopJobTimers(tx, jobId);
+  const { data } = await getRecord(tx, "job", jobId);
+  if (isJobDone(data.status)) return;
+  await updateRecord(
+    tx,
+    "job",
+    jobId,
+    getJobStatusChanges(data, "completed", tx.getNow().toISOString()),
+  );
+}
+
+async function getUninvoicedJob(reader: Reader, jobId: string): Promise<Job> {
+  const [job] = await attachJobStatuses(reader, [await getRecord(reader, "job", jobId)]);
+  if (job.status === "invoiced") {
+    throw new RuleError("This job is invoiced. Void its invoice before changing its status.");
+  }
+  return job;
+}
+
+export async function setJobStatus(
+  tx: Transaction,
+  jobId: string,
+  status: ManualJobStatus,
+): Promise<JobStatusChange> {
+  const previousJob = await getUninvoicedJob(tx, jobId);
+  if (status === "completed") {
+    await completeJob(tx, jobId);
+    return { previousJob };
+  }
+
+  const now = tx.getNow().toISOString();
+  if (status !== "in_progress") await stopJobTimers(tx, jobId);
+  await updateRecord(tx, "job", jobId, getJobStatusChanges(previousJob.data, status, now));
+  const event = { jobId, kind: "status", text: STATUS_EVENT_TEXTS[status], at: now };
+  const { id: timelineEventId } = await createRecord(tx, "timelineEvent", event);
+  return { previousJob, timelineEventId };
+}
+
+/** A timer that the change stopped stays stopped. */
+export async function revertJobStatus(
+  tx: Transaction,
+  { previousJob, timelineEventId }: JobStatusChange,
+): Promise<void> {
+  const job = await getUninvoicedJob(tx, previousJob.id);
+  const { status, completedAt } = previousJob.data;
+  await updateRecord(tx, "job", job.id, { status, completedAt });
+  if (timelineEventId) await deleteRecord(tx, "timelineEvent", timelineEventId);
+}
+
+/** Starts a timer, and moves its job from scheduled to in progress. */
+export async function startWork(tx: Transaction, target: TimerTarget): Promise<TimeEntry> {
+  if (target.jobId) {
+    const [job] = await attachJobStatuses(tx, [await getRecord(tx, "job", target.jobId)]);
+    if (job.status === "scheduled") await setJobStatus(tx, job.id, "in_progress");
+  }
+  return startTimer(tx, target);
+}

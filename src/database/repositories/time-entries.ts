@@ -1,0 +1,83 @@
+import { and, eq, isNull } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
+import type { Reader, Transaction } from "@/database/database";
+import { createRecord, getRecord, getRecordColumns, updateRecord } from "@/database/records";
+import { timeEntries } from "@/database/schema/time";
+import type { TimeEntry, TimeEntryData } from "@/domain/entities";
+import { RuleError } from "@/domain/rule-error";
+import { calculateEnd, getStopChanges, type TimeEntryInput } from "@/domain/time-entries";
+
+import { getSettings } from "./settings";
+
+/** What a timer measures. Without `jobId`, it is general time such as a parts run. */
+export type TimerTarget = Pick<TimeEntryData, "jobId" | "vehicleId">;
+
+/** Lists the running timers, oldest first. Offline devices can each have started one. */
+export function listRunningTimers(reader: Reader): Promise<TimeEntry[]> {
+  return reader
+    .select(getRecordColumns(timeEntries))
+    .from(timeEntries)
+    .where(and(isNull(timeEntries.end), isNotDeleted(timeEntries)))
+    .orderBy(timeEntries.start);
+}
+
+/** Lists a job's time entries, oldest first, running timers included. */
+export function listJobTimeEntries(reader: Reader, jobId: string): Promise<TimeEntry[]> {
+  return reader
+    .select(getRecordColumns(timeEntries))
+    .from(timeEntries)
+    .where(and(eq(timeEntries.jobId, jobId), isNotDeleted(timeEntries)))
+    .orderBy(timeEntries.start);
+}
+
+/** Does nothing to a timer that has already stopped. */
+export async function stopTimer(tx: Transaction, entryId: string): Promise<void> {
+  const { data } = await getRecord(tx, "timeEntry", entryId);
+  if (data.end !== undefined) return;
+  await updateRecord(
+    tx,
+    "timeEntry",
+    entryId,
+    getStopChanges(data.start, tx.getNow().toISOString()),
+  );
+}
+
+/** Stops every known timer, then starts one at the default rate. Time on a job is billable. */
+export async function startTimer(tx: Transaction, target: TimerTarget = {}): Promise<TimeEntry> {
+  for (const { id } of await listRunningTimers(tx)) {
+    await stopTimer(tx, id);
+  }
+  const { pricing } = await getSettings(tx);
+  return createRecord(tx, "timeEntry", {
+    ...target,
+    start: tx.getNow().toISOString(),
+    billable: target.jobId !== undefined,
+    rateCents: pricing.hourlyRateCents,
+    minutes: 0,
+  });
+}
+
+/** Updates the entry `entryId`, or creates one when it is undefined. */
+export async function saveTimeEntry(
+  tx: Transaction,
+  { minutes, ...fields }: TimeEntryInput,
+  entryId?: string,
+): Promise<TimeEntry> {
+  if (!entryId) {
+    const duration = { minutes: minutes ?? 0, end: calculateEnd(fields.start, minutes ?? 0) };
+    return createRecord(tx, "timeEntry", { ...fields, ...duration });
+  }
+
+  const { data: previous } = await getRecord(tx, "timeEntry", entryId);
+  // Another device can stop a timer while its form is open, and the save must not restart it.
+  const end = minutes === undefined ? previous.end : calculateEnd(fields.start, minutes);
+  if (end === undefined && fields.start > tx.getNow().toISOString()) {
+    throw new RuleError("A running timer can't start in the future. Pick an earlier time.");
+  }
+  return updateRecord(tx, "timeEntry", entryId, {
+    ...fields,
+    ...(end !== undefined && getStopChanges(fields.start, end)),
+    vehicleId: previous.jobId === fields.jobId ? previous.vehicleId : undefined,
+  });
+}

@@ -1,0 +1,52 @@
+import type { JobStatus, Vehicle, VehicleData, VehicleProgressStatus } from "./entities";
+import { isJobDone } from "./jobs";
+import type { TaskCounts } from "./tasks";
+import { formatUnitNumber, formatVehicleName } from "./vehicles";
+
+/** One vehicle of a job, with the work recorded for it on that job. */
+export interface FleetVehicle extends TaskCounts {
+  vehicle: Vehicle;
+  status: VehicleProgressStatus;
+  /** The reading taken on this job, in miles. */
+  odometer?: number;
+  notes?: string;
+}
+
+/** The fields of a job's vehicle that its form edits. */
+export type FleetVehicleInput = Pick<FleetVehicle, "odometer" | "notes">;
+
+export const VEHICLE_PROGRESS_LABELS: Record<VehicleProgressStatus, string> = {
+  pending: "To do",
+  done: "Done",
+  skipped: "Skipped",
+};
+
+/** Once a job is done, so is every vehicle that was not skipped. */
+export function deriveVehicleStatus(
+  storedStatus: VehicleProgressStatus | undefined,
+  jobStatus: JobStatus,
+): VehicleProgressStatus {
+  const status = storedStatus ?? "pending";
+  return status === "pending" && isJobDone(jobStatus) ? "done" : status;
+}
+
+export function countVehicles(
+  fleet: readonly FleetVehicle[],
+  status: VehicleProgressStatus,
+): number {
+  return fleet.filter((fleetVehicle) => fleetVehicle.status === status).length;
+}
+
+/** The first pending vehicle after `currentIndex`, wrapping around to the start of `fleet`. */
+export function findNextPendingVehicle(
+  fleet: readonly FleetVehicle[],
+  currentIndex: number,
+): FleetVehicle | undefined {
+  const otherVehicles = [...fleet.slice(currentIndex + 1), ...fleet.slice(0, currentIndex)];
+  return otherVehicles.find(({ status }) => status === "pending");
+}
+
+/** A fleet's vehicles are often the same model, so the unit number comes first: "Van 3". */
+export function formatFleetVehicleName(vehicle: VehicleData): string {
+  return formatUnitNumber(vehicle.unitNumber) ?? formatVehicleName(vehicle);
+}

@@ -1,0 +1,153 @@
+import Big from "big.js";
+
+import { sumBy } from "@/utils/collections";
+
+import { calculateSubtotalCents } from "./document-totals";
+import type { InvoiceData, JobData, JobPart, LineItem, Quote, TimeEntry } from "./entities";
+import { createLineItem } from "./line-items";
+import type { Settings } from "./settings";
+
+export interface JobBillingSources {
+  job: JobData;
+  skippedVehicleIds: readonly string[];
+  timeEntries: readonly Pick<TimeEntry, "id" | "data">[];
+  /** Each with its name and part number filled in from inventory. */
+  parts: readonly Pick<JobPart, "id" | "data">[];
+  /** Each with the content that the client approved. */
+  approvedQuotes: readonly Pick<Quote, "id" | "data">[];
+  /** The invoices for the job or its quotes that are not void. */
+  invoices: readonly InvoiceData[];
+  settings: Settings;
+}
+
+export interface JobBill {
+  lineItems: LineItem[];
+  /** Work that an agreed price may already include. The owner decides whether to bill it. */
+  offeredLineItems: LineItem[];
+  quoteIds: string[];
+  discountCents: number;
+  /** The rate that the client approved. Undefined without a quote. */
+  taxRate?: string;
+}
+
+function isSameText(first: string | undefined, second: string | undefined): boolean {
+  return Boolean(first) && first?.toLowerCase() === second?.toLowerCase();
+}
+
+/** A line without a vehicle can match a line for any vehicle. */
+function isSameItem(first: LineItem, second: LineItem): boolean {
+  if (first.vehicleId && second.vehicleId && first.vehicleId !== second.vehicleId) return false;
+  if (first.kind !== second.kind) return false;
+  return (
+    isSameText(first.partId, second.partId) ||
+    isSameText(first.partNumber, second.partNumber) ||
+    isSameText(first.description, second.description)
+  );
+}
+
+/** The id of the time entry or job part that `line` bills. */
+function getSourceId(line: LineItem): string | undefined {
+  return line.timeEntryId ?? line.jobPartId;
+}
+
+/** Identifies an offered line across recalculations of a job's bill. */
+export function getOfferKey(line: LineItem): string {
+  return getSourceId(line) ?? [line.vehicleId, line.kind, line.description].join("/");
+}
+
+/** Fleet Service repeats the flat-rate lines for each vehicle that was not skipped. */
+function createFlatRateLines({ job, skippedVehicleIds }: JobBillingSources): LineItem[] {
+  if (job.type !== "fleet_service") return job.flatRateLineItems;
+  return job.vehicleIds
+    .filter((vehicleId) => !skippedVehicleIds.includes(vehicleId))
+    .flatMap((vehicleId) => job.flatRateLineItems.map((line) => ({ ...line, vehicleId })));
+}
+
+function createTimeLines({ job, timeEntries, settings }: JobBillingSources): LineItem[] {
+  return timeEntries
+    .filter(({ data }) => data.billable && data.minutes > 0)
+    .map(({ id, data }) => ({
+      ...createLineItem("labor", settings),
+      description: data.description ?? job.title,
+      qty: undefined,
+      minutes: data.minutes,
+      unitPriceCents: data.rateCents,
+      vehicleId: data.vehicleId,
+      timeEntryId: id,
+    }));
+}
+
+function createPartLines({ parts, settings }: JobBillingSources): LineItem[] {
+  return parts.map(({ id, data }) => ({
+    ...createLineItem("part", settings),
+    description: data.name ?? "Part",
+    qty: data.qty,
+    unitCostCents: data.unitCostCents,
+    unitPriceCents: data.unitPriceCents,
+    partId: data.partId,
+    partNumber: data.partNumber,
+    partCondition: data.partCondition,
+    vehicleId: data.vehicleId,
+    jobPartId: id,
+  }));
+}
+
+/** Returns what is left of `partLines` after each of `fixedLines` has covered its quantity once. */
+function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): LineItem[] {
+  const allowances = fixedLines.map((line) => ({ line, remainingQty: new Big(line.qty ?? "1") }));
+
+  return partLines.flatMap((partLine) => {
+    let uncoveredQty = new Big(partLine.qty ?? "1");
+    for (const allowance of allowances.filter(({ line }) => isSameItem(line, partLine))) {
+      const { remainingQty } = allowance;
+      const coveredQty = remainingQty.lt(uncoveredQty) ? remainingQty : uncoveredQty;
+      allowance.remainingQty = remainingQty.minus(coveredQty);
+      uncoveredQty = uncoveredQty.minus(coveredQty);
+    }
+    return uncoveredQty.gt(0) ? [{ ...partLine, qty: uncoveredQty.toFixed() }] : [];
+  });
+}
+
+/**
+ * Decides what a job's next invoice holds. One source sets the price: approved quotes, or else the
+ * flat rate, or else the time and parts recorded. Whatever the other sources add is only offered,
+ * as is all unquoted work once the job has an invoice.
+ */
+export function calculateJobBill(sources: JobBillingSources): JobBill {
+  const { approvedQuotes, invoices } = sources;
+  const invoicedLines = invoices.flatMap(({ lineItems }) => lineItems);
+  const invoicedQuoteIds = new Set(invoices.flatMap(({ quoteIds }) => quoteIds));
+  const invoicedSourceIds = new Set(invoicedLines.map(getSourceId));
+  const isUninvoiced = (line: LineItem) => !invoicedSourceIds.has(getSourceId(line));
+
+  const quotes = approvedQuotes.filter(({ id }) => !invoicedQuoteIds.has(id));
+  const quotedLines = quotes.flatMap(({ data }) => data.lineItems);
+  const agreedLines = [...invoicedLines.filter((line) => !getSourceId(line)), ...quotedLines];
+  const flatRateLines = createFlatRateLines(sources).filter(
+    (line) => !agreedLines.some((agreedLine) => isSameItem(agreedLine, line)),
+  );
+
+  const fixedLines = [...agreedLines, ...flatRateLines];
+  const hasFixedLabor = fixedLines.some(({ kind }) => kind === "labor");
+  const recordedLines = [
+    ...(hasFixedLabor ? [] : createTimeLines(sources).filter(isUninvoiced)),
+    ...subtractCoveredParts(createPartLines(sources).filter(isUninvoiced), fixedLines),
+  ];
+
+  const quoteTerms = {
+    quoteIds: quotes.map(({ id }) => id),
+    // Each discount is capped at its own quote, so that none spills over onto a supplement.
+    discountCents: sumBy(quotes, ({ data }) =>
+      Math.min(data.discountCents, calculateSubtotalCents(data.lineItems)),
+    ),
+    taxRate: quotes.at(0)?.data.taxRate,
+  };
+  if (quotes.length > 0 || invoices.length > 0) {
+    const offeredLineItems = [...flatRateLines, ...recordedLines];
+    return { ...quoteTerms, lineItems: quotedLines, offeredLineItems };
+  }
+  if (flatRateLines.length > 0) {
+    return { ...quoteTerms, lineItems: flatRateLines, offeredLineItems: recordedLines };
+  }
+  return { ...quoteTerms, lineItems: recordedLines, offeredLineItems: [] };
+}
