@@ -1,4 +1,5 @@
 import { billingProjection } from "./billing-projection";
+import { dailyTimeProjection } from "./daily-time-projection";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import type { Projection } from "./projection";
 import { searchProjections } from "./search-projections";
@@ -8,4 +9,5 @@ export const projections: Projection[] = [
   billingProjection,
   jobVehiclesProjection,
   ...searchProjections,
+  dailyTimeProjection,
 ];
