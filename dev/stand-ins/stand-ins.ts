@@ -4,6 +4,7 @@ import { createStandInContacts } from "./stand-in-contacts";
 import { StandInDatePicker } from "./stand-in-date-picker";
 import { createStandInFiles } from "./stand-in-files";
 import { createStandInHaptics } from "./stand-in-haptics";
+import { createStandInKeepAwake } from "./stand-in-keep-awake";
 import { createStandInLinking } from "./stand-in-linking";
 import { createStandInMessaging } from "./stand-in-messaging";
 import { createStandInNetwork } from "./stand-in-network";
@@ -39,5 +40,6 @@ export function createStandIns({ createId, openDatabase, server }: RuntimeAdapte
     share: createStandInShare(),
     files: createStandInFiles(),
     photoPicker: createStandInPhotoPicker(),
+    keepAwake: createStandInKeepAwake(),
   } satisfies Adapters;
 }

@@ -2,6 +2,7 @@ import type { ContactsAdapter } from "./contacts/contacts-adapter";
 import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
 import type { FilesAdapter } from "./files/files-adapter";
 import type { HapticsAdapter } from "./haptics/haptics-adapter";
+import type { KeepAwakeAdapter } from "./keep-awake/keep-awake-adapter";
 import type { LinkingAdapter } from "./linking/linking-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
@@ -36,4 +37,5 @@ export interface Adapters {
   share: ShareAdapter;
   files: FilesAdapter;
   photoPicker: PhotoPickerAdapter;
+  keepAwake: KeepAwakeAdapter;
 }

@@ -7,6 +7,7 @@ import { deviceContacts } from "./contacts/device-contacts";
 import { DeviceDatePicker } from "./date-picker/device-date-picker";
 import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
+import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
 import { deviceLinking } from "./linking/device-linking";
 import { deviceMessaging } from "./messaging/device-messaging";
 import { createDeviceNetwork } from "./network/device-network";
@@ -35,5 +36,6 @@ export function createDeviceAdapters(): Adapters {
     share: deviceShare,
     files: deviceFiles,
     photoPicker: devicePhotoPicker,
+    keepAwake: deviceKeepAwake,
   };
 }
