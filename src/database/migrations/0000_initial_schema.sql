@@ -221,6 +221,17 @@ CREATE TABLE `import_batches` (
 );
 
 CREATE INDEX `import_batches_unsynced` ON `import_batches` (`updated_at`) WHERE "import_batches"."sync_state" <> 'synced';
+CREATE TABLE `part_summaries` (
+	`part_id` text PRIMARY KEY NOT NULL,
+	`qty` text NOT NULL,
+	`is_low` integer NOT NULL,
+	`value_cents` integer NOT NULL,
+	`sort_key` text NOT NULL,
+	`search_text` text NOT NULL
+);
+
+CREATE INDEX `part_summaries_by_sort_key` ON `part_summaries` (`sort_key`,`part_id`,`search_text`);
+CREATE INDEX `part_summaries_by_stock` ON `part_summaries` (`is_low`,`sort_key`,`part_id`,`value_cents`);
 CREATE TABLE `job_parts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -232,12 +243,13 @@ CREATE TABLE `job_parts` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
-	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL
+	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL,
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL
 );
 
 CREATE INDEX `job_parts_unsynced` ON `job_parts` (`updated_at`) WHERE "job_parts"."sync_state" <> 'synced';
 CREATE INDEX `job_parts_by_job` ON `job_parts` (`job_id`);
-CREATE INDEX `job_parts_by_part` ON `job_parts` (`part_id`);
+CREATE INDEX `job_parts_by_part` ON `job_parts` (`part_id`,`date`);
 CREATE TABLE `parts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -247,12 +259,10 @@ CREATE TABLE `parts` (
 	`deleted_at` text,
 	`sync_state` text NOT NULL,
 	`sync_error` text,
-	`data` text NOT NULL,
-	`sort_name` text GENERATED ALWAYS AS (lower(json_extract(data, '$.name'))) VIRTUAL NOT NULL
+	`data` text NOT NULL
 );
 
 CREATE INDEX `parts_unsynced` ON `parts` (`updated_at`) WHERE "parts"."sync_state" <> 'synced';
-CREATE INDEX `parts_by_name` ON `parts` (`sort_name`);
 CREATE TABLE `purchases` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -296,8 +306,7 @@ CREATE TABLE `suppliers` (
 	`deleted_at` text,
 	`sync_state` text NOT NULL,
 	`sync_error` text,
-	`data` text NOT NULL,
-	`sort_name` text GENERATED ALWAYS AS (lower(json_extract(data, '$.name'))) VIRTUAL NOT NULL
+	`data` text NOT NULL
 );
 
 CREATE INDEX `suppliers_unsynced` ON `suppliers` (`updated_at`) WHERE "suppliers"."sync_state" <> 'synced';
@@ -544,6 +553,14 @@ CREATE TABLE `yearly_odometers` (
 );
 
 CREATE INDEX `yearly_odometers_unsynced` ON `yearly_odometers` (`updated_at`) WHERE "yearly_odometers"."sync_state" <> 'synced';
+CREATE TABLE `name_entries` (
+	`record_id` text PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`search_text` text NOT NULL
+);
+
+CREATE INDEX `name_entries_by_sort_key` ON `name_entries` (`entity`,`sort_key`,`record_id`);
 CREATE TABLE `declined_work_entries` (
 	`quote_id` text NOT NULL,
 	`vehicle_id` text NOT NULL,
@@ -748,8 +765,7 @@ CREATE TABLE `blueprints` (
 	`deleted_at` text,
 	`sync_state` text NOT NULL,
 	`sync_error` text,
-	`data` text NOT NULL,
-	`sort_title` text GENERATED ALWAYS AS (lower(json_extract(data, '$.title'))) VIRTUAL NOT NULL
+	`data` text NOT NULL
 );
 
 CREATE INDEX `blueprints_unsynced` ON `blueprints` (`updated_at`) WHERE "blueprints"."sync_state" <> 'synced';
