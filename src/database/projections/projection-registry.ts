@@ -2,6 +2,7 @@ import { billingProjection } from "./billing-projection";
 import { dailyTimeProjection } from "./daily-time-projection";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import type { Projection } from "./projection";
+import { quoteProjection } from "./quote-projections";
 import { searchProjections } from "./search-projections";
 
 /** Refreshed in this order, so a projection may read the tables of those before it. */
@@ -10,4 +11,5 @@ export const projections: Projection[] = [
   jobVehiclesProjection,
   ...searchProjections,
   dailyTimeProjection,
+  quoteProjection,
 ];
