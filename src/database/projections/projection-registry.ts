@@ -3,6 +3,7 @@ import { dailyTimeProjection } from "./daily-time-projection";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import type { Projection } from "./projection";
 import { quoteProjection } from "./quote-projections";
+import { invoicedQuoteProjection } from "./quote-projections";
 import { searchProjections } from "./search-projections";
 
 /** Refreshed in this order, so a projection may read the tables of those before it. */
@@ -12,4 +13,5 @@ export const projections: Projection[] = [
   ...searchProjections,
   dailyTimeProjection,
   quoteProjection,
+  invoicedQuoteProjection,
 ];
