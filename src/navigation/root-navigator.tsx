@@ -7,6 +7,7 @@ import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
 import { jobRoutes } from "./routes/job-routes";
+import { photoRoutes } from "./routes/photo-routes";
 import { settingsRoutes } from "./routes/settings-routes";
 import { syncRoutes } from "./routes/sync-routes";
 import { vehicleRoutes } from "./routes/vehicle-routes";
@@ -38,6 +39,7 @@ export function RootNavigator() {
         {settingsRoutes}
         {syncRoutes}
         {vehicleRoutes}
+        {photoRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -11,6 +11,7 @@ import type { AuthParamList } from "./routes/auth-routes";
 import type { BillingParamList } from "./routes/billing-routes";
 import type { ClientParamList } from "./routes/client-routes";
 import type { JobParamList } from "./routes/job-routes";
+import type { PhotoParamList } from "./routes/photo-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
 import type { SyncParamList } from "./routes/sync-routes";
 import type { VehicleParamList } from "./routes/vehicle-routes";
@@ -31,7 +32,8 @@ export type RootStackParamList = {
   JobParamList &
   SettingsParamList &
   SyncParamList &
-  VehicleParamList;
+  VehicleParamList &
+  PhotoParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
