@@ -1,4 +1,10 @@
-import { type AxiosAdapter, type AxiosRequestConfig, create, isAxiosError } from "axios";
+import {
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  isAxiosError,
+} from "axios";
 
 import { ApiError, ConnectionError } from "./api-error";
 import type { ErrorBody } from "./api-types";
@@ -17,7 +23,7 @@ export interface ApiClientOptions {
 
 export interface ApiRequest extends Pick<
   AxiosRequestConfig,
-  "method" | "url" | "params" | "data" | "timeout"
+  "method" | "url" | "params" | "data" | "timeout" | "responseType"
 > {
   sessionToken?: string;
 }
@@ -49,13 +55,25 @@ export function createApiClient({ baseUrl, httpAdapter, signal }: ApiClientOptio
 }
 
 function convertError(error: unknown): unknown {
-  if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
+  if (!isAxiosError(error)) {
     return error;
   }
   // A body that was cut off leaves a response with a success status on the error.
   if (!error.response || error.response.status < 400) {
     return new ConnectionError(error.message);
   }
-  const { status, data } = error.response;
-  return new ApiError(status, data?.code, data?.message ?? error.message);
+  const body = readErrorBody(error.response);
+  return new ApiError(error.response.status, body?.code, body?.message ?? error.message);
+}
+
+function readErrorBody({ config, data }: AxiosResponse): Partial<ErrorBody> | null {
+  if (config.responseType !== "arraybuffer") {
+    return data;
+  }
+  // A request for bytes also receives its error as bytes. A proxy's error page is not JSON.
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(data)));
+  } catch {
+    return null;
+  }
 }

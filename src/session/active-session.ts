@@ -3,6 +3,8 @@ import { type ApiClient, createApiClient } from "@/api/api-client";
 import type { SessionTokens } from "@/api/api-types";
 import { createAuthenticatedClient } from "@/api/authenticated-client";
 import type { Database } from "@/database/database";
+import type { MediaContext } from "@/sync/media/media-context";
+import { startMediaUploads } from "@/sync/media/start-media-uploads";
 import { startSync } from "@/sync/start-sync";
 import type { SyncScheduler } from "@/sync/sync-scheduler";
 
@@ -10,7 +12,14 @@ import { saveStoredSession, type StoredSession } from "./stored-session";
 
 export type SessionAdapters = Pick<
   Adapters,
-  "createId" | "deviceName" | "network" | "openDatabase" | "secureStore" | "server"
+  | "createId"
+  | "deviceName"
+  | "files"
+  | "network"
+  | "openDatabase"
+  | "photoPicker"
+  | "secureStore"
+  | "server"
 >;
 
 /** Everything that belongs to one signed-in account. No part is reused for another account. */
@@ -20,6 +29,8 @@ export interface ActiveSession {
   database: Database;
   apiClient: ApiClient;
   syncScheduler: SyncScheduler;
+  mediaContext: MediaContext;
+  uploadScheduler: SyncScheduler;
   getTokens(): SessionTokens;
   /** Aborts running requests and resolves once sync has stopped. The database stays open. */
   disconnect(): Promise<void>;
@@ -46,6 +57,8 @@ export function activateSession(
     },
   );
   const sync = startSync({ database, apiClient }, adapters.network);
+  const mediaContext = { accountId: tokens.accountId, adapters, apiClient, database };
+  const uploads = startMediaUploads(mediaContext, adapters.network);
 
   return {
     accountId: tokens.accountId,
@@ -53,10 +66,12 @@ export function activateSession(
     database,
     apiClient,
     syncScheduler: sync.scheduler,
+    mediaContext,
+    uploadScheduler: uploads.scheduler,
     getTokens,
-    disconnect() {
+    async disconnect() {
       abortController.abort();
-      return sync.stop();
+      await Promise.all([sync.stop(), uploads.stop()]);
     },
   };
 }

@@ -1,0 +1,45 @@
+import { ChoiceField } from "@/components/shared/form/choice-field";
+import { FormSheet } from "@/components/shared/form/form-sheet";
+import { TextField } from "@/components/shared/form/text-field";
+import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import type { Photo } from "@/domain/entities";
+import { PHOTO_KIND_LABELS, PHOTO_KINDS, type PhotoInput } from "@/domain/photos";
+import { useUpdatePhoto } from "@/hooks/photos/use-job-photos";
+import { photoSchema } from "@/schemas/photo-schema";
+
+interface PhotoDetailsSheetProps {
+  photo: Photo;
+  onClose: () => void;
+}
+
+const KIND_OPTIONS = PHOTO_KINDS.map((kind) => ({ value: kind, label: PHOTO_KIND_LABELS[kind] }));
+
+export function PhotoDetailsSheet({ photo, onClose }: PhotoDetailsSheetProps) {
+  const { kind, caption = "" } = photo.data;
+  const form = useSchemaForm(photoSchema, { kind, caption });
+  const updatePhoto = useUpdatePhoto(photo.id);
+
+  async function savePhoto(input: PhotoInput) {
+    await updatePhoto.mutateAsync(input);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title="Edit photo"
+      form={form}
+      submitLabel="Save"
+      onSubmit={savePhoto}
+      onClose={onClose}
+    >
+      <ChoiceField control={form.control} name="kind" label="Tag" options={KIND_OPTIONS} />
+      <TextField
+        control={form.control}
+        name="caption"
+        label="Caption"
+        placeholder="What does it show?"
+        last
+      />
+    </FormSheet>
+  );
+}

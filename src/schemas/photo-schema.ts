@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+import { PHOTO_KINDS } from "@/domain/photos";
+
+import { createTextSchema, makeOptional } from "./fields";
+
+export const photoSchema = z.object({
+  kind: z.enum(PHOTO_KINDS),
+  caption: makeOptional(createTextSchema({ maxLength: 200 })),
+});
