@@ -5,14 +5,17 @@ import { z } from "zod";
 
 import type { SessionTokens } from "@/api/api-types";
 
+import { UNAUTHORIZED_CLOSE_CODE } from "./events";
 import { HttpError } from "./http-error";
 import type { Account, BackendState, Session } from "./state";
 
 const MIN_PASSWORD_LENGTH = 8;
+const MAX_FAILED_LOGIN_COUNT = 10;
 
-const credentialsSchema = z.object({
+export const credentialsSchema = z.object({
   email: z.string().trim().toLowerCase(),
   password: z.string(),
+  deviceName: z.string().optional(),
 });
 const refreshRequestSchema = z.object({ refreshToken: z.string() });
 
@@ -20,17 +23,14 @@ export function createAuthRouter(state: BackendState): Router {
   const router = Router();
 
   router.post("/auth/register", (request, response) => {
-    const { email, password } = credentialsSchema.parse(request.body);
-    response.status(201).json(startSession(state, createAccount(state, email, password)));
+    const { email, password, deviceName } = credentialsSchema.parse(request.body);
+    const account = createAccount(state, email, password);
+    response.status(201).json(startSession(state, account, deviceName));
   });
 
   router.post("/auth/login", (request, response) => {
-    const { email, password } = credentialsSchema.parse(request.body);
-    const account = state.accountsByEmail.get(email);
-    if (account?.password !== password) {
-      throw new HttpError(401, "invalid_credentials", "email or password is incorrect");
-    }
-    response.json(startSession(state, account));
+    const { email, password, deviceName } = credentialsSchema.parse(request.body);
+    response.json(startSession(state, verifyCredentials(state, email, password), deviceName));
   });
 
   router.post("/auth/refresh", (request, response) => {
@@ -39,7 +39,7 @@ export function createAuthRouter(state: BackendState): Router {
   });
 
   router.post("/auth/logout", (request, response) => {
-    authenticateRequest(state, request).isRevoked = true;
+    revokeSession(authenticateRequest(state, request));
     response.status(204).end();
   });
 
@@ -55,20 +55,46 @@ export function authenticateRequest(state: BackendState, request: Request): Sess
   return session;
 }
 
-function createAccount(state: BackendState, email: string, password: string): Account {
-  if (!z.email().safeParse(email).success) {
-    throw new HttpError(400, "invalid_email", "email is not a valid address");
+export function revokeSession(session: Session): void {
+  session.isRevoked = true;
+  session.sockets.forEach((socket) => socket.close(UNAUTHORIZED_CLOSE_CODE));
+}
+
+export function verifyCredentials(state: BackendState, email: string, password: string): Account {
+  const failedLoginCount = state.failedLoginCounts.get(email) ?? 0;
+  if (failedLoginCount >= MAX_FAILED_LOGIN_COUNT) {
+    throw new HttpError(429, "rate_limited", "rate limit exceeded");
   }
+  const account = state.accountsByEmail.get(email);
+  if (account?.password !== password) {
+    state.failedLoginCounts.set(email, failedLoginCount + 1);
+    throw new HttpError(401, "invalid_credentials", "email or password is incorrect");
+  }
+  state.failedLoginCounts.delete(email);
+  return account;
+}
+
+export function validateNewPassword(password: string): void {
   if (password.length < MIN_PASSWORD_LENGTH) {
     const message = `password must have at least ${MIN_PASSWORD_LENGTH} characters`;
     throw new HttpError(400, "invalid_password", message);
   }
+}
+
+function createAccount(state: BackendState, email: string, password: string): Account {
+  if (!z.email().safeParse(email).success) {
+    throw new HttpError(400, "invalid_email", "email is not a valid address");
+  }
+  validateNewPassword(password);
   if (state.accountsByEmail.has(email)) {
     throw new HttpError(409, "email_taken", "email is already registered");
   }
   const account: Account = {
     id: randomUUID(),
+    email,
     password,
+    sessions: [],
+    mediaFiles: new Map(),
     records: new Map(),
     lastSequence: 0,
     writeTokens: [randomUUID()],
@@ -79,8 +105,22 @@ function createAccount(state: BackendState, email: string, password: string): Ac
   return account;
 }
 
-function startSession(state: BackendState, account: Account): SessionTokens {
-  return issueTokens(state, { account, refreshToken: randomUUID(), isRevoked: false });
+export function startSession(
+  state: BackendState,
+  account: Account,
+  deviceName?: string,
+): SessionTokens {
+  const session: Session = {
+    id: randomUUID(),
+    account,
+    deviceName,
+    createdAt: new Date().toISOString(),
+    sockets: new Set(),
+    refreshToken: randomUUID(),
+    isRevoked: false,
+  };
+  account.sessions.push(session);
+  return issueTokens(state, session);
 }
 
 function rotateRefreshToken(state: BackendState, refreshToken: string): SessionTokens {
@@ -89,7 +129,7 @@ function rotateRefreshToken(state: BackendState, refreshToken: string): SessionT
     throw new HttpError(401, "unauthorized", "refreshToken is invalid");
   }
   if (refreshToken !== session.refreshToken && refreshToken !== session.previousRefreshToken) {
-    session.isRevoked = true;
+    revokeSession(session);
     throw new HttpError(401, "unauthorized", "refreshToken was reused");
   }
   if (refreshToken === session.previousRefreshToken) {

@@ -5,11 +5,15 @@ import cors from "cors";
 import express, { type Express, type RequestHandler } from "express";
 
 import { SCHEMA_VERSION } from "@/api/api-client";
+import type { ReceivedMail } from "@dev/stack/mail-catcher";
 
+import { createAccountRouter } from "./account";
 import { createAuthRouter } from "./auth";
+import { serveEvents } from "./events";
 import { HttpError, sendErrorResponse } from "./http-error";
+import { createMediaRouter } from "./media";
 import { createNumbersRouter } from "./numbers";
-import { createBackendState } from "./state";
+import { type BackendState, createBackendState } from "./state";
 import { applySwitches, createSwitches, createSwitchesRouter, type Switches } from "./switches";
 import { createSyncRouter } from "./sync";
 
@@ -19,6 +23,8 @@ export interface FakeBackend {
   url: string;
   /** A change takes effect with the next request. */
   switches: Switches;
+  /** Oldest first. */
+  sentMail: ReceivedMail[];
   close(): Promise<void>;
 }
 
@@ -33,12 +39,12 @@ const checkSchemaVersion: RequestHandler = (request, _response, next) => {
   next();
 };
 
-function createApp(switches: Switches): Express {
-  const state = createBackendState();
+function createApp(state: BackendState, switches: Switches): Express {
   return express()
     .use(cors(), express.json({ limit: "16mb" }))
     .use(createSwitchesRouter(switches), applySwitches(switches), checkSchemaVersion)
     .use(createAuthRouter(state), createSyncRouter(state), createNumbersRouter(state))
+    .use(createAccountRouter(state), createMediaRouter(state))
     .get("/health", (_request, response) => response.json({ status: "ok" }))
     .use((request) => {
       throw new HttpError(404, "not_found", `No route matches ${request.path}`);
@@ -49,13 +55,17 @@ function createApp(switches: Switches): Express {
 /** Serves the server's API from memory, on loopback. Port 0 takes a free port. */
 export async function startFakeBackend(port = 0): Promise<FakeBackend> {
   const switches = createSwitches();
-  const server = createApp(switches).listen(port, LOOPBACK_HOST);
+  const state = createBackendState();
+  const server = createApp(state, switches).listen(port, LOOPBACK_HOST);
+  const dropSockets = serveEvents(server, state, switches);
   await once(server, "listening");
 
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
     switches,
+    sentMail: state.sentMail,
     async close() {
+      dropSockets();
       server.close();
       server.closeAllConnections();
       await once(server, "close");

@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler } from "express";
+import { MulterError } from "multer";
 import { z } from "zod";
 
 import type { ErrorBody, ErrorCode } from "@/api/api-types";
@@ -20,6 +21,11 @@ function convertError(error: Error): HttpError {
   }
   if (error instanceof z.ZodError) {
     return new HttpError(400, "invalid_request", z.prettifyError(error));
+  }
+  if (error instanceof MulterError) {
+    return error.code === "LIMIT_FILE_SIZE"
+      ? new HttpError(413, "payload_too_large", error.message)
+      : new HttpError(400, "invalid_request", error.message);
   }
   switch (error.name) {
     case "SyntaxError":

@@ -1,9 +1,17 @@
+import type { WebSocket } from "ws";
+
 import type { NumberKind } from "@/api/api-types";
 import type { SyncRecord } from "@/domain/records";
+import type { ReceivedMail } from "@dev/stack/mail-catcher";
 
 export interface Account {
   id: string;
+  email: string;
   password: string;
+  passwordReset?: { code: string; attemptCount: number };
+  sessions: Session[];
+  /** By remote id. */
+  mediaFiles: Map<string, { contentType: string; bytes: Buffer }>;
   /** By record id, in ascending order of `sequence`. */
   records: Map<string, { record: SyncRecord; sequence: number }>;
   lastSequence: number;
@@ -14,7 +22,11 @@ export interface Account {
 }
 
 export interface Session {
+  id: string;
   account: Account;
+  deviceName?: string;
+  createdAt: string;
+  sockets: Set<WebSocket>;
   refreshToken: string;
   /** Stays valid until `refreshToken` is used, so that a lost response signs no one out. */
   previousRefreshToken?: string;
@@ -25,6 +37,9 @@ export interface BackendState {
   accountsByEmail: Map<string, Account>;
   sessionsBySessionToken: Map<string, Session>;
   sessionsByRefreshToken: Map<string, Session>;
+  /** By e-mail address. */
+  failedLoginCounts: Map<string, number>;
+  sentMail: ReceivedMail[];
 }
 
 export function createBackendState(): BackendState {
@@ -32,5 +47,7 @@ export function createBackendState(): BackendState {
     accountsByEmail: new Map(),
     sessionsBySessionToken: new Map(),
     sessionsByRefreshToken: new Map(),
+    failedLoginCounts: new Map(),
+    sentMail: [],
   };
 }

@@ -9,6 +9,7 @@ import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/re
 import type { SyncRecord } from "@/domain/records";
 
 import { authenticateRequest } from "./auth";
+import { broadcastPull } from "./events";
 import { HttpError } from "./http-error";
 import { parseRecord } from "./record-validation";
 import type { Account, BackendState } from "./state";
@@ -34,6 +35,7 @@ export function createSyncRouter(state: BackendState): Router {
       const message = `records must have at most ${MAX_PUSH_RECORD_COUNT} items`;
       throw new HttpError(413, "payload_too_large", message);
     }
+    const previousSequence = account.lastSequence;
     const rejectedRecords: RejectedRecord[] = [];
     for (const candidate of records) {
       const result = parseRecord(candidate);
@@ -44,7 +46,10 @@ export function createSyncRouter(state: BackendState): Router {
         rejectedRecords.push({ id, revision, error: z.prettifyError(result.error) });
       }
     }
-    account.writeTokens.push(randomUUID());
+    if (account.lastSequence > previousSequence) {
+      account.writeTokens.push(randomUUID());
+      broadcastPull(account);
+    }
     response.json({ rejectedRecords } satisfies PushResponse);
   });
 
