@@ -63,6 +63,8 @@ pub struct PaymentData {
     pub amount_cents: i64,
     /// The positive amount by which a refund lowers what is owed, so that it does not fall due again.
     pub credit_cents: Option<i64>,
+    /// On the refund of a deposit, the only invoice to which `creditCents` applies.
+    pub credited_invoice_id: Option<Uuid>,
     pub method: PaymentMethod,
     pub date: LocalDate,
     /// Check number or other reference typed by the owner.
