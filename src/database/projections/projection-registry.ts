@@ -5,6 +5,7 @@ import type { Projection } from "./projection";
 import { quoteProjection } from "./quote-projections";
 import { invoicedQuoteProjection } from "./quote-projections";
 import { searchProjections } from "./search-projections";
+import { stockProjection } from "./stock-projection";
 
 /** Refreshed in this order, so a projection may read the tables of those before it. */
 export const projections: Projection[] = [
@@ -14,4 +15,5 @@ export const projections: Projection[] = [
   dailyTimeProjection,
   quoteProjection,
   invoicedQuoteProjection,
+  stockProjection,
 ];
