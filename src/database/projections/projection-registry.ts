@@ -1,6 +1,7 @@
 import { billingProjection } from "./billing-projection";
 import { dailyTimeProjection } from "./daily-time-projection";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
+import { nameProjections } from "./name-projections";
 import type { Projection } from "./projection";
 import { quoteProjection } from "./quote-projections";
 import { invoicedQuoteProjection } from "./quote-projections";
@@ -16,4 +17,5 @@ export const projections: Projection[] = [
   quoteProjection,
   invoicedQuoteProjection,
   stockProjection,
+  ...nameProjections,
 ];
