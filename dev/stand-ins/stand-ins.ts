@@ -1,5 +1,6 @@
 import type { Adapters } from "@/adapters/adapters";
 
+import { createStandInBrowser } from "./stand-in-browser";
 import { createStandInContacts } from "./stand-in-contacts";
 import { StandInDatePicker } from "./stand-in-date-picker";
 import { createStandInFiles } from "./stand-in-files";
@@ -41,5 +42,6 @@ export function createStandIns({ createId, openDatabase, server }: RuntimeAdapte
     files: createStandInFiles(),
     photoPicker: createStandInPhotoPicker(),
     keepAwake: createStandInKeepAwake(),
+    browser: createStandInBrowser(),
   } satisfies Adapters;
 }

@@ -1,3 +1,4 @@
+import type { BrowserAdapter } from "./browser/browser-adapter";
 import type { ContactsAdapter } from "./contacts/contacts-adapter";
 import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
 import type { FilesAdapter } from "./files/files-adapter";
@@ -38,4 +39,5 @@ export interface Adapters {
   files: FilesAdapter;
   photoPicker: PhotoPickerAdapter;
   keepAwake: KeepAwakeAdapter;
+  browser: BrowserAdapter;
 }

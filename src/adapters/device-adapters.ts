@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import type { Adapters } from "./adapters";
+import { deviceBrowser } from "./browser/device-browser";
 import { deviceContacts } from "./contacts/device-contacts";
 import { DeviceDatePicker } from "./date-picker/device-date-picker";
 import { deviceFiles } from "./files/device-files";
@@ -37,5 +38,6 @@ export function createDeviceAdapters(): Adapters {
     files: deviceFiles,
     photoPicker: devicePhotoPicker,
     keepAwake: deviceKeepAwake,
+    browser: deviceBrowser,
   };
 }
