@@ -18,6 +18,7 @@ export type StoredSettings = {
 
 /** Stored settings in which every field that has a default is present. */
 export type Settings = StoredSettings & {
+  pricing: { partsMarkupPercent: string };
   numbering: { quotePrefix: string };
   documents: { paymentTermsDays: number; quoteValidityDays: number };
 };
@@ -28,7 +29,7 @@ export type SettingsChanges = { [Section in SettingsSection]?: Partial<StoredSet
 export const DEFAULT_SETTINGS: Settings = {
   business: { name: "" },
   tax: { taxRate: "0", laborTaxable: false, feesTaxable: false },
-  pricing: { hourlyRateCents: 0 },
+  pricing: { hourlyRateCents: 0, partsMarkupPercent: "30" },
   numbering: { invoicePrefix: "INV-", quotePrefix: "Q-" },
   documents: { paymentTermsDays: 0, quoteValidityDays: 30 },
 };

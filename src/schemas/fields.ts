@@ -93,12 +93,16 @@ export function createMoneySchema({
   );
 }
 
-/** A quantity greater than zero, as a decimal string. */
+/** A quantity as a decimal string: greater than zero, unless `allowsZero` is set. */
 export function createDecimalSchema({
   requiredMessage = "Enter a quantity.",
-}: RequiredOptions = {}): FieldSchema<string> {
+  allowsZero = false,
+}: RequiredOptions & { allowsZero?: boolean } = {}): FieldSchema<string> {
   return createParsingSchema(parseDecimal, requiredMessage, "Enter a number like 1.5.")
-    .refine((decimal) => Number(decimal) > 0, "Enter more than 0.")
+    .refine(
+      (decimal) => (allowsZero ? Number(decimal) >= 0 : Number(decimal) > 0),
+      allowsZero ? "Enter 0 or more." : "Enter more than 0.",
+    )
     .refine(
       (decimal) => Number(decimal) <= MAX_QUANTITY,
       `Enter ${formatLimit(MAX_QUANTITY)} or less.`,

@@ -4,6 +4,7 @@ import { formatMoneyInput } from "@/domain/money";
 import type { Settings } from "@/domain/settings";
 
 import {
+  createDecimalSchema,
   createIntegerSchema,
   createMoneySchema,
   createTextSchema,
@@ -27,13 +28,17 @@ export const ratesSchema = z
   .object({
     hourlyRate: createMoneySchema({ requiredMessage: "Enter what you charge for an hour." }),
     hourlyCost: makeOptional(createMoneySchema()),
+    partsMarkupPercent: createDecimalSchema({
+      allowsZero: true,
+      requiredMessage: "Enter a percentage, or 0 for none.",
+    }),
     taxRate: percentSchema,
     laborTaxable: z.boolean(),
     feesTaxable: z.boolean(),
   })
-  .transform(({ hourlyRate, hourlyCost, ...tax }) => ({
+  .transform(({ hourlyRate, hourlyCost, partsMarkupPercent, ...tax }) => ({
     tax,
-    pricing: { hourlyRateCents: hourlyRate, hourlyCostCents: hourlyCost },
+    pricing: { hourlyRateCents: hourlyRate, hourlyCostCents: hourlyCost, partsMarkupPercent },
   }));
 
 export const invoicingSchema = z.object({
@@ -67,10 +72,11 @@ export function getBusinessFormValues({ business }: Settings): BusinessFormValue
 }
 
 export function getRatesFormValues({ pricing, tax }: Settings): RatesFormValues {
-  const { hourlyRateCents, hourlyCostCents } = pricing;
+  const { hourlyRateCents, hourlyCostCents, partsMarkupPercent } = pricing;
   return {
     hourlyRate: formatMoneyInput(hourlyRateCents),
     hourlyCost: hourlyCostCents === undefined ? "" : formatMoneyInput(hourlyCostCents),
+    partsMarkupPercent,
     ...tax,
   };
 }

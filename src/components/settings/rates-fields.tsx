@@ -32,6 +32,17 @@ export function RatesFields({ control, extended = false }: RatesFieldsProps) {
           />
         )}
       </FormSection>
+      {extended && (
+        <FormSection title="Parts">
+          <QuantityField
+            control={control}
+            name="partsMarkupPercent"
+            label="Parts markup"
+            hint="Added to a part's cost to suggest its price."
+            suffix="%"
+          />
+        </FormSection>
+      )}
       <FormSection title="Sales tax">
         <QuantityField
           control={control}

@@ -1,29 +1,14 @@
-import { sql } from "drizzle-orm";
-import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { index, sqliteTable } from "drizzle-orm/sqlite-core";
 
 import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
 
-export const parts = sqliteTable(
-  "parts",
-  {
-    ...defineRecordColumns<"part">(),
-    sortName: text("sort_name")
-      .generatedAlwaysAs(sql`lower(json_extract(data, '$.name'))`)
-      .notNull(),
-  },
-  (table) => [defineUnsyncedIndex("parts", table), index("parts_by_name").on(table.sortName)],
-);
+export const parts = sqliteTable("parts", defineRecordColumns<"part">(), (table) => [
+  defineUnsyncedIndex("parts", table),
+]);
 
-export const suppliers = sqliteTable(
-  "suppliers",
-  {
-    ...defineRecordColumns<"supplier">(),
-    sortName: text("sort_name")
-      .generatedAlwaysAs(sql`lower(json_extract(data, '$.name'))`)
-      .notNull(),
-  },
-  (table) => [defineUnsyncedIndex("suppliers", table)],
-);
+export const suppliers = sqliteTable("suppliers", defineRecordColumns<"supplier">(), (table) => [
+  defineUnsyncedIndex("suppliers", table),
+]);
 
 export const purchases = sqliteTable(
   "purchases",
@@ -59,10 +44,11 @@ export const jobParts = sqliteTable(
     ...defineRecordColumns<"jobPart">(),
     jobId: defineTextField("job_id", "jobId").notNull(),
     partId: defineTextField("part_id", "partId"),
+    date: defineTextField("date", "date"),
   },
   (table) => [
     defineUnsyncedIndex("job_parts", table),
     index("job_parts_by_job").on(table.jobId),
-    index("job_parts_by_part").on(table.partId),
+    index("job_parts_by_part").on(table.partId, table.date),
   ],
 );

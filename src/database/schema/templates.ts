@@ -1,15 +1,7 @@
-import { sql } from "drizzle-orm";
-import { sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { sqliteTable } from "drizzle-orm/sqlite-core";
 
 import { defineRecordColumns, defineUnsyncedIndex } from "./record-columns";
 
-export const blueprints = sqliteTable(
-  "blueprints",
-  {
-    ...defineRecordColumns<"blueprint">(),
-    sortTitle: text("sort_title")
-      .generatedAlwaysAs(sql`lower(json_extract(data, '$.title'))`)
-      .notNull(),
-  },
-  (table) => [defineUnsyncedIndex("blueprints", table)],
-);
+export const blueprints = sqliteTable("blueprints", defineRecordColumns<"blueprint">(), (table) => [
+  defineUnsyncedIndex("blueprints", table),
+]);

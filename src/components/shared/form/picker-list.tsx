@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/shared/button";
@@ -13,6 +13,8 @@ export interface PickerSource<TRow> {
   /** A hook that pages the rows matching `search`. It runs only while the list is open. */
   useOptions: (search: string) => PagedQueryState<TRow>;
   getOption: (row: TRow) => PickerOption;
+  /** Scrolls with the rows, above them. */
+  listHeader?: ReactNode;
 }
 
 interface PickerListProps<TRow> extends PickerSource<TRow> {
@@ -25,6 +27,7 @@ interface PickerListProps<TRow> extends PickerSource<TRow> {
 export function PickerList<TRow>({
   useOptions,
   getOption,
+  listHeader,
   selectedIds,
   isMultiple,
   onRowPress,
@@ -67,6 +70,7 @@ export function PickerList<TRow>({
       <PagedList
         grouped
         query={query}
+        header={listHeader}
         keyExtractor={(row) => getOption(row).id}
         renderItem={renderRow}
         empty={

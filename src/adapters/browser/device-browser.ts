@@ -1,0 +1,9 @@
+import { openBrowserAsync } from "expo-web-browser";
+
+import type { BrowserAdapter } from "./browser-adapter";
+
+export const deviceBrowser: BrowserAdapter = {
+  async openPage(url) {
+    await openBrowserAsync(url);
+  },
+};

@@ -1,0 +1,40 @@
+import { ListRow } from "@/components/shared/list-row";
+import { calculateLineTotalCents } from "@/domain/document-totals";
+import type { Vehicle } from "@/domain/entities";
+import { formatQuantity } from "@/domain/inventory";
+import type { JobPartDetail } from "@/domain/job-parts";
+import { formatMoney } from "@/domain/money";
+import { joinDetails } from "@/utils/text";
+
+import { formatVehicleLabel } from "./part-labels";
+
+interface JobPartRowProps {
+  jobPart: JobPartDetail;
+  /** Passed in a list that mixes the parts of several vehicles. */
+  vehicle?: Vehicle;
+  onPress: () => void;
+}
+
+function formatSource({ data, stockQty, unit }: JobPartDetail): string {
+  if (!data.partId) return "Bought for job";
+  return stockQty === undefined ? "From stock" : `${formatQuantity(stockQty, unit)} in stock`;
+}
+
+export function JobPartRow({ jobPart, vehicle, onPress }: JobPartRowProps) {
+  const { name, unit, stockQty, data } = jobPart;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails([
+        vehicle && formatVehicleLabel(vehicle.data),
+        `${formatQuantity(data.qty, unit)} × ${formatMoney(data.unitPriceCents)}`,
+      ])}
+      value={formatMoney(calculateLineTotalCents(data))}
+      valueCaption={formatSource(jobPart)}
+      valueCaptionColor={Number(stockQty) < 0 ? "danger" : "muted"}
+      unsynced={jobPart.syncState !== "synced"}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { formatPercent } from "@/domain/decimal";
+import type { PartData, VehicleData } from "@/domain/entities";
+import { calculateLineMarginPercent } from "@/domain/line-items";
+import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+
+/** "Cost each", or "$4.50 per qt" for a part that has a unit. */
+export function formatPerUnit(subject: string, unit: string | undefined): string {
+  return unit ? `${subject} per ${unit}` : `${subject} each`;
+}
+
+/** "48%", or undefined when the part lacks a cost or a price. */
+export function formatPartMargin(part: PartData): string | undefined {
+  const marginPercent = calculateLineMarginPercent(part);
+  return marginPercent === null ? undefined : formatPercent(marginPercent);
+}
+
+/** Tells the vehicles of one job apart: by unit number, else by plate, else by name. */
+export function formatVehicleLabel(vehicle: VehicleData): string {
+  return formatUnitNumber(vehicle.unitNumber) ?? vehicle.plate ?? formatVehicleName(vehicle);
+}

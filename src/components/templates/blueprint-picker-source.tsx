@@ -1,0 +1,17 @@
+import type { PickerSource } from "@/components/shared/form/picker-list";
+import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/blueprints";
+import type { Blueprint } from "@/domain/entities";
+import { useBlueprints } from "@/hooks/templates/use-blueprints";
+import { joinDetails } from "@/utils/text";
+
+import { StarterSetOffer } from "./starter-set-offer";
+
+export const blueprintPickerSource: PickerSource<Blueprint> = {
+  useOptions: useBlueprints,
+  getOption: ({ id, data }) => ({
+    id,
+    title: data.title,
+    subtitle: joinDetails([formatBlueprintSummary(data), formatBlueprintPrice(data)]),
+  }),
+  listHeader: <StarterSetOffer />,
+};

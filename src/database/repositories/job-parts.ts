@@ -1,0 +1,63 @@
+import { and, eq } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
+import type { Reader, Transaction } from "@/database/database";
+import {
+  createRecord,
+  findRecord,
+  findRecords,
+  getRecordColumns,
+  updateRecord,
+} from "@/database/records";
+import { jobParts } from "@/database/schema/inventory";
+import { partSummaries } from "@/database/schema/inventory-projections";
+import type { JobPart, JobPartData, Vehicle } from "@/domain/entities";
+import type { JobPartDetail } from "@/domain/job-parts";
+import { indexById } from "@/utils/collections";
+
+import { stockTables } from "./parts";
+
+/** The tables that `listJobParts` reads. */
+export const jobPartTables = stockTables;
+
+/** Lists the parts used on a job, in the order that they were added. */
+export async function listJobParts(reader: Reader, jobId: string): Promise<JobPartDetail[]> {
+  const rows = await reader
+    .select({ ...getRecordColumns(jobParts), stockQty: partSummaries.qty })
+    .from(jobParts)
+    .leftJoin(partSummaries, eq(partSummaries.partId, jobParts.partId))
+    .where(and(eq(jobParts.jobId, jobId), isNotDeleted(jobParts)))
+    .orderBy(jobParts.createdAt, jobParts.id);
+  const partIds = rows.flatMap(({ data }) => data.partId ?? []);
+  const partsById = indexById(await findRecords(reader, "part", partIds));
+
+  return rows.map((row) => {
+    const part = row.data.partId ? partsById.get(row.data.partId) : undefined;
+    return {
+      ...row,
+      name: row.data.name ?? part?.data.name ?? "Part",
+      partNumber: row.data.partNumber ?? part?.data.partNumber,
+      unit: part?.data.unit,
+      stockQty: row.stockQty ?? undefined,
+    };
+  });
+}
+
+/** The vehicles that a part on the job `jobId` can be for, in the job's order. */
+export async function listJobPartVehicles(reader: Reader, jobId: string): Promise<Vehicle[]> {
+  const job = await findRecord(reader, "job", jobId);
+  const vehicleIds = job?.data.vehicleIds ?? [];
+  const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
+  return vehicleIds.flatMap((id) => vehiclesById.get(id) ?? []);
+}
+
+/** Updates the job part `jobPartId`, or creates one when it is undefined. */
+export function saveJobPart(
+  tx: Transaction,
+  data: JobPartData,
+  jobPartId?: string,
+): Promise<JobPart> {
+  return jobPartId
+    ? updateRecord(tx, "jobPart", jobPartId, data)
+    : createRecord(tx, "jobPart", data);
+}

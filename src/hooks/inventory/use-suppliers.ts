@@ -1,0 +1,50 @@
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from "@tanstack/react-query";
+
+import { listRecordsByName } from "@/database/repositories/named-records";
+import {
+  listPartSuppliers,
+  listSupplierPurchases,
+  type PartSupplier,
+  saveSupplier,
+  type SupplierPurchase,
+} from "@/database/repositories/suppliers";
+import { parts, purchases, suppliers } from "@/database/schema/inventory";
+import type { Supplier, SupplierData } from "@/domain/entities";
+import { useLocalMutation } from "@/hooks/database/use-local-mutation";
+import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
+
+export function useSuppliers(search: string): UseInfiniteQueryResult<Supplier[]> {
+  return useLocalPagedQuery({
+    queryKey: ["suppliers", "list", search],
+    tables: [suppliers],
+    queryFn: (reader, page) => listRecordsByName(reader, "supplier", search, page),
+  });
+}
+
+export function usePartSuppliers(partId: string): UseQueryResult<PartSupplier[]> {
+  return useLocalQuery({
+    queryKey: ["suppliers", "part", partId],
+    tables: [suppliers, parts, purchases],
+    queryFn: (reader) => listPartSuppliers(reader, partId),
+  });
+}
+
+export function useSupplierPurchases(
+  supplierId: string,
+): UseInfiniteQueryResult<SupplierPurchase[]> {
+  return useLocalPagedQuery({
+    queryKey: ["suppliers", "purchases", supplierId],
+    tables: [parts, purchases],
+    queryFn: (reader, page) => listSupplierPurchases(reader, supplierId, page),
+  });
+}
+
+export function useSaveSupplier(
+  supplierId?: string,
+): UseMutationResult<Supplier, Error, SupplierData> {
+  return useLocalMutation((tx, data: SupplierData) => saveSupplier(tx, data, supplierId));
+}

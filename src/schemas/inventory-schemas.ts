@@ -1,0 +1,121 @@
+import { z } from "zod";
+
+import type { JobPartData, PartData, SupplierData } from "@/domain/entities";
+import type { PartInput } from "@/domain/inventory";
+import { formatMoneyInput } from "@/domain/money";
+
+import {
+  createDecimalSchema,
+  createMoneySchema,
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  makeOptional,
+  phoneSchema,
+} from "./fields";
+
+const partNameSchema = createTextSchema({
+  maxLength: 200,
+  requiredMessage: "Enter the part's name.",
+});
+const partNumberSchema = makeOptional(createTextSchema({ maxLength: 60 }));
+const costSchema = createMoneySchema({ requiredMessage: "Enter the cost, or 0." });
+const priceSchema = createMoneySchema({ requiredMessage: "Enter a price, or 0." });
+const notesSchema = makeOptional(createTextSchema({ maxLength: 5000 }));
+const optionalIdSchema = makeOptional(z.string());
+const stockQuantitySchema = createDecimalSchema({ allowsZero: true });
+const webAddressSchema = makeOptional(
+  createTextSchema({ maxLength: 2000 }).regex(
+    /^(https?:\/\/)?[^\s/.:@]+(\.[^\s/.@]+)+(\/\S*)?$/i,
+    "Enter a web address like example.com.",
+  ),
+);
+
+export const partSchema = z
+  .object({
+    name: partNameSchema,
+    partNumber: partNumberSchema,
+    unitCostCents: costSchema,
+    unitPriceCents: priceSchema,
+    openingQty: makeOptional(stockQuantitySchema),
+    reorderLevel: makeOptional(stockQuantitySchema),
+    unit: makeOptional(z.string()),
+    supplierId: optionalIdSchema,
+    listingUrl: webAddressSchema,
+    notes: notesSchema,
+  })
+  .transform(({ reorderLevel = "0", ...fields }): PartInput => ({ ...fields, reorderLevel }));
+
+export const supplierSchema = z.object({
+  name: createTextSchema({ maxLength: 120, requiredMessage: "Enter the supplier's name." }),
+  phone: makeOptional(phoneSchema),
+  email: makeOptional(emailSchema),
+  website: webAddressSchema,
+  notes: notesSchema,
+});
+
+/** `qty` is positive for a return too. */
+export const purchaseSchema = z.object({
+  qty: createDecimalSchema(),
+  unitCostCents: costSchema,
+  supplierId: optionalIdSchema,
+  date: dateSchema,
+  reference: makeOptional(createTextSchema({ maxLength: 60 })),
+  updatesPartCost: z.boolean(),
+});
+
+export const stockCountSchema = z.object({ countedQty: stockQuantitySchema, notes: notesSchema });
+
+export const jobPartSchema = z.object({
+  name: partNameSchema,
+  partNumber: partNumberSchema,
+  partCondition: z.enum(["new", "used", "rebuilt"]),
+  qty: createDecimalSchema(),
+  unitCostCents: costSchema,
+  unitPriceCents: priceSchema,
+  date: dateSchema,
+  vehicleId: optionalIdSchema,
+  supplierId: optionalIdSchema,
+});
+
+export type PartFormValues = z.input<typeof partSchema>;
+
+function formatAmountInput(cents: number | undefined): string {
+  return cents === undefined ? "" : formatMoneyInput(cents);
+}
+
+export function toPartFormValues(part: Partial<PartData> = {}): PartFormValues {
+  return {
+    name: part.name ?? "",
+    partNumber: part.partNumber ?? "",
+    unitCostCents: formatAmountInput(part.unitCostCents),
+    unitPriceCents: formatAmountInput(part.unitPriceCents),
+    openingQty: "",
+    reorderLevel: part.reorderLevel ?? "",
+    unit: part.unit ?? "",
+    supplierId: part.supplierId ?? "",
+    listingUrl: part.listingUrl ?? "",
+    notes: part.notes ?? "",
+  };
+}
+
+export function toSupplierFormValues(
+  supplier: Partial<SupplierData>,
+): z.input<typeof supplierSchema> {
+  const { name = "", phone = "", email = "", website = "", notes = "" } = supplier;
+  return { name, phone, email, website, notes };
+}
+
+export function toJobPartFormValues(jobPart: Partial<JobPartData>): z.input<typeof jobPartSchema> {
+  return {
+    name: jobPart.name ?? "",
+    partNumber: jobPart.partNumber ?? "",
+    partCondition: jobPart.partCondition ?? "new",
+    qty: jobPart.qty ?? "1",
+    unitCostCents: formatAmountInput(jobPart.unitCostCents),
+    unitPriceCents: formatAmountInput(jobPart.unitPriceCents),
+    date: jobPart.date ?? "",
+    vehicleId: jobPart.vehicleId ?? "",
+    supplierId: jobPart.supplierId ?? "",
+  };
+}
