@@ -1,4 +1,10 @@
+import { LiveUpdates } from "@/components/sync/live-updates";
+
 /** Mounts the work that runs on every screen while an account is open. Nothing here is visible. */
 export function BackgroundServices() {
-  return <></>;
+  return (
+    <>
+      <LiveUpdates />
+    </>
+  );
 }
