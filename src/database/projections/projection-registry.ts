@@ -1,5 +1,6 @@
 import { billingProjection } from "./billing-projection";
 import { dailyTimeProjection } from "./daily-time-projection";
+import { expenseProjections } from "./expense-projections";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import { nameProjections } from "./name-projections";
 import type { Projection } from "./projection";
@@ -18,4 +19,5 @@ export const projections: Projection[] = [
   invoicedQuoteProjection,
   stockProjection,
   ...nameProjections,
+  ...expenseProjections,
 ];
