@@ -6,6 +6,7 @@ import { BackgroundServices } from "./background-services";
 import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
+import { documentRoutes } from "./routes/document-routes";
 import { jobRoutes } from "./routes/job-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { settingsRoutes } from "./routes/settings-routes";
@@ -40,6 +41,7 @@ export function RootNavigator() {
         {syncRoutes}
         {vehicleRoutes}
         {photoRoutes}
+        {documentRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -10,6 +10,7 @@ import type { JobStatusFilter } from "@/domain/jobs";
 import type { AuthParamList } from "./routes/auth-routes";
 import type { BillingParamList } from "./routes/billing-routes";
 import type { ClientParamList } from "./routes/client-routes";
+import type { DocumentParamList } from "./routes/document-routes";
 import type { JobParamList } from "./routes/job-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
@@ -33,7 +34,8 @@ export type RootStackParamList = {
   SettingsParamList &
   SyncParamList &
   VehicleParamList &
-  PhotoParamList;
+  PhotoParamList &
+  DocumentParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
