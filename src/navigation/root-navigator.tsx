@@ -7,6 +7,7 @@ import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
 import { documentRoutes } from "./routes/document-routes";
+import { expenseRoutes } from "./routes/expense-routes";
 import { jobRoutes } from "./routes/job-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { settingsRoutes } from "./routes/settings-routes";
@@ -42,6 +43,7 @@ export function RootNavigator() {
         {vehicleRoutes}
         {photoRoutes}
         {documentRoutes}
+        {expenseRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

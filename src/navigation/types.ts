@@ -8,9 +8,10 @@ import type {
 import type { JobStatusFilter } from "@/domain/jobs";
 
 import type { AuthParamList } from "./routes/auth-routes";
-import type { BillingParamList } from "./routes/billing-routes";
+import type { BillingParamList, BillingTabParams } from "./routes/billing-routes";
 import type { ClientParamList } from "./routes/client-routes";
 import type { DocumentParamList } from "./routes/document-routes";
+import type { ExpenseParamList } from "./routes/expense-routes";
 import type { JobParamList } from "./routes/job-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
@@ -21,7 +22,7 @@ export type TabParamList = {
   Today: undefined;
   Jobs: { status: JobStatusFilter } | undefined;
   Clients: undefined;
-  Billing: undefined;
+  Billing: BillingTabParams | undefined;
   More: undefined;
 };
 
@@ -35,7 +36,8 @@ export type RootStackParamList = {
   SyncParamList &
   VehicleParamList &
   PhotoParamList &
-  DocumentParamList;
+  DocumentParamList &
+  ExpenseParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
