@@ -14,6 +14,12 @@ interface MenuGroup {
 /** The menu of the More tab, in display order. */
 export const MENU_GROUPS: MenuGroup[] = [
   {
+    title: "Records",
+    entries: [
+      { route: "Expenses", icon: "receipt", title: "Expenses", subtitle: "Receipts and spending" },
+    ],
+  },
+  {
     title: "Account",
     entries: [
       { route: "Settings", icon: "settings", title: "Settings", subtitle: "Tax, rates, invoices" },
