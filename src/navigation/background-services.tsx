@@ -1,9 +1,11 @@
+import { PhotoRecovery } from "@/components/media/photo-recovery";
 import { LiveUpdates } from "@/components/sync/live-updates";
 
 /** Mounts the work that runs on every screen while an account is open. Nothing here is visible. */
 export function BackgroundServices() {
   return (
     <>
+      <PhotoRecovery />
       <LiveUpdates />
     </>
   );
