@@ -1,6 +1,7 @@
 import { buildDemoBilling } from "./billing";
 import { buildDemoClients } from "./clients";
 import type { AccountContent } from "./demo-account";
+import { buildDemoExpenses } from "./expenses";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoSettings } from "./settings";
@@ -14,6 +15,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoVehicles(),
       ...buildDemoJobs(),
       ...buildDemoBilling(),
+      ...buildDemoExpenses(),
     ],
     nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
   };
