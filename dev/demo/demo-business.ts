@@ -4,6 +4,7 @@ import type { AccountContent } from "./demo-account";
 import { buildDemoExpenses } from "./expenses";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
+import { buildDemoPhotos } from "./photos";
 import { buildDemoSettings } from "./settings";
 import { buildDemoVehicles } from "./vehicles";
 
@@ -16,6 +17,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoJobs(),
       ...buildDemoBilling(),
       ...buildDemoExpenses(),
+      ...buildDemoPhotos(),
     ],
     nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
   };
