@@ -82,6 +82,16 @@ function shadeLogo(x: number, y: number): Color {
   return fillShape(background, [255, 255, 255], max(hexagonDistance, 0.3 - hypot(x, y)));
 }
 
+export const PICTURE_NAMES = [
+  "wornRotor",
+  "wornRotorCloseUp",
+  "newRotor",
+  "receipt",
+  "logo",
+] as const;
+
+export type PictureName = (typeof PICTURE_NAMES)[number];
+
 const RENDERERS = {
   wornRotor: () => renderPng(720, 540, (x, y) => shadeRotor(x, y, true)),
   wornRotorCloseUp: () => renderPng(720, 540, (x, y) => shadeRotor(0.4 + x / 2, y / 2 - 0.3, true)),
@@ -89,8 +99,6 @@ const RENDERERS = {
   receipt: () => renderPng(480, 640, shadeReceipt),
   logo: () => renderPng(192, 192, shadeLogo),
 };
-
-export type PictureName = keyof typeof RENDERERS;
 
 const renderedPictures: Partial<Record<PictureName, Uint8Array<ArrayBuffer>>> = {};
 

@@ -1,0 +1,84 @@
+import { useState } from "react";
+
+import { CategoryFilter } from "@/components/expenses/category-filter";
+import { ExpenseRow } from "@/components/expenses/expense-row";
+import { ExpenseTotal } from "@/components/expenses/expense-total";
+import { Button } from "@/components/shared/button";
+import { EmptyState } from "@/components/shared/empty-state";
+import { PagedList } from "@/components/shared/paged-list";
+import { Screen } from "@/components/shared/screen";
+import { SegmentedControl } from "@/components/shared/segmented-control";
+import { PeriodStepper } from "@/components/time/period-stepper";
+import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
+import type { ExpenseCategory } from "@/domain/expense-categories";
+import { useCategoryTotals, useExpenseEntries } from "@/hooks/expenses/use-expenses";
+import { useToday } from "@/hooks/time/use-today";
+import type { RootScreenProps } from "@/navigation/types";
+
+const PERIOD_OPTIONS: { value: Period; label: string }[] = [
+  { value: "week", label: "Week" },
+  { value: "month", label: "Month" },
+  { value: "year", label: "Year" },
+];
+
+export function ExpensesScreen({ navigation }: RootScreenProps<"Expenses">) {
+  const today = useToday();
+  const [period, setPeriod] = useState<Period>("month");
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const [category, setCategory] = useState<ExpenseCategory>();
+  const range = getPeriodRange(selectedDate ?? today, period);
+  const entriesQuery = useExpenseEntries({ range, category });
+  const { data: totals } = useCategoryTotals(range);
+
+  const emptyState = category ? (
+    <EmptyState
+      icon="search-off"
+      title="Nothing in this category"
+      message={`Try another ${period} or category.`}
+    >
+      <Button label="Show all categories" variant="tinted" onPress={() => setCategory(undefined)} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="receipt"
+      title={`No expenses this ${period}`}
+      message="Log fuel, tools and supplies with a photo of the receipt. Parts you buy show up here on their own."
+    />
+  );
+
+  return (
+    <Screen
+      title="Expenses"
+      scrollable={false}
+      headerContent={<ExpenseTotal totals={totals} category={category} />}
+      headerTabs={
+        <SegmentedControl
+          accessibilityLabel="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={setPeriod}
+        />
+      }
+      footer={
+        <Button
+          label="Add expense"
+          icon="add"
+          onPress={() => navigation.navigate("ExpenseForm", {})}
+        />
+      }
+    >
+      <PagedList
+        grouped
+        query={entriesQuery}
+        renderItem={(entry) => <ExpenseRow entry={entry} today={today} />}
+        header={
+          <>
+            <PeriodStepper period={period} range={range} today={today} onChange={setSelectedDate} />
+            <CategoryFilter totals={totals ?? []} value={category} onChange={setCategory} />
+          </>
+        }
+        empty={!entriesQuery.isPlaceholderData && emptyState}
+      />
+    </Screen>
+  );
+}
