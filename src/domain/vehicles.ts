@@ -22,7 +22,7 @@ export function formatVehicleName({
 /** The name of a sole vehicle, or the count of several: "4 vehicles". */
 export function formatVehicleSelection(
   vehicleCount: number,
-  firstVehicle?: VehicleData,
+  firstVehicle?: Pick<VehicleData, "year" | "make" | "model">,
 ): string | undefined {
   if (vehicleCount > 1) return formatCount(vehicleCount, "vehicle");
   return firstVehicle && formatVehicleName(firstVehicle);

@@ -9,6 +9,7 @@ const PROPER_NOUN = { autoCapitalize: "words", autoCorrect: false } satisfies Te
 const PRESETS = {
   text: { autoCapitalize: "sentences" },
   multiline: { autoCapitalize: "sentences", multiline: true },
+  paragraphs: { autoCapitalize: "sentences", multiline: true, numberOfLines: 6 },
   words: PROPER_NOUN,
   name: { ...PROPER_NOUN, autoComplete: "name" },
   company: { ...PROPER_NOUN, autoComplete: "organization" },

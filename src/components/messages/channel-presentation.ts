@@ -1,0 +1,31 @@
+import type { IconName } from "@/components/shared/icon";
+import type { MessageChannel } from "@/domain/entities";
+
+interface ChannelPresentation {
+  label: string;
+  icon: IconName;
+  submitLabel: string;
+  unavailableMessage: string;
+}
+
+export const CHANNEL_PRESENTATIONS: Record<MessageChannel, ChannelPresentation> = {
+  sms: {
+    label: "Text",
+    icon: "sms",
+    submitLabel: "Send by text",
+    unavailableMessage: "This device can't send texts. Choose E-mail or Share.",
+  },
+  email: {
+    label: "E-mail",
+    icon: "mail",
+    submitLabel: "Send by e-mail",
+    unavailableMessage:
+      "This phone's mail app isn't set up. Choose Share to send with another app.",
+  },
+  share: {
+    label: "Share",
+    icon: "ios-share",
+    submitLabel: "Choose an app",
+    unavailableMessage: "This device can't share. Choose Text or E-mail.",
+  },
+};

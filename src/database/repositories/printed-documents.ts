@@ -1,0 +1,106 @@
+import type { Reader, Transaction } from "@/database/database";
+import { findRecords, getRecord, updateRecord } from "@/database/records";
+import type { InvoiceDocumentData } from "@/documents/billing/invoice-document";
+import type { QuoteDocumentData } from "@/documents/billing/quote-document";
+import type { DocumentContent, PhotoData } from "@/domain/entities";
+import { isLockedStage } from "@/domain/quotes";
+import { RuleError } from "@/domain/rule-error";
+import { indexById } from "@/utils/collections";
+
+import { readDocumentSnapshots } from "./document-snapshots";
+import { findInvoiceDetail, getEditableInvoice } from "./invoice-details";
+import { markInvoiceSent } from "./invoices";
+import { findQuoteDetail, findQuoteDetails, getQuoteDetail } from "./quote-details";
+import { markQuoteSent } from "./quotes";
+
+export interface DocumentKey {
+  entity: "invoice" | "quote";
+  id: string;
+}
+
+export interface PhotoInclusion {
+  photoIds: readonly string[];
+  isIncluded: boolean;
+}
+
+type DraftDetails = Pick<DocumentContent, "business" | "billTo" | "terms" | "warranty">;
+
+/** A draft prints these from the current settings and client, until sending stores them. */
+async function readDraftDetails(reader: Reader, clientId: string): Promise<DraftDetails> {
+  const { business, billTo, terms, warranty } = await readDocumentSnapshots(reader, {
+    clientId,
+    vehicleIds: [],
+  });
+  return { business, billTo, terms, warranty };
+}
+
+/** In the order of `photoIds`, without the photos that were deleted or have not synced. */
+async function listPrintedPhotos(
+  reader: Reader,
+  photoIds: readonly string[] = [],
+): Promise<PhotoData[]> {
+  const photos = await findRecords(reader, "photo", photoIds);
+  const photosById = indexById(photos.filter(({ deletedAt }) => !deletedAt));
+  return photoIds.flatMap((photoId) => photosById.get(photoId)?.data ?? []);
+}
+
+export async function readInvoiceDocumentData(
+  reader: Reader,
+  invoiceId: string,
+): Promise<InvoiceDocumentData> {
+  const invoice = await findInvoiceDetail(reader, invoiceId);
+  if (!invoice) throw new RuleError("This invoice was deleted.");
+  const { data, status, payments } = invoice;
+  const quotes = await findQuoteDetails(reader, data.quoteIds);
+  const draftDetails = status === "draft" && (await readDraftDetails(reader, data.clientId));
+  return {
+    invoice: { ...data, ...draftDetails },
+    balance: invoice,
+    payments: payments.map((payment) => payment.data),
+    approvals: quotes.flatMap(({ approval }) => approval?.data ?? []),
+    photos: await listPrintedPhotos(reader, data.photoIds),
+  };
+}
+
+export async function readQuoteDocumentData(
+  reader: Reader,
+  quoteId: string,
+): Promise<QuoteDocumentData> {
+  const { data, stage, issuedAt, approval } = await getQuoteDetail(reader, quoteId);
+  const parentQuote = data.parentQuoteId ? await findQuoteDetail(reader, data.parentQuoteId) : null;
+  const draftDetails = stage === "draft" && (await readDraftDetails(reader, data.clientId));
+  return {
+    quote: { ...data, ...draftDetails, issuedAt },
+    approval: approval?.data,
+    parentNumber: parentQuote?.data.number,
+    photos: await listPrintedPhotos(reader, data.photoIds),
+  };
+}
+
+/** Marks a draft as sent, and stores the details that it was printed with. */
+export async function markDocumentSent(
+  tx: Transaction,
+  { entity, id }: DocumentKey,
+): Promise<void> {
+  const { data } = await getRecord(tx, entity, id);
+  if (data.status !== "draft") return;
+  await updateRecord(tx, entity, id, await readDraftDetails(tx, data.clientId));
+  await (entity === "invoice" ? markInvoiceSent(tx, id) : markQuoteSent(tx, id));
+}
+
+export async function setPhotosIncluded(
+  tx: Transaction,
+  { entity, id }: DocumentKey,
+  { photoIds, isIncluded }: PhotoInclusion,
+): Promise<void> {
+  if (entity === "invoice") {
+    await getEditableInvoice(tx, id);
+  } else if (isLockedStage((await getQuoteDetail(tx, id)).stage)) {
+    throw new RuleError("This quote is approved and can't be changed.");
+  }
+  const { data } = await getRecord(tx, entity, id);
+  const otherIds = (data.photoIds ?? []).filter((photoId) => !photoIds.includes(photoId));
+  await updateRecord(tx, entity, id, {
+    photoIds: isIncluded ? [...otherIds, ...photoIds] : otherIds,
+  });
+}

@@ -1,0 +1,82 @@
+import {
+  type BadgeContent,
+  type LabeledValue,
+  renderNotes,
+  renderTotals,
+} from "@/documents/kit/blocks";
+import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
+import { formatFullDate, formatShortDate } from "@/domain/date-format";
+import type { InvoiceData, PaymentData, PhotoData, QuoteApprovalData } from "@/domain/entities";
+import type { InvoiceBalance, InvoiceStatus } from "@/domain/invoice-balance";
+import { formatMoney } from "@/domain/money";
+import { formatPaymentTitle } from "@/domain/payments";
+import { joinDetails } from "@/utils/text";
+
+import { listSubtotalRows, renderAppendix, renderApproval, renderParties } from "./content-blocks";
+import { renderLineItems } from "./line-item-table";
+
+// A draft has no badge: it is rendered before it is marked as sent, and the client gets that copy.
+const STATUS_BADGES: Partial<Record<InvoiceStatus, BadgeContent>> = {
+  paid: { label: "Paid in full", tone: "success" },
+  void: { label: "Void", tone: "danger" },
+};
+
+export interface InvoiceDocumentData {
+  invoice: InvoiceData;
+  balance: InvoiceBalance;
+  payments: readonly PaymentData[];
+  /** The approvals of the quotes that the invoice bills. */
+  approvals: readonly QuoteApprovalData[];
+  photos: readonly PhotoData[];
+}
+
+function listBalanceRows({ invoice, balance, payments }: InvoiceDocumentData): LabeledValue[] {
+  const { status, creditCents, balanceCents } = balance;
+  if (status === "void")
+    return [{ label: "Void, nothing due", value: formatMoney(0), emphasis: "highlight" }];
+  return [
+    ...payments.map((payment) => ({
+      label: joinDetails([
+        formatShortDate(payment.date, invoice.issuedAt),
+        formatPaymentTitle(payment),
+      ]),
+      value: formatMoney(-payment.amountCents),
+    })),
+    { label: "Credit for refund", value: creditCents > 0 && formatMoney(-creditCents) },
+    {
+      label: balanceCents < 0 ? "Overpaid" : "Balance due",
+      value: formatMoney(Math.abs(balanceCents)),
+      emphasis: "highlight",
+    },
+  ];
+}
+
+export function renderInvoiceDocument(data: InvoiceDocumentData): PrintableDocument {
+  const { invoice, balance, approvals, photos } = data;
+  const totalRows: LabeledValue[] = [
+    ...listSubtotalRows(invoice),
+    { label: "Total", value: formatMoney(invoice.totalCents), emphasis: "strong" },
+    ...listBalanceRows(data),
+  ];
+  return renderDocument({
+    title: "Invoice",
+    reference: invoice.number ?? "Draft",
+    badge: STATUS_BADGES[balance.status],
+    business: invoice.business,
+    body: [
+      renderParties(invoice, "Bill to", [
+        { label: "Invoice date", value: formatFullDate(invoice.issuedAt) },
+        {
+          label: "Due",
+          value: invoice.dueAt === invoice.issuedAt ? "On receipt" : formatFullDate(invoice.dueAt),
+        },
+      ]),
+      renderLineItems(invoice),
+      renderTotals(totalRows, [
+        renderNotes([{ title: "Notes", text: invoice.notes }]),
+        approvals.map(renderApproval),
+      ]),
+      renderAppendix(invoice, photos),
+    ],
+  });
+}

@@ -1,0 +1,38 @@
+import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import {
+  markDocumentSent,
+  readInvoiceDocumentData,
+  readQuoteDocumentData,
+} from "@/database/repositories/printed-documents";
+import type { QuoteDetail } from "@/database/repositories/quote-details";
+import { renderInvoiceDocument } from "@/documents/billing/invoice-document";
+import { renderQuoteDocument } from "@/documents/billing/quote-document";
+import { buildInvoiceMessage, buildQuoteMessage } from "@/domain/messages";
+import type { SendDocumentOptions } from "@/hooks/messages/use-send-document";
+
+import type { DocumentLoader } from "./use-prepare-document";
+
+export interface BillingSendOptions extends SendDocumentOptions {
+  loadDocument: DocumentLoader;
+}
+
+/** A paid invoice goes out with the receipt's message. */
+export function getInvoiceSendOptions(invoice: InvoiceDetail): BillingSendOptions {
+  const { id, status } = invoice;
+  return {
+    message: buildInvoiceMessage(status === "paid" ? "receipt" : "invoice", invoice),
+    loadDocument: async (reader) =>
+      renderInvoiceDocument(await readInvoiceDocumentData(reader, id)),
+    onSent:
+      status === "draft" ? (tx) => markDocumentSent(tx, { entity: "invoice", id }) : undefined,
+  };
+}
+
+export function getQuoteSendOptions(quote: QuoteDetail): BillingSendOptions {
+  const { id, stage } = quote;
+  return {
+    message: buildQuoteMessage(quote),
+    loadDocument: async (reader) => renderQuoteDocument(await readQuoteDocumentData(reader, id)),
+    onSent: stage === "draft" ? (tx) => markDocumentSent(tx, { entity: "quote", id }) : undefined,
+  };
+}
