@@ -1,3 +1,5 @@
+import { formatCount } from "@/utils/text";
+
 import { formatPercent } from "./decimal";
 import type { EntityData, EntityName } from "./records";
 
@@ -42,6 +44,10 @@ export function isSetupComplete(settings: Settings): boolean {
 export function formatPaymentTerms(dayCount: number): string {
   if (dayCount === 0) return "Due on receipt";
   return dayCount === 1 ? "Due in 1 day" : `Due in ${dayCount} days`;
+}
+
+export function formatQuoteValidity(dayCount: number): string {
+  return dayCount === 0 ? "Valid until midnight" : `Valid for ${formatCount(dayCount, "day")}`;
 }
 
 /** "8.25% tax on parts and labor" or "No sales tax" */

@@ -2,7 +2,14 @@ import { z } from "zod";
 
 import { CLIENT_TYPES, type ClientInput } from "@/domain/clients";
 
-import { createTextSchema, emailSchema, makeOptional, phoneSchema } from "./fields";
+import { documentSchema } from "./document-schema";
+import {
+  createIntegerSchema,
+  createTextSchema,
+  emailSchema,
+  makeOptional,
+  phoneSchema,
+} from "./fields";
 
 export const clientSchema = z
   .object({
@@ -14,6 +21,8 @@ export const clientSchema = z
     address: makeOptional(createTextSchema({ maxLength: 300 })),
     taxExempt: z.boolean(),
     taxId: makeOptional(createTextSchema({ maxLength: 40 })),
+    paymentTermsDays: makeOptional(createIntegerSchema({ min: 0, max: 365 })),
+    poNumber: documentSchema.shape.poNumber,
     notes: makeOptional(createTextSchema({ maxLength: 5000 })),
   })
   .refine(({ taxExempt, taxId }) => !taxExempt || taxId !== undefined, {
@@ -34,6 +43,8 @@ export function toClientFormValues(client: Partial<ClientInput> = {}): ClientFor
     address: client.address ?? "",
     taxExempt: client.taxExempt ?? false,
     taxId: client.taxId ?? "",
+    paymentTermsDays: client.paymentTermsDays?.toString() ?? "",
+    poNumber: client.poNumber ?? "",
     notes: client.notes ?? "",
   };
 }

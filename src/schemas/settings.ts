@@ -5,7 +5,6 @@ import type { Settings } from "@/domain/settings";
 
 import {
   createDecimalSchema,
-  createIntegerSchema,
   createMoneySchema,
   createTextSchema,
   emailSchema,
@@ -22,6 +21,7 @@ export const businessSchema = z.object({
   address: makeOptional(createTextSchema({ maxLength: 300 })),
   website: makeOptional(createTextSchema({ maxLength: 200 })),
   registrationNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+  logoRemoteId: makeOptional(z.string()),
 });
 
 export const ratesSchema = z
@@ -41,23 +41,15 @@ export const ratesSchema = z
     pricing: { hourlyRateCents: hourlyRate, hourlyCostCents: hourlyCost, partsMarkupPercent },
   }));
 
-export const invoicingSchema = z.object({
-  invoicePrefix: z.string().trim().max(10, "Shorten this to 10 characters or fewer."),
-  /** Blank leaves the counter as it is. */
-  nextNumber: makeOptional(createIntegerSchema({ min: 1, max: 99_999_999 })),
-  paymentTermsDays: createIntegerSchema({
-    min: 0,
-    max: 365,
-    requiredMessage: "Enter a number of days, or 0.",
-  }),
+export const termsSchema = z.object({
+  terms: makeOptional(createTextSchema({ maxLength: 3000 })),
+  warranty: makeOptional(createTextSchema({ maxLength: 3000 })),
 });
 
 export type BusinessFormValues = z.input<typeof businessSchema>;
 export type ParsedBusiness = z.output<typeof businessSchema>;
 export type RatesFormValues = z.input<typeof ratesSchema>;
 export type ParsedRates = z.output<typeof ratesSchema>;
-export type InvoicingFormValues = z.input<typeof invoicingSchema>;
-export type ParsedInvoicing = z.output<typeof invoicingSchema>;
 
 export function getBusinessFormValues({ business }: Settings): BusinessFormValues {
   return {
@@ -68,6 +60,7 @@ export function getBusinessFormValues({ business }: Settings): BusinessFormValue
     address: business.address ?? "",
     website: business.website ?? "",
     registrationNumber: business.registrationNumber ?? "",
+    logoRemoteId: business.logoRemoteId ?? "",
   };
 }
 
@@ -81,13 +74,6 @@ export function getRatesFormValues({ pricing, tax }: Settings): RatesFormValues 
   };
 }
 
-export function getInvoicingFormValues(
-  { numbering, documents }: Settings,
-  nextNumber: number | undefined,
-): InvoicingFormValues {
-  return {
-    invoicePrefix: numbering.invoicePrefix,
-    nextNumber: nextNumber?.toString() ?? "",
-    paymentTermsDays: String(documents.paymentTermsDays),
-  };
+export function getTermsFormValues({ documents }: Settings): z.input<typeof termsSchema> {
+  return { terms: documents.terms ?? "", warranty: documents.warranty ?? "" };
 }

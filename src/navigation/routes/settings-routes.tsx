@@ -1,7 +1,6 @@
 import { Stack } from "@/navigation/stack";
 import { ReauthenticateScreen } from "@/screens/auth/reauthenticate-screen";
 import { BusinessSettingsScreen } from "@/screens/settings/business-settings-screen";
-import { InvoiceSettingsScreen } from "@/screens/settings/invoice-settings-screen";
 import { RatesSettingsScreen } from "@/screens/settings/rates-settings-screen";
 import { SettingsScreen } from "@/screens/settings/settings-screen";
 
@@ -9,7 +8,6 @@ export type SettingsParamList = {
   Settings: undefined;
   BusinessSettings: undefined;
   RatesSettings: undefined;
-  InvoiceSettings: undefined;
   Reauthenticate: undefined;
 };
 
@@ -18,7 +16,6 @@ export const settingsRoutes = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
     <Stack.Screen name="RatesSettings" component={RatesSettingsScreen} />
-    <Stack.Screen name="InvoiceSettings" component={InvoiceSettingsScreen} />
     <Stack.Screen
       name="Reauthenticate"
       component={ReauthenticateScreen}

@@ -1,3 +1,4 @@
+import { PhotoField } from "@/components/media/photo-field";
 import { BusinessFields } from "@/components/settings/business-fields";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
@@ -30,8 +31,9 @@ function BusinessForm({ settings }: { settings: Settings }) {
       onSubmit={(business) => saveSettings({ business })}
     >
       <Text variant="caption" color="muted">
-        Shown on new invoices. The ones you have already sent stay as they are.
+        Printed on quotes and invoices. The ones you have already sent stay as they are.
       </Text>
+      <PhotoField control={form.control} name="logoRemoteId" label="Logo" profile="logo" />
       <BusinessFields control={form.control} extended />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { DocumentSettingsSection } from "@/components/settings/document-settings-section";
 import { SyncStatusRow } from "@/components/settings/sync-status-row";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
@@ -5,24 +6,15 @@ import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { formatMoney } from "@/domain/money";
-import { formatPaymentTerms, formatTaxSummary, type Settings } from "@/domain/settings";
-import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
+import { formatTaxSummary } from "@/domain/settings";
 import { useConfirmedSignOut } from "@/hooks/settings/use-confirmed-sign-out";
 import { useSettings } from "@/hooks/settings/use-settings";
 import type { RootScreenProps } from "@/navigation/types";
 import { useActiveSession } from "@/session/session-provider";
-import { formatDocumentNumber } from "@/sync/number-blocks";
-
-function formatInvoicingSummary({ numbering, documents }: Settings, nextNumber?: number): string {
-  const terms = formatPaymentTerms(documents.paymentTermsDays);
-  if (nextNumber === undefined) return terms;
-  return `Next ${formatDocumentNumber(numbering.invoicePrefix, nextNumber)} · ${terms}`;
-}
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
   const { email } = useActiveSession();
   const settingsQuery = useSettings();
-  const { data: reservedNumbers } = useReservedNumbers("invoice");
   const confirmSignOut = useConfirmedSignOut();
 
   return (
@@ -43,16 +35,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
                 subtitle={`${formatMoney(settings.pricing.hourlyRateCents)}/h · ${formatTaxSummary(settings.tax)}`}
                 onPress={() => navigation.navigate("RatesSettings")}
               />
-              <ListRow
-                icon="receipt-long"
-                title="Invoice settings"
-                subtitle={formatInvoicingSummary(settings, reservedNumbers?.nextNumber)}
-                onPress={() => navigation.navigate("InvoiceSettings")}
-              />
             </ListGroup>
           )}
         </QueryView>
       </Section>
+      <DocumentSettingsSection />
       <Section title="Backup">
         <ListGroup>
           <SyncStatusRow onPress={() => navigation.navigate("SyncSettings")} />

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { getRequestErrorMessage } from "@/components/auth/request-error-message";
 import { BusinessFields } from "@/components/settings/business-fields";
-import { InvoicingFields } from "@/components/settings/invoicing-fields";
+import { NumberingFields } from "@/components/settings/numbering-fields";
 import { RatesFields } from "@/components/settings/rates-fields";
 import { SetupStep } from "@/components/setup/setup-step";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
@@ -13,12 +13,15 @@ import { useConfirmedSignOut } from "@/hooks/settings/use-confirmed-sign-out";
 import { useUpdateSettings } from "@/hooks/settings/use-settings";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
 import {
+  getNumberingChanges,
+  getNumberingFormValues,
+  numberingSchema,
+  type ParsedNumbering,
+} from "@/schemas/numbering-schema";
+import {
   businessSchema,
   getBusinessFormValues,
-  getInvoicingFormValues,
   getRatesFormValues,
-  invoicingSchema,
-  type ParsedInvoicing,
   ratesSchema,
 } from "@/schemas/settings";
 import { useActiveSession } from "@/session/session-provider";
@@ -51,11 +54,12 @@ export function SetupNavigator() {
     taxRate: "",
   });
   const invoicingForm = useSchemaForm(
-    invoicingSchema,
-    getInvoicingFormValues(DEFAULT_SETTINGS, INITIAL_NUMBER),
+    numberingSchema,
+    getNumberingFormValues("invoice", DEFAULT_SETTINGS, INITIAL_NUMBER),
   );
 
-  async function finishSetup({ invoicePrefix, nextNumber, paymentTermsDays }: ParsedInvoicing) {
+  async function finishSetup(numbering: ParsedNumbering) {
+    const { nextNumber } = numbering;
     if (nextNumber !== undefined && nextNumber !== INITIAL_NUMBER) {
       try {
         await setNextNumber.mutateAsync({ kind: "invoice", nextNumber });
@@ -68,8 +72,7 @@ export function SetupNavigator() {
     await updateSettings.mutateAsync({
       business: { ...businessSchema.parse(businessForm.getValues()), timeZone },
       ...ratesSchema.parse(ratesForm.getValues()),
-      numbering: { invoicePrefix },
-      documents: { paymentTermsDays },
+      ...getNumberingChanges("invoice", numbering),
     });
     // Reserves the first block of invoice numbers while the connection lasts.
     void requestSync();
@@ -119,7 +122,11 @@ export function SetupNavigator() {
             submitVariant="success"
             onSubmit={finishSetup}
           >
-            <InvoicingFields control={invoicingForm.control} currentNumber={INITIAL_NUMBER} />
+            <NumberingFields
+              kind="invoice"
+              control={invoicingForm.control}
+              currentNumber={INITIAL_NUMBER}
+            />
           </SetupStep>
         )}
       </SetupStack.Screen>

@@ -1,6 +1,7 @@
 import { hasErrorCode } from "@/api/api-error";
+import type { NumberKind } from "@/api/api-types";
 import { getRequestErrorMessage } from "@/components/auth/request-error-message";
-import { InvoicingFields } from "@/components/settings/invoicing-fields";
+import { NumberingFields } from "@/components/settings/numbering-fields";
 import { Banner } from "@/components/shared/banner";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
@@ -12,35 +13,49 @@ import { useSetNextNumber } from "@/hooks/numbers/use-set-next-number";
 import { useSaveSettingsForm } from "@/hooks/settings/use-save-settings-form";
 import { useSettings } from "@/hooks/settings/use-settings";
 import { useIsOnline } from "@/hooks/sync/use-is-online";
-import { getInvoicingFormValues, invoicingSchema, type ParsedInvoicing } from "@/schemas/settings";
+import type { RootScreenProps } from "@/navigation/types";
+import {
+  getNumberingChanges,
+  getNumberingFormValues,
+  numberingSchema,
+  type ParsedNumbering,
+} from "@/schemas/numbering-schema";
 import { requestConfirmation } from "@/stores/dialog-store";
 import { formatDocumentNumber } from "@/sync/number-blocks";
 
-const TITLE = "Invoice settings";
+const TITLES: Record<NumberKind, string> = { invoice: "Invoice settings", quote: "Quote settings" };
+const COUNTER_FIELDS = { invoice: "nextInvoiceNumber", quote: "nextQuoteNumber" } as const;
 
-export function InvoiceSettingsScreen() {
+export function NumberingSettingsScreen({ route }: RootScreenProps<"NumberingSettings">) {
+  const { kind } = route.params;
   const settingsQuery = useSettings();
-  const reservedNumbersQuery = useReservedNumbers("invoice");
+  const reservedNumbersQuery = useReservedNumbers(kind);
 
   return (
-    <QueryView query={settingsQuery} screenTitle={TITLE}>
+    <QueryView query={settingsQuery} screenTitle={TITLES[kind]}>
       {(settings) => (
-        <QueryView query={reservedNumbersQuery} screenTitle={TITLE}>
-          {({ nextNumber }) => <InvoicingForm settings={settings} currentNumber={nextNumber} />}
+        <QueryView query={reservedNumbersQuery} screenTitle={TITLES[kind]}>
+          {({ nextNumber }) => (
+            <NumberingForm kind={kind} settings={settings} currentNumber={nextNumber} />
+          )}
         </QueryView>
       )}
     </QueryView>
   );
 }
 
-interface InvoicingFormProps {
+interface NumberingFormProps {
+  kind: NumberKind;
   settings: Settings;
   /** This device's next counter; undefined when it has no reserved number left. */
   currentNumber: number | undefined;
 }
 
-function InvoicingForm({ settings, currentNumber }: InvoicingFormProps) {
-  const form = useSchemaForm(invoicingSchema, getInvoicingFormValues(settings, currentNumber));
+function NumberingForm({ kind, settings, currentNumber }: NumberingFormProps) {
+  const form = useSchemaForm(
+    numberingSchema,
+    getNumberingFormValues(kind, settings, currentNumber),
+  );
   const isOnline = useIsOnline();
   const nextNumbersQuery = useNextNumbers();
   const setNextNumber = useSetNextNumber();
@@ -50,32 +65,33 @@ function InvoicingForm({ settings, currentNumber }: InvoicingFormProps) {
     if (!hasErrorCode(error, "number_reserved")) return getRequestErrorMessage(error);
     const { data: nextNumbers } = await nextNumbersQuery.refetch();
     const instruction = nextNumbers
-      ? `Enter ${nextNumbers.nextInvoiceNumber} or higher.`
+      ? `Enter ${nextNumbers[COUNTER_FIELDS[kind]]} or higher.`
       : "Enter a higher number.";
     return `${instruction} Lower ones are used or reserved.`;
   }
 
-  async function saveInvoicing({ invoicePrefix, nextNumber, paymentTermsDays }: ParsedInvoicing) {
+  async function saveNumbering(numbering: ParsedNumbering) {
+    const { prefix, nextNumber } = numbering;
     const isNumberEdited = form.getFieldState("nextNumber").isDirty;
     if (isNumberEdited && nextNumber !== undefined && nextNumber !== currentNumber) {
       const isConfirmed = await requestConfirmation({
-        title: `Continue from ${formatDocumentNumber(invoicePrefix, nextNumber)}?`,
-        message: "Invoice numbers only go up, so you can't return to a lower one.",
+        title: `Continue from ${formatDocumentNumber(prefix, nextNumber)}?`,
+        message: "Numbers only go up, so you can't return to a lower one.",
         confirmLabel: "Change number",
       });
       if (!isConfirmed) return;
       try {
-        await setNextNumber.mutateAsync({ kind: "invoice", nextNumber });
+        await setNextNumber.mutateAsync({ kind, nextNumber });
       } catch (error) {
         form.setError("nextNumber", { message: await getNumberErrorMessage(error) });
         return;
       }
     }
-    await saveSettings({ numbering: { invoicePrefix }, documents: { paymentTermsDays } });
+    await saveSettings(getNumberingChanges(kind, numbering));
   }
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save" onSubmit={saveInvoicing}>
+    <FormScreen title={TITLES[kind]} form={form} submitLabel="Save" onSubmit={saveNumbering}>
       {!isOnline && (
         <Banner
           tone="warning"
@@ -83,7 +99,7 @@ function InvoicingForm({ settings, currentNumber }: InvoicingFormProps) {
           message="Offline. Changing the next number needs a connection."
         />
       )}
-      <InvoicingFields control={form.control} currentNumber={currentNumber} />
+      <NumberingFields kind={kind} control={form.control} currentNumber={currentNumber} />
       <Banner
         tone="info"
         message="Each phone reserves numbers for offline use, so gaps are normal."
