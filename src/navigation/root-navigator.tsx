@@ -8,6 +8,7 @@ import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
 import { documentRoutes } from "./routes/document-routes";
 import { expenseRoutes } from "./routes/expense-routes";
+import { inventoryRoutes } from "./routes/inventory-routes";
 import { jobRoutes } from "./routes/job-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { settingsRoutes } from "./routes/settings-routes";
@@ -44,6 +45,7 @@ export function RootNavigator() {
         {photoRoutes}
         {documentRoutes}
         {expenseRoutes}
+        {inventoryRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -12,6 +12,7 @@ import type { BillingParamList, BillingTabParams } from "./routes/billing-routes
 import type { ClientParamList } from "./routes/client-routes";
 import type { DocumentParamList } from "./routes/document-routes";
 import type { ExpenseParamList } from "./routes/expense-routes";
+import type { InventoryParamList } from "./routes/inventory-routes";
 import type { JobParamList } from "./routes/job-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
@@ -37,7 +38,8 @@ export type RootStackParamList = {
   VehicleParamList &
   PhotoParamList &
   DocumentParamList &
-  ExpenseParamList;
+  ExpenseParamList &
+  InventoryParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
