@@ -13,6 +13,7 @@ import { jobRoutes } from "./routes/job-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { settingsRoutes } from "./routes/settings-routes";
 import { syncRoutes } from "./routes/sync-routes";
+import { templateRoutes } from "./routes/template-routes";
 import { vehicleRoutes } from "./routes/vehicle-routes";
 import { Stack } from "./stack";
 import { TabNavigator } from "./tab-navigator";
@@ -46,6 +47,7 @@ export function RootNavigator() {
         {documentRoutes}
         {expenseRoutes}
         {inventoryRoutes}
+        {templateRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

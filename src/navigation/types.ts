@@ -17,6 +17,7 @@ import type { JobParamList } from "./routes/job-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
 import type { SyncParamList } from "./routes/sync-routes";
+import type { TemplateParamList } from "./routes/template-routes";
 import type { VehicleParamList } from "./routes/vehicle-routes";
 
 export type TabParamList = {
@@ -39,7 +40,8 @@ export type RootStackParamList = {
   PhotoParamList &
   DocumentParamList &
   ExpenseParamList &
-  InventoryParamList;
+  InventoryParamList &
+  TemplateParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
