@@ -2,6 +2,7 @@ import { buildDemoBilling } from "./billing";
 import { buildDemoClients } from "./clients";
 import type { AccountContent } from "./demo-account";
 import { buildDemoExpenses } from "./expenses";
+import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoPhotos } from "./photos";
@@ -18,6 +19,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoBilling(),
       ...buildDemoExpenses(),
       ...buildDemoPhotos(),
+      ...buildDemoInventory(),
     ],
     nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
   };
