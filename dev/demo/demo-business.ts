@@ -7,6 +7,7 @@ import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoPhotos } from "./photos";
 import { buildDemoSettings } from "./settings";
+import { buildDemoBlueprints } from "./templates";
 import { buildDemoVehicles } from "./vehicles";
 
 export function buildDemoBusiness(): AccountContent {
@@ -20,6 +21,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoExpenses(),
       ...buildDemoPhotos(),
       ...buildDemoInventory(),
+      ...buildDemoBlueprints(),
     ],
     nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
   };
