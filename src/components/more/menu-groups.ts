@@ -14,6 +14,17 @@ interface MenuGroup {
 /** The menu of the More tab, in display order. */
 export const MENU_GROUPS: MenuGroup[] = [
   {
+    title: "Parts",
+    entries: [
+      {
+        route: "Inventory",
+        icon: "inventory-2",
+        title: "Inventory",
+        subtitle: "Parts and suppliers",
+      },
+    ],
+  },
+  {
     title: "Records",
     entries: [
       { route: "Expenses", icon: "receipt", title: "Expenses", subtitle: "Receipts and spending" },
