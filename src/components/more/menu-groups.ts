@@ -17,6 +17,12 @@ export const MENU_GROUPS: MenuGroup[] = [
     title: "Parts",
     entries: [
       {
+        route: "PartsPortal",
+        icon: "travel-explore",
+        title: "Parts portal",
+        subtitle: "Search eBay",
+      },
+      {
         route: "Inventory",
         icon: "inventory-2",
         title: "Inventory",
