@@ -37,6 +37,17 @@ export const MENU_GROUPS: MenuGroup[] = [
     ],
   },
   {
+    title: "Business",
+    entries: [
+      {
+        route: "Templates",
+        icon: "checklist",
+        title: "Templates",
+        subtitle: "Steps and flat rates",
+      },
+    ],
+  },
+  {
     title: "Account",
     entries: [
       { route: "Settings", icon: "settings", title: "Settings", subtitle: "Tax, rates, invoices" },
