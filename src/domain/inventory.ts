@@ -1,7 +1,7 @@
 import Big from "big.js";
 
 import { formatDecimal } from "./decimal";
-import type { LineItem, Part, PartData } from "./entities";
+import type { LineItem, Part, PartData, PurchaseData } from "./entities";
 import { multiplyCents } from "./money";
 import type { Settings } from "./settings";
 
@@ -9,6 +9,8 @@ import type { Settings } from "./settings";
 export type StockedPart = Part & { qty: string };
 
 export type StockStatus = "in_stock" | "low" | "out" | "negative";
+
+export type PurchaseKind = "purchase" | "return";
 
 /** The fields that the part form edits. `openingQty` applies to a new part only. */
 export type PartInput = Omit<PartData, "importBatchId"> & { openingQty?: string };
@@ -19,6 +21,10 @@ export function getStockStatus(qty: string, reorderLevel: string): StockStatus {
   if (quantity.lt(0)) return "negative";
   if (quantity.eq(0)) return "out";
   return quantity.lte(reorderLevel) ? "low" : "in_stock";
+}
+
+export function getPurchaseKind({ qty }: PurchaseData): PurchaseKind {
+  return Number(qty) < 0 ? "return" : "purchase";
 }
 
 export function subtractQuantity(minuend: string, subtrahend: string): string {
@@ -54,6 +60,7 @@ export function createPartLineItem({ id, data }: Part): LineItem {
     unitPriceCents: data.unitPriceCents,
     taxable: true,
     partNumber: data.partNumber,
+    partCondition: "new",
     partId: id,
   };
 }

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import type { JobPartData, PartData, SupplierData } from "@/domain/entities";
+import type { JobPartData, PartData, PurchaseData, SupplierData } from "@/domain/entities";
 import type { PartInput } from "@/domain/inventory";
+import { PART_CONDITIONS } from "@/domain/line-items";
 import { formatMoneyInput } from "@/domain/money";
 
 import {
@@ -61,6 +62,7 @@ export const purchaseSchema = z.object({
   supplierId: optionalIdSchema,
   date: dateSchema,
   reference: makeOptional(createTextSchema({ maxLength: 60 })),
+  receiptRemoteId: optionalIdSchema,
   updatesPartCost: z.boolean(),
 });
 
@@ -69,13 +71,14 @@ export const stockCountSchema = z.object({ countedQty: stockQuantitySchema, note
 export const jobPartSchema = z.object({
   name: partNameSchema,
   partNumber: partNumberSchema,
-  partCondition: z.enum(["new", "used", "rebuilt"]),
+  partCondition: z.enum(PART_CONDITIONS),
   qty: createDecimalSchema(),
   unitCostCents: costSchema,
   unitPriceCents: priceSchema,
   date: dateSchema,
   vehicleId: optionalIdSchema,
   supplierId: optionalIdSchema,
+  receiptRemoteId: optionalIdSchema,
 });
 
 export type PartFormValues = z.input<typeof partSchema>;
@@ -106,6 +109,20 @@ export function toSupplierFormValues(
   return { name, phone, email, website, notes };
 }
 
+export function toPurchaseFormValues(
+  purchase: Partial<PurchaseData> & { updatesPartCost?: boolean },
+): z.input<typeof purchaseSchema> {
+  return {
+    qty: purchase.qty?.replace("-", "") ?? "",
+    unitCostCents: formatAmountInput(purchase.unitCostCents),
+    supplierId: purchase.supplierId ?? "",
+    date: purchase.date ?? "",
+    reference: purchase.reference ?? "",
+    receiptRemoteId: purchase.receiptRemoteId ?? "",
+    updatesPartCost: purchase.updatesPartCost ?? false,
+  };
+}
+
 export function toJobPartFormValues(jobPart: Partial<JobPartData>): z.input<typeof jobPartSchema> {
   return {
     name: jobPart.name ?? "",
@@ -117,5 +134,6 @@ export function toJobPartFormValues(jobPart: Partial<JobPartData>): z.input<type
     date: jobPart.date ?? "",
     vehicleId: jobPart.vehicleId ?? "",
     supplierId: jobPart.supplierId ?? "",
+    receiptRemoteId: jobPart.receiptRemoteId ?? "",
   };
 }

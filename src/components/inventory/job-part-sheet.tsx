@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 
+import { PhotoField } from "@/components/media/photo-field";
 import { Button } from "@/components/shared/button";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { DateField } from "@/components/shared/form/date-field";
@@ -10,9 +11,10 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { toLocalDate } from "@/domain/dates";
-import type { JobPart, JobPartData, PartCondition } from "@/domain/entities";
+import type { JobPart, JobPartData } from "@/domain/entities";
 import { formatQuantity, type StockedPart } from "@/domain/inventory";
 import { findOverdrawnQuantity } from "@/domain/job-parts";
+import { PART_CONDITION_LABELS, PART_CONDITIONS } from "@/domain/line-items";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useJobPartVehicles, useSaveJobPart } from "@/hooks/inventory/use-job-parts";
 import { usePart } from "@/hooks/inventory/use-parts";
@@ -24,11 +26,10 @@ import { requestConfirmation } from "@/stores/dialog-store";
 import { formatPerUnit, formatVehicleLabel } from "./part-labels";
 import { SupplierPickerField } from "./supplier-picker-field";
 
-const CONDITION_OPTIONS: { value: PartCondition; label: string }[] = [
-  { value: "new", label: "New" },
-  { value: "used", label: "Used" },
-  { value: "rebuilt", label: "Rebuilt" },
-];
+const CONDITION_OPTIONS = PART_CONDITIONS.map((value) => ({
+  value,
+  label: PART_CONDITION_LABELS[value],
+}));
 
 /** The starting values of a job part. Without `partId`, the part is bought for the job. */
 export type JobPartDraft = Partial<JobPartData> & Pick<JobPartData, "jobId">;
@@ -144,13 +145,17 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
             label="Date bought"
             hint="It shows in Expenses on this date."
           />
+          <PhotoField control={control} name="receiptRemoteId" label="Receipt" />
         </>
       )}
       {jobPart && (
         <Button
           label="Remove from job"
           variant="destructiveLink"
-          onPress={() => deleteJobPart.mutate(jobPart.id, { onSuccess: onClose })}
+          onPress={() => {
+            onClose();
+            deleteJobPart.mutate(jobPart.id);
+          }}
         />
       )}
     </FormSheet>

@@ -7,7 +7,6 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
-import type { JobPart } from "@/domain/entities";
 import type { StockedPart } from "@/domain/inventory";
 import type { JobPartDetail } from "@/domain/job-parts";
 import { formatVehicleName } from "@/domain/vehicles";
@@ -29,20 +28,15 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
   const jobPartsQuery = useJobParts(jobId);
   const { data: vehicles = [] } = useJobPartVehicles(jobId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [selection, setSelection] = useState<{ draft: JobPartDraft; jobPart?: JobPart }>();
+  const [newDraft, setNewDraft] = useState<JobPartDraft>();
+  const [editedId, setEditedId] = useState<string>();
+  const editedJobPart = jobPartsQuery.data?.find(({ id }) => id === editedId);
   const soleVehicle =
     vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
 
   function addStockPart({ id, data }: StockedPart) {
     const { name, partNumber, unitCostCents, unitPriceCents } = data;
-    setSelection({
-      draft: { jobId, vehicleId, partId: id, name, partNumber, unitCostCents, unitPriceCents },
-    });
-  }
-
-  function editJobPart(jobPart: JobPartDetail) {
-    const { name, partNumber, data } = jobPart;
-    setSelection({ draft: { ...data, name, partNumber }, jobPart });
+    setNewDraft({ jobId, vehicleId, partId: id, name, partNumber, unitCostCents, unitPriceCents });
   }
 
   function renderJobParts(allJobParts: JobPartDetail[]) {
@@ -62,7 +56,7 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
                 vehicle={
                   soleVehicle ? undefined : vehicles.find(({ id }) => id === jobPart.data.vehicleId)
                 }
-                onPress={() => editJobPart(jobPart)}
+                onPress={() => setEditedId(jobPart.id)}
               />
             ))}
           </ListGroup>
@@ -86,7 +80,7 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
             icon="shopping-bag"
             title="Bought for this job"
             subtitle="Goes to Expenses, not inventory"
-            onPress={() => setSelection({ draft: { jobId, vehicleId } })}
+            onPress={() => setNewDraft({ jobId, vehicleId })}
           />
           <ListRow
             icon="travel-explore"
@@ -105,7 +99,14 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
         onSelect={addStockPart}
         onClose={() => setIsPickerOpen(false)}
       />
-      {selection && <JobPartSheet {...selection} onClose={() => setSelection(undefined)} />}
+      {newDraft && <JobPartSheet draft={newDraft} onClose={() => setNewDraft(undefined)} />}
+      {editedJobPart && (
+        <JobPartSheet
+          draft={{ ...editedJobPart.data, name: editedJobPart.name }}
+          jobPart={editedJobPart}
+          onClose={() => setEditedId(undefined)}
+        />
+      )}
     </>
   );
 }

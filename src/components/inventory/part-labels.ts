@@ -1,7 +1,20 @@
+import type { BadgeProps } from "@/components/shared/badge";
 import { formatPercent } from "@/domain/decimal";
 import type { PartData, VehicleData } from "@/domain/entities";
+import { getStockStatus, type StockedPart, type StockStatus } from "@/domain/inventory";
 import { calculateLineMarginPercent } from "@/domain/line-items";
 import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+
+const STATUS_BADGES: Record<StockStatus, BadgeProps> = {
+  in_stock: { label: "In stock", tone: "success" },
+  low: { label: "Low", tone: "warning" },
+  out: { label: "Out", tone: "danger" },
+  negative: { label: "Below zero", tone: "danger" },
+};
+
+export function getStockBadge({ qty, data }: StockedPart): BadgeProps {
+  return STATUS_BADGES[getStockStatus(qty, data.reorderLevel)];
+}
 
 /** "Cost each", or "$4.50 per qt" for a part that has a unit. */
 export function formatPerUnit(subject: string, unit: string | undefined): string {

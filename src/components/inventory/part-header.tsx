@@ -1,0 +1,34 @@
+import { Badge } from "@/components/shared/badge";
+import { HeaderHeading } from "@/components/shared/header-heading";
+import { StatRow } from "@/components/shared/stat-row";
+import { formatQuantity, type StockedPart } from "@/domain/inventory";
+import { formatMoney } from "@/domain/money";
+import { joinDetails } from "@/utils/text";
+
+import { formatPartMargin, getStockBadge } from "./part-labels";
+
+interface PartHeaderProps {
+  part: StockedPart;
+}
+
+export function PartHeader({ part }: PartHeaderProps) {
+  const { name, partNumber, reorderLevel, unit, unitCostCents, unitPriceCents } = part.data;
+
+  return (
+    <>
+      <HeaderHeading
+        title={name}
+        subtitle={joinDetails([partNumber, `Reorder at ${formatQuantity(reorderLevel, unit)}`])}
+        badge={<Badge {...getStockBadge(part)} />}
+      />
+      <StatRow
+        stats={[
+          { label: "On hand", value: formatQuantity(part.qty, unit) },
+          { label: "Cost", value: formatMoney(unitCostCents) },
+          { label: "Price", value: formatMoney(unitPriceCents) },
+          { label: "Margin", value: formatPartMargin(part.data) ?? "—" },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { Button } from "@/components/shared/button";
+import { HeaderHeading } from "@/components/shared/header-heading";
+import { QueryView } from "@/components/shared/query-view";
+import { RecordMenu } from "@/components/shared/record-menu";
+import { Screen } from "@/components/shared/screen";
+import { Text } from "@/components/shared/text";
+import { BlueprintContent } from "@/components/templates/blueprint-content";
+import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/blueprints";
+import type { Blueprint } from "@/domain/entities";
+import { useDeleteRecord, useRecord } from "@/hooks/database/use-record";
+import { useDuplicateBlueprint } from "@/hooks/templates/use-blueprints";
+import type { RootScreenProps } from "@/navigation/types";
+
+export function BlueprintDetailScreen({ navigation, route }: RootScreenProps<"BlueprintDetail">) {
+  const { blueprintId } = route.params;
+  const blueprintQuery = useRecord("blueprint", blueprintId);
+  const duplicateBlueprint = useDuplicateBlueprint();
+  const deleteBlueprint = useDeleteRecord("blueprint", "Blueprint deleted");
+
+  function showCopy({ id }: Blueprint) {
+    navigation.replace("BlueprintDetail", { blueprintId: id });
+  }
+
+  return (
+    <QueryView query={blueprintQuery} screenTitle="Blueprint" notFoundTitle="Blueprint not found">
+      {({ data }) => (
+        <Screen
+          title="Blueprint"
+          actions={
+            <RecordMenu
+              title={data.title}
+              editLabel="Edit blueprint"
+              onEdit={() => navigation.navigate("BlueprintForm", { blueprintId })}
+              actions={[
+                {
+                  label: "Duplicate",
+                  icon: "content-copy",
+                  onPress: () => duplicateBlueprint.mutate(blueprintId, { onSuccess: showCopy }),
+                },
+                {
+                  label: "Delete blueprint",
+                  description: "Jobs that started from it keep their tasks and prices.",
+                  icon: "delete",
+                  destructive: true,
+                  onPress: () =>
+                    deleteBlueprint.mutate(blueprintId, { onSuccess: () => navigation.goBack() }),
+                },
+              ]}
+            />
+          }
+          headerContent={
+            <HeaderHeading
+              title={data.title}
+              subtitle={formatBlueprintSummary(data)}
+              trailing={<Text variant="heading">{formatBlueprintPrice(data)}</Text>}
+            />
+          }
+          footer={
+            <Button
+              label="Start a job"
+              icon="add"
+              onPress={() => navigation.navigate("JobForm", { blueprintId })}
+            />
+          }
+        >
+          <BlueprintContent blueprint={data} />
+        </Screen>
+      )}
+    </QueryView>
+  );
+}
