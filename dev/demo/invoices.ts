@@ -48,7 +48,16 @@ export const DEMO_INVOICES = {
       buildLaborLine("Replace battery, clean terminals", "0.5"),
       buildPartLine("AGM battery, group 65", "1", 24900, 17200),
     ],
-    payments: [{ method: "card" }],
+    payments: [
+      { method: "card" },
+      {
+        method: "cash",
+        amountCents: -2200,
+        creditCents: 2200,
+        reference: "Core return",
+        dayOffset: -114,
+      },
+    ],
   },
   danaOil: {
     number: "INV-01012",
@@ -88,6 +97,18 @@ export const DEMO_INVOICES = {
       buildPartLine("Severe-duty pad set", "8", 6800, 4300),
       buildFeeLine("Shop supplies", 3112),
     ],
+  },
+  harborBattery: {
+    number: "INV-01031",
+    vehicleKeys: ["harborVan2"],
+    dayOffset: -22,
+    termsDays: 30,
+    poNumber: "7712",
+    lineItems: [
+      buildLaborLine("Replace battery, test charging system", "0.8"),
+      buildPartLine("AGM battery, group 48", "1", 23900, 16400),
+    ],
+    payments: [{ method: "check", reference: "5118", amountCents: 10000, dayOffset: -9 }],
   },
   foodBankBelts: {
     number: "INV-01034",

@@ -3,7 +3,17 @@ import type { Client, ClientData, ClientType, Vehicle } from "./entities";
 /** The fields of a client that its form edits. */
 export type ClientInput = Pick<
   ClientData,
-  "name" | "type" | "company" | "phone" | "email" | "address" | "taxExempt" | "taxId" | "notes"
+  | "name"
+  | "type"
+  | "company"
+  | "phone"
+  | "email"
+  | "address"
+  | "taxExempt"
+  | "taxId"
+  | "paymentTermsDays"
+  | "poNumber"
+  | "notes"
 >;
 
 export type ClientStatus = "active" | "archived" | "deleted";

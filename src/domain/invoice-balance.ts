@@ -1,41 +1,70 @@
-import { sumBy } from "@/utils/collections";
-
 import { addDays, countDaysBetween, type LocalDate } from "./dates";
 import type { InvoiceData, PaymentData } from "./entities";
+import { isDeposit, isProviderPayment, sumPayments } from "./payments";
 
 export type InvoiceStatus = InvoiceData["status"] | "partial" | "paid";
 
 export interface InvoiceBalance {
   status: InvoiceStatus;
-  /** Payments less refunds. */
+  /** Payments and deposits, less refunds. */
   paidCents: number;
+  /** The amount by which refunds lower what is owed. */
+  creditCents: number;
   /** Negative when the invoice is overpaid. */
   balanceCents: number;
 }
 
+type BalancePayment = Pick<PaymentData, "amountCents" | "creditCents" | "quoteId" | "providerRef">;
+
 /** The days late that divide the two overdue groups of the aging summary. */
 export const AGING_THRESHOLD_DAYS = 30;
 
+export const AGING_GROUPS = [
+  { field: "notDueCents", label: "Not due yet" },
+  { field: "overdueCents", label: `1–${AGING_THRESHOLD_DAYS} days late` },
+  { field: "longOverdueCents", label: `Over ${AGING_THRESHOLD_DAYS} days` },
+] as const;
+
+/**
+ * Sums the credits of `payments`, which are in date order. The server credits a provider's refund
+ * without knowing of an overpayment, so that credit is limited to the balance that the refund leaves.
+ */
+function sumCredits(totalCents: number, payments: readonly BalancePayment[]): number {
+  let paidCents = 0;
+  let creditedCents = 0;
+  for (const payment of payments) {
+    const { amountCents, creditCents = 0 } = payment;
+    paidCents += amountCents;
+    const owedCents = Math.max(totalCents - paidCents - creditedCents, 0);
+    creditedCents += isProviderPayment(payment) ? Math.min(creditCents, owedCents) : creditCents;
+  }
+  return creditedCents;
+}
+
 /**
  * Derives the status and balance. Payments take precedence over the stored status, because one
- * device can void an invoice or edit its draft while another records money against it.
+ * device can void an invoice or edit its draft while another records money against it. Deposits
+ * do not: they belong to the quote, and move to its next invoice.
  */
 export function calculateInvoiceBalance(
   invoice: Pick<InvoiceData, "status" | "totalCents">,
-  payments: readonly Pick<PaymentData, "amountCents" | "creditCents">[],
+  payments: readonly BalancePayment[],
 ): InvoiceBalance {
-  const paidCents = sumBy(payments, (payment) => payment.amountCents);
-  const creditCents = sumBy(payments, (payment) => payment.creditCents ?? 0);
-  const balanceCents = invoice.totalCents - paidCents - creditCents;
+  const directPayments = payments.filter((payment) => !isDeposit(payment));
+  if (invoice.status === "void" && sumPayments(directPayments) === 0) {
+    return { status: "void", paidCents: 0, creditCents: 0, balanceCents: 0 };
+  }
 
-  if (invoice.status === "void" && paidCents === 0) {
-    return { status: "void", paidCents, balanceCents: 0 };
+  const paidCents = sumPayments(payments);
+  const creditCents = sumCredits(invoice.totalCents, payments);
+  const balanceCents = invoice.totalCents - paidCents - creditCents;
+  const amounts = { paidCents, creditCents, balanceCents };
+
+  if (invoice.status === "draft" && directPayments.length === 0) {
+    return { status: "draft", ...amounts };
   }
-  if (invoice.status === "draft" && payments.length === 0) {
-    return { status: "draft", paidCents, balanceCents };
-  }
-  if (balanceCents <= 0) return { status: "paid", paidCents, balanceCents };
-  return { status: paidCents > 0 ? "partial" : "sent", paidCents, balanceCents };
+  if (balanceCents <= 0) return { status: "paid", ...amounts };
+  return { status: paidCents > 0 ? "partial" : "sent", ...amounts };
 }
 
 /** Whether the client owes money on an invoice with `status`. */

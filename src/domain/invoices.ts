@@ -1,23 +1,18 @@
 import { addDays, type LocalDate } from "./dates";
+import type { DocumentInput } from "./documents";
 import type { ClientData, InvoiceData, PaymentData, PaymentMethod } from "./entities";
 import type { InvoiceStatus } from "./invoice-balance";
 import type { Settings } from "./settings";
 
 /** The fields of an invoice that its editor sets. */
-export interface InvoiceInput extends Pick<
-  InvoiceData,
-  | "clientId"
-  | "jobId"
-  | "issuedAt"
-  | "dueAt"
-  | "lineItems"
-  | "discountCents"
-  | "taxRate"
-  | "poNumber"
-  | "notes"
-> {
-  vehicleIds: string[];
-}
+export type InvoiceInput = DocumentInput & Pick<InvoiceData, "quoteIds" | "issuedAt" | "dueAt">;
+
+/** The content of an invoice that is created from a job or from quotes. */
+export type NewInvoiceInput = Omit<
+  InvoiceInput,
+  "issuedAt" | "dueAt" | "discountCents" | "taxRate"
+> &
+  Partial<Pick<InvoiceInput, "discountCents" | "taxRate">>;
 
 /** The fields of a payment that its form edits. */
 export type PaymentInput = Pick<PaymentData, "amountCents" | "method" | "date" | "reference">;

@@ -1,20 +1,53 @@
 import { z } from "zod";
 
 import { PAYMENT_METHODS, type PaymentInput } from "@/domain/invoices";
-import { formatOptionalMoneyInput } from "@/domain/money";
+import { formatMoney, formatOptionalMoneyInput } from "@/domain/money";
+import { sumPayments } from "@/domain/payments";
 
 import { createMoneySchema, createTextSchema, dateSchema, makeOptional } from "./fields";
 
+export const paymentAmountSchema = createMoneySchema({
+  requiredMessage: "Enter the amount.",
+  minCents: 1,
+});
+
 export const paymentSchema = z.object({
-  amountCents: createMoneySchema({ requiredMessage: "Enter the amount paid.", minCents: 1 }),
+  amountCents: paymentAmountSchema,
   method: z.enum(PAYMENT_METHODS),
   date: dateSchema,
   reference: makeOptional(createTextSchema({ maxLength: 60 })),
 });
 
-export function toPaymentFormValues(payment: PaymentInput): z.input<typeof paymentSchema> {
+export type PaymentFormValues = z.input<typeof paymentSchema>;
+
+/** The amount is entered as a positive number, up to `refundableCents`. */
+export function createRefundSchema(refundableCents: number): typeof paymentSchema {
+  return paymentSchema.refine(({ amountCents }) => amountCents <= refundableCents, {
+    path: ["amountCents"],
+    error: `Enter no more than the ${formatMoney(refundableCents)} paid.`,
+  });
+}
+
+/** A blank allocation is zero. */
+export const allocationAmountSchema = makeOptional(createMoneySchema()).transform(
+  (cents) => cents ?? 0,
+);
+
+export const splitPaymentSchema = paymentSchema
+  .extend({
+    allocations: z.array(z.object({ invoiceId: z.string(), amountCents: allocationAmountSchema })),
+  })
+  .refine(({ amountCents, allocations }) => sumPayments(allocations) === amountCents, {
+    path: ["amountCents"],
+    error: "Make the amounts below add up to this payment.",
+  });
+
+export type SplitPaymentFormValues = z.input<typeof splitPaymentSchema>;
+
+/** A refund's amount is shown without its sign. */
+export function toPaymentFormValues(payment: PaymentInput): PaymentFormValues {
   return {
-    amountCents: formatOptionalMoneyInput(payment.amountCents),
+    amountCents: formatOptionalMoneyInput(Math.abs(payment.amountCents)),
     method: payment.method,
     date: payment.date,
     reference: payment.reference ?? "",

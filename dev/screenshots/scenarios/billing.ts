@@ -20,6 +20,33 @@ async function pressInvoiceButton(page: Page, name: string): Promise<void> {
   await pressButton(page, name);
 }
 
+async function requestInvoiceEdit(page: Page): Promise<void> {
+  await pressInvoiceButton(page, "More actions");
+  await pressText(page, "Edit invoice");
+}
+
+async function openInvoiceEditor(page: Page): Promise<void> {
+  await requestInvoiceEdit(page);
+  await pressButton(page, "Edit anyway");
+}
+
+async function submitOverpayment(page: Page): Promise<void> {
+  await pressInvoiceButton(page, "Record payment");
+  await fillField(page, "Amount", "300");
+  await pressButton(page, "Record $300.00");
+}
+
+async function openClientInvoices(page: Page): Promise<void> {
+  await openTab(page, "Clients");
+  await pressButton(page, /Harbor Plumbing.*vehicles/);
+  await pressText(page, "Invoices");
+}
+
+async function pressClientButton(page: Page, name: string): Promise<void> {
+  await openClientInvoices(page);
+  await pressButton(page, name);
+}
+
 export const scenarios: Scenario[] = [
   { name: "billing", prepare: (page) => openBillingView(page, "Open") },
   { name: "billing-empty", account: "empty", prepare: (page) => openTab(page, "Billing") },
@@ -35,27 +62,40 @@ export const scenarios: Scenario[] = [
   { name: "invoice-draft", prepare: (page) => openInvoice(page, "INV-01044") },
   { name: "invoice-paid", prepare: (page) => openInvoice(page, "INV-01034") },
   { name: "invoice-payment", prepare: (page) => pressInvoiceButton(page, "Record payment") },
-  { name: "invoice-editor", prepare: (page) => pressInvoiceButton(page, "Edit invoice") },
+  { name: "invoice-editor", prepare: openInvoiceEditor },
   {
     name: "invoice-line",
     prepare: async (page) => {
-      await pressInvoiceButton(page, "Edit invoice");
+      await openInvoiceEditor(page);
       await waitForText(page, "Invoice total");
       await pressText(page, "Front rotor");
     },
   },
+  { name: "invoice-edit-confirmation", prepare: requestInvoiceEdit },
+  { name: "invoice-overpayment", prepare: submitOverpayment },
   {
-    name: "invoice-overpayment",
+    name: "invoice-overpaid",
     prepare: async (page) => {
-      await pressInvoiceButton(page, "Record payment");
-      await fillField(page, "Amount", "300");
-      await pressButton(page, "Record $300.00");
+      await submitOverpayment(page);
+      await pressButton(page, "Record anyway");
+      await waitForText(page, "Refund it");
+    },
+  },
+  { name: "invoice-refund", prepare: (page) => pressInvoiceButton(page, "Refund") },
+  { name: "invoice-refunded", prepare: (page) => openInvoice(page, "INV-01009") },
+  { name: "statement-entry", prepare: openClientInvoices },
+  { name: "statement", prepare: (page) => pressClientButton(page, "Statement") },
+  {
+    name: "statement-payment",
+    prepare: async (page) => {
+      await pressClientButton(page, "Record payment");
+      await fillField(page, "Amount", "1700");
     },
   },
   {
     name: "invoice-large-amount",
     prepare: async (page) => {
-      await pressInvoiceButton(page, "Edit invoice");
+      await openInvoiceEditor(page);
       await pressButton(page, "Add part");
       await fillField(
         page,

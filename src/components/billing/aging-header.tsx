@@ -2,8 +2,9 @@ import { Column } from "@/components/shared/column";
 import { HeaderFigure } from "@/components/shared/header-figure";
 import { StackedBar } from "@/components/shared/stacked-bar";
 import { StatRow } from "@/components/shared/stat-row";
+import type { AgingSummary } from "@/database/repositories/invoice-queries";
 import type { LocalDate } from "@/domain/dates";
-import { AGING_THRESHOLD_DAYS } from "@/domain/invoice-balance";
+import { AGING_GROUPS } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
 import { useAgingSummary } from "@/hooks/billing/use-invoices";
 
@@ -11,11 +12,16 @@ interface AgingHeaderProps {
   today: LocalDate;
 }
 
-const AGING_GROUPS = [
-  { field: "notDueCents", label: "Not due yet", tone: "info" },
-  { field: "overdueCents", label: `1–${AGING_THRESHOLD_DAYS} days late`, tone: "warning" },
-  { field: "longOverdueCents", label: `Over ${AGING_THRESHOLD_DAYS} days`, tone: "danger" },
-] as const;
+interface AgingBreakdownProps {
+  /** Undefined while it loads. */
+  summary: AgingSummary | undefined;
+}
+
+const GROUP_TONES = {
+  notDueCents: "info",
+  overdueCents: "warning",
+  longOverdueCents: "danger",
+} as const;
 
 function formatAmount(cents: number | undefined): string {
   return cents === undefined ? "—" : formatMoney(cents);
@@ -28,8 +34,19 @@ export function AgingHeader({ today }: AgingHeaderProps) {
   return (
     <Column gap="sm">
       <HeaderFigure label="Owed to you" value={formatAmount(summary?.owedCents)} />
+      <AgingBreakdown summary={summary} />
+    </Column>
+  );
+}
+
+export function AgingBreakdown({ summary }: AgingBreakdownProps) {
+  return (
+    <Column gap="sm">
       <StackedBar
-        segments={AGING_GROUPS.map(({ field, tone }) => ({ value: summary?.[field] ?? 0, tone }))}
+        segments={AGING_GROUPS.map(({ field }) => ({
+          value: summary?.[field] ?? 0,
+          tone: GROUP_TONES[field],
+        }))}
       />
       <StatRow
         stats={AGING_GROUPS.map(({ field, label }) => ({

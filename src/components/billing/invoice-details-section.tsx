@@ -1,64 +1,61 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Avatar } from "@/components/shared/avatar";
+import { DocumentLinks } from "@/components/line-items/document-links";
 import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
-import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import { formatFullDate } from "@/domain/date-format";
+import { countDaysBetween } from "@/domain/dates";
 import type { InvoiceData } from "@/domain/entities";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
-import { useRecord } from "@/hooks/database/use-record";
+import { formatMoney } from "@/domain/money";
+import { formatPaymentTerms } from "@/domain/settings";
+import { useQuote } from "@/hooks/quotes/use-quotes";
 
 interface InvoiceDetailsSectionProps {
   data: InvoiceData;
 }
 
-/** The invoice's dates, and links to its client, vehicles and job. */
+interface QuoteLinkRowProps {
+  quoteId: string;
+}
+
+/** The invoice's dates and terms, and links to its client, vehicles, job and quotes. */
 export function InvoiceDetailsSection({ data }: InvoiceDetailsSectionProps) {
-  const navigation = useNavigation();
-  const { data: job } = useRecord("job", data.jobId);
-  const { clientId, billTo, vehicles } = data;
+  const { issuedAt, dueAt, poNumber, taxExempt, billTo, quoteIds } = data;
 
   return (
     <Section title="Details">
-      <ListGroup>
-        {billTo && (
-          <ListRow
-            leading={<Avatar name={billTo.name} />}
-            title={billTo.name}
-            subtitle={billTo.address ?? billTo.phone}
-            onPress={() => navigation.navigate("ClientDetail", { clientId })}
-          />
-        )}
-        {vehicles.map((vehicle) => (
-          <ListRow
-            key={vehicle.vehicleId}
-            icon="directions-car"
-            title={formatVehicleName(vehicle)}
-            subtitle={formatUnitNumber(vehicle.unitNumber) ?? vehicle.vin}
-            plate={vehicle.plate}
-            onPress={() => navigation.navigate("VehicleDetail", { vehicleId: vehicle.vehicleId })}
-          />
+      <DocumentLinks document={data}>
+        {quoteIds.map((quoteId) => (
+          <QuoteLinkRow key={quoteId} quoteId={quoteId} />
         ))}
-        {job && !job.deletedAt && (
-          <ListRow
-            icon="build"
-            title={job.data.title}
-            subtitle="Job"
-            onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
-          />
-        )}
-      </ListGroup>
+      </DocumentLinks>
       <Card>
-        <KeyValueRow label="Invoice date" value={formatFullDate(data.issuedAt)} />
-        <KeyValueRow label="Due date" value={formatFullDate(data.dueAt)} />
-        {data.poNumber ? <KeyValueRow label="PO number" value={data.poNumber} /> : null}
-        {data.taxExempt && billTo?.taxId ? (
-          <KeyValueRow label="Tax ID" value={billTo.taxId} />
-        ) : null}
+        <KeyValueRow label="Invoice date" value={formatFullDate(issuedAt)} />
+        <KeyValueRow label="Terms" value={formatPaymentTerms(countDaysBetween(issuedAt, dueAt))} />
+        <KeyValueRow label="Due date" value={formatFullDate(dueAt)} />
+        {poNumber ? <KeyValueRow label="PO number" value={poNumber} /> : null}
+        {taxExempt && billTo?.taxId ? <KeyValueRow label="Tax ID" value={billTo.taxId} /> : null}
       </Card>
     </Section>
+  );
+}
+
+function QuoteLinkRow({ quoteId }: QuoteLinkRowProps) {
+  const navigation = useNavigation();
+  const { data: quote } = useQuote(quoteId);
+
+  return (
+    <ListRow
+      icon="request-quote"
+      title={quote?.data.number ?? "Quote"}
+      subtitle={
+        quote?.approval
+          ? `Quote approved for ${formatMoney(quote.approval.data.amountCents)}`
+          : "Quote"
+      }
+      onPress={() => navigation.navigate("QuoteDetail", { quoteId })}
+    />
   );
 }

@@ -1,19 +1,21 @@
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { useMarkInvoiceSent, useRestoreInvoice } from "@/hooks/billing/use-invoice-mutations";
+import { useRestoreInvoice } from "@/hooks/billing/use-invoice-mutations";
+
+import { PaymentReminderButton } from "./payment-reminder-button";
 
 interface InvoiceFooterProps {
   invoice: InvoiceDetail;
   onEdit: () => void;
+  onSend: () => void;
   onRecordPayment: () => void;
 }
 
-/** The next action for an invoice that is not paid. */
-export function InvoiceFooter({ invoice, onEdit, onRecordPayment }: InvoiceFooterProps) {
-  const markSent = useMarkInvoiceSent();
+/** The next action for an invoice. */
+export function InvoiceFooter({ invoice, onEdit, onSend, onRecordPayment }: InvoiceFooterProps) {
   const restoreInvoice = useRestoreInvoice();
-  const { id, status, data } = invoice;
+  const { id, status, balanceCents, data } = invoice;
 
   if (status === "void") {
     return (
@@ -23,17 +25,21 @@ export function InvoiceFooter({ invoice, onEdit, onRecordPayment }: InvoiceFoote
   if (data.lineItems.length === 0) {
     return <Button label="Add line items" icon="add" onPress={onEdit} />;
   }
+  if (status === "paid") {
+    return (
+      <Button label="Send receipt" variant="tinted" disabled={!data.number} onPress={onSend} />
+    );
+  }
   return (
     <ButtonRow>
-      {status === "draft" && (
-        <Button
-          label="Mark as sent"
-          variant="tinted"
-          disabled={!data.number}
-          onPress={() => markSent.mutate(id)}
-        />
+      {status === "draft" ? (
+        <Button label="Send invoice" variant="tinted" disabled={!data.number} onPress={onSend} />
+      ) : (
+        <PaymentReminderButton invoice={invoice} />
       )}
-      <Button label="Record payment" variant="success" onPress={onRecordPayment} />
+      {balanceCents > 0 && (
+        <Button label="Record payment" variant="success" onPress={onRecordPayment} />
+      )}
     </ButtonRow>
   );
 }

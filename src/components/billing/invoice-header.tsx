@@ -2,10 +2,8 @@ import { Badge } from "@/components/shared/badge";
 import { HeaderFigure } from "@/components/shared/header-figure";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
 import type { LocalDate } from "@/domain/dates";
-import type { InvoiceData } from "@/domain/entities";
+import { formatDocumentCaption } from "@/domain/documents";
 import { formatMoney } from "@/domain/money";
-import { formatOdometer, formatVehicleName } from "@/domain/vehicles";
-import { joinDetails } from "@/utils/text";
 
 import { formatDueDate, getInvoiceBadge } from "./invoice-presentation";
 
@@ -14,29 +12,27 @@ interface InvoiceHeaderProps {
   today: LocalDate;
 }
 
-function getFigure({ status, balanceCents, data }: InvoiceDetail, today: LocalDate) {
+function getPaidLabel({ paidCents, creditCents }: InvoiceDetail): string {
+  if (creditCents === 0) return "Paid in full";
+  return paidCents === 0 ? "Refunded in full" : `Paid, then ${formatMoney(creditCents)} refunded`;
+}
+
+function getFigure(invoice: InvoiceDetail, today: LocalDate) {
+  const { status, paidCents, balanceCents, data } = invoice;
   switch (status) {
     case "draft":
-      return { label: "Not sent yet", cents: data.totalCents };
+      return {
+        label: paidCents > 0 ? "Not sent yet · after deposit" : "Not sent yet",
+        cents: Math.max(balanceCents, 0),
+      };
     case "sent":
     case "partial":
       return { label: `Balance ${formatDueDate(data.dueAt, today)}`, cents: balanceCents };
     case "paid":
-      return { label: "Paid in full", cents: data.totalCents };
+      return { label: getPaidLabel(invoice), cents: data.totalCents };
     case "void":
       return { label: "No longer owed", cents: data.totalCents };
   }
-}
-
-function formatCaption({ billTo, vehicles }: InvoiceData): string {
-  const vehicleDetails =
-    vehicles.length > 1
-      ? [`${vehicles.length} vehicles`]
-      : vehicles.flatMap((vehicle) => [
-          formatVehicleName(vehicle),
-          formatOdometer(vehicle.odometer ?? 0),
-        ]);
-  return joinDetails([billTo?.name, ...vehicleDetails]);
 }
 
 export function InvoiceHeader({ invoice, today }: InvoiceHeaderProps) {
@@ -46,7 +42,7 @@ export function InvoiceHeader({ invoice, today }: InvoiceHeaderProps) {
     <HeaderFigure
       label={label}
       value={formatMoney(cents)}
-      caption={formatCaption(invoice.data)}
+      caption={formatDocumentCaption(invoice.data)}
       badge={<Badge {...getInvoiceBadge(invoice, today)} />}
     />
   );

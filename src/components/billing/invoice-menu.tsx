@@ -1,62 +1,105 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
 import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
+import { IconButton } from "@/components/shared/icon-button";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import { getDirectPayments, sumPayments } from "@/domain/payments";
 import {
   useDeleteDraftInvoice,
+  useMarkInvoiceSent,
+  useRenumberInvoice,
   useRevertInvoiceToDraft,
   useVoidInvoice,
 } from "@/hooks/billing/use-invoice-mutations";
+import { useInvoiceDuplicates } from "@/hooks/billing/use-invoices";
+
+import type { PaymentEditor } from "./use-payment-editor";
 
 interface InvoiceMenuProps {
   invoice: InvoiceDetail;
-  visible: boolean;
-  onRecordPayment: () => void;
-  onClose: () => void;
+  paymentEditor: PaymentEditor;
+  onEdit: () => void;
 }
 
-export function InvoiceMenu({ invoice, visible, onRecordPayment, onClose }: InvoiceMenuProps) {
+function describeVoid({ payments, paidCents }: InvoiceDetail): string {
+  if (sumPayments(getDirectPayments(payments)) !== 0) return "Refund or delete its payments first";
+  return paidCents > 0
+    ? "The deposit stays with the quote"
+    : "It keeps its number and is no longer owed";
+}
+
+export function InvoiceMenu({ invoice, paymentEditor, onEdit }: InvoiceMenuProps) {
   const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const markSent = useMarkInvoiceSent();
   const deleteDraft = useDeleteDraftInvoice();
   const voidInvoice = useVoidInvoice();
   const revertToDraft = useRevertInvoiceToDraft();
-  const isDraft = invoice.status === "draft";
+  const renumberInvoice = useRenumberInvoice();
+  const { data: duplicates = [] } = useInvoiceDuplicates();
+  const { id, status, paidCents, payments, data } = invoice;
+  const isDraft = status === "draft";
+  const canRevert = !isDraft && getDirectPayments(payments).length === 0;
+  const hasDuplicateNumber = duplicates.some(
+    ({ invoiceId, reason }) => invoiceId === id && reason === "number",
+  );
 
-  const revertAction: SheetAction = {
-    label: "Move back to draft",
-    icon: "undo",
-    onPress: () => revertToDraft.mutate(invoice.id),
-  };
-  const deleteAction: SheetAction = {
-    label: "Delete draft",
-    icon: "delete",
-    destructive: true,
-    onPress: () => {
-      deleteDraft.mutate(invoice.id);
-      navigation.goBack();
+  const actions: (SheetAction | false)[] = [
+    isDraft && {
+      label: "Mark as sent",
+      description: "If you handed it over yourself",
+      icon: "done",
+      onPress: () => markSent.mutate(id),
     },
-  };
-  const voidAction: SheetAction = {
-    label: "Void invoice",
-    description:
-      invoice.paidCents === 0
-        ? "It keeps its number and is no longer owed"
-        : "Delete its payments first",
-    icon: "block",
-    destructive: true,
-    onPress: () => voidInvoice.mutate(invoice.id),
-  };
+    !isDraft && { label: "Edit invoice", icon: "edit", onPress: onEdit },
+    status === "paid" && {
+      label: "Record payment",
+      icon: "payments",
+      onPress: paymentEditor.openNewPayment,
+    },
+    paidCents > 0 && { label: "Record refund", icon: "undo", onPress: paymentEditor.openNewRefund },
+    hasDuplicateNumber && {
+      label: "Give it a new number",
+      icon: "tag",
+      onPress: () => renumberInvoice.mutate(id),
+    },
+    canRevert && {
+      label: "Move back to draft",
+      icon: "edit-note",
+      onPress: () => revertToDraft.mutate(id),
+    },
+    isDraft && {
+      label: "Delete draft",
+      icon: "delete",
+      destructive: true,
+      onPress: () => {
+        deleteDraft.mutate(id);
+        navigation.goBack();
+      },
+    },
+    !isDraft && {
+      label: "Void invoice",
+      description: describeVoid(invoice),
+      icon: "block",
+      destructive: true,
+      onPress: () => voidInvoice.mutate(id),
+    },
+  ];
 
   return (
-    <ActionSheet
-      title={invoice.data.number ?? "Invoice"}
-      visible={visible}
-      onClose={onClose}
-      actions={[
-        { label: "Record payment", icon: "payments", onPress: onRecordPayment },
-        ...(!isDraft && invoice.payments.length === 0 ? [revertAction] : []),
-        isDraft ? deleteAction : voidAction,
-      ]}
-    />
+    <>
+      <IconButton
+        icon="more-vert"
+        accessibilityLabel="More actions"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        title={data.number ?? "Invoice"}
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={actions.filter((action) => action !== false)}
+      />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { countDaysBetween, type LocalDate } from "@/domain/dates";
 import type { InvoiceData, PaymentMethod } from "@/domain/entities";
 import { countDaysLate, type InvoiceStatus } from "@/domain/invoice-balance";
 import { INVOICE_STATUS_LABELS } from "@/domain/invoices";
+import { formatMoney } from "@/domain/money";
 import type { Tone } from "@/theme/colors";
 import { formatCount } from "@/utils/text";
 
@@ -25,9 +26,16 @@ export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
 
 /** The status badge of an invoice. Being late takes precedence over "Sent" and "Partial". */
 export function getInvoiceBadge(
-  { status, data }: { status: InvoiceStatus; data: InvoiceData },
+  {
+    status,
+    balanceCents,
+    data,
+  }: { status: InvoiceStatus; balanceCents: number; data: InvoiceData },
   today: LocalDate,
 ): { label: string; tone: Tone } {
+  if (status === "paid" && balanceCents < 0) {
+    return { label: `${formatMoney(-balanceCents)} overpaid`, tone: "success" };
+  }
   const daysLate = countDaysLate({ status, dueAt: data.dueAt }, today);
   if (daysLate === 0) return { label: INVOICE_STATUS_LABELS[status], tone: STATUS_TONES[status] };
   return { label: `${formatCount(daysLate, "day")} late`, tone: "danger" };

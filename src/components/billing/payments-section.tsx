@@ -1,48 +1,49 @@
 import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { ListGroup } from "@/components/shared/list-group";
-import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { formatDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import type { Payment } from "@/domain/entities";
-import { PAYMENT_METHOD_LABELS } from "@/domain/invoices";
 import { formatMoney } from "@/domain/money";
-import { joinDetails } from "@/utils/text";
+import { isProviderPayment } from "@/domain/payments";
 
-import { PAYMENT_METHOD_ICONS } from "./invoice-presentation";
+import { PaymentRow } from "./payment-row";
+import type { PaymentEditor } from "./use-payment-editor";
 
 interface PaymentsSectionProps {
   invoice: InvoiceDetail;
   today: LocalDate;
-  onPaymentPress: (payment: Payment) => void;
+  editor: PaymentEditor;
 }
 
-export function PaymentsSection({ invoice, today, onPaymentPress }: PaymentsSectionProps) {
-  const { payments, paidCents, balanceCents } = invoice;
+export function PaymentsSection({ invoice, today, editor }: PaymentsSectionProps) {
+  const { payments, paidCents, creditCents, balanceCents } = invoice;
 
+  if (payments.length === 0) return null;
   return (
-    <Section title="Payments">
+    <Section
+      title="Payments"
+      action={paidCents > 0 ? { label: "Refund", onPress: editor.openNewRefund } : undefined}
+    >
       <ListGroup>
-        {payments.map((payment) => {
-          const { method, reference, date, amountCents } = payment.data;
-          return (
-            <ListRow
-              key={payment.id}
-              icon={PAYMENT_METHOD_ICONS[method]}
-              iconTone="success"
-              title={joinDetails([PAYMENT_METHOD_LABELS[method], reference])}
-              subtitle={formatDate(date, today)}
-              value={formatMoney(amountCents)}
-              unsynced={payment.syncState !== "synced"}
-              onPress={() => onPaymentPress(payment)}
-            />
-          );
-        })}
+        {payments.map((payment) => (
+          <PaymentRow
+            key={payment.id}
+            payment={payment}
+            today={today}
+            onPress={
+              invoice.status === "void" || isProviderPayment(payment.data)
+                ? undefined
+                : () => editor.editPayment(payment)
+            }
+          />
+        ))}
       </ListGroup>
       <Card>
         <KeyValueRow label="Paid to date" value={formatMoney(paidCents)} />
+        {creditCents > 0 && (
+          <KeyValueRow label="Credit for refunds" value={formatMoney(creditCents)} />
+        )}
         <KeyValueRow
           label={balanceCents < 0 ? "Overpaid by" : "Balance"}
           value={formatMoney(Math.abs(balanceCents))}

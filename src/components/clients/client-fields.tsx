@@ -1,6 +1,8 @@
 import { type Control, useWatch } from "react-hook-form";
 
 import { ChoiceField } from "@/components/shared/form/choice-field";
+import { FieldRow } from "@/components/shared/form/field-row";
+import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { CLIENT_TYPE_LABELS, CLIENT_TYPES, type ClientInput } from "@/domain/clients";
@@ -47,6 +49,25 @@ export function ClientFields({ control }: ClientFieldsProps) {
         preset="address"
         placeholder="Street, city, state"
       />
+      <FieldRow>
+        <QuantityField
+          control={control}
+          name="paymentTermsDays"
+          label="Payment due in"
+          placeholder="As usual"
+          hint="0 means on receipt."
+          suffix="days"
+          integer
+        />
+        <TextField
+          control={control}
+          name="poNumber"
+          label="Standing PO number"
+          preset="code"
+          placeholder="Optional"
+          hint="Goes on new invoices."
+        />
+      </FieldRow>
       <SwitchField
         control={control}
         name="taxExempt"

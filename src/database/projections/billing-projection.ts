@@ -1,23 +1,28 @@
+import { isOneOf } from "@/database/conditions";
+import type { Transaction } from "@/database/database";
+import { findRecords } from "@/database/records";
 import { findInvoiceDetails, type InvoiceDetail } from "@/database/repositories/invoice-details";
+import { findQuoteInvoiceIds, listDeposits } from "@/database/repositories/invoice-quotes";
 import { invoices, payments } from "@/database/schema/billing";
-import { invoiceSummaries, revenueEntries } from "@/database/schema/billing-projections";
+import {
+  invoiceQuotes,
+  invoiceSummaries,
+  revenueEntries,
+} from "@/database/schema/billing-projections";
+import { quotes } from "@/database/schema/quotes";
+import { buildDocumentSearchText } from "@/domain/documents";
 import { isOpenStatus } from "@/domain/invoice-balance";
 import { calculateTaxShares } from "@/domain/revenue";
-import { buildSearchText } from "@/domain/search";
+import { indexById } from "@/utils/collections";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";
 
 function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$inferInsert {
-  const { clientId, jobId, issuedAt, dueAt, number, poNumber, billTo, vehicles } = invoice.data;
-  const vehicleTerms = vehicles.flatMap(({ year, make, model, plate }) => [
-    year,
-    make,
-    model,
-    plate,
-  ]);
+  const { number, clientId, jobId, issuedAt, dueAt } = invoice.data;
   return {
     invoiceId: invoice.id,
+    number,
     clientId,
     jobId,
     status: invoice.status,
@@ -25,14 +30,16 @@ function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$i
     dueAt,
     balanceCents: invoice.balanceCents,
     sortKey: `${issuedAt} ${invoice.createdAt}`,
-    searchText: buildSearchText([number, poNumber, billTo?.name, billTo?.company, ...vehicleTerms]),
+    searchText: buildDocumentSearchText(invoice.data),
   };
 }
 
 function buildRevenueEntries(invoice: InvoiceDetail): (typeof revenueEntries.$inferInsert)[] {
   if (invoice.status === "void") return [];
   const amountsCents = invoice.payments.map(({ data }) => data.amountCents);
-  const taxSharesCents = calculateTaxShares(invoice.data, amountsCents);
+  // A draft can hold only deposits, and its tax does not count until it is issued.
+  const taxCents = invoice.status === "draft" ? 0 : invoice.data.taxCents;
+  const taxSharesCents = calculateTaxShares({ ...invoice.data, taxCents }, amountsCents);
   return invoice.payments.map((payment, index) => ({
     invoiceId: invoice.id,
     paymentId: payment.id,
@@ -43,19 +50,87 @@ function buildRevenueEntries(invoice: InvoiceDetail): (typeof revenueEntries.$in
   }));
 }
 
-/** Maintains `invoiceSummaries` and `revenueEntries`, from one read of their source records. */
-export const billingProjection: Projection = {
-  keyColumns: [invoices.id, payments.invoiceId],
-  async refreshRows(tx, keys) {
-    const details = await findInvoiceDetails(tx, keys);
-    const summaries = details.map(buildInvoiceSummary);
-    const entries = details.flatMap(buildRevenueEntries);
-    await replaceRows(
-      tx,
-      invoiceSummaries,
-      { keyColumn: invoiceSummaries.invoiceId, keys },
-      summaries,
+/** Rewrites the summaries and revenue of `keys`, and returns the invoices among them. */
+async function refreshInvoices(tx: Transaction, keys: string[]): Promise<InvoiceDetail[]> {
+  const details = await findInvoiceDetails(tx, keys);
+  const summaries = details.map(buildInvoiceSummary);
+  const entries = details.flatMap(buildRevenueEntries);
+  await replaceRows(
+    tx,
+    invoiceSummaries,
+    { keyColumn: invoiceSummaries.invoiceId, keys },
+    summaries,
+  );
+  await replaceRows(tx, revenueEntries, { keyColumn: revenueEntries.invoiceId, keys }, entries);
+  return details;
+}
+
+/** Rewrites the links of the invoices `keys`, and returns the quote ids linked before or after. */
+async function refreshQuoteLinks(
+  tx: Transaction,
+  keys: string[],
+  details: InvoiceDetail[],
+): Promise<string[]> {
+  const keyColumn = invoiceQuotes.invoiceId;
+  const previousLinks = await tx.select().from(invoiceQuotes).where(isOneOf(keyColumn, keys));
+  const links = details
+    .filter(({ status }) => status !== "void")
+    .flatMap(({ id, createdAt, data }) =>
+      [...new Set(data.quoteIds)].map((quoteId) => ({
+        quoteId,
+        invoiceId: id,
+        invoiceCreatedAt: createdAt,
+      })),
     );
-    await replaceRows(tx, revenueEntries, { keyColumn: revenueEntries.invoiceId, keys }, entries);
+  await replaceRows(tx, invoiceQuotes, { keyColumn, keys }, links);
+  return [...previousLinks, ...links].map(({ quoteId }) => quoteId);
+}
+
+/** Rewrites the revenue of the deposits on those of `quoteIds` that have no invoice. */
+async function refreshUninvoicedDeposits(tx: Transaction, quoteIds: string[]): Promise<void> {
+  const invoiceIdByQuoteId = await findQuoteInvoiceIds(tx, quoteIds);
+  const deposits = await listDeposits(
+    tx,
+    quoteIds.filter((id) => !invoiceIdByQuoteId.has(id)),
+  );
+  const depositQuoteIds = deposits.flatMap(({ data }) => data.quoteId ?? []);
+  const quotesById = indexById(await findRecords(tx, "quote", depositQuoteIds));
+  const entries = deposits.map(({ id, data: { quoteId, date, amountCents } }) => ({
+    paymentId: id,
+    quoteId,
+    clientId: quoteId && quotesById.get(quoteId)?.data.clientId,
+    date,
+    revenueCents: amountCents,
+    taxCents: 0,
+  }));
+  await replaceRows(
+    tx,
+    revenueEntries,
+    { keyColumn: revenueEntries.quoteId, keys: quoteIds },
+    entries,
+  );
+}
+
+/**
+ * Maintains `invoiceSummaries`, `invoiceQuotes` and `revenueEntries`. A key is the id of an invoice
+ * or of a quote, and matches no row when it is looked up as the other.
+ */
+export const billingProjection: Projection = {
+  keyColumns: [invoices.id, payments.invoiceId, quotes.id, payments.quoteId],
+  async refreshRows(tx, keys) {
+    const details = await refreshInvoices(tx, keys);
+    const quoteIds = [...keys, ...(await refreshQuoteLinks(tx, keys, details))];
+
+    // A change to one invoice can move a deposit to or from any other invoice of the same quote.
+    const links = await tx
+      .select()
+      .from(invoiceQuotes)
+      .where(isOneOf(invoiceQuotes.quoteId, quoteIds));
+    if (links.length > 0)
+      await refreshInvoices(
+        tx,
+        links.map(({ invoiceId }) => invoiceId),
+      );
+    await refreshUninvoicedDeposits(tx, quoteIds);
   },
 };

@@ -1,4 +1,4 @@
-import { and } from "drizzle-orm";
+import { and, or } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
@@ -6,12 +6,44 @@ import { findRecords, getRecordColumns } from "@/database/records";
 import { payments } from "@/database/schema/billing";
 import type { Invoice, Payment } from "@/domain/entities";
 import { calculateInvoiceBalance, type InvoiceBalance } from "@/domain/invoice-balance";
+import { getDirectPayments } from "@/domain/payments";
 import { RuleError } from "@/domain/rule-error";
 import { groupBy } from "@/utils/collections";
 
+import { findQuoteInvoiceIds } from "./invoice-quotes";
+
 export interface InvoiceDetail extends Invoice, InvoiceBalance {
-  /** Earliest first, in the same order on every device. */
+  /** Deposits and refunds included. Earliest first, in the same order on every device. */
   payments: Payment[];
+}
+
+/** A deposit's refund moves between invoices with the deposit, but its credit does not. */
+function removeOtherInvoiceCredit(payment: Payment, invoiceId: string): Payment {
+  const { creditedInvoiceId = invoiceId } = payment.data;
+  if (creditedInvoiceId === invoiceId) return payment;
+  return { ...payment, data: { ...payment.data, creditCents: undefined } };
+}
+
+async function findPaymentsByInvoiceId(
+  reader: Reader,
+  invoiceRecords: readonly Invoice[],
+): Promise<Map<string | undefined, Payment[]>> {
+  const invoiceIds = invoiceRecords.map(({ id }) => id);
+  const quoteIds = invoiceRecords.flatMap(({ data }) => data.quoteIds);
+  const invoiceIdByQuoteId = await findQuoteInvoiceIds(reader, quoteIds);
+  const paymentRecords = await reader
+    .select(getRecordColumns(payments))
+    .from(payments)
+    .where(
+      and(
+        or(isOneOf(payments.invoiceId, invoiceIds), isOneOf(payments.quoteId, quoteIds)),
+        isNotDeleted(payments),
+      ),
+    )
+    .orderBy(payments.date, payments.createdAt, payments.id);
+  return groupBy(paymentRecords, ({ data }) =>
+    data.quoteId ? invoiceIdByQuoteId.get(data.quoteId) : data.invoiceId,
+  );
 }
 
 /**
@@ -23,16 +55,13 @@ export async function findInvoiceDetails(
   invoiceIds: readonly string[],
 ): Promise<InvoiceDetail[]> {
   const invoiceRecords = await findRecords(reader, "invoice", invoiceIds);
-  const paymentRecords = await reader
-    .select(getRecordColumns(payments))
-    .from(payments)
-    .where(and(isOneOf(payments.invoiceId, invoiceIds), isNotDeleted(payments)))
-    .orderBy(payments.date, payments.createdAt, payments.id);
-  const paymentsByInvoiceId = groupBy(paymentRecords, ({ data }) => data.invoiceId);
+  const paymentsByInvoiceId = await findPaymentsByInvoiceId(reader, invoiceRecords);
 
   return invoiceRecords.flatMap((invoice) => {
-    const invoicePayments = paymentsByInvoiceId.get(invoice.id) ?? [];
-    if (invoice.deletedAt && invoicePayments.length === 0) return [];
+    const invoicePayments = (paymentsByInvoiceId.get(invoice.id) ?? []).map((payment) =>
+      removeOtherInvoiceCredit(payment, invoice.id),
+    );
+    if (invoice.deletedAt && getDirectPayments(invoicePayments).length === 0) return [];
     const balance = calculateInvoiceBalance(
       invoice.data,
       invoicePayments.map(({ data }) => data),

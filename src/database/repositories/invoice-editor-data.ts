@@ -1,6 +1,7 @@
 import type { Reader } from "@/database/database";
 import { findRecord } from "@/database/records";
 import type { LocalDate } from "@/domain/dates";
+import { toDocumentInput } from "@/domain/documents";
 import { calculateDueDate, type InvoiceInput } from "@/domain/invoices";
 import { getClientDefaults } from "@/domain/jobs";
 import type { Settings } from "@/domain/settings";
@@ -35,8 +36,12 @@ export async function findInvoiceEditorData(
   if (source.invoiceId) {
     const invoice = await findInvoiceDetail(reader, source.invoiceId);
     if (!invoice) return null;
-    const vehicleIds = invoice.data.vehicles.map(({ vehicleId }) => vehicleId);
-    return { invoice, initialInput: { ...invoice.data, vehicleIds }, settings };
+    const { quoteIds, issuedAt, dueAt } = invoice.data;
+    return {
+      invoice,
+      initialInput: { ...toDocumentInput(invoice.data), quoteIds, issuedAt, dueAt },
+      settings,
+    };
   }
 
   const job = source.jobId ? await findRecord(reader, "job", source.jobId) : undefined;
@@ -45,6 +50,7 @@ export async function findInvoiceEditorData(
   const initialInput = {
     clientId,
     jobId: job?.id,
+    quoteIds: [],
     vehicleIds: job?.data.vehicleIds ?? (client ? getClientDefaults(client).vehicleIds : []),
     issuedAt: today,
     dueAt: calculateDueDate(today, client?.data, settings),

@@ -1,11 +1,9 @@
-import { and, desc, eq, gte, isNull, lt, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
-import { isNotDeleted } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
 import { findRecords } from "@/database/records";
-import { invoices } from "@/database/schema/billing";
 import { invoiceSummaries } from "@/database/schema/billing-projections";
 import type { LocalDate } from "@/domain/dates";
 import type { Invoice } from "@/domain/entities";
@@ -79,7 +77,12 @@ export async function listInvoices(
   });
 }
 
-export async function getAgingSummary(reader: Reader, today: LocalDate): Promise<AgingSummary> {
+/** Sums the open invoices of the client `clientId`, or of every client when it is undefined. */
+export async function getAgingSummary(
+  reader: Reader,
+  today: LocalDate,
+  clientId?: string,
+): Promise<AgingSummary> {
   const { balanceCents, dueAt } = invoiceSummaries;
   const thresholdDate = getAgingThresholdDate(today);
   const [summary] = await reader
@@ -90,7 +93,7 @@ export async function getAgingSummary(reader: Reader, today: LocalDate): Promise
       longOverdueCents: sumColumn(balanceCents, lt(dueAt, thresholdDate)),
     })
     .from(invoiceSummaries)
-    .where(isOpen);
+    .where(matchFilter({ status: "open", clientId }));
   return summary;
 }
 
@@ -118,14 +121,4 @@ export async function countInvoices(reader: Reader, filter: InvoiceFilter): Prom
 
 export function hasClientInvoices(reader: Reader, clientId: string): Promise<boolean> {
   return hasInvoices(reader, { clientId });
-}
-
-/** The invoices that were saved with no reserved number left, earliest first. */
-export async function listUnnumberedInvoiceIds(reader: Reader): Promise<string[]> {
-  const rows = await reader
-    .select({ id: invoices.id })
-    .from(invoices)
-    .where(and(isNull(invoices.number), isNotDeleted(invoices)))
-    .orderBy(invoices.createdAt);
-  return rows.map(({ id }) => id);
 }

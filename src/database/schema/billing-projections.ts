@@ -1,3 +1,4 @@
+import { isNotNull } from "drizzle-orm";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { InvoiceStatus } from "@/domain/invoice-balance";
@@ -7,6 +8,7 @@ export const invoiceSummaries = sqliteTable(
   "invoice_summaries",
   {
     invoiceId: text("invoice_id").primaryKey(),
+    number: text("number"),
     clientId: text("client_id").notNull(),
     jobId: text("job_id"),
     status: text("status").$type<InvoiceStatus>().notNull(),
@@ -25,6 +27,8 @@ export const invoiceSummaries = sqliteTable(
       table.sortKey,
       table.balanceCents,
     ),
+    // Covers the search for duplicate numbers.
+    index("invoice_summaries_by_number").on(table.number, table.status),
     index("invoice_summaries_by_sort_key").on(table.sortKey),
     index("invoice_summaries_by_status").on(table.status, table.sortKey),
     index("invoice_summaries_by_client").on(table.clientId, table.sortKey),
@@ -32,20 +36,38 @@ export const invoiceSummaries = sqliteTable(
   ],
 );
 
+/** One row per element of `quoteIds` of each invoice that is neither void nor deleted. */
+export const invoiceQuotes = sqliteTable(
+  "invoice_quotes",
+  {
+    quoteId: text("quote_id").notNull(),
+    invoiceId: text("invoice_id").notNull(),
+    invoiceCreatedAt: text("invoice_created_at").notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.quoteId, table.invoiceId] }),
+    index("invoice_quotes_by_invoice").on(table.invoiceId),
+  ],
+);
+
 /** One row per payment, split into revenue and tax collected. */
 export const revenueEntries = sqliteTable(
   "revenue_entries",
   {
-    invoiceId: text("invoice_id").notNull(),
     paymentId: text("payment_id").notNull(),
-    clientId: text("client_id").notNull(),
+    invoiceId: text("invoice_id"),
+    /** Set instead of `invoiceId` on a deposit whose quote has no invoice. */
+    quoteId: text("quote_id"),
+    /** Null on a deposit whose quote has not been pulled yet. */
+    clientId: text("client_id"),
     /** The date of the payment. */
     date: text("date").notNull(),
     revenueCents: integer("revenue_cents").notNull(),
     taxCents: integer("tax_cents").notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.invoiceId, table.paymentId] }),
+    index("revenue_entries_by_invoice").on(table.invoiceId),
+    index("revenue_entries_by_quote").on(table.quoteId).where(isNotNull(table.quoteId)),
     index("revenue_entries_by_client").on(table.clientId, table.revenueCents),
     index("revenue_entries_by_date").on(table.date, table.revenueCents, table.taxCents),
   ],

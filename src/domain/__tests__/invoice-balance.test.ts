@@ -18,6 +18,7 @@ describe("calculateInvoiceBalance", () => {
     expect(calculateBalance("sent", 30000, [10000])).toEqual({
       status: "partial",
       paidCents: 10000,
+      creditCents: 0,
       balanceCents: 20000,
     });
   });
@@ -35,6 +36,7 @@ describe("calculateInvoiceBalance", () => {
     expect(calculateInvoiceBalance({ status: "sent", totalCents: 10000 }, payments)).toEqual({
       status: "paid",
       paidCents: 6000,
+      creditCents: 4000,
       balanceCents: 0,
     });
   });
@@ -42,6 +44,18 @@ describe("calculateInvoiceBalance", () => {
   it("keeps an invoice paid after its excess is refunded without a credit", () => {
     expect(calculateBalance("sent", 10000, [12000, -2000])).toMatchObject({
       status: "paid",
+      balanceCents: 0,
+    });
+  });
+
+  it("ignores the credit of a provider's refund of an overpayment", () => {
+    const payments = [
+      { amountCents: 12000 },
+      { amountCents: -2000, creditCents: 2000, providerRef: "re_1" },
+    ];
+
+    expect(calculateInvoiceBalance({ status: "sent", totalCents: 10000 }, payments)).toMatchObject({
+      creditCents: 0,
       balanceCents: 0,
     });
   });

@@ -1,17 +1,16 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
 import {
-  assignInvoiceNumbers,
   deleteDraftInvoice,
   markInvoiceSent,
+  renumberInvoice,
   restoreInvoice,
   revertInvoiceToDraft,
   saveInvoice,
   voidInvoice,
 } from "@/database/repositories/invoices";
-import { correctPayment, recordPayment } from "@/database/repositories/payments";
-import type { Invoice, Payment } from "@/domain/entities";
-import type { InvoiceInput, PaymentInput } from "@/domain/invoices";
+import type { Invoice } from "@/domain/entities";
+import type { InvoiceInput } from "@/domain/invoices";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 
@@ -22,10 +21,6 @@ export function useSaveInvoice(
   invoiceId?: string,
 ): UseMutationResult<Invoice, Error, InvoiceInput> {
   return useLocalMutation((tx, input: InvoiceInput) => saveInvoice(tx, input, invoiceId));
-}
-
-export function useAssignInvoiceNumbers(): UseMutationResult<void, Error, void> {
-  return useLocalMutation(assignInvoiceNumbers);
 }
 
 export function useMarkInvoiceSent(): InvoiceMutation {
@@ -60,12 +55,6 @@ export function useRestoreInvoice(): InvoiceMutation {
   return useLocalMutation(restoreInvoice);
 }
 
-/** Corrects the payment `paymentId`, or records a new one when it is undefined. */
-export function useSavePayment(
-  invoiceId: string,
-  paymentId?: string,
-): UseMutationResult<Payment, Error, PaymentInput> {
-  return useLocalMutation((tx, input: PaymentInput) =>
-    paymentId ? correctPayment(tx, paymentId, input) : recordPayment(tx, invoiceId, input),
-  );
+export function useRenumberInvoice(): InvoiceMutation {
+  return useLocalMutation(renumberInvoice);
 }

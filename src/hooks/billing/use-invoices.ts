@@ -1,6 +1,11 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 
+import { listUnnumberedDocumentIds } from "@/database/repositories/document-content";
 import { findInvoiceDetail, type InvoiceDetail } from "@/database/repositories/invoice-details";
+import {
+  type InvoiceDuplicate,
+  listInvoiceDuplicates,
+} from "@/database/repositories/invoice-duplicates";
 import {
   findInvoiceEditorData,
   type InvoiceEditorData,
@@ -15,19 +20,20 @@ import {
   type InvoiceFilter,
   type InvoiceListItem,
   listInvoices,
-  listUnnumberedInvoiceIds,
 } from "@/database/repositories/invoice-queries";
 import { getClientLifetimeValueCents, getRevenueTotals } from "@/database/repositories/revenue";
 import { settingsTables } from "@/database/repositories/settings";
+import { findStatement, type Statement } from "@/database/repositories/statements";
 import { invoices, payments } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
+import { quotes } from "@/database/schema/quotes";
 import { vehicles } from "@/database/schema/vehicles";
 import { getPeriodRange, type LocalDate } from "@/domain/dates";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 
 // The billing projections change only together with these source tables.
-const tables = [invoices, payments];
+const tables = [invoices, payments, quotes];
 
 export function useInvoices(filter: InvoiceFilter): UseInfiniteQueryResult<InvoiceListItem[]> {
   return useLocalPagedQuery({
@@ -74,7 +80,24 @@ export function useUnnumberedInvoiceIds(): UseQueryResult<string[]> {
   return useLocalQuery({
     queryKey: ["invoices", "unnumbered"],
     tables,
-    queryFn: listUnnumberedInvoiceIds,
+    queryFn: (reader) => listUnnumberedDocumentIds(reader, "invoice"),
+  });
+}
+
+export function useInvoiceDuplicates(): UseQueryResult<InvoiceDuplicate[]> {
+  return useLocalQuery({
+    queryKey: ["invoices", "duplicates"],
+    tables,
+    queryFn: listInvoiceDuplicates,
+  });
+}
+
+export function useStatement(clientId: string, today: LocalDate): UseQueryResult<Statement | null> {
+  return useLocalQuery({
+    queryKey: ["invoices", "statement", clientId, today],
+    tables: [...tables, clients],
+    keepsPreviousData: true,
+    queryFn: (reader) => findStatement(reader, clientId, today),
   });
 }
 

@@ -1,63 +1,57 @@
 import { useState } from "react";
 
 import { AgingHeader } from "@/components/billing/aging-header";
-import { InvoiceCard } from "@/components/billing/invoice-card";
-import { InvoiceListEmptyState } from "@/components/billing/invoice-list-empty-state";
-import {
-  getViewFilter,
-  getViewOptions,
-  type InvoiceView,
-} from "@/components/billing/invoice-list-views";
-import { UnnumberedInvoicesBanner } from "@/components/billing/unnumbered-invoices-banner";
+import { InvoiceList } from "@/components/billing/invoice-list";
+import { QuoteList } from "@/components/quotes/quote-list";
+import { QuoteSummaryHeader } from "@/components/quotes/quote-summary-header";
 import { Card } from "@/components/shared/card";
-import { ChipRow } from "@/components/shared/chip-row";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
 import { IconButton } from "@/components/shared/icon-button";
-import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
-import { SyncBanner } from "@/components/sync/sync-banner";
+import { SegmentedControl } from "@/components/shared/segmented-control";
 import { SyncStatusButton } from "@/components/sync/sync-status-button";
-import {
-  useHasInvoices,
-  useInvoiceCount,
-  useInvoices,
-  useUnnumberedInvoiceIds,
-} from "@/hooks/billing/use-invoices";
+import type { DocumentKind } from "@/domain/documents";
+import { useHasInvoices } from "@/hooks/billing/use-invoices";
 import { useToday } from "@/hooks/time/use-today";
 import type { TabScreenProps } from "@/navigation/types";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 
-export function BillingScreen({ navigation }: TabScreenProps<"Billing">) {
+const KIND_OPTIONS: { value: DocumentKind; label: string }[] = [
+  { value: "invoice", label: "Invoices" },
+  { value: "quote", label: "Quotes" },
+];
+
+export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) {
+  const { kind = "invoice", invoiceView } = route.params ?? {};
+  const showsInvoices = kind === "invoice";
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const [selectedView, setSelectedView] = useState<InvoiceView>();
   // Undefined while the search bar is closed.
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
-
-  const { data: openCount } = useInvoiceCount({ status: "open" });
-  const { data: draftCount = 0 } = useInvoiceCount({ status: "draft" });
-  const view = selectedView ?? (isSearching || openCount === 0 ? "all" : "open");
-  const invoicesQuery = useInvoices({ ...getViewFilter(view, today), search });
   const { data: hasInvoices = true } = useHasInvoices();
-  const unnumberedCount = useUnnumberedInvoiceIds().data?.length ?? 0;
 
   function toggleSearch() {
     setSearch(isSearching ? undefined : "");
-    setSelectedView(undefined);
+    navigation.setParams({ invoiceView: undefined });
   }
 
-  function openNewInvoice() {
-    navigation.navigate("InvoiceEditor", {});
+  function openEditor() {
+    navigation.navigate(showsInvoices ? "InvoiceEditor" : "QuoteEditor", {});
   }
 
+  const figures = showsInvoices ? (
+    <AgingHeader today={today} />
+  ) : (
+    <QuoteSummaryHeader today={today} />
+  );
   const searchBar = isSearching && (
     <SearchBar
       value={search}
       onChangeText={setSearch}
       placeholder="Client, number or plate"
-      accessibilityLabel="Search invoices"
+      accessibilityLabel={`Search ${kind}s`}
       autoFocus
     />
   );
@@ -76,56 +70,35 @@ export function BillingScreen({ navigation }: TabScreenProps<"Billing">) {
           />
         </>
       }
-      headerContent={searchBar || (!isLargeText && <AgingHeader today={today} />)}
+      headerContent={
+        <>
+          <SegmentedControl
+            accessibilityLabel="Document type"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={(nextKind) => navigation.setParams({ kind: nextKind })}
+          />
+          {searchBar || (!isLargeText && figures)}
+        </>
+      }
       floatingAction={
-        hasInvoices && (
-          <FloatingActionButton accessibilityLabel="New invoice" onPress={openNewInvoice} />
+        (hasInvoices || !showsInvoices) && (
+          <FloatingActionButton accessibilityLabel={`New ${kind}`} onPress={openEditor} />
         )
       }
     >
-      <PagedList
-        query={invoicesQuery}
-        renderItem={(invoice) => <InvoiceCard invoice={invoice} today={today} />}
-        header={
-          <>
-            {/* With large text the figures scroll, because pinned they would fill the screen. */}
-            {isLargeText && !isSearching && (
-              <Card>
-                <AgingHeader today={today} />
-              </Card>
-            )}
-            <SyncBanner />
-            {unnumberedCount > 0 && (
-              <UnnumberedInvoicesBanner
-                summary={
-                  unnumberedCount === 1
-                    ? "1 invoice has no number."
-                    : `${unnumberedCount} invoices have no number.`
-                }
-              />
-            )}
-            {hasInvoices && (
-              <ChipRow
-                accessibilityLabel="Invoice status"
-                options={getViewOptions(draftCount)}
-                value={view}
-                onChange={setSelectedView}
-              />
-            )}
-          </>
-        }
-        empty={
-          !invoicesQuery.isPlaceholderData && (
-            <InvoiceListEmptyState
-              view={view}
-              hasSearch={Boolean(search)}
-              hasInvoices={hasInvoices}
-              onCreate={openNewInvoice}
-              onShowAll={() => setSelectedView("all")}
-            />
-          )
-        }
-      />
+      {showsInvoices ? (
+        <InvoiceList
+          search={search}
+          today={today}
+          selectedView={invoiceView}
+          onViewChange={(view) => navigation.setParams({ invoiceView: view })}
+          // With large text the figures scroll, because pinned they would fill the screen.
+          header={isLargeText && !isSearching && <Card>{figures}</Card>}
+        />
+      ) : (
+        <QuoteList search={search} />
+      )}
     </Screen>
   );
 }

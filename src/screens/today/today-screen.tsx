@@ -3,6 +3,7 @@ import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { SyncStatusButton } from "@/components/sync/sync-status-button";
+import { OverdueInvoicesSection } from "@/components/today/overdue-invoices-section";
 import { ReadyToInvoiceSection } from "@/components/today/ready-to-invoice-section";
 import { StopList } from "@/components/today/stop-list";
 import { TodayStats } from "@/components/today/today-stats";
@@ -30,6 +31,7 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
       <SyncBanner />
       <QueryView query={stopsQuery}>{(stops) => <StopList stops={stops} />}</QueryView>
       <ReadyToInvoiceSection />
+      <OverdueInvoicesSection today={today} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { createRecord, getRecord, updateRecord } from "@/database/records";
+import { countDaysBetween } from "@/domain/dates";
 import { addNumberBlock, discardNumberBlocks } from "@/sync/number-blocks";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
@@ -6,12 +7,16 @@ import { buildJob } from "@test/builders/jobs";
 import { buildVehicle } from "@test/builders/vehicles";
 import { openTestDatabase } from "@test/test-database";
 
+import { assignDocumentNumbers } from "../document-content";
 import { findInvoiceDetail } from "../invoice-details";
+import { listInvoiceDuplicates } from "../invoice-duplicates";
 import { findInvoiceEditorData } from "../invoice-editor-data";
+import { attachJobStatuses } from "../invoiced-jobs";
 import {
-  assignInvoiceNumbers,
+  createInvoice,
   deleteDraftInvoice,
   markInvoiceSent,
+  renumberInvoice,
   restoreInvoice,
   saveInvoice,
   voidInvoice,
@@ -37,6 +42,7 @@ afterEach(() => database.close());
 function writeInvoice(overrides = {}, invoiceId = undefined) {
   const input = {
     clientId,
+    quoteIds: [],
     vehicleIds: [],
     issuedAt: TODAY,
     dueAt: TODAY,
@@ -118,10 +124,64 @@ describe("numbering", () => {
       const { id } = await writeInvoice();
       await reserveNumbers();
 
-      await database.write(assignInvoiceNumbers);
+      await database.write((tx) => assignDocumentNumbers(tx, "invoice"));
 
       expect((await readInvoice(id)).data.number).toBe("INV-00021");
     });
+  });
+});
+
+describe("createInvoice", () => {
+  function createDraft(overrides = {}) {
+    const input = {
+      clientId,
+      quoteIds: [],
+      vehicleIds: [],
+      lineItems: [buildLineItem()],
+      ...overrides,
+    };
+    return database.write((tx) => createInvoice(tx, input));
+  }
+
+  it("applies the client's payment terms and PO number", async () => {
+    await updateClient({ paymentTermsDays: 30, poNumber: "7731" });
+
+    const { data } = await createDraft();
+
+    expect(countDaysBetween(data.issuedAt, data.dueAt)).toBe(30);
+    expect(data.poNumber).toBe("7731");
+  });
+
+  it("prefers the given tax rate to the one in the settings", async () => {
+    await database.write((tx) => updateSettings(tx, { tax: { taxRate: "8" } }));
+
+    expect((await createDraft({ taxRate: "7.25" })).data.taxCents).toBe(725);
+  });
+});
+
+describe("a duplicate number", () => {
+  let duplicateId;
+
+  beforeEach(async () => {
+    await writeSentInvoice();
+    duplicateId = (await writeSentInvoice()).id;
+    await database.write((tx) => updateRecord(tx, "invoice", duplicateId, { number: "INV-00001" }));
+  });
+
+  it("flags both invoices", async () => {
+    expect(await listInvoiceDuplicates(database.reader)).toMatchObject([
+      { reason: "number" },
+      { reason: "number" },
+    ]);
+  });
+
+  it.each([
+    ["voided", voidInvoice],
+    ["renumbered", renumberInvoice],
+  ])("is resolved when one is %s", async (_outcome, resolveDuplicate) => {
+    await database.write((tx) => resolveDuplicate(tx, duplicateId));
+
+    expect(await listInvoiceDuplicates(database.reader)).toEqual([]);
   });
 });
 
@@ -247,11 +307,21 @@ describe("the invoice's job", () => {
   });
 
   async function readJobStatus() {
-    return (await getRecord(database.reader, "job", jobId)).data.status;
+    const record = await getRecord(database.reader, "job", jobId);
+    const [job] = await attachJobStatuses(database.reader, [record]);
+    return job.status;
   }
 
   it("becomes invoiced", async () => {
     await writeInvoice({ jobId });
+
+    expect(await readJobStatus()).toBe("invoiced");
+  });
+
+  it("stays invoiced after a newer edit from before the invoice", async () => {
+    await writeInvoice({ jobId });
+
+    await database.write((tx) => updateRecord(tx, "job", jobId, { status: "in_progress" }));
 
     expect(await readJobStatus()).toBe("invoiced");
   });

@@ -7,6 +7,7 @@ import { discardNumberBlocks } from "@/sync/number-blocks";
 import { addPartLine, openInvoice, startInvoice, submitPayment } from "@test/billing-actions";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
+import { buildQuote, buildQuoteApproval } from "@test/builders/quotes";
 import { openTab, renderApp } from "@test/render-app";
 import { fillField, pressButton } from "@test/screen-actions";
 
@@ -37,18 +38,43 @@ async function renderNewInvoice(clientOverrides = {}) {
   return app;
 }
 
-async function renderInvoice({ status = "sent", paidCents = 0 } = {}) {
+async function renderInvoice({ status = "sent", paidCents = 0, providerRef = undefined } = {}) {
   const app = await renderApp({
     seed: async (tx) => {
-      const invoiceData = buildInvoice({ status, totalCents: 30000, dueAt: getDate(7) });
-      const { id } = await createRecord(tx, "invoice", invoiceData);
+      const { id: clientId } = await createRecord(
+        tx,
+        "client",
+        buildClient({ phone: "555-010-0142" }),
+      );
+      const invoiceData = buildInvoice({ clientId, status, totalCents: 30000, dueAt: getDate(7) });
+      const { id: invoiceId } = await createRecord(tx, "invoice", invoiceData);
       if (paidCents > 0) {
-        await createRecord(tx, "payment", buildPayment({ invoiceId: id, amountCents: paidCents }));
+        await createRecord(
+          tx,
+          "payment",
+          buildPayment({ invoiceId, amountCents: paidCents, providerRef }),
+        );
       }
     },
   });
   await openInvoice(app.user, "INV-00001");
   return app;
+}
+
+/** Dana Ruiz owes 100.00 on the overdue INV-00001 and 200.00 on INV-00002. */
+function renderOwingClient() {
+  return renderApp({
+    seed: async (tx) => {
+      const client = buildClient({ name: "Dana Ruiz", phone: "555-010-0142" });
+      const { id: clientId } = await createRecord(tx, "client", client);
+      for (const overrides of [
+        { totalCents: 10000, issuedAt: getDate(-9), dueAt: getDate(-9) },
+        { number: "INV-00002", totalCents: 20000, issuedAt: getDate(0), dueAt: getDate(7) },
+      ]) {
+        await createRecord(tx, "invoice", buildInvoice({ clientId, ...overrides }));
+      }
+    },
+  });
 }
 
 describe("Billing", () => {
@@ -63,6 +89,14 @@ describe("Billing", () => {
     await renderBilling([{ status: "draft", billTo: { name: "Dana Ruiz" } }]);
 
     expect(await screen.findByText("Dana Ruiz")).toBeOnTheScreen();
+  });
+
+  it("leads from its duplicate warning to a flagged invoice", async () => {
+    const { user } = await renderBilling([{ number: "INV-00001" }, { number: "INV-00001" }]);
+
+    await pressButton(user, "Review");
+
+    expect(await screen.findByText(/Another invoice has the same number/)).toBeOnTheScreen();
   });
 
   it("searches invoices of every status", async () => {
@@ -130,7 +164,9 @@ describe("invoice editor", () => {
 
   it("shows the new balance after a line is edited", async () => {
     const { user } = await renderInvoice({ paidCents: 10000 });
-    await pressButton(user, "Edit invoice");
+    await pressButton(user, "More actions");
+    await pressButton(user, /Edit invoice/);
+    await pressButton(user, "Edit anyway");
     await pressButton(user, /Replace front brake pads/);
 
     await fillField(user, "Hours", "1.5");
@@ -180,10 +216,61 @@ describe("invoice detail", () => {
     expect(await screen.findByText("Sent")).toBeOnTheScreen();
   });
 
+  it("refunds the excess of an overpayment", async () => {
+    const { user } = await renderInvoice({ paidCents: 32000 });
+
+    await pressButton(user, "Refund it");
+    await pressButton(user, "Record $20.00 refund");
+
+    expect(await screen.findByLabelText("Balance: $0.00")).toBeOnTheScreen();
+  });
+
+  it("refuses a refund above what was paid", async () => {
+    const { user } = await renderInvoice({ paidCents: 10000 });
+    await pressButton(user, "Refund");
+
+    await fillField(user, "Amount", "150");
+    await pressButton(user, "Record $150.00 refund");
+
+    expect(await screen.findByText("Enter no more than the $100.00 paid.")).toBeOnTheScreen();
+  });
+
+  it("shows a provider's payment as read-only", async () => {
+    await renderInvoice({ paidCents: 10000, providerRef: "cs_1" });
+
+    expect(await screen.findByText(/Paid online/)).toBeOnTheScreen();
+    expect(screen.queryAllByRole("button", { name: /Paid online/ }).length).toBe(0);
+  });
+
+  it("warns when the total is above the approved amount", async () => {
+    const { user } = await renderApp({
+      seed: async (tx) => {
+        const quote = buildQuote({ totalCents: 25000 });
+        const { id: quoteId } = await createRecord(tx, "quote", quote);
+        await createRecord(tx, "quoteApproval", buildQuoteApproval({ quoteId, quote }));
+        await createRecord(tx, "invoice", buildInvoice({ quoteIds: [quoteId], totalCents: 30000 }));
+      },
+    });
+
+    await openInvoice(user, "INV-00001");
+
+    expect(await screen.findByText(/\$50.00 more than the \$250.00/)).toBeOnTheScreen();
+  });
+
+  it("issues a draft when it is sent", async () => {
+    const { user } = await renderInvoice({ status: "draft" });
+
+    await pressButton(user, "Send invoice");
+    await pressButton(user, "Send by text");
+
+    expect(await screen.findByRole("button", { name: "Send reminder" })).toBeOnTheScreen();
+  });
+
   it("marks a draft as sent", async () => {
     const { user } = await renderInvoice({ status: "draft" });
 
-    await pressButton(user, "Mark as sent");
+    await pressButton(user, "More actions");
+    await pressButton(user, /Mark as sent/);
 
     expect(await screen.findByText("Sent")).toBeOnTheScreen();
   });
@@ -213,6 +300,54 @@ describe("invoice detail", () => {
     await pressButton(user, /Delete draft/);
 
     expect(await screen.findByText("Write your first invoice")).toBeOnTheScreen();
+  });
+});
+
+describe("a client's account", () => {
+  async function startClientPayment(amount) {
+    const { user } = await renderOwingClient();
+    await openTab(user, "Clients");
+    await pressButton(user, /Dana Ruiz/);
+    await user.press(await screen.findByRole("radio", { name: /Invoices/ }));
+    await pressButton(user, "Statement");
+    await screen.findByText("Open invoices");
+    await pressButton(user, "Record payment");
+    await fillField(user, "Amount", amount);
+    return user;
+  }
+
+  it("sends a reminder for an overdue invoice with one tap on Today", async () => {
+    const { user } = await renderOwingClient();
+
+    await pressButton(user, "Remind about INV-00001");
+
+    expect(await screen.findByText(/reminder handed to your messaging app/)).toBeOnTheScreen();
+  });
+
+  it("applies one check to the oldest invoice first", async () => {
+    const user = await startClientPayment("130");
+
+    await pressButton(user, "Record $130.00");
+
+    expect(await screen.findByRole("button", { name: /INV-00002.*\$170.00/ })).toBeOnTheScreen();
+  });
+
+  it("keeps an adjusted share when the amount changes", async () => {
+    const user = await startClientPayment("130");
+    await user.paste(screen.getByLabelText(/^INV-00001 · /), "20");
+
+    await fillField(user, "Amount", "50");
+
+    expect(screen.getByLabelText(/^INV-00001 · /)).toHaveDisplayValue(/^20/);
+  });
+
+  it("refuses shares that do not add up to the check", async () => {
+    const user = await startClientPayment("130");
+    await user.paste(screen.getByLabelText(/^INV-00001 · /), "20");
+
+    await pressButton(user, "Record $130.00");
+
+    expect(await screen.findByText(/add up to this payment/)).toBeOnTheScreen();
   });
 });
 

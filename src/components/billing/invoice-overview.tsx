@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { DocumentSections } from "@/components/documents/document-sections";
+import { useInvoiceDocument } from "@/components/documents/use-invoice-document";
+import { UnbilledItemsSection } from "@/components/jobs/unbilled-items-section";
+import { DocumentNotes } from "@/components/line-items/document-notes";
+import { LineItemList } from "@/components/line-items/line-item-list";
+import { TotalsCard } from "@/components/line-items/totals-card";
+import { IconButton } from "@/components/shared/icon-button";
+import { Screen } from "@/components/shared/screen";
+import { Section } from "@/components/shared/section";
+import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import { useToday } from "@/hooks/time/use-today";
+import { requestConfirmation } from "@/stores/dialog-store";
+
+import { InvoiceBanners } from "./invoice-banners";
+import { InvoiceDetailsSection } from "./invoice-details-section";
+import { InvoiceFooter } from "./invoice-footer";
+import { InvoiceHeader } from "./invoice-header";
+import { InvoiceMenu } from "./invoice-menu";
+import { InvoicePaymentSheets } from "./invoice-payment-sheets";
+import { PaymentsSection } from "./payments-section";
+import { usePaymentEditor } from "./use-payment-editor";
+
+interface InvoiceOverviewProps {
+  invoice: InvoiceDetail;
+}
+
+function confirmIssuedEdit({ status }: InvoiceDetail): Promise<boolean> {
+  return requestConfirmation({
+    title: status === "paid" ? "Edit a paid invoice?" : "Edit a sent invoice?",
+    message:
+      "The client may already have a copy, so send it again afterward. A new total changes what they owe.",
+    confirmLabel: "Edit anyway",
+  });
+}
+
+export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const paymentEditor = usePaymentEditor(invoice.payments);
+  const { previewDocument, openSendSheet, sendSheet } = useInvoiceDocument(invoice);
+  const { id: invoiceId, status, data } = invoice;
+  const isDraft = status === "draft";
+
+  async function openEditor() {
+    if (isDraft || (await confirmIssuedEdit(invoice)))
+      navigation.navigate("InvoiceEditor", { invoiceId });
+  }
+
+  const actions = (
+    <>
+      {isDraft ? (
+        <IconButton icon="edit" accessibilityLabel="Edit invoice" onPress={openEditor} />
+      ) : (
+        <IconButton icon="ios-share" accessibilityLabel="Send or share" onPress={openSendSheet} />
+      )}
+      <InvoiceMenu invoice={invoice} paymentEditor={paymentEditor} onEdit={openEditor} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={data.number ?? "Invoice"}
+      actions={status !== "void" && actions}
+      headerContent={<InvoiceHeader invoice={invoice} today={today} />}
+      footer={
+        <InvoiceFooter
+          invoice={invoice}
+          onEdit={openEditor}
+          onSend={openSendSheet}
+          onRecordPayment={paymentEditor.openNewPayment}
+        />
+      }
+    >
+      <InvoiceBanners invoice={invoice} onRefund={paymentEditor.openNewRefund} />
+      {isDraft && data.jobId && <UnbilledItemsSection jobId={data.jobId} />}
+      <Section title="Line items" action={{ label: "Preview PDF", onPress: previewDocument }}>
+        <LineItemList lineItems={data.lineItems} vehicles={data.vehicles} showsMargin />
+        <TotalsCard document={data} />
+      </Section>
+      <PaymentsSection invoice={invoice} today={today} editor={paymentEditor} />
+      <DocumentNotes notes={data.notes} />
+      <InvoiceDetailsSection data={data} />
+      <DocumentSections entity="invoice" record={invoice} locked={status === "void"} />
+
+      <InvoicePaymentSheets invoice={invoice} editor={paymentEditor} />
+      {sendSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useState } from "react";
+
+import type { Payment } from "@/domain/entities";
+import type { PaymentInput } from "@/domain/invoices";
+import { useToday } from "@/hooks/time/use-today";
+import { type PaymentFormValues, toPaymentFormValues } from "@/schemas/payment-schema";
+
+/** The values of `payment`, or else those of a new one, which stay as they were at mount. */
+export function usePaymentFormValues(
+  payment: Payment | undefined,
+  defaultAmountCents: number,
+): PaymentFormValues {
+  const today = useToday();
+  const [newPayment] = useState<PaymentInput>({
+    amountCents: defaultAmountCents,
+    method: "cash",
+    date: today,
+  });
+  return toPaymentFormValues(payment?.data ?? newPayment);
+}

@@ -1,0 +1,32 @@
+import { and } from "drizzle-orm";
+
+import { isNotDeleted, isOneOf } from "@/database/conditions";
+import type { Reader } from "@/database/database";
+import { getRecordColumns } from "@/database/records";
+import { payments } from "@/database/schema/billing";
+import { invoiceQuotes } from "@/database/schema/billing-projections";
+import type { Payment } from "@/domain/entities";
+import { groupBy } from "@/utils/collections";
+
+/** Maps each invoiced quote among `quoteIds` to its earliest invoice that is not void. */
+export async function findQuoteInvoiceIds(
+  reader: Reader,
+  quoteIds: readonly string[],
+): Promise<Map<string, string>> {
+  const links = await reader
+    .select()
+    .from(invoiceQuotes)
+    .where(isOneOf(invoiceQuotes.quoteId, quoteIds))
+    .orderBy(invoiceQuotes.invoiceCreatedAt, invoiceQuotes.invoiceId);
+  const linksByQuoteId = groupBy(links, ({ quoteId }) => quoteId);
+  return new Map([...linksByQuoteId].map(([quoteId, [earliest]]) => [quoteId, earliest.invoiceId]));
+}
+
+/** Lists the deposits on `quoteIds` and their refunds, earliest first. */
+export function listDeposits(reader: Reader, quoteIds: readonly string[]): Promise<Payment[]> {
+  return reader
+    .select(getRecordColumns(payments))
+    .from(payments)
+    .where(and(isOneOf(payments.quoteId, quoteIds), isNotDeleted(payments)))
+    .orderBy(payments.date, payments.createdAt, payments.id);
+}
