@@ -11,6 +11,7 @@ import { expenseRoutes } from "./routes/expense-routes";
 import { inventoryRoutes } from "./routes/inventory-routes";
 import { jobRoutes } from "./routes/job-routes";
 import { photoRoutes } from "./routes/photo-routes";
+import { quoteRoutes } from "./routes/quote-routes";
 import { settingsRoutes } from "./routes/settings-routes";
 import { syncRoutes } from "./routes/sync-routes";
 import { templateRoutes } from "./routes/template-routes";
@@ -48,6 +49,7 @@ export function RootNavigator() {
         {expenseRoutes}
         {inventoryRoutes}
         {templateRoutes}
+        {quoteRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -15,6 +15,7 @@ import type { ExpenseParamList } from "./routes/expense-routes";
 import type { InventoryParamList } from "./routes/inventory-routes";
 import type { JobParamList } from "./routes/job-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
+import type { QuoteParamList } from "./routes/quote-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
 import type { SyncParamList } from "./routes/sync-routes";
 import type { TemplateParamList } from "./routes/template-routes";
@@ -41,7 +42,8 @@ export type RootStackParamList = {
   DocumentParamList &
   ExpenseParamList &
   InventoryParamList &
-  TemplateParamList;
+  TemplateParamList &
+  QuoteParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
