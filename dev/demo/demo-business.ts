@@ -6,6 +6,7 @@ import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoPhotos } from "./photos";
+import { buildDemoQuotes } from "./quotes";
 import { buildDemoSettings } from "./settings";
 import { buildDemoBlueprints } from "./templates";
 import { buildDemoVehicles } from "./vehicles";
@@ -22,6 +23,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoPhotos(),
       ...buildDemoInventory(),
       ...buildDemoBlueprints(),
+      ...buildDemoQuotes(),
     ],
     nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
   };
