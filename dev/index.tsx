@@ -1,35 +1,18 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
-import { Platform, TextInput } from "react-native";
+import { Platform } from "react-native";
 
-import { App } from "@/app";
-import type { SessionManager } from "@/session/session-manager";
+import { loadCanvasKit } from "./preview/load-canvas-kit";
 
-import { PhoneFrame } from "./preview/phone-frame";
-import { createPreviewAdapters } from "./preview/preview-adapters";
-import { createPreviewControls } from "./preview/preview-controls";
-import { SessionObserver } from "./preview/session-observer";
-
-const isBrowser = Platform.OS === "web";
-const adapters = createPreviewAdapters();
-
-if (isBrowser) {
-  // BottomSheetTextInput calls this function, which react-native-web has only under its old name.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+function registerPreviewApp(): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Skia's browser build reads the CanvasKit global on import.
+  const { PreviewApp }: typeof import("./preview/preview-app") = require("./preview/preview-app");
+  registerRootComponent(PreviewApp);
 }
 
-function exposeControls(sessionManager: SessionManager): void {
-  globalThis.preview = createPreviewControls(adapters, sessionManager);
+if (Platform.OS === "web") {
+  void loadCanvasKit().then(registerPreviewApp);
+} else {
+  registerPreviewApp();
 }
-
-function Preview() {
-  const app = (
-    <App adapters={adapters}>
-      <SessionObserver onMount={exposeControls} />
-    </App>
-  );
-  return isBrowser ? <PhoneFrame>{app}</PhoneFrame> : app;
-}
-
-registerRootComponent(Preview);

@@ -2,6 +2,7 @@
 const { configure } = require("@testing-library/react-native");
 
 require("react-native-gesture-handler/jestSetup");
+require("@shopify/react-native-skia/jestSetup");
 require("@shopify/flash-list/jestSetup");
 // FlashList's setup supplies layout measurements, but also replaces FlashList with a missing export.
 jest.dontMock("@shopify/flash-list");

@@ -18,5 +18,7 @@ function findChromium(): string {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ["--disable-gpu"] });
+  // Skia needs WebGL, which SwiftShader supplies without a GPU.
+  const args = ["--disable-gpu", "--enable-unsafe-swiftshader"];
+  return chromium.launch({ executablePath: findChromium(), args });
 }

@@ -19,7 +19,15 @@ export function buildPartLine(
   unitPriceCents: number,
   unitCostCents: number,
 ): LineItem {
-  return { kind: "part", description, qty, unitPriceCents, unitCostCents, taxable: true };
+  return {
+    kind: "part",
+    description,
+    qty,
+    unitPriceCents,
+    unitCostCents,
+    taxable: true,
+    partCondition: "new",
+  };
 }
 
 export function buildFeeLine(description: string, unitPriceCents: number): LineItem {

@@ -1,6 +1,16 @@
+import { groupBy } from "@/utils/collections";
+import { joinDetails } from "@/utils/text";
+
 import { formatDuration } from "./date-format";
 import { formatDecimal, formatPercent } from "./decimal";
-import type { DocumentContent, LineItem, LineItemKind } from "./entities";
+import { calculateSubtotalCents } from "./document-totals";
+import type {
+  DocumentContent,
+  LineItem,
+  LineItemKind,
+  PartCondition,
+  VehicleSnapshot,
+} from "./entities";
 import { calculateMarginPercent } from "./margin";
 import { formatMoney } from "./money";
 import type { Settings } from "./settings";
@@ -12,6 +22,22 @@ export const LINE_ITEM_KIND_LABELS: Record<LineItemKind, string> = {
   part: "Part",
   fee: "Fee",
 };
+
+export const PART_CONDITIONS = ["new", "used", "rebuilt"] as const satisfies PartCondition[];
+
+export const PART_CONDITION_LABELS: Record<PartCondition, string> = {
+  new: "New",
+  used: "Used",
+  rebuilt: "Rebuilt",
+};
+
+export interface LineGroup {
+  /** Undefined for the lines that belong to no single vehicle. */
+  vehicle?: VehicleSnapshot;
+  /** `index` is the line's index in the document. */
+  entries: { line: LineItem; index: number }[];
+  subtotalCents: number;
+}
 
 const TAXED_KIND_LABELS: Record<LineItemKind, string> = {
   labor: "Tax on labor",
@@ -29,6 +55,7 @@ export function createLineItem(kind: LineItemKind, { tax, pricing }: Settings): 
     unitPriceCents: kind === "labor" ? pricing.hourlyRateCents : 0,
     unitCostCents: kind === "labor" ? (pricing.hourlyCostCents ?? 0) : 0,
     taxable: taxableByKind[kind],
+    partCondition: kind === "part" ? "new" : undefined,
   };
 }
 
@@ -41,19 +68,48 @@ export function calculateLineMarginPercent(
     : null;
 }
 
-/** "Labor · 1.5 h × $120.00", "Labor · 50m at $95.00/h", "Part · 2 × $74.00" or "Fee" */
-export function formatLineItemDetail({
+function formatUnitPricing({
   kind,
   qty = "1",
   minutes,
   unitPriceCents,
-}: LineItem): string {
-  const kindLabel = LINE_ITEM_KIND_LABELS[kind];
+}: LineItem): string | undefined {
   const unitPrice = formatMoney(unitPriceCents);
-  if (minutes !== undefined) return `${kindLabel} · ${formatDuration(minutes)} at ${unitPrice}/h`;
-  if (kind === "labor") return `${kindLabel} · ${formatDecimal(qty)} h × ${unitPrice}`;
-  if (kind === "fee" && qty === "1") return kindLabel;
-  return `${kindLabel} · ${formatDecimal(qty)} × ${unitPrice}`;
+  if (minutes !== undefined) return `${formatDuration(minutes)} at ${unitPrice}/h`;
+  if (kind === "labor") return `${formatDecimal(qty)} h × ${unitPrice}`;
+  return kind === "fee" && qty === "1" ? undefined : `${formatDecimal(qty)} × ${unitPrice}`;
+}
+
+/** "Labor · 1.5 h × $120.00", "Labor · 50m at $95.00/h", "New part · BR-900 · 2 × $74.00" or "Fee" */
+export function formatLineItemDetail(line: LineItem): string {
+  const kindLabel = line.partCondition
+    ? `${PART_CONDITION_LABELS[line.partCondition]} part`
+    : LINE_ITEM_KIND_LABELS[line.kind];
+  return joinDetails([kindLabel, line.partNumber, formatUnitPricing(line)]);
+}
+
+/**
+ * Returns the non-empty groups in the order of `vehicles`, followed by the lines that name none of
+ * them. A document with fewer than two vehicles has only that last group.
+ */
+export function groupLinesByVehicle(
+  lineItems: readonly LineItem[],
+  vehicles: readonly VehicleSnapshot[],
+): LineGroup[] {
+  const fleetVehicles = vehicles.length > 1 ? vehicles : [];
+  const entriesByVehicle = groupBy(
+    lineItems.map((line, index) => ({ line, index })),
+    ({ line }) => fleetVehicles.find(({ vehicleId }) => vehicleId === line.vehicleId),
+  );
+  return [...fleetVehicles, undefined].flatMap((vehicle) => {
+    const entries = entriesByVehicle.get(vehicle);
+    if (!entries) return [];
+    return {
+      vehicle,
+      entries,
+      subtotalCents: calculateSubtotalCents(entries.map(({ line }) => line)),
+    };
+  });
 }
 
 /** "Tax (8.25%)", "Tax (exempt)", or "Tax on parts (8.25%)" when only one of several kinds is taxed. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { LineQuantity } from "@/domain/document-totals";
 import type { LineItem } from "@/domain/entities";
-import { LINE_ITEM_KINDS } from "@/domain/line-items";
+import { LINE_ITEM_KINDS, PART_CONDITIONS } from "@/domain/line-items";
 import { formatMoneyInput, formatOptionalMoneyInput } from "@/domain/money";
 
 import {
@@ -16,6 +16,9 @@ import {
 
 const MAX_MINUTES = 999_999;
 
+/** The `vehicleId` form value that adds a copy of the line for each vehicle on the document. */
+export const EACH_VEHICLE = "each";
+
 function createLineItemSchema(quantitySchema: FieldSchema<LineQuantity>) {
   return z.object({
     kind: z.enum(LINE_ITEM_KINDS),
@@ -24,6 +27,11 @@ function createLineItemSchema(quantitySchema: FieldSchema<LineQuantity>) {
     unitPriceCents: createMoneySchema({ requiredMessage: "Enter a price, or 0." }),
     unitCostCents: makeOptional(createMoneySchema()).transform((cents) => cents ?? 0),
     taxable: z.boolean(),
+    partNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+    partCondition: z
+      .enum(["", ...PART_CONDITIONS])
+      .transform((condition) => condition || undefined),
+    vehicleId: z.string().transform((vehicleId) => vehicleId || undefined),
   });
 }
 
@@ -35,7 +43,13 @@ export const timedLineItemSchema = createLineItemSchema(
   createIntegerSchema({ min: 1, max: MAX_MINUTES }).transform((minutes) => ({ minutes })),
 );
 
-export function toLineItemFormValues(line: LineItem): z.input<typeof lineItemSchema> {
+export type LineItemFormValues = z.input<typeof lineItemSchema>;
+export type ParsedLineItemForm = z.output<typeof lineItemSchema>;
+
+export function toLineItemFormValues(
+  line: LineItem,
+  vehicleIds: readonly string[],
+): LineItemFormValues {
   // A new line has no price yet; a saved one can be free.
   const formatPrice = line.description === "" ? formatOptionalMoneyInput : formatMoneyInput;
   return {
@@ -45,5 +59,29 @@ export function toLineItemFormValues(line: LineItem): z.input<typeof lineItemSch
     unitPriceCents: formatPrice(line.unitPriceCents),
     unitCostCents: formatOptionalMoneyInput(line.unitCostCents),
     taxable: line.taxable,
+    partNumber: line.partNumber ?? "",
+    partCondition: line.partCondition ?? "",
+    vehicleId: vehicleIds.find((vehicleId) => vehicleId === line.vehicleId) ?? "",
   };
+}
+
+/** Applies the form to `line`. Returns one line, or one per vehicle for `EACH_VEHICLE`. */
+export function toLineItems(
+  line: LineItem,
+  { quantity, ...fields }: ParsedLineItemForm,
+  vehicleIds: readonly string[],
+): LineItem[] {
+  const editedLine: LineItem = {
+    ...line,
+    ...fields,
+    ...quantity,
+    ...(fields.kind !== "part" && {
+      partId: undefined,
+      partNumber: undefined,
+      partCondition: undefined,
+    }),
+  };
+  return fields.vehicleId === EACH_VEHICLE
+    ? vehicleIds.map((vehicleId) => ({ ...editedLine, vehicleId }))
+    : [editedLine];
 }

@@ -31,6 +31,8 @@ pub struct QuoteData {
     pub job_id: Option<Uuid>,
     /// On a supplement, the approved quote that it adds work to.
     pub parent_quote_id: Option<Uuid>,
+    /// The declined quote whose work this quote offers again.
+    pub declined_quote_id: Option<Uuid>,
     /// Becomes the title of the job that the quote is converted to.
     pub title: Option<String>,
     /// When absent, the local date of `createdAt` applies.

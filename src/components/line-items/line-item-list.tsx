@@ -1,37 +1,104 @@
+import { StyleSheet, View } from "react-native";
+
+import { Column } from "@/components/shared/column";
+import { Icon } from "@/components/shared/icon";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
+import { Row } from "@/components/shared/row";
+import { SplitRow } from "@/components/shared/split-row";
+import { Text } from "@/components/shared/text";
 import { formatPercent } from "@/domain/decimal";
 import { calculateLineTotalCents } from "@/domain/document-totals";
-import type { LineItem } from "@/domain/entities";
-import { calculateLineMarginPercent, formatLineItemDetail } from "@/domain/line-items";
+import type { LineItem, VehicleSnapshot } from "@/domain/entities";
+import {
+  calculateLineMarginPercent,
+  formatLineItemDetail,
+  groupLinesByVehicle,
+  type LineGroup,
+} from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
+import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import { layout } from "@/theme/metrics";
+import { joinDetails } from "@/utils/text";
 
 interface LineItemListProps {
   lineItems: readonly LineItem[];
+  /** With two or more, the lines are grouped by vehicle. */
+  vehicles?: readonly VehicleSnapshot[];
   /** Must stay false on any screen that is handed to a client. */
   showsMargin?: boolean;
   onLinePress?: (index: number) => void;
 }
 
-export function LineItemList({ lineItems, showsMargin = false, onLinePress }: LineItemListProps) {
+interface GroupHeadingProps {
+  group: LineGroup;
+}
+
+function GroupHeading({ group: { vehicle, subtotalCents } }: GroupHeadingProps) {
+  const title = vehicle
+    ? joinDetails([
+        formatUnitNumber(vehicle.unitNumber) ?? vehicle.plate,
+        formatVehicleName(vehicle),
+      ])
+    : "General";
+
   return (
-    <ListGroup>
-      {lineItems.map((line, index) => {
-        const marginPercent = showsMargin ? calculateLineMarginPercent(line) : null;
-        return (
-          <ListRow
-            key={index}
-            title={line.description}
-            subtitle={formatLineItemDetail(line)}
-            value={formatMoney(calculateLineTotalCents(line))}
-            valueCaption={
-              marginPercent === null ? undefined : `${formatPercent(marginPercent)} margin`
-            }
-            valueCaptionColor={line.unitCostCents > line.unitPriceCents ? "danger" : "success"}
-            onPress={onLinePress && (() => onLinePress(index))}
-          />
-        );
-      })}
-    </ListGroup>
+    <View accessible accessibilityRole="header" style={styles.heading}>
+      <SplitRow
+        trailing={
+          <Text variant="captionStrong" color="muted" tabular>
+            {formatMoney(subtotalCents)}
+          </Text>
+        }
+      >
+        <Row gap="sm">
+          <Icon name={vehicle ? "directions-car" : "list-alt"} size={18} color="muted" />
+          <Text variant="captionStrong" color="muted">
+            {title}
+          </Text>
+        </Row>
+      </SplitRow>
+    </View>
   );
 }
+
+export function LineItemList({
+  lineItems,
+  vehicles = [],
+  showsMargin = false,
+  onLinePress,
+}: LineItemListProps) {
+  const groups = groupLinesByVehicle(lineItems, vehicles);
+  const showsHeadings = groups.some(({ vehicle }) => vehicle !== undefined);
+  if (groups.length === 0) return null;
+
+  return (
+    <Column gap="sm">
+      {groups.map((group) => (
+        <ListGroup key={group.vehicle?.vehicleId ?? "general"}>
+          {showsHeadings && <GroupHeading group={group} />}
+          {group.entries.map(({ line, index }) => {
+            const marginPercent = showsMargin ? calculateLineMarginPercent(line) : null;
+            return (
+              <ListRow
+                key={index}
+                title={line.description}
+                subtitle={formatLineItemDetail(line)}
+                value={formatMoney(calculateLineTotalCents(line))}
+                valueCaption={
+                  marginPercent === null ? undefined : `${formatPercent(marginPercent)} margin`
+                }
+                valueCaptionColor={line.unitCostCents > line.unitPriceCents ? "danger" : "success"}
+                onPress={onLinePress && (() => onLinePress(index))}
+              />
+            );
+          })}
+        </ListGroup>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: layout.cardPadding, paddingVertical: layout.cardGap },
+});

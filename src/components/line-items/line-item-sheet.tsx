@@ -9,19 +9,33 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { LineItem, LineItemKind } from "@/domain/entities";
-import { LINE_ITEM_KIND_LABELS, LINE_ITEM_KINDS } from "@/domain/line-items";
+import { formatFleetLabel } from "@/domain/documents";
+import type { LineItem, LineItemKind, VehicleSnapshot } from "@/domain/entities";
+import { suggestPriceCents } from "@/domain/inventory";
 import {
+  LINE_ITEM_KIND_LABELS,
+  LINE_ITEM_KINDS,
+  PART_CONDITION_LABELS,
+  PART_CONDITIONS,
+} from "@/domain/line-items";
+import type { Settings } from "@/domain/settings";
+import {
+  EACH_VEHICLE,
   lineItemSchema,
   timedLineItemSchema,
   toLineItemFormValues,
+  toLineItems,
 } from "@/schemas/line-item-schema";
 
 import { MarginSummary } from "./margin-summary";
+import { useSuggestedPrice } from "./use-suggested-price";
 
 interface LineItemSheetProps {
   line: LineItem;
-  onSave: (line: LineItem) => void;
+  vehicles: readonly VehicleSnapshot[];
+  settings: Settings;
+  /** Receives several lines when the line is added for each vehicle. */
+  onSave: (lines: LineItem[]) => void;
   /** Passed for a line that is already on the document. */
   onRemove?: () => void;
   onClose: () => void;
@@ -32,32 +46,69 @@ const KIND_OPTIONS = LINE_ITEM_KINDS.map((value) => ({
   label: LINE_ITEM_KIND_LABELS[value],
 }));
 
+const CONDITION_OPTIONS = PART_CONDITIONS.map((value) => ({
+  value,
+  label: PART_CONDITION_LABELS[value],
+}));
+
 const DESCRIPTION_PLACEHOLDERS: Record<LineItemKind, string> = {
-  labor: "What you did",
-  part: "Part name or number",
+  labor: "Describe the work",
+  part: "Part name",
   fee: "Service call, disposal, shop supplies",
 };
 
-export function LineItemSheet({ line, onSave, onRemove, onClose }: LineItemSheetProps) {
+function getVehicleOptions(vehicles: readonly VehicleSnapshot[], isNewLine: boolean) {
+  return [
+    { value: "", label: "General" },
+    ...(isNewLine ? [{ value: EACH_VEHICLE, label: "Each vehicle" }] : []),
+    ...vehicles.map((vehicle) => ({ value: vehicle.vehicleId, label: formatFleetLabel(vehicle) })),
+  ];
+}
+
+export function LineItemSheet({
+  line,
+  vehicles,
+  settings,
+  onSave,
+  onRemove,
+  onClose,
+}: LineItemSheetProps) {
+  const isNewLine = onRemove === undefined;
   const isTimed = line.minutes !== undefined;
+  const vehicleIds = vehicles.map(({ vehicleId }) => vehicleId);
   const schema = isTimed ? timedLineItemSchema : lineItemSchema;
-  const form = useSchemaForm(schema, toLineItemFormValues(line));
+  const form = useSchemaForm(schema, toLineItemFormValues(line, vehicleIds));
   const { control } = form;
   const values = useWatch({ control });
-  const amounts = schema.omit({ description: true }).safeParse(values).data;
   const isLabor = values.kind === "labor";
+  const isPart = values.kind === "part";
   const quantityLabel = isLabor ? "Hours" : "Quantity";
+
+  const amounts = schema
+    .pick({ quantity: true, unitPriceCents: true, unitCostCents: true })
+    .safeParse(values).data;
+  const costCents = schema.shape.unitCostCents.safeParse(values.unitCostCents).data ?? 0;
+  useSuggestedPrice(form, isPart ? suggestPriceCents(costCents, settings.pricing) : undefined);
 
   return (
     <FormSheet
       form={form}
-      title={onRemove ? "Edit line" : `New ${LINE_ITEM_KIND_LABELS[line.kind].toLowerCase()} line`}
-      submitLabel={onRemove ? "Save line" : "Add line"}
-      onSubmit={({ quantity, ...fields }) => onSave({ ...line, ...fields, ...quantity })}
+      title={isNewLine ? `New ${LINE_ITEM_KIND_LABELS[line.kind].toLowerCase()} line` : "Edit line"}
+      submitLabel={isNewLine ? "Add line" : "Save line"}
+      onSubmit={(fields) => onSave(toLineItems(line, fields, vehicleIds))}
       onClose={onClose}
     >
-      {onRemove && !isTimed && (
+      {!isNewLine && !isTimed && (
         <ChoiceField control={control} name="kind" label="Type" options={KIND_OPTIONS} />
+      )}
+      {vehicles.length > 1 && (
+        <ChoiceField
+          control={control}
+          name="vehicleId"
+          label="Vehicle"
+          variant="chips"
+          options={getVehicleOptions(vehicles, isNewLine)}
+        />
       )}
       <TextField
         control={control}
@@ -72,23 +123,42 @@ export function LineItemSheet({ line, onSave, onRemove, onClose }: LineItemSheet
           label={isTimed ? "Minutes" : quantityLabel}
           integer={isTimed}
         />
-        <MoneyField
-          control={control}
-          name="unitPriceCents"
-          label={isLabor ? "Hourly rate" : "Price each"}
-        />
+        {isPart && (
+          <TextField
+            control={control}
+            name="partNumber"
+            label="Part number"
+            preset="code"
+            placeholder="Optional"
+          />
+        )}
+      </FieldRow>
+      <FieldRow>
         <MoneyField
           control={control}
           name="unitCostCents"
           label={isLabor ? "Hourly cost" : "Cost each"}
+        />
+        <MoneyField
+          control={control}
+          name="unitPriceCents"
+          label={isLabor ? "Hourly rate" : "Price each"}
           last
         />
       </FieldRow>
-      <SwitchField control={control} name="taxable" label="Taxable" />
       <MarginSummary
         lineItems={amounts ? [{ ...amounts, ...amounts.quantity }] : []}
         totalLabel="Line total"
       />
+      {isPart && (
+        <ChoiceField
+          control={control}
+          name="partCondition"
+          label="Condition"
+          options={CONDITION_OPTIONS}
+        />
+      )}
+      <SwitchField control={control} name="taxable" label="Taxable" />
       {onRemove && <Button label="Remove line" variant="destructiveLink" onPress={onRemove} />}
     </FormSheet>
   );

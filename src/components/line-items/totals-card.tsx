@@ -1,13 +1,11 @@
 import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
-import type { DocumentTotals } from "@/domain/document-totals";
-import type { DocumentContent } from "@/domain/entities";
+import type { DocumentPricing } from "@/domain/documents";
 import { formatTaxLabel } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
 
 interface TotalsCardProps {
-  document: DocumentTotals &
-    Pick<DocumentContent, "lineItems" | "discountCents" | "taxRate" | "taxExempt">;
+  document: DocumentPricing;
 }
 
 export function TotalsCard({ document }: TotalsCardProps) {

@@ -10,7 +10,7 @@ import { RuleError } from "@/domain/rule-error";
 
 import { getSettings } from "./settings";
 
-type DocumentSnapshots = Pick<
+export type DocumentSnapshots = Pick<
   DocumentContent,
   "taxExempt" | "billTo" | "vehicles" | "business" | "terms" | "warranty"
 >;

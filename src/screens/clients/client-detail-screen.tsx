@@ -5,6 +5,7 @@ import { ClientInvoiceList } from "@/components/clients/client-invoice-list";
 import { ClientMenu } from "@/components/clients/client-menu";
 import { ClientOverview } from "@/components/clients/client-overview";
 import { ClientVehicleList } from "@/components/clients/client-vehicle-list";
+import { ClientQuoteList } from "@/components/quotes/client-quote-list";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { QueryView } from "@/components/shared/query-view";
@@ -13,11 +14,12 @@ import { SegmentedControl } from "@/components/shared/segmented-control";
 import { useClient, useRestoreClient } from "@/hooks/clients/use-clients";
 import type { RootScreenProps } from "@/navigation/types";
 
-type ClientTab = "overview" | "vehicles" | "invoices";
+type ClientTab = "overview" | "vehicles" | "quotes" | "invoices";
 
 const TAB_OPTIONS: { value: ClientTab; label: string }[] = [
   { value: "overview", label: "Overview" },
   { value: "vehicles", label: "Vehicles" },
+  { value: "quotes", label: "Quotes" },
   { value: "invoices", label: "Invoices" },
 ];
 
@@ -46,12 +48,21 @@ export function ClientDetailScreen({ navigation, route }: RootScreenProps<"Clien
           footer={
             client.status === "active" ? (
               <ButtonRow>
-                <Button
-                  label="New invoice"
-                  icon="receipt-long"
-                  variant="tinted"
-                  onPress={() => navigation.navigate("InvoiceEditor", { clientId })}
-                />
+                {tab === "quotes" ? (
+                  <Button
+                    label="New quote"
+                    icon="request-quote"
+                    variant="tinted"
+                    onPress={() => navigation.navigate("QuoteEditor", { clientId })}
+                  />
+                ) : (
+                  <Button
+                    label="New invoice"
+                    icon="receipt-long"
+                    variant="tinted"
+                    onPress={() => navigation.navigate("InvoiceEditor", { clientId })}
+                  />
+                )}
                 <Button
                   label="New job"
                   icon="add"
@@ -71,6 +82,7 @@ export function ClientDetailScreen({ navigation, route }: RootScreenProps<"Clien
             <ClientOverview client={client} onShowAllVehicles={() => setTab("vehicles")} />
           )}
           {tab === "vehicles" && <ClientVehicleList client={client} />}
+          {tab === "quotes" && <ClientQuoteList clientId={clientId} />}
           {tab === "invoices" && <ClientInvoiceList clientId={clientId} />}
         </Screen>
       )}

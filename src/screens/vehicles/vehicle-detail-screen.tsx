@@ -1,4 +1,5 @@
 import { JobCard } from "@/components/jobs/job-card";
+import { DeclinedWorkSection } from "@/components/quotes/declined-work-section";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
@@ -56,6 +57,7 @@ export function VehicleDetailScreen({ navigation, route }: RootScreenProps<"Vehi
                   <Banner tone="warning" icon="delete" message="This vehicle was deleted." />
                 )}
                 <VehicleDetails vehicle={vehicle} today={today} />
+                <DeclinedWorkSection vehicleId={vehicleId} today={today} />
                 <Section title="Service history" />
               </Column>
             }

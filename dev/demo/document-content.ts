@@ -1,0 +1,57 @@
+import {
+  createBillToSnapshot,
+  createBusinessSnapshot,
+  createVehicleSnapshot,
+} from "@/domain/document-snapshots";
+import { calculateDocumentTotals } from "@/domain/document-totals";
+import type { DocumentData } from "@/domain/documents";
+import type { ClientData, LineItem } from "@/domain/entities";
+
+import { DEMO_CLIENTS } from "./clients";
+import { getDemoId } from "./demo-record";
+import type { DemoJobKey } from "./jobs";
+import { DEMO_BUSINESS } from "./settings";
+import { DEMO_VEHICLES, type DemoVehicleKey } from "./vehicles";
+
+const TAX_RATE = "8.25";
+
+export interface DemoDocument {
+  /** The first vehicle's owner is the client. */
+  vehicleKeys: DemoVehicleKey[];
+  jobKey?: DemoJobKey;
+  lineItems: LineItem[];
+  discountCents?: number;
+}
+
+/** The snapshots and totals of a demo quote or invoice. */
+export function buildDemoDocument({
+  vehicleKeys,
+  jobKey,
+  lineItems,
+  discountCents = 0,
+}: DemoDocument): DocumentData {
+  const { clientKey } = DEMO_VEHICLES[vehicleKeys[0]];
+  const clientId = getDemoId("client", clientKey);
+  const client: ClientData = {
+    type: "individual",
+    taxExempt: false,
+    notes: "",
+    ...DEMO_CLIENTS[clientKey],
+  };
+  const pricing = { lineItems, discountCents, taxExempt: client.taxExempt };
+  return {
+    clientId,
+    jobId: jobKey && getDemoId("job", jobKey),
+    taxRate: TAX_RATE,
+    billTo: createBillToSnapshot(client),
+    business: createBusinessSnapshot(DEMO_BUSINESS),
+    vehicles: vehicleKeys.map((key) =>
+      createVehicleSnapshot({
+        id: getDemoId("vehicle", key),
+        data: { ...DEMO_VEHICLES[key], clientId },
+      }),
+    ),
+    ...pricing,
+    ...calculateDocumentTotals({ ...pricing, taxRatePercent: TAX_RATE }),
+  };
+}

@@ -1,0 +1,98 @@
+import type { Page } from "@playwright/test";
+
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressText,
+  waitForLabel,
+  waitForText,
+} from "@dev/browser/page-actions";
+import { drawSignature } from "@dev/browser/signature-drawing";
+
+import type { Scenario } from "../scenario";
+
+const SENT_QUOTE = "Q-00218";
+const FLEET_QUOTE = "Q-00219";
+const EXPIRED_QUOTE = "Q-00214";
+
+async function openQuoteList(page: Page): Promise<void> {
+  await openTab(page, "Billing");
+  await pressText(page, "Quotes");
+}
+
+/** Opens the quote `number`, then presses `buttonNames` in order. */
+async function openQuote(page: Page, number: string, ...buttonNames: string[]): Promise<void> {
+  await openQuoteList(page);
+  await pressButton(page, "Search");
+  await fillField(page, "Search quotes", number);
+  await pressText(page, new RegExp(`^${number} ·`));
+  await waitForText(page, "Preview PDF");
+  for (const name of buttonNames) {
+    await pressButton(page, name);
+  }
+}
+
+async function signQuote(page: Page): Promise<void> {
+  await openQuote(page, SENT_QUOTE, "Capture signature");
+  await drawSignature(page);
+}
+
+async function approveQuote(page: Page): Promise<void> {
+  await signQuote(page);
+  await pressButton(page, /^Approve \$/);
+  await waitForText(page, "Please hand the phone back");
+}
+
+async function openClient(page: Page, name: string): Promise<void> {
+  await openTab(page, "Clients");
+  await fillField(page, /^Search/, name);
+  await pressText(page, new RegExp(`^${name} `));
+}
+
+export const scenarios: Scenario[] = [
+  { name: "quotes", prepare: openQuoteList },
+  { name: "quotes-empty", account: "empty", prepare: openQuoteList },
+  { name: "quote", prepare: (page) => openQuote(page, SENT_QUOTE) },
+  { name: "quote-menu", prepare: (page) => openQuote(page, SENT_QUOTE, "More actions") },
+  { name: "quote-approved", prepare: (page) => openQuote(page, "Q-00215") },
+  { name: "quote-declined", prepare: (page) => openQuote(page, "Q-00209") },
+  { name: "quote-supplement", prepare: (page) => openQuote(page, "Q-00220") },
+  { name: "quote-fleet", prepare: (page) => openQuote(page, FLEET_QUOTE) },
+  { name: "quote-editor", prepare: (page) => openQuote(page, "Q-00221", "Edit quote") },
+  {
+    name: "quote-fleet-line",
+    prepare: (page) => openQuote(page, FLEET_QUOTE, "Edit quote", "Add part"),
+  },
+  { name: "quote-expired", prepare: (page) => openQuote(page, EXPIRED_QUOTE, "Capture signature") },
+  { name: "quote-extension", prepare: (page) => openQuote(page, EXPIRED_QUOTE, "Extend") },
+  {
+    name: "quote-remote-approval",
+    prepare: (page) => openQuote(page, SENT_QUOTE, "Record approval"),
+  },
+  { name: "quote-signature", prepare: signQuote },
+  { name: "quote-signature-done", prepare: approveQuote },
+  {
+    name: "quote-signed",
+    prepare: async (page) => {
+      await approveQuote(page);
+      await pressButton(page, "Done");
+      await waitForLabel(page, "Signature of Dana Ruiz");
+    },
+  },
+  {
+    name: "quote-client-list",
+    prepare: async (page) => {
+      await openClient(page, "Tom");
+      await pressText(page, "Quotes");
+    },
+  },
+  {
+    name: "quote-declined-work",
+    prepare: async (page) => {
+      await openQuote(page, "Q-00209");
+      await pressButton(page, /Ford F-150/);
+      await waitForText(page, "Declined work");
+    },
+  },
+];

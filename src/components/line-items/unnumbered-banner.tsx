@@ -1,0 +1,35 @@
+import { Banner } from "@/components/shared/banner";
+import type { DocumentKind } from "@/domain/documents";
+import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
+import { useAssignDocumentNumbers } from "@/hooks/quotes/use-document-content";
+
+interface UnnumberedBannerProps {
+  kind: DocumentKind;
+  /** The first sentence, which names the documents that have no number. */
+  summary: string;
+}
+
+/** Explains a missing number, and offers to assign one once numbers are reserved again. */
+export function UnnumberedBanner({ kind, summary }: UnnumberedBannerProps) {
+  const { data: reservedNumbers } = useReservedNumbers(kind);
+  const assignNumbers = useAssignDocumentNumbers();
+
+  if (!reservedNumbers) return null;
+  if (reservedNumbers.remainingCount === 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="tag"
+        message={`${summary} This phone has run out of ${kind} numbers, and gets more when it's back online.`}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="info"
+      icon="tag"
+      message={summary}
+      action={{ label: "Assign now", onPress: () => assignNumbers.mutate(kind) }}
+    />
+  );
+}

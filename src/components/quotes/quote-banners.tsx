@@ -1,0 +1,43 @@
+import { UnnumberedBanner } from "@/components/line-items/unnumbered-banner";
+import { Banner } from "@/components/shared/banner";
+import type { QuoteDetail } from "@/database/repositories/quote-details";
+import type { QuoteStatus } from "@/domain/quotes";
+
+interface QuoteBannersProps {
+  quote: QuoteDetail;
+  status: QuoteStatus;
+  onExtend: () => void;
+}
+
+export function QuoteBanners({ quote, status, onExtend }: QuoteBannersProps) {
+  const invoiceCount = quote.invoiceIds.length;
+
+  return (
+    <>
+      {!quote.data.number && (
+        <UnnumberedBanner kind="quote" summary="This quote needs a number before it can be sent." />
+      )}
+      {status === "expired" && (
+        <Banner
+          tone="danger"
+          icon="event-busy"
+          message="Expired, so it can't be signed."
+          action={{ label: "Extend", onPress: onExtend }}
+        />
+      )}
+      {status === "declined" && quote.data.vehicles.length > 0 && (
+        <Banner
+          tone="neutral"
+          icon="history"
+          message="Declined work stays on the vehicle until you quote it again."
+        />
+      )}
+      {invoiceCount > 1 && (
+        <Banner
+          tone="danger"
+          message={`This quote is on ${invoiceCount} invoices, listed under Details. Keep one and void the rest.`}
+        />
+      )}
+    </>
+  );
+}

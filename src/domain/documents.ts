@@ -1,0 +1,65 @@
+import { formatCount, joinDetails } from "@/utils/text";
+
+import type { DocumentTotals } from "./document-totals";
+import type { DocumentContent, VehicleSnapshot } from "./entities";
+import { buildSearchText } from "./search";
+import { formatOdometer, formatUnitNumber, formatVehicleName } from "./vehicles";
+
+export type DocumentKind = "invoice" | "quote";
+
+/** The stored fields that a quote and an invoice share. */
+export interface DocumentData extends DocumentContent {
+  number?: string;
+  clientId: string;
+  jobId?: string;
+}
+
+/** The fields that both the quote editor and the invoice editor set. */
+export interface DocumentInput extends Pick<
+  DocumentData,
+  "clientId" | "jobId" | "lineItems" | "discountCents" | "taxRate" | "poNumber" | "notes"
+> {
+  vehicleIds: string[];
+}
+
+export type DocumentPricing = DocumentTotals &
+  Pick<DocumentContent, "lineItems" | "discountCents" | "taxRate" | "taxExempt">;
+
+export function toDocumentInput(data: DocumentData): DocumentInput {
+  const { clientId, jobId, lineItems, discountCents, taxRate, poNumber, notes } = data;
+  const vehicleIds = data.vehicles.map(({ vehicleId }) => vehicleId);
+  return { clientId, jobId, vehicleIds, lineItems, discountCents, taxRate, poNumber, notes };
+}
+
+/** "2019 Honda CR-V" or "4 vehicles" */
+export function formatDocumentVehicles(vehicles: readonly VehicleSnapshot[]): string | undefined {
+  if (vehicles.length === 0) return undefined;
+  return vehicles.length === 1
+    ? formatVehicleName(vehicles[0])
+    : formatCount(vehicles.length, "vehicle");
+}
+
+/** "Dana Ruiz · 2019 Honda CR-V · 61,204 mi" */
+export function formatDocumentCaption({ billTo, vehicles }: DocumentContent): string {
+  return joinDetails([
+    billTo?.name,
+    formatDocumentVehicles(vehicles),
+    vehicles.length === 1 && formatOdometer(vehicles[0].odometer ?? 0),
+  ]);
+}
+
+/** The shortest text that distinguishes a vehicle from the others in its fleet. */
+export function formatFleetLabel(vehicle: VehicleSnapshot): string {
+  return formatUnitNumber(vehicle.unitNumber) ?? vehicle.plate ?? formatVehicleName(vehicle);
+}
+
+export function buildDocumentSearchText(data: DocumentData & { title?: string }): string {
+  const { number, title, poNumber, billTo, vehicles } = data;
+  const vehicleTerms = vehicles.flatMap(({ year, make, model, plate }) => [
+    year,
+    make,
+    model,
+    plate,
+  ]);
+  return buildSearchText([number, title, poNumber, billTo?.name, billTo?.company, ...vehicleTerms]);
+}

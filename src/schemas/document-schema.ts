@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+import { calculateSubtotalCents } from "@/domain/document-totals";
+import type { DocumentInput } from "@/domain/documents";
+import type { LineItem } from "@/domain/entities";
+import { formatOptionalMoneyInput } from "@/domain/money";
+
+import { createMoneySchema, createTextSchema, makeOptional, percentSchema } from "./fields";
+
+export const discountSchema = makeOptional(createMoneySchema()).transform((cents) => cents ?? 0);
+
+/** The fields that the quote form and the invoice form share. */
+export const documentSchema = z
+  .object({
+    clientId: z.string().min(1, "Choose a client."),
+    vehicleIds: z.array(z.string()),
+    // Each line has already passed `lineItemSchema`.
+    lineItems: z.array(z.custom<LineItem>()),
+    discountCents: discountSchema,
+    taxRate: percentSchema,
+    poNumber: makeOptional(createTextSchema({ maxLength: 40 })),
+    notes: makeOptional(createTextSchema({ maxLength: 2000 })),
+  })
+  .refine(({ lineItems, discountCents }) => discountCents <= calculateSubtotalCents(lineItems), {
+    path: ["discountCents"],
+    error: "Enter no more than the subtotal.",
+  });
+
+export type DocumentFormValues = z.input<typeof documentSchema>;
+
+export function toDocumentFormValues(input: DocumentInput): DocumentFormValues {
+  return {
+    clientId: input.clientId,
+    vehicleIds: input.vehicleIds,
+    lineItems: input.lineItems,
+    discountCents: formatOptionalMoneyInput(input.discountCents),
+    taxRate: input.taxRate,
+    poNumber: input.poNumber ?? "",
+    notes: input.notes ?? "",
+  };
+}

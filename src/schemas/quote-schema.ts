@@ -1,0 +1,89 @@
+import { z } from "zod";
+
+import { formatFullDate } from "@/domain/date-format";
+import { type LocalDate, toInstant } from "@/domain/dates";
+import {
+  type ApprovalInput,
+  isExpiredOn,
+  type QuoteInput,
+  REMOTE_APPROVAL_METHODS,
+} from "@/domain/quotes";
+import { isSignatureDrawn, type Stroke } from "@/domain/signature";
+
+import { documentSchema, toDocumentFormValues } from "./document-schema";
+import {
+  createMoneySchema,
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  makeOptional,
+  phoneSchema,
+  timeSchema,
+} from "./fields";
+
+export const quoteSchema = documentSchema
+  .safeExtend({
+    title: makeOptional(createTextSchema({ maxLength: 120 })),
+    issuedAt: dateSchema,
+    expiresAt: dateSchema,
+  })
+  .refine(({ issuedAt, expiresAt }) => expiresAt >= issuedAt, {
+    path: ["expiresAt"],
+    error: "Pick the quote date or later.",
+  });
+
+export function toQuoteFormValues(input: QuoteInput): z.input<typeof quoteSchema> {
+  const { title = "", issuedAt, expiresAt } = input;
+  return { ...toDocumentFormValues(input), title, issuedAt, expiresAt };
+}
+
+type ExtensionValues = Pick<QuoteInput, "expiresAt">;
+
+export function createExtensionSchema(
+  today: LocalDate,
+): z.ZodType<ExtensionValues, ExtensionValues> {
+  return z.object({
+    expiresAt: dateSchema.refine((date) => !isExpiredOn(date, today), "Pick today or later."),
+  });
+}
+
+const signerNameSchema = createTextSchema({
+  maxLength: 120,
+  requiredMessage: "Enter the name of the person approving.",
+});
+
+export const signatureSchema = z.object({
+  signerName: signerNameSchema,
+  strokes: z
+    .array(z.custom<Stroke>())
+    .refine(isSignatureDrawn, "Sign in the box under the list first."),
+});
+
+export type SignatureFormValues = z.infer<typeof signatureSchema>;
+
+const remoteApprovalFieldsSchema = z.object({
+  method: z.enum(REMOTE_APPROVAL_METHODS),
+  signerName: signerNameSchema,
+  phone: makeOptional(phoneSchema),
+  email: makeOptional(emailSchema),
+  date: dateSchema,
+  time: timeSchema,
+  amountCents: createMoneySchema({ requiredMessage: "Enter the amount that they approved." }),
+});
+
+export function createRemoteApprovalSchema(
+  expiresAt: LocalDate,
+  today: LocalDate,
+): z.ZodType<ApprovalInput, z.input<typeof remoteApprovalFieldsSchema>> {
+  return remoteApprovalFieldsSchema
+    .refine(({ date }) => date <= today, { path: ["date"], error: "Pick today or earlier." })
+    .refine(({ date }) => !isExpiredOn(expiresAt, date), {
+      path: ["date"],
+      error: `The quote expired after ${formatFullDate(expiresAt)}. Extend it first.`,
+    })
+    .transform(({ phone, email, date, time, ...fields }) => ({
+      ...fields,
+      signerContact: fields.method === "email" ? email : phone,
+      signedAt: toInstant(date, time),
+    }));
+}
