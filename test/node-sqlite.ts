@@ -4,7 +4,10 @@ import type { SqliteConnection, SqliteValue } from "@/adapters/sqlite/sqlite-ada
 
 /** Opens real SQLite under Node. `path` is a file, or ":memory:". */
 export function openNodeSqlite(path: string): SqliteConnection {
-  const database = new BetterSqlite(path);
+  return createSqliteConnection(new BetterSqlite(path));
+}
+
+export function createSqliteConnection(database: BetterSqlite.Database): SqliteConnection {
   return {
     async executeScript(script) {
       database.exec(script);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { cleanupAsync, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { WebSocket } from "ws";
 
 import { App } from "@/app";
 import type { Database } from "@/database/database";
@@ -76,7 +77,7 @@ export async function renderApp({
   const standIns = createStandIns({
     createId: randomUUID,
     openDatabase: databases.openDatabase,
-    server: { baseUrl: backend.url, httpAdapter },
+    server: { baseUrl: backend.url, httpAdapter, Socket: WebSocket },
   });
   if (signedIn) {
     await createSignedInAccount(standIns, accountOptions);

@@ -8,7 +8,7 @@ import type { StandInNetwork } from "./stand-in-network";
 export function createStandInServer(server: ServerAdapter, network: StandInNetwork): ServerAdapter {
   const sendRequest = server.httpAdapter ?? getAdapter(axios.defaults.adapter);
   return {
-    baseUrl: server.baseUrl,
+    ...server,
     async httpAdapter(config) {
       if (!network.isOnline()) {
         throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);

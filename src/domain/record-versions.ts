@@ -1,6 +1,14 @@
-import type { SyncRecord } from "./records";
+import type { EntityName, StoredRecord, SyncRecord } from "./records";
 
 type Version = Pick<SyncRecord, "revision" | "ancestorRevisions" | "updatedAt">;
+
+export function toSyncRecord(
+  entity: EntityName,
+  { syncState, ...version }: StoredRecord,
+): SyncRecord {
+  // TypeScript cannot relate `entity` to the type of `data`.
+  return { entity, ...version } as SyncRecord;
+}
 
 /** Versions of a record are ordered by `(updatedAt, revision)`, on every device and the server. */
 export function isNewerVersion(version: Version, other: Version): boolean {

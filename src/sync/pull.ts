@@ -3,10 +3,10 @@ import type { PullResponse } from "@/api/api-types";
 import { pullRecords } from "@/api/sync-api";
 import type { Database, Transaction } from "@/database/database";
 import { storeVersions } from "@/database/record-storage";
-import { findRecords } from "@/database/records";
+import { saveConflicts } from "@/database/repositories/conflicts";
 import { getSyncCheckpoint, updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
 import { findUnsyncedRecords, requeueAllRecords } from "@/database/repositories/sync-queue";
-import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/record-versions";
+import { isConflicting, isNewerVersion } from "@/domain/record-versions";
 import type { EntityName, SyncRecord } from "@/domain/records";
 import { groupBy, indexById } from "@/utils/collections";
 
@@ -38,13 +38,12 @@ async function mergePulledRecords(
   return overwrittenRecords;
 }
 
-/** A conflict that the server has already delivered is left as it is. */
-async function saveConflicts(tx: Transaction, olderRecords: SyncRecord[]): Promise<void> {
-  const conflicts = olderRecords.map(createConflictRecord);
-  const ids = conflicts.map(({ id }) => id);
-  const existingById = indexById(await findRecords(tx, "syncConflict", ids));
-  const newConflicts = conflicts.filter(({ id }) => !existingById.has(id));
-  await storeVersions(tx, "syncConflict", newConflicts, "pending");
+async function advanceCheckpoint(tx: Transaction, page: PullResponse): Promise<void> {
+  const { cursor, remainingCount } = page;
+  const progress = page.hasMore
+    ? { pulledCount: (await getSyncCheckpoint(tx)).pulledCount + page.records.length }
+    : { pulledCount: 0, lastSyncedAt: tx.getNow().toISOString() };
+  await updateSyncCheckpoint(tx, { cursor, remainingCount, ...progress });
 }
 
 /** A page and its cursor commit together, so a killed app resumes without skipping a record. */
@@ -61,8 +60,7 @@ export function applyPulledPage(database: Database, page: PullResponse): Promise
     if (recordsByEntity.has("numberingSettings")) {
       await discardOutdatedNumberBlocks(tx);
     }
-    const lastSyncedAt = page.hasMore ? undefined : tx.getNow().toISOString();
-    await updateSyncCheckpoint(tx, { cursor: page.cursor, lastSyncedAt });
+    await advanceCheckpoint(tx, page);
   });
 }
 

@@ -37,7 +37,8 @@ async function sendBatch(apiClient: ApiClient, batch: SyncRecord[]): Promise<Rej
       throw error;
     }
     if (batch.length === 1) {
-      return [{ id: batch[0].id, revision: batch[0].revision, error: error.message }];
+      const [{ id, revision }] = batch;
+      return [{ id, revision, error: `The record is too large: ${error.message}` }];
     }
     const middleIndex = Math.floor(batch.length / 2);
     return [

@@ -4,6 +4,11 @@ import { pullChanges } from "./pull";
 import { pushBatch, readPendingBatch } from "./push";
 import type { SyncContext } from "./sync-context";
 
+/** The server accepted a batch and then did not return it, as when it is restored in between. */
+export class UnconfirmedPushError extends Error {
+  override readonly name = "UnconfirmedPushError";
+}
+
 function isSameBatch(batch: SyncRecord[], other: SyncRecord[]): boolean {
   return (
     batch.length === other.length &&
@@ -27,7 +32,9 @@ export async function syncRecords(context: SyncContext): Promise<void> {
     batch = await readPendingBatch(context.database.reader);
     if (batch.length > 0 && isSameBatch(batch, pushedBatch)) {
       // Failing hands the retry to the scheduler's backoff.
-      throw new Error(`The pull confirmed none of the ${batch.length} pushed records`);
+      throw new UnconfirmedPushError(
+        `The pull confirmed none of the ${batch.length} pushed records`,
+      );
     }
   } while (batch.length > 0);
 }

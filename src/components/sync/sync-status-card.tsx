@@ -4,13 +4,12 @@ import { IconTile } from "@/components/shared/icon-tile";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 
-import type { SyncSummary } from "./sync-summary";
+import { PullProgress } from "./pull-progress";
+import { useSyncSummary } from "./use-sync-summary";
 
-interface SyncStatusCardProps {
-  summary: SyncSummary;
-}
+export function SyncStatusCard() {
+  const { icon, tone, title, message } = useSyncSummary();
 
-export function SyncStatusCard({ summary: { icon, tone, title, message } }: SyncStatusCardProps) {
   return (
     <Card tone={tone}>
       <Row gap="md" align="center">
@@ -22,6 +21,7 @@ export function SyncStatusCard({ summary: { icon, tone, title, message } }: Sync
           </Text>
         </Column>
       </Row>
+      <PullProgress />
     </Card>
   );
 }

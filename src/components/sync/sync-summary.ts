@@ -5,14 +5,26 @@ import type { SchedulerState } from "@/sync/sync-scheduler";
 import type { Tone } from "@/theme/colors";
 import { formatCount } from "@/utils/text";
 
-export interface SyncSummary {
+interface SyncCounts extends UnsyncedCounts {
+  /** Unreviewed conflicts. */
+  conflicts: number;
+  /** Media files that the server does not have yet. */
+  uploads: number;
+}
+
+interface StatusText {
   icon: IconName;
   tone: Tone;
   title: string;
   message: string;
 }
 
-function summarizeQueue({ pending, rejected }: UnsyncedCounts): SyncSummary {
+export interface SyncSummary extends StatusText {
+  /** Whether a conflict or a rejected record waits for the owner, whatever the phase. */
+  needsReview: boolean;
+}
+
+function describeCounts({ pending, rejected, conflicts, uploads }: SyncCounts): StatusText {
   if (rejected > 0) {
     return {
       icon: "sync-problem",
@@ -21,11 +33,19 @@ function summarizeQueue({ pending, rejected }: UnsyncedCounts): SyncSummary {
       message: "Everything else syncs as usual. The list below says what to fix.",
     };
   }
-  if (pending > 0) {
+  if (conflicts > 0) {
+    return {
+      icon: "sync-problem",
+      tone: "danger",
+      title: `${formatCount(conflicts, "conflict")} to review`,
+      message: "Nothing is lost. Compare the versions and choose which to keep.",
+    };
+  }
+  if (pending > 0 || uploads > 0) {
     return {
       icon: "cloud-upload",
       tone: "info",
-      title: `${formatCount(pending, "change")} waiting`,
+      title: `${pending > 0 ? formatCount(pending, "change") : formatCount(uploads, "photo")} waiting`,
       message: "Your latest work will be backed up in a moment.",
     };
   }
@@ -37,13 +57,10 @@ function summarizeQueue({ pending, rejected }: UnsyncedCounts): SyncSummary {
   };
 }
 
-export function summarizeSync(
-  { phase, error }: SchedulerState,
-  counts: UnsyncedCounts,
-): SyncSummary {
+function describeStatus({ phase, error }: SchedulerState, counts: SyncCounts): StatusText {
   switch (phase) {
     case "idle":
-      return summarizeQueue(counts);
+      return describeCounts(counts);
     case "syncing":
       return {
         icon: "cloud-sync",
@@ -80,4 +97,8 @@ export function summarizeSync(
         message: "Your work is saved on this phone. Get the update from your app store.",
       };
   }
+}
+
+export function summarizeSync(state: SchedulerState, counts: SyncCounts): SyncSummary {
+  return { ...describeStatus(state, counts), needsReview: counts.rejected + counts.conflicts > 0 };
 }

@@ -1,10 +1,14 @@
 import { and, count, desc, eq, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import type { Reader } from "@/database/database";
+import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
+import { storeVersions } from "@/database/record-storage";
+import { findRecords } from "@/database/records";
 import { conflictResolutions, syncConflicts } from "@/database/schema/conflicts";
+import { createConflictRecord } from "@/domain/record-versions";
 import type { EntityData, SyncRecord } from "@/domain/records";
+import { indexById } from "@/utils/collections";
 
 export type ConflictOutcome = EntityData<"conflictResolution">["outcome"];
 
@@ -59,10 +63,28 @@ export async function findConflict(reader: Reader, id: string): Promise<Conflict
   return conflict;
 }
 
+export async function findUnreviewedConflict(
+  reader: Reader,
+  recordId: string,
+): Promise<Conflict | undefined> {
+  const condition = and(eq(syncConflicts.recordId, recordId), isNull(conflictResolutions.id));
+  const [conflict] = await selectConflicts(reader, condition).limit(1);
+  return conflict;
+}
+
 export async function countConflicts(reader: Reader): Promise<Record<ConflictFilter, number>> {
   const [{ total, reviewed }] = await reader
     .select({ total: count(), reviewed: count(conflictResolutions.id) })
     .from(syncConflicts)
     .leftJoin(conflictResolutions, isResolutionOfConflict);
   return { unreviewed: total - reviewed, reviewed };
+}
+
+/** A conflict that the server has already delivered is left as it is. */
+export async function saveConflicts(tx: Transaction, olderRecords: SyncRecord[]): Promise<void> {
+  const conflicts = olderRecords.map(createConflictRecord);
+  const ids = conflicts.map(({ id }) => id);
+  const existingById = indexById(await findRecords(tx, "syncConflict", ids));
+  const newConflicts = conflicts.filter(({ id }) => !existingById.has(id));
+  await storeVersions(tx, "syncConflict", newConflicts, "pending");
 }

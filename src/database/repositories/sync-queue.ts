@@ -2,12 +2,15 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import { isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
+import type { Page } from "@/database/page";
 import { getRecordColumns } from "@/database/records";
 import { isUnsynced } from "@/database/schema/record-columns";
 import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
+import { toSyncRecord } from "@/domain/record-versions";
 import type { EntityName, SyncRecord, SyncState } from "@/domain/records";
+import { groupBy } from "@/utils/collections";
 
-type UnsyncedState = Exclude<SyncState, "synced">;
+export type UnsyncedState = Exclude<SyncState, "synced">;
 
 export type UnsyncedCounts = Record<UnsyncedState, number>;
 
@@ -23,7 +26,7 @@ function hasState(table: SyncedTable, state: UnsyncedState): SQL {
 }
 
 /** Joins one SELECT per synced table into a single statement. */
-function unionSyncedTables(buildSelect: (table: SyncedTable, entity: string) => SQL): SQL {
+export function unionSyncedTables(buildSelect: (table: SyncedTable, entity: string) => SQL): SQL {
   const selects = Object.entries(syncedTables).map(([entity, table]) => buildSelect(table, entity));
   return sql.join(selects, sql` union all `);
 }
@@ -50,11 +53,7 @@ async function selectQueuedRecords(
     .from(table)
     .where(condition)
     .limit(limit);
-  // TypeScript cannot relate `entity` to the type of its table's `data`.
-  return rows.map(({ syncState, error, ...version }) => ({
-    record: { entity, ...version } as SyncRecord,
-    error,
-  }));
+  return rows.map(({ error, ...row }) => ({ record: toSyncRecord(entity, row), error }));
 }
 
 export async function hasPendingRecords(reader: Reader): Promise<boolean> {
@@ -74,6 +73,27 @@ export async function listQueuedRecords(
     queuedRecords.push(...(await selectQueuedRecords(reader, entity, condition, remainingCount)));
   }
   return queuedRecords;
+}
+
+export async function listOldestQueuedRecords(
+  reader: Reader,
+  state: UnsyncedState,
+  { limit, offset }: Page,
+): Promise<QueuedRecord[]> {
+  const queuedKeys = unionSyncedTables(
+    (table, entity) =>
+      sql`select ${entity}, ${table.id}, ${table.updatedAt} as saved_at from ${table} where ${hasState(table, state)}`,
+  );
+  const keys = await reader.values<[EntityName, string]>(
+    sql`${queuedKeys} order by saved_at limit ${limit} offset ${offset}`,
+  );
+  const queuedRecords: QueuedRecord[] = [];
+  for (const [entity, entityKeys] of groupBy(keys, ([entity]) => entity)) {
+    const ids = entityKeys.map(([, id]) => id);
+    const condition = isOneOf(syncedTables[entity].id, ids);
+    queuedRecords.push(...(await selectQueuedRecords(reader, entity, condition, limit)));
+  }
+  return queuedRecords.sort((a, b) => a.record.updatedAt.localeCompare(b.record.updatedAt));
 }
 
 /** Returns the pending and rejected records among `ids`. */

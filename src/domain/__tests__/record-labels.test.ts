@@ -7,6 +7,6 @@ it("labels a record with its entity and name", () => {
   expect(formatRecordLabel(buildSyncRecord())).toBe("Client: Dana Ruiz");
 });
 
-it("labels a record that has no name with its entity in words", () => {
-  expect(formatRecordLabel(buildSyncConflict(buildSyncRecord()))).toBe("Sync conflict");
+it("labels a conflict with the name of its record", () => {
+  expect(formatRecordLabel(buildSyncConflict(buildSyncRecord()))).toBe("Older version: Dana Ruiz");
 });

@@ -12,7 +12,9 @@ type SetupStatus = "complete" | "required" | "unknown";
 
 async function getSetupStatus(reader: Reader): Promise<SetupStatus> {
   // The checkpoint is read first: a pull that commits between the reads then cannot give "required".
-  const { lastSyncedAt } = await getSyncCheckpoint(reader);
+  const { cursor, lastSyncedAt } = await getSyncCheckpoint(reader);
+  // Part of an account would show wrong figures, such as invoices without their payments.
+  if (cursor && !lastSyncedAt) return "unknown";
   if (isSetupComplete(await getSettings(reader))) return "complete";
   return lastSyncedAt ? "required" : "unknown";
 }

@@ -7,6 +7,7 @@ import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
+import { PullProgress } from "@/components/sync/pull-progress";
 import { useSignOut } from "@/hooks/auth/use-sign-out";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
@@ -37,17 +38,18 @@ export function FirstSyncScreen() {
         <AuthLink prompt={`${email} ·`} label="Sign out" onPress={() => signOut.mutate()} />
       }
     >
-      {failureMessage ? (
-        <Column gap="lg">
+      <Column gap="lg">
+        {failureMessage ? (
           <Banner tone="warning" icon="cloud-off" message={failureMessage} />
-          {phase === "failed" && <Button label="Try again" icon="refresh" onPress={requestSync} />}
-        </Column>
-      ) : (
-        <Row gap="md">
-          <ActivityIndicator color={colors.link} />
-          <Text variant="bodyStrong">Downloading…</Text>
-        </Row>
-      )}
+        ) : (
+          <Row gap="md">
+            <ActivityIndicator color={colors.link} />
+            <Text variant="bodyStrong">Downloading…</Text>
+          </Row>
+        )}
+        <PullProgress />
+        {phase === "failed" && <Button label="Try again" icon="refresh" onPress={requestSync} />}
+      </Column>
     </AuthLayout>
   );
 }

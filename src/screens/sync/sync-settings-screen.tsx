@@ -1,14 +1,18 @@
+import { ConflictsSection } from "@/components/conflicts/conflicts-section";
+import { MediaUploadsSection } from "@/components/media/media-uploads-section";
 import { Button } from "@/components/shared/button";
 import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
+import { ListGroup } from "@/components/shared/list-group";
+import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import { RejectedRecordsSection } from "@/components/sync/rejected-records-section";
+import { QueuedRecordsSection } from "@/components/sync/queued-records-section";
 import { ReservedNumbersSection } from "@/components/sync/reserved-numbers-section";
 import { SyncStatusCard } from "@/components/sync/sync-status-card";
-import { summarizeSync } from "@/components/sync/sync-summary";
 import { formatDateTime } from "@/domain/date-format";
+import { useConflictCounts } from "@/hooks/sync/use-conflicts";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useUnsyncedCountsByState } from "@/hooks/sync/use-unsynced-count";
@@ -20,6 +24,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<"SyncSettings
   const today = useToday();
   const status = useSyncStatus();
   const countsQuery = useUnsyncedCountsByState();
+  const reviewedCount = useConflictCounts().reviewed;
   const requestSync = useRequestSync();
   const { phase, lastSyncedAt } = status;
 
@@ -40,8 +45,11 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<"SyncSettings
     <QueryView query={countsQuery} screenTitle="Sync">
       {(counts) => (
         <Screen title="Sync" footer={footer}>
-          <SyncStatusCard summary={summarizeSync(status, counts)} />
-          <RejectedRecordsSection />
+          <SyncStatusCard />
+          <QueuedRecordsSection state="rejected" />
+          <ConflictsSection />
+          <QueuedRecordsSection state="pending" />
+          <MediaUploadsSection />
           <Section title="This phone">
             <Card>
               <KeyValueRow
@@ -53,6 +61,16 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<"SyncSettings
                 value={counts.pending > 0 ? formatCount(counts.pending, "change") : "Nothing"}
               />
             </Card>
+            {reviewedCount > 0 && (
+              <ListGroup>
+                <ListRow
+                  icon="history"
+                  title="Reviewed conflicts"
+                  subtitle={`${formatCount(reviewedCount, "older version")} kept`}
+                  onPress={() => navigation.navigate("Conflicts", { filter: "reviewed" })}
+                />
+              </ListGroup>
+            )}
           </Section>
           <ReservedNumbersSection />
         </Screen>

@@ -2,7 +2,7 @@ import type { ApiRequest } from "@/api/api-client";
 import { ApiError, ConnectionError } from "@/api/api-error";
 import { MAX_PUSH_RECORD_COUNT, pullRecords, pushRecords } from "@/api/sync-api";
 import { createRecord, getRecord, updateRecord, writeRecords } from "@/database/records";
-import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { getSyncCheckpoint, updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
 import { countUnsyncedRecords, listQueuedRecords } from "@/database/repositories/sync-queue";
 import { clients } from "@/database/schema/clients";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
@@ -186,10 +186,29 @@ describe("pull", () => {
       expect((await getSyncCheckpoint(device.database.reader)).lastSyncedAt).toBeNull();
     });
 
-    it("resumes with the remaining records", async () => {
-      await pullChanges(device);
+    it("records its progress", async () => {
+      expect(await getSyncCheckpoint(device.database.reader)).toMatchObject({
+        pulledCount: 1,
+        remainingCount: 1,
+      });
+    });
 
+    it("resumes from the stored cursor", async () => {
+      const { cursor } = await getSyncCheckpoint(device.database.reader);
+      const sendRequest = jest.fn(device.apiClient.sendRequest);
+
+      await pullChanges(interceptRequests(sendRequest));
+
+      expect(sendRequest.mock.calls).toMatchObject([[{ params: { since: cursor } }]]);
       expect(await device.database.reader.$count(clients)).toBe(2);
     });
+  });
+
+  it("requests a media re-upload when the server refuses the cursor", async () => {
+    await device.database.write((tx) => updateSyncCheckpoint(tx, { cursor: "1:unknown" }));
+
+    await pullChanges(device);
+
+    expect((await getSyncCheckpoint(device.database.reader)).needsMediaReupload).toBe(true);
   });
 });

@@ -1,0 +1,14 @@
+import { usePendingUploadCount } from "@/hooks/media/use-media-uploads";
+import { useConflictCounts } from "@/hooks/sync/use-conflicts";
+import { useSyncStatus } from "@/hooks/sync/use-sync-status";
+import { useUnsyncedCountsByState } from "@/hooks/sync/use-unsynced-count";
+
+import { summarizeSync, type SyncSummary } from "./sync-summary";
+
+export function useSyncSummary(): SyncSummary {
+  const status = useSyncStatus();
+  const { data: recordCounts = { pending: 0, rejected: 0 } } = useUnsyncedCountsByState();
+  const conflicts = useConflictCounts().unreviewed;
+  const uploads = usePendingUploadCount();
+  return summarizeSync(status, { ...recordCounts, conflicts, uploads });
+}
