@@ -47,22 +47,22 @@ function buildVehiclesColumn({ vehicles }: DocumentContent): DetailsColumn | und
   };
 }
 
-/** The client, the vehicle, and `details` followed by the PO number and the exemption's tax ID. */
+/** The client, the vehicle, and `summary` with the PO number and the exemption's tax ID. */
 export function renderParties(
   content: DocumentContent,
   clientTitle: string,
-  details: readonly LabeledValue[],
+  summary: DetailsColumn,
 ): Html {
   const { billTo, poNumber, taxExempt } = content;
   const values = [
-    ...details,
+    ...(summary.values ?? []),
     { label: "PO number", value: poNumber },
     { label: "Client tax ID", value: taxExempt && billTo?.taxId },
   ];
   return renderDetailsGrid([
     billTo && buildClientColumn(clientTitle, billTo),
     buildVehiclesColumn(content),
-    { title: "Details", values },
+    { ...summary, values },
   ]);
 }
 

@@ -30,10 +30,15 @@ export interface InvoiceDocumentData {
   photos: readonly PhotoData[];
 }
 
-function listBalanceRows({ invoice, balance, payments }: InvoiceDocumentData): LabeledValue[] {
-  const { status, creditCents, balanceCents } = balance;
-  if (status === "void")
-    return [{ label: "Void, nothing due", value: formatMoney(0), emphasis: "highlight" }];
+function listDates({ issuedAt, dueAt }: InvoiceData): LabeledValue[] {
+  return [
+    { label: "Invoice date", value: formatFullDate(issuedAt) },
+    { label: "Due", value: dueAt === issuedAt ? "On receipt" : formatFullDate(dueAt) },
+  ];
+}
+
+function listPaymentRows({ invoice, balance, payments }: InvoiceDocumentData): LabeledValue[] {
+  if (balance.status === "void") return [];
   return [
     ...payments.map((payment) => ({
       label: joinDetails([
@@ -42,21 +47,22 @@ function listBalanceRows({ invoice, balance, payments }: InvoiceDocumentData): L
       ]),
       value: formatMoney(-payment.amountCents),
     })),
-    { label: "Credit for refund", value: creditCents > 0 && formatMoney(-creditCents) },
     {
-      label: balanceCents < 0 ? "Overpaid" : "Balance due",
-      value: formatMoney(Math.abs(balanceCents)),
-      emphasis: "highlight",
+      label: "Credit for refund",
+      value: balance.creditCents > 0 && formatMoney(-balance.creditCents),
     },
   ];
 }
 
 export function renderInvoiceDocument(data: InvoiceDocumentData): PrintableDocument {
   const { invoice, balance, approvals, photos } = data;
+  const balanceLabel = balance.balanceCents < 0 ? "Overpaid" : "Balance due";
+  const balanceText = formatMoney(Math.abs(balance.balanceCents));
   const totalRows: LabeledValue[] = [
     ...listSubtotalRows(invoice),
     { label: "Total", value: formatMoney(invoice.totalCents), emphasis: "strong" },
-    ...listBalanceRows(data),
+    ...listPaymentRows(data),
+    { label: balanceLabel, value: balanceText, emphasis: "highlight" },
   ];
   return renderDocument({
     title: "Invoice",
@@ -64,13 +70,11 @@ export function renderInvoiceDocument(data: InvoiceDocumentData): PrintableDocum
     badge: STATUS_BADGES[balance.status],
     business: invoice.business,
     body: [
-      renderParties(invoice, "Bill to", [
-        { label: "Invoice date", value: formatFullDate(invoice.issuedAt) },
-        {
-          label: "Due",
-          value: invoice.dueAt === invoice.issuedAt ? "On receipt" : formatFullDate(invoice.dueAt),
-        },
-      ]),
+      renderParties(invoice, "Bill to", {
+        title: balanceLabel,
+        heading: balanceText,
+        values: listDates(invoice),
+      }),
       renderLineItems(invoice),
       renderTotals(totalRows, [
         renderNotes([{ title: "Notes", text: invoice.notes }]),

@@ -1,4 +1,4 @@
-import { renderCaptionedText } from "@/documents/kit/blocks";
+import { renderCaptionedText, renderMutedText } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { formatVehicleHeading, formatVehicleIdentifiers } from "@/documents/kit/record-details";
 import {
@@ -19,10 +19,10 @@ import {
 } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
 import { formatOdometer } from "@/domain/vehicles";
-import { joinDetails } from "@/utils/text";
 
 const LINE_COLUMNS: TableColumn[] = [
   { heading: "Description" },
+  { heading: "Type", format: "compact" },
   { heading: "Qty", format: "numeric" },
   { heading: "Price", format: "numeric" },
   { heading: "Amount", format: "numeric" },
@@ -46,7 +46,8 @@ function buildLineRow(line: LineItem): TableRow {
     ? `${PART_CONDITION_LABELS[partCondition]} part`
     : LINE_ITEM_KIND_LABELS[kind];
   return [
-    renderCaptionedText(description, joinDetails([kindLabel, partNumber])),
+    renderCaptionedText(description, partNumber && `Part no. ${partNumber}`),
+    renderMutedText(kindLabel),
     formatQuantity(line),
     `${formatMoney(unitPriceCents)}${kind === "labor" ? "/h" : ""}`,
     formatMoney(calculateLineTotalCents(line)),
@@ -59,7 +60,7 @@ function buildVehicleGroup({ vehicle, entries, subtotalCents }: LineGroup): Tabl
     heading,
     caption: vehicle && formatVehicleIdentifiers(vehicle),
     rows: entries.map(({ line }) => buildLineRow(line)),
-    footer: [`Subtotal · ${heading}`, "", "", formatMoney(subtotalCents)],
+    footer: [`Subtotal · ${heading}`, "", "", "", formatMoney(subtotalCents)],
   };
 }
 

@@ -40,13 +40,11 @@ function renderApprovalArea({ quote, approval }: QuoteDocumentData): HtmlValue {
 
 export function renderQuoteDocument(data: QuoteDocumentData): PrintableDocument {
   const { quote, parentNumber, photos } = data;
+  const totalLabel = quote.parentQuoteId ? "Additional total" : "Quote total";
+  const totalText = formatMoney(quote.totalCents);
   const totalRows: LabeledValue[] = [
     ...listSubtotalRows(quote),
-    {
-      label: quote.parentQuoteId ? "Additional total" : "Quote total",
-      value: formatMoney(quote.totalCents),
-      emphasis: "highlight",
-    },
+    { label: totalLabel, value: totalText, emphasis: "highlight" },
   ];
   return renderDocument({
     title: "Quote",
@@ -54,11 +52,15 @@ export function renderQuoteDocument(data: QuoteDocumentData): PrintableDocument 
     badge: getStatusBadge(data),
     business: quote.business,
     body: [
-      renderParties(quote, "Prepared for", [
-        { label: "Quote date", value: quote.issuedAt && formatFullDate(quote.issuedAt) },
-        { label: "Valid until", value: formatFullDate(quote.expiresAt) },
-        { label: "Adds to quote", value: parentNumber },
-      ]),
+      renderParties(quote, "Prepared for", {
+        title: totalLabel,
+        heading: totalText,
+        values: [
+          { label: "Quote date", value: quote.issuedAt && formatFullDate(quote.issuedAt) },
+          { label: "Valid until", value: formatFullDate(quote.expiresAt) },
+          { label: "Adds to quote", value: parentNumber },
+        ],
+      }),
       renderLineItems(quote, quote.title),
       renderTotals(totalRows, [
         renderNotes([{ title: "Notes", text: quote.notes }]),

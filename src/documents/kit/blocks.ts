@@ -50,6 +50,10 @@ export function renderLines(lines: readonly OptionalText[]): Html {
   return html`${lines.map((line) => line && html`<p>${line}</p>`)}`;
 }
 
+export function renderMutedText(text: string): Html {
+  return html`<span class="muted">${text}</span>`;
+}
+
 /** Text above a smaller, muted caption, typically for a table cell. */
 export function renderCaptionedText(text: string, caption: OptionalText): Html {
   return html`${renderLines([text])}${caption && html`<small>${caption}</small>`}`;

@@ -29,7 +29,7 @@ body {
   font: 12.5px/1.42 ${FONT_FAMILY}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere;
 }
 @media screen { body { margin: 48px auto; } }
-section { margin-top: 20px; break-inside: avoid; }
+section { margin-top: 24px; break-inside: avoid; }
 p, dd { white-space: pre-line; }
 h2, thead th {
   color: ${colors.muted}; font-size: 10px; font-weight: 700; letter-spacing: 0.07em;
@@ -60,6 +60,7 @@ ${TONE_RULES}
 .columns { display: flex; gap: 28px; }
 .columns > * { flex: 1; min-width: 0; }
 .details strong { display: block; font-size: 14px; }
+.details dt { flex: none; max-width: 60%; }
 .details p, .notes p { color: ${colors.label}; }
 .notes p { font-size: 11px; }
 .pair { display: flex; justify-content: space-between; gap: 14px; }
@@ -70,23 +71,22 @@ ${TONE_RULES}
 .table-section h2 { color: ${colors.text}; font-size: 14px; letter-spacing: 0; text-transform: none; }
 table { width: 100%; border-spacing: 0; }
 tr { break-inside: avoid; }
-th, td { padding: 7px 10px; text-align: left; vertical-align: top; }
+th, td { padding: 6px 10px; text-align: left; vertical-align: top; }
 td { border-bottom: 1px solid ${colors.border}; }
-thead th { background: ${colors.header}; color: ${colors.onPrimary}; white-space: nowrap; }
-thead th:first-child { border-radius: 4px 0 0 4px; }
-thead th:last-child { border-radius: 0 4px 4px 0; }
+thead th { border-bottom: 1.5px solid ${colors.header}; color: ${colors.text}; white-space: nowrap; }
 .numeric, .compact { width: 1%; white-space: nowrap; }
 .numeric { padding-left: 20px; text-align: right; }
 .group-heading { break-after: avoid; }
 .group-heading th { border-top: 8px solid ${colors.background}; background: ${colors.fill}; }
 .group-footer { break-before: avoid; font-weight: 700; }
 .group-footer td { border-bottom: 0; }
-.empty { color: ${colors.muted}; }
+.muted { color: ${colors.muted}; }
 
-.summary { display: flex; align-items: flex-start; gap: 36px; margin-top: 14px; }
+.summary { display: flex; align-items: flex-start; gap: 28px; margin-top: 14px; }
+.summary + .notes { padding-top: 16px; border-top: 1px solid ${colors.border}; }
 .summary aside { flex: 1; min-width: 0; }
 .summary aside > :first-child { margin-top: 5px; }
-.totals { flex: none; width: 310px; }
+.totals { flex: none; width: calc(50% - 14px); }
 .totals .pair { align-items: baseline; padding: 2.5px 10px; }
 .totals dt { overflow-wrap: anywhere; }
 .totals dd { flex: none; }
@@ -98,7 +98,7 @@ thead th:last-child { border-radius: 0 4px 4px 0; }
 
 .photos { display: flex; gap: 16px; }
 .photos figure { width: calc(50% - 8px); }
-.photo-frame { height: 230px; border-radius: 6px; background: ${colors.fill}; overflow: hidden; }
+.photo-frame { height: 253px; border-radius: 6px; background: ${colors.fill}; overflow: hidden; }
 .photo-frame img { width: 100%; height: 100%; object-fit: contain; }
 figcaption { margin-top: 5px; color: ${colors.label}; font-size: 11px; }
 

@@ -65,7 +65,7 @@ export function renderTable({ title, columns, groups, emptyText }: Table): Html 
           isEmpty &&
           emptyText &&
           html`<tr>
-            <td class="empty" colspan="${columns.length}">${emptyText}</td>
+            <td class="muted" colspan="${columns.length}">${emptyText}</td>
           </tr>`
         }
       </tbody>

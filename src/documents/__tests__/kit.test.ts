@@ -1,0 +1,82 @@
+import { getDocumentText } from "@test/document-text";
+
+import { renderNotes, renderPhotos } from "../kit/blocks";
+import { html } from "../kit/html";
+import { embedImages, renderMediaImage } from "../kit/images";
+import { renderDocument } from "../kit/layout";
+import { renderTable } from "../kit/table";
+
+function renderPage(overrides) {
+  return renderDocument({ title: "Invoice", business: { name: "Ortega" }, body: [], ...overrides });
+}
+
+describe("html", () => {
+  it("escapes interpolated text", () => {
+    expect(html`<p>${'Pads <worn> & 17" rotors'}</p>`.markup).toBe(
+      "<p>Pads &lt;worn&gt; &amp; 17&quot; rotors</p>",
+    );
+  });
+
+  it("escapes nested templates only once", () => {
+    expect(html`<p>${[html`<b>${"A & B"}</b>`]}</p>`.markup).toBe("<p><b>A &amp; B</b></p>");
+  });
+
+  it("omits absent values but keeps zero", () => {
+    expect(html`${false}${null}${undefined}${0}`.markup).toBe("0");
+  });
+});
+
+describe("renderDocument", () => {
+  it.each([
+    ["INV-01043", "Invoice INV-01043.pdf"],
+    ["27/#00001", "Invoice 27-00001.pdf"],
+  ])("derives a safe file name from the reference %s", (reference, expected) => {
+    expect(renderPage({ reference }).fileName).toBe(expected);
+  });
+
+  it("keeps a business name from ending the stylesheet", () => {
+    const { markup } = renderPage({ business: { name: '"</style><script>' } });
+
+    expect(markup.match(/<\/style>|<script>/g)).toEqual(["</style>"]);
+  });
+
+  it("omits the title of a blank note", () => {
+    const body = renderNotes([
+      { title: "Terms", text: undefined },
+      { title: "Warranty", text: "12 months" },
+    ]);
+
+    expect(getDocumentText(renderPage({ body }))).toContain("Invoice Warranty 12 months");
+  });
+
+  it("explains an empty table", () => {
+    const body = renderTable({ columns: [{ heading: "Date" }], groups: [], emptyText: "No trips" });
+
+    expect(getDocumentText(renderPage({ body }))).toContain("Date No trips");
+  });
+});
+
+describe("embedImages", () => {
+  const { markup } = renderPage({
+    business: { name: "Ortega", logoRemoteId: "logo" },
+    body: renderPhotos("Photos", [{ mediaId: "rotor" }]),
+  });
+
+  it("inlines the logo and the photos", async () => {
+    const result = await embedImages(markup, async (mediaId) => `data:${mediaId}`);
+
+    expect(result.markup.match(/src="[^"]*"/g)).toEqual(['src="data:logo"', 'src="data:rotor"']);
+  });
+
+  it("omits and counts the images that it cannot read", async () => {
+    const result = await embedImages(markup, async () => undefined);
+
+    expect(result).toEqual({ markup: expect.not.stringContaining("<img"), missingImageCount: 2 });
+  });
+
+  it("ignores an image reference that a user typed", async () => {
+    const typedMarkup = html`${renderMediaImage("receipt").markup}`.markup;
+
+    expect((await embedImages(typedMarkup, async () => "data:receipt")).markup).toBe(typedMarkup);
+  });
+});
