@@ -6,7 +6,7 @@ import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoPhotos } from "./photos";
-import { buildDemoQuotes } from "./quotes";
+import { buildDemoQuotes, DEMO_NEXT_QUOTE_NUMBER } from "./quotes";
 import { buildDemoSettings } from "./settings";
 import { buildDemoBlueprints } from "./templates";
 import { buildDemoVehicles } from "./vehicles";
@@ -25,6 +25,9 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoBlueprints(),
       ...buildDemoQuotes(),
     ],
-    nextNumbers: [{ kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER }],
+    nextNumbers: [
+      { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
+      { kind: "quote", nextNumber: DEMO_NEXT_QUOTE_NUMBER },
+    ],
   };
 }

@@ -4,8 +4,7 @@ import { expenseProjections } from "./expense-projections";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import { nameProjections } from "./name-projections";
 import type { Projection } from "./projection";
-import { quoteProjection } from "./quote-projections";
-import { invoicedQuoteProjection } from "./quote-projections";
+import { quoteProjection, invoicedQuoteProjection } from "./quote-projections";
 import { searchProjections } from "./search-projections";
 import { stockProjection } from "./stock-projection";
 
