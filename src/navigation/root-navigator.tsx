@@ -3,6 +3,7 @@ import { SetupGate } from "@/screens/setup/setup-gate";
 import { useSession } from "@/session/session-provider";
 
 import { BackgroundServices } from "./background-services";
+import { accountRoutes } from "./routes/account-routes";
 import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
@@ -50,6 +51,7 @@ export function RootNavigator() {
         {inventoryRoutes}
         {templateRoutes}
         {quoteRoutes}
+        {accountRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

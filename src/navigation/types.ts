@@ -7,6 +7,7 @@ import type {
 
 import type { JobStatusFilter } from "@/domain/jobs";
 
+import type { AccountParamList } from "./routes/account-routes";
 import type { AuthParamList } from "./routes/auth-routes";
 import type { BillingParamList, BillingTabParams } from "./routes/billing-routes";
 import type { ClientParamList } from "./routes/client-routes";
@@ -43,7 +44,8 @@ export type RootStackParamList = {
   ExpenseParamList &
   InventoryParamList &
   TemplateParamList &
-  QuoteParamList;
+  QuoteParamList &
+  AccountParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
