@@ -17,17 +17,23 @@ import { createStandInServer } from "./stand-in-server";
 import { createStandInShare } from "./stand-in-share";
 
 /** The adapters whose implementation differs between the preview and Jest. */
-type RuntimeAdapters = Pick<Adapters, "createId" | "openDatabase" | "server">;
+type RuntimeAdapters = Pick<Adapters, "createId" | "deleteDatabase" | "openDatabase" | "server">;
 
 export type StandIns = ReturnType<typeof createStandIns>;
 
 // The return type is inferred so that it includes each stand-in's controls.
-export function createStandIns({ createId, openDatabase, server }: RuntimeAdapters) {
+export function createStandIns({
+  createId,
+  deleteDatabase,
+  openDatabase,
+  server,
+}: RuntimeAdapters) {
   const network = createStandInNetwork();
   return {
     contacts: createStandInContacts(),
     createId,
     DatePicker: StandInDatePicker,
+    deleteDatabase,
     deviceName: "Preview phone",
     haptics: createStandInHaptics(),
     linking: createStandInLinking(),

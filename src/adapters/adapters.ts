@@ -24,6 +24,8 @@ export interface Adapters {
   /** Returns a random UUID. */
   createId: () => string;
   DatePicker: DatePickerAdapter;
+  /** Removes the account's database file, which must be closed. */
+  deleteDatabase: (accountId: string) => Promise<void>;
   /** Identifies this device in the account's session list. */
   deviceName: string;
   haptics: HapticsAdapter;

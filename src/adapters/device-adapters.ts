@@ -17,13 +17,14 @@ import { devicePrint } from "./print/device-print";
 import { deviceSecureStore } from "./secure-store/device-secure-store";
 import { createDeviceServer } from "./server/device-server";
 import { deviceShare } from "./share/device-share";
-import { openDeviceDatabase } from "./sqlite/device-sqlite";
+import { deleteDeviceDatabase, openDeviceDatabase } from "./sqlite/device-sqlite";
 
 export function createDeviceAdapters(): Adapters {
   return {
     contacts: deviceContacts,
     createId: randomUUID,
     DatePicker: DeviceDatePicker,
+    deleteDatabase: deleteDeviceDatabase,
     deviceName: Constants.deviceName ?? "Phone",
     haptics: deviceHaptics,
     linking: deviceLinking,
