@@ -5,6 +5,7 @@ import { buildDemoExpenses } from "./expenses";
 import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobs } from "./jobs";
+import { buildDemoMessages } from "./messages";
 import { buildDemoPhotos } from "./photos";
 import { buildDemoQuotes, DEMO_NEXT_QUOTE_NUMBER } from "./quotes";
 import { buildDemoSettings } from "./settings";
@@ -24,6 +25,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoInventory(),
       ...buildDemoBlueprints(),
       ...buildDemoQuotes(),
+      ...buildDemoMessages(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
