@@ -10,6 +10,7 @@ import { splitIntoChunks } from "@/utils/collections";
 
 import type { DemoRecord } from "./demo-record";
 import { buildDemoVersions } from "./demo-versions";
+import { uploadDemoMedia } from "./media";
 
 export const DEMO_CREDENTIALS = { email: "demo@jackstand.example", password: "torque-wrench" };
 
@@ -61,6 +62,7 @@ export async function seedAccount(
   const client = createAuthenticatedClient(anonymousClient, createMemoryTokenStorage(tokens));
 
   await raiseCounters(client, nextNumbers);
+  await uploadDemoMedia(client, records);
   const versions = buildDemoVersions(records, await pullAllRecords(client), new Date());
   for (const batch of splitIntoChunks(versions, MAX_PUSH_RECORD_COUNT)) {
     const [rejection] = (await pushRecords(client, batch)).rejectedRecords;
