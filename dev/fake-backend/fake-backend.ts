@@ -23,6 +23,7 @@ export interface FakeBackend {
   url: string;
   /** A change takes effect with the next request. */
   switches: Switches;
+  state: BackendState;
   /** Oldest first. */
   sentMail: ReceivedMail[];
   close(): Promise<void>;
@@ -63,6 +64,7 @@ export async function startFakeBackend(port = 0): Promise<FakeBackend> {
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
     switches,
+    state,
     sentMail: state.sentMail,
     async close() {
       dropSockets();

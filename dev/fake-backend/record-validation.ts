@@ -6,6 +6,7 @@ import { z } from "zod";
 import type { SyncRecord } from "@/domain/records";
 
 const OPENAPI_PATH = path.join(__dirname, "../../server/openapi.json");
+const MAX_RECORD_BYTES = 1024 * 1024;
 
 /** Built from the server's OpenAPI file, so a new entity or field needs no change here. */
 function loadRecordSchema(): z.ZodType<SyncRecord> {
@@ -22,10 +23,17 @@ function containsNullCharacter(value: unknown): boolean {
     : Object.values(value ?? {}).some(containsNullCharacter);
 }
 
-const recordSchema = loadRecordSchema().refine(
-  (record) => !containsNullCharacter(record),
-  "data must not contain the character U+0000",
-);
+/** A conflict is measured by the version that it holds. */
+function countRecordBytes(record: SyncRecord): number {
+  return Buffer.byteLength(JSON.stringify(record.entity === "syncConflict" ? record.data : record));
+}
+
+const recordSchema = loadRecordSchema()
+  .refine((record) => !containsNullCharacter(record), "data must not contain the character U+0000")
+  .refine(
+    (record) => countRecordBytes(record) <= MAX_RECORD_BYTES,
+    `record must have at most ${MAX_RECORD_BYTES} bytes`,
+  );
 
 export function parseRecord(candidate: unknown): z.ZodSafeParseResult<SyncRecord> {
   return recordSchema.safeParse(candidate);

@@ -102,5 +102,6 @@ function readPage(account: Account, afterSequence: number, limit: number): PullR
     records: entries.map(({ record }) => record),
     cursor: `${entries.at(-1)?.sequence ?? afterSequence}:${account.writeTokens.at(-1)}`,
     hasMore: remaining.length > limit,
+    remainingCount: remaining.length - entries.length,
   };
 }

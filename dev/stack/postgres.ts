@@ -10,17 +10,12 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-/** Runs `statement` in the maintenance database of the server that `databaseUrl` points to. */
-async function runMaintenanceQuery(
-  databaseUrl: string,
-  statement: string,
-  parameters: string[] = [],
-): Promise<unknown[]> {
-  const url = new URL(replaceDatabaseName(databaseUrl, "postgres"));
+export async function connectToDatabase(databaseUrl: string): Promise<Client> {
+  const url = new URL(databaseUrl);
   // Matches SQLx's default user. pg's own default, $USER, is not set in every shell.
   url.username ||= process.env.PGUSER ?? userInfo().username;
 
@@ -31,6 +26,16 @@ async function runMaintenanceQuery(
       `Cannot connect to PostgreSQL at ${url.host} (${reason}). Start it, or set DATABASE_URL.`,
     );
   });
+  return client;
+}
+
+/** Runs `statement` in the maintenance database of the server that `databaseUrl` points to. */
+async function runMaintenanceQuery(
+  databaseUrl: string,
+  statement: string,
+  parameters: string[] = [],
+): Promise<unknown[]> {
+  const client = await connectToDatabase(replaceDatabaseName(databaseUrl, "postgres"));
   try {
     return (await client.query(statement, parameters)).rows;
   } finally {

@@ -1,13 +1,16 @@
 import { once } from "node:events";
+import { cp, rm } from "node:fs/promises";
 import { type AddressInfo, createServer } from "node:net";
 import { setTimeout } from "node:timers/promises";
 
 import { concurrently } from "concurrently";
 
+import { type ReceivedMail, startMailCatcher } from "./mail-catcher";
 import {
   createDatabaseIfMissing,
   DATABASE_URL,
   dropDatabase,
+  getDatabaseName,
   replaceDatabaseName,
 } from "./postgres";
 
@@ -69,12 +72,23 @@ async function checkPortIsFree(port: number, variableName: string): Promise<void
   });
 }
 
+function getMediaDirectory(databaseUrl: string): string {
+  return `dev/media/${getDatabaseName(databaseUrl)}`;
+}
+
+function printMail({ recipient, subject, text }: ReceivedMail): void {
+  console.log(`[mail] To: ${recipient}\n[mail] Subject: ${subject}\n\n${text}`);
+}
+
 /** Resolves once both processes answer. When either exits, the other is stopped. */
 export async function startStack(databaseUrl: string, ports: StackPorts): Promise<Stack> {
   await createDatabaseIfMissing(databaseUrl);
   const urls = getStackUrls(ports);
   await checkPortIsFree(ports.serverPort, "SERVER_PORT");
   await checkPortIsFree(ports.previewPort, "PREVIEW_PORT");
+  // The preview loads Skia's WebAssembly build from Metro's public directory.
+  await cp("node_modules/canvaskit-wasm/bin/full", "dev/public/canvaskit", { recursive: true });
+  const mailCatcher = await startMailCatcher(printMail);
 
   console.log("Compiling the server. The first build takes a few minutes.");
   const { commands, result } = concurrently(
@@ -83,10 +97,14 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
         name: "server",
         command: "cargo run --manifest-path server/Cargo.toml --bin jackstand-server",
         env: {
+          ...mailCatcher.serverVariables,
           ALLOWED_ORIGINS: `${urls.previewUrl},http://127.0.0.1:${ports.previewPort}`,
           BIND_ADDRESS: new URL(urls.serverUrl).host,
           DATABASE_URL: databaseUrl,
           JWT_SECRET: DEVELOPMENT_JWT_SECRET,
+          LOG_FORMAT: "text",
+          MEDIA_DIRECTORY: getMediaDirectory(databaseUrl),
+          RUST_LOG: process.env.RUST_LOG ?? "warn,jackstand_server=info",
         },
       },
       {
@@ -99,8 +117,9 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
   );
 
   let hasExited = false;
-  const exit = Promise.allSettled([result]).then(() => {
+  const exit = Promise.allSettled([result]).then(async () => {
     hasExited = true;
+    await mailCatcher.close();
   });
 
   while (!(await isStackRunning(urls))) {
@@ -132,6 +151,7 @@ export async function startTemporaryStack(): Promise<Stack> {
     async stop() {
       await stack.stop();
       await dropDatabase(databaseUrl);
+      await rm(getMediaDirectory(databaseUrl), { recursive: true });
     },
   };
 }

@@ -3,12 +3,20 @@
 use std::collections::HashMap;
 use std::fmt::Display;
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
+use std::num::NonZeroU32;
+use std::path::PathBuf;
 use std::str::FromStr;
 
 use crate::auth::JwtSecret;
+use crate::http::client_address::TrustedProxies;
 use crate::http::cors::AllowedOrigins;
+use crate::logging::LogFormat;
+use crate::mail::MailConfig;
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 3000);
+const DEFAULT_MEDIA_DIRECTORY: &str = "media";
+/// Mobile carriers put many phones behind one IP address.
+const DEFAULT_AUTH_REQUESTS_PER_ADDRESS: NonZeroU32 = NonZeroU32::new(1000).unwrap();
 
 /// Holds secrets, so it does not implement `Debug`.
 pub struct Config {
@@ -16,6 +24,12 @@ pub struct Config {
     pub jwt_secret: JwtSecret,
     pub bind_address: SocketAddr,
     pub allowed_origins: AllowedOrigins,
+    pub trusted_proxies: TrustedProxies,
+    /// Registration, login and reset requests per client address in 15 minutes.
+    pub auth_requests_per_address: NonZeroU32,
+    pub media_directory: PathBuf,
+    pub mail: Option<MailConfig>,
+    pub log_format: LogFormat,
 }
 
 #[derive(Debug, thiserror::Error)]
@@ -40,8 +54,29 @@ impl Config {
             allowed_origins: environment
                 .parse_optional("ALLOWED_ORIGINS")?
                 .unwrap_or_default(),
+            trusted_proxies: environment
+                .parse_optional("TRUSTED_PROXIES")?
+                .unwrap_or_default(),
+            auth_requests_per_address: environment
+                .parse_optional("AUTH_REQUESTS_PER_ADDRESS")?
+                .unwrap_or(DEFAULT_AUTH_REQUESTS_PER_ADDRESS),
+            media_directory: environment
+                .parse_optional("MEDIA_DIRECTORY")?
+                .unwrap_or_else(|| DEFAULT_MEDIA_DIRECTORY.into()),
+            mail: parse_mail_config(&environment)?,
+            log_format: environment
+                .parse_optional("LOG_FORMAT")?
+                .unwrap_or_default(),
         })
     }
+}
+
+fn parse_mail_config(environment: &Environment) -> Result<Option<MailConfig>, ConfigError> {
+    let Some(smtp_url) = environment.parse_optional("SMTP_URL")? else {
+        return Ok(None);
+    };
+    let sender = environment.parse_required("MAIL_FROM")?;
+    Ok(Some(MailConfig { smtp_url, sender }))
 }
 
 struct Environment(HashMap<String, String>);

@@ -1,7 +1,9 @@
 //! The error type of every route, sent as `{ "code", "message" }`.
 
 use axum::Json;
-use axum::extract::rejection::{JsonRejection, QueryRejection};
+use axum::extract::multipart::MultipartError;
+use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
+use axum::http::header::RETRY_AFTER;
 use axum::http::{Method, StatusCode};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
@@ -17,6 +19,8 @@ pub enum ApiError {
     InvalidEmail,
     #[error("password must have at least {min_length} characters")]
     InvalidPassword { min_length: usize },
+    #[error("code is incorrect, expired or used")]
+    InvalidResetCode,
     #[error("email or password is incorrect")]
     InvalidCredentials,
     #[error("token is missing, invalid, expired or revoked")]
@@ -25,6 +29,8 @@ pub enum ApiError {
     NotFound(String),
     #[error("route does not accept method {0}")]
     MethodNotAllowed(Method),
+    #[error("request timed out")]
+    RequestTimeout(#[from] tokio::time::error::Elapsed),
     #[error("an account with this email already exists")]
     EmailTaken,
     #[error("cursor is unknown to this server; pull again without since")]
@@ -33,6 +39,8 @@ pub enum ApiError {
     NumberReserved { last_reserved_number: i64 },
     #[error("{0}")]
     PayloadTooLarge(String),
+    #[error("file must be a JPEG or PNG image")]
+    UnsupportedMediaType,
     #[error(
         "X-Schema-Version {client_version} is lower than the server's version {server_version}"
     )]
@@ -40,10 +48,14 @@ pub enum ApiError {
         client_version: u32,
         server_version: u32,
     },
+    #[error("rate limit exceeded; retry after {retry_after_seconds} seconds")]
+    RateLimited { retry_after_seconds: i64 },
     #[error("internal server error")]
     Internal(#[from] anyhow::Error),
     #[error("database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),
+    #[error("mail is unavailable because SMTP_URL is not set")]
+    MailUnavailable,
 }
 
 /// Identifies the kind of error. Clients branch on this value, never on `message`.
@@ -53,15 +65,19 @@ pub enum ErrorCode {
     InvalidRequest,
     InvalidEmail,
     InvalidPassword,
+    InvalidResetCode,
     InvalidCredentials,
     Unauthorized,
     NotFound,
     MethodNotAllowed,
+    RequestTimeout,
     EmailTaken,
     CursorInvalid,
     NumberReserved,
     PayloadTooLarge,
+    UnsupportedMediaType,
     UpgradeRequired,
+    RateLimited,
     InternalError,
     ServiceUnavailable,
 }
@@ -74,26 +90,40 @@ pub struct ErrorBody {
 }
 
 impl ApiError {
+    fn from_body_rejection(status: StatusCode, message: String) -> Self {
+        match status {
+            StatusCode::PAYLOAD_TOO_LARGE => Self::PayloadTooLarge(message),
+            _ => Self::InvalidRequest(message),
+        }
+    }
+
     fn get_status_and_code(&self) -> (StatusCode, ErrorCode) {
         match self {
             Self::InvalidRequest(_) => (StatusCode::BAD_REQUEST, ErrorCode::InvalidRequest),
             Self::InvalidEmail => (StatusCode::BAD_REQUEST, ErrorCode::InvalidEmail),
             Self::InvalidPassword { .. } => (StatusCode::BAD_REQUEST, ErrorCode::InvalidPassword),
+            Self::InvalidResetCode => (StatusCode::BAD_REQUEST, ErrorCode::InvalidResetCode),
             Self::InvalidCredentials => (StatusCode::UNAUTHORIZED, ErrorCode::InvalidCredentials),
             Self::Unauthorized => (StatusCode::UNAUTHORIZED, ErrorCode::Unauthorized),
             Self::NotFound(_) => (StatusCode::NOT_FOUND, ErrorCode::NotFound),
             Self::MethodNotAllowed(_) => {
                 (StatusCode::METHOD_NOT_ALLOWED, ErrorCode::MethodNotAllowed)
             }
+            Self::RequestTimeout(_) => (StatusCode::REQUEST_TIMEOUT, ErrorCode::RequestTimeout),
             Self::EmailTaken => (StatusCode::CONFLICT, ErrorCode::EmailTaken),
             Self::CursorInvalid => (StatusCode::CONFLICT, ErrorCode::CursorInvalid),
             Self::NumberReserved { .. } => (StatusCode::CONFLICT, ErrorCode::NumberReserved),
             Self::PayloadTooLarge(_) => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::PayloadTooLarge),
+            Self::UnsupportedMediaType => (
+                StatusCode::UNSUPPORTED_MEDIA_TYPE,
+                ErrorCode::UnsupportedMediaType,
+            ),
             Self::UpgradeRequired { .. } => {
                 (StatusCode::UPGRADE_REQUIRED, ErrorCode::UpgradeRequired)
             }
+            Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
             Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, ErrorCode::InternalError),
-            Self::DatabaseUnavailable(_) => (
+            Self::DatabaseUnavailable(_) | Self::MailUnavailable => (
                 StatusCode::SERVICE_UNAVAILABLE,
                 ErrorCode::ServiceUnavailable,
             ),
@@ -105,11 +135,17 @@ impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         let (status, code) = self.get_status_and_code();
         let message = self.to_string();
+        let retry_header = match self {
+            Self::RateLimited {
+                retry_after_seconds,
+            } => Some([(RETRY_AFTER, retry_after_seconds)]),
+            _ => None,
+        };
         if status.is_server_error() {
             // The chain of causes goes to the log only; the response carries the summary.
             tracing::error!("{:#}", anyhow::Error::new(self));
         }
-        (status, Json(ErrorBody { code, message })).into_response()
+        (status, retry_header, Json(ErrorBody { code, message })).into_response()
     }
 }
 
@@ -126,15 +162,30 @@ impl From<sqlx::Error> for ApiError {
 
 impl From<JsonRejection> for ApiError {
     fn from(rejection: JsonRejection) -> Self {
-        match rejection.status() {
-            StatusCode::PAYLOAD_TOO_LARGE => Self::PayloadTooLarge(rejection.body_text()),
-            _ => Self::InvalidRequest(rejection.body_text()),
-        }
+        Self::from_body_rejection(rejection.status(), rejection.body_text())
     }
 }
 
 impl From<QueryRejection> for ApiError {
     fn from(rejection: QueryRejection) -> Self {
         Self::InvalidRequest(rejection.body_text())
+    }
+}
+
+impl From<PathRejection> for ApiError {
+    fn from(rejection: PathRejection) -> Self {
+        Self::InvalidRequest(rejection.body_text())
+    }
+}
+
+impl From<MultipartError> for ApiError {
+    fn from(error: MultipartError) -> Self {
+        Self::from_body_rejection(error.status(), error.body_text())
+    }
+}
+
+impl From<std::io::Error> for ApiError {
+    fn from(error: std::io::Error) -> Self {
+        Self::Internal(error.into())
     }
 }

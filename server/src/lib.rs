@@ -1,13 +1,21 @@
-//! The Jackstand server: accounts, sync and document numbers for the phone app.
+//! The Jackstand server: accounts, sync, media and document numbers for the phone app.
 
 pub mod auth;
 pub mod config;
 pub mod database;
 pub mod entities;
 pub mod error;
+pub mod events;
 pub mod health;
 pub mod http;
+pub mod logging;
+pub mod mail;
+pub mod media;
 pub mod numbers;
+pub mod pruning;
+pub mod rate_limit;
+pub mod restore;
 pub mod router;
+pub mod server;
 pub mod state;
 pub mod sync;

@@ -1,9 +1,12 @@
 import { startFakeBackend } from "@dev/fake-backend/fake-backend";
+import type { ReceivedMail } from "@dev/stack/mail-catcher";
 
 import { type RunningBackend, startRealServer } from "./real-server";
 
 /** Defines the same tests against the fake backend and the real server, so the two cannot drift. */
-export function describeBackends(defineTests: (getUrl: () => string) => void): void {
+export function describeBackends(
+  defineTests: (getUrl: () => string, getSentMail: () => ReceivedMail[]) => void,
+): void {
   describe.each([
     ["fake backend", startFakeBackend],
     ["real server", startRealServer],
@@ -14,6 +17,9 @@ export function describeBackends(defineTests: (getUrl: () => string) => void): v
     });
     afterAll(() => backend.close());
 
-    defineTests(() => backend.url);
+    defineTests(
+      () => backend.url,
+      () => backend.sentMail,
+    );
   });
 }

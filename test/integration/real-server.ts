@@ -2,10 +2,13 @@ import { spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 
+import { type ReceivedMail, startMailCatcher } from "@dev/stack/mail-catcher";
 import { DATABASE_URL, dropDatabase, replaceDatabaseName } from "@dev/stack/postgres";
 
 const TARGET_DIRECTORY =
@@ -14,7 +17,13 @@ const BINARY_PATH = path.join(TARGET_DIRECTORY, "debug/jackstand-server");
 
 export interface RunningBackend {
   url: string;
+  /** Oldest first. */
+  sentMail: ReceivedMail[];
   close(): Promise<void>;
+}
+
+export interface RealServer extends RunningBackend {
+  databaseUrl: string;
 }
 
 function readListeningUrl(stdout: Readable): Promise<string> {
@@ -30,8 +39,8 @@ function readListeningUrl(stdout: Readable): Promise<string> {
   });
 }
 
-/** Starts the built server on a free port and a new database, which `close` drops. */
-export async function startRealServer(): Promise<RunningBackend> {
+/** Starts the built server on a free port, with a new database and media directory that `close` removes. */
+export async function startRealServer(variables: Record<string, string> = {}): Promise<RealServer> {
   if (!existsSync(BINARY_PATH)) {
     throw new Error(
       `${BINARY_PATH} is missing. Run: cargo build --manifest-path server/Cargo.toml`,
@@ -41,24 +50,37 @@ export async function startRealServer(): Promise<RunningBackend> {
     DATABASE_URL,
     `jackstand_test_${randomBytes(8).toString("hex")}`,
   );
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "jackstand-media-"));
+  const sentMail: ReceivedMail[] = [];
+  const mailCatcher = await startMailCatcher((mail) => sentMail.push(mail));
   const serverProcess = spawn(BINARY_PATH, {
     stdio: ["ignore", "pipe", "inherit"],
     env: {
       ...process.env,
+      ...mailCatcher.serverVariables,
+      // A long property test registers an account per seed, all from loopback.
+      AUTH_REQUESTS_PER_ADDRESS: "1000000",
       BIND_ADDRESS: "127.0.0.1:0",
       DATABASE_URL: databaseUrl,
       JWT_SECRET: randomBytes(32).toString("hex"),
+      LOG_FORMAT: "text",
+      MEDIA_DIRECTORY: mediaDirectory,
       RUST_LOG: "jackstand_server=info",
+      ...variables,
     },
   });
   const exit = once(serverProcess, "exit");
 
   return {
     url: await readListeningUrl(serverProcess.stdout),
+    databaseUrl,
+    sentMail,
     async close() {
       serverProcess.kill();
       await exit;
+      await mailCatcher.close();
       await dropDatabase(databaseUrl);
+      await rm(mediaDirectory, { recursive: true });
     },
   };
 }

@@ -14,7 +14,9 @@ impl FromRequestParts<AppState> for Session {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let session_token = get_bearer_token(&parts.headers).ok_or(ApiError::Unauthorized)?;
-        authenticate_session(state, session_token).await
+        let session = authenticate_session(state, session_token).await?;
+        tracing::Span::current().record("account_id", tracing::field::display(session.account_id));
+        Ok(session)
     }
 }
 

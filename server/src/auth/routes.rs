@@ -10,12 +10,16 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::credentials::{Credentials, parse_email, validate_new_password};
-use super::password::{hash_password, verify_password};
+use super::limits::count_address_request;
+use super::password::hash_password;
 use super::session_token::encode_session_token;
 use super::sessions::{
     Session, SessionGrant, create_session, revoke_session, rotate_refresh_token,
 };
+use super::verification::verify_credentials;
+use super::{account, devices, password_reset};
 use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::http::client_address::ClientAddress;
 use crate::http::extract::Json;
 use crate::numbers::create_counters;
 use crate::state::AppState;
@@ -26,6 +30,12 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(start_session))
         .routes(routes!(refresh_session))
         .routes(routes!(end_session))
+        .routes(routes!(password_reset::request_reset_code))
+        .routes(routes!(password_reset::reset_password))
+        .routes(routes!(account::change_password))
+        .routes(routes!(account::delete_account))
+        .routes(routes!(devices::list_device_sessions))
+        .routes(routes!(devices::revoke_device_session))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -36,7 +46,7 @@ struct RefreshRequest {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct SessionTokens {
+pub struct SessionTokens {
     account_id: Uuid,
     /// Sent as `Authorization: Bearer <sessionToken>`. Expires after one hour.
     session_token: String,
@@ -55,14 +65,17 @@ struct SessionTokens {
         (status = CREATED, description = "The tokens of the new session.", body = SessionTokens),
         (status = BAD_REQUEST, description = "`invalid_email`, `invalid_password`", body = ErrorBody),
         (status = CONFLICT, description = "`email_taken`", body = ErrorBody),
+        (status = TOO_MANY_REQUESTS, description = "`rate_limited`", body = ErrorBody),
     )
 )]
 async fn register_account(
     State(state): State<AppState>,
+    address: ClientAddress,
     Json(credentials): Json<Credentials>,
 ) -> ApiResult<(StatusCode, Json<SessionTokens>)> {
     let email = parse_email(&credentials.email).ok_or(ApiError::InvalidEmail)?;
     validate_new_password(&credentials.password)?;
+    count_address_request(&state, address).await?;
     let password_hash = hash_password(credentials.password).await?;
 
     let mut transaction = state.pool.begin().await?;
@@ -94,18 +107,20 @@ async fn register_account(
     responses(
         (status = OK, description = "The tokens of the new session.", body = SessionTokens),
         (status = UNAUTHORIZED, description = "`invalid_credentials`", body = ErrorBody),
+        (status = TOO_MANY_REQUESTS, description = "`rate_limited`", body = ErrorBody),
     )
 )]
 async fn start_session(
     State(state): State<AppState>,
+    address: ClientAddress,
     Json(credentials): Json<Credentials>,
 ) -> ApiResult<Json<SessionTokens>> {
-    let account_id =
-        verify_credentials(&state.pool, &credentials.email, credentials.password).await?;
+    count_address_request(&state, address).await?;
+    let account = verify_credentials(&state.pool, &credentials.email, credentials.password).await?;
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = account.begin_transaction(&state.pool).await?;
     let device_name = credentials.device_name.as_deref();
-    let grant = create_session(&mut transaction, account_id, device_name).await?;
+    let grant = create_session(&mut transaction, account.id, device_name).await?;
     transaction.commit().await?;
 
     Ok(Json(build_tokens(&state, grant)?))
@@ -146,26 +161,7 @@ async fn end_session(State(pool): State<PgPool>, session: Session) -> ApiResult<
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Returns the id of the account that `email` and `password` belong to.
-async fn verify_credentials(pool: &PgPool, email: &str, password: String) -> ApiResult<Uuid> {
-    let account = sqlx::query!(
-        "SELECT id, password_hash FROM accounts WHERE email = $1",
-        parse_email(email),
-    )
-    .fetch_optional(pool)
-    .await?;
-    let Some(account) = account else {
-        // Takes as long as a verification, so the response time does not reveal an unknown email.
-        hash_password(password).await?;
-        return Err(ApiError::InvalidCredentials);
-    };
-    if !verify_password(password, account.password_hash).await? {
-        return Err(ApiError::InvalidCredentials);
-    }
-    Ok(account.id)
-}
-
-fn build_tokens(state: &AppState, grant: SessionGrant) -> ApiResult<SessionTokens> {
+pub fn build_tokens(state: &AppState, grant: SessionGrant) -> ApiResult<SessionTokens> {
     Ok(SessionTokens {
         account_id: grant.session.account_id,
         session_token: encode_session_token(&state.config.jwt_secret, grant.session)?,

@@ -31,13 +31,18 @@ pub struct SessionGrant {
 pub async fn authenticate_session(state: &AppState, session_token: &str) -> ApiResult<Session> {
     let session = decode_session_token(&state.config.jwt_secret, session_token)
         .ok_or(ApiError::Unauthorized)?;
+    verify_session(&state.pool, session).await
+}
+
+/// Fails with `Unauthorized` if `session` has been revoked.
+pub async fn verify_session(pool: &PgPool, session: Session) -> ApiResult<Session> {
     sqlx::query_as!(
         Session,
         "SELECT id, account_id FROM sessions WHERE id = $1 AND account_id = $2",
         session.id,
         session.account_id,
     )
-    .fetch_optional(&state.pool)
+    .fetch_optional(pool)
     .await?
     .ok_or(ApiError::Unauthorized)
 }
@@ -109,6 +114,16 @@ pub async fn revoke_session(executor: impl PgExecutor<'_>, session: Session) -> 
         session.account_id,
     )
     .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn prune_sessions(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM sessions WHERE refreshed_at <= now() - make_interval(days => $1)",
+        IDLE_TIMEOUT_DAYS,
+    )
+    .execute(pool)
     .await?;
     Ok(())
 }

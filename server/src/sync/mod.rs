@@ -5,6 +5,7 @@ mod merge;
 mod pull;
 mod push;
 mod record_version;
+mod socket;
 mod store;
 mod write_log;
 
@@ -15,9 +16,11 @@ use utoipa_axum::routes;
 use crate::state::AppState;
 
 pub use store::write_records;
+pub use write_log::prune_write_log;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(push::push_records).layer(DefaultBodyLimit::max(push::MAX_BODY_BYTES)))
         .routes(routes!(pull::pull_records))
+        .routes(routes!(socket::open_event_socket))
 }

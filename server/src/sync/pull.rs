@@ -36,6 +36,8 @@ pub struct PullResponse {
     /// The opaque `since` value of the next request.
     cursor: String,
     has_more: bool,
+    /// An upper bound on the number of records after this page.
+    remaining_count: i64,
 }
 
 struct Page {
@@ -91,6 +93,7 @@ pub async fn pull_records(
         records: page.records,
         cursor: cursor.to_string(),
         has_more: page.last_sequence < latest_write.last_sequence,
+        remaining_count: latest_write.last_sequence - page.last_sequence,
     }))
 }
 

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use crate::entities::{EntityData, SyncRecord, Timestamp};
 
 const CONFLICT_ENTITY: &str = "syncConflict";
+const MAX_RECORD_BYTES: usize = 1024 * 1024;
 
 pub type RawData = Json<Box<RawValue>>;
 
@@ -67,7 +68,18 @@ impl TryFrom<&SyncRecord> for RecordVersion {
             !contains_null_character(&json),
             "data must not contain the character U+0000"
         );
-        Ok(serde_json::from_str(&json)?)
+        let version: Self = serde_json::from_str(&json)?;
+        // A conflict is measured by the version that it holds, so every valid version can become one.
+        let byte_count = if version.is_conflict() {
+            version.data.get().len()
+        } else {
+            json.len()
+        };
+        ensure!(
+            byte_count <= MAX_RECORD_BYTES,
+            "record must have at most {MAX_RECORD_BYTES} bytes, got {byte_count}"
+        );
+        Ok(version)
     }
 }
 

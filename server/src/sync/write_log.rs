@@ -1,7 +1,10 @@
 //! The log of transactions that wrote records, each with a random token.
 
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
+
+/// A device that has not pulled for longer may get `cursor_invalid`, and then syncs in full.
+const RETENTION_DAYS: i32 = 365;
 
 /// The default entry, sequence 0 with the nil token, stands for an account without writes.
 #[derive(Default)]
@@ -56,6 +59,25 @@ pub async fn append_entry(
         last_sequence,
     )
     .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Deletes the entries that were superseded more than `RETENTION_DAYS` ago. An entry's own age is
+/// irrelevant: cursors are issued with its token for as long as it is the account's latest.
+pub async fn prune_write_log(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM write_log
+         USING (
+             SELECT account_id, max(last_sequence) AS last_sequence FROM write_log
+             WHERE created_at < now() - make_interval(days => $1)
+             GROUP BY account_id
+         ) AS oldest_retained
+         WHERE write_log.account_id = oldest_retained.account_id
+           AND write_log.last_sequence < oldest_retained.last_sequence",
+        RETENTION_DAYS,
+    )
+    .execute(pool)
     .await?;
     Ok(())
 }

@@ -49,3 +49,11 @@ fn rejects_an_allowed_origin_with_a_path() {
 
     assert!(message.contains("ALLOWED_ORIGINS is invalid"), "{message}");
 }
+
+#[test]
+fn requires_a_sender_with_an_smtp_url() {
+    assert_eq!(
+        get_error_message("SMTP_URL", "smtps://smtp.example.com"),
+        "environment variable MAIL_FROM is required"
+    );
+}

@@ -197,6 +197,16 @@ async fn rejects_a_null_character(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn rejects_a_record_over_the_size_limit(pool: PgPool) {
+    let mut record = build_client();
+    record["data"]["notes"] = json!("x".repeat(1024 * 1024));
+
+    let rejection = push_invalid_record(pool, record).await;
+
+    assert_error_contains(&rejection, "at most 1048576 bytes");
+}
+
+#[sqlx::test]
 async fn rejects_a_lone_surrogate(pool: PgPool) {
     let record = build_client();
     let record_json = record.to_string().replace("Harbor", r"\ud83d");

@@ -1,9 +1,11 @@
 use jackstand_server::config::{Config, ConfigError};
-use jackstand_server::router::build_router;
+use jackstand_server::server::run_server;
 use jackstand_server::state::AppState;
 use serde_json::json;
 use sqlx::PgPool;
+use tempfile::TempDir;
 use tokio::net::TcpListener;
+use tokio::task::JoinHandle;
 
 use super::{ApiClient, ApiResponse, Device};
 
@@ -25,6 +27,8 @@ pub fn build_config(overrides: &[(&str, &str)]) -> Result<Config, ConfigError> {
 pub struct TestApp {
     /// Sends no session token.
     pub client: ApiClient,
+    pub state: AppState,
+    pub server_task: JoinHandle<anyhow::Result<()>>,
 }
 
 impl TestApp {
@@ -33,11 +37,25 @@ impl TestApp {
     }
 
     pub async fn start_with_variables(pool: PgPool, variables: &[(&str, &str)]) -> Self {
-        let router = build_router(AppState::new(build_config(variables).unwrap(), pool));
+        let media_directory = TempDir::new().unwrap();
+        let config = Config {
+            media_directory: media_directory.path().into(),
+            ..build_config(variables).unwrap()
+        };
+        let state = AppState::new(config, pool).unwrap();
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let client = ApiClient::new(listener.local_addr().unwrap());
-        tokio::spawn(axum::serve(listener, router).into_future());
-        Self { client }
+        let server = run_server(listener, state.clone());
+        let server_task = tokio::spawn(async move {
+            // The task owns the directory, because it can outlive this struct.
+            let _media_directory = media_directory;
+            server.await
+        });
+        Self {
+            client,
+            state,
+            server_task,
+        }
     }
 
     pub async fn post_register(&self, email: &str, password: &str) -> ApiResponse {

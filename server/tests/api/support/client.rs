@@ -7,7 +7,7 @@ use serde_json::Value;
 #[derive(Clone)]
 pub struct ApiClient {
     http_client: reqwest::Client,
-    address: SocketAddr,
+    pub address: SocketAddr,
     session_token: Option<String>,
 }
 

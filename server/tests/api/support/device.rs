@@ -1,8 +1,11 @@
+use reqwest::Method;
 use serde::Deserialize;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{ApiClient, ApiResponse};
+use super::{ApiClient, ApiResponse, send_request};
+
+pub const JPEG_BYTES: &[u8] = b"\xFF\xD8\xFF\xE0 image data";
 
 /// A signed-in phone.
 pub struct Device {
@@ -55,6 +58,22 @@ impl Device {
     pub async fn push_records<'a>(&self, records: impl IntoIterator<Item = &'a Value>) {
         let body = self.post_push(records).await.expect_success();
         assert_eq!(body, json!({ "rejectedRecords": [] }));
+    }
+
+    pub async fn post_media(&self, content: &[u8]) -> ApiResponse {
+        let part_header = b"--boundary\r\nContent-Disposition: form-data; name=\"file\"\r\n\r\n";
+        let request = self
+            .client
+            .build_request(Method::POST, "/media")
+            .header("content-type", "multipart/form-data; boundary=boundary")
+            .body([part_header, content, b"\r\n--boundary--\r\n"].concat());
+        send_request(request).await
+    }
+
+    /// Returns the remote id.
+    pub async fn upload_image(&self) -> String {
+        let body = self.post_media(JPEG_BYTES).await.expect_success();
+        body["remoteId"].as_str().unwrap().to_owned()
     }
 
     pub async fn pull_page(&self, query: &str) -> Page {

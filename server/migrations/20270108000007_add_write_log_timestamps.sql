@@ -1,0 +1,1 @@
+ALTER TABLE write_log ADD COLUMN created_at timestamptz NOT NULL DEFAULT now();
