@@ -4,6 +4,7 @@ import { openNodeSqlite } from "./node-sqlite";
 
 interface MemoryDatabases {
   openDatabase(accountId: string): Promise<SqliteConnection>;
+  deleteDatabase(accountId: string): Promise<void>;
   closeAll(): Promise<void>;
 }
 
@@ -15,6 +16,10 @@ export function createMemoryDatabases(): MemoryDatabases {
       const connection = connections.get(accountId) ?? openNodeSqlite(":memory:");
       connections.set(accountId, connection);
       return { ...connection, close: async () => undefined };
+    },
+    async deleteDatabase(accountId) {
+      await connections.get(accountId)?.close();
+      connections.delete(accountId);
     },
     async closeAll() {
       await Promise.all([...connections.values()].map((connection) => connection.close()));

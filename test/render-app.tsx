@@ -76,6 +76,7 @@ export async function renderApp({
 
   const standIns = createStandIns({
     createId: randomUUID,
+    deleteDatabase: databases.deleteDatabase,
     openDatabase: databases.openDatabase,
     server: { baseUrl: backend.url, httpAdapter, Socket: WebSocket },
   });

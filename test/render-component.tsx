@@ -15,6 +15,7 @@ import { openNodeSqlite } from "./node-sqlite";
 export function renderComponent(element: ReactElement) {
   const standIns = createStandIns({
     createId: randomUUID,
+    deleteDatabase: async () => undefined,
     openDatabase: async () => openNodeSqlite(":memory:"),
     server: {
       baseUrl: "",

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import type { SqliteConnection } from "./sqlite-adapter";
 
@@ -9,6 +9,11 @@ function getDatabaseName(accountId: string): string {
 /** Opens the account's own database file, and creates it on first use. */
 export function openDeviceDatabase(accountId: string): Promise<SqliteConnection> {
   return openExpoSqlite(getDatabaseName(accountId));
+}
+
+/** The database must be closed. */
+export function deleteDeviceDatabase(accountId: string): Promise<void> {
+  return deleteDatabaseAsync(getDatabaseName(accountId));
 }
 
 export async function openExpoSqlite(databaseName: string): Promise<SqliteConnection> {
