@@ -1,10 +1,12 @@
 import dayjs from "dayjs";
 
-import type { JobData } from "@/domain/entities";
+import type { BlueprintData, JobData } from "@/domain/entities";
 import { isJobDone } from "@/domain/jobs";
+import { deriveRecordId } from "@/domain/record-ids";
 
 import { DEMO_CLIENTS } from "./clients";
 import { createDemoRecord, type DemoRecord, getDemoId, getDemoTimestamp } from "./demo-record";
+import { buildDemoBlueprints } from "./templates";
 import { DEMO_VEHICLES, type DemoVehicleKey } from "./vehicles";
 
 const JOB_DURATION_MINUTES = 60;
@@ -31,7 +33,10 @@ export const DEMO_JOBS = {
     dayOffset: 0,
     time: "09:00",
     budgetCents: 40000,
-    notes: "Grinding at low speed, worse on the right.",
+    blueprintId: deriveRecordId("blueprint", "front-brakes"),
+    complaint: "Grinding at low speed, worse on the right.",
+    cause: "Pads worn to the backing plate; both rotors scored.",
+    notes: "Park on the street. The wheel lock key is in the glove box.",
   },
   harborOil: {
     title: "Fleet oil service",
@@ -40,6 +45,7 @@ export const DEMO_JOBS = {
     dayOffset: 0,
     time: "12:30",
     type: "fleet_service",
+    blueprintId: deriveRecordId("blueprint", "oil-change"),
     poNumber: "7731",
     budgetCents: 52000,
   },
@@ -148,7 +154,12 @@ export const DEMO_JOBS = {
 
 export type DemoJobKey = keyof typeof DEMO_JOBS;
 
-function buildJobData({ vehicleKeys, dayOffset, time, ...fields }: DemoJob): JobData {
+export function findDemoBlueprint(blueprintId: string | undefined): BlueprintData | undefined {
+  const data = buildDemoBlueprints().find(({ id }) => id === blueprintId)?.data;
+  return data && "steps" in data ? data : undefined;
+}
+
+export function buildJobData({ vehicleKeys, dayOffset, time, ...fields }: DemoJob): JobData {
   const { clientKey } = DEMO_VEHICLES[vehicleKeys[0]];
   const scheduledAt = getDemoTimestamp(dayOffset, time);
   const endsAt = dayjs(scheduledAt).add(JOB_DURATION_MINUTES, "minute").toISOString();
@@ -160,7 +171,7 @@ function buildJobData({ vehicleKeys, dayOffset, time, ...fields }: DemoJob): Job
     address: DEMO_CLIENTS[clientKey].address,
     scheduledAt,
     completedAt: isJobDone(fields.status) ? endsAt : undefined,
-    flatRateLineItems: [],
+    flatRateLineItems: findDemoBlueprint(fields.blueprintId)?.lineItems ?? [],
     maintenanceTemplateIds: [],
     ...fields,
   };

@@ -1,5 +1,8 @@
+import { formatCount } from "@/utils/text";
+
 import type { JobStatus, Vehicle, VehicleData, VehicleProgressStatus } from "./entities";
 import { isJobDone } from "./jobs";
+import { buildSearchText, parseSearchTerms } from "./search";
 import type { TaskCounts } from "./tasks";
 import { formatUnitNumber, formatVehicleName } from "./vehicles";
 
@@ -14,12 +17,6 @@ export interface FleetVehicle extends TaskCounts {
 
 /** The fields of a job's vehicle that its form edits. */
 export type FleetVehicleInput = Pick<FleetVehicle, "odometer" | "notes">;
-
-export const VEHICLE_PROGRESS_LABELS: Record<VehicleProgressStatus, string> = {
-  pending: "To do",
-  done: "Done",
-  skipped: "Skipped",
-};
 
 /** Once a job is done, so is every vehicle that was not skipped. */
 export function deriveVehicleStatus(
@@ -44,6 +41,25 @@ export function findNextPendingVehicle(
 ): FleetVehicle | undefined {
   const otherVehicles = [...fleet.slice(currentIndex + 1), ...fleet.slice(0, currentIndex)];
   return otherVehicles.find(({ status }) => status === "pending");
+}
+
+export function searchFleet(
+  fleet: readonly FleetVehicle[],
+  search: string,
+): readonly FleetVehicle[] {
+  const terms = parseSearchTerms(search);
+  if (terms.length === 0) return fleet;
+  return fleet.filter(({ vehicle: { data } }) => {
+    const plate = data.plate?.replace(/\s/g, "");
+    const text = buildSearchText([formatFleetVehicleName(data), plate]);
+    return terms.every((term) => text.includes(term));
+  });
+}
+
+/** "3 of 11 vehicles done". Skipped vehicles are not counted. */
+export function formatFleetProgress(fleet: readonly FleetVehicle[]): string {
+  const vehicleCount = fleet.length - countVehicles(fleet, "skipped");
+  return `${countVehicles(fleet, "done")} of ${formatCount(vehicleCount, "vehicle")} done`;
 }
 
 /** A fleet's vehicles are often the same model, so the unit number comes first: "Van 3". */

@@ -3,20 +3,21 @@ import Big from "big.js";
 import { sumBy } from "@/utils/collections";
 
 import { calculateSubtotalCents } from "./document-totals";
-import type { InvoiceData, JobData, JobPart, LineItem, Quote, TimeEntry } from "./entities";
+import type { Invoice, JobData, LineItem, Quote, TimeEntry } from "./entities";
+import { createJobPartLineItem, type JobPartDetail } from "./job-parts";
 import { createLineItem } from "./line-items";
 import type { Settings } from "./settings";
 
 export interface JobBillingSources {
   job: JobData;
-  skippedVehicleIds: readonly string[];
+  /** The job's vehicles that were not skipped. */
+  servicedVehicleIds: string[];
   timeEntries: readonly Pick<TimeEntry, "id" | "data">[];
-  /** Each with its name and part number filled in from inventory. */
-  parts: readonly Pick<JobPart, "id" | "data">[];
+  parts: readonly JobPartDetail[];
   /** Each with the content that the client approved. */
   approvedQuotes: readonly Pick<Quote, "id" | "data">[];
   /** The invoices for the job or its quotes that are not void. */
-  invoices: readonly InvoiceData[];
+  invoices: readonly Invoice[];
   settings: Settings;
 }
 
@@ -56,11 +57,11 @@ export function getOfferKey(line: LineItem): string {
 }
 
 /** Fleet Service repeats the flat-rate lines for each vehicle that was not skipped. */
-function createFlatRateLines({ job, skippedVehicleIds }: JobBillingSources): LineItem[] {
+function createFlatRateLines({ job, servicedVehicleIds }: JobBillingSources): LineItem[] {
   if (job.type !== "fleet_service") return job.flatRateLineItems;
-  return job.vehicleIds
-    .filter((vehicleId) => !skippedVehicleIds.includes(vehicleId))
-    .flatMap((vehicleId) => job.flatRateLineItems.map((line) => ({ ...line, vehicleId })));
+  return servicedVehicleIds.flatMap((vehicleId) =>
+    job.flatRateLineItems.map((line) => ({ ...line, vehicleId })),
+  );
 }
 
 function createTimeLines({ job, timeEntries, settings }: JobBillingSources): LineItem[] {
@@ -75,21 +76,6 @@ function createTimeLines({ job, timeEntries, settings }: JobBillingSources): Lin
       vehicleId: data.vehicleId,
       timeEntryId: id,
     }));
-}
-
-function createPartLines({ parts, settings }: JobBillingSources): LineItem[] {
-  return parts.map(({ id, data }) => ({
-    ...createLineItem("part", settings),
-    description: data.name ?? "Part",
-    qty: data.qty,
-    unitCostCents: data.unitCostCents,
-    unitPriceCents: data.unitPriceCents,
-    partId: data.partId,
-    partNumber: data.partNumber,
-    partCondition: data.partCondition,
-    vehicleId: data.vehicleId,
-    jobPartId: id,
-  }));
 }
 
 /** Returns what is left of `partLines` after each of `fixedLines` has covered its quantity once. */
@@ -115,8 +101,8 @@ function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): Li
  */
 export function calculateJobBill(sources: JobBillingSources): JobBill {
   const { approvedQuotes, invoices } = sources;
-  const invoicedLines = invoices.flatMap(({ lineItems }) => lineItems);
-  const invoicedQuoteIds = new Set(invoices.flatMap(({ quoteIds }) => quoteIds));
+  const invoicedLines = invoices.flatMap(({ data }) => data.lineItems);
+  const invoicedQuoteIds = new Set(invoices.flatMap(({ data }) => data.quoteIds));
   const invoicedSourceIds = new Set(invoicedLines.map(getSourceId));
   const isUninvoiced = (line: LineItem) => !invoicedSourceIds.has(getSourceId(line));
 
@@ -131,7 +117,10 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const hasFixedLabor = fixedLines.some(({ kind }) => kind === "labor");
   const recordedLines = [
     ...(hasFixedLabor ? [] : createTimeLines(sources).filter(isUninvoiced)),
-    ...subtractCoveredParts(createPartLines(sources).filter(isUninvoiced), fixedLines),
+    ...subtractCoveredParts(
+      sources.parts.map(createJobPartLineItem).filter(isUninvoiced),
+      fixedLines,
+    ),
   ];
 
   const quoteTerms = {

@@ -1,15 +1,13 @@
-import { sumBy } from "@/utils/collections";
-
 import type { Instant } from "./dates";
-import type { Expense, JobPart, TimeEntry } from "./entities";
-import { multiplyCents } from "./money";
+import type { JobPart, TimeEntry } from "./entities";
+import { calculatePartsCostCents } from "./job-parts";
 import { sumLaborCents } from "./time-entries";
 
 /** A part bought for one job is among `parts` only, so it counts once. */
 export interface JobCostRecords {
   timeEntries: TimeEntry[];
   parts: JobPart[];
-  expenses: Expense[];
+  expensesCents: number;
 }
 
 export interface JobBudget {
@@ -25,12 +23,11 @@ export interface JobBudget {
 /** Compares `budgetCents` with labor, parts at cost and expenses. A running timer counts up to `now`. */
 export function calculateJobBudget(
   budgetCents: number,
-  { timeEntries, parts, expenses }: JobCostRecords,
+  { timeEntries, parts, expensesCents }: JobCostRecords,
   now: Instant,
 ): JobBudget {
   const laborCents = sumLaborCents(timeEntries, now);
-  const partsCents = sumBy(parts, ({ data }) => multiplyCents(data.unitCostCents, data.qty));
-  const expensesCents = sumBy(expenses, ({ data }) => data.amountCents);
+  const partsCents = calculatePartsCostCents(parts);
   const actualCents = laborCents + partsCents + expensesCents;
   const isOverBudget = budgetCents > 0 && actualCents > budgetCents;
   return { budgetCents, laborCents, partsCents, expensesCents, actualCents, isOverBudget };

@@ -2,7 +2,9 @@ import dayjs from "dayjs";
 
 import type { VehicleSummary } from "./clients";
 import type { Instant } from "./dates";
-import type { BlueprintData, Client, Job, JobData, JobStatus, JobType } from "./entities";
+import { calculateSubtotalCents } from "./document-totals";
+import type { BlueprintData, Client, Job, JobData, JobStatus, JobType, LineItem } from "./entities";
+import { formatMoney } from "./money";
 
 /** The fields of a job that its form edits. */
 export type JobInput = Pick<
@@ -146,6 +148,16 @@ export function estimateDurationMinutes(
 ): number | undefined {
   const repeatCount = job.type === "fleet_service" ? Math.max(job.vehicleIds.length, 1) : 1;
   return blueprint?.durationMinutes ? blueprint.durationMinutes * repeatCount : undefined;
+}
+
+/** "$89.00 flat rate", or undefined when there are no flat-rate lines. */
+export function formatFlatRate(
+  flatRateLineItems: readonly LineItem[],
+  type: JobType,
+): string | undefined {
+  if (flatRateLineItems.length === 0) return undefined;
+  const price = formatMoney(calculateSubtotalCents(flatRateLineItems));
+  return type === "fleet_service" ? `${price} per vehicle` : `${price} flat rate`;
 }
 
 /** The first of `stops` that is in progress, or else the first that has not been started. */

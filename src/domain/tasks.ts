@@ -1,3 +1,5 @@
+import { formatCount } from "@/utils/text";
+
 import type { JobData, TaskData } from "./entities";
 
 export type NewTask = Pick<TaskData, "title" | "vehicleId" | "troubleCode">;
@@ -10,6 +12,11 @@ export interface TaskCounts {
 /** Rounds down, so that 100 means that every task is done. */
 export function calculatePercentDone({ taskCount, doneTaskCount }: TaskCounts): number {
   return taskCount === 0 ? 0 : Math.floor((doneTaskCount * 100) / taskCount);
+}
+
+/** "2 of 6 tasks", or undefined when there are none. */
+export function formatTaskCounts({ taskCount, doneTaskCount }: TaskCounts): string | undefined {
+  return taskCount > 0 ? `${doneTaskCount} of ${formatCount(taskCount, "task")}` : undefined;
 }
 
 /** One task per step. Fleet Service repeats the steps for each vehicle. */

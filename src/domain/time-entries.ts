@@ -2,6 +2,7 @@ import Big from "big.js";
 import dayjs from "dayjs";
 
 import { sumBy } from "@/utils/collections";
+import { joinDetails } from "@/utils/text";
 
 import {
   countMinutesBetween,
@@ -15,6 +16,7 @@ import { formatDecimal } from "./decimal";
 import type { TimeEntry, TimeEntryData } from "./entities";
 import { calculateLaborCents } from "./labor";
 import { formatMoney } from "./money";
+import type { Settings } from "./settings";
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -26,6 +28,8 @@ export interface TimeEntryInput extends Pick<
   minutes?: number;
 }
 
+type TimeTerms = Pick<TimeEntryData, "billable" | "rateCents">;
+
 /** The part of a time entry that falls on one local date. */
 export interface DailyShare {
   date: LocalDate;
@@ -35,6 +39,25 @@ export interface DailyShare {
 
 export function isRunning({ data }: Pick<TimeEntry, "data">): boolean {
   return data.end === undefined;
+}
+
+/** New time is at the default rate, and billable if it is on a job. */
+export function getDefaultTimeTerms(jobId: string | undefined, settings: Settings): TimeTerms {
+  return { billable: jobId !== undefined, rateCents: settings.pricing.hourlyRateCents };
+}
+
+/** A blank manual entry. It records work already done, so it starts at the previous full hour. */
+export function createManualEntryInput(
+  jobId: string | undefined,
+  settings: Settings,
+  now: Date,
+): TimeEntryInput {
+  const start = dayjs(now).subtract(1, "hour").startOf("hour").toISOString();
+  return { ...getDefaultTimeTerms(jobId, settings), jobId, start, minutes: 0 };
+}
+
+export function toTimeEntryInput(entry: TimeEntry): TimeEntryInput {
+  return { ...entry.data, minutes: isRunning(entry) ? undefined : entry.data.minutes };
 }
 
 /** Never negative, although a device with a faster clock can put `start` after `now`. */
@@ -102,4 +125,17 @@ export function formatHours(minutes: number): string {
 /** "$120/h" or "$92.50/h" */
 export function formatHourlyRate(rateCents: number): string {
   return `${formatMoney(rateCents).replace(/\.00$/, "")}/h`;
+}
+
+/** "Billable · $120/h" */
+export function formatTimeTerms({ billable, rateCents }: TimeTerms): string {
+  return joinDetails([billable ? "Billable" : "Not billable", formatHourlyRate(rateCents)]);
+}
+
+export function formatTimeEntryTitle(entry: TimeEntryData, jobTitle: string | undefined): string {
+  return jobTitle ?? entry.description ?? "General time";
+}
+
+export function formatTimerOverlap(timerCount: number): string {
+  return `${timerCount} timers overlap. Stop the one you don't need.`;
 }

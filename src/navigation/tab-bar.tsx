@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
 import type { Route } from "@react-navigation/native";
-import { useContext } from "react";
+import { type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/shared/icon";
@@ -25,7 +25,12 @@ const TAB_ICONS: Record<string, IconName> = {
 /** The largest scale at which five labels fit on a screen 360 dp wide. */
 const MAX_LABEL_SCALE = 1.5;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabBarProps extends BottomTabBarProps {
+  /** Bars for whatever is running, stacked above the tabs. */
+  children: ReactNode;
+}
+
+export function TabBar({ state, navigation, insets, children }: TabBarProps) {
   const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
@@ -37,33 +42,39 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      role="tablist"
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: insets.bottom },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? "link" : "muted";
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[route.name]} size={26} color={color} />
-            <Text variant="small" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {route.name}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
+      {children}
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.card,
+            borderColor: colors.border,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? "link" : "muted";
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
+            >
+              <Icon name={TAB_ICONS[route.name]} size={26} color={color} />
+              <Text variant="small" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

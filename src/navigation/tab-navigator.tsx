@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { TimerBar } from "@/components/time/timer-bar";
 import { BillingScreen } from "@/screens/billing/billing-screen";
 import { ClientsScreen } from "@/screens/clients/clients-screen";
 import { JobsScreen } from "@/screens/jobs/jobs-screen";
@@ -13,7 +14,14 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <TabBar {...props}>
+          <TimerBar />
+        </TabBar>
+      )}
+    >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Jobs" component={JobsScreen} />
       <Tab.Screen name="Clients" component={ClientsScreen} />

@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import { toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
-import { JOB_TYPES, type JobInput } from "@/domain/jobs";
+import { isFleetType, JOB_TYPES, type JobInput, usesBlueprint } from "@/domain/jobs";
 import { formatMoneyInput } from "@/domain/money";
 
 import {
+  createIntegerSchema,
   createMoneySchema,
   createTextSchema,
   dateSchema,
@@ -12,12 +13,17 @@ import {
   timeSchema,
 } from "./fields";
 
+const MAX_DURATION_MINUTES = 999_999;
+
 export const jobSchema = z
   .object({
     clientId: z.string().min(1, "Choose a client."),
     vehicleIds: z.array(z.string()),
     type: z.enum(JOB_TYPES),
     title: createTextSchema({ maxLength: 120, requiredMessage: "Enter a title for the job." }),
+    blueprintId: z.string(),
+    poNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+    durationMinutes: makeOptional(createIntegerSchema({ min: 1, max: MAX_DURATION_MINUTES })),
     budget: makeOptional(createMoneySchema()),
     date: makeOptional(dateSchema),
     time: makeOptional(timeSchema),
@@ -28,12 +34,20 @@ export const jobSchema = z
     path: ["time"],
     error: "Pick a time.",
   })
-  .transform(({ budget = 0, date, time, address = "", ...fields }): JobInput => ({
-    ...fields,
-    address,
-    budgetCents: budget,
-    scheduledAt: date && toInstant(date, time),
-  }));
+  .refine(({ type, vehicleIds }) => type !== "fleet_service" || vehicleIds.length > 0, {
+    path: ["vehicleIds"],
+    error: "Choose the vehicles to service.",
+  })
+  .transform(
+    ({ budget = 0, date, time, address = "", blueprintId, poNumber, ...fields }): JobInput => ({
+      ...fields,
+      ...(isFleetType(fields.type) && { poNumber }),
+      blueprintId: usesBlueprint(fields.type) && blueprintId ? blueprintId : undefined,
+      address,
+      budgetCents: budget,
+      scheduledAt: date && toInstant(date, time),
+    }),
+  );
 
 export type JobFormValues = z.input<typeof jobSchema>;
 
@@ -43,6 +57,9 @@ export function toJobFormValues(job: Partial<JobInput> = {}): JobFormValues {
     vehicleIds: job.vehicleIds ?? [],
     type: job.type ?? "standard",
     title: job.title ?? "",
+    blueprintId: job.blueprintId ?? "",
+    poNumber: job.poNumber ?? "",
+    durationMinutes: String(job.durationMinutes ?? ""),
     budget: job.budgetCents ? formatMoneyInput(job.budgetCents) : "",
     date: job.scheduledAt ? toLocalDate(job.scheduledAt) : "",
     time: job.scheduledAt ? toLocalTime(job.scheduledAt) : "",

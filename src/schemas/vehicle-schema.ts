@@ -8,7 +8,7 @@ import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
 const MIN_MODEL_YEAR = 1900;
 // A model year can go on sale more than a year before it begins.
 const MAX_MODEL_YEAR = new Date().getFullYear() + 2;
-const MAX_ODOMETER_MILES = 9_999_999;
+export const MAX_ODOMETER_MILES = 9_999_999;
 
 function describeVinError(error: VinError, vin: string): string {
   switch (error) {

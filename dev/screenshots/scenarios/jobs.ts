@@ -1,6 +1,13 @@
 import type { Page } from "@playwright/test";
 
-import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressText,
+  waitForLabel,
+  waitForText,
+} from "@dev/browser/page-actions";
 
 import type { Scenario } from "../scenario";
 
@@ -10,20 +17,120 @@ async function openClientPicker(page: Page): Promise<void> {
   await waitForText(page, "Aisha Rahman");
 }
 
+const TIMER_ELAPSED_MS = (18 * 60 + 24) * 1000;
+
+async function openJobTab(page: Page, name: string): Promise<void> {
+  await pressButton(page, "Open job");
+  await page.getByRole("radio", { name, exact: true }).click();
+}
+
+async function startTimer(page: Page): Promise<void> {
+  await pressButton(page, "Open job");
+  await pressButton(page, "Start timer");
+  await waitForLabel(page, "Stop timer");
+  await page.clock.setSystemTime(Date.now() + TIMER_ELAPSED_MS);
+  await waitForText(page, "0:18:");
+}
+
+async function openTimeScreen(page: Page): Promise<void> {
+  await openTab(page, "More");
+  await pressText(page, "Time");
+}
+
+/** Opens the tab `tabName` of the job in progress, then presses each of `buttonNames`. */
+function createJobScenario(name: string, tabName: string, ...buttonNames: string[]): Scenario {
+  return {
+    name,
+    prepare: async (page) => {
+      await openJobTab(page, tabName);
+      for (const buttonName of buttonNames) {
+        await pressButton(page, buttonName);
+      }
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   { name: "today", prepare: (page) => waitForText(page, "Front brakes") },
   { name: "today-empty", account: "empty" },
   { name: "jobs", prepare: (page) => openTab(page, "Jobs") },
   { name: "jobs-empty", account: "empty", prepare: (page) => openTab(page, "Jobs") },
-  { name: "job-detail", prepare: (page) => pressButton(page, "Open job") },
+  { name: "job-detail", prepare: startTimer },
   { name: "job-detail-fleet", prepare: (page) => pressText(page, "Fleet oil service") },
+  createJobScenario("job-menu", "Tasks", "More actions"),
+  createJobScenario("job-documents", "Tasks", "Print or send"),
+  createJobScenario("job-reorder", "Tasks", "Reorder or edit tasks"),
+  createJobScenario("job-repair-notes", "Tasks", "Edit repair notes"),
+  createJobScenario("job-finished", "Tasks", "Finish and invoice"),
+  createJobScenario("job-time", "Time"),
+  createJobScenario("job-time-entry", "Time", "Add time"),
+  createJobScenario("job-timeline", "Timeline"),
+  createJobScenario("job-budget", "Budget"),
+  { name: "job-completed", prepare: (page) => pressText(page, "Battery replacement") },
   {
-    name: "job-menu",
+    name: "job-notes",
     prepare: async (page) => {
       await pressButton(page, "Open job");
-      await pressButton(page, "More actions");
+      await page.getByText("Repair notes").scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: "job-visit",
+    prepare: async (page) => {
+      await pressButton(page, "Open job");
+      await waitForText(page, "Procedure notes");
+      await page.getByText("Enter odometer").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "job-over-budget",
+    prepare: async (page) => {
+      await openJobTab(page, "Budget");
+      await pressButton(page, "Change budget");
+      await fillField(page, "Budget", "200");
+      await pressButton(page, "Save job");
+      await waitForText(page, "Over budget");
+    },
+  },
+  {
+    name: "fleet-vehicle",
+    prepare: async (page) => {
+      await pressText(page, "Fleet oil service");
+      await pressButton(page, "Next vehicle");
+      await pressButton(page, "Done, next vehicle");
+      await waitForText(page, "Vehicle 2 of 4");
+    },
+  },
+  {
+    name: "fleet-progress",
+    prepare: async (page) => {
+      await pressText(page, "Fleet oil service");
+      await pressButton(page, "Next vehicle");
+      await pressButton(page, "Done, next vehicle");
+      await waitForText(page, "Vehicle 2 of 4");
+      await pressButton(page, "Back");
+    },
+  },
+  {
+    name: "fleet-form",
+    prepare: async (page) => {
+      await openClientPicker(page);
+      await fillField(page, "Search", "Harbor");
+      await page.getByRole("radio", { name: /Harbor/ }).click();
+      await pressText(page, "Fleet Service");
+      await pressButton(page, "Template");
+      await pressText(page, "Brake fluid flush");
+    },
+  },
+  {
+    name: "timer-bar",
+    prepare: async (page) => {
+      await startTimer(page);
+      await pressButton(page, "Back");
+    },
+  },
+  { name: "time", prepare: openTimeScreen },
+  { name: "time-empty", account: "empty", prepare: openTimeScreen },
   { name: "job-client-picker", prepare: openClientPicker },
   {
     name: "job-new-client",

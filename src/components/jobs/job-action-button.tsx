@@ -1,22 +1,38 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/shared/button";
-import type { Job } from "@/domain/entities";
+import type { JobListItem } from "@/database/repositories/jobs";
+import type { Invoice } from "@/domain/entities";
+import { countVehicles } from "@/domain/fleet";
 import { useInvoices } from "@/hooks/billing/use-invoices";
+import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
+import { useFinishAndInvoiceJob } from "@/hooks/jobs/use-job-billing";
 import { useSetJobStatus } from "@/hooks/jobs/use-jobs";
+import { requestConfirmation } from "@/stores/dialog-store";
+import { formatCount } from "@/utils/text";
 
 interface JobActionButtonProps {
-  job: Job;
+  job: JobListItem;
+}
+
+function confirmPendingVehicles(pendingCount: number): Promise<boolean> {
+  return requestConfirmation({
+    title: `${formatCount(pendingCount, "vehicle")} still to do`,
+    message: "Finishing counts and bills every vehicle as serviced, unless you skip it first.",
+    confirmLabel: "Finish anyway",
+    cancelLabel: "Keep working",
+  });
 }
 
 /** The next step for a job in its current status. */
 export function JobActionButton({ job }: JobActionButtonProps) {
   const navigation = useNavigation();
   const { mutate: setJobStatus } = useSetJobStatus(job.id);
-  const { data: invoices, isPending } = useInvoices({ jobId: job.id });
-  const invoice = invoices?.find(({ data }) => data.status !== "void");
+  const finishAndInvoice = useFinishAndInvoiceJob(job.id);
+  const invoicesQuery = useInvoices({ jobId: job.id });
+  const { data: fleet = [] } = useFleetVehicles(job.id);
 
-  function openInvoice() {
+  function openInvoice(invoice: Pick<Invoice, "id"> | undefined) {
     if (invoice) {
       navigation.navigate("InvoiceDetail", { invoiceId: invoice.id });
     } else {
@@ -24,7 +40,13 @@ export function JobActionButton({ job }: JobActionButtonProps) {
     }
   }
 
-  switch (job.data.status) {
+  async function invoiceJob() {
+    const pendingCount = job.data.type === "fleet_service" ? countVehicles(fleet, "pending") : 0;
+    if (pendingCount > 0 && !(await confirmPendingVehicles(pendingCount))) return;
+    finishAndInvoice.mutate(undefined, { onSuccess: openInvoice });
+  }
+
+  switch (job.status) {
     case "scheduled":
       return (
         <Button label="Start job" icon="play-arrow" onPress={() => setJobStatus("in_progress")} />
@@ -35,18 +57,28 @@ export function JobActionButton({ job }: JobActionButtonProps) {
           label="Finish and invoice"
           icon="check"
           variant="success"
-          loading={isPending}
-          onPress={() => setJobStatus("completed", { onSuccess: openInvoice })}
+          loading={finishAndInvoice.isPending}
+          onPress={invoiceJob}
         />
       );
     case "completed":
+      return (
+        <Button
+          label="Create invoice"
+          icon="receipt-long"
+          loading={finishAndInvoice.isPending}
+          onPress={invoiceJob}
+        />
+      );
     case "invoiced":
       return (
         <Button
-          label={invoice ? "Open invoice" : "Create invoice"}
+          label="Open invoice"
           icon="receipt-long"
-          loading={isPending}
-          onPress={openInvoice}
+          loading={invoicesQuery.isPending}
+          onPress={() =>
+            openInvoice(invoicesQuery.data?.find(({ data }) => data.status !== "void"))
+          }
         />
       );
     case "cancelled":

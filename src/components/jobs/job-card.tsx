@@ -22,17 +22,17 @@ function formatTimeOrDate(instant: Instant, today: LocalDate, context?: JobConte
 
 export function JobCard({ job, today, context }: JobCardProps) {
   const navigation = useNavigation();
-  const { title, status, scheduledAt, completedAt } = job.data;
+  const { title, scheduledAt, completedAt } = job.data;
   const shownAt = scheduledAt ?? completedAt;
 
   return (
     <RecordCard
-      tone={JOB_STATUS_TONES[status]}
+      tone={JOB_STATUS_TONES[job.status]}
       title={title}
       subtitle={getJobSummary(job, context).subtitle}
       value={shownAt ? formatTimeOrDate(shownAt, today, context) : "No date"}
       valueVariant="bodyStrong"
-      badge={<JobStatusBadge job={job.data} />}
+      badge={<JobStatusBadge job={job} />}
       unsynced={job.syncState !== "synced"}
       onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
     />

@@ -1,23 +1,28 @@
 import { useWatch } from "react-hook-form";
 
 import { ClientPickerField } from "@/components/clients/client-picker-field";
-import { ChoiceField } from "@/components/shared/form/choice-field";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { MoneyField } from "@/components/shared/form/money-field";
+import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { TimeField } from "@/components/shared/form/time-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { VehiclePickerField } from "@/components/vehicles/vehicle-picker-field";
 import type { ClientListItem } from "@/database/repositories/clients";
 import type { Job } from "@/domain/entities";
-import { getClientDefaults, type JobInput } from "@/domain/jobs";
+import {
+  estimateDurationMinutes,
+  getClientDefaults,
+  isFleetType,
+  type JobInput,
+  usesBlueprint,
+} from "@/domain/jobs";
 import { useRecord } from "@/hooks/database/use-record";
 import { useSaveJob } from "@/hooks/jobs/use-jobs";
 import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
 
-import { JOB_TYPE_TILE_OPTIONS } from "./job-type-options";
+import { JobScopeFields } from "./job-scope-fields";
 
 interface JobFormProps {
   /** The job to edit. Without it the form creates one. */
@@ -29,8 +34,13 @@ interface JobFormProps {
 export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
   const form = useSchemaForm(jobSchema, toJobFormValues(draft));
   const { control } = form;
-  const [clientId, date] = useWatch({ control, name: ["clientId", "date"] });
+  const [clientId, date, type, vehicleIds, blueprintId] = useWatch({
+    control,
+    name: ["clientId", "date", "type", "vehicleIds", "blueprintId"],
+  });
   const { data: selectedClient } = useRecord("client", clientId);
+  const { data: blueprint } = useRecord("blueprint", usesBlueprint(type) ? blueprintId : undefined);
+  const estimatedMinutes = estimateDurationMinutes({ type, vehicleIds }, blueprint?.data);
   const saveJob = useSaveJob(jobId);
 
   function applyClientDefaults(nextClient: ClientListItem) {
@@ -38,6 +48,7 @@ export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
     const address = form.getValues("address");
     const hasCustomAddress = address !== "" && address !== selectedClient?.data.address;
     form.setValue("vehicleIds", defaults.vehicleIds);
+    form.setValue("poNumber", nextClient.data.poNumber ?? "");
     if (!hasCustomAddress) form.setValue("address", defaults.address);
   }
 
@@ -50,20 +61,11 @@ export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
       onSubmit={async (input) => onSaved(await saveJob.mutateAsync(input))}
     >
       <ClientPickerField control={control} name="clientId" onSelect={applyClientDefaults} />
-      <VehiclePickerField
-        control={control}
-        name="vehicleIds"
-        label="Vehicles"
-        clientId={clientId}
-      />
+      <JobScopeFields form={form} blueprint={blueprint?.data} />
       <TextField control={control} name="title" label="Title" placeholder="What needs doing?" />
-      <ChoiceField
-        control={control}
-        name="type"
-        label="Job type"
-        variant="tiles"
-        options={JOB_TYPE_TILE_OPTIONS}
-      />
+      {isFleetType(type) && (
+        <TextField control={control} name="poNumber" label="PO number" placeholder="Optional" />
+      )}
       <FieldRow>
         <DateField control={control} name="date" label="Date" clearable />
         {date !== "" && <TimeField control={control} name="time" label="Time" />}
@@ -75,7 +77,17 @@ export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
         preset="address"
         placeholder="Where the vehicle will be"
       />
-      <MoneyField control={control} name="budget" label="Budget" placeholder="Optional" />
+      <FieldRow>
+        <QuantityField
+          control={control}
+          name="durationMinutes"
+          label="Duration"
+          suffix="min"
+          placeholder={String(estimatedMinutes ?? "Optional")}
+          integer
+        />
+        <MoneyField control={control} name="budget" label="Budget" placeholder="Optional" />
+      </FieldRow>
       <TextField
         control={control}
         name="notes"

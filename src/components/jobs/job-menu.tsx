@@ -4,7 +4,7 @@ import { useState } from "react";
 import { ActionSheet } from "@/components/shared/action-sheet";
 import type { IconName } from "@/components/shared/icon";
 import { IconButton } from "@/components/shared/icon-button";
-import type { Job } from "@/domain/entities";
+import type { JobListItem } from "@/database/repositories/jobs";
 import { JOB_STATUS_TRANSITIONS, type ManualJobStatus } from "@/domain/jobs";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useSetJobStatus } from "@/hooks/jobs/use-jobs";
@@ -17,7 +17,7 @@ const STATUS_ACTIONS: Record<ManualJobStatus, { label: string; icon: IconName }>
 };
 
 interface JobMenuProps {
-  job: Job;
+  job: JobListItem;
 }
 
 export function JobMenu({ job }: JobMenuProps) {
@@ -26,7 +26,7 @@ export function JobMenu({ job }: JobMenuProps) {
   const setJobStatus = useSetJobStatus(job.id);
   const deleteJob = useDeleteRecord("job", "Job deleted");
 
-  const statusActions = JOB_STATUS_TRANSITIONS[job.data.status].map((status) => ({
+  const statusActions = JOB_STATUS_TRANSITIONS[job.status].map((status) => ({
     ...STATUS_ACTIONS[status],
     onPress: () => setJobStatus.mutate(status),
   }));
@@ -39,11 +39,6 @@ export function JobMenu({ job }: JobMenuProps) {
   return (
     <>
       <IconButton
-        icon="edit"
-        accessibilityLabel="Edit job"
-        onPress={() => navigation.navigate("JobForm", { jobId: job.id })}
-      />
-      <IconButton
         icon="more-vert"
         accessibilityLabel="More actions"
         onPress={() => setIsOpen(true)}
@@ -53,10 +48,15 @@ export function JobMenu({ job }: JobMenuProps) {
         title={job.data.title}
         onClose={() => setIsOpen(false)}
         actions={[
+          {
+            label: "Edit job",
+            icon: "edit",
+            onPress: () => navigation.navigate("JobForm", { jobId: job.id }),
+          },
           ...statusActions,
           {
             label: "Delete job",
-            description: job.data.status === "invoiced" ? "Its invoice is kept." : undefined,
+            description: job.status === "invoiced" ? "Its invoice is kept." : undefined,
             icon: "delete",
             destructive: true,
             onPress: handleDelete,

@@ -1,5 +1,6 @@
 import { Badge } from "@/components/shared/badge";
-import type { JobData, JobStatus } from "@/domain/entities";
+import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobStatus } from "@/domain/entities";
 import { JOB_STATUS_LABELS } from "@/domain/jobs";
 import type { Tone } from "@/theme/colors";
 
@@ -12,11 +13,11 @@ export const JOB_STATUS_TONES: Record<JobStatus, Tone> = {
 };
 
 interface JobStatusBadgeProps {
-  job: JobData;
+  job: JobListItem;
 }
 
 export function JobStatusBadge({ job }: JobStatusBadgeProps) {
-  const isUnscheduled = job.status === "scheduled" && !job.scheduledAt;
+  const isUnscheduled = job.status === "scheduled" && !job.data.scheduledAt;
 
   return (
     <Badge

@@ -4,10 +4,9 @@ import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
 import { Text } from "@/components/shared/text";
 import type { JobListItem } from "@/database/repositories/jobs";
-import { formatDateTime } from "@/domain/date-format";
+import { formatDateTime, formatDuration } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import { JOB_TYPE_LABELS } from "@/domain/jobs";
-import { formatMoney } from "@/domain/money";
+import { formatFlatRate, JOB_TYPE_LABELS } from "@/domain/jobs";
 import { joinDetails } from "@/utils/text";
 
 interface JobVisitCardProps {
@@ -16,7 +15,7 @@ interface JobVisitCardProps {
 }
 
 export function JobVisitCard({ job, today }: JobVisitCardProps) {
-  const { type, poNumber, scheduledAt, completedAt, address, budgetCents, notes } = job.data;
+  const { type, poNumber, scheduledAt, completedAt, durationMinutes, address, notes } = job.data;
   const { phone, email } = job.client?.data ?? {};
   const isReachable = Boolean(phone || email || address);
 
@@ -25,16 +24,22 @@ export function JobVisitCard({ job, today }: JobVisitCardProps) {
       <Column gap="sm">
         <Column>
           <Text variant="caption" color="muted">
-            {joinDetails([JOB_TYPE_LABELS[type], poNumber && `PO ${poNumber}`])}
+            {joinDetails([
+              JOB_TYPE_LABELS[type],
+              poNumber && `PO ${poNumber}`,
+              durationMinutes !== undefined && formatDuration(durationMinutes),
+            ])}
           </Text>
           <Text variant="heading">
             {scheduledAt ? formatDateTime(scheduledAt, today) : "No date set"}
           </Text>
         </Column>
         <DetailLine icon="place" label="Address" value={address} />
-        {budgetCents > 0 && (
-          <DetailLine icon="payments" label="Amount" value={`${formatMoney(budgetCents)} budget`} />
-        )}
+        <DetailLine
+          icon="sell"
+          label="Price"
+          value={formatFlatRate(job.data.flatRateLineItems, type)}
+        />
         <DetailLine
           icon="check-circle"
           label="Status"

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { getVerticalHitSlop, layout, radius, spacing } from "@/theme/metrics";
@@ -9,6 +10,8 @@ import { useSingleChoice, type SingleChoiceProps } from "./use-single-choice";
 
 const CHIP_HEIGHT = 36;
 const HIT_SLOP = getVerticalHitSlop(CHIP_HEIGHT);
+/** A selected chip scrolls to this distance from the leading edge, which reveals its neighbors. */
+const SELECTED_CHIP_INSET = 160;
 
 /** Filters or tabs in one line. Place it inside the gutter; it scrolls out to the screen's edges. */
 export function ChipRow<Value>({
@@ -19,9 +22,18 @@ export function ChipRow<Value>({
 }: SingleChoiceProps<Value>) {
   const { colors } = useTheme();
   const getRadioProps = useSingleChoice(value, onChange);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsets = useRef(new Map<Value | undefined, number>());
+
+  useEffect(() => {
+    const chipOffset = chipOffsets.current.get(value);
+    if (chipOffset === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0) });
+  }, [value]);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       accessibilityRole="radiogroup"
       accessibilityLabel={accessibilityLabel}
@@ -38,6 +50,7 @@ export function ChipRow<Value>({
             key={option.label}
             {...getRadioProps(option)}
             hitSlop={HIT_SLOP}
+            onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}
             style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.fill }]}
           >
             <Text variant="control" color={isSelected ? "onPrimary" : "label"}>

@@ -22,6 +22,8 @@ interface ScreenProps extends ScreenHeaderProps {
   floatingAction?: ReactNode;
   /** False gives an unpadded, fixed body for a child that scrolls by itself, such as a PagedList. */
   scrollable?: boolean;
+  /** A change remounts the body, which returns it to the top. Pass the selected tab. */
+  scrollKey?: string;
   /** "header" makes the whole screen dark. */
   surface?: "page" | "header";
 }
@@ -35,6 +37,7 @@ export function Screen({
   footer,
   floatingAction,
   scrollable = true,
+  scrollKey,
   surface = "page",
   children,
   ...headerProps
@@ -67,6 +70,7 @@ export function Screen({
       <View style={styles.fill}>
         {scrollable ? (
           <KeyboardAwareScrollView
+            key={scrollKey}
             bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight : 0)}
             contentContainerStyle={styles.scrollContent}
             keyboardShouldPersistTaps="handled"

@@ -13,11 +13,18 @@ import { deriveRecordId } from "@/domain/record-ids";
 import type { TaskCounts } from "@/domain/tasks";
 import { indexById, sumBy } from "@/utils/collections";
 
-import { completeChecklist, countTasksByVehicle, listChecklistTasks } from "./tasks";
+import { startScheduledJob } from "./job-status";
+import { countTasksByVehicle, listChecklistTasks, setTasksDone } from "./tasks";
 
 export interface FleetVehicleKey {
   jobId: string;
   vehicleId: string;
+}
+
+/** What `revertVehicleStatus` needs to undo a change. */
+export interface VehicleStatusChange {
+  previousStatus: VehicleProgressStatus;
+  completedTaskIds: string[];
 }
 
 /** Lists the ids of all of a client's vehicles, in the order of the vehicle list. */
@@ -76,11 +83,12 @@ export async function countJobTasks(reader: Reader, jobId: string): Promise<Task
   };
 }
 
+/** Returns the progress as it was before `changes`. */
 async function updateVehicleProgress(
   tx: Transaction,
   { jobId, vehicleId }: FleetVehicleKey,
   changes: Partial<VehicleProgressData>,
-): Promise<void> {
+): Promise<VehicleProgressData> {
   const id = deriveRecordId("vehicleProgress", jobId, vehicleId);
   const record = await findRecord(tx, "vehicleProgress", id);
   const previous: VehicleProgressData = record?.data ?? { jobId, vehicleId, status: "pending" };
@@ -89,16 +97,30 @@ async function updateVehicleProgress(
   if (next.status !== previous.status || next.notes !== previous.notes) {
     await saveRecord(tx, "vehicleProgress", id, next);
   }
+  return previous;
 }
 
-/** Marking a vehicle done also checks off its remaining tasks. */
+/** Marking a vehicle done also checks off its remaining tasks, and starts a scheduled job. */
 export async function setVehicleStatus(
   tx: Transaction,
   key: FleetVehicleKey,
   status: VehicleProgressStatus,
+): Promise<VehicleStatusChange> {
+  const { status: previousStatus } = await updateVehicleProgress(tx, key, { status });
+  const vehicleTasks = status === "done" ? await listChecklistTasks(tx, key) : [];
+  const completedTaskIds = vehicleTasks.filter(({ data }) => !data.done).map(({ id }) => id);
+  await setTasksDone(tx, completedTaskIds, true);
+  if (status === "done") await startScheduledJob(tx, key.jobId);
+  return { previousStatus, completedTaskIds };
+}
+
+export async function revertVehicleStatus(
+  tx: Transaction,
+  key: FleetVehicleKey,
+  { previousStatus, completedTaskIds }: VehicleStatusChange,
 ): Promise<void> {
-  await updateVehicleProgress(tx, key, { status });
-  if (status === "done") await completeChecklist(tx, key);
+  await updateVehicleProgress(tx, key, { status: previousStatus });
+  await setTasksDone(tx, completedTaskIds, false);
 }
 
 /** A corrected reading keeps its date, so that readings taken since then still win. */

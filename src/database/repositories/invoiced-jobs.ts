@@ -3,11 +3,11 @@ import { and, ne } from "drizzle-orm";
 import { isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import { invoiceSummaries } from "@/database/schema/billing-projections";
-import type { Job, JobStatus } from "@/domain/entities";
+import type { JobStatus } from "@/domain/entities";
 import { deriveJobStatus } from "@/domain/jobs";
 
 /** Adds each job's derived `status`, which unlike `data.status` accounts for its invoices. */
-export async function attachJobStatuses<T extends Pick<Job, "id" | "data">>(
+export async function attachJobStatuses<T extends { id: string; data: { status: JobStatus } }>(
   reader: Reader,
   jobRecords: readonly T[],
 ): Promise<(T & { status: JobStatus })[]> {

@@ -4,17 +4,18 @@ import { getClientDefaults, getDefaultScheduledAt, type JobInput } from "@/domai
 
 import { findClientDetail } from "./clients";
 
-/** The job to edit, or the client or vehicle that a new job is for. */
+/** The job to edit, or the records that a new job starts from. */
 export interface JobDraftSource {
   jobId?: string;
   clientId?: string;
   vehicleId?: string;
+  blueprintId?: string;
 }
 
 /** Returns the values that the job form opens with, or null if `jobId` is unknown. */
 export async function findJobDraft(
   reader: Reader,
-  { jobId, clientId, vehicleId }: JobDraftSource,
+  { jobId, clientId, vehicleId, blueprintId }: JobDraftSource,
   now: Date,
 ): Promise<Partial<JobInput> | null> {
   if (jobId) {
@@ -24,9 +25,12 @@ export async function findJobDraft(
   const vehicle = vehicleId ? await findRecord(reader, "vehicle", vehicleId) : undefined;
   const ownerId = vehicle?.data.clientId ?? clientId;
   const client = ownerId ? await findClientDetail(reader, ownerId) : null;
+  const blueprint = blueprintId ? await findRecord(reader, "blueprint", blueprintId) : undefined;
   return {
     scheduledAt: getDefaultScheduledAt(now),
+    poNumber: client?.data.poNumber,
     ...(client && getClientDefaults(client)),
     ...(vehicle && { vehicleIds: [vehicle.id] }),
+    ...(blueprint && { blueprintId, title: blueprint.data.title }),
   };
 }

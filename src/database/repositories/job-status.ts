@@ -6,7 +6,7 @@ import { RuleError } from "@/domain/rule-error";
 import { isRunning } from "@/domain/time-entries";
 
 import { attachJobStatuses } from "./invoiced-jobs";
-import { listJobTimeEntries, startTimer, stopTimer, type TimerTarget } from "./time-entries";
+import { listJobTimeEntries, startTimer, stopTimer } from "./time-entries";
 
 /** What `revertJobStatus` needs to undo a change. */
 export interface JobStatusChange {
@@ -79,11 +79,14 @@ export async function revertJobStatus(
   if (timelineEventId) await deleteRecord(tx, "timelineEvent", timelineEventId);
 }
 
-/** Starts a timer, and moves its job from scheduled to in progress. */
-export async function startWork(tx: Transaction, target: TimerTarget): Promise<TimeEntry> {
-  if (target.jobId) {
-    const [job] = await attachJobStatuses(tx, [await getRecord(tx, "job", target.jobId)]);
-    if (job.status === "scheduled") await setJobStatus(tx, job.id, "in_progress");
-  }
-  return startTimer(tx, target);
+/** Recording work on a job starts it. A job in any other status is left as it is. */
+export async function startScheduledJob(tx: Transaction, jobId: string): Promise<void> {
+  const [job] = await attachJobStatuses(tx, [await getRecord(tx, "job", jobId)]);
+  if (job.status === "scheduled") await setJobStatus(tx, jobId, "in_progress");
+}
+
+/** Starts a timer, and with it the job `jobId`. */
+export async function startWork(tx: Transaction, jobId: string | undefined): Promise<TimeEntry> {
+  if (jobId) await startScheduledJob(tx, jobId);
+  return startTimer(tx, jobId);
 }

@@ -1,31 +1,18 @@
 import { and, asc, desc, eq, gte, inArray, lt, ne, type SQL } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import type { Reader, Transaction } from "@/database/database";
+import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import {
-  createRecord,
-  findRecord,
-  findRecords,
-  getRecord,
-  getRecordColumns,
-  updateRecord,
-} from "@/database/records";
+import { findRecord, findRecords, getRecordColumns } from "@/database/records";
 import { jobVehicles } from "@/database/schema/job-vehicles";
 import { jobs } from "@/database/schema/jobs";
 import { searchEntries } from "@/database/schema/search";
 import { type LocalDate, toInstantRange } from "@/domain/dates";
-import type { Client, Job, JobType, Vehicle } from "@/domain/entities";
-import {
-  getJobStatusChanges,
-  type JobInput,
-  type JobStatusFilter,
-  type ManualJobStatus,
-  OPEN_JOB_STATUSES,
-} from "@/domain/jobs";
-import { RuleError } from "@/domain/rule-error";
+import type { Client, Job, JobStatus, JobType, Vehicle } from "@/domain/entities";
+import { type JobStatusFilter, OPEN_JOB_STATUSES } from "@/domain/jobs";
 import { indexById } from "@/utils/collections";
 
+import { attachJobStatuses } from "./invoiced-jobs";
 import { matchEveryTerm } from "./search-conditions";
 import { attachHealthScores, type VehicleListItem } from "./vehicle-health";
 
@@ -38,6 +25,8 @@ export interface JobFilter {
 
 /** `client` and `firstVehicle` are undefined until those records have been pulled. */
 export interface JobListItem extends Job {
+  /** Unlike `data.status`, this accounts for the job's invoices. */
+  status: JobStatus;
   client?: Client;
   firstVehicle?: Vehicle;
 }
@@ -46,12 +35,12 @@ export interface JobDetail extends JobListItem {
   vehicles: VehicleListItem[];
 }
 
-async function attachClientsAndVehicles(reader: Reader, jobRecords: Job[]): Promise<JobListItem[]> {
+async function buildListItems(reader: Reader, jobRecords: Job[]): Promise<JobListItem[]> {
   const clientIds = jobRecords.map(({ data }) => data.clientId);
   const vehicleIds = jobRecords.flatMap(({ data }) => data.vehicleIds.slice(0, 1));
   const clientsById = indexById(await findRecords(reader, "client", clientIds));
   const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
-  return jobRecords.map((job) => ({
+  return (await attachJobStatuses(reader, jobRecords)).map((job) => ({
     ...job,
     client: clientsById.get(job.data.clientId),
     firstVehicle: vehiclesById.get(job.data.vehicleIds[0]),
@@ -86,7 +75,7 @@ export async function listJobs(
     .orderBy(applyDirection(searchEntries.sortKey), applyDirection(searchEntries.recordId))
     .limit(page.limit)
     .offset(page.offset);
-  return attachClientsAndVehicles(reader, jobRecords);
+  return buildListItems(reader, jobRecords);
 }
 
 /** Lists the jobs that include the vehicle `vehicleId`, latest first. */
@@ -103,7 +92,7 @@ export async function listVehicleJobs(
     .orderBy(desc(jobs.sortAt), desc(jobs.id))
     .limit(page.limit)
     .offset(page.offset);
-  return attachClientsAndVehicles(reader, jobRecords);
+  return buildListItems(reader, jobRecords);
 }
 
 /** Lists the jobs scheduled on the local `date` in time order, except the cancelled ones. */
@@ -121,7 +110,7 @@ export async function listStops(reader: Reader, date: LocalDate): Promise<JobLis
       ),
     )
     .orderBy(jobs.scheduledAt, jobs.createdAt);
-  return attachClientsAndVehicles(reader, jobRecords);
+  return buildListItems(reader, jobRecords);
 }
 
 export async function hasJobs(reader: Reader): Promise<boolean> {
@@ -136,58 +125,8 @@ export async function findJobDetail(
 ): Promise<JobDetail | null> {
   const job = await findRecord(reader, "job", jobId);
   if (!job || job.deletedAt) return null;
-  const client = await findRecord(reader, "client", job.data.clientId);
+  const [listItem] = await buildListItems(reader, [job]);
   const vehiclesById = indexById(await findRecords(reader, "vehicle", job.data.vehicleIds));
   const vehicles = job.data.vehicleIds.flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? []);
-  return {
-    ...job,
-    client,
-    vehicles: await attachHealthScores(reader, vehicles, today),
-    firstVehicle: vehicles.at(0),
-  };
-}
-
-/** Updates the job `jobId`, or creates one when it is undefined. */
-export async function saveJob(tx: Transaction, input: JobInput, jobId?: string): Promise<Job> {
-  if (!jobId) {
-    return createRecord(tx, "job", {
-      ...input,
-      status: "scheduled",
-      flatRateLineItems: [],
-      maintenanceTemplateIds: [],
-    });
-  }
-  const { data: previous } = await getRecord(tx, "job", jobId);
-  if (previous.status === "invoiced" && previous.clientId !== input.clientId) {
-    throw new RuleError("This job is invoiced. Void its invoice before changing the client.");
-  }
-  const coordinateChanges =
-    previous.address === input.address ? {} : { lat: undefined, lng: undefined };
-  return updateRecord(tx, "job", jobId, { ...input, ...coordinateChanges });
-}
-
-async function getUninvoicedJob(reader: Reader, jobId: string): Promise<Job> {
-  const job = await getRecord(reader, "job", jobId);
-  if (job.data.status === "invoiced") {
-    throw new RuleError("This job is invoiced. Void its invoice before changing its status.");
-  }
-  return job;
-}
-
-/** Returns the job as it was before the change, which `revertJobStatus` takes. */
-export async function setJobStatus(
-  tx: Transaction,
-  jobId: string,
-  status: ManualJobStatus,
-): Promise<Job> {
-  const job = await getUninvoicedJob(tx, jobId);
-  const changes = getJobStatusChanges(job.data, status, tx.getNow().toISOString());
-  await updateRecord(tx, "job", jobId, changes);
-  return job;
-}
-
-export async function revertJobStatus(tx: Transaction, previous: Job): Promise<void> {
-  const job = await getUninvoicedJob(tx, previous.id);
-  const { status, completedAt } = previous.data;
-  await updateRecord(tx, "job", job.id, { status, completedAt });
+  return { ...listItem, vehicles: await attachHealthScores(reader, vehicles, today) };
 }

@@ -16,6 +16,12 @@ export interface ChecklistKey {
   vehicleId?: string;
 }
 
+export interface TaskMove {
+  taskId: string;
+  /** Positions to move by; negative moves up. */
+  offset: number;
+}
+
 /** Lists the tasks of the job `jobId` that match `condition`, in checklist order. */
 export function listJobTasks(reader: Reader, jobId: string, condition?: SQL): Promise<Task[]> {
   return reader
@@ -85,11 +91,11 @@ export async function addTasks(
   await writeRecords(tx, "task", [...writesById.values()]);
 }
 
-/** Moves the task `taskId` by `offset` positions. A move past either end does nothing. */
+/** A move past either end of the checklist does nothing. */
 export async function moveTask(
   tx: Transaction,
   checklist: ChecklistKey,
-  { taskId, offset }: { taskId: string; offset: number },
+  { taskId, offset }: TaskMove,
 ): Promise<void> {
   const orderedTasks = await listChecklistTasks(tx, checklist);
   const sourceIndex = orderedTasks.findIndex(({ id }) => id === taskId);
@@ -107,9 +113,13 @@ export async function moveTask(
   await writeRecords(tx, "task", writes);
 }
 
-export async function completeChecklist(tx: Transaction, checklist: ChecklistKey): Promise<void> {
-  const writes = (await listChecklistTasks(tx, checklist))
-    .filter(({ data }) => !data.done)
-    .map(({ id, data }) => ({ id, data: { ...data, done: true } }));
+export async function setTasksDone(
+  tx: Transaction,
+  taskIds: readonly string[],
+  done: boolean,
+): Promise<void> {
+  const writes = (await findRecords(tx, "task", taskIds))
+    .filter(({ deletedAt }) => !deletedAt)
+    .map(({ id, data }) => ({ id, data: { ...data, done } }));
   await writeRecords(tx, "task", writes);
 }

@@ -4,14 +4,16 @@ import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import { createRecord, getRecord, getRecordColumns, updateRecord } from "@/database/records";
 import { timeEntries } from "@/database/schema/time";
-import type { TimeEntry, TimeEntryData } from "@/domain/entities";
+import type { TimeEntry } from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
-import { calculateEnd, getStopChanges, type TimeEntryInput } from "@/domain/time-entries";
+import {
+  calculateEnd,
+  getDefaultTimeTerms,
+  getStopChanges,
+  type TimeEntryInput,
+} from "@/domain/time-entries";
 
 import { getSettings } from "./settings";
-
-/** What a timer measures. Without `jobId`, it is general time such as a parts run. */
-export type TimerTarget = Pick<TimeEntryData, "jobId" | "vehicleId">;
 
 /** Lists the running timers, oldest first. Offline devices can each have started one. */
 export function listRunningTimers(reader: Reader): Promise<TimeEntry[]> {
@@ -43,17 +45,15 @@ export async function stopTimer(tx: Transaction, entryId: string): Promise<void>
   );
 }
 
-/** Stops every known timer, then starts one at the default rate. Time on a job is billable. */
-export async function startTimer(tx: Transaction, target: TimerTarget = {}): Promise<TimeEntry> {
+/** Stops every known timer, then starts one. Without `jobId` it measures general time. */
+export async function startTimer(tx: Transaction, jobId?: string): Promise<TimeEntry> {
   for (const { id } of await listRunningTimers(tx)) {
     await stopTimer(tx, id);
   }
-  const { pricing } = await getSettings(tx);
   return createRecord(tx, "timeEntry", {
-    ...target,
+    ...getDefaultTimeTerms(jobId, await getSettings(tx)),
+    jobId,
     start: tx.getNow().toISOString(),
-    billable: target.jobId !== undefined,
-    rateCents: pricing.hourlyRateCents,
     minutes: 0,
   });
 }
@@ -78,6 +78,5 @@ export async function saveTimeEntry(
   return updateRecord(tx, "timeEntry", entryId, {
     ...fields,
     ...(end !== undefined && getStopChanges(fields.start, end)),
-    vehicleId: previous.jobId === fields.jobId ? previous.vehicleId : undefined,
   });
 }

@@ -5,7 +5,14 @@ import type {
 } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { updateRecord } from "@/database/records";
 import { findJobDraft, type JobDraftSource } from "@/database/repositories/job-drafts";
+import { saveJob } from "@/database/repositories/job-mutations";
+import {
+  type JobStatusChange,
+  revertJobStatus,
+  setJobStatus,
+} from "@/database/repositories/job-status";
 import {
   findJobDetail,
   hasJobs,
@@ -15,23 +22,26 @@ import {
   listJobs,
   listStops,
   listVehicleJobs,
-  revertJobStatus,
-  saveJob,
-  setJobStatus,
 } from "@/database/repositories/jobs";
 import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
+import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
 import type { LocalDate } from "@/domain/dates";
 import type { Job } from "@/domain/entities";
-import { JOB_STATUS_LABELS, type JobInput, type ManualJobStatus } from "@/domain/jobs";
+import {
+  JOB_STATUS_LABELS,
+  type JobInput,
+  type ManualJobStatus,
+  type RepairNotes,
+} from "@/domain/jobs";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 import { useToday } from "@/hooks/time/use-today";
 
-const tables = [jobs, clients, vehicles];
+const tables = [jobs, clients, vehicles, invoices];
 
 export function useJobs(filter: JobFilter): UseInfiniteQueryResult<JobListItem[]> {
   return useLocalPagedQuery({
@@ -83,10 +93,16 @@ export function useSaveJob(jobId?: string): UseMutationResult<Job, Error, JobInp
   return useLocalMutation((tx, input: JobInput) => saveJob(tx, input, jobId));
 }
 
-export function useSetJobStatus(jobId: string): UseMutationResult<Job, Error, ManualJobStatus> {
+export function useSaveRepairNotes(jobId: string): UseMutationResult<Job, Error, RepairNotes> {
+  return useLocalMutation((tx, notes: RepairNotes) => updateRecord(tx, "job", jobId, notes));
+}
+
+export function useSetJobStatus(
+  jobId: string,
+): UseMutationResult<JobStatusChange, Error, ManualJobStatus> {
   return useUndoableMutation({
     action: (tx, status: ManualJobStatus) => setJobStatus(tx, jobId, status),
-    undoAction: (tx, _status, previous) => revertJobStatus(tx, previous),
+    undoAction: (tx, _status, change) => revertJobStatus(tx, change),
     getMessage: (status) => `Job marked ${JOB_STATUS_LABELS[status].toLowerCase()}`,
   });
 }

@@ -1,15 +1,23 @@
+import type { JobTab } from "@/components/jobs/job-tabs";
 import { Stack } from "@/navigation/stack";
+import { FleetVehicleScreen } from "@/screens/fleet/fleet-vehicle-screen";
 import { JobDetailScreen } from "@/screens/jobs/job-detail-screen";
 import { JobFormScreen } from "@/screens/jobs/job-form-screen";
 
 export type JobParamList = {
-  JobDetail: { jobId: string };
-  JobForm: { jobId?: string; clientId?: string; vehicleId?: string };
+  JobDetail: { jobId: string; tab?: JobTab };
+  FleetVehicle: { jobId: string; vehicleId: string };
+  JobForm: { jobId?: string; clientId?: string; vehicleId?: string; blueprintId?: string };
 };
 
 export const jobRoutes = (
   <Stack.Group>
     <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+    <Stack.Screen
+      name="FleetVehicle"
+      component={FleetVehicleScreen}
+      options={{ animationTypeForReplace: "push" }}
+    />
     <Stack.Screen
       name="JobForm"
       component={JobFormScreen}

@@ -1,15 +1,11 @@
 import { createRecord, deleteRecord, getRecord, updateRecord } from "@/database/records";
 import { findJobDraft } from "@/database/repositories/job-drafts";
-import {
-  listJobs,
-  listStops,
-  listVehicleJobs,
-  revertJobStatus,
-  saveJob,
-  setJobStatus,
-} from "@/database/repositories/jobs";
+import { saveJob } from "@/database/repositories/job-mutations";
+import { revertJobStatus, setJobStatus } from "@/database/repositories/job-status";
+import { listJobs, listStops, listVehicleJobs } from "@/database/repositories/jobs";
 import { toInstant } from "@/domain/dates";
 import { RuleError } from "@/domain/rule-error";
+import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildVehicle } from "@test/builders/vehicles";
@@ -183,7 +179,8 @@ describe("saveJob", () => {
   });
 
   it("refuses to move an invoiced job to another client", async () => {
-    const { id, data } = await createJob({ status: "invoiced" });
+    const { id, data } = await createJob({ status: "completed" });
+    await insertRecord("invoice", buildInvoice({ jobId: id }));
 
     const result = database.write((tx) => saveJob(tx, { ...data, clientId: "other-client" }, id));
 
@@ -213,7 +210,8 @@ describe("setJobStatus", () => {
   });
 
   it("refuses to change an invoiced job", async () => {
-    const { id } = await createJob({ status: "invoiced" });
+    const { id } = await createJob({ status: "completed" });
+    await insertRecord("invoice", buildInvoice({ jobId: id }));
 
     await expect(database.write((tx) => setJobStatus(tx, id, "cancelled"))).rejects.toThrow(
       RuleError,

@@ -1,0 +1,73 @@
+import { ClientRow } from "@/components/clients/client-row";
+import { FleetVehicleList } from "@/components/fleet/fleet-vehicle-list";
+import { JobQuotesSection } from "@/components/quotes/job-quotes-section";
+import { Card } from "@/components/shared/card";
+import { ListGroup } from "@/components/shared/list-group";
+import { Section } from "@/components/shared/section";
+import { TaskChecklist } from "@/components/tasks/task-checklist";
+import { MarkdownNotes } from "@/components/templates/markdown-notes";
+import { JobTimer } from "@/components/time/job-timer";
+import type { JobDetail } from "@/database/repositories/jobs";
+import { OPEN_JOB_STATUSES } from "@/domain/jobs";
+import { useRecord } from "@/hooks/database/use-record";
+import { useToday } from "@/hooks/time/use-today";
+
+import { JobInvoicesSection } from "./job-invoices-section";
+import { JobProgressCards } from "./job-progress-cards";
+import { JobVehiclesSection } from "./job-vehicles-section";
+import { JobVisitCard } from "./job-visit-card";
+import { RepairNotesSection } from "./repair-notes-section";
+
+interface JobTasksTabProps {
+  job: JobDetail;
+  onOpenBudget: () => void;
+}
+
+/** Leads with what the job's status calls for: the visit, then the timer, then the invoice. */
+export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
+  const today = useToday();
+  const { data: blueprint } = useRecord("blueprint", job.data.blueprintId);
+  const isFleetService = job.data.type === "fleet_service";
+  const isScheduled = job.status === "scheduled";
+  const checklist = { jobId: job.id };
+  const visitCard = <JobVisitCard job={job} today={today} />;
+
+  return (
+    <>
+      {isScheduled && visitCard}
+      {OPEN_JOB_STATUSES.includes(job.status) && <JobTimer jobId={job.id} />}
+      <JobProgressCards job={job} onOpenBudget={onOpenBudget} />
+      <JobInvoicesSection job={job} />
+      {isFleetService ? (
+        <>
+          <FleetVehicleList jobId={job.id} />
+          <TaskChecklist
+            title="Whole visit"
+            checklist={checklist}
+            emptyMessage="For work that isn't on one vehicle."
+          />
+        </>
+      ) : (
+        <TaskChecklist title={blueprint?.data.title ?? "Checklist"} checklist={checklist} />
+      )}
+      {blueprint?.data.notesHtml ? (
+        <Section title="Procedure notes">
+          <Card>
+            <MarkdownNotes markdown={blueprint.data.notesHtml} />
+          </Card>
+        </Section>
+      ) : null}
+      <RepairNotesSection job={job} />
+      <JobQuotesSection jobId={job.id} />
+      {!isScheduled && <Section title="Visit">{visitCard}</Section>}
+      {job.client && (
+        <Section title="Client">
+          <ListGroup>
+            <ClientRow client={job.client} />
+          </ListGroup>
+        </Section>
+      )}
+      {!isFleetService && <JobVehiclesSection job={job} />}
+    </>
+  );
+}

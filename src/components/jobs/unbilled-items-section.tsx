@@ -1,0 +1,74 @@
+import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
+import { IconButton } from "@/components/shared/icon-button";
+import { ListRow } from "@/components/shared/list-row";
+import { Section } from "@/components/shared/section";
+import { calculateLineTotalCents } from "@/domain/document-totals";
+import type { LineItem } from "@/domain/entities";
+import { formatFleetVehicleName } from "@/domain/fleet";
+import { getOfferKey } from "@/domain/job-billing";
+import { formatLineItemDetail } from "@/domain/line-items";
+import { formatMoney } from "@/domain/money";
+import { useRecord } from "@/hooks/database/use-record";
+import { useBillOfferedLineItems, useOfferedLineItems } from "@/hooks/jobs/use-job-billing";
+import { joinDetails } from "@/utils/text";
+
+interface UnbilledItemsSectionProps {
+  jobId: string;
+}
+
+/** Offers the work on a job that its invoices leave out. Renders nothing when there is none. */
+export function UnbilledItemsSection({ jobId }: UnbilledItemsSectionProps) {
+  const { data: lines = [] } = useOfferedLineItems(jobId);
+  const billLines = useBillOfferedLineItems(jobId);
+  if (lines.length === 0) return null;
+
+  return (
+    <Section
+      title="On the job, not billed"
+      action={
+        lines.length > 1
+          ? { label: "Bill all", onPress: () => billLines.mutate(lines.map(getOfferKey)) }
+          : undefined
+      }
+    >
+      <ExpandableListGroup
+        items={lines}
+        renderItem={(line) => (
+          <OfferRow
+            key={getOfferKey(line)}
+            line={line}
+            onAdd={() => billLines.mutate([getOfferKey(line)])}
+          />
+        )}
+      />
+    </Section>
+  );
+}
+
+interface OfferRowProps {
+  line: LineItem;
+  onAdd: () => void;
+}
+
+function OfferRow({ line, onAdd }: OfferRowProps) {
+  const { data: vehicle } = useRecord("vehicle", line.vehicleId);
+
+  return (
+    <ListRow
+      title={line.description}
+      subtitle={joinDetails([
+        vehicle && formatFleetVehicleName(vehicle.data),
+        formatLineItemDetail(line),
+      ])}
+      value={formatMoney(calculateLineTotalCents(line))}
+      action={
+        <IconButton
+          icon="add-circle"
+          color="link"
+          accessibilityLabel={`Bill ${line.description}`}
+          onPress={onAdd}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect } from "react";
+
+import { useAdapters } from "@/adapters/adapters-context";
+import { useRunningTimers } from "@/hooks/time/use-time-entries";
+
+const LOCK_TAG = "timer";
+
+/** Keeps the screen awake while any timer runs. */
+export function TimerKeepAwake() {
+  const { keepAwake } = useAdapters();
+  const { data: timers = [] } = useRunningTimers();
+  const isTimerRunning = timers.length > 0;
+
+  useEffect(() => {
+    if (isTimerRunning) return keepAwake.acquireLock(LOCK_TAG);
+  }, [isTimerRunning, keepAwake]);
+
+  return null;
+}

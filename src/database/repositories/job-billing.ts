@@ -1,0 +1,119 @@
+import { and, eq, or } from "drizzle-orm";
+
+import { isNotDeleted, isOneOf } from "@/database/conditions";
+import type { Reader, Transaction } from "@/database/database";
+import { getRecord, getRecordColumns } from "@/database/records";
+import { invoices } from "@/database/schema/billing";
+import { jobs, vehicleProgress } from "@/database/schema/jobs";
+import { timeEntries } from "@/database/schema/time";
+import type { Invoice, LineItem } from "@/domain/entities";
+import { calculateJobBill, getOfferKey, type JobBillingSources } from "@/domain/job-billing";
+
+import { listFleetVehicles } from "./fleet";
+import { createInvoice, saveInvoice } from "./invoices";
+import { jobPartTables, listJobParts } from "./job-parts";
+import { completeJob } from "./job-status";
+import { listJobQuotes, type QuoteDetail, quoteTables } from "./quote-details";
+import { getSettings, settingsTables } from "./settings";
+import { listJobTimeEntries } from "./time-entries";
+
+export const jobBillingTables = [
+  jobs,
+  vehicleProgress,
+  timeEntries,
+  ...jobPartTables,
+  ...quoteTables,
+  ...settingsTables,
+];
+
+/** Lists the invoices for a job or for one of its `jobQuotes`, earliest first, void ones included. */
+export function listJobInvoices(
+  reader: Reader,
+  jobId: string,
+  jobQuotes: readonly QuoteDetail[],
+): Promise<Invoice[]> {
+  const quoteInvoiceIds = jobQuotes.flatMap(({ invoiceIds }) => invoiceIds);
+  const isForJob = or(eq(invoices.jobId, jobId), isOneOf(invoices.id, quoteInvoiceIds));
+  return reader
+    .select(getRecordColumns(invoices))
+    .from(invoices)
+    .where(and(isForJob, isNotDeleted(invoices)))
+    .orderBy(invoices.createdAt);
+}
+
+async function readBillingSources(reader: Reader, jobId: string): Promise<JobBillingSources> {
+  const { data: job } = await getRecord(reader, "job", jobId);
+  const fleet = job.type === "fleet_service" ? await listFleetVehicles(reader, jobId) : [];
+  const skippedVehicleIds = new Set(
+    fleet.filter(({ status }) => status === "skipped").map(({ vehicle }) => vehicle.id),
+  );
+  const jobQuotes = await listJobQuotes(reader, jobId);
+  const jobInvoices = await listJobInvoices(reader, jobId, jobQuotes);
+  return {
+    job,
+    servicedVehicleIds: job.vehicleIds.filter((vehicleId) => !skippedVehicleIds.has(vehicleId)),
+    timeEntries: await listJobTimeEntries(reader, jobId),
+    parts: await listJobParts(reader, jobId),
+    approvedQuotes: jobQuotes.filter(({ approval }) => approval !== undefined),
+    invoices: jobInvoices.filter(({ data }) => data.status !== "void"),
+    settings: await getSettings(reader),
+  };
+}
+
+/** Lists the work on a job that its invoices leave out, and that the owner may choose to bill. */
+export async function listOfferedLineItems(reader: Reader, jobId: string): Promise<LineItem[]> {
+  return calculateJobBill(await readBillingSources(reader, jobId)).offeredLineItems;
+}
+
+/**
+ * Completes a job and drafts its invoice. With nothing to bill, it returns the job's latest
+ * invoice, or undefined if there is none.
+ */
+export async function finishAndInvoiceJob(
+  tx: Transaction,
+  jobId: string,
+): Promise<Invoice | undefined> {
+  await completeJob(tx, jobId);
+  const sources = await readBillingSources(tx, jobId);
+  const { lineItems, quoteIds, discountCents, taxRate } = calculateJobBill(sources);
+  if (lineItems.length === 0) return sources.invoices.at(-1);
+  return createInvoice(tx, {
+    ...getInvoiceReferences(jobId, sources),
+    lineItems,
+    quoteIds,
+    discountCents,
+    taxRate,
+  });
+}
+
+/** Adds the offered lines `offerKeys` to the job's draft invoice, or else to a new one. */
+export async function billOfferedLineItems(
+  tx: Transaction,
+  jobId: string,
+  offerKeys: readonly string[],
+): Promise<Invoice | undefined> {
+  const sources = await readBillingSources(tx, jobId);
+  const lineItems = calculateJobBill(sources).offeredLineItems.filter((line) =>
+    offerKeys.includes(getOfferKey(line)),
+  );
+  if (lineItems.length === 0) return undefined;
+
+  const draft = sources.invoices.find(({ data }) => data.status === "draft");
+  if (!draft) {
+    return createInvoice(tx, { ...getInvoiceReferences(jobId, sources), lineItems, quoteIds: [] });
+  }
+  const input = {
+    ...draft.data,
+    vehicleIds: draft.data.vehicles.map(({ vehicleId }) => vehicleId),
+    lineItems: [...draft.data.lineItems, ...lineItems],
+  };
+  return saveInvoice(tx, input, draft.id);
+}
+
+function getInvoiceReferences(
+  jobId: string,
+  { job, servicedVehicleIds, approvedQuotes }: JobBillingSources,
+) {
+  const poNumber = job.poNumber ?? approvedQuotes.at(0)?.data.poNumber;
+  return { jobId, clientId: job.clientId, vehicleIds: servicedVehicleIds, poNumber };
+}

@@ -1,0 +1,12 @@
+import { Stack } from "@/navigation/stack";
+import { TimeScreen } from "@/screens/time/time-screen";
+
+export type TimeParamList = {
+  Time: undefined;
+};
+
+export const timeRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Time" component={TimeScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,119 @@
+import { useState } from "react";
+
+import { Button } from "@/components/shared/button";
+import { ButtonRow } from "@/components/shared/button-row";
+import { EmptyState } from "@/components/shared/empty-state";
+import { ListGroup } from "@/components/shared/list-group";
+import { PagedList } from "@/components/shared/paged-list";
+import { Screen } from "@/components/shared/screen";
+import { Section } from "@/components/shared/section";
+import { SegmentedControl } from "@/components/shared/segmented-control";
+import { PeriodStepper } from "@/components/time/period-stepper";
+import { RunningTimers } from "@/components/time/running-timers";
+import { TimeEntryRow } from "@/components/time/time-entry-row";
+import { TimeEntrySheet } from "@/components/time/time-entry-sheet";
+import { TimeStats } from "@/components/time/time-stats";
+import { TimeSummaryCard } from "@/components/time/time-summary-card";
+import type { TimesheetRow } from "@/database/repositories/time-totals";
+import { formatDate, formatDuration } from "@/domain/date-format";
+import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
+import { formatTimeEntryTitle } from "@/domain/time-entries";
+import {
+  useDailyTimeTotals,
+  useRunningTimers,
+  useStartTimer,
+  useTimesheet,
+} from "@/hooks/time/use-time-entries";
+import { useToday } from "@/hooks/time/use-today";
+import { joinDetails } from "@/utils/text";
+
+const PERIOD_OPTIONS: { value: Period; label: string }[] = [
+  { value: "day", label: "Day" },
+  { value: "week", label: "Week" },
+  { value: "month", label: "Month" },
+];
+
+export function TimeScreen() {
+  const today = useToday();
+  const [period, setPeriod] = useState<Period>("week");
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const [sheet, setSheet] = useState<{ entryId?: string }>();
+  const range = getPeriodRange(selectedDate ?? today, period);
+  const timesheetQuery = useTimesheet(range);
+  const { data: dailyTotals = [] } = useDailyTimeTotals(range);
+  const { data: timers = [] } = useRunningTimers();
+  const startTimer = useStartTimer();
+
+  function formatDayHeading(date: LocalDate): string {
+    const totals = dailyTotals.find((day) => day.date === date);
+    return joinDetails([formatDate(date, today), totals && formatDuration(totals.minutes)]);
+  }
+
+  function renderRow({ date, entry, jobTitle, minutes, laborCents }: TimesheetRow, index: number) {
+    const startsDay = period !== "day" && timesheetQuery.data?.[index - 1]?.date !== date;
+    return (
+      <>
+        {startsDay && <Section title={formatDayHeading(date)} />}
+        <ListGroup>
+          <TimeEntryRow
+            entry={entry}
+            title={formatTimeEntryTitle(entry.data, jobTitle)}
+            minutes={minutes}
+            laborCents={laborCents}
+            onPress={() => setSheet({ entryId: entry.id })}
+          />
+        </ListGroup>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Time"
+      scrollable={false}
+      headerContent={<TimeStats today={today} />}
+      headerTabs={
+        <SegmentedControl
+          accessibilityLabel="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={setPeriod}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button label="Add time" icon="add" variant="tinted" onPress={() => setSheet({})} />
+          {timers.length === 0 && (
+            <Button
+              label="Start timer"
+              icon="play-arrow"
+              loading={startTimer.isPending}
+              onPress={() => startTimer.mutate(undefined)}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      <PagedList
+        query={timesheetQuery}
+        keyExtractor={({ entry, date }) => `${entry.id}/${date}`}
+        renderItem={renderRow}
+        header={
+          <>
+            <RunningTimers timers={timers} />
+            <PeriodStepper period={period} range={range} today={today} onChange={setSelectedDate} />
+            {dailyTotals.length > 0 && <TimeSummaryCard range={range} dailyTotals={dailyTotals} />}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="timer"
+            title="No time logged"
+            message="Run the timer while you work, or add time you've already worked."
+          />
+        }
+      />
+      {sheet && <TimeEntrySheet {...sheet} onClose={() => setSheet(undefined)} />}
+    </Screen>
+  );
+}
