@@ -16,6 +16,7 @@ import { quoteRoutes } from "./routes/quote-routes";
 import { settingsRoutes } from "./routes/settings-routes";
 import { syncRoutes } from "./routes/sync-routes";
 import { templateRoutes } from "./routes/template-routes";
+import { timeRoutes } from "./routes/time-routes";
 import { vehicleRoutes } from "./routes/vehicle-routes";
 import { Stack } from "./stack";
 import { TabNavigator } from "./tab-navigator";
@@ -52,6 +53,7 @@ export function RootNavigator() {
         {templateRoutes}
         {quoteRoutes}
         {accountRoutes}
+        {timeRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -20,6 +20,7 @@ import type { QuoteParamList } from "./routes/quote-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
 import type { SyncParamList } from "./routes/sync-routes";
 import type { TemplateParamList } from "./routes/template-routes";
+import type { TimeParamList } from "./routes/time-routes";
 import type { VehicleParamList } from "./routes/vehicle-routes";
 
 export type TabParamList = {
@@ -45,7 +46,8 @@ export type RootStackParamList = {
   InventoryParamList &
   TemplateParamList &
   QuoteParamList &
-  AccountParamList;
+  AccountParamList &
+  TimeParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
