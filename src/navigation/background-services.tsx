@@ -1,3 +1,4 @@
+import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
 import { PhotoRecovery } from "@/components/media/photo-recovery";
 import { LiveUpdates } from "@/components/sync/live-updates";
 
@@ -5,6 +6,7 @@ import { LiveUpdates } from "@/components/sync/live-updates";
 export function BackgroundServices() {
   return (
     <>
+      <LogoPrefetcher />
       <PhotoRecovery />
       <LiveUpdates />
     </>
