@@ -1,11 +1,13 @@
 import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
 import { PhotoRecovery } from "@/components/media/photo-recovery";
 import { LiveUpdates } from "@/components/sync/live-updates";
+import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 
 /** Mounts the work that runs on every screen while an account is open. Nothing here is visible. */
 export function BackgroundServices() {
   return (
     <>
+      <TimerKeepAwake />
       <LogoPrefetcher />
       <PhotoRecovery />
       <LiveUpdates />
