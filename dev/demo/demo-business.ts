@@ -4,6 +4,7 @@ import type { AccountContent } from "./demo-account";
 import { buildDemoExpenses } from "./expenses";
 import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
+import { buildDemoJobWork } from "./job-work";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoMessages } from "./messages";
 import { buildDemoPhotos } from "./photos";
@@ -26,6 +27,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoBlueprints(),
       ...buildDemoQuotes(),
       ...buildDemoMessages(),
+      ...buildDemoJobWork(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
