@@ -4,6 +4,10 @@ type Schemas = components["schemas"];
 
 export type Credentials = Schemas["Credentials"];
 export type SessionTokens = Schemas["SessionTokens"];
+export type ResetPasswordRequest = Schemas["ResetPasswordRequest"];
+export type ChangePasswordRequest = Schemas["ChangePasswordRequest"];
+export type DeviceSession = Schemas["DeviceSession"];
+export type DeviceSessionList = Schemas["DeviceSessionList"];
 export type ErrorBody = Schemas["ErrorBody"];
 export type ErrorCode = Schemas["ErrorCode"];
 export type PushResponse = Schemas["PushResponse"];

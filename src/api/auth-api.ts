@@ -1,5 +1,5 @@
 import type { ApiClient } from "./api-client";
-import type { Credentials, SessionTokens } from "./api-types";
+import type { Credentials, ResetPasswordRequest, SessionTokens } from "./api-types";
 
 export function registerAccount(
   client: ApiClient,
@@ -18,4 +18,20 @@ export function refreshSession(client: ApiClient, refreshToken: string): Promise
 
 export async function revokeSession(client: ApiClient): Promise<void> {
   await client.sendRequest({ method: "POST", url: "/auth/logout" });
+}
+
+/** Succeeds whether or not `email` has an account. */
+export async function requestResetCode(client: ApiClient, email: string): Promise<void> {
+  await client.sendRequest({
+    method: "POST",
+    url: "/auth/password-reset/request",
+    data: { email },
+  });
+}
+
+export function resetPassword(
+  client: ApiClient,
+  request: ResetPasswordRequest,
+): Promise<SessionTokens> {
+  return client.sendRequest({ method: "POST", url: "/auth/password-reset/confirm", data: request });
 }

@@ -3,21 +3,41 @@ import { z } from "zod";
 import { emailSchema } from "./fields";
 
 /** The server enforces the same minimum, counted in code points. */
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
+const RESET_CODE_LENGTH = 8;
 
-export const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, "Enter your password."),
-});
+export const NEW_PASSWORD_HINT = `${MIN_PASSWORD_LENGTH} characters or more.`;
 
-export const registrationSchema = z.object({
-  email: emailSchema,
-  password: z
-    .string()
-    .refine(
-      (password) => [...password].length >= MIN_PASSWORD_LENGTH,
-      `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-    ),
-});
+const currentPasswordSchema = z.string().min(1, "Enter your password.");
+const newPasswordSchema = z
+  .string()
+  .refine(
+    (password) => [...password].length >= MIN_PASSWORD_LENGTH,
+    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  );
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export const registrationSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
 export type CredentialValues = z.output<typeof signInSchema>;
+
+export const forgotPasswordSchema = signInSchema.pick({ email: true });
+
+export const resetPasswordSchema = z.object({
+  code: z
+    .string()
+    .overwrite((text) => text.replace(/[\s-]/g, ""))
+    .regex(
+      new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`),
+      `Enter the ${RESET_CODE_LENGTH} digits from the e-mail.`,
+    ),
+  password: newPasswordSchema,
+});
+
+export const changePasswordSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const deleteAccountSchema = signInSchema.pick({ password: true });

@@ -13,6 +13,7 @@ import { saveStoredSession, type StoredSession } from "./stored-session";
 export type SessionAdapters = Pick<
   Adapters,
   | "createId"
+  | "deleteDatabase"
   | "deviceName"
   | "files"
   | "network"

@@ -2,11 +2,13 @@ import type { QueryClient } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { deleteAccount } from "@/api/account-api";
 import { createApiClient } from "@/api/api-client";
 import type { SessionTokens } from "@/api/api-types";
-import { createSession, registerAccount, revokeSession } from "@/api/auth-api";
+import { createSession, registerAccount, resetPassword, revokeSession } from "@/api/auth-api";
 import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
 import { type Database, initializeDatabase } from "@/database/database";
+import { deleteAccountMedia } from "@/sync/media/media-paths";
 import { discardNumberBlocks } from "@/sync/number-blocks";
 
 import { activateSession, type ActiveSession, type SessionAdapters } from "./active-session";
@@ -20,6 +22,10 @@ import {
 export interface SignInInput {
   email: string;
   password: string;
+}
+
+export interface PasswordResetInput extends SignInInput {
+  code: string;
 }
 
 export type SessionState =
@@ -69,6 +75,29 @@ export class SessionManager {
 
   register(input: SignInInput): Promise<void> {
     return this.startSession(registerAccount, input);
+  }
+
+  /** Sets `input.password` as the new password and signs in with it. */
+  resetPassword({ code, ...input }: PasswordResetInput): Promise<void> {
+    return this.startSession(
+      (client, credentials) => resetPassword(client, { ...credentials, code }),
+      input,
+    );
+  }
+
+  /** Removes the account's database and media from this device once the server has deleted it. */
+  deleteAccount(password: string): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.getActiveSession();
+      if (!session) {
+        throw new Error('deleteAccount requires status "signedIn"');
+      }
+      await deleteAccount(session.apiClient, password);
+      await deleteStoredSession(this.adapters.secureStore);
+      await this.replaceState({ status: "signedOut" });
+      await this.adapters.deleteDatabase(session.accountId);
+      await deleteAccountMedia(this.adapters.files, session.accountId);
+    });
   }
 
   /** Works offline. The database file stays, so unsynced work is sent after the next sign-in. */

@@ -11,7 +11,7 @@ export const scenarios: Scenario[] = [
     name: "sign-in-error",
     account: "signedOut",
     prepare: async (page) => {
-      await fillField(page, "E-mail", "owner@example.com");
+      await fillField(page, "E-mail", `owner.${randomBytes(2).toString("hex")}@example.com`);
       await fillField(page, "Password", "incorrect-password");
       await pressButton(page, "Sign in");
       await waitForText(page, "don't match");

@@ -4,12 +4,12 @@ import { openTab, pressText } from "@dev/browser/page-actions";
 
 import type { Scenario } from "../scenario";
 
-async function openSettings(page: Page): Promise<void> {
+export async function openSettings(page: Page): Promise<void> {
   await openTab(page, "More");
   await pressText(page, "Settings");
 }
 
-async function pressSettingsRow(page: Page, title: string): Promise<void> {
+export async function pressSettingsRow(page: Page, title: string): Promise<void> {
   await openSettings(page);
   await pressText(page, title);
 }

@@ -11,7 +11,7 @@ import { spacing } from "@/theme/metrics";
 interface AuthLayoutProps {
   headline: string;
   message?: string;
-  navigationButton?: "close" | "none";
+  navigationButton?: "back" | "close" | "none";
   /** Sits at the bottom edge and scrolls with the content, so the keyboard does not lift it. */
   bottomLink?: ReactNode;
   children: ReactNode;

@@ -1,7 +1,6 @@
-import { useFormState } from "react-hook-form";
+import { useNavigation } from "@react-navigation/native";
 
 import { hasErrorCode } from "@/api/api-error";
-import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { PasswordField } from "@/components/shared/form/password-field";
@@ -10,12 +9,13 @@ import { useFormSubmit } from "@/components/shared/form/use-form-submit";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import {
   type CredentialValues,
-  MIN_PASSWORD_LENGTH,
+  NEW_PASSWORD_HINT,
   registrationSchema,
   signInSchema,
 } from "@/schemas/auth";
 
 import { getRequestErrorMessage } from "./request-error-message";
+import { RootErrorBanner } from "./root-error-banner";
 
 const MODES = {
   signIn: {
@@ -26,10 +26,7 @@ const MODES = {
   register: {
     schema: registrationSchema,
     submitLabel: "Create account",
-    passwordProps: {
-      autoComplete: "new-password",
-      hint: `${MIN_PASSWORD_LENGTH} characters or more.`,
-    },
+    passwordProps: { autoComplete: "new-password", hint: NEW_PASSWORD_HINT },
   },
 } as const;
 
@@ -58,7 +55,7 @@ interface CredentialsFormProps {
 export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFormProps) {
   const { schema, submitLabel, passwordProps } = MODES[mode];
   const form = useSchemaForm(schema, { email: accountEmail ?? "", password: "" });
-  const { errors } = useFormState({ control: form.control });
+  const navigation = useNavigation();
 
   function showRequestError(error: unknown) {
     const fieldError = FIELD_ERRORS.find(({ code }) => hasErrorCode(error, code));
@@ -85,8 +82,19 @@ export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFor
         onSubmitEditing={submitForm}
         {...passwordProps}
       />
-      {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
-      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
+      <RootErrorBanner control={form.control} />
+      <Column gap="xs">
+        <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
+        {mode === "signIn" && (
+          <Button
+            label="Forgot password?"
+            variant="link"
+            onPress={() =>
+              navigation.navigate("ForgotPassword", { email: form.getValues("email") })
+            }
+          />
+        )}
+      </Column>
     </Column>
   );
 }

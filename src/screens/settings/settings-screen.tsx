@@ -49,6 +49,17 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
         <ListGroup>
           <ListRow icon="person" iconTone="neutral" title="Signed in as" subtitle={email} />
           <ListRow
+            icon="lock"
+            title="Change password"
+            onPress={() => navigation.navigate("ChangePassword")}
+          />
+          <ListRow
+            icon="devices"
+            title="Devices"
+            subtitle="See where you're signed in"
+            onPress={() => navigation.navigate("Devices")}
+          />
+          <ListRow
             icon="logout"
             title="Sign out"
             destructive
@@ -57,6 +68,14 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
           />
         </ListGroup>
       </Section>
+      <ListGroup>
+        <ListRow
+          icon="delete-forever"
+          title="Delete account"
+          destructive
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </ListGroup>
     </Screen>
   );
 }

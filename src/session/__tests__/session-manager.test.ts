@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -8,9 +8,12 @@ import { QueryClient } from "@tanstack/react-query";
 import { revokeSession } from "@/api/auth-api";
 import { createRecord, findRecord } from "@/database/records";
 import { markRecordRejected } from "@/database/repositories/sync-queue";
+import { getMediaPath } from "@/sync/media/media-paths";
 import { addNumberBlock, getReservedNumbers } from "@/sync/number-blocks";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
+import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
+import { createStandInPhotoPicker } from "@dev/stand-ins/stand-in-photo-picker";
 import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
 import { buildCredentials } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
@@ -35,9 +38,12 @@ beforeEach(async () => {
   network.setOnline(false);
   adapters = {
     createId: randomUUID,
+    deleteDatabase: async (accountId) => rmSync(path.join(databaseDirectory, accountId)),
     deviceName: "Test phone",
+    files: createStandInFiles(),
     network,
     openDatabase: async (accountId) => openNodeSqlite(path.join(databaseDirectory, accountId)),
+    photoPicker: createStandInPhotoPicker(),
     secureStore: createStandInSecureStore(),
     server: { baseUrl: backend.url },
   };
@@ -182,5 +188,29 @@ describe("expired session", () => {
     await syncOnline();
 
     expect(await findClient(clientId)).toMatchObject({ syncState: "synced" });
+  });
+});
+
+describe("account deletion", () => {
+  it("removes the database and the media from the phone", async () => {
+    const photoPath = getMediaPath(getSession().accountId, "photo", "image/jpeg");
+    await adapters.files.writeFile(photoPath, "image data");
+    await addClient();
+
+    await manager.deleteAccount(credentials.password);
+
+    expect(readdirSync(databaseDirectory)).toEqual([]);
+    expect(await adapters.files.hasFile(photoPath)).toBe(false);
+  });
+
+  it("removes nothing when the server is unavailable", async () => {
+    const { id } = await addClient();
+    backend.switches.isUnavailable = true;
+
+    await expect(manager.deleteAccount(credentials.password)).rejects.toMatchObject({
+      status: 503,
+    });
+
+    expect(await findClient(id)).toBeDefined();
   });
 });

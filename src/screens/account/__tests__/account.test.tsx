@@ -1,0 +1,130 @@
+import { screen } from "@testing-library/react-native";
+
+import { createApiClient } from "@/api/api-client";
+import { createSession, registerAccount } from "@/api/auth-api";
+import { openTab, renderApp } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
+import { TEST_CREDENTIALS } from "@test/test-account";
+
+const NEW_PASSWORD = "a-new-password";
+
+async function openSettingsRow(user, title) {
+  await openTab(user, "More");
+  await user.press(await screen.findByText("Settings"));
+  await user.press(await screen.findByText(title));
+}
+
+describe("Forgot password", () => {
+  async function requestCode(user) {
+    await pressButton(user, "Forgot password?");
+    await pressButton(user, "Send code");
+    await screen.findByText("Check your e-mail.");
+  }
+
+  async function renderCodeEntry() {
+    const app = await renderApp({ signedIn: false });
+    await registerAccount(createApiClient(app.standIns.server), TEST_CREDENTIALS);
+    await fillField(app.user, "E-mail", TEST_CREDENTIALS.email);
+    await requestCode(app.user);
+    return app;
+  }
+
+  async function submitCode(user, code) {
+    await fillField(user, "Code", code);
+    await fillField(user, "New password", NEW_PASSWORD);
+    await pressButton(user, "Save and sign in");
+  }
+
+  it("signs in with the mailed code", async () => {
+    const { user, backend } = await renderCodeEntry();
+
+    await submitCode(user, backend.sentMail[0].text);
+
+    expect(await screen.findByText("Your business")).toBeOnTheScreen();
+  });
+
+  it("explains an incorrect code", async () => {
+    const { user } = await renderCodeEntry();
+
+    await submitCode(user, "0000 0000");
+
+    expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+  });
+
+  it("resumes sync for an expired session", async () => {
+    const { user, backend, runSync } = await renderApp();
+    backend.switches.isUnauthorized = true;
+    await runSync();
+    backend.switches.isUnauthorized = false;
+    await pressButton(user, /^Sign in/);
+    await requestCode(user);
+
+    await submitCode(user, backend.sentMail[0].text);
+
+    expect(await screen.findByLabelText("Sync status: Up to date")).toBeOnTheScreen();
+  });
+});
+
+it("explains a rate-limited sign-in", async () => {
+  const { user, backend } = await renderApp({ signedIn: false });
+  backend.state.failedLoginCounts.set(TEST_CREDENTIALS.email, 10);
+  await fillField(user, "E-mail", TEST_CREDENTIALS.email);
+  await fillField(user, "Password", TEST_CREDENTIALS.password);
+
+  await pressButton(user, "Sign in");
+
+  expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
+});
+
+describe("Change password", () => {
+  it.each([
+    ["confirms the change", TEST_CREDENTIALS.password, "Password changed"],
+    ["explains an incorrect password", "incorrect", "That isn't your current password."],
+  ])("%s", async (_name, currentPassword, expectedText) => {
+    const { user } = await renderApp();
+    await openSettingsRow(user, "Change password");
+    await fillField(user, "Current password", currentPassword);
+    await fillField(user, "New password", NEW_PASSWORD);
+
+    await pressButton(user, "Save password");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe("Devices", () => {
+  it("removes a device that is signed out", async () => {
+    const { user, standIns } = await renderApp();
+    await createSession(createApiClient(standIns.server), {
+      ...TEST_CREDENTIALS,
+      deviceName: "Van tablet",
+    });
+    await openSettingsRow(user, "Devices");
+
+    await pressButton(user, "Sign out Van tablet");
+    await pressButton(user, "Sign out device");
+
+    expect(await screen.findByText(/No other device is signed in/)).toBeOnTheScreen();
+  });
+
+  it("asks for a connection while offline", async () => {
+    const { user } = await renderApp({ online: false });
+
+    await openSettingsRow(user, "Devices");
+
+    expect(await screen.findByText(/Needs connection/)).toBeOnTheScreen();
+  });
+});
+
+it("deletes the account and returns to Sign in", async () => {
+  const { user, backend } = await renderApp();
+  await openSettingsRow(user, "Delete account");
+  await fillField(user, "Password", TEST_CREDENTIALS.password);
+
+  await pressButton(user, "Delete my account");
+  await pressButton(user, "Delete forever");
+
+  expect(await screen.findByText("Your account is deleted")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+  expect(backend.state.accountsByEmail.size).toBe(0);
+});
