@@ -10,7 +10,7 @@ import type { ClientData, LineItem } from "@/domain/entities";
 import { DEMO_CLIENTS } from "./clients";
 import { getDemoId } from "./demo-record";
 import type { DemoJobKey } from "./jobs";
-import { DEMO_BUSINESS } from "./settings";
+import { DEMO_BUSINESS, DEMO_TERMS } from "./settings";
 import { DEMO_VEHICLES, type DemoVehicleKey } from "./vehicles";
 
 const TAX_RATE = "8.25";
@@ -51,6 +51,7 @@ export function buildDemoDocument({
         data: { ...DEMO_VEHICLES[key], clientId },
       }),
     ),
+    ...DEMO_TERMS,
     ...pricing,
     ...calculateDocumentTotals({ ...pricing, taxRatePercent: TAX_RATE }),
   };

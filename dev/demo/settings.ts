@@ -2,6 +2,7 @@ import { deriveRecordId } from "@/domain/record-ids";
 import type { EntityData, EntityName } from "@/domain/records";
 
 import type { DemoRecord } from "./demo-record";
+import { getDemoMediaId } from "./media";
 
 export const DEMO_BUSINESS = {
   name: "Ortega Mobile Auto",
@@ -9,6 +10,14 @@ export const DEMO_BUSINESS = {
   phone: "(512) 555-0100",
   email: "luis@ortega-auto.example",
   address: "2210 Burleson Rd, Austin, TX 78741",
+  website: "ortega-auto.example",
+  registrationNumber: "TX-448120",
+  logoRemoteId: getDemoMediaId("logo"),
+};
+
+export const DEMO_TERMS = {
+  terms: "Pay by cash, check or card. Replaced parts are returned on request.",
+  warranty: "Parts and labor are covered for 12 months or 12,000 miles, whichever comes first.",
 };
 
 function createSettingsRecord<Entity extends EntityName>(
@@ -28,5 +37,6 @@ export function buildDemoSettings(): DemoRecord[] {
     }),
     createSettingsRecord("pricingSettings", { hourlyRateCents: 12000 }),
     createSettingsRecord("numberingSettings", { invoicePrefix: "INV-" }),
+    createSettingsRecord("documentSettings", DEMO_TERMS),
   ];
 }

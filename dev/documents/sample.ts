@@ -8,12 +8,4 @@ export interface DocumentSample {
   render: () => PrintableDocument;
 }
 
-/** Prints as a logo. Every other media id prints as a drawing of a brake rotor. */
-export const SAMPLE_LOGO_ID = "sample-logo";
-
-export const SAMPLE_BUSINESS: BusinessSnapshot = {
-  ...DEMO_BUSINESS,
-  website: "ortega-auto.example",
-  registrationNumber: "TX-448120",
-  logoRemoteId: SAMPLE_LOGO_ID,
-};
+export const SAMPLE_BUSINESS: BusinessSnapshot = { ...DEMO_BUSINESS, logoRemoteId: "logo" };

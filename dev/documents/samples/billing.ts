@@ -15,9 +15,10 @@ import type {
   VehicleSnapshot,
 } from "@/domain/entities";
 import { calculateInvoiceBalance } from "@/domain/invoice-balance";
+import { DEMO_TERMS } from "@dev/demo/settings";
 
 import { type DocumentSample, SAMPLE_BUSINESS } from "../sample";
-import { SAMPLE_SIGNATURE_PNG } from "../sample-images";
+import { renderSampleSignature } from "../sample-images";
 
 const TIMESTAMP = "2027-01-06T16:42:00.000Z";
 const LONG_NAME = "Hill Country Consolidated Plumbing, Heating & Air Conditioning";
@@ -69,8 +70,7 @@ function buildContent(overrides: Partial<DocumentContent> = {}): DocumentContent
     taxExempt: false,
     discountCents: 0,
     notes: "Rear pads are at 5 mm. Check them at the next oil change.",
-    terms: "Pay by cash, check or card. Replaced parts are returned on request.",
-    warranty: "Parts and labor are covered for 12 months or 12,000 miles, whichever comes first.",
+    ...DEMO_TERMS,
     ...overrides,
   };
   return {
@@ -122,7 +122,7 @@ const phoneApproval: QuoteApprovalData = {
 const signedApproval: QuoteApprovalData = {
   ...phoneApproval,
   method: "signature",
-  signaturePng: SAMPLE_SIGNATURE_PNG,
+  signaturePng: renderSampleSignature(),
 };
 
 const deposit: PaymentData = {
@@ -141,7 +141,7 @@ const finalPayment: PaymentData = {
 const photos = (["before", "after", "other"] as const).map((kind): PhotoData => ({
   kind,
   jobId: "job",
-  remoteId: kind,
+  remoteId: kind === "after" ? "newRotor" : "wornRotor",
   takenAt: TIMESTAMP,
   caption: "Front left rotor",
 }));

@@ -64,6 +64,29 @@ describe("Tax and rates", () => {
   });
 });
 
+it("changes quote numbering without changing invoice numbering", async () => {
+  const { user } = await openSettingsRow("Quote settings");
+
+  await fillField(user, "Quote prefix", "EST-");
+  await fillField(user, "Next number", "300");
+  await fillField(user, "Valid for", "14");
+  await pressButton(user, "Save");
+  await pressButton(user, "Change number");
+
+  expect(await screen.findByText("Next EST-00300 · Valid for 14 days")).toBeOnTheScreen();
+  expect(screen.getByText("Next INV-00001 · Due on receipt")).toBeOnTheScreen();
+});
+
+it("keeps a saved warranty", async () => {
+  const { user } = await openSettingsRow("Terms and warranty");
+
+  await fillField(user, "Warranty", "12 months");
+  await pressButton(user, "Save");
+  await user.press(await screen.findByText("Printed on quotes and invoices"));
+
+  expect(await screen.findByLabelText("Warranty")).toHaveDisplayValue("12 months");
+});
+
 describe("Invoice settings", () => {
   async function submitNextNumber(user, text) {
     await fillField(user, "Next number", text);
