@@ -1,3 +1,4 @@
+import { LowStockAlert } from "@/components/inventory/low-stock-alert";
 import { IconButton } from "@/components/shared/icon-button";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
@@ -29,6 +30,7 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
       headerContent={<TodayStats today={today} stops={stopsQuery.data ?? []} />}
     >
       <SyncBanner />
+      <LowStockAlert />
       <QueryView query={stopsQuery}>{(stops) => <StopList stops={stops} />}</QueryView>
       <ReadyToInvoiceSection />
       <OverdueInvoicesSection today={today} />
