@@ -5,13 +5,18 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { createDeviceNetwork } from "@/adapters/network/device-network";
 import { deviceSecureStore } from "@/adapters/secure-store/device-secure-store";
 import { createDeviceServer } from "@/adapters/server/device-server";
-import { openDeviceDatabase, openExpoSqlite } from "@/adapters/sqlite/device-sqlite";
+import {
+  deleteDeviceDatabase,
+  openDeviceDatabase,
+  openExpoSqlite,
+} from "@/adapters/sqlite/device-sqlite";
 import { localStorageSecureStore } from "@dev/stand-ins/stand-in-secure-store";
 import { createStandIns, type StandIns } from "@dev/stand-ins/stand-ins";
 
 export function createPreviewAdapters(): StandIns {
   const standIns = createStandIns({
     createId: randomUUID,
+    deleteDatabase: deleteDeviceDatabase,
     openDatabase: openDeviceDatabase,
     server: createDeviceServer(),
   });
@@ -26,7 +31,11 @@ export function createPreviewAdapters(): StandIns {
 
   // A tab opened with ?storage=memory shares no state with other tabs, so it is a second device.
   if (new URLSearchParams(location.search).get("storage") === "memory") {
-    return { ...standIns, openDatabase: () => openExpoSqlite(":memory:") };
+    return {
+      ...standIns,
+      deleteDatabase: async () => undefined,
+      openDatabase: () => openExpoSqlite(":memory:"),
+    };
   }
   return { ...standIns, secureStore: localStorageSecureStore };
 }
