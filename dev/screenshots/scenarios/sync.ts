@@ -1,9 +1,23 @@
+import { randomUUID } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 
-import { fillField, openTab, pressButton, waitForText } from "@dev/browser/page-actions";
+import { createApiClient } from "@/api/api-client";
+import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { pullRecords, pushRecords } from "@/api/sync-api";
+import { calculateDocumentTotals } from "@/domain/document-totals";
+import type { SyncRecord } from "@/domain/records";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  waitForLabel,
+  waitForText,
+} from "@dev/browser/page-actions";
 import { setOnline } from "@dev/browser/preview-page";
 
 import type { Scenario } from "../scenario";
+import { createScenarioSession } from "../scenario-session";
 
 function openSyncSettings(page: Page): Promise<void> {
   return pressButton(page, /^Sync status/);
@@ -19,7 +33,86 @@ async function addClient(page: Page, notes: string): Promise<void> {
   await pressButton(page, "Back");
 }
 
+function editRecord(record: SyncRecord): SyncRecord {
+  if (record.entity === "invoice") {
+    const lineItems = record.data.lineItems.map((line, index) =>
+      index === 0 ? { ...line, unitPriceCents: line.unitPriceCents + 1500 } : line,
+    );
+    const totals = calculateDocumentTotals({
+      ...record.data,
+      lineItems,
+      taxRatePercent: record.data.taxRate,
+    });
+    return { ...record, data: { ...record.data, ...totals, lineItems } };
+  }
+  if (record.entity === "job") {
+    const changes = {
+      budgetCents: 48000,
+      notes: "Gate code 4417. Dog in the yard.",
+      vehicleIds: [],
+    };
+    return {
+      ...record,
+      data: { ...record.data, ...changes, scheduledAt: new Date().toISOString() },
+    };
+  }
+  return record;
+}
+
+/** Pushes older, concurrent versions of three records, as a second phone would. */
+async function showConflicts(page: Page): Promise<void> {
+  const { baseUrl, sessionJson } = await page.evaluate(async () => ({
+    baseUrl: preview.standIns.server.baseUrl,
+    sessionJson: await preview.standIns.secureStore.getItem("session"),
+  }));
+  const tokenStorage = createMemoryTokenStorage(JSON.parse(String(sessionJson)));
+  const apiClient = createAuthenticatedClient(createApiClient({ baseUrl }), tokenStorage);
+  const { records } = await pullRecords(apiClient);
+  const olderVersions = ["invoice", "job", "client"]
+    .flatMap((entity) => records.find((record) => record.entity === entity) ?? [])
+    .map((record) => ({
+      ...editRecord(record),
+      revision: randomUUID(),
+      updatedAt: new Date(Date.parse(record.updatedAt) - 600_000).toISOString(),
+    }));
+  await pushRecords(apiClient, olderVersions);
+  await waitForLabel(page, /3 conflicts to review/);
+}
+
+function createConflictScenario(name: string, buttonName?: RegExp): Scenario {
+  return {
+    name,
+    prepare: async (page) => {
+      await showConflicts(page);
+      await openSyncSettings(page);
+      if (buttonName) await pressButton(page, buttonName);
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
+  { name: "sync-review-icon", prepare: showConflicts },
+  createConflictScenario("sync-conflicts"),
+  createConflictScenario("sync-conflict-list", /^See all/),
+  createConflictScenario("sync-conflict-invoice", /Invoice: /),
+  createConflictScenario("sync-conflict-job", /Job: /),
+  createConflictScenario("sync-conflict-identical", /Client: /),
+  {
+    name: "sync-first",
+    account: "signedOut",
+    prepare: async (page) => {
+      const { baseUrl } = await page.evaluate(() => ({ baseUrl: preview.standIns.server.baseUrl }));
+      const session = await createScenarioSession(baseUrl, "demo");
+      // The first page arrives, and then the signal drops.
+      await page.route(/\/sync\/pull$/, (route) =>
+        route.continue({ url: `${route.request().url()}?limit=60` }),
+      );
+      await page.route(/\/sync\/pull\?since/, (route) => route.abort());
+      await page.evaluate((storedSession) => preview.restartApp(storedSession), session);
+      await setOnline(page, false);
+      await page.unrouteAll();
+    },
+  },
   { name: "sync", account: "empty", prepare: openSyncSettings },
   {
     name: "sync-offline",

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobCard } from "@/components/jobs/job-card";
 import { Column } from "@/components/shared/column";
 import { ListGroup } from "@/components/shared/list-group";
@@ -35,6 +36,7 @@ export function ClientOverview({ client, onShowAllVehicles }: ClientOverviewProp
       renderItem={(job) => <JobCard job={job} today={today} context="client" />}
       header={
         <Column gap="md">
+          <ConflictBanner recordId={client.id} />
           <ClientContactCard client={client} />
           <Section title="Vehicles" action={{ label: "Add vehicle", onPress: openVehicleForm }}>
             <ListGroup>

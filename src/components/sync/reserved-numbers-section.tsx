@@ -6,17 +6,19 @@ import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
 
 export function ReservedNumbersSection() {
   const { data: invoiceNumbers } = useReservedNumbers("invoice");
+  const { data: quoteNumbers } = useReservedNumbers("quote");
 
-  if (!invoiceNumbers) {
+  if (!invoiceNumbers || !quoteNumbers) {
     return null;
   }
   return (
     <Section title="For working offline">
       <Card>
         <KeyValueRow label="Invoice numbers" value={`${invoiceNumbers.remainingCount} left`} />
+        <KeyValueRow label="Quote numbers" value={`${quoteNumbers.remainingCount} left`} />
       </Card>
       <Text variant="caption" color="muted">
-        Each device keeps its own numbers, so no two invoices share one. They top up whenever you
+        Each device keeps its own numbers, so no two documents share one. They top up whenever you
         sync.
       </Text>
     </Section>

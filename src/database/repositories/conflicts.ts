@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNotNull, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
@@ -30,13 +30,16 @@ const isResolutionOfConflict = and(
   isNotDeleted(conflictResolutions),
 );
 
+/** Two devices that review one conflict create another, which needs no review of its own. */
+const isAboutOwnerData = ne(syncConflicts.recordEntity, "conflictResolution");
+
 function selectConflicts(reader: Reader, condition: SQL | undefined) {
   const outcome = sql<ConflictOutcome | null>`${conflictResolutions.data} ->> 'outcome'`;
   return reader
     .select({ id: syncConflicts.id, olderVersion: syncConflicts.data, outcome })
     .from(syncConflicts)
     .leftJoin(conflictResolutions, isResolutionOfConflict)
-    .where(condition)
+    .where(and(isAboutOwnerData, condition))
     .orderBy(desc(syncConflicts.updatedAt));
 }
 
@@ -76,7 +79,8 @@ export async function countConflicts(reader: Reader): Promise<Record<ConflictFil
   const [{ total, reviewed }] = await reader
     .select({ total: count(), reviewed: count(conflictResolutions.id) })
     .from(syncConflicts)
-    .leftJoin(conflictResolutions, isResolutionOfConflict);
+    .leftJoin(conflictResolutions, isResolutionOfConflict)
+    .where(isAboutOwnerData);
   return { unreviewed: total - reviewed, reviewed };
 }
 

@@ -79,15 +79,12 @@ function formatText(fieldName: string, value: unknown, recordNames: RecordNamesB
 }
 
 function formatLineItem(line: LineItem, recordNames: RecordNamesById): DisplayValue {
-  return {
-    text: line.description,
-    detail: joinDetails([
-      formatLineItemDetail(line),
-      line.unitCostCents > 0 && `Your cost ${formatMoney(line.unitCostCents)}`,
-      line.taxable ? "Taxed" : "Not taxed",
-      line.vehicleId && recordNames.get(line.vehicleId),
-    ]),
-  };
+  const otherDetails = joinDetails([
+    line.unitCostCents > 0 && `Your cost ${formatMoney(line.unitCostCents)}`,
+    line.taxable ? "Taxed" : "Not taxed",
+    line.vehicleId && recordNames.get(line.vehicleId),
+  ]);
+  return { text: line.description, detail: `${formatLineItemDetail(line)}\n${otherDetails}` };
 }
 
 /** Formats the value of the field `fieldName`, or one of its items if it is a list. */

@@ -84,7 +84,7 @@ function ConflictComparison({ conflict, onReviewed }: ConflictComparisonProps) {
       }
       footer={footer}
     >
-      <Card>
+      <Card gap="sm">
         <Text>
           Two devices changed this before they could sync. The older version is kept here.
         </Text>

@@ -1,3 +1,4 @@
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobCard } from "@/components/jobs/job-card";
 import { DeclinedWorkSection } from "@/components/quotes/declined-work-section";
 import { Banner } from "@/components/shared/banner";
@@ -56,6 +57,7 @@ export function VehicleDetailScreen({ navigation, route }: RootScreenProps<"Vehi
                 {vehicle.deletedAt !== null && (
                   <Banner tone="warning" icon="delete" message="This vehicle was deleted." />
                 )}
+                <ConflictBanner recordId={vehicleId} />
                 <VehicleDetails vehicle={vehicle} today={today} />
                 <DeclinedWorkSection vehicleId={vehicleId} today={today} />
                 <Section title="Service history" />

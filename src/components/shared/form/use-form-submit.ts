@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { useFormState, type FieldValues } from "react-hook-form";
+import { useFormState, type FieldValues, type Path } from "react-hook-form";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
@@ -35,8 +35,7 @@ export function useFormSubmit<TValues extends FieldValues, TParsed>(
   const { isSubmitting } = useFormState({ control: form.control });
   const isSubmittingRef = useRef(false);
 
-  async function submitValidValues(parsedValues: TParsed) {
-    const conflictingFields = form.listConflictingFields();
+  async function submitValidValues(parsedValues: TParsed, conflictingFields: Path<TValues>[]) {
     if (conflictingFields.length === 0 || (await confirmOverwrite())) {
       await onSubmit(parsedValues);
       return;
@@ -50,7 +49,11 @@ export function useFormSubmit<TValues extends FieldValues, TParsed>(
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      await form.handleSubmit(submitValidValues, () => haptics.notifyError())();
+      const conflictingFields = form.mergeStoredValues();
+      await form.handleSubmit(
+        (parsedValues) => submitValidValues(parsedValues, conflictingFields),
+        () => haptics.notifyError(),
+      )();
     } catch (error) {
       showWriteError(error);
     } finally {

@@ -16,8 +16,8 @@ export type SchemaForm<TValues extends FieldValues, TParsed> = UseFormReturn<
   unknown,
   TParsed
 > & {
-  /** The fields that the user edited and whose stored value has changed since the form showed it. */
-  listConflictingFields: () => Path<TValues>[];
+  /** Brings the unedited fields up to date. Returns the edited ones that a pull has also changed. */
+  mergeStoredValues: () => Path<TValues>[];
 };
 
 /** An edit form derives `defaultValues` from a live query: unedited fields follow their changes. */
@@ -26,7 +26,7 @@ export function useSchemaForm<TValues extends FieldValues, TParsed>(
   defaultValues: NoInfer<TValues & DefaultValues<TValues>>,
 ): SchemaForm<TValues, TParsed> {
   const form = useForm<TValues, unknown, TParsed>({ resolver: zodResolver(schema), defaultValues });
-  const listConflictingFields = useStoredValues<TValues, TParsed>(form, defaultValues);
+  const mergeStoredValues = useStoredValues<TValues, TParsed>(form, defaultValues);
   // Assigning keeps the identity of `form`, which effects depend on.
-  return Object.assign(form, { listConflictingFields });
+  return Object.assign(form, { mergeStoredValues });
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
+import { useSheetStore } from "@/stores/sheet-store";
 import { isDeepEqual } from "@/utils/equality";
 
 /** Makes `reset` replace only the default values, which decide whether the form is dirty. */
@@ -23,32 +24,35 @@ function listChangedFields<TValues extends FieldValues>(
 
 /**
  * Merges changes of `storedValues`, as a pull makes them, into an open form: a field that the user
- * has not edited takes the new value, so saving cannot revert it. The returned function lists the
- * fields that both sides changed to different values.
+ * has not edited takes the new value, so saving cannot revert it. The returned function merges
+ * what is still outstanding, and lists the fields that both sides changed to different values.
  */
 export function useStoredValues<TValues extends FieldValues, TParsed>(
   form: UseFormReturn<TValues, unknown, TParsed>,
   storedValues: TValues,
 ): () => Path<TValues>[] {
-  /** For each field, the last stored value that the form displayed. */
+  /** For each field, the last stored value that the form held. */
   const baseValuesRef = useRef(storedValues);
+  const isSheetOpen = useSheetStore((state) => state.openSheetIds.length > 0);
+
+  function mergeField(name: Path<TValues>): void {
+    const value = form.getValues(name);
+    if (isDeepEqual(value, baseValuesRef.current[name]) || isDeepEqual(value, storedValues[name])) {
+      baseValuesRef.current = { ...baseValuesRef.current, [name]: storedValues[name] };
+      form.setValue(name, storedValues[name]);
+      form.reset(baseValuesRef.current, KEEP_FORM_STATE);
+    }
+  }
 
   useEffect(() => {
-    for (const name of listChangedFields(baseValuesRef.current, storedValues)) {
-      const value = form.getValues(name);
-      if (
-        isDeepEqual(value, baseValuesRef.current[name]) ||
-        isDeepEqual(value, storedValues[name])
-      ) {
-        baseValuesRef.current = { ...baseValuesRef.current, [name]: storedValues[name] };
-        form.setValue(name, storedValues[name]);
-        form.reset(baseValuesRef.current, KEEP_FORM_STATE);
-      }
-    }
-  }, [form, storedValues]);
+    listChangedFields(baseValuesRef.current, storedValues)
+      // A sheet may be editing an item of a list by its index, which a merge could shift.
+      .filter((name) => !(isSheetOpen && Array.isArray(storedValues[name])))
+      .forEach(mergeField);
+  });
 
-  return () =>
-    listChangedFields(baseValuesRef.current, storedValues).filter(
-      (name) => !isDeepEqual(form.getValues(name), storedValues[name]),
-    );
+  return () => {
+    listChangedFields(baseValuesRef.current, storedValues).forEach(mergeField);
+    return listChangedFields(baseValuesRef.current, storedValues);
+  };
 }

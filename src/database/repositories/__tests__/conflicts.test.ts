@@ -4,6 +4,7 @@ import { createConflictRecord, toSyncRecord } from "@/domain/record-versions";
 import { RuleError } from "@/domain/rule-error";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
+import { buildConflictResolution } from "@test/builders/conflicts";
 import { buildJob, buildTask } from "@test/builders/jobs";
 import { buildQuote, buildQuoteApproval } from "@test/builders/quotes";
 import { openTestDatabase } from "@test/test-database";
@@ -43,6 +44,12 @@ it("lists the conflicts of a job and of its tasks, and no others", async () => {
   const conflicts = await listJobConflicts(database.reader, job.id);
 
   expect(conflicts.map(({ olderVersion }) => olderVersion.entity).sort()).toEqual(["job", "task"]);
+});
+
+it("does not ask for a review of two devices' reviews", async () => {
+  await addConflict("conflictResolution", buildConflictResolution(), buildConflictResolution());
+
+  expect((await countConflicts(database.reader)).unreviewed).toBe(0);
 });
 
 it("names the records that a version refers to", async () => {

@@ -199,10 +199,25 @@ describe("live updates", () => {
     await waitForSocketCount(app, 0);
   });
 
-  it("closes the socket in the background and catches up in the foreground", async () => {
+  it("closes the socket in the background and reopens it in the foreground", async () => {
     const app = await renderConnectedApp();
     setAppState("background");
     await waitForSocketCount(app, 0);
+
+    setAppState("active");
+
+    await waitForSocketCount(app, 1);
+  });
+
+  it("syncs in the foreground on a network that blocks sockets", async () => {
+    const app = await renderConnectedApp();
+    setAppState("background");
+    await waitForSocketCount(app, 0);
+    app.standIns.server.Socket = jest.fn(() => ({
+      addEventListener: jest.fn(),
+      send: jest.fn(),
+      close: jest.fn(),
+    }));
     await editClientOnSecondDevice(app, { name: "Dana Ortega" });
 
     setAppState("active");
