@@ -20,8 +20,7 @@ function startPage(block) {
 
 function findBreakIndex(rows) {
   let index = rows.findIndex(isOverflowing);
-  if (rows[index]?.matches(".group-footer")) index -= 1;
-  if (rows[index - 1]?.matches(".group-heading")) index -= 1;
+  while (rows[index]?.matches(".keep-with-previous")) index -= 1;
   return index;
 }
 

@@ -1,4 +1,4 @@
-import { renderCaptionedText, renderMutedText } from "@/documents/kit/blocks";
+import { renderMutedText } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { formatVehicleHeading, formatVehicleIdentifiers } from "@/documents/kit/record-details";
 import {
@@ -46,7 +46,7 @@ function buildLineRow(line: LineItem): TableRow {
     ? `${PART_CONDITION_LABELS[partCondition]} part`
     : LINE_ITEM_KIND_LABELS[kind];
   return [
-    renderCaptionedText(description, partNumber && `Part no. ${partNumber}`),
+    [description, partNumber && renderMutedText(` · ${partNumber}`)],
     renderMutedText(kindLabel),
     formatQuantity(line),
     `${formatMoney(unitPriceCents)}${kind === "labor" ? "/h" : ""}`,

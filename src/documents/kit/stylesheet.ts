@@ -71,14 +71,15 @@ ${TONE_RULES}
 .table-section h2 { color: ${colors.text}; font-size: 14px; letter-spacing: 0; text-transform: none; }
 table { width: 100%; border-spacing: 0; }
 tr { break-inside: avoid; }
-th, td { padding: 6px 10px; text-align: left; vertical-align: top; }
+th, td { padding: 5px 10px; text-align: left; vertical-align: top; }
 td { border-bottom: 1px solid ${colors.border}; }
 thead th { border-bottom: 1.5px solid ${colors.header}; color: ${colors.text}; white-space: nowrap; }
 .numeric, .compact { width: 1%; white-space: nowrap; }
+.numeric p, .compact p { white-space: pre; }
 .numeric { padding-left: 20px; text-align: right; }
-.group-heading { break-after: avoid; }
+.keep-with-previous { break-before: avoid; }
 .group-heading th { border-top: 8px solid ${colors.background}; background: ${colors.fill}; }
-.group-footer { break-before: avoid; font-weight: 700; }
+.group-footer { font-weight: 700; }
 .group-footer td { border-bottom: 0; }
 .muted { color: ${colors.muted}; }
 

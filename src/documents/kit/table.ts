@@ -1,6 +1,9 @@
 import { renderCaptionedText } from "./blocks";
 import { html, type Html, type HtmlValue } from "./html";
 
+/** A longer group may break across pages, so that it does not leave most of a page blank. */
+const MAX_UNBROKEN_ROW_COUNT = 8;
+
 export interface TableColumn {
   heading: string;
   /** "numeric" and "compact" columns never wrap, and "numeric" aligns right. */
@@ -27,7 +30,7 @@ interface Table {
   emptyText?: string;
 }
 
-function renderRow(row: TableRow, columns: readonly TableColumn[], className?: string): Html {
+function renderRow(row: TableRow, columns: readonly TableColumn[], className: string): Html {
   const cells = columns.map(({ format }, index) => html`<td class="${format}">${row[index]}</td>`);
   return html`<tr class="${className}">
     ${cells}
@@ -38,13 +41,17 @@ function renderGroup(
   { heading, caption, rows, footer }: TableGroup,
   columns: readonly TableColumn[],
 ): HtmlValue {
+  const isKeptWithPrevious = (rowIndex: number): boolean =>
+    heading !== undefined && (rowIndex === 0 || rows.length <= MAX_UNBROKEN_ROW_COUNT);
   return [
     heading &&
       html`<tr class="group-heading">
         <th colspan="${columns.length}">${renderCaptionedText(heading, caption)}</th>
       </tr>`,
-    rows.map((row) => renderRow(row, columns)),
-    footer && renderRow(footer, columns, "group-footer"),
+    rows.map((row, index) =>
+      renderRow(row, columns, isKeptWithPrevious(index) ? "keep-with-previous" : ""),
+    ),
+    footer && renderRow(footer, columns, "group-footer keep-with-previous"),
   ];
 }
 
