@@ -13,6 +13,7 @@ import { serveEvents } from "./events";
 import { HttpError, sendErrorResponse } from "./http-error";
 import { createMediaRouter } from "./media";
 import { createNumbersRouter } from "./numbers";
+import { createPartsRouter } from "./parts";
 import { type BackendState, createBackendState } from "./state";
 import { applySwitches, createSwitches, createSwitchesRouter, type Switches } from "./switches";
 import { createSyncRouter } from "./sync";
@@ -45,6 +46,7 @@ function createApp(state: BackendState, switches: Switches): Express {
     .use(cors(), express.json({ limit: "16mb" }))
     .use(createSwitchesRouter(switches), applySwitches(switches), checkSchemaVersion)
     .use(createAuthRouter(state), createSyncRouter(state), createNumbersRouter(state))
+    .use(createPartsRouter(state, switches))
     .use(createAccountRouter(state), createMediaRouter(state))
     .get("/health", (_request, response) => response.json({ status: "ok" }))
     .use((request) => {

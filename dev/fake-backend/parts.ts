@@ -5,7 +5,9 @@ import type { PartListingPage } from "@/api/parts-api";
 import { searchCatalog } from "@dev/fake-ebay/catalog";
 
 import { authenticateRequest } from "./auth";
+import { HttpError } from "./http-error";
 import type { BackendState } from "./state";
+import type { Switches } from "./switches";
 
 const PAGE_SIZE = 25;
 const MAX_PAGE = 399;
@@ -23,10 +25,13 @@ const searchQuerySchema = z
     "year, make and model must be given together",
   );
 
-export function createPartsRouter(state: BackendState): Router {
+export function createPartsRouter(state: BackendState, switches: Switches): Router {
   return Router().get("/parts/search", (request, response) => {
     authenticateRequest(state, request);
     const { q, page, year, make, model } = searchQuerySchema.parse(request.query);
+    if (!switches.hasEbayKeys) {
+      throw new HttpError(501, "provider_not_configured", "The hasEbayKeys switch is off");
+    }
     const matches = searchCatalog(q, year ? `${year} ${make} ${model}` : undefined);
     const endIndex = (page + 1) * PAGE_SIZE;
     response.json({

@@ -12,12 +12,14 @@ const switchesSchema = z.strictObject({
   isUnavailable: z.boolean(),
   /** Each request gets a 401, a token refresh included, which expires the app's session. */
   isUnauthorized: z.boolean(),
+  /** When false, a parts search gets a 501. */
+  hasEbayKeys: z.boolean(),
 });
 
 export type Switches = z.infer<typeof switchesSchema>;
 
 export function createSwitches(): Switches {
-  return { delayMs: 0, isUnavailable: false, isUnauthorized: false };
+  return { delayMs: 0, isUnavailable: false, isUnauthorized: false, hasEbayKeys: true };
 }
 
 /** `PATCH /switches` sets switches from another process. */

@@ -5,6 +5,8 @@ import { setTimeout } from "node:timers/promises";
 
 import { concurrently } from "concurrently";
 
+import { startFakeEbay } from "@dev/fake-ebay/fake-ebay";
+
 import { type ReceivedMail, startMailCatcher } from "./mail-catcher";
 import {
   createDatabaseIfMissing,
@@ -89,6 +91,7 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
   // The preview loads Skia's WebAssembly build from Metro's public directory.
   await cp("node_modules/canvaskit-wasm/bin/full", "dev/public/canvaskit", { recursive: true });
   const mailCatcher = await startMailCatcher(printMail);
+  const fakeEbay = await startFakeEbay();
 
   console.log("Compiling the server. The first build takes a few minutes.");
   const { commands, result } = concurrently(
@@ -98,6 +101,7 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
         command: "cargo run --manifest-path server/Cargo.toml --bin jackstand-server",
         env: {
           ...mailCatcher.serverVariables,
+          ...fakeEbay.serverVariables,
           ALLOWED_ORIGINS: `${urls.previewUrl},http://127.0.0.1:${ports.previewPort}`,
           BIND_ADDRESS: new URL(urls.serverUrl).host,
           DATABASE_URL: databaseUrl,
@@ -120,6 +124,7 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
   const exit = Promise.allSettled([result]).then(async () => {
     hasExited = true;
     await mailCatcher.close();
+    await fakeEbay.close();
   });
 
   while (!(await isStackRunning(urls))) {

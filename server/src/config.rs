@@ -12,6 +12,7 @@ use crate::http::client_address::TrustedProxies;
 use crate::http::cors::AllowedOrigins;
 use crate::logging::LogFormat;
 use crate::mail::MailConfig;
+use crate::parts::EbayConfig;
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 3000);
 const DEFAULT_MEDIA_DIRECTORY: &str = "media";
@@ -29,6 +30,7 @@ pub struct Config {
     pub auth_requests_per_address: NonZeroU32,
     pub media_directory: PathBuf,
     pub mail: Option<MailConfig>,
+    pub ebay: Option<EbayConfig>,
     pub log_format: LogFormat,
 }
 
@@ -64,6 +66,7 @@ impl Config {
                 .parse_optional("MEDIA_DIRECTORY")?
                 .unwrap_or_else(|| DEFAULT_MEDIA_DIRECTORY.into()),
             mail: parse_mail_config(&environment)?,
+            ebay: parse_ebay_config(&environment)?,
             log_format: environment
                 .parse_optional("LOG_FORMAT")?
                 .unwrap_or_default(),
@@ -77,6 +80,19 @@ fn parse_mail_config(environment: &Environment) -> Result<Option<MailConfig>, Co
     };
     let sender = environment.parse_required("MAIL_FROM")?;
     Ok(Some(MailConfig { smtp_url, sender }))
+}
+
+fn parse_ebay_config(environment: &Environment) -> Result<Option<EbayConfig>, ConfigError> {
+    let Some(client_id) = environment.parse_optional("EBAY_CLIENT_ID")? else {
+        return Ok(None);
+    };
+    Ok(Some(EbayConfig {
+        api_url: environment
+            .parse_optional("EBAY_API_URL")?
+            .unwrap_or_else(EbayConfig::get_production_url),
+        client_id,
+        client_secret: environment.parse_required("EBAY_CLIENT_SECRET")?,
+    }))
 }
 
 struct Environment(HashMap<String, String>);

@@ -56,6 +56,10 @@ pub enum ApiError {
     DatabaseUnavailable(#[source] sqlx::Error),
     #[error("mail is unavailable because SMTP_URL is not set")]
     MailUnavailable,
+    #[error("{0} is not configured on this server")]
+    ProviderNotConfigured(&'static str),
+    #[error("{0} is unavailable")]
+    ProviderUnavailable(&'static str, #[source] anyhow::Error),
 }
 
 /// Identifies the kind of error. Clients branch on this value, never on `message`.
@@ -80,6 +84,8 @@ pub enum ErrorCode {
     RateLimited,
     InternalError,
     ServiceUnavailable,
+    ProviderNotConfigured,
+    ProviderUnavailable,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -127,6 +133,13 @@ impl ApiError {
                 StatusCode::SERVICE_UNAVAILABLE,
                 ErrorCode::ServiceUnavailable,
             ),
+            Self::ProviderNotConfigured(_) => (
+                StatusCode::NOT_IMPLEMENTED,
+                ErrorCode::ProviderNotConfigured,
+            ),
+            Self::ProviderUnavailable(..) => {
+                (StatusCode::BAD_GATEWAY, ErrorCode::ProviderUnavailable)
+            }
         }
     }
 }

@@ -12,6 +12,7 @@ pub mod logging;
 pub mod mail;
 pub mod media;
 pub mod numbers;
+pub mod parts;
 pub mod pruning;
 pub mod rate_limit;
 pub mod restore;

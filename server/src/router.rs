@@ -36,6 +36,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::health::build_routes())
         .merge(crate::media::build_routes())
         .merge(crate::numbers::build_routes())
+        .merge(crate::parts::build_routes())
         .merge(crate::sync::build_routes())
 }
 

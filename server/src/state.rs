@@ -12,12 +12,15 @@ use crate::config::Config;
 use crate::events::EventBus;
 use crate::mail::Mailer;
 use crate::media::MediaStorage;
+use crate::parts::EbayClient;
 
 /// A handler extracts all of it with `State<AppState>`, or one field, as in `State<PgPool>`.
 #[derive(Clone, FromRef)]
 pub struct AppState {
     pub config: Arc<Config>,
     pub pool: PgPool,
+    /// `None` if `EBAY_CLIENT_ID` is unset.
+    pub ebay: Option<Arc<EbayClient>>,
     pub event_bus: EventBus,
     /// `None` if `SMTP_URL` is unset.
     pub mailer: Option<Mailer>,
@@ -37,9 +40,11 @@ impl AppState {
             )
         })?;
         let mailer = config.mail.as_ref().map(Mailer::new).transpose()?;
+        let ebay = config.ebay.clone().map(EbayClient::new).transpose()?;
         Ok(Self {
             config: Arc::new(config),
             pool,
+            ebay: ebay.map(Arc::new),
             event_bus: EventBus::default(),
             mailer,
             media_storage,

@@ -12,8 +12,6 @@ use super::access_token::AccessTokenCache;
 use super::browse::{ErrorResponse, SEARCH_PATH, SearchResponse, build_query_pairs};
 use super::query::SearchQuery;
 
-pub const PRODUCTION_API_URL: &str = "https://api.ebay.com";
-
 /// Covers the token request and the retries, and is shorter than the app's request timeout.
 const SEARCH_TIMEOUT: Duration = Duration::from_secs(8);
 const CACHE_TIME_TO_LIVE: Duration = Duration::from_secs(15 * 60);
@@ -25,6 +23,12 @@ pub struct EbayConfig {
     pub api_url: Url,
     pub client_id: String,
     pub client_secret: String,
+}
+
+impl EbayConfig {
+    pub fn get_production_url() -> Url {
+        Url::parse("https://api.ebay.com").expect("the literal is a valid URL")
+    }
 }
 
 #[derive(Debug, thiserror::Error)]
@@ -45,16 +49,16 @@ pub struct EbayClient {
 }
 
 impl EbayClient {
-    pub fn new(config: EbayConfig) -> Self {
-        Self {
+    pub fn new(config: EbayConfig) -> reqwest::Result<Self> {
+        Ok(Self {
             config,
-            http_client: reqwest::Client::new(),
+            http_client: reqwest::Client::builder().build()?,
             token_cache: AccessTokenCache::default(),
             page_cache: Cache::builder()
                 .max_capacity(MAX_CACHED_PAGES)
                 .time_to_live(CACHE_TIME_TO_LIVE)
                 .build(),
-        }
+        })
     }
 
     /// Concurrent calls with an equal `query` share one request. A failure is not cached.

@@ -12,7 +12,7 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use self::client::{EbayClient, EbayConfig, PRODUCTION_API_URL};
+pub use self::client::{EbayClient, EbayConfig};
 use self::query::{SearchParams, SearchQuery};
 use crate::auth::Session;
 use crate::entities::DecimalString;
