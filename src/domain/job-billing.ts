@@ -1,11 +1,9 @@
 import Big from "big.js";
 
-import { sumBy } from "@/utils/collections";
-
-import { calculateSubtotalCents } from "./document-totals";
-import type { Invoice, JobData, LineItem, Quote, TimeEntry } from "./entities";
+import type { Invoice, JobData, LineItem, Quote, QuoteData, TimeEntry } from "./entities";
 import { createJobPartLineItem, type JobPartDetail } from "./job-parts";
 import { createLineItem } from "./line-items";
+import { mergeQuotes } from "./quotes";
 import type { Settings } from "./settings";
 
 export interface JobBillingSources {
@@ -26,9 +24,8 @@ export interface JobBill {
   /** Work that an agreed price may already include. The owner decides whether to bill it. */
   offeredLineItems: LineItem[];
   quoteIds: string[];
-  discountCents: number;
-  /** The rate that the client approved. Undefined without a quote. */
-  taxRate?: string;
+  /** What the client approved along with the lines. Undefined without a quote. */
+  quoteTerms?: Pick<QuoteData, "discountCents" | "taxRate" | "poNumber" | "notes">;
 }
 
 function isSameText(first: string | undefined, second: string | undefined): boolean {
@@ -78,6 +75,11 @@ function createTimeLines({ job, timeEntries, settings }: JobBillingSources): Lin
     }));
 }
 
+/** A quote for some vehicles of a fleet says nothing about the price of the others. */
+function isInQuoteScope({ vehicleId }: LineItem, quotedVehicleIds: readonly string[]): boolean {
+  return !vehicleId || quotedVehicleIds.length === 0 || quotedVehicleIds.includes(vehicleId);
+}
+
 /** Returns what is left of `partLines` after each of `fixedLines` has covered its quantity once. */
 function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): LineItem[] {
   const allowances = fixedLines.map((line) => ({ line, remainingQty: new Big(line.qty ?? "1") }));
@@ -107,7 +109,8 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const isUninvoiced = (line: LineItem) => !invoicedSourceIds.has(getSourceId(line));
 
   const quotes = approvedQuotes.filter(({ id }) => !invoicedQuoteIds.has(id));
-  const quotedLines = quotes.flatMap(({ data }) => data.lineItems);
+  const mergedQuote = quotes.length > 0 ? mergeQuotes(quotes.map(({ data }) => data)) : undefined;
+  const quotedLines = mergedQuote?.lineItems ?? [];
   const agreedLines = [...invoicedLines.filter((line) => !getSourceId(line)), ...quotedLines];
   const flatRateLines = createFlatRateLines(sources).filter(
     (line) => !agreedLines.some((agreedLine) => isSameItem(agreedLine, line)),
@@ -123,20 +126,20 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
     ),
   ];
 
-  const quoteTerms = {
+  const billsFlatRate = (line: LineItem) =>
+    invoices.length === 0 && !(mergedQuote && isInQuoteScope(line, mergedQuote.vehicleIds));
+  const billsRecordedWork = invoices.length === 0 && fixedLines.length === 0;
+  return {
+    lineItems: [
+      ...quotedLines,
+      ...flatRateLines.filter(billsFlatRate),
+      ...(billsRecordedWork ? recordedLines : []),
+    ],
+    offeredLineItems: [
+      ...flatRateLines.filter((line) => !billsFlatRate(line)),
+      ...(billsRecordedWork ? [] : recordedLines),
+    ],
     quoteIds: quotes.map(({ id }) => id),
-    // Each discount is capped at its own quote, so that none spills over onto a supplement.
-    discountCents: sumBy(quotes, ({ data }) =>
-      Math.min(data.discountCents, calculateSubtotalCents(data.lineItems)),
-    ),
-    taxRate: quotes.at(0)?.data.taxRate,
+    quoteTerms: mergedQuote,
   };
-  if (quotes.length > 0 || invoices.length > 0) {
-    const offeredLineItems = [...flatRateLines, ...recordedLines];
-    return { ...quoteTerms, lineItems: quotedLines, offeredLineItems };
-  }
-  if (flatRateLines.length > 0) {
-    return { ...quoteTerms, lineItems: flatRateLines, offeredLineItems: recordedLines };
-  }
-  return { ...quoteTerms, lineItems: recordedLines, offeredLineItems: [] };
 }

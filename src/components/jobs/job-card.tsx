@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { Badge } from "@/components/shared/badge";
+import { Column } from "@/components/shared/column";
 import { RecordCard } from "@/components/shared/record-card";
 import type { JobListItem } from "@/database/repositories/jobs";
 import { formatDate, formatTime } from "@/domain/date-format";
 import { type Instant, type LocalDate, toLocalDate } from "@/domain/dates";
+import { useJobBudget } from "@/hooks/jobs/use-job-budget";
 
 import { JOB_STATUS_TONES, JobStatusBadge } from "./job-status-badge";
 import { getJobSummary, type JobContext } from "./job-summary";
@@ -32,9 +35,20 @@ export function JobCard({ job, today, context }: JobCardProps) {
       subtitle={getJobSummary(job, context).subtitle}
       value={shownAt ? formatTimeOrDate(shownAt, today, context) : "No date"}
       valueVariant="bodyStrong"
-      badge={<JobStatusBadge job={job} />}
+      badge={
+        <Column gap="xs" align="flex-end">
+          <JobStatusBadge job={job} />
+          {job.data.budgetCents > 0 && <OverBudgetBadge job={job} />}
+        </Column>
+      }
       unsynced={job.syncState !== "synced"}
       onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
     />
   );
+}
+
+function OverBudgetBadge({ job }: Pick<JobCardProps, "job">) {
+  const { data: budget } = useJobBudget(job);
+
+  return budget?.isOverBudget ? <Badge label="Over budget" tone="danger" /> : null;
 }

@@ -13,14 +13,18 @@ import { type DocumentSnapshots, readDocumentSnapshots } from "./document-snapsh
 import { getSettings } from "./settings";
 
 /** Adds the snapshots and totals to an editor's `input`. The snapshots of `issuedContent` are kept. */
-export async function buildDocumentFields<Input extends DocumentInput>(
+export async function buildDocumentFields<Input extends DocumentInput & { jobId?: string }>(
   reader: Reader,
   input: Input,
   issuedContent?: DocumentContent,
 ): Promise<Omit<Input, "vehicleIds"> & DocumentSnapshots & DocumentTotals> {
   const { vehicleIds, ...fields } = input;
-  const { clientId, lineItems, discountCents, taxRate } = input;
-  const snapshots = await readDocumentSnapshots(reader, { clientId, vehicleIds }, issuedContent);
+  const { clientId, jobId, lineItems, discountCents, taxRate } = input;
+  const snapshots = await readDocumentSnapshots(
+    reader,
+    { clientId, jobId, vehicleIds },
+    issuedContent,
+  );
   const totals = calculateDocumentTotals({
     lineItems,
     discountCents,

@@ -8,6 +8,7 @@ import {
 import type { DocumentContent } from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
 
+import { findJobOdometers } from "./job-odometers";
 import { getSettings } from "./settings";
 
 export type DocumentSnapshots = Pick<
@@ -21,12 +22,20 @@ export type DocumentSnapshots = Pick<
  */
 export async function readDocumentSnapshots(
   reader: Reader,
-  { clientId, vehicleIds }: { clientId: string; vehicleIds: readonly string[] },
+  {
+    clientId,
+    jobId,
+    vehicleIds,
+  }: { clientId: string; jobId?: string; vehicleIds: readonly string[] },
   issuedContent?: DocumentContent,
 ): Promise<DocumentSnapshots> {
-  const currentVehicles = (await findRecords(reader, "vehicle", vehicleIds)).map(
-    createVehicleSnapshot,
-  );
+  const jobOdometers = jobId ? await findJobOdometers(reader, jobId) : undefined;
+  const currentVehicles = (await findRecords(reader, "vehicle", vehicleIds))
+    .map(createVehicleSnapshot)
+    .map((vehicle) => ({
+      ...vehicle,
+      odometer: jobOdometers?.get(vehicle.vehicleId) ?? vehicle.odometer,
+    }));
   const candidates = [...(issuedContent?.vehicles ?? []), ...currentVehicles];
   const vehicles = vehicleIds.flatMap(
     (id) => candidates.find(({ vehicleId }) => vehicleId === id) ?? [],

@@ -2,17 +2,16 @@ import { and, eq } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
-import { deleteRecord, findRecord, findRecords, getRecord, saveRecord } from "@/database/records";
+import { findRecord, findRecords, getRecord, saveRecord } from "@/database/records";
 import { vehicleProgress } from "@/database/schema/jobs";
 import { searchEntries } from "@/database/schema/search";
-import { odometerReadings } from "@/database/schema/vehicles";
-import { toLocalDate } from "@/domain/dates";
 import type { VehicleProgressData, VehicleProgressStatus } from "@/domain/entities";
 import { deriveVehicleStatus, type FleetVehicle, type FleetVehicleInput } from "@/domain/fleet";
 import { deriveRecordId } from "@/domain/record-ids";
 import type { TaskCounts } from "@/domain/tasks";
 import { indexById, sumBy } from "@/utils/collections";
 
+import { findJobOdometers, saveJobOdometer } from "./job-odometers";
 import { startScheduledJob } from "./job-status";
 import { countTasksByVehicle, listChecklistTasks, setTasksDone } from "./tasks";
 
@@ -37,27 +36,17 @@ export async function listClientVehicleIds(reader: Reader, clientId: string): Pr
   return rows.map(({ id }) => id);
 }
 
-function indexByVehicleId<T extends { vehicleId: string }>(rows: { data: T }[]): Map<string, T> {
-  return new Map(rows.map(({ data }) => [data.vehicleId, data]));
-}
-
 /** Lists a job's vehicles in the job's order, except those that have not been pulled yet. */
 export async function listFleetVehicles(reader: Reader, jobId: string): Promise<FleetVehicle[]> {
   const { data: job } = await getRecord(reader, "job", jobId);
   const vehiclesById = indexById(await findRecords(reader, "vehicle", job.vehicleIds));
   const taskCountsByVehicleId = await countTasksByVehicle(reader, jobId);
-  const progressByVehicleId = indexByVehicleId(
-    await reader
-      .select({ data: vehicleProgress.data })
-      .from(vehicleProgress)
-      .where(and(eq(vehicleProgress.jobId, jobId), isNotDeleted(vehicleProgress))),
-  );
-  const readingsByVehicleId = indexByVehicleId(
-    await reader
-      .select({ data: odometerReadings.data })
-      .from(odometerReadings)
-      .where(and(eq(odometerReadings.jobId, jobId), isNotDeleted(odometerReadings))),
-  );
+  const progressRows = await reader
+    .select({ data: vehicleProgress.data })
+    .from(vehicleProgress)
+    .where(and(eq(vehicleProgress.jobId, jobId), isNotDeleted(vehicleProgress)));
+  const progressByVehicleId = new Map(progressRows.map(({ data }) => [data.vehicleId, data]));
+  const odometersByVehicleId = await findJobOdometers(reader, jobId);
 
   return job.vehicleIds
     .flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? [])
@@ -65,7 +54,7 @@ export async function listFleetVehicles(reader: Reader, jobId: string): Promise<
       vehicle,
       status: deriveVehicleStatus(progressByVehicleId.get(vehicle.id)?.status, job.status),
       notes: progressByVehicleId.get(vehicle.id)?.notes,
-      odometer: readingsByVehicleId.get(vehicle.id)?.odometer,
+      odometer: odometersByVehicleId.get(vehicle.id),
       ...(taskCountsByVehicleId.get(vehicle.id) ?? { taskCount: 0, doneTaskCount: 0 }),
     }));
 }
@@ -121,23 +110,6 @@ export async function revertVehicleStatus(
 ): Promise<void> {
   await updateVehicleProgress(tx, key, { status: previousStatus });
   await setTasksDone(tx, completedTaskIds, false);
-}
-
-/** A corrected reading keeps its date, so that readings taken since then still win. */
-async function saveJobOdometer(
-  tx: Transaction,
-  { jobId, vehicleId }: FleetVehicleKey,
-  odometer: number | undefined,
-): Promise<void> {
-  const id = deriveRecordId("odometerReading", jobId, vehicleId);
-  const previous = await findRecord(tx, "odometerReading", id);
-  if (odometer === undefined) {
-    if (previous) await deleteRecord(tx, "odometerReading", id);
-    return;
-  }
-  const { data: job } = await getRecord(tx, "job", jobId);
-  const date = previous?.data.date ?? toLocalDate(job.completedAt ?? tx.getNow());
-  await saveRecord(tx, "odometerReading", id, { jobId, vehicleId, date, odometer });
 }
 
 export async function saveFleetVehicle(

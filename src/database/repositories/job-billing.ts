@@ -7,6 +7,7 @@ import { invoices } from "@/database/schema/billing";
 import { jobs, vehicleProgress } from "@/database/schema/jobs";
 import { timeEntries } from "@/database/schema/time";
 import type { Invoice, LineItem } from "@/domain/entities";
+import type { NewInvoiceInput } from "@/domain/invoices";
 import { calculateJobBill, getOfferKey, type JobBillingSources } from "@/domain/job-billing";
 
 import { listFleetVehicles } from "./fleet";
@@ -60,6 +61,15 @@ async function readBillingSources(reader: Reader, jobId: string): Promise<JobBil
   };
 }
 
+function buildInvoiceInput(
+  jobId: string,
+  { job, servicedVehicleIds }: JobBillingSources,
+  lineItems: LineItem[],
+): NewInvoiceInput {
+  const { clientId, poNumber } = job;
+  return { jobId, clientId, poNumber, vehicleIds: servicedVehicleIds, lineItems, quoteIds: [] };
+}
+
 /** Lists the work on a job that its invoices leave out, and that the owner may choose to bill. */
 export async function listOfferedLineItems(reader: Reader, jobId: string): Promise<LineItem[]> {
   return calculateJobBill(await readBillingSources(reader, jobId)).offeredLineItems;
@@ -75,14 +85,15 @@ export async function finishAndInvoiceJob(
 ): Promise<Invoice | undefined> {
   await completeJob(tx, jobId);
   const sources = await readBillingSources(tx, jobId);
-  const { lineItems, quoteIds, discountCents, taxRate } = calculateJobBill(sources);
+  const { lineItems, quoteIds, quoteTerms } = calculateJobBill(sources);
   if (lineItems.length === 0) return sources.invoices.at(-1);
   return createInvoice(tx, {
-    ...getInvoiceReferences(jobId, sources),
-    lineItems,
+    ...buildInvoiceInput(jobId, sources, lineItems),
     quoteIds,
-    discountCents,
-    taxRate,
+    discountCents: quoteTerms?.discountCents,
+    taxRate: quoteTerms?.taxRate,
+    notes: quoteTerms?.notes,
+    poNumber: sources.job.poNumber ?? quoteTerms?.poNumber,
   });
 }
 
@@ -100,7 +111,7 @@ export async function billOfferedLineItems(
 
   const draft = sources.invoices.find(({ data }) => data.status === "draft");
   if (!draft) {
-    return createInvoice(tx, { ...getInvoiceReferences(jobId, sources), lineItems, quoteIds: [] });
+    return createInvoice(tx, buildInvoiceInput(jobId, sources, lineItems));
   }
   const input = {
     ...draft.data,
@@ -108,12 +119,4 @@ export async function billOfferedLineItems(
     lineItems: [...draft.data.lineItems, ...lineItems],
   };
   return saveInvoice(tx, input, draft.id);
-}
-
-function getInvoiceReferences(
-  jobId: string,
-  { job, servicedVehicleIds, approvedQuotes }: JobBillingSources,
-) {
-  const poNumber = job.poNumber ?? approvedQuotes.at(0)?.data.poNumber;
-  return { jobId, clientId: job.clientId, vehicleIds: servicedVehicleIds, poNumber };
 }

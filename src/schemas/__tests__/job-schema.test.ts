@@ -22,6 +22,25 @@ describe("jobSchema", () => {
     expect(parseJob({ time: "" }).error.issues).toMatchObject([{ path: ["time"] }]);
   });
 
+  it("requires a vehicle for Fleet Service", () => {
+    expect(parseJob({ type: "fleet_service" }).error.issues).toMatchObject([
+      { path: ["vehicleIds"] },
+    ]);
+  });
+
+  it("accepts Fleet Operations with a PO number and no vehicle", () => {
+    expect(parseJob({ type: "fleet_ops", poNumber: "7731" }).data).toMatchObject({
+      vehicleIds: [],
+      poNumber: "7731",
+    });
+  });
+
+  it("drops the template of Custom Work", () => {
+    expect(
+      parseJob({ type: "custom", blueprintId: "blueprint-1" }).data.blueprintId,
+    ).toBeUndefined();
+  });
+
   it("requires a client", () => {
     expect(parseJob({ clientId: "" }).error.issues).toMatchObject([{ path: ["clientId"] }]);
   });

@@ -1,3 +1,4 @@
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobActionButton } from "@/components/jobs/job-action-button";
 import { JobDocumentsButton } from "@/components/jobs/job-documents-button";
 import { JobMenu } from "@/components/jobs/job-menu";
@@ -57,6 +58,7 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<"JobDetai
             </Row>
           }
         >
+          <ConflictBanner recordId={jobId} />
           <OverBudgetBanner job={job} onPress={tab === "budget" ? undefined : openBudget} />
           <JobTabContent job={job} tab={tab} onOpenBudget={openBudget} />
         </Screen>

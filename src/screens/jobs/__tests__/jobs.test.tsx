@@ -1,43 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { toInstant, toLocalDate } from "@/domain/dates";
-import { buildClient } from "@test/builders/clients";
-import { buildJob } from "@test/builders/jobs";
+import { buildBlueprint } from "@test/builders/templates";
 import { buildVehicle } from "@test/builders/vehicles";
+import { renderAppWithJob, selectOption } from "@test/job-actions";
 import { openTab, renderApp } from "@test/render-app";
 import { fillField, pressButton } from "@test/screen-actions";
 
-function renderAppWithJob(jobOverrides = {}) {
-  async function seedRecords(tx) {
-    const address = "418 Alder St";
-    await createRecord(tx, "client", buildClient({ name: "Mia Chen", address: "7 Lakeview Dr" }));
-    const { id: clientId } = await createRecord(
-      tx,
-      "client",
-      buildClient({ name: "Dana Ruiz", address }),
-    );
-    const vehicle = await createRecord(tx, "vehicle", buildVehicle({ clientId }));
-    const scheduledAt = toInstant(toLocalDate(new Date()), "09:00");
-    await createRecord(
-      tx,
-      "job",
-      buildJob({
-        title: "Front brakes",
-        clientId,
-        vehicleIds: [vehicle.id],
-        address,
-        scheduledAt,
-        ...jobOverrides,
-      }),
-    );
-  }
-  return renderApp({ seed: seedRecords, online: false });
-}
-
 async function selectClient(user, name) {
   await pressButton(user, "Client");
-  await user.press(await screen.findByRole("radio", { name: new RegExp(name) }));
+  await selectOption(user, new RegExp(name));
 }
 
 describe("Today", () => {
@@ -118,6 +90,27 @@ describe("job form", () => {
     expect(screen.getByText("Choose a vehicle")).toBeOnTheScreen();
   });
 
+  it("applies one template to all of a fleet's vehicles", async () => {
+    const { user } = await renderAppWithJob({}, async (tx, { data: { clientId } }) => {
+      await createRecord(tx, "vehicle", buildVehicle({ clientId }));
+      await createRecord(
+        tx,
+        "blueprint",
+        buildBlueprint({ title: "Oil change", steps: ["Drain", "Refill"] }),
+      );
+    });
+    await pressButton(user, "New job");
+    await selectClient(user, "Dana Ruiz");
+
+    await selectOption(user, "Fleet Service");
+    await pressButton(user, "Select all 2 vehicles");
+    await pressButton(user, "Template");
+    await selectOption(user, /Oil change/);
+    await pressButton(user, "Save job");
+
+    expect(await screen.findAllByText("0 of 2 tasks")).toHaveLength(2);
+  });
+
   it("keeps a typed address when the client changes", async () => {
     const { user } = await renderAppWithJob();
     await pressButton(user, "New job");
@@ -139,10 +132,9 @@ describe("job detail", () => {
     expect(await screen.findByText("In progress")).toBeOnTheScreen();
   });
 
-  it("opens a new invoice when the job is finished", async () => {
+  it("opens a blank invoice for a finished job with nothing to bill", async () => {
     const { user } = await renderAppWithJob({ status: "in_progress" });
     await pressButton(user, "Open job");
-    await screen.findByRole("button", { name: "Finish and invoice", busy: false });
 
     await pressButton(user, "Finish and invoice");
 

@@ -1,0 +1,37 @@
+import { and, eq } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
+import type { Reader, Transaction } from "@/database/database";
+import { deleteRecord, findRecord, getRecord, saveRecord } from "@/database/records";
+import { odometerReadings } from "@/database/schema/vehicles";
+import { toLocalDate } from "@/domain/dates";
+import { deriveRecordId } from "@/domain/record-ids";
+
+/** Maps each vehicle's id to the miles read on the job `jobId`. */
+export async function findJobOdometers(
+  reader: Reader,
+  jobId: string,
+): Promise<Map<string, number>> {
+  const rows = await reader
+    .select({ data: odometerReadings.data })
+    .from(odometerReadings)
+    .where(and(eq(odometerReadings.jobId, jobId), isNotDeleted(odometerReadings)));
+  return new Map(rows.map(({ data }) => [data.vehicleId, data.odometer]));
+}
+
+/** A corrected reading keeps its date, so that readings taken since then still win. */
+export async function saveJobOdometer(
+  tx: Transaction,
+  { jobId, vehicleId }: { jobId: string; vehicleId: string },
+  odometer: number | undefined,
+): Promise<void> {
+  const id = deriveRecordId("odometerReading", jobId, vehicleId);
+  const previous = await findRecord(tx, "odometerReading", id);
+  if (odometer === undefined) {
+    if (previous) await deleteRecord(tx, "odometerReading", id);
+    return;
+  }
+  const { data: job } = await getRecord(tx, "job", jobId);
+  const date = previous?.data.date ?? toLocalDate(job.completedAt ?? tx.getNow());
+  await saveRecord(tx, "odometerReading", id, { jobId, vehicleId, date, odometer });
+}

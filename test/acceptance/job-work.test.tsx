@@ -1,0 +1,230 @@
+import { randomUUID } from "node:crypto";
+
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { createRecord } from "@/database/records";
+import { toInstant } from "@/domain/dates";
+import { buildLineItem } from "@test/builders/documents";
+import { buildJobPart } from "@test/builders/inventory";
+import { buildTimeEntry } from "@test/builders/time";
+import { buildVehicle } from "@test/builders/vehicles";
+import { renderAppWithJob, selectOption } from "@test/job-actions";
+import { openTab } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
+
+const IN_PROGRESS = { status: "in_progress" };
+
+/** Sets the date and time, and leaves timeouts and animation frames running in real time. */
+function setClock(time) {
+  jest.useFakeTimers({
+    now: new Date(toInstant("2027-01-08", time)),
+    doNotFake: [
+      "hrtime",
+      "nextTick",
+      "performance",
+      "queueMicrotask",
+      "requestAnimationFrame",
+      "cancelAnimationFrame",
+      "setImmediate",
+      "clearImmediate",
+      "setInterval",
+      "clearInterval",
+      "setTimeout",
+      "clearTimeout",
+    ],
+  });
+}
+
+afterEach(() => jest.useRealTimers());
+
+async function openJob(jobOverrides = {}, seedJobRecords = undefined) {
+  const app = await renderAppWithJob({ ...IN_PROGRESS, ...jobOverrides }, seedJobRecords);
+  await pressButton(app.user, "Open job");
+  return app;
+}
+
+function seedTimer(tx, job) {
+  const start = toInstant("2027-01-08", "09:00");
+  return createRecord(
+    tx,
+    "timeEntry",
+    buildTimeEntry({ jobId: job?.id, start, end: undefined, minutes: 0 }),
+  );
+}
+
+describe("timer", () => {
+  async function runTimerForHalfAnHour() {
+    setClock("09:00");
+    const app = await openJob();
+    await pressButton(app.user, "Start timer");
+    await screen.findByRole("button", { name: "Stop timer" });
+    setClock("09:30");
+    await pressButton(app.user, "Stop timer");
+    await screen.findByRole("button", { name: "Start timer" });
+    return app;
+  }
+
+  it("costs 45.00 for 30 minutes at 90.00", async () => {
+    await runTimerForHalfAnHour();
+
+    expect(await screen.findByText("$45.00 labor so far")).toBeOnTheScreen();
+  });
+
+  it("adds 30 minutes to the weekly total as 0.5 h", async () => {
+    const { user } = await runTimerForHalfAnHour();
+
+    await pressButton(user, "Back");
+    await openTab(user, "More");
+    await pressButton(user, /^Time/);
+
+    expect(await screen.findByLabelText("This week: 0.5 h")).toBeOnTheScreen();
+  });
+
+  it("is still running from its start after a restart", async () => {
+    setClock("09:00");
+    const { restartApp } = await renderAppWithJob(IN_PROGRESS, seedTimer);
+
+    setClock("10:05");
+    await restartApp();
+
+    expect(await screen.findByText("1:05:00")).toBeOnTheScreen();
+  });
+
+  it("keeps the screen awake until it stops", async () => {
+    const { user, standIns } = await renderAppWithJob(IN_PROGRESS, seedTimer);
+    await waitFor(() => expect(standIns.keepAwake.isScreenKeptAwake()).toBe(true));
+
+    await pressButton(user, "Stop timer: Front brakes");
+
+    await waitFor(() => expect(standIns.keepAwake.isScreenKeptAwake()).toBe(false));
+  });
+
+  it("shows and flags two that are running", async () => {
+    await renderAppWithJob(IN_PROGRESS, async (tx, job) => {
+      await seedTimer(tx, job);
+      await seedTimer(tx, undefined);
+    });
+
+    expect(await screen.findByText(/2 timers overlap/)).toBeOnTheScreen();
+    expect(screen.getAllByRole("button", { name: /^Stop timer/ })).toHaveLength(2);
+  });
+});
+
+describe("job tabs", () => {
+  it("counts checked tasks as a percentage", async () => {
+    const { user } = await openJob();
+    await pressButton(user, "Add task");
+    await fillField(user, "Task", "Replace rotors\n\nFit pads");
+    await pressButton(user, "Add to list");
+
+    await user.press(await screen.findByRole("checkbox", { name: /Fit pads/ }));
+
+    expect(await screen.findByText("50% done")).toBeOnTheScreen();
+  });
+
+  it("prices a manual entry at its own rate", async () => {
+    const { user } = await openJob();
+    await selectOption(user, "Time");
+
+    await pressButton(user, "Add time");
+    await fillField(user, "Minutes", "50");
+    await fillField(user, "Hourly rate", "95");
+    await pressButton(user, "Save time");
+
+    expect(await screen.findByText("$79.17 billable")).toBeOnTheScreen();
+  });
+
+  it("flags a budget of 100.00 after a part that costs 120.00", async () => {
+    const { user } = await openJob({ budgetCents: 10000 });
+    await selectOption(user, "Parts");
+
+    await pressButton(user, /Bought for this job/);
+    await fillField(user, "Part name", "Caliper");
+    await fillField(user, "Cost each", "120");
+    await pressButton(user, "Add to job");
+
+    expect(await screen.findByText("Over budget by $20.00")).toBeOnTheScreen();
+  });
+
+  it("keeps the older version of a conflict in the timeline", async () => {
+    const { user } = await openJob({}, (tx, job) =>
+      createRecord(tx, "syncConflict", { ...job, entity: "job", revision: randomUUID() }),
+    );
+
+    await selectOption(user, "Timeline");
+
+    expect(await screen.findByText("Older version to review")).toBeOnTheScreen();
+  });
+
+  it("prints the repair notes on the work order", async () => {
+    const { user, standIns } = await openJob();
+    await pressButton(user, "Edit repair notes");
+    await fillField(user, "Cause", "Seized slide pin");
+    await pressButton(user, "Save notes");
+    await screen.findByText("Seized slide pin");
+
+    await pressButton(user, "Print or send");
+    await pressButton(user, "Print work order");
+
+    await waitFor(() =>
+      expect(standIns.print.previewedDocuments[0].markup).toContain("Seized slide pin"),
+    );
+  });
+});
+
+describe("Fleet Service", () => {
+  const vehicleIds = [randomUUID(), randomUUID()];
+
+  function openFleetJob() {
+    return openJob({ type: "fleet_service", vehicleIds }, async (tx, { data: { clientId } }) => {
+      for (const vehicleId of vehicleIds) {
+        await createRecord(tx, "vehicle", buildVehicle({ clientId }), vehicleId);
+      }
+    });
+  }
+
+  it("moves on to the next vehicle when one is done", async () => {
+    const { user } = await openFleetJob();
+    await pressButton(user, "Next vehicle");
+
+    await pressButton(user, "Done, next vehicle");
+
+    expect(await screen.findByText("Vehicle 2 of 2")).toBeOnTheScreen();
+  });
+
+  it("asks before billing vehicles that are still to do", async () => {
+    const { user } = await openFleetJob();
+    await screen.findByText("0 of 2 vehicles done");
+
+    await pressButton(user, "Finish and invoice");
+
+    expect(await screen.findByText("2 vehicles still to do")).toBeOnTheScreen();
+  });
+});
+
+describe("Finish and invoice", () => {
+  it("reaches a paid cash invoice in three taps", async () => {
+    const { user } = await openJob({}, async (tx, { id: jobId }) => {
+      await createRecord(tx, "timeEntry", buildTimeEntry({ jobId }));
+      await createRecord(tx, "jobPart", buildJobPart({ jobId }));
+    });
+
+    await pressButton(user, "Finish and invoice");
+    await pressButton(user, "Record payment");
+    await pressButton(user, /^Record \$/);
+
+    expect(await screen.findByText(/^Paid in full/)).toBeOnTheScreen();
+  });
+
+  it("offers a part that the flat rate does not cover", async () => {
+    const { user } = await openJob({ flatRateLineItems: [buildLineItem()] }, (tx, { id: jobId }) =>
+      createRecord(tx, "jobPart", buildJobPart({ jobId, name: "Drain plug" })),
+    );
+    await pressButton(user, "Finish and invoice");
+    await screen.findByRole("button", { name: "Record payment" });
+
+    await pressButton(user, "Bill Drain plug");
+
+    expect(await screen.findByText("Added to INV-00001")).toBeOnTheScreen();
+  });
+});

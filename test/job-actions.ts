@@ -1,0 +1,48 @@
+import { screen } from "@testing-library/react-native";
+
+import type { Transaction } from "@/database/database";
+import { createRecord } from "@/database/records";
+import { toInstant, toLocalDate } from "@/domain/dates";
+import type { Job, JobData } from "@/domain/entities";
+
+import { buildClient } from "./builders/clients";
+import { buildJob } from "./builders/jobs";
+import { buildVehicle } from "./builders/vehicles";
+import { renderApp, type RenderedApp, type User } from "./render-app";
+
+/** Renders the app offline, with one job today. `seedJobRecords` adds records that belong to it. */
+export function renderAppWithJob(
+  jobOverrides: Partial<JobData> = {},
+  seedJobRecords?: (tx: Transaction, job: Job) => Promise<unknown>,
+): Promise<RenderedApp> {
+  async function seedRecords(tx: Transaction) {
+    const address = "418 Alder St";
+    await createRecord(tx, "client", buildClient({ name: "Mia Chen", address: "7 Lakeview Dr" }));
+    const { id: clientId } = await createRecord(
+      tx,
+      "client",
+      buildClient({ name: "Dana Ruiz", address }),
+    );
+    const vehicle = await createRecord(tx, "vehicle", buildVehicle({ clientId }));
+    const scheduledAt = toInstant(toLocalDate(new Date()), "09:00");
+    const job = await createRecord(
+      tx,
+      "job",
+      buildJob({
+        title: "Front brakes",
+        clientId,
+        vehicleIds: [vehicle.id],
+        address,
+        scheduledAt,
+        ...jobOverrides,
+      }),
+    );
+    await seedJobRecords?.(tx, job);
+  }
+  return renderApp({ seed: seedRecords, online: false });
+}
+
+/** Presses a tab, a chip or a row of a picker. */
+export async function selectOption(user: User, name: string | RegExp): Promise<void> {
+  await user.press(await screen.findByRole("radio", { name }));
+}
