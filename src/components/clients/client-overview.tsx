@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobCard } from "@/components/jobs/job-card";
+import { SentMessagesSection } from "@/components/messages/sent-messages-section";
 import { Column } from "@/components/shared/column";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
@@ -59,6 +60,7 @@ export function ClientOverview({ client, onShowAllVehicles }: ClientOverviewProp
               )}
             </ListGroup>
           </Section>
+          <SentMessagesSection clientId={client.id} />
           <Section title="Service history" />
         </Column>
       }

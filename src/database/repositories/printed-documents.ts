@@ -2,12 +2,12 @@ import type { Reader, Transaction } from "@/database/database";
 import { findRecords, getRecord, updateRecord } from "@/database/records";
 import type { InvoiceDocumentData } from "@/documents/billing/invoice-document";
 import type { QuoteDocumentData } from "@/documents/billing/quote-document";
-import type { DocumentContent, PhotoData } from "@/domain/entities";
+import type { PhotoData } from "@/domain/entities";
 import { isLockedStage } from "@/domain/quotes";
 import { RuleError } from "@/domain/rule-error";
 import { indexById } from "@/utils/collections";
 
-import { readDocumentSnapshots } from "./document-snapshots";
+import { readDraftDetails } from "./draft-details";
 import { findInvoiceDetail, getEditableInvoice } from "./invoice-details";
 import { markInvoiceSent } from "./invoices";
 import { findQuoteDetail, findQuoteDetails, getQuoteDetail } from "./quote-details";
@@ -21,17 +21,6 @@ export interface DocumentKey {
 export interface PhotoInclusion {
   photoIds: readonly string[];
   isIncluded: boolean;
-}
-
-type DraftDetails = Pick<DocumentContent, "business" | "billTo" | "terms" | "warranty">;
-
-/** A draft prints these from the current settings and client, until sending stores them. */
-async function readDraftDetails(reader: Reader, clientId: string): Promise<DraftDetails> {
-  const { business, billTo, terms, warranty } = await readDocumentSnapshots(reader, {
-    clientId,
-    vehicleIds: [],
-  });
-  return { business, billTo, terms, warranty };
 }
 
 /** In the order of `photoIds`, without the photos that were deleted or have not synced. */
@@ -52,7 +41,7 @@ export async function readInvoiceDocumentData(
   if (!invoice) throw new RuleError("This invoice was deleted.");
   const { data, status, payments } = invoice;
   const quotes = await findQuoteDetails(reader, data.quoteIds);
-  const draftDetails = status === "draft" && (await readDraftDetails(reader, data.clientId));
+  const draftDetails = await readDraftDetails(reader, status, data.clientId);
   return {
     invoice: { ...data, ...draftDetails },
     balance: invoice,
@@ -68,7 +57,7 @@ export async function readQuoteDocumentData(
 ): Promise<QuoteDocumentData> {
   const { data, stage, issuedAt, approval } = await getQuoteDetail(reader, quoteId);
   const parentQuote = data.parentQuoteId ? await findQuoteDetail(reader, data.parentQuoteId) : null;
-  const draftDetails = stage === "draft" && (await readDraftDetails(reader, data.clientId));
+  const draftDetails = await readDraftDetails(reader, stage, data.clientId);
   return {
     quote: { ...data, ...draftDetails, issuedAt },
     approval: approval?.data,
@@ -84,7 +73,7 @@ export async function markDocumentSent(
 ): Promise<void> {
   const { data } = await getRecord(tx, entity, id);
   if (data.status !== "draft") return;
-  await updateRecord(tx, entity, id, await readDraftDetails(tx, data.clientId));
+  await updateRecord(tx, entity, id, await readDraftDetails(tx, data.status, data.clientId));
   await (entity === "invoice" ? markInvoiceSent(tx, id) : markQuoteSent(tx, id));
 }
 
