@@ -7,12 +7,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { AdaptersProvider } from "@/adapters/adapters-context";
 import { OverlayProvider } from "@/components/shared/overlay-provider";
+import { resetOverlayStores } from "@dev/preview/overlay-stores";
 import { createStandIns } from "@dev/stand-ins/stand-ins";
 
 import { openNodeSqlite } from "./node-sqlite";
 
 /** Renders one component with the providers that shared components need, but with no session. */
 export function renderComponent(element: ReactElement) {
+  resetOverlayStores();
   const standIns = createStandIns({
     createId: randomUUID,
     deleteDatabase: async () => undefined,

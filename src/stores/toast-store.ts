@@ -19,3 +19,7 @@ export function showToast(toast: Toast): void {
 export function dismissToast(): void {
   useToastStore.setState({ toast: undefined });
 }
+
+export function dismissUndoToast(): void {
+  if (useToastStore.getState().toast?.onUndo) dismissToast();
+}

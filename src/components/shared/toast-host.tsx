@@ -5,7 +5,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { dismissToast, useToastStore, type Toast } from "@/stores/toast-store";
+import { dismissToast, dismissUndoToast, useToastStore, type Toast } from "@/stores/toast-store";
 import { shadows } from "@/theme/colors";
 import { layout, radius, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -40,7 +40,7 @@ export function ToastHost() {
   }, [toast, haptics]);
 
   // An Undo must not outlive the providers whose database it writes to.
-  useEffect(() => dismissToast, []);
+  useEffect(() => dismissUndoToast, []);
 
   if (!toast) return null;
   return (
