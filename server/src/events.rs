@@ -5,9 +5,11 @@ use std::convert::Infallible;
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
-use sqlx::PgPool;
+use anyhow::Context;
 use sqlx::postgres::{PgConnectOptions, PgListener, PgPoolOptions};
+use sqlx::{Executor, PgPool};
 use tokio::sync::broadcast;
+use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
 /// The channels that the `notify_account_event` triggers send on.
@@ -16,6 +18,8 @@ const SESSION_REVOKED_CHANNEL: &str = "session_revoked";
 
 const BROADCAST_CAPACITY: usize = 8;
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
+const KEEPALIVE_INTERVAL: Duration = Duration::from_secs(60);
+const KEEPALIVE_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Clone, Copy)]
 pub enum AccountEvent {
@@ -69,7 +73,7 @@ pub async fn relay_notifications(pool: PgPool, event_bus: EventBus) {
         loop {
             let Err(error) = listen_for_notifications(&pool.connect_options(), &event_bus).await;
             tracing::warn!("notification listener disconnected: {error:#}");
-            tokio::time::sleep(RECONNECT_DELAY).await;
+            sleep(RECONNECT_DELAY).await;
         }
     };
     tokio::select! {
@@ -92,13 +96,18 @@ async fn listen_for_notifications(
         .await?;
     event_bus.publish_to_all_accounts(AccountEvent::EventsMissed);
 
-    // `recv` would reconnect silently and hide that notifications were lost.
-    while let Some(notification) = listener.try_recv().await? {
+    loop {
+        // `recv` would reconnect silently and hide that notifications were lost.
+        let Ok(result) = timeout(KEEPALIVE_INTERVAL, listener.try_recv()).await else {
+            // Detects a connection that a firewall or a failover dropped without closing it.
+            timeout(KEEPALIVE_TIMEOUT, listener.execute("SELECT 1")).await??;
+            continue;
+        };
+        let notification = result?.context("connection closed")?;
         let event = match notification.channel() {
             SESSION_REVOKED_CHANNEL => AccountEvent::SessionRevoked,
             _ => AccountEvent::RecordsWritten,
         };
         event_bus.publish_event(notification.payload().parse()?, event);
     }
-    anyhow::bail!("connection closed")
 }
