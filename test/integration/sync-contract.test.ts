@@ -107,6 +107,7 @@ describeBackends((getUrl) => {
     ["an unknown entity", { entity: "boat" }],
     ["a malformed timestamp", { updatedAt: "yesterday" }],
     ["a NUL character", { data: buildClient({ notes: "a\0b" }) }],
+    ["an oversized note", { data: buildClient({ notes: "x".repeat(1024 * 1024) }) }],
   ])("rejects a record with %s and stores the rest of its batch", async (_name, overrides) => {
     const invalid = Object.assign(buildSyncRecord(), overrides);
 
@@ -133,6 +134,15 @@ describeBackends((getUrl) => {
     await pushRecords(otherAccount.apiClient, [original]);
 
     expect(await listRecords()).toEqual([]);
+  });
+
+  it("does not let another account overwrite a record by its id", async () => {
+    const otherAccount = await registerApiAccount(getUrl());
+    await pushRecords(apiClient, [original]);
+
+    await pushRecords(otherAccount.apiClient, [newerEdit]);
+
+    expect(await listRecords()).toEqual([original]);
   });
 
   it("refuses a cursor from a history that the account does not have", async () => {
