@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { DetailLine } from "@/components/clients/detail-line";
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { PartHeader } from "@/components/inventory/part-header";
 import { PartSuppliersSection } from "@/components/inventory/part-suppliers-section";
 import { PurchaseSheet } from "@/components/inventory/purchase-sheet";
@@ -74,6 +75,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<"PartDet
             part={part}
             header={
               <>
+                <ConflictBanner recordId={partId} />
                 {Number(part.qty) < 0 && (
                   <Banner
                     tone="danger"

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { SupplierContactCard } from "@/components/inventory/supplier-contact-card";
 import { SupplierPurchaseList } from "@/components/inventory/supplier-purchase-list";
 import { SupplierSheet } from "@/components/inventory/supplier-sheet";
@@ -49,7 +50,12 @@ export function SupplierDetailScreen({ navigation, route }: RootScreenProps<"Sup
         >
           <SupplierPurchaseList
             supplierId={supplierId}
-            header={<SupplierContactCard supplier={supplier.data} />}
+            header={
+              <>
+                <ConflictBanner recordId={supplierId} />
+                <SupplierContactCard supplier={supplier.data} />
+              </>
+            }
           />
           {isEditing && (
             <SupplierSheet

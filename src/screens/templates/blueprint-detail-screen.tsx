@@ -1,3 +1,4 @@
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { Button } from "@/components/shared/button";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { QueryView } from "@/components/shared/query-view";
@@ -63,6 +64,7 @@ export function BlueprintDetailScreen({ navigation, route }: RootScreenProps<"Bl
             />
           }
         >
+          <ConflictBanner recordId={blueprintId} />
           <BlueprintContent blueprint={data} />
         </Screen>
       )}

@@ -37,7 +37,10 @@ it("removes a field that is changed to undefined", async () => {
 
   await applyChanges({ pricing: { hourlyCostCents: undefined } });
 
-  expect((await getSettings(database.reader)).pricing).toEqual({ hourlyRateCents: 12000 });
+  expect((await getSettings(database.reader)).pricing).toEqual({
+    hourlyRateCents: 12000,
+    partsMarkupPercent: "30",
+  });
 });
 
 it("writes no new revision of an unchanged section", async () => {

@@ -1,0 +1,132 @@
+import type { Page } from "@playwright/test";
+
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressText,
+  waitForLabel,
+  waitForText,
+} from "@dev/browser/page-actions";
+
+import type { Scenario } from "../scenario";
+
+async function openInventory(page: Page): Promise<void> {
+  await openTab(page, "More");
+  await pressText(page, "Inventory");
+}
+
+async function openPart(page: Page): Promise<void> {
+  await openInventory(page);
+  await pressText(page, "5W-30 full synthetic");
+  await waitForText(page, "Used on a job");
+}
+
+async function openSuppliers(page: Page): Promise<void> {
+  await openInventory(page);
+  await pressButton(page, "Suppliers");
+}
+
+async function openJobParts(page: Page): Promise<void> {
+  await pressText(page, "Front brakes");
+  await pressText(page, "Parts");
+  await waitForText(page, "Parts total");
+}
+
+async function searchEbay(page: Page, expectedText: string): Promise<void> {
+  await fillField(page, "Search eBay", "brake");
+  await page.keyboard.press("Enter");
+  await waitForText(page, expectedText);
+}
+
+async function openPortal(page: Page): Promise<void> {
+  await openTab(page, "More");
+  await pressText(page, "Parts portal");
+}
+
+export const scenarios: Scenario[] = [
+  { name: "inventory", prepare: openInventory },
+  { name: "inventory-empty", account: "empty", prepare: openInventory },
+  { name: "inventory-low", prepare: (page) => pressButton(page, /parts low/) },
+  { name: "inventory-part", prepare: openPart },
+  {
+    name: "inventory-purchase",
+    prepare: async (page) => {
+      await openPart(page);
+      await pressButton(page, "Record purchase");
+      await fillField(page, "Quantity", "24");
+      await fillField(page, "Cost per qt", "5.65");
+    },
+  },
+  {
+    name: "inventory-count",
+    prepare: async (page) => {
+      await openPart(page);
+      await pressButton(page, "Count stock");
+      await waitForLabel(page, "Quantity on hand");
+    },
+  },
+  { name: "inventory-suppliers", prepare: openSuppliers },
+  {
+    name: "inventory-supplier",
+    prepare: async (page) => {
+      await openSuppliers(page);
+      await pressText(page, "Capitol Auto Supply");
+      await waitForText(page, "Oil filter");
+    },
+  },
+  { name: "inventory-job-parts", prepare: openJobParts },
+  {
+    name: "inventory-job-picker",
+    prepare: async (page) => {
+      await openJobParts(page);
+      await pressText(page, "From stock");
+      await waitForText(page, "Coolant, 50/50");
+    },
+  },
+  {
+    name: "inventory-job-over-stock",
+    prepare: async (page) => {
+      await openJobParts(page);
+      await pressText(page, "From stock");
+      await pressText(page, "DOT 4 brake fluid");
+      await fillField(page, "Quantity", "5.7");
+      await pressButton(page, "Add to job");
+      await waitForText(page, "Use anyway");
+    },
+  },
+  {
+    name: "inventory-job-bought",
+    prepare: async (page) => {
+      await openJobParts(page);
+      await pressText(page, "Front rotor");
+      await waitForLabel(page, "Part name");
+    },
+  },
+  { name: "portal", prepare: openPortal },
+  {
+    name: "portal-results",
+    prepare: async (page) => {
+      await openJobParts(page);
+      await pressText(page, "Find on eBay");
+      await searchEbay(page, "Save as part");
+    },
+  },
+  {
+    name: "portal-save",
+    prepare: async (page) => {
+      await openPortal(page);
+      await searchEbay(page, "Save as part");
+      await pressButton(page, "Save as part");
+      await waitForLabel(page, "Part name");
+    },
+  },
+  {
+    name: "portal-offline",
+    offline: true,
+    prepare: async (page) => {
+      await openPortal(page);
+      await searchEbay(page, "Needs connection");
+    },
+  },
+];

@@ -1,0 +1,17 @@
+import { screen } from "@testing-library/react-native";
+
+import { addOilFilters, openJobParts, seedJobAndStock } from "@test/inventory-actions";
+import { openTab, renderApp } from "@test/render-app";
+import { pressButton } from "@test/screen-actions";
+
+it("alerts on Today after a job takes a part from 3 to its reorder level of 2", async () => {
+  const { user } = await renderApp({ seed: seedJobAndStock, online: false });
+  await openJobParts(user);
+
+  await addOilFilters(user, "1");
+
+  expect(await screen.findByRole("button", { name: /Oil filter.*2 in stock/ })).toBeOnTheScreen();
+  await pressButton(user, "Back");
+  await openTab(user, "Today");
+  expect(await screen.findByRole("button", { name: "1 part low" })).toBeOnTheScreen();
+});

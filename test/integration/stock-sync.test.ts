@@ -1,0 +1,51 @@
+import { addStarterBlueprints } from "@/database/repositories/blueprints";
+import { saveJobPart } from "@/database/repositories/job-parts";
+import { listRecordsByName } from "@/database/repositories/named-records";
+import { findStockedPart, savePart } from "@/database/repositories/parts";
+import type { SyncContext } from "@/sync/sync-context";
+import { syncRecords } from "@/sync/sync-engine";
+import { registerApiAccount } from "@test/api-account";
+import { buildJobPart, buildPart } from "@test/builders/inventory";
+import { openTestDatabase } from "@test/test-database";
+
+import { describeBackends } from "./describe-backends";
+
+describeBackends((getUrl) => {
+  let phones: SyncContext[];
+
+  beforeEach(async () => {
+    const { apiClient } = await registerApiAccount(getUrl());
+    const databases = [await openTestDatabase(), await openTestDatabase()];
+    phones = databases.map((database) => ({ apiClient, database }));
+  });
+
+  async function syncPhones() {
+    for (const phone of [...phones, phones[0]]) await syncRecords(phone);
+  }
+
+  it("ends at 5 in stock when two offline phones use 2 and 3 of 10", async () => {
+    const { id: partId } = await phones[0].database.write((tx) =>
+      savePart(tx, { ...buildPart(), openingQty: "10" }),
+    );
+    await syncPhones();
+    await phones[0].database.write((tx) => saveJobPart(tx, buildJobPart({ partId, qty: "2" })));
+    await phones[1].database.write((tx) => saveJobPart(tx, buildJobPart({ partId, qty: "3" })));
+
+    await syncPhones();
+
+    for (const { database } of phones) {
+      expect(await findStockedPart(database.reader, partId)).toMatchObject({ qty: "5" });
+    }
+  });
+
+  it("keeps one starter set when two offline phones each add it", async () => {
+    for (const { database } of phones) await database.write(addStarterBlueprints);
+
+    await syncPhones();
+
+    const page = { limit: 50, offset: 0 };
+    expect(await listRecordsByName(phones[0].database.reader, "blueprint", "", page)).toHaveLength(
+      12,
+    );
+  });
+});
