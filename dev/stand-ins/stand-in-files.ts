@@ -39,14 +39,17 @@ export function createStandInFiles(): StandInFiles {
     contentByPath.delete(sourcePath);
   }
 
+  // An image view cannot load a file that exists only in memory, so a picture gets a data URI.
+  function getUri(path: string): string {
+    return path.endsWith(".png") && contentByPath.has(path)
+      ? `data:image/png;base64,${encodeBase64(getContent(path))}`
+      : SANDBOX_URI + path;
+  }
+
   const listPaths = () => [...contentByPath.keys()];
 
   return {
-    // An image view cannot load a file that exists only in memory, so a picture gets a data URI.
-    getUri: (path) =>
-      path.endsWith(".png") && contentByPath.has(path)
-        ? `data:image/png;base64,${encodeBase64(getContent(path))}`
-        : SANDBOX_URI + path,
+    getUri,
     hasFile: async (path) => contentByPath.has(path),
     readBytes: async (path) => getContent(path),
     readBase64: async (path) => encodeBase64(getContent(path)),
@@ -65,7 +68,12 @@ export function createStandInFiles(): StandInFiles {
     },
     createFormData({ fieldName, path, mimeType }) {
       const formData = new FormData();
-      formData.append(fieldName, new Blob([getContent(path)], { type: mimeType }));
+      // On a phone, React Native's FormData (the one with `getParts`) takes a URI but no Blob.
+      if ("getParts" in FormData.prototype) {
+        formData.append(fieldName, { uri: getUri(path), name: "upload", type: mimeType });
+      } else {
+        formData.append(fieldName, new Blob([getContent(path)], { type: mimeType }));
+      }
       return formData;
     },
     listPaths,

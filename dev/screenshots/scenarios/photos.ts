@@ -9,6 +9,7 @@ async function openPhotosTab(page: Page, jobTitle = "Front brakes"): Promise<voi
   await pressText(page, jobTitle);
   await pressText(page, "Photos");
   await waitForText(page, "The VIN");
+  await page.getByLabel("Loading photo").first().waitFor({ state: "detached" });
 }
 
 async function openViewer(page: Page): Promise<void> {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobPickerField } from "@/components/jobs/job-picker-field";
 import { PhotoField } from "@/components/media/photo-field";
 import { DateField } from "@/components/shared/form/date-field";
@@ -71,6 +72,7 @@ export function ExpenseForm({ expense, jobId, recoveredReceiptId }: ExpenseFormP
       submitLabel="Save expense"
       onSubmit={saveAndClose}
     >
+      {expense && <ConflictBanner recordId={expense.id} />}
       <DisplayMoneyField
         control={control}
         name="amountCents"

@@ -5,7 +5,7 @@ export function CameraPermissionBanner() {
   const { linking } = useAdapters();
   return (
     <PermissionBanner
-      message="Camera access is off. You can still choose from your library."
+      message="Camera access is off. Your library still works."
       onOpenSettings={() => void linking.openSettings()}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -31,10 +31,12 @@ export function ZoomableView({ onZoomChange, children }: ZoomableViewProps) {
   const [isZoomed, setIsZoomed] = useState(false);
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
-  function reportScale(scale: number) {
-    setIsZoomed(scale > 1);
-    onZoomChange?.(scale > 1);
-  }
+  const reportZoom = useEffectEvent((value: boolean) => onZoomChange?.(value));
+  useEffect(() => {
+    if (!isZoomed) return;
+    reportZoom(true);
+    return () => reportZoom(false);
+  }, [isZoomed]);
 
   /** The transform at `scale` that keeps the content under the focal point in position. */
   function getZoomedTransform(scale: number, focalX: number, focalY: number) {
@@ -53,7 +55,7 @@ export function ZoomableView({ onZoomChange, children }: ZoomableViewProps) {
       const scale = clamp(transform.get().scale * scaleChange, 1, MAX_SCALE);
       transform.set(getZoomedTransform(scale, focalX, focalY));
     })
-    .onEnd(() => scheduleOnRN(reportScale, transform.get().scale));
+    .onEnd(() => scheduleOnRN(setIsZoomed, transform.get().scale > 1));
 
   const pan = Gesture.Pan()
     .enabled(isZoomed)
@@ -73,7 +75,7 @@ export function ZoomableView({ onZoomChange, children }: ZoomableViewProps) {
     .onStart(({ x, y }) => {
       const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       transform.set(withTiming(getZoomedTransform(scale, x, y)));
-      scheduleOnRN(reportScale, scale);
+      scheduleOnRN(setIsZoomed, scale > 1);
     });
 
   const animatedStyle = useAnimatedStyle(() => {

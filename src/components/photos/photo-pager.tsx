@@ -23,7 +23,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [pageWidth, setPageWidth] = useState(0);
-  const [zoomedPhotoId, setZoomedPhotoId] = useState<string>();
+  const [isZoomedById, setIsZoomedById] = useState<Record<string, boolean>>({});
 
   // Follows a change of `index` that a swipe did not cause.
   useEffect(() => {
@@ -43,7 +43,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
       ref={scrollViewRef}
       horizontal
       pagingEnabled
-      scrollEnabled={zoomedPhotoId !== photos[index].id}
+      scrollEnabled={!isZoomedById[photos[index].id]}
       scrollEventThrottle={16}
       showsHorizontalScrollIndicator={false}
       onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
@@ -62,7 +62,11 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
         >
           {/* Only the adjacent pages hold a decoded full-size image. */}
           {Math.abs(pageIndex - index) <= 1 && (
-            <ZoomableView onZoomChange={(isZoomed) => setZoomedPhotoId(isZoomed ? id : undefined)}>
+            <ZoomableView
+              onZoomChange={(isZoomed) =>
+                setIsZoomedById((current) => ({ ...current, [id]: isZoomed }))
+              }
+            >
               <MediaImage
                 remoteId={data.remoteId}
                 size="full"
