@@ -1,5 +1,7 @@
 import Big from "big.js";
 
+import { groupBy } from "@/utils/collections";
+
 import type { Invoice, JobData, LineItem, Quote, QuoteData, TimeEntry } from "./entities";
 import { createJobPartLineItem, type JobPartDetail } from "./job-parts";
 import { createLineItem } from "./line-items";
@@ -32,15 +34,27 @@ function isSameText(first: string | undefined, second: string | undefined): bool
   return Boolean(first) && first?.toLowerCase() === second?.toLowerCase();
 }
 
-/** A line without a vehicle can match a line for any vehicle. */
 function isSameItem(first: LineItem, second: LineItem): boolean {
-  if (first.vehicleId && second.vehicleId && first.vehicleId !== second.vehicleId) return false;
   if (first.kind !== second.kind) return false;
   return (
     isSameText(first.partId, second.partId) ||
     isSameText(first.partNumber, second.partNumber) ||
     isSameText(first.description, second.description)
   );
+}
+
+/**
+ * Returns a function that finds the `candidates` for the same item and vehicle as a line. A line
+ * without a vehicle matches any vehicle. Grouping keeps the work linear in the size of a fleet.
+ */
+function createLineMatcher<T extends LineItem>(candidates: T[]): (line: LineItem) => T[] {
+  const candidatesByVehicleId = groupBy(candidates, ({ vehicleId }) => vehicleId);
+  return (line) => {
+    const vehicleCandidates = line.vehicleId
+      ? [line.vehicleId, undefined].flatMap((id) => candidatesByVehicleId.get(id) ?? [])
+      : candidates;
+    return vehicleCandidates.filter((candidate) => isSameItem(candidate, line));
+  };
 }
 
 /** The id of the time entry or job part that `line` bills. */
@@ -82,11 +96,13 @@ function isInQuoteScope({ vehicleId }: LineItem, quotedVehicleIds: readonly stri
 
 /** Returns what is left of `partLines` after each of `fixedLines` has covered its quantity once. */
 function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): LineItem[] {
-  const allowances = fixedLines.map((line) => ({ line, remainingQty: new Big(line.qty ?? "1") }));
+  const findAllowances = createLineMatcher(
+    fixedLines.map((line) => ({ ...line, remainingQty: new Big(line.qty ?? "1") })),
+  );
 
   return partLines.flatMap((partLine) => {
     let uncoveredQty = new Big(partLine.qty ?? "1");
-    for (const allowance of allowances.filter(({ line }) => isSameItem(line, partLine))) {
+    for (const allowance of findAllowances(partLine)) {
       const { remainingQty } = allowance;
       const coveredQty = remainingQty.lt(uncoveredQty) ? remainingQty : uncoveredQty;
       allowance.remainingQty = remainingQty.minus(coveredQty);
@@ -112,8 +128,9 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const mergedQuote = quotes.length > 0 ? mergeQuotes(quotes.map(({ data }) => data)) : undefined;
   const quotedLines = mergedQuote?.lineItems ?? [];
   const agreedLines = [...invoicedLines.filter((line) => !getSourceId(line)), ...quotedLines];
+  const findAgreedLines = createLineMatcher(agreedLines);
   const flatRateLines = createFlatRateLines(sources).filter(
-    (line) => !agreedLines.some((agreedLine) => isSameItem(agreedLine, line)),
+    (line) => findAgreedLines(line).length === 0,
   );
 
   const fixedLines = [...agreedLines, ...flatRateLines];

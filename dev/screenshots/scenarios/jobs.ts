@@ -17,8 +17,6 @@ async function openClientPicker(page: Page): Promise<void> {
   await waitForText(page, "Aisha Rahman");
 }
 
-const TIMER_ELAPSED_MS = (18 * 60 + 24) * 1000;
-
 async function openJobTab(page: Page, name: string): Promise<void> {
   await pressButton(page, "Open job");
   await page.getByRole("radio", { name, exact: true }).click();
@@ -28,8 +26,6 @@ async function startTimer(page: Page): Promise<void> {
   await pressButton(page, "Open job");
   await pressButton(page, "Start timer");
   await waitForLabel(page, "Stop timer");
-  await page.clock.setSystemTime(Date.now() + TIMER_ELAPSED_MS);
-  await waitForText(page, "0:18:");
 }
 
 async function openTimeScreen(page: Page): Promise<void> {
@@ -61,10 +57,24 @@ export const scenarios: Scenario[] = [
   createJobScenario("job-documents", "Tasks", "Print or send"),
   createJobScenario("job-reorder", "Tasks", "Reorder or edit tasks"),
   createJobScenario("job-repair-notes", "Tasks", "Edit repair notes"),
-  createJobScenario("job-finished", "Tasks", "Finish and invoice"),
+  {
+    name: "job-finished",
+    prepare: async (page) => {
+      await pressButton(page, "Open job");
+      await pressButton(page, "Finish and invoice");
+      await waitForText(page, "Record payment");
+      await waitForText(page, "On the job, not billed");
+    },
+  },
   createJobScenario("job-time", "Time"),
   createJobScenario("job-time-entry", "Time", "Add time"),
-  createJobScenario("job-timeline", "Timeline"),
+  {
+    name: "job-timeline",
+    prepare: async (page) => {
+      await openJobTab(page, "Timeline");
+      await waitForText(page, "Job created");
+    },
+  },
   createJobScenario("job-budget", "Budget"),
   { name: "job-completed", prepare: (page) => pressText(page, "Battery replacement") },
   {

@@ -30,7 +30,8 @@ export function JobActionButton({ job }: JobActionButtonProps) {
   const { mutate: setJobStatus } = useSetJobStatus(job.id);
   const finishAndInvoice = useFinishAndInvoiceJob(job.id);
   const invoicesQuery = useInvoices({ jobId: job.id });
-  const { data: fleet = [] } = useFleetVehicles(job.id);
+  const { data: fleet = [], isPending: isFleetLoading } = useFleetVehicles(job.id);
+  const isFleetService = job.data.type === "fleet_service";
 
   function openInvoice(invoice: Pick<Invoice, "id"> | undefined) {
     if (invoice) {
@@ -41,7 +42,7 @@ export function JobActionButton({ job }: JobActionButtonProps) {
   }
 
   async function invoiceJob() {
-    const pendingCount = job.data.type === "fleet_service" ? countVehicles(fleet, "pending") : 0;
+    const pendingCount = isFleetService ? countVehicles(fleet, "pending") : 0;
     if (pendingCount > 0 && !(await confirmPendingVehicles(pendingCount))) return;
     finishAndInvoice.mutate(undefined, { onSuccess: openInvoice });
   }
@@ -57,7 +58,7 @@ export function JobActionButton({ job }: JobActionButtonProps) {
           label="Finish and invoice"
           icon="check"
           variant="success"
-          loading={finishAndInvoice.isPending}
+          loading={finishAndInvoice.isPending || (isFleetService && isFleetLoading)}
           onPress={invoiceJob}
         />
       );

@@ -10,13 +10,20 @@ import { useJobs } from "@/hooks/jobs/use-jobs";
 import { useToday } from "@/hooks/time/use-today";
 import { joinDetails } from "@/utils/text";
 
+interface JobPickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
+  FieldProps<TValues, TParsed, string | string[]>,
+  "label"
+> {
+  onSelect?: (job: JobListItem) => void;
+}
+
 function useJobOptions(search: string) {
   return useJobs({ search, status: "all" });
 }
 
 /** Picks an optional job. The field's value is the job's id, or "". */
 export function JobPickerField<TValues extends FieldValues, TParsed>(
-  fieldProps: Omit<FieldProps<TValues, TParsed, string | string[]>, "label">,
+  fieldProps: JobPickerFieldProps<TValues, TParsed>,
 ) {
   const today = useToday();
   const jobId: string = useWatch({ control: fieldProps.control, name: fieldProps.name });

@@ -2,8 +2,9 @@ import { ProgressBar } from "@/components/shared/progress-bar";
 import { Row } from "@/components/shared/row";
 import { StatCard } from "@/components/shared/stat-card";
 import type { Job } from "@/domain/entities";
+import type { JobBudget } from "@/domain/job-budget";
 import { formatWholeDollars } from "@/domain/money";
-import { calculatePercentDone } from "@/domain/tasks";
+import { calculatePercentDone, type TaskCounts } from "@/domain/tasks";
 import { useJobBudget } from "@/hooks/jobs/use-job-budget";
 import { useJobTaskCounts } from "@/hooks/tasks/use-tasks";
 
@@ -12,24 +13,32 @@ interface JobProgressCardsProps {
   onOpenBudget: () => void;
 }
 
+const LOADING_TEXT = "–";
+
+function formatTaskProgress(taskCounts: TaskCounts): string {
+  return taskCounts.taskCount === 0 ? "None yet" : `${calculatePercentDone(taskCounts)}% done`;
+}
+
+function formatBudgetUse({ actualCents, budgetCents }: JobBudget): string {
+  const actualText = formatWholeDollars(actualCents);
+  return budgetCents > 0 ? `${actualText} of ${formatWholeDollars(budgetCents)}` : actualText;
+}
+
 export function JobProgressCards({ job, onOpenBudget }: JobProgressCardsProps) {
   const { data: taskCounts } = useJobTaskCounts(job.id);
-  const { actualCents = 0, isOverBudget = false } = useJobBudget(job).data ?? {};
+  const { data: budget } = useJobBudget(job);
+  const { actualCents = 0, isOverBudget = false } = budget ?? {};
   const { budgetCents } = job.data;
   const percentDone = taskCounts ? calculatePercentDone(taskCounts) : 0;
-  const actualText = formatWholeDollars(actualCents);
 
   return (
     <Row>
-      <StatCard
-        label="Tasks"
-        value={taskCounts?.taskCount === 0 ? "None yet" : `${percentDone}% done`}
-      >
+      <StatCard label="Tasks" value={taskCounts ? formatTaskProgress(taskCounts) : LOADING_TEXT}>
         <ProgressBar progress={percentDone / 100} tone="success" accessibilityLabel="Tasks done" />
       </StatCard>
       <StatCard
         label={budgetCents > 0 ? "Budget" : "Cost, no budget"}
-        value={budgetCents > 0 ? `${actualText} of ${formatWholeDollars(budgetCents)}` : actualText}
+        value={budget ? formatBudgetUse(budget) : LOADING_TEXT}
         valueColor={isOverBudget ? "danger" : "text"}
         onPress={onOpenBudget}
       >

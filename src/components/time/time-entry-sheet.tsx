@@ -56,6 +56,11 @@ function TimeEntryForm({ entryId, initialInput, onClose }: TimeEntryFormProps) {
   const saveEntry = useSaveTimeEntry(entryId);
   const deleteEntry = useDeleteRecord("timeEntry", "Time deleted");
 
+  function applyJobDefaults() {
+    // General time starts as not billable, which would keep it off the job's invoice.
+    if (!initialInput.jobId) form.setValue("billable", true, { shouldDirty: true });
+  }
+
   return (
     <FormSheet
       form={form}
@@ -88,7 +93,7 @@ function TimeEntryForm({ entryId, initialInput, onClose }: TimeEntryFormProps) {
         <DateField control={control} name="date" label="Date" />
         <TimeField control={control} name="time" label="Started at" />
       </FieldRow>
-      <JobPickerField control={control} name="jobId" />
+      <JobPickerField control={control} name="jobId" onSelect={applyJobDefaults} />
       <FieldRow>
         <TextField control={control} name="description" label="Work done" placeholder="Optional" />
         <MoneyField control={control} name="rateCents" label="Hourly rate" last />

@@ -7,7 +7,9 @@ import { vehicleProgress } from "@/database/schema/jobs";
 import { searchEntries } from "@/database/schema/search";
 import type { VehicleProgressData, VehicleProgressStatus } from "@/domain/entities";
 import { deriveVehicleStatus, type FleetVehicle, type FleetVehicleInput } from "@/domain/fleet";
+import { isJobDone } from "@/domain/jobs";
 import { deriveRecordId } from "@/domain/record-ids";
+import { RuleError } from "@/domain/rule-error";
 import type { TaskCounts } from "@/domain/tasks";
 import { indexById, sumBy } from "@/utils/collections";
 
@@ -96,6 +98,10 @@ export async function setVehicleStatus(
   status: VehicleProgressStatus,
 ): Promise<VehicleStatusChange> {
   const { status: previousStatus } = await updateVehicleProgress(tx, key, { status });
+  const { data: job } = await getRecord(tx, "job", key.jobId);
+  if (status === "pending" && previousStatus !== "skipped" && isJobDone(job.status)) {
+    throw new RuleError("This job is finished. Mark it in progress to reopen a vehicle.");
+  }
   const vehicleTasks = status === "done" ? await listChecklistTasks(tx, key) : [];
   const completedTaskIds = vehicleTasks.filter(({ data }) => !data.done).map(({ id }) => id);
   await setTasksDone(tx, completedTaskIds, true);

@@ -12,11 +12,16 @@ export function toServicedVehicle({ vehicle, odometer }: FleetVehicle): VehicleS
   return { ...createVehicleSnapshot(vehicle), odometer };
 }
 
-export function buildJobColumn({ job, approvedCents, invoiceNumbers }: JobReport): DetailsColumn {
+export function buildJobColumn({
+  job,
+  client,
+  approvedCents,
+  invoiceNumbers,
+}: JobReport): DetailsColumn {
   return {
     title: "Job",
     heading: job.title,
-    lines: [job.address],
+    lines: [job.address !== client?.address && job.address],
     values: [
       { label: "PO number", value: job.poNumber },
       { label: "Approved", value: approvedCents !== undefined && formatMoney(approvedCents) },
