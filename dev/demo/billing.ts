@@ -1,12 +1,5 @@
-import {
-  createBillToSnapshot,
-  createBusinessSnapshot,
-  createVehicleSnapshot,
-} from "@/domain/document-snapshots";
-import { calculateDocumentTotals } from "@/domain/document-totals";
-import type { ClientData, InvoiceData } from "@/domain/entities";
+import type { InvoiceData } from "@/domain/entities";
 
-import { DEMO_CLIENTS } from "./clients";
 import {
   createDemoRecord,
   type DemoRecord,
@@ -14,47 +7,20 @@ import {
   getDemoId,
   getDemoTimestamp,
 } from "./demo-record";
+import { buildDemoDocument } from "./document-content";
 import { DEMO_INVOICES, type DemoInvoice } from "./invoices";
-import { DEMO_BUSINESS } from "./settings";
-import { DEMO_VEHICLES } from "./vehicles";
 
-const TAX_RATE = "8.25";
-
-function buildInvoiceData({
-  vehicleKeys,
-  jobKey,
-  dayOffset,
-  termsDays = 0,
-  ...fields
-}: Omit<DemoInvoice, "payments">): InvoiceData {
-  const { clientKey } = DEMO_VEHICLES[vehicleKeys[0]];
-  const clientId = getDemoId("client", clientKey);
-  const client: ClientData = {
-    type: "individual",
-    taxExempt: false,
-    notes: "",
-    ...DEMO_CLIENTS[clientKey],
-  };
-  const pricing = { lineItems: fields.lineItems, discountCents: 0, taxExempt: client.taxExempt };
+function buildInvoiceData(invoice: Omit<DemoInvoice, "payments">): InvoiceData {
+  const { number, status = "sent", poNumber, notes, dayOffset, termsDays = 0 } = invoice;
   return {
-    status: "sent",
-    clientId,
-    jobId: jobKey && getDemoId("job", jobKey),
+    ...buildDemoDocument(invoice),
+    number,
+    status,
+    poNumber,
+    notes,
     quoteIds: [],
     issuedAt: getDemoDate(dayOffset),
     dueAt: getDemoDate(dayOffset + termsDays),
-    taxRate: TAX_RATE,
-    billTo: createBillToSnapshot(client),
-    business: createBusinessSnapshot(DEMO_BUSINESS),
-    vehicles: vehicleKeys.map((key) =>
-      createVehicleSnapshot({
-        id: getDemoId("vehicle", key),
-        data: { ...DEMO_VEHICLES[key], clientId },
-      }),
-    ),
-    ...pricing,
-    ...calculateDocumentTotals({ ...pricing, taxRatePercent: TAX_RATE }),
-    ...fields,
   };
 }
 

@@ -47,6 +47,13 @@ async function pressClientButton(page: Page, name: string): Promise<void> {
   await pressButton(page, name);
 }
 
+async function startDeposit(page: Page): Promise<void> {
+  await openBillingView(page, "Quotes");
+  await pressText(page, /^Q-00218 ·/);
+  await pressText(page, "Take a deposit");
+  await fillField(page, "Amount", "150");
+}
+
 export const scenarios: Scenario[] = [
   { name: "billing", prepare: (page) => openBillingView(page, "Open") },
   { name: "billing-empty", account: "empty", prepare: (page) => openTab(page, "Billing") },
@@ -83,6 +90,19 @@ export const scenarios: Scenario[] = [
   },
   { name: "invoice-refund", prepare: (page) => pressInvoiceButton(page, "Refund") },
   { name: "invoice-refunded", prepare: (page) => openInvoice(page, "INV-01009") },
+  { name: "deposit-sheet", prepare: startDeposit },
+  {
+    name: "deposit-recorded",
+    prepare: async (page) => {
+      await startDeposit(page);
+      await pressButton(page, "Record $150.00");
+      await waitForText(page, "Deposit · cash");
+    },
+  },
+  {
+    name: "today-overdue",
+    prepare: (page) => page.getByLabel("Remind about INV-01027").scrollIntoViewIfNeeded(),
+  },
   { name: "statement-entry", prepare: openClientInvoices },
   { name: "statement", prepare: (page) => pressClientButton(page, "Statement") },
   {

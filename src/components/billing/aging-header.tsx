@@ -1,11 +1,7 @@
-import { Column } from "@/components/shared/column";
-import { HeaderFigure } from "@/components/shared/header-figure";
-import { StackedBar } from "@/components/shared/stacked-bar";
-import { StatRow } from "@/components/shared/stat-row";
+import { AmountBreakdown } from "@/components/shared/amount-breakdown";
 import type { AgingSummary } from "@/database/repositories/invoice-queries";
 import type { LocalDate } from "@/domain/dates";
 import { AGING_GROUPS } from "@/domain/invoice-balance";
-import { formatMoney } from "@/domain/money";
 import { useAgingSummary } from "@/hooks/billing/use-invoices";
 
 interface AgingHeaderProps {
@@ -13,6 +9,7 @@ interface AgingHeaderProps {
 }
 
 interface AgingBreakdownProps {
+  label: string;
   /** Undefined while it loads. */
   summary: AgingSummary | undefined;
 }
@@ -23,37 +20,17 @@ const GROUP_TONES = {
   longOverdueCents: "danger",
 } as const;
 
-function formatAmount(cents: number | undefined): string {
-  return cents === undefined ? "—" : formatMoney(cents);
-}
-
-/** What clients owe, in total and by age. */
+/** What all clients owe, in total and by age. */
 export function AgingHeader({ today }: AgingHeaderProps) {
   const { data: summary } = useAgingSummary(today);
-
-  return (
-    <Column gap="sm">
-      <HeaderFigure label="Owed to you" value={formatAmount(summary?.owedCents)} />
-      <AgingBreakdown summary={summary} />
-    </Column>
-  );
+  return <AgingBreakdown label="Owed to you" summary={summary} />;
 }
 
-export function AgingBreakdown({ summary }: AgingBreakdownProps) {
-  return (
-    <Column gap="sm">
-      <StackedBar
-        segments={AGING_GROUPS.map(({ field }) => ({
-          value: summary?.[field] ?? 0,
-          tone: GROUP_TONES[field],
-        }))}
-      />
-      <StatRow
-        stats={AGING_GROUPS.map(({ field, label }) => ({
-          label,
-          value: formatAmount(summary?.[field]),
-        }))}
-      />
-    </Column>
-  );
+export function AgingBreakdown({ label, summary }: AgingBreakdownProps) {
+  const segments = AGING_GROUPS.map((group) => ({
+    label: group.label,
+    tone: GROUP_TONES[group.field],
+    cents: summary?.[group.field],
+  }));
+  return <AmountBreakdown label={label} segments={segments} />;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { DocumentSections } from "@/components/documents/document-sections";
 import { useInvoiceDocument } from "@/components/documents/use-invoice-document";
 import { UnbilledItemsSection } from "@/components/jobs/unbilled-items-section";
@@ -73,6 +74,7 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
         />
       }
     >
+      <ConflictBanner recordId={invoiceId} />
       <InvoiceBanners invoice={invoice} onRefund={paymentEditor.openNewRefund} />
       {isDraft && data.jobId && <UnbilledItemsSection jobId={data.jobId} />}
       <Section title="Line items" action={{ label: "Preview PDF", onPress: previewDocument }}>

@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
+import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import { Column } from "@/components/shared/column";
-import { HeaderFigure } from "@/components/shared/header-figure";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Screen } from "@/components/shared/screen";
@@ -35,6 +34,7 @@ export function StatementOverview({ statement }: StatementOverviewProps) {
   const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
   const { client, date, invoices, balanceCents, aging, payments } = statement;
   const hasOpenInvoices = aging.owedCents > 0;
+  const overpaidCents = aging.owedCents - balanceCents;
 
   async function loadDocument(reader: Reader) {
     const { business } = await getSettings(reader);
@@ -53,15 +53,7 @@ export function StatementOverview({ statement }: StatementOverviewProps) {
   return (
     <Screen
       title="Statement"
-      headerContent={
-        <Column gap="sm">
-          <HeaderFigure
-            label={`${client.data.name} ${balanceCents < 0 ? "has a credit of" : "owes"}`}
-            value={formatMoney(Math.abs(balanceCents))}
-          />
-          {hasOpenInvoices && <AgingBreakdown summary={aging} />}
-        </Column>
-      }
+      headerContent={<AgingBreakdown label={`${client.data.name} owes`} summary={aging} />}
       footer={
         <ButtonRow>
           <Button
@@ -79,6 +71,12 @@ export function StatementOverview({ statement }: StatementOverviewProps) {
         </ButtonRow>
       }
     >
+      {overpaidCents > 0 && (
+        <Banner
+          tone="info"
+          message={`They overpaid ${formatMoney(overpaidCents)}, so the statement's balance is ${formatMoney(balanceCents)}.`}
+        />
+      )}
       <Section title="Open invoices" action={{ label: "Preview PDF", onPress: previewDocument }}>
         {invoices.map((invoice) => (
           <InvoiceCard key={invoice.id} invoice={invoice} today={date} showsClient={false} />

@@ -65,12 +65,12 @@ async function refreshInvoices(tx: Transaction, keys: string[]): Promise<Invoice
   return details;
 }
 
-/** Rewrites the links of the invoices `keys`, and returns the quote ids linked before or after. */
+/** Rewrites the links of the invoices `keys`, and returns both the previous and the new ones. */
 async function refreshQuoteLinks(
   tx: Transaction,
   keys: string[],
   details: InvoiceDetail[],
-): Promise<string[]> {
+): Promise<(typeof invoiceQuotes.$inferSelect)[]> {
   const keyColumn = invoiceQuotes.invoiceId;
   const previousLinks = await tx.select().from(invoiceQuotes).where(isOneOf(keyColumn, keys));
   const links = details
@@ -83,7 +83,7 @@ async function refreshQuoteLinks(
       })),
     );
   await replaceRows(tx, invoiceQuotes, { keyColumn, keys }, links);
-  return [...previousLinks, ...links].map(({ quoteId }) => quoteId);
+  return [...previousLinks, ...links];
 }
 
 /** Rewrites the revenue of the deposits on those of `quoteIds` that have no invoice. */
@@ -119,18 +119,17 @@ export const billingProjection: Projection = {
   keyColumns: [invoices.id, payments.invoiceId, quotes.id, payments.quoteId],
   async refreshRows(tx, keys) {
     const details = await refreshInvoices(tx, keys);
-    const quoteIds = [...keys, ...(await refreshQuoteLinks(tx, keys, details))];
+    const changedLinks = await refreshQuoteLinks(tx, keys, details);
+    const quoteIds = [...keys, ...changedLinks.map(({ quoteId }) => quoteId)];
 
-    // A change to one invoice can move a deposit to or from any other invoice of the same quote.
-    const links = await tx
+    // The first pass assigned deposits by the previous links. The new ones can move a deposit to
+    // or from any invoice that has, or had, the same quote.
+    const currentLinks = await tx
       .select()
       .from(invoiceQuotes)
       .where(isOneOf(invoiceQuotes.quoteId, quoteIds));
-    if (links.length > 0)
-      await refreshInvoices(
-        tx,
-        links.map(({ invoiceId }) => invoiceId),
-      );
+    const linkedInvoiceIds = [...changedLinks, ...currentLinks].map(({ invoiceId }) => invoiceId);
+    if (linkedInvoiceIds.length > 0) await refreshInvoices(tx, linkedInvoiceIds);
     await refreshUninvoicedDeposits(tx, quoteIds);
   },
 };

@@ -19,6 +19,7 @@ import { getDirectPayments, sumPayments } from "@/domain/payments";
 import { RuleError } from "@/domain/rule-error";
 
 import { buildDocumentFields, takeNextDocumentNumber } from "./document-content";
+import { readDraftDetails } from "./draft-details";
 import { getEditableInvoice } from "./invoice-details";
 import { completeJob } from "./job-status";
 import { getSettings } from "./settings";
@@ -73,7 +74,13 @@ export async function issueInvoice(tx: Transaction, invoiceId: string): Promise<
   // An unchanged invoice is not rewritten, as that could overwrite another device's edit.
   if (invoice.data.status === "sent" && invoice.data.number) return invoice;
   const number = invoice.data.number ?? (await takeNextDocumentNumber(tx, "invoice"));
-  return updateRecord(tx, "invoice", invoiceId, { status: "sent", voidedAt: undefined, number });
+  const details = await readDraftDetails(tx, invoice.data.status, invoice.data.clientId);
+  return updateRecord(tx, "invoice", invoiceId, {
+    ...details,
+    status: "sent",
+    voidedAt: undefined,
+    number,
+  });
 }
 
 /** Like `issueInvoice`, but refuses to leave the invoice without a number. */

@@ -329,7 +329,8 @@ describe("a client's account", () => {
 
     await pressButton(user, "Record $130.00");
 
-    expect(await screen.findByRole("button", { name: /INV-00002.*\$170.00/ })).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Not due yet: $170.00")).toBeOnTheScreen();
+    expect(screen.getByLabelText("1–30 days late: $0.00")).toBeOnTheScreen();
   });
 
   it("keeps an adjusted share when the amount changes", async () => {

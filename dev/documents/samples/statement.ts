@@ -1,0 +1,47 @@
+import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { Statement } from "@/database/repositories/statements";
+import { renderStatement } from "@/documents/billing/statement-document";
+import type { InvoiceData, PaymentData } from "@/domain/entities";
+import { calculateInvoiceBalance } from "@/domain/invoice-balance";
+import { buildInvoice, buildPayment } from "@test/builders/billing";
+import { buildClient } from "@test/builders/clients";
+import { buildSyncRecord } from "@test/builders/sync-records";
+
+import { type DocumentSample, SAMPLE_BUSINESS } from "../sample";
+
+const ENVELOPE = { ...buildSyncRecord(), syncState: "synced" as const };
+const CHECK = buildPayment({ method: "check", reference: "5118", date: "2026-12-30" });
+
+function buildInvoiceDetail(
+  overrides: Partial<InvoiceData>,
+  payments: PaymentData[],
+): InvoiceDetail {
+  const vehicles = [{ vehicleId: "van", year: 2019, make: "Ford", model: "Transit" }];
+  const data = buildInvoice({ vehicles, poNumber: "7690", ...overrides });
+  return { ...ENVELOPE, data, payments: [], ...calculateInvoiceBalance(data, payments) };
+}
+
+const STATEMENT: Statement = {
+  client: {
+    ...ENVELOPE,
+    data: buildClient({ name: "Harbor Plumbing", address: "90 Dock St, Austin, TX 78702" }),
+  },
+  date: "2027-01-08",
+  invoices: [
+    buildInvoiceDetail(
+      { number: "INV-01027", issuedAt: "2026-12-03", dueAt: "2027-01-02", totalCents: 158000 },
+      [],
+    ),
+    buildInvoiceDetail(
+      { number: "INV-01031", issuedAt: "2026-12-17", dueAt: "2027-01-16", totalCents: 35472 },
+      [CHECK],
+    ),
+  ],
+  balanceCents: 183472,
+  aging: { owedCents: 183472, notDueCents: 25472, overdueCents: 158000, longOverdueCents: 0 },
+  payments: [{ ...ENVELOPE, data: CHECK, invoiceId: ENVELOPE.id, documentNumber: "INV-01031" }],
+};
+
+export const samples: DocumentSample[] = [
+  { name: "statement", render: () => renderStatement(STATEMENT, SAMPLE_BUSINESS) },
+];
