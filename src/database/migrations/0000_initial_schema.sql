@@ -244,12 +244,13 @@ CREATE TABLE `job_parts` (
 	`data` text NOT NULL,
 	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
 	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL,
+	`scaled_qty` integer GENERATED ALWAYS AS (round(json_extract(data, '$.qty') * 10000)) VIRTUAL
 );
 
 CREATE INDEX `job_parts_unsynced` ON `job_parts` (`updated_at`) WHERE "job_parts"."sync_state" <> 'synced';
 CREATE INDEX `job_parts_by_job` ON `job_parts` (`job_id`);
-CREATE INDEX `job_parts_by_part` ON `job_parts` (`part_id`,`date`);
+CREATE INDEX `job_parts_by_part` ON `job_parts` (`part_id`,`deleted_at`,`date`,`scaled_qty`);
 CREATE TABLE `parts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -275,11 +276,12 @@ CREATE TABLE `purchases` (
 	`data` text NOT NULL,
 	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL NOT NULL,
 	`supplier_id` text GENERATED ALWAYS AS (json_extract(data, '$.supplierId')) VIRTUAL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
+	`scaled_qty` integer GENERATED ALWAYS AS (round(json_extract(data, '$.qty') * 10000)) VIRTUAL
 );
 
 CREATE INDEX `purchases_unsynced` ON `purchases` (`updated_at`) WHERE "purchases"."sync_state" <> 'synced';
-CREATE INDEX `purchases_by_part` ON `purchases` (`part_id`,`date`);
+CREATE INDEX `purchases_by_part` ON `purchases` (`part_id`,`deleted_at`,`date`,`scaled_qty`);
 CREATE INDEX `purchases_by_supplier` ON `purchases` (`supplier_id`,`date`);
 CREATE TABLE `stock_counts` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -292,11 +294,12 @@ CREATE TABLE `stock_counts` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`part_id` text GENERATED ALWAYS AS (json_extract(data, '$.partId')) VIRTUAL NOT NULL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
+	`scaled_qty` integer GENERATED ALWAYS AS (round(json_extract(data, '$.adjustmentQty') * 10000)) VIRTUAL
 );
 
 CREATE INDEX `stock_counts_unsynced` ON `stock_counts` (`updated_at`) WHERE "stock_counts"."sync_state" <> 'synced';
-CREATE INDEX `stock_counts_by_part` ON `stock_counts` (`part_id`,`date`);
+CREATE INDEX `stock_counts_by_part` ON `stock_counts` (`part_id`,`deleted_at`,`date`,`scaled_qty`);
 CREATE TABLE `suppliers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
