@@ -42,6 +42,16 @@ export const scenarios: Scenario[] = [
         .scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: "document-photos",
+    prepare: async (page) => {
+      await openTab(page, "Jobs");
+      await pressText(page, "Front brakes");
+      await pressButton(page, "Finish and invoice");
+      await page.getByRole("checkbox", { name: "Before photo: Right front" }).click();
+      await page.getByRole("checkbox", { name: "After photo: New rotor" }).click();
+    },
+  },
   { name: "document-quote-settings", prepare: (page) => openSettingsPath(page, "Quote settings") },
   { name: "document-terms", prepare: (page) => openSettingsPath(page, "Terms and warranty") },
   { name: "document-templates", prepare: (page) => openSettingsPath(page, "Message templates") },
