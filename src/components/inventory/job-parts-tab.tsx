@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { MarginSummary } from "@/components/line-items/margin-summary";
 import { Card } from "@/components/shared/card";
+import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
@@ -48,8 +49,9 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
           <MarginSummary lineItems={jobParts.map(({ data }) => data)} totalLabel="Parts total" />
         </Card>
         <Section title="Parts used">
-          <ListGroup>
-            {jobParts.map((jobPart) => (
+          <ExpandableListGroup
+            items={jobParts}
+            renderItem={(jobPart) => (
               <JobPartRow
                 key={jobPart.id}
                 jobPart={jobPart}
@@ -58,8 +60,8 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
                 }
                 onPress={() => setEditedId(jobPart.id)}
               />
-            ))}
-          </ListGroup>
+            )}
+          />
         </Section>
       </>
     );

@@ -5,18 +5,15 @@ import { sumColumn } from "@/database/aggregates";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import { createRecord, getRecord, updateRecord } from "@/database/records";
-import { jobParts, purchases, stockCounts } from "@/database/schema/inventory";
+import { jobParts, purchases, QUANTITY_SCALE, stockCounts } from "@/database/schema/inventory";
 import { toLocalDate } from "@/domain/dates";
 import type { Purchase, PurchaseData, StockCount, StockCountData } from "@/domain/entities";
 import { subtractQuantity } from "@/domain/inventory";
 
-/** A quantity has at most four decimal places, so SQLite sums it exactly in ten-thousandths. */
-const QUANTITY_SCALE = 10_000;
-
 const STOCK_SOURCES = [
-  { table: stockCounts, fieldName: "adjustmentQty", sign: 1 },
-  { table: purchases, fieldName: "qty", sign: 1 },
-  { table: jobParts, fieldName: "qty", sign: -1 },
+  { table: stockCounts, sign: 1 },
+  { table: purchases, sign: 1 },
+  { table: jobParts, sign: -1 },
 ];
 
 export interface PurchaseInput extends PurchaseData {
@@ -32,11 +29,11 @@ export async function calculateStockQuantities(
   partIds: readonly string[],
 ): Promise<Map<string, string>> {
   const quantities = new Map<string, string>();
-  for (const { table, fieldName, sign } of STOCK_SOURCES) {
+  for (const { table, sign } of STOCK_SOURCES) {
     const sums = await reader
       .select({
         partId: sql<string>`${table.partId}`,
-        scaledQty: sumColumn(sql`round((${table.data} ->> ${fieldName}) * ${QUANTITY_SCALE})`),
+        scaledQty: sumColumn(table.scaledQty),
       })
       .from(table)
       .where(and(isOneOf(table.partId, partIds), isNotDeleted(table)))

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, gt, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
@@ -31,13 +31,7 @@ export async function listPartSuppliers(reader: Reader, partId: string): Promise
   const rows = await reader
     .select({ data: purchases.data, latestKey })
     .from(purchases)
-    .where(
-      and(
-        eq(purchases.partId, partId),
-        isNotDeleted(purchases),
-        sql`cast(${purchases.data} ->> 'qty' as real) > 0`,
-      ),
-    )
+    .where(and(eq(purchases.partId, partId), isNotDeleted(purchases), gt(purchases.scaledQty, 0)))
     .groupBy(purchases.supplierId)
     .orderBy(desc(latestKey));
   const lastPurchases = new Map(rows.map(({ data }) => [data.supplierId, data]));

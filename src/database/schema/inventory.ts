@@ -1,6 +1,17 @@
-import { index, sqliteTable } from "drizzle-orm/sqlite-core";
+import { sql } from "drizzle-orm";
+import { index, integer, sqliteTable } from "drizzle-orm/sqlite-core";
 
 import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
+
+/** A quantity has at most four decimal places, so SQLite sums it exactly in ten-thousandths. */
+export const QUANTITY_SCALE = 10_000;
+
+/** The by-part indexes include this column, so that summing a part's stock parses no JSON. */
+function defineScaledQuantity(fieldName: string) {
+  return integer("scaled_qty").generatedAlwaysAs(
+    sql.raw(`round(json_extract(data, '$.${fieldName}') * ${QUANTITY_SCALE})`),
+  );
+}
 
 export const parts = sqliteTable("parts", defineRecordColumns<"part">(), (table) => [
   defineUnsyncedIndex("parts", table),
@@ -17,10 +28,11 @@ export const purchases = sqliteTable(
     partId: defineTextField("part_id", "partId").notNull(),
     supplierId: defineTextField("supplier_id", "supplierId"),
     date: defineTextField("date", "date").notNull(),
+    scaledQty: defineScaledQuantity("qty"),
   },
   (table) => [
     defineUnsyncedIndex("purchases", table),
-    index("purchases_by_part").on(table.partId, table.date),
+    index("purchases_by_part").on(table.partId, table.deletedAt, table.date, table.scaledQty),
     index("purchases_by_supplier").on(table.supplierId, table.date),
   ],
 );
@@ -31,10 +43,11 @@ export const stockCounts = sqliteTable(
     ...defineRecordColumns<"stockCount">(),
     partId: defineTextField("part_id", "partId").notNull(),
     date: defineTextField("date", "date").notNull(),
+    scaledQty: defineScaledQuantity("adjustmentQty"),
   },
   (table) => [
     defineUnsyncedIndex("stock_counts", table),
-    index("stock_counts_by_part").on(table.partId, table.date),
+    index("stock_counts_by_part").on(table.partId, table.deletedAt, table.date, table.scaledQty),
   ],
 );
 
@@ -45,10 +58,11 @@ export const jobParts = sqliteTable(
     jobId: defineTextField("job_id", "jobId").notNull(),
     partId: defineTextField("part_id", "partId"),
     date: defineTextField("date", "date"),
+    scaledQty: defineScaledQuantity("qty"),
   },
   (table) => [
     defineUnsyncedIndex("job_parts", table),
     index("job_parts_by_job").on(table.jobId),
-    index("job_parts_by_part").on(table.partId, table.date),
+    index("job_parts_by_part").on(table.partId, table.deletedAt, table.date, table.scaledQty),
   ],
 );

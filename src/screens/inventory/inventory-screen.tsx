@@ -5,7 +5,6 @@ import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
-import { IconButton } from "@/components/shared/icon-button";
 import { NoMatchState } from "@/components/shared/no-match-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
@@ -38,9 +37,10 @@ export function InventoryScreen({ navigation, route }: RootScreenProps<"Inventor
   const { data: totals } = useInventoryTotals();
   const partsQuery = useParts({ search, isLow: filter === "low" });
   const suppliersButton = (
-    <IconButton
-      icon="storefront"
-      accessibilityLabel="Suppliers"
+    <Button
+      label="Suppliers"
+      variant="link"
+      size="small"
       onPress={() => navigation.navigate("Suppliers")}
     />
   );

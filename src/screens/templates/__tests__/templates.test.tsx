@@ -24,7 +24,7 @@ it("adds the starter set from the empty state, priced at the owner's rate", asyn
 
   await pressButton(user, "Add 12 common services");
 
-  expect(await screen.findByRole("button", { name: /Alternator.*\$180\.00/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /Alternator/ })).toHaveTextContent(/\$180\.00/);
 });
 
 it("saves a step that was typed but not yet added", async () => {
