@@ -6,8 +6,8 @@ import {
   getRecordColumns,
   saveRecord,
 } from "@/database/records";
-import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
 import { countUnsyncedRecords } from "@/database/repositories/sync-queue";
+import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
 import { deriveRecordId } from "@/domain/record-ids";
 import { toSyncRecord } from "@/domain/record-versions";
 import type { SyncRecord } from "@/domain/records";
