@@ -26,6 +26,7 @@ export function ReadyToInvoiceSection() {
             key={job.id}
             title={job.data.title}
             subtitle={getJobSummary(job).subtitle}
+            unsynced={job.syncState !== "synced"}
             onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
           />
         ))}
