@@ -155,7 +155,6 @@ export function LineItemEditor({
         <LineItemSheet
           line={selection.line}
           vehicles={vehicles}
-          settings={settings}
           onSave={(lines) => saveLines(selection.index, lines)}
           onRemove={
             selection.index < lineItems.length ? () => removeLine(selection.index) : undefined

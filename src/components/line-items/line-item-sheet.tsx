@@ -11,14 +11,13 @@ import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { formatFleetLabel } from "@/domain/documents";
 import type { LineItem, LineItemKind, VehicleSnapshot } from "@/domain/entities";
-import { suggestPriceCents } from "@/domain/inventory";
 import {
   LINE_ITEM_KIND_LABELS,
   LINE_ITEM_KINDS,
   PART_CONDITION_LABELS,
   PART_CONDITIONS,
 } from "@/domain/line-items";
-import type { Settings } from "@/domain/settings";
+import { useSuggestedPrice } from "@/hooks/inventory/use-suggested-price";
 import {
   EACH_VEHICLE,
   lineItemSchema,
@@ -28,12 +27,10 @@ import {
 } from "@/schemas/line-item-schema";
 
 import { MarginSummary } from "./margin-summary";
-import { useSuggestedPrice } from "./use-suggested-price";
 
 interface LineItemSheetProps {
   line: LineItem;
   vehicles: readonly VehicleSnapshot[];
-  settings: Settings;
   /** Receives several lines when the line is added for each vehicle. */
   onSave: (lines: LineItem[]) => void;
   /** Passed for a line that is already on the document. */
@@ -65,14 +62,7 @@ function getVehicleOptions(vehicles: readonly VehicleSnapshot[], isNewLine: bool
   ];
 }
 
-export function LineItemSheet({
-  line,
-  vehicles,
-  settings,
-  onSave,
-  onRemove,
-  onClose,
-}: LineItemSheetProps) {
+export function LineItemSheet({ line, vehicles, onSave, onRemove, onClose }: LineItemSheetProps) {
   const isNewLine = onRemove === undefined;
   const isTimed = line.minutes !== undefined;
   const vehicleIds = vehicles.map(({ vehicleId }) => vehicleId);
@@ -87,8 +77,14 @@ export function LineItemSheet({
   const amounts = schema
     .pick({ quantity: true, unitPriceCents: true, unitCostCents: true })
     .safeParse(values).data;
-  const costCents = schema.shape.unitCostCents.safeParse(values.unitCostCents).data ?? 0;
-  useSuggestedPrice(form, isPart ? suggestPriceCents(costCents, settings.pricing) : undefined);
+  useSuggestedPrice({
+    costText: values.unitCostCents ?? "",
+    priceText: values.unitPriceCents ?? "",
+    setPriceText: (text) => {
+      if (isPart)
+        form.setValue("unitPriceCents", text, { shouldDirty: true, shouldValidate: text !== "" });
+    },
+  });
 
   return (
     <FormSheet

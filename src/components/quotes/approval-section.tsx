@@ -9,7 +9,6 @@ import type { QuoteApproval } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
 import { spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
-import { joinDetails } from "@/utils/text";
 
 import { APPROVAL_METHOD_PRESENTATION } from "./quote-presentation";
 
@@ -30,7 +29,7 @@ export function ApprovalSection({ approval, today }: ApprovalSectionProps) {
           icon={icon}
           iconTone="success"
           title={signerName}
-          subtitle={joinDetails([formatDateTime(signedAt, today), signerContact])}
+          subtitle={[formatDateTime(signedAt, today), signerContact].filter(Boolean).join("\n")}
           value={formatMoney(amountCents)}
           valueCaption={summary}
           unsynced={approval.syncState !== "synced"}

@@ -1,6 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { UnnumberedBanner } from "@/components/line-items/unnumbered-banner";
 import { Banner } from "@/components/shared/banner";
 import type { QuoteDetail } from "@/database/repositories/quote-details";
+import { formatMoney } from "@/domain/money";
 import type { QuoteStatus } from "@/domain/quotes";
 
 interface QuoteBannersProps {
@@ -10,10 +14,27 @@ interface QuoteBannersProps {
 }
 
 export function QuoteBanners({ quote, status, onExtend }: QuoteBannersProps) {
+  const navigation = useNavigation();
+  const { id, unapprovedData } = quote;
   const invoiceCount = quote.invoiceIds.length;
 
   return (
     <>
+      <ConflictBanner recordId={id} />
+      {unapprovedData && status === "approved" && (
+        <Banner
+          tone="warning"
+          message={`Another phone changed this quote to ${formatMoney(unapprovedData.totalCents)}. It stays as the client approved it.`}
+          action={{
+            label: "Copy changes",
+            onPress: () =>
+              navigation.navigate("QuoteEditor", {
+                copiedQuoteId: id,
+                lineItems: unapprovedData.lineItems,
+              }),
+          }}
+        />
+      )}
       {!quote.data.number && (
         <UnnumberedBanner kind="quote" summary="This quote needs a number before it can be sent." />
       )}

@@ -19,6 +19,7 @@ import type { LocalDate } from "@/domain/dates";
 import { formatDocumentVehicles } from "@/domain/documents";
 import { formatMoney } from "@/domain/money";
 import { useApproveQuote } from "@/hooks/quotes/use-quote-mutations";
+import { useSettings } from "@/hooks/settings/use-settings";
 import { type SignatureFormValues, signatureSchema } from "@/schemas/quote-schema";
 import { joinDetails } from "@/utils/text";
 
@@ -36,6 +37,9 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const { data } = quote;
+  const { data: settings } = useSettings();
+  // Approving a draft stores the current terms, so those are the ones to show.
+  const terms = quote.stage === "draft" ? settings?.documents.terms : data.terms;
   const [showsNameField, setShowsNameField] = useState(!data.billTo?.name);
   const form = useSchemaForm(signatureSchema, { signerName: data.billTo?.name ?? "", strokes: [] });
   const { errors, isDirty } = useFormState({ control: form.control });
@@ -90,7 +94,6 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
       <LineItemList lineItems={data.lineItems} vehicles={data.vehicles} />
       {data.discountCents > 0 && <TotalsCard document={data} />}
       <DocumentNotes notes={data.notes} />
-      <DocumentNotes title="Terms" notes={data.terms} />
       <SignatureField form={form} />
       {showsNameField ? (
         <TextField control={form.control} name="signerName" label="Your name" preset="name" last />
@@ -102,6 +105,7 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
           onPress={() => setShowsNameField(true)}
         />
       )}
+      <DocumentNotes title="Terms" notes={terms} />
     </Screen>
   );
 }

@@ -20,6 +20,8 @@ export interface QuoteDetail extends Quote {
   /** The parent of a supplement; for any other quote, its own id. */
   rootQuoteId: string;
   approval?: QuoteApproval;
+  /** The stored data, if another device changed the total without knowing of the approval. */
+  unapprovedData?: QuoteData;
   /** The invoices that bill the quote and are not void, earliest first. */
   invoiceIds: string[];
 }
@@ -79,7 +81,8 @@ export async function findQuoteDetails(
     const data = approval ? getApprovedData(quote, approval) : quote.data;
     const issuedAt = data.issuedAt ?? toLocalDate(quote.createdAt);
     const rootQuoteId = data.parentQuoteId ?? quoteId;
-    return { ...quote, data, stage, issuedAt, rootQuoteId, approval, invoiceIds };
+    const unapprovedData = quote.data.totalCents === data.totalCents ? undefined : quote.data;
+    return { ...quote, data, stage, issuedAt, rootQuoteId, approval, unapprovedData, invoiceIds };
   });
 }
 

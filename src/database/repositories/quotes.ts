@@ -12,6 +12,7 @@ import {
 import { RuleError } from "@/domain/rule-error";
 
 import { buildDocumentFields, takeNextDocumentNumber } from "./document-content";
+import { readDraftDetails } from "./draft-details";
 import { listDeposits } from "./invoice-quotes";
 import { getQuoteDetail, type QuoteDetail } from "./quote-details";
 
@@ -59,7 +60,8 @@ export async function markQuoteSent(tx: Transaction, quoteId: string): Promise<v
   if (stage !== "draft") return;
   const number = data.number ?? (await takeNextDocumentNumber(tx, "quote"));
   if (!number) throw new RuleError("This quote needs a number first. Connect to get more numbers.");
-  await updateRecord(tx, "quote", quoteId, { status: "sent", number });
+  const details = await readDraftDetails(tx, stage, data.clientId);
+  await updateRecord(tx, "quote", quoteId, { ...details, status: "sent", number });
 }
 
 export async function extendQuote(
@@ -109,7 +111,7 @@ export async function approveQuote(
   displayedQuote: Pick<Quote, "id" | "revision">,
   input: ApprovalInput,
 ): Promise<QuoteApproval> {
-  const { id, revision, data } = await getUnlockedQuote(tx, displayedQuote.id);
+  const { id, revision, stage, data } = await getUnlockedQuote(tx, displayedQuote.id);
   if (revision !== displayedQuote.revision) {
     throw new RuleError("This quote has just changed. Check it and approve it again.");
   }
@@ -117,10 +119,11 @@ export async function approveQuote(
   if (isExpiredOn(data.expiresAt, toLocalDate(input.signedAt))) {
     throw new RuleError("This quote has expired. Extend its date first.");
   }
+  const details = await readDraftDetails(tx, stage, data.clientId);
   return createRecord(tx, "quoteApproval", {
     ...input,
     quoteId: id,
-    quote: { ...data, status: "sent", declinedAt: undefined },
+    quote: { ...data, ...details, status: "sent", declinedAt: undefined },
   });
 }
 

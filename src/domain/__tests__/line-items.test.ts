@@ -5,6 +5,7 @@ import {
   createLineItem,
   formatLineItemDetail,
   formatTaxLabel,
+  groupLinesByVehicle,
 } from "../line-items";
 import { DEFAULT_SETTINGS } from "../settings";
 
@@ -60,5 +61,31 @@ describe("formatTaxLabel", () => {
 
   it("names no kind when only some of its lines are taxed", () => {
     expect(formatLabel({ kind: "part", taxable: false })).toBe("Tax (8.25%)");
+  });
+});
+
+describe("groupLinesByVehicle", () => {
+  const vans = ["van1", "van2"].map((vehicleId) => ({
+    vehicleId,
+    year: 2020,
+    make: "Ford",
+    model: "Transit",
+  }));
+  const lineItems = [undefined, "van2", "van1", "removedVan", "van1"].map((vehicleId) =>
+    buildLineItem({ vehicleId, unitPriceCents: 1000 }),
+  );
+
+  it("orders groups by vehicle, with the unassigned lines last", () => {
+    expect(groupLinesByVehicle(lineItems, vans)).toMatchObject([
+      { vehicle: vans[0], entries: [{ index: 2 }, { index: 4 }], subtotalCents: 2000 },
+      { vehicle: vans[1], entries: [{ index: 1 }], subtotalCents: 1000 },
+      { vehicle: undefined, entries: [{ index: 0 }, { index: 3 }], subtotalCents: 2000 },
+    ]);
+  });
+
+  it("keeps the lines of a one-vehicle document together", () => {
+    expect(groupLinesByVehicle(lineItems, [vans[0]])).toMatchObject([
+      { vehicle: undefined, subtotalCents: 5000 },
+    ]);
   });
 });

@@ -1,0 +1,52 @@
+import { createRecord } from "@/database/records";
+import { findQuoteDetail } from "@/database/repositories/quote-details";
+import { approveQuote, saveQuote } from "@/database/repositories/quotes";
+import { toDocumentInput } from "@/domain/documents";
+import { syncRecords } from "@/sync/sync-engine";
+import { registerApiAccount } from "@test/api-account";
+import { DEFAULT_DATE, DEFAULT_TIMESTAMP } from "@test/builders/defaults";
+import { buildQuote } from "@test/builders/quotes";
+import { openTestDatabase } from "@test/test-database";
+
+import { describeBackends } from "./describe-backends";
+
+const SIGNATURE = {
+  method: "signature",
+  signerName: "Dana Ruiz",
+  signedAt: DEFAULT_TIMESTAMP,
+  signaturePng: "iVBORw0KGgo=",
+  amountCents: 30000,
+} as const;
+
+describeBackends((getUrl) => {
+  it("keeps a quote as signed when another phone edits it offline", async () => {
+    const { apiClient } = await registerApiAccount(getUrl());
+    const signingPhone = { apiClient, database: await openTestDatabase() };
+    const editingPhone = { apiClient, database: await openTestDatabase() };
+    const quote = await signingPhone.database.write((tx) =>
+      createRecord(tx, "quote", buildQuote({ totalCents: 30000 })),
+    );
+    await syncRecords(signingPhone);
+    await syncRecords(editingPhone);
+    const editedInput = {
+      ...toDocumentInput(buildQuote({ totalCents: 45000 })),
+      issuedAt: DEFAULT_DATE,
+      expiresAt: DEFAULT_DATE,
+    };
+
+    await signingPhone.database.write((tx) => approveQuote(tx, quote, SIGNATURE));
+    await editingPhone.database.write((tx) => saveQuote(tx, editedInput, quote.id));
+    for (const phone of [signingPhone, editingPhone, signingPhone]) {
+      await syncRecords(phone);
+    }
+
+    for (const { database } of [signingPhone, editingPhone]) {
+      expect(await findQuoteDetail(database.reader, quote.id)).toMatchObject({
+        stage: "approved",
+        data: { totalCents: 30000, lineItems: quote.data.lineItems },
+        approval: { data: SIGNATURE },
+        unapprovedData: { totalCents: 45000 },
+      });
+    }
+  });
+});
