@@ -9,9 +9,7 @@ import { indexById } from "@/utils/collections";
 
 import { readDraftDetails } from "./draft-details";
 import { findInvoiceDetail, getEditableInvoice } from "./invoice-details";
-import { markInvoiceSent } from "./invoices";
 import { findQuoteDetail, findQuoteDetails, getQuoteDetail } from "./quote-details";
-import { markQuoteSent } from "./quotes";
 
 export interface DocumentKey {
   entity: "invoice" | "quote";
@@ -64,17 +62,6 @@ export async function readQuoteDocumentData(
     parentNumber: parentQuote?.data.number,
     photos: await listPrintedPhotos(reader, data.photoIds),
   };
-}
-
-/** Marks a draft as sent, and stores the details that it was printed with. */
-export async function markDocumentSent(
-  tx: Transaction,
-  { entity, id }: DocumentKey,
-): Promise<void> {
-  const { data } = await getRecord(tx, entity, id);
-  if (data.status !== "draft") return;
-  await updateRecord(tx, entity, id, await readDraftDetails(tx, data.status, data.clientId));
-  await (entity === "invoice" ? markInvoiceSent(tx, id) : markQuoteSent(tx, id));
 }
 
 export async function setPhotosIncluded(

@@ -1,6 +1,6 @@
 import { createRecord, deleteRecord, updateRecord } from "@/database/records";
+import { markInvoiceSent } from "@/database/repositories/invoices";
 import {
-  markDocumentSent,
   readInvoiceDocumentData,
   readQuoteDocumentData,
   setPhotosIncluded,
@@ -147,7 +147,7 @@ describe("an invoice", () => {
     const sentDocument = await printInvoice(id);
 
     await database.write(async (tx) => {
-      await markDocumentSent(tx, { entity: "invoice", id });
+      await markInvoiceSent(tx, id);
       await updateRecord(tx, "client", clientId, {
         address: "9 Oak Ave",
         taxExempt: true,

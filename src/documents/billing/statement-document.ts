@@ -1,4 +1,4 @@
-import { type Statement, STATEMENT_PERIOD_DAYS } from "@/database/repositories/statements";
+import type { Statement } from "@/database/repositories/statements";
 import { renderCaptionedText, renderDetailsGrid, renderTotals } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
@@ -7,10 +7,9 @@ import { renderTable } from "@/documents/kit/table";
 import { formatFullDate } from "@/domain/date-format";
 import { createBillToSnapshot } from "@/domain/document-snapshots";
 import { formatDocumentVehicles } from "@/domain/documents";
-import type { BusinessSnapshot } from "@/domain/entities";
 import { AGING_GROUPS, countDaysLate } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
-import { formatPaymentTitle } from "@/domain/payments";
+import { formatPaymentTitle, STATEMENT_PERIOD_DAYS } from "@/domain/payments";
 import { formatCount, joinDetails } from "@/utils/text";
 
 function renderInvoices({ invoices, date }: Statement): Html {
@@ -66,11 +65,8 @@ function renderPayments({ payments }: Statement): Html {
   });
 }
 
-export function renderStatement(
-  statement: Statement,
-  business: BusinessSnapshot,
-): PrintableDocument {
-  const { client, date, aging, balanceCents, payments } = statement;
+export function renderStatement(statement: Statement): PrintableDocument {
+  const { business, client, date, aging, balanceCents, payments } = statement;
   const overpaidCents = aging.owedCents - balanceCents;
 
   return renderDocument({

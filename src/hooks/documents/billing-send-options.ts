@@ -1,10 +1,11 @@
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import { markInvoiceSent } from "@/database/repositories/invoices";
 import {
-  markDocumentSent,
   readInvoiceDocumentData,
   readQuoteDocumentData,
 } from "@/database/repositories/printed-documents";
 import type { QuoteDetail } from "@/database/repositories/quote-details";
+import { markQuoteSent } from "@/database/repositories/quotes";
 import { renderInvoiceDocument } from "@/documents/billing/invoice-document";
 import { renderQuoteDocument } from "@/documents/billing/quote-document";
 import { buildInvoiceMessage, buildQuoteMessage } from "@/domain/messages";
@@ -23,8 +24,7 @@ export function getInvoiceSendOptions(invoice: InvoiceDetail): BillingSendOption
     message: buildInvoiceMessage(status === "paid" ? "receipt" : "invoice", invoice),
     loadDocument: async (reader) =>
       renderInvoiceDocument(await readInvoiceDocumentData(reader, id)),
-    onSent:
-      status === "draft" ? (tx) => markDocumentSent(tx, { entity: "invoice", id }) : undefined,
+    onSent: status === "draft" ? (tx) => markInvoiceSent(tx, id) : undefined,
   };
 }
 
@@ -33,6 +33,6 @@ export function getQuoteSendOptions(quote: QuoteDetail): BillingSendOptions {
   return {
     message: buildQuoteMessage(quote),
     loadDocument: async (reader) => renderQuoteDocument(await readQuoteDocumentData(reader, id)),
-    onSent: stage === "draft" ? (tx) => markDocumentSent(tx, { entity: "quote", id }) : undefined,
+    onSent: stage === "draft" ? (tx) => markQuoteSent(tx, id) : undefined,
   };
 }
