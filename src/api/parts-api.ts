@@ -1,7 +1,6 @@
 import type { ApiClient } from "./api-client";
 import type { components, operations } from "./schema";
 
-export type PartListing = components["schemas"]["PartListing"];
 export type PartListingPage = components["schemas"]["PartListingPage"];
 export type PartSearchParams = operations["search_parts"]["parameters"]["query"];
 

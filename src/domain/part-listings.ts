@@ -1,8 +1,10 @@
-import type { PartListing } from "@/api/parts-api";
+import type { components } from "@/api/schema";
 
 import type { PartData, VehicleData } from "./entities";
 import { formatMoney, parseMoney } from "./money";
 import { formatVehicleName } from "./vehicles";
+
+export type PartListing = components["schemas"]["PartListing"];
 
 /** The vehicle that listings must fit. */
 export type Fitment = Pick<VehicleData, "year" | "make" | "model">;

@@ -33,6 +33,15 @@ async function openJobParts(page: Page): Promise<void> {
   await waitForText(page, "Parts total");
 }
 
+async function overdrawStock(page: Page): Promise<void> {
+  await openJobParts(page);
+  await pressText(page, "From stock");
+  await pressText(page, "DOT 4 brake fluid");
+  await fillField(page, "Quantity", "5.7");
+  await pressButton(page, "Add to job");
+  await waitForText(page, "Use anyway");
+}
+
 async function searchEbay(page: Page, expectedText: string): Promise<void> {
   await fillField(page, "Search eBay", "brake");
   await page.keyboard.press("Enter");
@@ -86,14 +95,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: "inventory-job-over-stock",
-    prepare: async (page) => {
-      await openJobParts(page);
-      await pressText(page, "From stock");
-      await pressText(page, "DOT 4 brake fluid");
-      await fillField(page, "Quantity", "5.7");
-      await pressButton(page, "Add to job");
-      await waitForText(page, "Use anyway");
-    },
+    prepare: overdrawStock,
   },
   {
     name: "inventory-job-bought",
@@ -101,6 +103,18 @@ export const scenarios: Scenario[] = [
       await openJobParts(page);
       await pressText(page, "Front rotor");
       await waitForLabel(page, "Part name");
+    },
+  },
+  {
+    name: "inventory-negative",
+    prepare: async (page) => {
+      await overdrawStock(page);
+      await pressButton(page, "Use anyway");
+      await waitForText(page, "-0.7 qt in stock");
+      await pressButton(page, "Back");
+      await pressButton(page, /parts low/);
+      await pressText(page, "DOT 4 brake fluid");
+      await waitForText(page, "Used on a job");
     },
   },
   { name: "portal", prepare: openPortal },

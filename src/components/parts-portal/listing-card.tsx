@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
-import type { PartListing } from "@/api/parts-api";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { Card } from "@/components/shared/card";
@@ -10,7 +9,7 @@ import { Column } from "@/components/shared/column";
 import { Icon } from "@/components/shared/icon";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
-import { createPartDraft, formatListingPrice } from "@/domain/part-listings";
+import { createPartDraft, formatListingPrice, type PartListing } from "@/domain/part-listings";
 import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
 import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";

@@ -54,7 +54,7 @@ export function ListingResults({ search, fitment }: ListingResultsProps) {
           message={
             isOnline
               ? "eBay didn't answer. Check your signal and try again."
-              : "This search will run as soon as you're back online."
+              : "Your search runs when you're back online."
           }
         >
           {isOnline && (

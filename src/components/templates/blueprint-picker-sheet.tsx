@@ -18,7 +18,7 @@ export function BlueprintPickerSheet({ visible, onSelect, onClose }: BlueprintPi
   }
 
   return (
-    <Sheet title="Choose a template" visible={visible} scrollable={false} onClose={onClose}>
+    <Sheet title="Choose a blueprint" visible={visible} scrollable={false} onClose={onClose}>
       <PickerList
         {...blueprintPickerSource}
         selectedIds={[]}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { type Control, useWatch } from "react-hook-form";
+import { type Control, useController } from "react-hook-form";
 
 import { Card } from "@/components/shared/card";
 import { FormSection } from "@/components/shared/form/form-section";
@@ -24,7 +24,8 @@ interface NotesEditorProps {
 
 export function NotesEditor({ control }: NotesEditorProps) {
   const [mode, setMode] = useState<EditorMode>("write");
-  const notes = useWatch({ control, name: "notes" });
+  const { field, fieldState } = useController({ control, name: "notes" });
+  const notes = field.value;
 
   return (
     <FormSection title="Procedure notes">
@@ -34,7 +35,7 @@ export function NotesEditor({ control }: NotesEditorProps) {
         value={mode}
         onChange={setMode}
       />
-      {mode === "write" ? (
+      {mode === "write" || fieldState.invalid ? (
         <TextField
           control={control}
           name="notes"

@@ -13,6 +13,7 @@ import { Text } from "@/components/shared/text";
 import { TextAction } from "@/components/shared/text-action";
 import type { BlueprintInput } from "@/domain/blueprints";
 import type { BlueprintFormValues } from "@/schemas/blueprint-schema";
+import { showToast } from "@/stores/toast-store";
 
 import { StepSheet } from "./step-sheet";
 
@@ -31,6 +32,11 @@ export function StepsEditor({ form }: StepsEditorProps) {
     nextSteps.splice(index, deleteCount, ...addedSteps);
     form.setValue("steps", nextSteps, { shouldDirty: true });
     setEditedIndex(undefined);
+  }
+
+  function removeStep(index: number) {
+    spliceSteps(index, 1);
+    showToast({ message: "Step removed", onUndo: () => spliceSteps(index, 0, steps[index]) });
   }
 
   function swapWithNextStep(index: number) {
@@ -102,7 +108,7 @@ export function StepsEditor({ form }: StepsEditorProps) {
         <StepSheet
           text={steps[editedIndex]}
           onSave={(text) => spliceSteps(editedIndex, 1, text)}
-          onRemove={() => spliceSteps(editedIndex, 1)}
+          onRemove={() => removeStep(editedIndex)}
           onClose={() => setEditedIndex(undefined)}
         />
       )}

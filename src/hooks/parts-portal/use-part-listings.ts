@@ -4,8 +4,8 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 
-import { type PartListing, type PartListingPage, searchParts } from "@/api/parts-api";
-import type { Fitment } from "@/domain/part-listings";
+import { type PartListingPage, searchParts } from "@/api/parts-api";
+import type { Fitment, PartListing } from "@/domain/part-listings";
 import { useIsOnline } from "@/hooks/sync/use-is-online";
 import { useApiClient } from "@/session/session-provider";
 

@@ -53,6 +53,17 @@ it("saves steps in their new order", async () => {
   expect(screen.getAllByText(/^(Drain|Refill)$/)[0]).toHaveTextContent("Drain");
 });
 
+it("restores a removed step on Undo", async () => {
+  const user = await renderBlueprint();
+  await pressButton(user, "Edit blueprint");
+  await pressButton(user, /Drain/);
+  await pressButton(user, "Remove step");
+
+  await pressButton(user, "Undo");
+
+  expect(await screen.findByRole("button", { name: /Drain/ })).toBeOnTheScreen();
+});
+
 it("previews notes as Markdown, with the text as typed", async () => {
   const user = await renderBlueprint();
   await pressButton(user, "Edit blueprint");
