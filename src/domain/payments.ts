@@ -13,6 +13,9 @@ export interface SplitPaymentInput extends PaymentInput {
   allocations: { invoiceId: string; amountCents: number }[];
 }
 
+/** How many days of payments a statement lists. */
+export const STATEMENT_PERIOD_DAYS = 90;
+
 /** True for a deposit and for the refund of one. */
 export function isDeposit(payment: Pick<PaymentData, "quoteId">): boolean {
   return payment.quoteId !== undefined;

@@ -22,6 +22,7 @@ function buildInvoiceDetail(
 }
 
 const STATEMENT: Statement = {
+  business: SAMPLE_BUSINESS,
   client: {
     ...ENVELOPE,
     data: buildClient({ name: "Harbor Plumbing", address: "90 Dock St, Austin, TX 78702" }),
@@ -43,5 +44,5 @@ const STATEMENT: Statement = {
 };
 
 export const samples: DocumentSample[] = [
-  { name: "statement", render: () => renderStatement(STATEMENT, SAMPLE_BUSINESS) },
+  { name: "statement", render: () => renderStatement(STATEMENT) },
 ];

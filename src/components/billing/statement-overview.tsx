@@ -9,16 +9,10 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import type { Reader } from "@/database/database";
-import { getSettings } from "@/database/repositories/settings";
-import {
-  type Statement,
-  STATEMENT_PERIOD_DAYS,
-  type StatementPayment,
-} from "@/database/repositories/statements";
+import type { Statement, StatementPayment } from "@/database/repositories/statements";
 import { renderStatement } from "@/documents/billing/statement-document";
-import { createBusinessSnapshot } from "@/domain/document-snapshots";
 import { formatMoney } from "@/domain/money";
+import { STATEMENT_PERIOD_DAYS } from "@/domain/payments";
 import { useDocumentActions } from "@/hooks/documents/use-document-actions";
 
 import { AgingBreakdown } from "./aging-header";
@@ -36,10 +30,7 @@ export function StatementOverview({ statement }: StatementOverviewProps) {
   const hasOpenInvoices = aging.owedCents > 0;
   const overpaidCents = aging.owedCents - balanceCents;
 
-  async function loadDocument(reader: Reader) {
-    const { business } = await getSettings(reader);
-    return renderStatement(statement, createBusinessSnapshot(business));
-  }
+  const loadDocument = () => renderStatement(statement);
   const { previewDocument } = useDocumentActions(loadDocument);
 
   function openPaidDocument({ invoiceId, data: { quoteId } }: StatementPayment) {

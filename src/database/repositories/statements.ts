@@ -6,14 +6,14 @@ import { payments } from "@/database/schema/billing";
 import { invoiceSummaries, revenueEntries } from "@/database/schema/billing-projections";
 import { quotes } from "@/database/schema/quotes";
 import { addDays, type LocalDate } from "@/domain/dates";
-import type { Client, Payment } from "@/domain/entities";
+import { createBusinessSnapshot } from "@/domain/document-snapshots";
+import type { BusinessSnapshot, Client, Payment } from "@/domain/entities";
+import { STATEMENT_PERIOD_DAYS } from "@/domain/payments";
 import { indexById, sumBy } from "@/utils/collections";
 
 import { findInvoiceDetails, type InvoiceDetail } from "./invoice-details";
 import { type AgingSummary, getAgingSummary } from "./invoice-queries";
-
-/** How many days of payments a statement lists. */
-export const STATEMENT_PERIOD_DAYS = 90;
+import { getSettings } from "./settings";
 
 export interface StatementPayment extends Payment {
   invoiceId: string | null;
@@ -23,6 +23,7 @@ export interface StatementPayment extends Payment {
 
 /** A client's account on `date`. */
 export interface Statement {
+  business: BusinessSnapshot;
   client: Client;
   date: LocalDate;
   /** The issued invoices that have a balance, overpaid ones included, earliest first. */
@@ -78,7 +79,9 @@ export async function findStatement(
   const client = await findRecord(reader, "client", clientId);
   if (!client) return null;
   const invoices = await listUnsettledInvoices(reader, clientId);
+  const { business } = await getSettings(reader);
   return {
+    business: createBusinessSnapshot(business),
     client,
     date: today,
     invoices,

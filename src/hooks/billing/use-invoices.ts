@@ -95,7 +95,7 @@ export function useInvoiceDuplicates(): UseQueryResult<InvoiceDuplicate[]> {
 export function useStatement(clientId: string, today: LocalDate): UseQueryResult<Statement | null> {
   return useLocalQuery({
     queryKey: ["invoices", "statement", clientId, today],
-    tables: [...tables, clients],
+    tables: [...tables, ...settingsTables, clients],
     keepsPreviousData: true,
     queryFn: (reader) => findStatement(reader, clientId, today),
   });

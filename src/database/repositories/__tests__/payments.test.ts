@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { createRecord } from "@/database/records";
 import { storeVersions } from "@/database/record-storage";
+import { createRecord } from "@/database/records";
 import { addDays, getPeriodRange } from "@/domain/dates";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
