@@ -13,6 +13,7 @@ import { SegmentedControl } from "@/components/shared/segmented-control";
 import { SyncStatusButton } from "@/components/sync/sync-status-button";
 import type { DocumentKind } from "@/domain/documents";
 import { useHasInvoices } from "@/hooks/billing/use-invoices";
+import { useHasQuotes } from "@/hooks/quotes/use-quotes";
 import { useToday } from "@/hooks/time/use-today";
 import type { TabScreenProps } from "@/navigation/types";
 import { useIsLargeText } from "@/theme/use-is-large-text";
@@ -31,6 +32,7 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
   const { data: hasInvoices = true } = useHasInvoices();
+  const { data: hasQuotes = true } = useHasQuotes({ view: "all", today });
 
   function toggleSearch() {
     setSearch(isSearching ? undefined : "");
@@ -82,7 +84,7 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
         </>
       }
       floatingAction={
-        (hasInvoices || !showsInvoices) && (
+        (showsInvoices ? hasInvoices : hasQuotes) && (
           <FloatingActionButton accessibilityLabel={`New ${kind}`} onPress={openEditor} />
         )
       }
