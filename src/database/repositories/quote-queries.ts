@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, lt, type SQL, sql } from "drizzle-orm";
+import { and, asc, desc, eq, gte, lt, type SQL } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
@@ -6,9 +6,9 @@ import type { Page } from "@/database/page";
 import { declinedWorkEntries, quoteSummaries } from "@/database/schema/quote-projections";
 import type { LocalDate } from "@/domain/dates";
 import { filterVehicleLines } from "@/domain/quotes";
-import { parseSearchTerms } from "@/domain/search";
 
 import { findQuoteDetails, type QuoteDetail } from "./quote-details";
+import { matchEveryTerm } from "./search-conditions";
 
 /** "open" selects the drafts and sent quotes that have not expired. */
 export type QuoteView = "open" | "approved" | "expired" | "declined" | "all";
@@ -61,9 +61,7 @@ export async function listQuotes(
       and(
         matchView(view, today),
         clientId ? eq(quoteSummaries.clientId, clientId) : undefined,
-        ...parseSearchTerms(search).map(
-          (term) => sql`instr(${quoteSummaries.searchText}, ${term}) > 0`,
-        ),
+        matchEveryTerm(search, quoteSummaries.searchText),
       ),
     )
     .orderBy(...getViewOrder(view))
