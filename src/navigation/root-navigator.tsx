@@ -11,6 +11,7 @@ import { documentRoutes } from "./routes/document-routes";
 import { expenseRoutes } from "./routes/expense-routes";
 import { inventoryRoutes } from "./routes/inventory-routes";
 import { jobRoutes } from "./routes/job-routes";
+import { paymentLinkRoutes } from "./routes/payment-link-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { quoteRoutes } from "./routes/quote-routes";
 import { settingsRoutes } from "./routes/settings-routes";
@@ -54,6 +55,7 @@ export function RootNavigator() {
         {quoteRoutes}
         {accountRoutes}
         {timeRoutes}
+        {paymentLinkRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

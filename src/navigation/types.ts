@@ -15,6 +15,7 @@ import type { DocumentParamList } from "./routes/document-routes";
 import type { ExpenseParamList } from "./routes/expense-routes";
 import type { InventoryParamList } from "./routes/inventory-routes";
 import type { JobParamList } from "./routes/job-routes";
+import type { PaymentLinkParamList } from "./routes/payment-link-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { QuoteParamList } from "./routes/quote-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
@@ -47,7 +48,8 @@ export type RootStackParamList = {
   TemplateParamList &
   QuoteParamList &
   AccountParamList &
-  TimeParamList;
+  TimeParamList &
+  PaymentLinkParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
