@@ -187,7 +187,7 @@ describe("Fleet Service", () => {
     const { user } = await openFleetJob();
     await pressButton(user, "Next vehicle");
 
-    await pressButton(user, "Done, next vehicle");
+    await pressButton(user, "Done, next");
 
     expect(await screen.findByText("Vehicle 2 of 2")).toBeOnTheScreen();
   });

@@ -107,7 +107,7 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await pressText(page, "Fleet oil service");
       await pressButton(page, "Next vehicle");
-      await pressButton(page, "Done, next vehicle");
+      await pressButton(page, "Done, next");
       await waitForText(page, "Vehicle 2 of 4");
     },
   },
@@ -116,7 +116,7 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await pressText(page, "Fleet oil service");
       await pressButton(page, "Next vehicle");
-      await pressButton(page, "Done, next vehicle");
+      await pressButton(page, "Done, next");
       await waitForText(page, "Vehicle 2 of 4");
       await pressButton(page, "Back");
     },

@@ -43,7 +43,7 @@ export function FleetVehicleFooter({
       )}
       {status === "pending" ? (
         <Button
-          label={hasNextVehicle ? "Done, next vehicle" : "Done"}
+          label={hasNextVehicle ? "Done, next" : "Done"}
           icon="check"
           variant="success"
           loading={setStatus.isPending}

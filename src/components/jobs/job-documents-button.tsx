@@ -3,46 +3,34 @@ import { useState } from "react";
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
 import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
 import { IconButton } from "@/components/shared/icon-button";
-import type { Reader } from "@/database/database";
-import { getJobReport } from "@/database/repositories/job-reports";
 import type { JobListItem } from "@/database/repositories/jobs";
-import { renderFleetSummary } from "@/documents/jobs/fleet-summary-document";
-import { renderWorkOrder } from "@/documents/jobs/work-order-document";
 import { isFleetType } from "@/domain/jobs";
 import { formatVehicleSelection } from "@/domain/vehicles";
-import { useDocumentActions } from "@/hooks/documents/use-document-actions";
+import { type JobDocumentKind, useJobDocuments } from "@/hooks/jobs/use-job-documents";
 
-const JOB_DOCUMENTS = {
-  work_order: { name: "work order", renderReport: renderWorkOrder },
-  fleet_summary: { name: "fleet summary", renderReport: renderFleetSummary },
+const DOCUMENT_NAMES: Record<JobDocumentKind, string> = {
+  work_order: "work order",
+  fleet_summary: "fleet summary",
 };
-
-type JobDocumentKind = keyof typeof JOB_DOCUMENTS;
 
 interface JobDocumentsButtonProps {
   job: JobListItem;
 }
 
-function createLoader(kind: JobDocumentKind, jobId: string) {
-  return async (reader: Reader) =>
-    JOB_DOCUMENTS[kind].renderReport(await getJobReport(reader, jobId));
-}
-
 export function JobDocumentsButton({ job }: JobDocumentsButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [sendingKind, setSendingKind] = useState<JobDocumentKind>();
-  const workOrder = useDocumentActions(createLoader("work_order", job.id));
-  const fleetSummary = useDocumentActions(createLoader("fleet_summary", job.id));
+  const documents = useJobDocuments(job.id);
   const { clientId, title, type, vehicleIds } = job.data;
   const values = {
     job: title,
     vehicle: formatVehicleSelection(vehicleIds.length, job.firstVehicle?.data),
   };
 
-  function listActions(kind: JobDocumentKind, previewDocument: () => void): SheetAction[] {
-    const { name } = JOB_DOCUMENTS[kind];
+  function listActions(kind: JobDocumentKind): SheetAction[] {
+    const name = DOCUMENT_NAMES[kind];
     return [
-      { label: `Print ${name}`, icon: "print", onPress: previewDocument },
+      { label: `Print ${name}`, icon: "print", onPress: documents[kind].previewDocument },
       { label: `Send ${name}`, icon: "send", onPress: () => setSendingKind(kind) },
     ];
   }
@@ -52,7 +40,7 @@ export function JobDocumentsButton({ job }: JobDocumentsButtonProps) {
       <IconButton
         icon="ios-share"
         accessibilityLabel="Print or send"
-        disabled={workOrder.isPreparing || fleetSummary.isPreparing}
+        disabled={Object.values(documents).some(({ isPreparing }) => isPreparing)}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
@@ -60,15 +48,15 @@ export function JobDocumentsButton({ job }: JobDocumentsButtonProps) {
         title="Print or send"
         onClose={() => setIsOpen(false)}
         actions={[
-          ...listActions("work_order", workOrder.previewDocument),
-          ...(isFleetType(type) ? listActions("fleet_summary", fleetSummary.previewDocument) : []),
+          ...listActions("work_order"),
+          ...(isFleetType(type) ? listActions("fleet_summary") : []),
         ]}
       />
       {sendingKind && (
         <SendDocumentSheet
-          title={`Send ${JOB_DOCUMENTS[sendingKind].name}`}
+          title={`Send ${DOCUMENT_NAMES[sendingKind]}`}
           message={{ kind: sendingKind, clientId, recordId: job.id, values }}
-          loadDocument={createLoader(sendingKind, job.id)}
+          loadDocument={documents[sendingKind].loadDocument}
           onClose={() => setSendingKind(undefined)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { EmptyState } from "@/components/shared/empty-state";
+import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { QueryView } from "@/components/shared/query-view";
 import { Row } from "@/components/shared/row";
 import { Section } from "@/components/shared/section";
