@@ -17,6 +17,7 @@ export function TaskRow({ task }: TaskRowProps) {
     <CheckRow
       title={task.data.title}
       checked={task.data.done}
+      unsynced={task.syncState !== "synced"}
       onChange={(done) => updateTask.mutate({ done })}
     />
   );
