@@ -7,6 +7,7 @@ import { createStandInFiles } from "./stand-in-files";
 import { createStandInHaptics } from "./stand-in-haptics";
 import { createStandInKeepAwake } from "./stand-in-keep-awake";
 import { createStandInLinking } from "./stand-in-linking";
+import { createStandInLocation } from "./stand-in-location";
 import { createStandInMessaging } from "./stand-in-messaging";
 import { createStandInNetwork } from "./stand-in-network";
 import { createStandInPhotoPicker } from "./stand-in-photo-picker";
@@ -49,5 +50,6 @@ export function createStandIns({
     photoPicker: createStandInPhotoPicker(),
     keepAwake: createStandInKeepAwake(),
     browser: createStandInBrowser(),
+    location: createStandInLocation(network),
   } satisfies Adapters;
 }

@@ -5,6 +5,7 @@ import type { FilesAdapter } from "./files/files-adapter";
 import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { KeepAwakeAdapter } from "./keep-awake/keep-awake-adapter";
 import type { LinkingAdapter } from "./linking/linking-adapter";
+import type { LocationAdapter } from "./location/location-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
 import type { PhotoPickerAdapter } from "./photo-picker/photo-picker-adapter";
@@ -42,4 +43,5 @@ export interface Adapters {
   photoPicker: PhotoPickerAdapter;
   keepAwake: KeepAwakeAdapter;
   browser: BrowserAdapter;
+  location: LocationAdapter;
 }

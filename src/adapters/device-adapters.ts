@@ -10,6 +10,7 @@ import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
 import { deviceLinking } from "./linking/device-linking";
+import { deviceLocation } from "./location/device-location";
 import { deviceMessaging } from "./messaging/device-messaging";
 import { createDeviceNetwork } from "./network/device-network";
 import { devicePhotoPicker } from "./photo-picker/device-photo-picker";
@@ -40,5 +41,6 @@ export function createDeviceAdapters(): Adapters {
     photoPicker: devicePhotoPicker,
     keepAwake: deviceKeepAwake,
     browser: deviceBrowser,
+    location: deviceLocation,
   };
 }
