@@ -6,8 +6,6 @@ const APPLICATION_ID = "app.jackstand.mobile";
 
 // Libraries declare these by default. On iOS, `false` in a plugin's options removes a permission.
 const UNUSED_ANDROID_PERMISSIONS = [
-  "ACCESS_COARSE_LOCATION",
-  "ACCESS_FINE_LOCATION",
   "BLUETOOTH",
   "BLUETOOTH_ADMIN",
   "BLUETOOTH_CONNECT",
@@ -66,9 +64,13 @@ const config: ExpoConfig = {
     [
       "expo-location",
       {
+        // A trip starts in the foreground, so recording needs no "always" permission.
+        isAndroidForegroundServiceEnabled: true,
+        isIosBackgroundLocationEnabled: true,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        locationWhenInUsePermission: false,
+        locationWhenInUsePermission:
+          "Jackstand uses your location to measure the trips you start and to order your stops.",
         motionUsagePermission: false,
       },
     ],
