@@ -19,6 +19,7 @@ Jackstand is running. Press Ctrl+C to stop it.
   App preview     ${stack.previewUrl}
   Second device   ${stack.previewUrl}/?storage=memory
   Server          ${stack.serverUrl}
+  Fake Stripe     ${stack.fakeStripeUrl}
   Mail catcher    prints each e-mail here, such as a password reset code
   Test login      ${DEMO_CREDENTIALS.email} / ${DEMO_CREDENTIALS.password}
 `);

@@ -100,6 +100,7 @@ function createAccount(state: BackendState, email: string, password: string): Ac
     writeTokens: [randomUUID()],
     nextNumbers: { invoice: 1, quote: 1 },
     lastReservedNumbers: { invoice: 0, quote: 0 },
+    merchantStatus: "not_connected",
   };
   state.accountsByEmail.set(email, account);
   return account;

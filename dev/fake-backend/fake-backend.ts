@@ -1,10 +1,8 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-
 import cors from "cors";
 import express, { type Express, type RequestHandler } from "express";
 
 import { SCHEMA_VERSION } from "@/api/api-client";
+import { listenOnLoopback } from "@dev/stack/loopback-server";
 import type { ReceivedMail } from "@dev/stack/mail-catcher";
 
 import { createAccountRouter } from "./account";
@@ -14,11 +12,10 @@ import { HttpError, sendErrorResponse } from "./http-error";
 import { createMediaRouter } from "./media";
 import { createNumbersRouter } from "./numbers";
 import { createPartsRouter } from "./parts";
+import { createPaymentsRouter } from "./payments";
 import { type BackendState, createBackendState } from "./state";
 import { applySwitches, createSwitches, createSwitchesRouter, type Switches } from "./switches";
 import { createSyncRouter } from "./sync";
-
-const LOOPBACK_HOST = "127.0.0.1";
 
 export interface FakeBackend {
   url: string;
@@ -46,7 +43,7 @@ function createApp(state: BackendState, switches: Switches): Express {
     .use(cors(), express.json({ limit: "16mb" }))
     .use(createSwitchesRouter(switches), applySwitches(switches), checkSchemaVersion)
     .use(createAuthRouter(state), createSyncRouter(state), createNumbersRouter(state))
-    .use(createPartsRouter(state, switches))
+    .use(createPartsRouter(state, switches), createPaymentsRouter(state, switches))
     .use(createAccountRouter(state), createMediaRouter(state))
     .get("/health", (_request, response) => response.json({ status: "ok" }))
     .use((request) => {
@@ -59,20 +56,17 @@ function createApp(state: BackendState, switches: Switches): Express {
 export async function startFakeBackend(port = 0): Promise<FakeBackend> {
   const switches = createSwitches();
   const state = createBackendState();
-  const server = createApp(state, switches).listen(port, LOOPBACK_HOST);
+  const { server, url, close } = await listenOnLoopback(createApp(state, switches), port);
   const dropSockets = serveEvents(server, state, switches);
-  await once(server, "listening");
 
   return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    url,
     switches,
     state,
     sentMail: state.sentMail,
     async close() {
       dropSockets();
-      server.close();
-      server.closeAllConnections();
-      await once(server, "close");
+      await close();
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { WebSocket } from "ws";
 
 import type { NumberKind } from "@/api/api-types";
+import type { MerchantStatus } from "@/api/payments-api";
 import type { SyncRecord } from "@/domain/records";
 import type { ReceivedMail } from "@dev/stack/mail-catcher";
 
@@ -19,6 +20,7 @@ export interface Account {
   writeTokens: string[];
   nextNumbers: Record<NumberKind, number>;
   lastReservedNumbers: Record<NumberKind, number>;
+  merchantStatus: MerchantStatus;
 }
 
 export interface Session {

@@ -14,12 +14,20 @@ const switchesSchema = z.strictObject({
   isUnauthorized: z.boolean(),
   /** When false, a parts search gets a 501. */
   hasEbayKeys: z.boolean(),
+  /** When false, the payment routes get a 501. */
+  hasStripeKeys: z.boolean(),
 });
 
 export type Switches = z.infer<typeof switchesSchema>;
 
 export function createSwitches(): Switches {
-  return { delayMs: 0, isUnavailable: false, isUnauthorized: false, hasEbayKeys: true };
+  return {
+    delayMs: 0,
+    isUnavailable: false,
+    isUnauthorized: false,
+    hasEbayKeys: true,
+    hasStripeKeys: true,
+  };
 }
 
 /** `PATCH /switches` sets switches from another process. */

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { Router } from "express";
 import { z } from "zod";
 
@@ -9,8 +7,9 @@ import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/re
 import type { SyncRecord } from "@/domain/records";
 
 import { authenticateRequest } from "./auth";
-import { broadcastPull } from "./events";
 import { HttpError } from "./http-error";
+import { deactivateOutdatedLinks } from "./payment-links";
+import { appendRecord, commitWrites } from "./record-store";
 import { parseRecord } from "./record-validation";
 import type { Account, BackendState } from "./state";
 
@@ -47,8 +46,8 @@ export function createSyncRouter(state: BackendState): Router {
       }
     }
     if (account.lastSequence > previousSequence) {
-      account.writeTokens.push(randomUUID());
-      broadcastPull(account);
+      commitWrites(account);
+      deactivateOutdatedLinks(account);
     }
     response.json({ rejectedRecords } satisfies PushResponse);
   });
@@ -76,13 +75,6 @@ function mergeRecord(account: Account, pushed: SyncRecord): void {
   if (isNewConflict || newer === pushed) {
     appendRecord(account, newer);
   }
-}
-
-function appendRecord(account: Account, record: SyncRecord): void {
-  account.lastSequence += 1;
-  // Deleting first moves the entry to the end of the map's iteration order.
-  account.records.delete(record.id);
-  account.records.set(record.id, { record, sequence: account.lastSequence });
 }
 
 function parseCursor(account: Account, cursor: string): number {

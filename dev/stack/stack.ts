@@ -6,6 +6,7 @@ import { setTimeout } from "node:timers/promises";
 import { concurrently } from "concurrently";
 
 import { startFakeEbay } from "@dev/fake-ebay/fake-ebay";
+import { startFakeStripe } from "@dev/fake-stripe/fake-stripe";
 
 import { type ReceivedMail, startMailCatcher } from "./mail-catcher";
 import {
@@ -31,6 +32,7 @@ export interface StackUrls {
 
 /** The Rust server, and Metro serving the dev entry. */
 export interface Stack extends StackUrls {
+  fakeStripeUrl: string;
   stop(): Promise<void>;
 }
 
@@ -92,6 +94,8 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
   await cp("node_modules/canvaskit-wasm/bin/full", "dev/public/canvaskit", { recursive: true });
   const mailCatcher = await startMailCatcher(printMail);
   const fakeEbay = await startFakeEbay();
+  const fakeStripe = await startFakeStripe();
+  fakeStripe.state.webhookUrl = `${urls.serverUrl}/webhooks/stripe`;
 
   console.log("Compiling the server. The first build takes a few minutes.");
   const { commands, result } = concurrently(
@@ -102,12 +106,14 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
         env: {
           ...mailCatcher.serverVariables,
           ...fakeEbay.serverVariables,
+          ...fakeStripe.serverVariables,
           ALLOWED_ORIGINS: `${urls.previewUrl},http://127.0.0.1:${ports.previewPort}`,
           BIND_ADDRESS: new URL(urls.serverUrl).host,
           DATABASE_URL: databaseUrl,
           JWT_SECRET: DEVELOPMENT_JWT_SECRET,
           LOG_FORMAT: "text",
           MEDIA_DIRECTORY: getMediaDirectory(databaseUrl),
+          PUBLIC_URL: urls.serverUrl,
           RUST_LOG: process.env.RUST_LOG ?? "warn,jackstand_server=info",
         },
       },
@@ -125,6 +131,7 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
     hasExited = true;
     await mailCatcher.close();
     await fakeEbay.close();
+    await fakeStripe.close();
   });
 
   while (!(await isStackRunning(urls))) {
@@ -136,6 +143,7 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
 
   return {
     ...urls,
+    fakeStripeUrl: fakeStripe.url,
     stop() {
       commands.forEach((command) => command.kill());
       return exit;

@@ -6,6 +6,7 @@ use std::net::{IpAddr, Ipv4Addr, SocketAddr};
 use std::num::NonZeroU32;
 use std::path::PathBuf;
 use std::str::FromStr;
+use std::time::Duration;
 
 use crate::auth::JwtSecret;
 use crate::http::client_address::TrustedProxies;
@@ -13,11 +14,13 @@ use crate::http::cors::AllowedOrigins;
 use crate::logging::LogFormat;
 use crate::mail::MailConfig;
 use crate::parts::EbayConfig;
+use crate::payments::{PaymentsConfig, StripeConfig};
 
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 3000);
 const DEFAULT_MEDIA_DIRECTORY: &str = "media";
 /// Mobile carriers put many phones behind one IP address.
 const DEFAULT_AUTH_REQUESTS_PER_ADDRESS: NonZeroU32 = NonZeroU32::new(1000).unwrap();
+const DEFAULT_RECONCILIATION_SECONDS: NonZeroU32 = NonZeroU32::new(900).unwrap();
 
 /// Holds secrets, so it does not implement `Debug`.
 pub struct Config {
@@ -31,6 +34,7 @@ pub struct Config {
     pub media_directory: PathBuf,
     pub mail: Option<MailConfig>,
     pub ebay: Option<EbayConfig>,
+    pub payments: Option<PaymentsConfig>,
     pub log_format: LogFormat,
 }
 
@@ -67,6 +71,7 @@ impl Config {
                 .unwrap_or_else(|| DEFAULT_MEDIA_DIRECTORY.into()),
             mail: parse_mail_config(&environment)?,
             ebay: parse_ebay_config(&environment)?,
+            payments: parse_payments_config(&environment)?,
             log_format: environment
                 .parse_optional("LOG_FORMAT")?
                 .unwrap_or_default(),
@@ -92,6 +97,26 @@ fn parse_ebay_config(environment: &Environment) -> Result<Option<EbayConfig>, Co
             .unwrap_or_else(EbayConfig::get_production_url),
         client_id,
         client_secret: environment.parse_required("EBAY_CLIENT_SECRET")?,
+    }))
+}
+
+fn parse_payments_config(environment: &Environment) -> Result<Option<PaymentsConfig>, ConfigError> {
+    let Some(secret_key) = environment.parse_optional("STRIPE_SECRET_KEY")? else {
+        return Ok(None);
+    };
+    let reconciliation_seconds = environment
+        .parse_optional("PAYMENT_RECONCILIATION_SECONDS")?
+        .unwrap_or(DEFAULT_RECONCILIATION_SECONDS);
+    Ok(Some(PaymentsConfig {
+        stripe: StripeConfig {
+            api_url: environment
+                .parse_optional("STRIPE_API_URL")?
+                .unwrap_or_else(StripeConfig::get_production_url),
+            secret_key,
+            webhook_secret: environment.parse_required("STRIPE_WEBHOOK_SECRET")?,
+        },
+        public_url: environment.parse_required("PUBLIC_URL")?,
+        reconciliation_interval: Duration::from_secs(reconciliation_seconds.get().into()),
     }))
 }
 

@@ -2,7 +2,7 @@
 
 use axum::Json;
 use axum::extract::multipart::MultipartError;
-use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
+use axum::extract::rejection::{BytesRejection, JsonRejection, PathRejection, QueryRejection};
 use axum::http::header::RETRY_AFTER;
 use axum::http::{Method, StatusCode};
 use axum::response::{IntoResponse, Response};
@@ -21,6 +21,8 @@ pub enum ApiError {
     InvalidPassword { min_length: usize },
     #[error("code is incorrect, expired or used")]
     InvalidResetCode,
+    #[error("webhook signature is missing, incorrect or expired")]
+    InvalidSignature,
     #[error("email or password is incorrect")]
     InvalidCredentials,
     #[error("token is missing, invalid, expired or revoked")]
@@ -37,6 +39,10 @@ pub enum ApiError {
     CursorInvalid,
     #[error("nextNumber must be greater than {last_reserved_number}, the last reserved number")]
     NumberReserved { last_reserved_number: i64 },
+    #[error("account has no active merchant account with the payment provider")]
+    MerchantNotActive,
+    #[error("invoice cannot have a payment link: {0}")]
+    InvoiceNotPayable(&'static str),
     #[error("{0}")]
     PayloadTooLarge(String),
     #[error("file must be a JPEG or PNG image")]
@@ -70,6 +76,7 @@ pub enum ErrorCode {
     InvalidEmail,
     InvalidPassword,
     InvalidResetCode,
+    InvalidSignature,
     InvalidCredentials,
     Unauthorized,
     NotFound,
@@ -78,6 +85,8 @@ pub enum ErrorCode {
     EmailTaken,
     CursorInvalid,
     NumberReserved,
+    MerchantNotActive,
+    InvoiceNotPayable,
     PayloadTooLarge,
     UnsupportedMediaType,
     UpgradeRequired,
@@ -109,6 +118,7 @@ impl ApiError {
             Self::InvalidEmail => (StatusCode::BAD_REQUEST, ErrorCode::InvalidEmail),
             Self::InvalidPassword { .. } => (StatusCode::BAD_REQUEST, ErrorCode::InvalidPassword),
             Self::InvalidResetCode => (StatusCode::BAD_REQUEST, ErrorCode::InvalidResetCode),
+            Self::InvalidSignature => (StatusCode::BAD_REQUEST, ErrorCode::InvalidSignature),
             Self::InvalidCredentials => (StatusCode::UNAUTHORIZED, ErrorCode::InvalidCredentials),
             Self::Unauthorized => (StatusCode::UNAUTHORIZED, ErrorCode::Unauthorized),
             Self::NotFound(_) => (StatusCode::NOT_FOUND, ErrorCode::NotFound),
@@ -119,6 +129,8 @@ impl ApiError {
             Self::EmailTaken => (StatusCode::CONFLICT, ErrorCode::EmailTaken),
             Self::CursorInvalid => (StatusCode::CONFLICT, ErrorCode::CursorInvalid),
             Self::NumberReserved { .. } => (StatusCode::CONFLICT, ErrorCode::NumberReserved),
+            Self::MerchantNotActive => (StatusCode::CONFLICT, ErrorCode::MerchantNotActive),
+            Self::InvoiceNotPayable(_) => (StatusCode::CONFLICT, ErrorCode::InvoiceNotPayable),
             Self::PayloadTooLarge(_) => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::PayloadTooLarge),
             Self::UnsupportedMediaType => (
                 StatusCode::UNSUPPORTED_MEDIA_TYPE,
@@ -175,6 +187,12 @@ impl From<sqlx::Error> for ApiError {
 
 impl From<JsonRejection> for ApiError {
     fn from(rejection: JsonRejection) -> Self {
+        Self::from_body_rejection(rejection.status(), rejection.body_text())
+    }
+}
+
+impl From<BytesRejection> for ApiError {
+    fn from(rejection: BytesRejection) -> Self {
         Self::from_body_rejection(rejection.status(), rejection.body_text())
     }
 }

@@ -1,4 +1,4 @@
-//! The Jackstand server: accounts, sync, media and document numbers for the phone app.
+//! The Jackstand server: accounts, sync, media, document numbers and payment links.
 
 pub mod auth;
 pub mod config;
@@ -13,6 +13,7 @@ pub mod mail;
 pub mod media;
 pub mod numbers;
 pub mod parts;
+pub mod payments;
 pub mod pruning;
 pub mod rate_limit;
 pub mod restore;

@@ -37,6 +37,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::media::build_routes())
         .merge(crate::numbers::build_routes())
         .merge(crate::parts::build_routes())
+        .merge(crate::payments::build_routes())
         .merge(crate::sync::build_routes())
 }
 

@@ -7,6 +7,7 @@ use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 
 use crate::events::relay_notifications;
+use crate::payments;
 use crate::pruning::start_scheduler;
 use crate::router::build_router;
 use crate::state::AppState;
@@ -27,6 +28,9 @@ pub async fn run_server(listener: TcpListener, state: AppState) -> anyhow::Resul
     tokio::spawn(relay_notifications(pool.clone(), state.event_bus.clone()));
     if let Some(mailer) = state.mailer.clone() {
         tasks.spawn(mailer.run_worker(pool.clone(), shutdown_token.clone()));
+    }
+    if let Some(service) = state.payments.clone() {
+        tasks.spawn(payments::run_worker(state.clone(), service));
     }
 
     // With Nagle's algorithm, the last chunk of a streamed response waits for a delayed ACK.

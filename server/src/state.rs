@@ -13,6 +13,7 @@ use crate::events::EventBus;
 use crate::mail::Mailer;
 use crate::media::MediaStorage;
 use crate::parts::EbayClient;
+use crate::payments::PaymentService;
 
 /// A handler extracts all of it with `State<AppState>`, or one field, as in `State<PgPool>`.
 #[derive(Clone, FromRef)]
@@ -25,6 +26,8 @@ pub struct AppState {
     /// `None` if `SMTP_URL` is unset.
     pub mailer: Option<Mailer>,
     pub media_storage: MediaStorage,
+    /// `None` if `STRIPE_SECRET_KEY` is unset.
+    pub payments: Option<Arc<PaymentService>>,
     /// Cancelling it starts a graceful shutdown.
     pub shutdown_token: CancellationToken,
     /// The tasks that a graceful shutdown waits for.
@@ -41,6 +44,11 @@ impl AppState {
         })?;
         let mailer = config.mail.as_ref().map(Mailer::new).transpose()?;
         let ebay = config.ebay.clone().map(EbayClient::new).transpose()?;
+        let payments = config
+            .payments
+            .clone()
+            .map(PaymentService::new)
+            .transpose()?;
         Ok(Self {
             config: Arc::new(config),
             pool,
@@ -48,6 +56,7 @@ impl AppState {
             event_bus: EventBus::default(),
             mailer,
             media_storage,
+            payments: payments.map(Arc::new),
             shutdown_token: CancellationToken::new(),
             tasks: TaskTracker::new(),
         })

@@ -1,5 +1,3 @@
-import { setTimeout as waitForTimeout } from "node:timers/promises";
-
 import {
   changePassword,
   deleteAccount,
@@ -15,11 +13,11 @@ import {
   resetPassword,
 } from "@/api/auth-api";
 import { type ApiAccount, buildCredentials, registerApiAccount } from "@test/api-account";
+import { waitUntil } from "@test/wait-until";
 
 import { describeBackends } from "./describe-backends";
 
 const NEW_PASSWORD = "a-new-password";
-const POLL_INTERVAL_MS = 20;
 const UNAUTHORIZED = { status: 401, code: "unauthorized" };
 const INVALID_CREDENTIALS = { status: 401, code: "invalid_credentials" };
 const INVALID_RESET_CODE = { status: 400, code: "invalid_reset_code" };
@@ -40,11 +38,10 @@ describeBackends((getUrl, getSentMail) => {
     async function receiveResetCode() {
       const { email } = account.credentials;
       await requestResetCode(client, email);
-      for (;;) {
-        const mail = getSentMail().find(({ recipient }) => recipient === email);
-        if (mail) return /\d{8}/.exec(mail.text)![0];
-        await waitForTimeout(POLL_INTERVAL_MS);
-      }
+      const mail = await waitUntil(() =>
+        getSentMail().find(({ recipient }) => recipient === email),
+      );
+      return /\d{8}/.exec(mail.text)![0];
     }
 
     function submitCode(code: string) {

@@ -78,8 +78,9 @@ pub struct PaymentData {
 }
 
 /// `processing` means that the client has submitted a bank debit that has not settled.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "payment_link_status", rename_all = "snake_case")]
 pub enum PaymentLinkStatus {
     Active,
     Processing,

@@ -15,8 +15,9 @@ use utoipa_axum::routes;
 
 use crate::state::AppState;
 
-pub use store::write_records;
-pub use write_log::prune_write_log;
+pub use record_version::RecordVersion;
+pub use store::{WriteOutcome, load_versions, lock_account, write_records};
+pub use write_log::{load_latest_entry, prune_write_log};
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -3,7 +3,6 @@
 use axum::extract::State;
 use serde::{Deserialize, Serialize};
 use serde_json::value::RawValue;
-use sqlx::PgPool;
 use utoipa::ToSchema;
 
 use super::record_version::RecordVersion;
@@ -12,6 +11,8 @@ use crate::auth::Session;
 use crate::entities::SyncRecord;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::http::extract::Json;
+use crate::payments::deactivate_outdated_links;
+use crate::state::AppState;
 
 pub const MAX_BODY_BYTES: usize = 16 * 1024 * 1024;
 const MAX_RECORD_COUNT: usize = 1000;
@@ -59,7 +60,7 @@ struct RecordIdentifiers {
     )
 )]
 pub async fn push_records(
-    State(pool): State<PgPool>,
+    State(state): State<AppState>,
     session: Session,
     Json(request): Json<PushRequest>,
 ) -> ApiResult<Json<PushResponse>> {
@@ -79,9 +80,14 @@ pub async fn push_records(
         }
     }
 
-    let mut transaction = pool.begin().await?;
-    write_versions(&mut transaction, session.account_id, versions).await?;
+    let mut transaction = state.pool.begin().await?;
+    let outcome = write_versions(&mut transaction, session.account_id, versions).await?;
+    let has_deactivations =
+        deactivate_outdated_links(&mut transaction, session.account_id, &outcome).await?;
     transaction.commit().await?;
+    if has_deactivations && let Some(payments) = &state.payments {
+        payments.wake_worker();
+    }
     Ok(Json(PushResponse { rejected_records }))
 }
 

@@ -15,7 +15,7 @@ pub type RawData = Json<Box<RawValue>>;
 
 /// One version of a record. It has the JSON form of `SyncRecord`, but leaves `data` unparsed:
 /// `data` is validated once, on the way in, and passed through from then on.
-#[derive(Serialize, Deserialize)]
+#[derive(Clone, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct RecordVersion {
     pub entity: String,

@@ -10,6 +10,12 @@ use super::write_log;
 use crate::entities::{SyncRecord, Timestamp};
 use crate::error::ApiResult;
 
+pub struct WriteOutcome {
+    /// The versions that the incoming records had before the write.
+    pub previous: Vec<RecordVersion>,
+    pub written: Vec<RecordVersion>,
+}
+
 /// Writes records that the server itself creates, under the same rules as a push. They commit
 /// with the caller's `transaction`. Writing a stored revision again changes nothing.
 pub async fn write_records(
@@ -21,7 +27,8 @@ pub async fn write_records(
         .iter()
         .map(RecordVersion::try_from)
         .collect::<Result<_, _>>()?;
-    write_versions(transaction, account_id, versions).await
+    write_versions(transaction, account_id, versions).await?;
+    Ok(())
 }
 
 /// Holds the account's row lock until `transaction` ends. Sequences therefore commit in
@@ -30,7 +37,7 @@ pub async fn write_versions(
     transaction: &mut PgTransaction<'_>,
     account_id: Uuid,
     incoming: Vec<RecordVersion>,
-) -> ApiResult<()> {
+) -> ApiResult<WriteOutcome> {
     lock_account(transaction, account_id).await?;
 
     // A revision is the id of the conflict record that may already preserve its version.
@@ -38,27 +45,25 @@ pub async fn write_versions(
         .iter()
         .flat_map(|version| [version.id, version.revision])
         .collect();
-    let stored = load_versions(transaction, account_id, &ids).await?;
-    let writes = merge_versions(stored, incoming)?;
-    if writes.is_empty() {
-        return Ok(());
+    let previous = load_versions(transaction, account_id, &ids).await?;
+    let written = merge_versions(previous.clone(), incoming)?;
+    if !written.is_empty() {
+        let latest_write = write_log::load_latest_entry(transaction, account_id).await?;
+        upsert_versions(
+            transaction,
+            account_id,
+            latest_write.last_sequence,
+            &written,
+        )
+        .await?;
+        let last_sequence = latest_write.last_sequence + written.len() as i64;
+        write_log::append_entry(transaction, account_id, last_sequence).await?;
     }
-
-    let previous_write = write_log::load_latest_entry(transaction, account_id).await?;
-    upsert_versions(
-        transaction,
-        account_id,
-        previous_write.last_sequence,
-        &writes,
-    )
-    .await?;
-    let last_sequence = previous_write.last_sequence + writes.len() as i64;
-    write_log::append_entry(transaction, account_id, last_sequence).await?;
-    Ok(())
+    Ok(WriteOutcome { previous, written })
 }
 
 /// `NO KEY` lets rows that reference the account, such as new sessions, be inserted meanwhile.
-async fn lock_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
+pub async fn lock_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT id FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
         account_id
@@ -68,7 +73,7 @@ async fn lock_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::
     Ok(())
 }
 
-async fn load_versions(
+pub async fn load_versions(
     connection: &mut PgConnection,
     account_id: Uuid,
     ids: &[Uuid],

@@ -57,3 +57,11 @@ fn requires_a_sender_with_an_smtp_url() {
         "environment variable MAIL_FROM is required"
     );
 }
+
+#[test]
+fn requires_a_webhook_secret_with_a_stripe_key() {
+    assert_eq!(
+        get_error_message("STRIPE_SECRET_KEY", "sk_test_key"),
+        "environment variable STRIPE_WEBHOOK_SECRET is required"
+    );
+}
