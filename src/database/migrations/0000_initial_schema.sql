@@ -208,6 +208,12 @@ CREATE TABLE `expenses` (
 CREATE INDEX `expenses_unsynced` ON `expenses` (`updated_at`) WHERE "expenses"."sync_state" <> 'synced';
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`);
 CREATE INDEX `expenses_by_job` ON `expenses` (`job_id`) WHERE "expenses"."job_id" is not null;
+CREATE TABLE `geocodes` (
+	`address` text PRIMARY KEY NOT NULL,
+	`coordinates` text,
+	`geocoded_at` text NOT NULL
+);
+
 CREATE TABLE `import_batches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
