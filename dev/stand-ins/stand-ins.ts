@@ -1,5 +1,6 @@
 import type { Adapters } from "@/adapters/adapters";
 
+import { createStandInBluetooth } from "./stand-in-bluetooth";
 import { createStandInBrowser } from "./stand-in-browser";
 import { createStandInContacts } from "./stand-in-contacts";
 import { StandInDatePicker } from "./stand-in-date-picker";
@@ -51,5 +52,6 @@ export function createStandIns({
     keepAwake: createStandInKeepAwake(),
     browser: createStandInBrowser(),
     location: createStandInLocation(network),
+    bluetooth: createStandInBluetooth(),
   } satisfies Adapters;
 }

@@ -1,3 +1,4 @@
+import type { BluetoothAdapter } from "./bluetooth/bluetooth-adapter";
 import type { BrowserAdapter } from "./browser/browser-adapter";
 import type { ContactsAdapter } from "./contacts/contacts-adapter";
 import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
@@ -44,4 +45,5 @@ export interface Adapters {
   keepAwake: KeepAwakeAdapter;
   browser: BrowserAdapter;
   location: LocationAdapter;
+  bluetooth: BluetoothAdapter;
 }

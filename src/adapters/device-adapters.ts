@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import type { Adapters } from "./adapters";
+import { deviceBluetooth } from "./bluetooth/device-bluetooth";
 import { deviceBrowser } from "./browser/device-browser";
 import { deviceContacts } from "./contacts/device-contacts";
 import { DeviceDatePicker } from "./date-picker/device-date-picker";
@@ -42,5 +43,6 @@ export function createDeviceAdapters(): Adapters {
     keepAwake: deviceKeepAwake,
     browser: deviceBrowser,
     location: deviceLocation,
+    bluetooth: deviceBluetooth,
   };
 }
