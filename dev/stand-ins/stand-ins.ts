@@ -1,5 +1,6 @@
 import type { Adapters } from "@/adapters/adapters";
 
+import { createStandInBarcodeScanner } from "./stand-in-barcode-scanner";
 import { createStandInBluetooth } from "./stand-in-bluetooth";
 import { createStandInBrowser } from "./stand-in-browser";
 import { createStandInContacts } from "./stand-in-contacts";
@@ -53,5 +54,6 @@ export function createStandIns({
     browser: createStandInBrowser(),
     location: createStandInLocation(network),
     bluetooth: createStandInBluetooth(),
+    barcodeScanner: createStandInBarcodeScanner(),
   } satisfies Adapters;
 }

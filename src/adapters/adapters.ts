@@ -1,3 +1,4 @@
+import type { BarcodeScannerAdapter } from "./barcode-scanner/barcode-scanner-adapter";
 import type { BluetoothAdapter } from "./bluetooth/bluetooth-adapter";
 import type { BrowserAdapter } from "./browser/browser-adapter";
 import type { ContactsAdapter } from "./contacts/contacts-adapter";
@@ -46,4 +47,5 @@ export interface Adapters {
   browser: BrowserAdapter;
   location: LocationAdapter;
   bluetooth: BluetoothAdapter;
+  barcodeScanner: BarcodeScannerAdapter;
 }

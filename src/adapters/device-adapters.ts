@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import type { Adapters } from "./adapters";
+import { deviceBarcodeScanner } from "./barcode-scanner/device-barcode-scanner";
 import { deviceBluetooth } from "./bluetooth/device-bluetooth";
 import { deviceBrowser } from "./browser/device-browser";
 import { deviceContacts } from "./contacts/device-contacts";
@@ -44,5 +45,6 @@ export function createDeviceAdapters(): Adapters {
     browser: deviceBrowser,
     location: deviceLocation,
     bluetooth: deviceBluetooth,
+    barcodeScanner: deviceBarcodeScanner,
   };
 }
