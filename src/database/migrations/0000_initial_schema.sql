@@ -505,6 +505,10 @@ CREATE TABLE `sent_messages` (
 CREATE INDEX `sent_messages_unsynced` ON `sent_messages` (`updated_at`) WHERE "sent_messages"."sync_state" <> 'synced';
 CREATE INDEX `sent_messages_by_client` ON `sent_messages` (`client_id`,`at`);
 CREATE INDEX `sent_messages_by_record` ON `sent_messages` (`record_id`);
+CREATE TABLE `device_trips` (
+	`trip_id` text PRIMARY KEY NOT NULL
+);
+
 CREATE TABLE `mileage_rates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -543,12 +547,13 @@ CREATE TABLE `trips` (
 	`data` text NOT NULL,
 	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL,
 	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL,
-	`category` text GENERATED ALWAYS AS (json_extract(data, '$.category')) VIRTUAL NOT NULL,
+	`distance_source` text GENERATED ALWAYS AS (json_extract(data, '$.distanceSource')) VIRTUAL,
 	`service_vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.serviceVehicleId')) VIRTUAL
 );
 
 CREATE INDEX `trips_unsynced` ON `trips` (`updated_at`) WHERE "trips"."sync_state" <> 'synced';
 CREATE INDEX `trips_by_start` ON `trips` (`start`);
+CREATE INDEX `trips_running` ON `trips` (`start`) WHERE ("trips"."end" is null and "trips"."distance_source" is 'gps');
 CREATE TABLE `yearly_odometers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -809,6 +814,24 @@ CREATE INDEX `time_entries_unsynced` ON `time_entries` (`updated_at`) WHERE "tim
 CREATE INDEX `time_entries_by_job` ON `time_entries` (`job_id`);
 CREATE INDEX `time_entries_by_start` ON `time_entries` (`start`);
 CREATE INDEX `time_entries_by_end` ON `time_entries` (`end`);
+CREATE TABLE `vehicle_services` (
+	`vehicle_id` text NOT NULL,
+	`template_id` text NOT NULL,
+	`maintenance_record_id` text NOT NULL,
+	`due_date` text,
+	`due_odometer` integer,
+	`remaining_miles` integer,
+	`due_from` text NOT NULL,
+	`overdue_from` text NOT NULL,
+	`reminder_list` text,
+	`sent_at` text,
+	`job_id` text,
+	PRIMARY KEY(`vehicle_id`, `template_id`)
+);
+
+CREATE INDEX `vehicle_services_by_overdue_from` ON `vehicle_services` (`reminder_list`,`overdue_from`,`vehicle_id`,`template_id`,`due_from`,`sent_at`);
+CREATE INDEX `vehicle_services_by_due_from` ON `vehicle_services` (`reminder_list`,`due_from`,`overdue_from`);
+CREATE INDEX `vehicle_services_by_job` ON `vehicle_services` (`job_id`) WHERE "vehicle_services"."job_id" is not null;
 CREATE TABLE `odometer_readings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
