@@ -71,6 +71,21 @@ export function getPeriodRange(date: LocalDate, period: Period): DateRange {
   };
 }
 
+export function getYear(date: LocalDate): number {
+  return dayjs(date).year();
+}
+
+export function getYearRange(year: number): DateRange {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+/** Every year from the latest of `years` down to the earliest. */
+export function listYearsSpanning(years: readonly number[]): number[] {
+  const latestYear = Math.max(...years);
+  const yearCount = latestYear - Math.min(...years) + 1;
+  return Array.from({ length: yearCount }, (_, index) => latestYear - index);
+}
+
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
