@@ -6,6 +6,7 @@ import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
 import { FieldFrame } from "@/components/shared/form/field-frame";
 import type { FieldProps } from "@/components/shared/form/field-props";
+import { registerPendingValue } from "@/components/shared/form/pending-values";
 import { IconButton } from "@/components/shared/icon-button";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
@@ -80,7 +81,10 @@ export function PhotoField<TValues extends FieldValues, TParsed>({
             subject={subject}
             disabled={isCapturing}
             onSelect={(source) =>
-              capturePhotos({ source, profile, target, attachImage: field.onChange })
+              registerPendingValue(
+                control,
+                capturePhotos({ source, profile, target, attachImage: field.onChange }),
+              )
             }
           />
         )}

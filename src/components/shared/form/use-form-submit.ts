@@ -5,6 +5,7 @@ import { useAdapters } from "@/adapters/adapters-context";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
 import { requestConfirmation } from "@/stores/dialog-store";
 
+import { waitForPendingValues } from "./pending-values";
 import type { SchemaForm } from "./use-schema-form";
 
 /** Receives the schema's output. A rejection shows an error and leaves the form as it was typed. */
@@ -50,6 +51,7 @@ export function useFormSubmit<TValues extends FieldValues, TParsed>(
     isSubmittingRef.current = true;
     try {
       const conflictingFields = form.mergeStoredValues();
+      await waitForPendingValues(form.control);
       await form.handleSubmit(
         (parsedValues) => submitValidValues(parsedValues, conflictingFields),
         () => haptics.notifyError(),

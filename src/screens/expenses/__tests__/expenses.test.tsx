@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Mutex } from "async-mutex";
 
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
@@ -54,6 +55,22 @@ describe("expense form", () => {
 
     expect(await screen.findByRole("button", { name: /\$78\.20/ })).toBeOnTheScreen();
     expect(screen.getByLabelText("Receipt attached")).toBeOnTheScreen();
+  });
+
+  it("waits for a receipt that is still being resized when Save is pressed", async () => {
+    const { user, standIns } = await renderExpenses();
+    const resizeMutex = new Mutex();
+    const finishResizing = await resizeMutex.acquire();
+    const { resizeImage } = standIns.photoPicker;
+    standIns.photoPicker.resizeImage = (uri, options) =>
+      resizeMutex.runExclusive(() => resizeImage(uri, options));
+    await startFuelExpense(user);
+    await pressButton(user, "Take receipt photo with camera");
+
+    await pressButton(user, "Save expense");
+    finishResizing();
+
+    expect(await screen.findByLabelText("Receipt attached")).toBeOnTheScreen();
   });
 
   it("links an expense to a job", async () => {
