@@ -151,6 +151,16 @@ describe("outage", () => {
     expect(await pullData(account.apiClient, "paymentLink")).toMatchObject([{ status: "active" }]);
   });
 
+  it("refuses a link if a payment arrives while Stripe is being called", async () => {
+    stripe.failureCount = ATTEMPTS_PER_CALL - 1;
+    const outcome = requestLink(5000).catch((error: unknown) => error);
+    await waitUntil(() => stripe.failureCount < ATTEMPTS_PER_CALL - 1);
+
+    await pushPayment({ invoiceId: account.invoice.id });
+
+    expect(await outcome).toMatchObject({ code: "invoice_not_payable" });
+  });
+
   it("retries a deactivation until Stripe accepts it", async () => {
     stripe.failureCount = ATTEMPTS_PER_CALL;
 

@@ -9,7 +9,7 @@ async function openBillingView(page: Page, view: string): Promise<void> {
   await pressText(page, view);
 }
 
-async function openInvoice(page: Page, number: string): Promise<void> {
+export async function openInvoice(page: Page, number: string): Promise<void> {
   await openBillingView(page, "All");
   await pressText(page, new RegExp(number));
   await waitForText(page, "Line items");

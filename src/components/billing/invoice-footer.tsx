@@ -1,19 +1,25 @@
+import type { PaymentLinkFlow } from "@/components/payment-links/use-payment-link-flow";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
 import { useRestoreInvoice } from "@/hooks/billing/use-invoice-mutations";
 
-import { PaymentReminderButton } from "./payment-reminder-button";
-
 interface InvoiceFooterProps {
   invoice: InvoiceDetail;
+  paymentLinkFlow: PaymentLinkFlow;
   onEdit: () => void;
   onSend: () => void;
   onRecordPayment: () => void;
 }
 
 /** The next action for an invoice. */
-export function InvoiceFooter({ invoice, onEdit, onSend, onRecordPayment }: InvoiceFooterProps) {
+export function InvoiceFooter({
+  invoice,
+  paymentLinkFlow,
+  onEdit,
+  onSend,
+  onRecordPayment,
+}: InvoiceFooterProps) {
   const restoreInvoice = useRestoreInvoice();
   const { id, status, balanceCents, data } = invoice;
 
@@ -32,13 +38,20 @@ export function InvoiceFooter({ invoice, onEdit, onSend, onRecordPayment }: Invo
   }
   return (
     <ButtonRow>
-      {status === "draft" ? (
+      {status === "draft" && (
         <Button label="Send invoice" variant="tinted" disabled={!data.number} onPress={onSend} />
-      ) : (
-        <PaymentReminderButton invoice={invoice} />
       )}
       {balanceCents > 0 && (
-        <Button label="Record payment" variant="success" onPress={onRecordPayment} />
+        <>
+          <Button
+            label="Send payment link"
+            variant="tinted"
+            disabled={!data.number}
+            loading={paymentLinkFlow.isRequesting}
+            onPress={paymentLinkFlow.requestLink}
+          />
+          <Button label="Record payment" variant="success" onPress={onRecordPayment} />
+        </>
       )}
     </ButtonRow>
   );

@@ -7,10 +7,13 @@ import { UnbilledItemsSection } from "@/components/jobs/unbilled-items-section";
 import { DocumentNotes } from "@/components/line-items/document-notes";
 import { LineItemList } from "@/components/line-items/line-item-list";
 import { TotalsCard } from "@/components/line-items/totals-card";
+import { OpenPaymentLinks } from "@/components/payment-links/open-payment-links";
+import { usePaymentLinkFlow } from "@/components/payment-links/use-payment-link-flow";
 import { IconButton } from "@/components/shared/icon-button";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import { isOpenStatus } from "@/domain/invoice-balance";
 import { useToday } from "@/hooks/time/use-today";
 import { requestConfirmation } from "@/stores/dialog-store";
 
@@ -20,6 +23,7 @@ import { InvoiceFooter } from "./invoice-footer";
 import { InvoiceHeader } from "./invoice-header";
 import { InvoiceMenu } from "./invoice-menu";
 import { InvoicePaymentSheets } from "./invoice-payment-sheets";
+import { PaymentReminderButton } from "./payment-reminder-button";
 import { PaymentsSection } from "./payments-section";
 import { usePaymentEditor } from "./use-payment-editor";
 
@@ -40,6 +44,7 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
   const navigation = useNavigation();
   const today = useToday();
   const paymentEditor = usePaymentEditor(invoice.payments);
+  const paymentLinkFlow = usePaymentLinkFlow(invoice);
   const { previewDocument, openSendSheet, sendSheet } = useInvoiceDocument(invoice);
   const { id: invoiceId, status, data } = invoice;
   const isDraft = status === "draft";
@@ -68,6 +73,7 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
       footer={
         <InvoiceFooter
           invoice={invoice}
+          paymentLinkFlow={paymentLinkFlow}
           onEdit={openEditor}
           onSend={openSendSheet}
           onRecordPayment={paymentEditor.openNewPayment}
@@ -76,18 +82,25 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
     >
       <ConflictBanner recordId={invoiceId} />
       <InvoiceBanners invoice={invoice} onRefund={paymentEditor.openNewRefund} />
+      <OpenPaymentLinks invoice={invoice} onLinkPress={paymentLinkFlow.showLink} />
       {isDraft && data.jobId && <UnbilledItemsSection jobId={data.jobId} />}
       <Section title="Line items" action={{ label: "Preview PDF", onPress: previewDocument }}>
-        <LineItemList lineItems={data.lineItems} vehicles={data.vehicles} showsMargin />
+        <LineItemList
+          lineItems={data.lineItems}
+          vehicles={data.vehicles}
+          showsMargin={!paymentLinkFlow.isClientFacing}
+        />
         <TotalsCard document={data} />
       </Section>
       <PaymentsSection invoice={invoice} today={today} editor={paymentEditor} />
+      {isOpenStatus(status) && <PaymentReminderButton invoice={invoice} />}
       <DocumentNotes notes={data.notes} />
       <InvoiceDetailsSection data={data} />
       <DocumentSections entity="invoice" record={invoice} locked={status === "void"} />
 
       <InvoicePaymentSheets invoice={invoice} editor={paymentEditor} />
       {sendSheet}
+      {paymentLinkFlow.sheet}
     </Screen>
   );
 }

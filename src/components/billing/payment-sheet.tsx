@@ -1,5 +1,6 @@
 import { FormProvider, useWatch } from "react-hook-form";
 
+import { OpenLinkWarning } from "@/components/payment-links/open-link-warning";
 import { Button } from "@/components/shared/button";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
@@ -59,6 +60,7 @@ export function PaymentSheet({ target, balanceCents, payment, onClose }: Payment
       onSubmit={submitPayment}
       onClose={onClose}
     >
+      {!payment && "invoiceId" in target && <OpenLinkWarning invoiceIds={[target.invoiceId]} />}
       <FormProvider {...form}>
         <PaymentFields amountHint={describeRemainder(amountCents, dueCents)} />
       </FormProvider>

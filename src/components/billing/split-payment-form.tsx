@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 
+import { OpenLinkWarning } from "@/components/payment-links/open-link-warning";
 import { Card } from "@/components/shared/card";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { MoneyField } from "@/components/shared/form/money-field";
@@ -109,6 +110,7 @@ export function SplitPaymentForm({
       submitVariant="success"
       onSubmit={submitPayment}
     >
+      <OpenLinkWarning invoiceIds={invoices.map(({ id }) => id)} />
       <FormProvider {...form}>
         <PaymentFields amountHint={describeRemainder(amountCents, dueCents)} />
       </FormProvider>

@@ -35,6 +35,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
                 subtitle={`${formatMoney(settings.pricing.hourlyRateCents)}/h · ${formatTaxSummary(settings.tax)}`}
                 onPress={() => navigation.navigate("RatesSettings")}
               />
+              <ListRow
+                icon="credit-card"
+                title="Card payments"
+                subtitle="Payment links through Stripe"
+                onPress={() => navigation.navigate("CardPayments")}
+              />
             </ListGroup>
           )}
         </QueryView>
