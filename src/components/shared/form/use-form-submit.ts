@@ -50,8 +50,8 @@ export function useFormSubmit<TValues extends FieldValues, TParsed>(
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      const conflictingFields = form.mergeStoredValues();
       await waitForPendingValues(form.control);
+      const conflictingFields = form.mergeStoredValues();
       await form.handleSubmit(
         (parsedValues) => submitValidValues(parsedValues, conflictingFields),
         () => haptics.notifyError(),
