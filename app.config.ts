@@ -20,7 +20,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "WRITE_EXTERNAL_STORAGE",
 ];
 
-const CAMERA_PERMISSION = "Jackstand uses the camera to photograph your work and your receipts.";
+const CAMERA_PERMISSION =
+  "Jackstand uses the camera to scan VIN barcodes and to photograph your work and your receipts.";
 
 const config: ExpoConfig = {
   name: "Jackstand",

@@ -1,5 +1,5 @@
 import { findVinError, hasCheckDigitMismatch, VIN_LENGTH } from "./vin";
-import { VIN_MAKES } from "./vin-makes";
+import { findVinMake, isLightVehicleVin } from "./vin-makes";
 
 /** One code per model year. The sequence starts in 1980 and again in 2010. */
 const YEAR_CODES = "ABCDEFGHJKLMNPRSTVWXY123456789";
@@ -16,7 +16,7 @@ export interface DecodedVin {
 
 function decodeModelYear(
   vin: string,
-  isLightVehicle: boolean,
+
   currentYear: number,
 ): number | undefined {
   const yearOffset = YEAR_CODES.indexOf(vin[YEAR_CODE_INDEX]);
@@ -24,18 +24,14 @@ function decodeModelYear(
   const earlierYear = FIRST_MODEL_YEAR + yearOffset;
   const laterYear = earlierYear + YEAR_CODES.length;
   if (laterYear > currentYear + 1) return earlierYear;
-  if (!isLightVehicle) return undefined;
+  if (!isLightVehicleVin(vin)) return undefined;
   return /[A-Z]/.test(vin[YEAR_CYCLE_INDEX]) ? laterYear : earlierYear;
 }
 
 /** Returns undefined unless the normalized `vin` is well formed. */
 export function decodeVin(vin: string, currentYear: number): DecodedVin | undefined {
   if (findVinError(vin)) return undefined;
-  const make = VIN_MAKES.find(({ prefix }) => vin.startsWith(prefix));
-  return {
-    year: decodeModelYear(vin, make?.isLightVehicle ?? false, currentYear),
-    make: make?.name,
-  };
+  return { year: decodeModelYear(vin, currentYear), make: findVinMake(vin) };
 }
 
 /** The letter rules out the 17-digit serial numbers on nearby labels. */
@@ -50,7 +46,7 @@ function isVerifiedVin(text: string): boolean {
 /** One substring in 11 passes the check digit by chance, so a known make is required too. */
 function findEmbeddedVin(field: string): string | undefined {
   return Array.from(field, (_, start) => field.slice(start, start + VIN_LENGTH)).find(
-    (text) => isVerifiedVin(text) && VIN_MAKES.some(({ prefix }) => text.startsWith(prefix)),
+    (text) => isVerifiedVin(text) && findVinMake(text) !== undefined,
   );
 }
 

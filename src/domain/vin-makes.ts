@@ -86,20 +86,26 @@ const OTHER_VEHICLE_PREFIXES: PrefixTable = {
   Yamaha: "JYA",
 };
 
-export interface VinMake {
-  prefix: string;
-  name: string;
-  isLightVehicle: boolean;
-}
+/** Manufacturer identifiers of light vehicles that are sold under more than one make. */
+const SHARED_LIGHT_VEHICLE_PREFIXES =
+  "1C3 1C4 1C6 1G5 1G8 2C3 2C4 2CN 3C3 3C4 3KP 3MY 3N6 5N1 5NM 5XY JF1 JN1 JN8 JTL JTN KMH ZAC ZFB";
 
-function listVinMakes(table: PrefixTable, isLightVehicle: boolean): VinMake[] {
+function listPrefixMakes(table: PrefixTable): { prefix: string; name: string }[] {
   return Object.entries(table).flatMap(([name, prefixes]) =>
-    prefixes.split(" ").map((prefix) => ({ prefix, name, isLightVehicle })),
+    prefixes.split(" ").map((prefix) => ({ prefix, name })),
   );
 }
 
 /** No prefix starts with another, so a VIN matches at most one entry. */
-export const VIN_MAKES: readonly VinMake[] = [
-  ...listVinMakes(LIGHT_VEHICLE_PREFIXES, true),
-  ...listVinMakes(OTHER_VEHICLE_PREFIXES, false),
-];
+export const VIN_MAKES = [LIGHT_VEHICLE_PREFIXES, OTHER_VEHICLE_PREFIXES].flatMap(listPrefixMakes);
+
+export function findVinMake(vin: string): string | undefined {
+  return VIN_MAKES.find(({ prefix }) => vin.startsWith(prefix))?.name;
+}
+
+/** False for an unknown manufacturer. */
+export function isLightVehicleVin(vin: string): boolean {
+  return [...Object.values(LIGHT_VEHICLE_PREFIXES), SHARED_LIGHT_VEHICLE_PREFIXES]
+    .flatMap((prefixes) => prefixes.split(" "))
+    .some((prefix) => vin.startsWith(prefix));
+}

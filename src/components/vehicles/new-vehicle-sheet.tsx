@@ -24,7 +24,7 @@ export function NewVehicleSheet({ clientId, onCreated, onClose }: NewVehicleShee
       onSubmit={async (input) => onCreated(await saveVehicle.mutateAsync(input))}
       onClose={onClose}
     >
-      <VehicleFields control={form.control} />
+      <VehicleFields form={form} />
     </FormSheet>
   );
 }

@@ -1,37 +1,23 @@
-import { type Control, useWatch } from "react-hook-form";
-
-import { Banner } from "@/components/shared/banner";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
+import type { SchemaForm } from "@/components/shared/form/use-schema-form";
+import { VinField } from "@/components/vin/vin-field";
 import type { VehicleInput } from "@/domain/vehicles";
-import { hasCheckDigitMismatch, normalizeVin } from "@/domain/vin";
 import type { VehicleFormValues } from "@/schemas/vehicle-schema";
 
 interface VehicleFieldsProps {
-  control: Control<VehicleFormValues, unknown, VehicleInput>;
+  form: SchemaForm<VehicleFormValues, VehicleInput>;
+  /** Undefined for a new vehicle. */
+  vehicleId?: string;
 }
 
-export function VehicleFields({ control }: VehicleFieldsProps) {
-  const vin = useWatch({ control, name: "vin" });
+export function VehicleFields({ form, vehicleId }: VehicleFieldsProps) {
+  const { control } = form;
 
   return (
     <>
-      <TextField
-        control={control}
-        name="vin"
-        label="VIN"
-        preset="code"
-        placeholder="Optional"
-        hint="17 characters, on the dash or the driver's door jamb."
-      />
-      {hasCheckDigitMismatch(normalizeVin(vin)) && (
-        <Banner
-          tone="warning"
-          icon="warning"
-          message="This VIN may have a typo. Check it, or save it as it is."
-        />
-      )}
+      <VinField form={form} vehicleId={vehicleId} />
       <FieldRow>
         <QuantityField control={control} name="year" label="Year" integer />
         <TextField control={control} name="make" label="Make" preset="words" />

@@ -25,7 +25,7 @@ export function VehicleForm({ clientId, vehicle, onSaved }: VehicleFormProps) {
       submitLabel="Save vehicle"
       onSubmit={async (input) => onSaved(await saveVehicle.mutateAsync(input))}
     >
-      <VehicleFields control={form.control} />
+      <VehicleFields form={form} vehicleId={vehicle?.id} />
     </FormScreen>
   );
 }
