@@ -1,5 +1,6 @@
 import { ClientRow } from "@/components/clients/client-row";
 import { FleetVehicleList } from "@/components/fleet/fleet-vehicle-list";
+import { JobInspectionsSection } from "@/components/inspections/job-inspections-section";
 import { JobQuotesSection } from "@/components/quotes/job-quotes-section";
 import { Card } from "@/components/shared/card";
 import { ListGroup } from "@/components/shared/list-group";
@@ -57,6 +58,7 @@ export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
           </Card>
         </Section>
       ) : null}
+      <JobInspectionsSection jobId={job.id} />
       <RepairNotesSection job={job} />
       <JobQuotesSection jobId={job.id} />
       {!isScheduled && <Section title="Visit">{visitCard}</Section>}

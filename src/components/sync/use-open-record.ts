@@ -19,6 +19,8 @@ export function useOpenRecord({ entity, id, data }: SyncRecord): (() => void) | 
       return () => navigate("QuoteDetail", { quoteId: id });
     case "expense":
       return () => navigate("ExpenseForm", { expenseId: id });
+    case "inspection":
+      return () => navigate("Inspection", { jobId: data.jobId, vehicleId: data.vehicleId });
     case "part":
       return () => navigate("PartDetail", { partId: id });
     case "supplier":

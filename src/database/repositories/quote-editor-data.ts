@@ -22,6 +22,8 @@ export interface QuoteSource {
   jobId?: string;
   vehicleId?: string;
   clientId?: string;
+  /** The inspection whose findings are quoted. Saving links it to the quote. */
+  inspectionId?: string;
   title?: string;
   lineItems?: LineItem[];
 }

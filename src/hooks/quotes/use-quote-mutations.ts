@@ -1,7 +1,8 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
-import { restoreRecord } from "@/database/records";
+import { restoreRecord, updateRecord } from "@/database/records";
 import { convertQuoteToInvoice, convertQuoteToJob } from "@/database/repositories/quote-conversion";
+import type { QuoteSource } from "@/database/repositories/quote-editor-data";
 import {
   approveQuote,
   declineQuote,
@@ -21,8 +22,15 @@ import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 /** A mutation whose input is a quote id. */
 type QuoteMutation<Result = void> = UseMutationResult<Result, Error, string>;
 
-export function useSaveQuote(quoteId?: string): UseMutationResult<Quote, Error, QuoteInput> {
-  return useLocalMutation((tx, input: QuoteInput) => saveQuote(tx, input, quoteId));
+export function useSaveQuote({
+  quoteId,
+  inspectionId,
+}: QuoteSource): UseMutationResult<Quote, Error, QuoteInput> {
+  return useLocalMutation(async (tx, input: QuoteInput) => {
+    const quote = await saveQuote(tx, input, quoteId);
+    if (inspectionId) await updateRecord(tx, "inspection", inspectionId, { quoteId: quote.id });
+    return quote;
+  });
 }
 
 export function useApproveQuote(

@@ -1,6 +1,7 @@
 import { FleetVehicleFooter } from "@/components/fleet/fleet-vehicle-footer";
 import { OdometerRow } from "@/components/fleet/odometer-row";
 import { VEHICLE_PROGRESS_BADGES } from "@/components/fleet/vehicle-progress-badges";
+import { JobInspectionsSection } from "@/components/inspections/job-inspections-section";
 import { JobPartsTab } from "@/components/inventory/job-parts-tab";
 import { Badge } from "@/components/shared/badge";
 import { HeaderHeading } from "@/components/shared/header-heading";
@@ -82,6 +83,7 @@ export function FleetVehicleScreen({ navigation, route }: RootScreenProps<"Fleet
               title={formatTaskCounts(fleetVehicle) ?? "Tasks"}
               checklist={{ jobId, vehicleId }}
             />
+            <JobInspectionsSection jobId={jobId} vehicleId={vehicleId} />
             <JobPartsTab jobId={jobId} vehicleId={vehicleId} />
           </Screen>
         );

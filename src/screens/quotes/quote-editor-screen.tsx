@@ -9,7 +9,7 @@ import { showToast } from "@/stores/toast-store";
 
 export function QuoteEditorScreen({ navigation, route }: RootScreenProps<"QuoteEditor">) {
   const editorDataQuery = useQuoteEditorData(route.params, useToday());
-  const saveQuote = useSaveQuote(route.params.quoteId);
+  const saveQuote = useSaveQuote(route.params);
 
   async function submitQuote(input: QuoteInput) {
     const quote = await saveQuote.mutateAsync(input);

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+
+import type { InspectionDetail } from "@/database/repositories/inspection-queries";
+import { buildFindingsQuoteSource } from "@/database/repositories/inspection-quotes";
+import type { QuoteSource } from "@/database/repositories/quote-editor-data";
+import { useDatabase } from "@/hooks/database/database-provider";
+import { showToast } from "@/stores/toast-store";
+import { formatCount } from "@/utils/text";
+
+/** Opens the quote editor with lines for the findings. Nothing is stored until the quote is saved. */
+export function useQuoteFindings(
+  detail: InspectionDetail,
+): UseMutationResult<QuoteSource, Error, void> {
+  const navigation = useNavigation();
+  const { reader } = useDatabase();
+  return useMutation({
+    mutationFn: () => buildFindingsQuoteSource(reader, detail),
+    onSuccess: (source) => {
+      navigation.navigate("QuoteEditor", source);
+      const unpricedCount = source.lineItems?.filter((line) => line.unitPriceCents === 0).length;
+      if (unpricedCount) {
+        showToast({
+          message: `Add a price to ${formatCount(unpricedCount, "line")}.`,
+          tone: "warning",
+        });
+      }
+    },
+    onError: () => showToast({ message: "Couldn't start the quote. Try again.", tone: "danger" }),
+  });
+}
