@@ -9,6 +9,7 @@ import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
 import { documentRoutes } from "./routes/document-routes";
 import { expenseRoutes } from "./routes/expense-routes";
+import { inspectionRoutes } from "./routes/inspection-routes";
 import { inventoryRoutes } from "./routes/inventory-routes";
 import { jobRoutes } from "./routes/job-routes";
 import { paymentLinkRoutes } from "./routes/payment-link-routes";
@@ -56,6 +57,7 @@ export function RootNavigator() {
         {accountRoutes}
         {timeRoutes}
         {paymentLinkRoutes}
+        {inspectionRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -13,6 +13,7 @@ import type { BillingParamList, BillingTabParams } from "./routes/billing-routes
 import type { ClientParamList } from "./routes/client-routes";
 import type { DocumentParamList } from "./routes/document-routes";
 import type { ExpenseParamList } from "./routes/expense-routes";
+import type { InspectionParamList } from "./routes/inspection-routes";
 import type { InventoryParamList } from "./routes/inventory-routes";
 import type { JobParamList } from "./routes/job-routes";
 import type { PaymentLinkParamList } from "./routes/payment-link-routes";
@@ -49,7 +50,8 @@ export type RootStackParamList = {
   QuoteParamList &
   AccountParamList &
   TimeParamList &
-  PaymentLinkParamList;
+  PaymentLinkParamList &
+  InspectionParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
