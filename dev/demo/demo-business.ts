@@ -2,6 +2,7 @@ import { buildDemoBilling } from "./billing";
 import { buildDemoClients } from "./clients";
 import type { AccountContent } from "./demo-account";
 import { buildDemoExpenses } from "./expenses";
+import { buildDemoInspections } from "./inspections";
 import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobWork } from "./job-work";
@@ -28,6 +29,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoQuotes(),
       ...buildDemoMessages(),
       ...buildDemoJobWork(),
+      ...buildDemoInspections(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
