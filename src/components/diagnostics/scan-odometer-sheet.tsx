@@ -1,0 +1,37 @@
+import { FormSheet } from "@/components/shared/form/form-sheet";
+import { QuantityField } from "@/components/shared/form/quantity-field";
+import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { scanOdometerSchema } from "@/schemas/scan-schema";
+
+interface ScanOdometerSheetProps {
+  odometer?: number;
+  onSave: (odometer: number | undefined) => void | Promise<void>;
+  onClose: () => void;
+}
+
+export function ScanOdometerSheet({ odometer, onSave, onClose }: ScanOdometerSheetProps) {
+  const form = useSchemaForm(scanOdometerSchema, { odometer: String(odometer ?? "") });
+
+  return (
+    <FormSheet
+      title="Odometer at this scan"
+      form={form}
+      submitLabel="Use reading"
+      onSubmit={async (fields) => {
+        await onSave(fields.odometer);
+        onClose();
+      }}
+      onClose={onClose}
+    >
+      <QuantityField
+        control={form.control}
+        name="odometer"
+        label="Odometer"
+        suffix="mi"
+        integer
+        autoFocus
+        last
+      />
+    </FormSheet>
+  );
+}
