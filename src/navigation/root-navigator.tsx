@@ -7,6 +7,7 @@ import { accountRoutes } from "./routes/account-routes";
 import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
 import { clientRoutes } from "./routes/client-routes";
+import { diagnosticsRoutes } from "./routes/diagnostics-routes";
 import { documentRoutes } from "./routes/document-routes";
 import { expenseRoutes } from "./routes/expense-routes";
 import { inspectionRoutes } from "./routes/inspection-routes";
@@ -58,6 +59,7 @@ export function RootNavigator() {
         {timeRoutes}
         {paymentLinkRoutes}
         {inspectionRoutes}
+        {diagnosticsRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

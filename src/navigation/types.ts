@@ -11,6 +11,7 @@ import type { AccountParamList } from "./routes/account-routes";
 import type { AuthParamList } from "./routes/auth-routes";
 import type { BillingParamList, BillingTabParams } from "./routes/billing-routes";
 import type { ClientParamList } from "./routes/client-routes";
+import type { DiagnosticsParamList } from "./routes/diagnostics-routes";
 import type { DocumentParamList } from "./routes/document-routes";
 import type { ExpenseParamList } from "./routes/expense-routes";
 import type { InspectionParamList } from "./routes/inspection-routes";
@@ -51,7 +52,8 @@ export type RootStackParamList = {
   AccountParamList &
   TimeParamList &
   PaymentLinkParamList &
-  InspectionParamList;
+  InspectionParamList &
+  DiagnosticsParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
