@@ -10,6 +10,7 @@ import { buildDemoJobs } from "./jobs";
 import { buildDemoMessages } from "./messages";
 import { buildDemoPhotos } from "./photos";
 import { buildDemoQuotes, DEMO_NEXT_QUOTE_NUMBER } from "./quotes";
+import { buildDemoScans } from "./scans";
 import { buildDemoSettings } from "./settings";
 import { buildDemoBlueprints } from "./templates";
 import { buildDemoVehicles } from "./vehicles";
@@ -30,6 +31,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoMessages(),
       ...buildDemoJobWork(),
       ...buildDemoInspections(),
+      ...buildDemoScans(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
