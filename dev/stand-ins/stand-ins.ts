@@ -10,6 +10,7 @@ import { createStandInHaptics } from "./stand-in-haptics";
 import { createStandInKeepAwake } from "./stand-in-keep-awake";
 import { createStandInLinking } from "./stand-in-linking";
 import { createStandInLocation } from "./stand-in-location";
+import { StandInMapView } from "./stand-in-map-view";
 import { createStandInMessaging } from "./stand-in-messaging";
 import { createStandInNetwork } from "./stand-in-network";
 import { createStandInPhotoPicker } from "./stand-in-photo-picker";
@@ -55,5 +56,6 @@ export function createStandIns({
     location: createStandInLocation(network),
     bluetooth: createStandInBluetooth(),
     barcodeScanner: createStandInBarcodeScanner(),
+    MapView: StandInMapView,
   } satisfies Adapters;
 }

@@ -8,6 +8,7 @@ import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { KeepAwakeAdapter } from "./keep-awake/keep-awake-adapter";
 import type { LinkingAdapter } from "./linking/linking-adapter";
 import type { LocationAdapter } from "./location/location-adapter";
+import type { MapViewAdapter } from "./map-view/map-view-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
 import type { PhotoPickerAdapter } from "./photo-picker/photo-picker-adapter";
@@ -48,4 +49,5 @@ export interface Adapters {
   location: LocationAdapter;
   bluetooth: BluetoothAdapter;
   barcodeScanner: BarcodeScannerAdapter;
+  MapView: MapViewAdapter;
 }

@@ -13,6 +13,7 @@ import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
 import { deviceLinking } from "./linking/device-linking";
 import { deviceLocation } from "./location/device-location";
+import { createDeviceMapView } from "./map-view/device-map-view";
 import { deviceMessaging } from "./messaging/device-messaging";
 import { createDeviceNetwork } from "./network/device-network";
 import { devicePhotoPicker } from "./photo-picker/device-photo-picker";
@@ -46,5 +47,6 @@ export function createDeviceAdapters(): Adapters {
     location: deviceLocation,
     bluetooth: deviceBluetooth,
     barcodeScanner: deviceBarcodeScanner,
+    MapView: createDeviceMapView(),
   };
 }
