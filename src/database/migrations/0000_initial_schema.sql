@@ -426,11 +426,13 @@ CREATE TABLE `maintenance_records` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`vehicle_id` text GENERATED ALWAYS AS (json_extract(data, '$.vehicleId')) VIRTUAL NOT NULL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL
 );
 
 CREATE INDEX `maintenance_records_unsynced` ON `maintenance_records` (`updated_at`) WHERE "maintenance_records"."sync_state" <> 'synced';
 CREATE INDEX `maintenance_records_by_vehicle` ON `maintenance_records` (`vehicle_id`,`date`);
+CREATE INDEX `maintenance_records_by_job` ON `maintenance_records` (`job_id`);
 CREATE TABLE `maintenance_templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
