@@ -7,6 +7,7 @@ import { nameProjections } from "./name-projections";
 import type { Projection } from "./projection";
 import { quoteProjection, invoicedQuoteProjection } from "./quote-projections";
 import { searchProjections } from "./search-projections";
+import { serviceProjections } from "./service-projections";
 import { stockProjection } from "./stock-projection";
 
 /** Refreshed in this order, so a projection may read the tables of those before it. */
@@ -21,4 +22,5 @@ export const projections: Projection[] = [
   ...nameProjections,
   ...expenseProjections,
   jobStatusProjection,
+  ...serviceProjections,
 ];
