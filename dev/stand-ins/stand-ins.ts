@@ -13,6 +13,7 @@ import { createStandInLocation } from "./stand-in-location";
 import { StandInMapView } from "./stand-in-map-view";
 import { createStandInMessaging } from "./stand-in-messaging";
 import { createStandInNetwork } from "./stand-in-network";
+import { createStandInNotifications } from "./stand-in-notifications";
 import { createStandInPhotoPicker } from "./stand-in-photo-picker";
 import { createStandInPrint } from "./stand-in-print";
 import { StandInSafeAreaProvider } from "./stand-in-safe-area";
@@ -57,5 +58,6 @@ export function createStandIns({
     bluetooth: createStandInBluetooth(),
     barcodeScanner: createStandInBarcodeScanner(),
     MapView: StandInMapView,
+    notifications: createStandInNotifications(),
   } satisfies Adapters;
 }

@@ -11,6 +11,7 @@ import type { LocationAdapter } from "./location/location-adapter";
 import type { MapViewAdapter } from "./map-view/map-view-adapter";
 import type { MessagingAdapter } from "./messaging/messaging-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
+import type { NotificationsAdapter } from "./notifications/notifications-adapter";
 import type { PhotoPickerAdapter } from "./photo-picker/photo-picker-adapter";
 import type { PrintAdapter } from "./print/print-adapter";
 import type { SafeAreaAdapter } from "./safe-area/safe-area-adapter";
@@ -50,4 +51,5 @@ export interface Adapters {
   bluetooth: BluetoothAdapter;
   barcodeScanner: BarcodeScannerAdapter;
   MapView: MapViewAdapter;
+  notifications: NotificationsAdapter;
 }

@@ -16,6 +16,7 @@ import { deviceLocation } from "./location/device-location";
 import { createDeviceMapView } from "./map-view/device-map-view";
 import { deviceMessaging } from "./messaging/device-messaging";
 import { createDeviceNetwork } from "./network/device-network";
+import { createDeviceNotifications } from "./notifications/device-notifications";
 import { devicePhotoPicker } from "./photo-picker/device-photo-picker";
 import { devicePrint } from "./print/device-print";
 import { deviceSecureStore } from "./secure-store/device-secure-store";
@@ -48,5 +49,6 @@ export function createDeviceAdapters(): Adapters {
     bluetooth: deviceBluetooth,
     barcodeScanner: deviceBarcodeScanner,
     MapView: createDeviceMapView(),
+    notifications: createDeviceNotifications(),
   };
 }
