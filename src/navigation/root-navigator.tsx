@@ -13,6 +13,7 @@ import { expenseRoutes } from "./routes/expense-routes";
 import { inspectionRoutes } from "./routes/inspection-routes";
 import { inventoryRoutes } from "./routes/inventory-routes";
 import { jobRoutes } from "./routes/job-routes";
+import { maintenanceRoutes } from "./routes/maintenance-routes";
 import { paymentLinkRoutes } from "./routes/payment-link-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { quoteRoutes } from "./routes/quote-routes";
@@ -60,6 +61,7 @@ export function RootNavigator() {
         {paymentLinkRoutes}
         {inspectionRoutes}
         {diagnosticsRoutes}
+        {maintenanceRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

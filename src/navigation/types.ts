@@ -17,6 +17,7 @@ import type { ExpenseParamList } from "./routes/expense-routes";
 import type { InspectionParamList } from "./routes/inspection-routes";
 import type { InventoryParamList } from "./routes/inventory-routes";
 import type { JobParamList } from "./routes/job-routes";
+import type { MaintenanceParamList } from "./routes/maintenance-routes";
 import type { PaymentLinkParamList } from "./routes/payment-link-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { QuoteParamList } from "./routes/quote-routes";
@@ -53,7 +54,8 @@ export type RootStackParamList = {
   TimeParamList &
   PaymentLinkParamList &
   InspectionParamList &
-  DiagnosticsParamList;
+  DiagnosticsParamList &
+  MaintenanceParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
