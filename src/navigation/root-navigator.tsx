@@ -21,6 +21,7 @@ import { settingsRoutes } from "./routes/settings-routes";
 import { syncRoutes } from "./routes/sync-routes";
 import { templateRoutes } from "./routes/template-routes";
 import { timeRoutes } from "./routes/time-routes";
+import { todayRoutes } from "./routes/today-routes";
 import { vehicleRoutes } from "./routes/vehicle-routes";
 import { Stack } from "./stack";
 import { TabNavigator } from "./tab-navigator";
@@ -62,6 +63,7 @@ export function RootNavigator() {
         {inspectionRoutes}
         {diagnosticsRoutes}
         {maintenanceRoutes}
+        {todayRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

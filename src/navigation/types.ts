@@ -25,6 +25,7 @@ import type { SettingsParamList } from "./routes/settings-routes";
 import type { SyncParamList } from "./routes/sync-routes";
 import type { TemplateParamList } from "./routes/template-routes";
 import type { TimeParamList } from "./routes/time-routes";
+import type { TodayParamList } from "./routes/today-routes";
 import type { VehicleParamList } from "./routes/vehicle-routes";
 
 export type TabParamList = {
@@ -55,7 +56,8 @@ export type RootStackParamList = {
   PaymentLinkParamList &
   InspectionParamList &
   DiagnosticsParamList &
-  MaintenanceParamList;
+  MaintenanceParamList &
+  TodayParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
