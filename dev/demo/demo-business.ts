@@ -7,6 +7,7 @@ import { buildDemoInventory } from "./inventory";
 import { DEMO_NEXT_INVOICE_NUMBER } from "./invoices";
 import { buildDemoJobWork } from "./job-work";
 import { buildDemoJobs } from "./jobs";
+import { buildDemoMaintenance } from "./maintenance";
 import { buildDemoMessages } from "./messages";
 import { buildDemoPhotos } from "./photos";
 import { buildDemoQuotes, DEMO_NEXT_QUOTE_NUMBER } from "./quotes";
@@ -32,6 +33,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoJobWork(),
       ...buildDemoInspections(),
       ...buildDemoScans(),
+      ...buildDemoMaintenance(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
