@@ -48,6 +48,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "@react-native-community/datetimepicker",
+    "@rnmapbox/maps",
     ["expo-calendar", { calendarPermission: false, remindersPermission: false }],
     ["expo-camera", { cameraPermission: CAMERA_PERMISSION, microphonePermission: false }],
     [
