@@ -14,6 +14,12 @@ interface MenuGroup {
 /** The menu of the More tab, in display order. */
 export const MENU_GROUPS: MenuGroup[] = [
   {
+    title: "Schedule",
+    entries: [
+      { route: "Reminders", icon: "notifications", title: "Reminders", subtitle: "Services due" },
+    ],
+  },
+  {
     title: "Parts",
     entries: [
       {
