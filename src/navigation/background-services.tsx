@@ -1,5 +1,6 @@
 import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
 import { PhotoRecovery } from "@/components/media/photo-recovery";
+import { ReminderNotifications } from "@/components/reminders/reminder-notifications";
 import { LiveUpdates } from "@/components/sync/live-updates";
 import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 
@@ -7,6 +8,7 @@ import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 export function BackgroundServices() {
   return (
     <>
+      <ReminderNotifications />
       <TimerKeepAwake />
       <LogoPrefetcher />
       <PhotoRecovery />
