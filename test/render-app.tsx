@@ -11,6 +11,7 @@ import { resetOverlayStores } from "@dev/preview/overlay-stores";
 import { SessionObserver } from "@dev/preview/session-observer";
 import { createStandIns, type StandIns } from "@dev/stand-ins/stand-ins";
 
+import { FakeMapView } from "./fake-map-view";
 import { createMemoryDatabases } from "./memory-databases";
 import { type AccountOptions, createSignedInAccount } from "./test-account";
 
@@ -87,7 +88,7 @@ export async function renderApp({
 
   const sessionManager = await new Promise<SessionManager>((resolve) => {
     render(
-      <App adapters={standIns}>
+      <App adapters={{ ...standIns, MapView: FakeMapView }}>
         <SessionObserver onMount={resolve} />
       </App>,
     );
