@@ -12,6 +12,7 @@ export function LowStockAlert() {
 
   return (
     <Banner
+      grow
       tone="warning"
       icon="inventory-2"
       message={`${formatCount(lowCount, "part")} low`}

@@ -14,6 +14,8 @@ interface CardProps {
   onPress?: () => void;
   /** Replaces the label that a pressable card takes from its text. */
   accessibilityLabel?: string;
+  /** An IconButton at the trailing edge, outside the pressable area. */
+  action?: ReactNode;
   /** Controls under the content, outside the pressable area so that buttons are never nested. */
   footer?: ReactNode;
   /** False lets rows, a map or an image reach the edges. */
@@ -27,6 +29,7 @@ export function Card({
   tone,
   onPress,
   accessibilityLabel,
+  action,
   footer,
   padded = true,
   gap = "xs",
@@ -34,22 +37,35 @@ export function Card({
   children,
 }: CardProps) {
   const { tones } = useTheme();
-  const contentStyle = [styles.content, padded && styles.padded, { gap: spacing[gap] }];
+  const contentStyle = [
+    styles.content,
+    padded && styles.padded,
+    action ? styles.besideAction : undefined,
+    { gap: spacing[gap] },
+  ];
+  const content = onPress ? (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      feedback="highlight"
+      onPress={() => onPress()}
+      style={contentStyle}
+    >
+      {children}
+    </Touchable>
+  ) : (
+    <View style={contentStyle}>{children}</View>
+  );
 
   return (
     <SurfaceView surface="card" style={[styles.card, tone && styles.striped, style]}>
       {tone && <View style={[styles.stripe, { backgroundColor: tones[tone].accent }]} />}
-      {onPress ? (
-        <Touchable
-          accessibilityLabel={accessibilityLabel}
-          feedback="highlight"
-          onPress={() => onPress()}
-          style={contentStyle}
-        >
-          {children}
-        </Touchable>
+      {action ? (
+        <View style={styles.row}>
+          {content}
+          {action}
+        </View>
       ) : (
-        <View style={contentStyle}>{children}</View>
+        content
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </SurfaceView>
@@ -62,5 +78,7 @@ const styles = StyleSheet.create({
   stripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: layout.stripeWidth },
   content: { flexGrow: 1 },
   padded: { padding: layout.cardPadding },
+  row: { flexDirection: "row", alignItems: "center" },
+  besideAction: { flex: 1, paddingRight: 0 },
   footer: { paddingHorizontal: layout.cardPadding, paddingBottom: layout.cardPadding },
 });

@@ -25,6 +25,8 @@ interface RecordCardProps {
   onPress: () => void;
   /** Replaces the label that the card takes from its text. */
   accessibilityLabel?: string;
+  /** An IconButton beside the summary. */
+  action?: ReactNode;
   /** Buttons under the summary. */
   footer?: ReactNode;
 }

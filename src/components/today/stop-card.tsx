@@ -1,68 +1,82 @@
-import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
 import { JOB_STATUS_TONES } from "@/components/jobs/job-status-badge";
-import { getJobSummary } from "@/components/jobs/job-summary";
+import { useOpenVisit } from "@/components/schedule/use-open-visit";
+import { getVisitSummary } from "@/components/schedule/visit-summary";
+import { ActionSheet } from "@/components/shared/action-sheet";
+import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
+import { IconButton } from "@/components/shared/icon-button";
 import { NumberMarker } from "@/components/shared/number-marker";
 import { RecordCard } from "@/components/shared/record-card";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { Stop } from "@/database/repositories/route-plans";
 import { formatTime } from "@/domain/date-format";
-import { isJobDone } from "@/domain/jobs";
-import { useContactActions } from "@/hooks/clients/use-contact-actions";
+
+import { useStopActions } from "./use-stop-actions";
 
 interface StopCardProps {
-  job: JobListItem;
-  stopNumber: number;
-  /** The current stop also has its plate, Call, Navigate and Open job. */
+  stop: Stop;
+  /** The current stop shows its plate and its actions. The others have the actions in a menu. */
   isCurrent: boolean;
+  hasTimeConflict: boolean;
 }
 
-export function StopCard({ job, stopNumber, isCurrent }: StopCardProps) {
-  const navigation = useNavigation();
-  const { callPhone, openDirections } = useContactActions();
-  const { title, status, scheduledAt, address } = job.data;
-  const { subtitle, plate } = getJobSummary(job);
-  const phone = job.client?.data.phone;
-  const tone = JOB_STATUS_TONES[status];
-  const openJob = () => navigation.navigate("JobDetail", { jobId: job.id });
+export function StopCard({ stop, isCurrent, hasTimeConflict }: StopCardProps) {
+  const openVisit = useOpenVisit();
+  const actions = useStopActions(stop);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const { subtitle, plate } = getVisitSummary(stop);
+  const tone = JOB_STATUS_TONES[stop.status];
+
+  const buttons = (
+    <ButtonRow>
+      {actions.map(({ label, icon, onPress }) => (
+        <Button
+          key={label}
+          label={label}
+          icon={icon}
+          variant="neutral"
+          size="small"
+          onPress={onPress}
+        />
+      ))}
+      <Button
+        label={stop.jobId ? "Open job" : "Open appointment"}
+        size="small"
+        onPress={() => openVisit(stop)}
+      />
+    </ButtonRow>
+  );
+  const menuButton = actions.length > 0 && (
+    <IconButton
+      icon="more-vert"
+      color="muted"
+      accessibilityLabel={`Actions for stop ${stop.stopNumber}`}
+      onPress={() => setIsMenuVisible(true)}
+    />
+  );
 
   return (
-    <RecordCard
-      tone={tone}
-      title={title}
-      subtitle={subtitle}
-      plate={isCurrent ? plate : undefined}
-      value={isJobDone(status) ? "Done" : scheduledAt && formatTime(scheduledAt)}
-      valueVariant="bodyStrong"
-      leading={<NumberMarker value={stopNumber} tone={tone} />}
-      unsynced={job.syncState !== "synced"}
-      onPress={openJob}
-      footer={
-        isCurrent && (
-          <ButtonRow>
-            {phone ? (
-              <Button
-                label="Call"
-                icon="call"
-                variant="neutral"
-                size="small"
-                onPress={() => callPhone(phone)}
-              />
-            ) : null}
-            {address ? (
-              <Button
-                label="Navigate"
-                icon="near-me"
-                variant="neutral"
-                size="small"
-                onPress={() => openDirections(address)}
-              />
-            ) : null}
-            <Button label="Open job" size="small" onPress={openJob} />
-          </ButtonRow>
-        )
-      }
-    />
+    <>
+      <RecordCard
+        tone={tone}
+        title={stop.title}
+        subtitle={subtitle}
+        value={formatTime(stop.start)}
+        valueVariant="bodyStrong"
+        badge={hasTimeConflict && <Badge label="Out of order" tone="warning" />}
+        leading={<NumberMarker value={stop.stopNumber} tone={tone} />}
+        unsynced={stop.syncState !== "synced"}
+        onPress={() => openVisit(stop)}
+        {...(isCurrent ? { plate, footer: buttons } : { action: menuButton })}
+      />
+      <ActionSheet
+        visible={isMenuVisible}
+        title={stop.title}
+        actions={actions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </>
   );
 }

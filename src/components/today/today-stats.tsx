@@ -1,40 +1,40 @@
 import dayjs from "dayjs";
 
-import { StatRow } from "@/components/shared/stat-row";
+import { getDistanceStat } from "@/components/route/distance-stat";
+import { type Stat, StatRow } from "@/components/shared/stat-row";
+import type { Stop } from "@/database/repositories/route-plans";
 import { formatTime } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import type { Job } from "@/domain/entities";
-import { isJobDone } from "@/domain/jobs";
 import { formatWholeDollars } from "@/domain/money";
+import { filterOpenStops } from "@/domain/stops";
 import { useCollectedCents } from "@/hooks/billing/use-invoices";
 import { formatCount } from "@/utils/text";
 
 interface TodayStatsProps {
   today: LocalDate;
-  stops: Job[];
+  stops: readonly Stop[];
+}
+
+function getNextStopStat(stops: readonly Stop[]): Stat | undefined {
+  const nextStop = stops.find(({ status }) => status === "scheduled");
+  return nextStop && { value: formatTime(nextStop.start), label: "Next stop" };
 }
 
 export function TodayStats({ today, stops }: TodayStatsProps) {
   const { data: collectedCents } = useCollectedCents(today);
-  const doneCount = stops.filter(({ data }) => isJobDone(data.status)).length;
-  const nextStopAt = stops.find(({ data }) => data.status === "scheduled")?.data.scheduledAt;
+  const doneCount = stops.length - filterOpenStops(stops).length;
+  const stats = [
+    {
+      value: dayjs(today).format("ddd, MMM D"),
+      label:
+        stops.length > 0 ? `${doneCount} of ${formatCount(stops.length, "stop")} done` : "No stops",
+    },
+    getDistanceStat(stops) ?? getNextStopStat(stops),
+    {
+      value: collectedCents === undefined ? "–" : formatWholeDollars(collectedCents),
+      label: "Collected",
+    },
+  ];
 
-  return (
-    <StatRow
-      stats={[
-        {
-          value: dayjs(today).format("ddd, MMM D"),
-          label:
-            stops.length > 0
-              ? `${doneCount} of ${formatCount(stops.length, "stop")} done`
-              : "No stops",
-        },
-        ...(nextStopAt ? [{ value: formatTime(nextStopAt), label: "Next stop" }] : []),
-        {
-          value: collectedCents === undefined ? "–" : formatWholeDollars(collectedCents),
-          label: "Collected",
-        },
-      ]}
-    />
-  );
+  return <StatRow stats={stats.filter((stat) => stat !== undefined)} />;
 }

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, inArray, lt, ne, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, inArray, type SQL } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader } from "@/database/database";
@@ -7,7 +7,7 @@ import { findRecord, findRecords, getRecordColumns } from "@/database/records";
 import { jobVehicles } from "@/database/schema/job-vehicles";
 import { jobs } from "@/database/schema/jobs";
 import { searchEntries } from "@/database/schema/search";
-import { type LocalDate, toInstantRange } from "@/domain/dates";
+import type { LocalDate } from "@/domain/dates";
 import type { Client, Job, JobStatus, JobType, Vehicle } from "@/domain/entities";
 import { type JobStatusFilter, OPEN_JOB_STATUSES } from "@/domain/jobs";
 import { indexById } from "@/utils/collections";
@@ -35,7 +35,7 @@ export interface JobDetail extends JobListItem {
   vehicles: VehicleListItem[];
 }
 
-async function buildListItems(reader: Reader, jobRecords: Job[]): Promise<JobListItem[]> {
+export async function buildJobListItems(reader: Reader, jobRecords: Job[]): Promise<JobListItem[]> {
   const clientIds = jobRecords.map(({ data }) => data.clientId);
   const vehicleIds = jobRecords.flatMap(({ data }) => data.vehicleIds.slice(0, 1));
   const clientsById = indexById(await findRecords(reader, "client", clientIds));
@@ -75,7 +75,7 @@ export async function listJobs(
     .orderBy(applyDirection(searchEntries.sortKey), applyDirection(searchEntries.recordId))
     .limit(page.limit)
     .offset(page.offset);
-  return buildListItems(reader, jobRecords);
+  return buildJobListItems(reader, jobRecords);
 }
 
 /** Lists the jobs that include the vehicle `vehicleId`, latest first. */
@@ -92,25 +92,7 @@ export async function listVehicleJobs(
     .orderBy(desc(jobs.sortAt), desc(jobs.id))
     .limit(page.limit)
     .offset(page.offset);
-  return buildListItems(reader, jobRecords);
-}
-
-/** Lists the jobs scheduled on the local `date` in time order, except the cancelled ones. */
-export async function listStops(reader: Reader, date: LocalDate): Promise<JobListItem[]> {
-  const { startInstant, endInstant } = toInstantRange({ startDate: date, endDate: date });
-  const jobRecords = await reader
-    .select(getRecordColumns(jobs))
-    .from(jobs)
-    .where(
-      and(
-        gte(jobs.scheduledAt, startInstant),
-        lt(jobs.scheduledAt, endInstant),
-        ne(jobs.status, "cancelled"),
-        isNotDeleted(jobs),
-      ),
-    )
-    .orderBy(jobs.scheduledAt, jobs.createdAt);
-  return buildListItems(reader, jobRecords);
+  return buildJobListItems(reader, jobRecords);
 }
 
 export async function hasJobs(reader: Reader): Promise<boolean> {
@@ -125,7 +107,7 @@ export async function findJobDetail(
 ): Promise<JobDetail | null> {
   const job = await findRecord(reader, "job", jobId);
   if (!job || job.deletedAt) return null;
-  const [listItem] = await buildListItems(reader, [job]);
+  const [listItem] = await buildJobListItems(reader, [job]);
   const vehiclesById = indexById(await findRecords(reader, "vehicle", job.data.vehicleIds));
   const vehicles = job.data.vehicleIds.flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? []);
   return { ...listItem, vehicles: await attachHealthScores(reader, vehicles, today) };

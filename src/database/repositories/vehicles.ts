@@ -19,7 +19,7 @@ import { matchEveryTerm } from "./search-conditions";
 import { attachHealthScores, type VehicleListItem } from "./vehicle-health";
 
 export interface VehicleFilter {
-  clientId: string;
+  clientId?: string;
   search?: string;
 }
 
@@ -28,7 +28,7 @@ export interface VehicleDetail extends VehicleListItem {
   client?: Client;
 }
 
-/** Lists a client's vehicles by unit number, or by make and model where they have none. */
+/** Lists vehicles by unit number, or by make and model where they have none. */
 export async function listVehicles(
   reader: Reader,
   { clientId, search = "" }: VehicleFilter,
@@ -41,7 +41,7 @@ export async function listVehicles(
     .innerJoin(vehicles, eq(vehicles.id, searchEntries.recordId))
     .where(
       and(
-        eq(searchEntries.clientId, clientId),
+        clientId === undefined ? undefined : eq(searchEntries.clientId, clientId),
         eq(searchEntries.entity, "vehicle"),
         matchEveryTerm(search),
       ),

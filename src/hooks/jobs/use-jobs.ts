@@ -20,7 +20,6 @@ import {
   type JobFilter,
   type JobListItem,
   listJobs,
-  listStops,
   listVehicleJobs,
 } from "@/database/repositories/jobs";
 import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
@@ -28,7 +27,6 @@ import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
-import type { LocalDate } from "@/domain/dates";
 import type { Job } from "@/domain/entities";
 import {
   JOB_STATUS_LABELS,
@@ -60,14 +58,6 @@ export function useVehicleJobs(vehicleId: string): UseInfiniteQueryResult<JobLis
     queryKey: ["jobs", "vehicle", vehicleId],
     tables,
     queryFn: (reader, page) => listVehicleJobs(reader, vehicleId, page),
-  });
-}
-
-export function useStops(date: LocalDate): UseQueryResult<JobListItem[]> {
-  return useLocalQuery({
-    queryKey: ["jobs", "stops", date],
-    tables,
-    queryFn: (reader) => listStops(reader, date),
   });
 }
 

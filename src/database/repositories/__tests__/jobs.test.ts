@@ -2,7 +2,7 @@ import { createRecord, deleteRecord, getRecord, updateRecord } from "@/database/
 import { findJobDraft } from "@/database/repositories/job-drafts";
 import { saveJob } from "@/database/repositories/job-mutations";
 import { revertJobStatus, setJobStatus } from "@/database/repositories/job-status";
-import { listJobs, listStops, listVehicleJobs } from "@/database/repositories/jobs";
+import { listJobs, listVehicleJobs } from "@/database/repositories/jobs";
 import { toInstant } from "@/domain/dates";
 import { RuleError } from "@/domain/rule-error";
 import { buildInvoice } from "@test/builders/billing";
@@ -117,23 +117,6 @@ describe("jobs of a client with two vehicles", () => {
 
     expect(await listTitles({ clientId: van.data.clientId })).toEqual(["Truck oil"]);
     expect(await listVehicleJobs(database.reader, van.id, FIRST_PAGE)).toEqual([]);
-  });
-});
-
-describe("listStops", () => {
-  it("covers the local day in time order", async () => {
-    await createJob({ title: "Late", scheduledAt: toInstant(TODAY, "23:59") });
-    await createJob({ title: "Early", scheduledAt: toInstant(TODAY, "00:00") });
-    await createJob({ title: "Tomorrow", scheduledAt: toInstant("2027-01-09", "00:00") });
-    await createJob({ title: "Unscheduled" });
-
-    expect(getTitles(await listStops(database.reader, TODAY))).toEqual(["Early", "Late"]);
-  });
-
-  it("omits a cancelled job", async () => {
-    await createJob({ scheduledAt: toInstant(TODAY, "09:00"), status: "cancelled" });
-
-    expect(await listStops(database.reader, TODAY)).toEqual([]);
   });
 });
 

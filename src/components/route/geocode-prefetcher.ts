@@ -1,0 +1,6 @@
+import { useGeocodePrefetch } from "@/hooks/route/use-geocode-prefetch";
+
+export function GeocodePrefetcher(): null {
+  useGeocodePrefetch();
+  return null;
+}

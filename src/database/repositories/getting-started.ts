@@ -1,0 +1,36 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Reader } from "@/database/database";
+import { searchEntries } from "@/database/schema/search";
+
+import { hasInvoices } from "./invoice-queries";
+import { hasJobs } from "./jobs";
+import { getSettings } from "./settings";
+
+export interface GettingStartedProgress {
+  hasBusinessName: boolean;
+  /** The ids of at most two active clients, which tells none, one and several apart. */
+  clientIds: string[];
+  hasVehicle: boolean;
+  hasJob: boolean;
+}
+
+/** Null once the account has an invoice, which is the last step. */
+export async function findGettingStartedProgress(
+  reader: Reader,
+): Promise<GettingStartedProgress | null> {
+  if (await hasInvoices(reader)) return null;
+
+  const { recordId, entity, status } = searchEntries;
+  const selectEntries = () => reader.select({ id: recordId }).from(searchEntries);
+  const clientRows = await selectEntries()
+    .where(and(eq(entity, "client"), eq(status, "active")))
+    .limit(2);
+  const vehicleRows = await selectEntries().where(eq(entity, "vehicle")).limit(1);
+  return {
+    hasBusinessName: (await getSettings(reader)).business.name !== "",
+    clientIds: clientRows.map(({ id }) => id),
+    hasVehicle: vehicleRows.length > 0,
+    hasJob: await hasJobs(reader),
+  };
+}
