@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { openTab, type User } from "./render-app";
 
@@ -10,4 +11,12 @@ export async function openQuoteList(user: User): Promise<void> {
 export async function openQuote(user: User, number: string): Promise<void> {
   await openQuoteList(user);
   await user.press(await screen.findByText(new RegExp(number)));
+}
+
+export async function drawSignature(): Promise<void> {
+  fireEvent(await screen.findByLabelText("Signature pad"), "layout", {
+    nativeEvent: { layout: { width: 320 } },
+  });
+  const points = [20, 20, 120, 220].map((x) => ({ x, y: x / 2 }));
+  await act(async () => fireGestureHandler(getByGestureTestId("signature"), points));
 }

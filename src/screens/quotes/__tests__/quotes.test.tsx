@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { quoteApprovals } from "@/database/schema/quotes";
@@ -12,7 +11,7 @@ import { buildQuote } from "@test/builders/quotes";
 import { buildBlueprint } from "@test/builders/templates";
 import { buildVehicle } from "@test/builders/vehicles";
 import { decodePngPixels, loadCanvasKit } from "@test/canvas-kit";
-import { openQuote, openQuoteList } from "@test/quote-actions";
+import { drawSignature, openQuote, openQuoteList } from "@test/quote-actions";
 import { renderApp } from "@test/render-app";
 import { fillField, pressButton } from "@test/screen-actions";
 
@@ -49,14 +48,6 @@ async function openSentQuote({
   });
   await openQuote(app.user, "Q-00001");
   return app;
-}
-
-async function drawSignature() {
-  fireEvent(await screen.findByLabelText("Signature pad"), "layout", {
-    nativeEvent: { layout: { width: 320 } },
-  });
-  const points = [20, 20, 120, 220].map((x) => ({ x, y: x / 2 }));
-  await act(async () => fireGestureHandler(getByGestureTestId("signature"), points));
 }
 
 describe("quote editor", () => {
