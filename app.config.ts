@@ -10,7 +10,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "BLUETOOTH_ADMIN",
   "BLUETOOTH_CONNECT",
   "BLUETOOTH_SCAN",
-  "POST_NOTIFICATIONS",
   "READ_CALENDAR",
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
@@ -77,6 +76,7 @@ const config: ExpoConfig = {
       },
     ],
     "expo-mail-composer",
+    ["expo-notifications", { icon: "./assets/adaptive-icon.png", color: "#2563EB" }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

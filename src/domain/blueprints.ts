@@ -5,9 +5,6 @@ import { calculateSubtotalCents } from "./document-totals";
 import type { Blueprint, BlueprintData, LineItem } from "./entities";
 import { formatMoney } from "./money";
 
-/** The fields that the blueprint form edits. */
-export type BlueprintInput = Omit<BlueprintData, "maintenanceTemplateIds">;
-
 /** Copies the blueprint's priced lines, grouped under `vehicleId` if it is given. */
 export function createBlueprintLineItems({ data }: Blueprint, vehicleId?: string): LineItem[] {
   return data.lineItems.map((line) => ({ ...line, vehicleId }));

@@ -1,7 +1,7 @@
 export const MAX_HEALTH_SCORE = 100;
 
-const OVERDUE_SERVICE_PENALTY = 10;
-const ACTIVE_CODE_PENALTY = 15;
+export const OVERDUE_SERVICE_PENALTY = 10;
+export const ACTIVE_CODE_PENALTY = 15;
 
 export interface HealthCounts {
   overdueServiceCount: number;

@@ -20,7 +20,10 @@ export type JobInput = Pick<
   | "address"
   | "poNumber"
   | "notes"
->;
+> & {
+  /** When absent, the job takes its blueprint's. */
+  maintenanceTemplateIds?: string[];
+};
 
 /** The account of a repair that is printed for the client. */
 export type RepairNotes = Pick<JobData, "complaint" | "cause" | "correction">;

@@ -1,47 +1,95 @@
 import { addDays, type LocalDate } from "./dates";
-import type { MaintenanceRecordData, MaintenanceTemplate } from "./entities";
+import type {
+  MaintenanceRecordData,
+  MaintenanceTemplate,
+  MaintenanceTemplateData,
+} from "./entities";
+import type { DatedOdometer } from "./odometer";
 
-export interface DatedOdometer {
-  date: LocalDate;
-  /** Miles; 0 means unknown. */
-  odometer: number;
+export const DUE_WITHIN_DAYS = 14;
+export const DUE_WITHIN_MILES = 500;
+
+/** Sorts after every real date. */
+export const MAX_DATE: LocalDate = "9999-12-31";
+
+export type ServiceStatus = "good" | "due" | "overdue";
+
+/** The fields of a maintenance record that its form edits. */
+export type MaintenanceRecordInput = Pick<
+  MaintenanceRecordData,
+  "service" | "date" | "odometer" | "notes"
+>;
+
+/** When a service is next due. No field depends on the current date, so it can be stored. */
+export interface ServiceSchedule {
+  dueDate: LocalDate | null;
+  dueOdometer: number | null;
+  /** `dueOdometer` less the current odometer. */
+  remainingMiles: number | null;
+  /** The first date with the status "due", or `MAX_DATE` if only a new reading can cause it. */
+  dueFrom: LocalDate;
+  /** Like `dueFrom`, for the status "overdue". */
+  overdueFrom: LocalDate;
 }
 
-/** Of items with the same date, the last one wins. */
-function findLatest<T extends { date: LocalDate }>(items: T[]): T | undefined {
-  return items.reduce<T | undefined>(
-    (latest, item) => (latest && latest.date > item.date ? latest : item),
-    undefined,
-  );
+export function isSameService(left: string, right: string): boolean {
+  return left.toLowerCase() === right.toLowerCase();
 }
 
-/** The known reading with the latest date, not the highest, so that a typo can be corrected. */
-export function getCurrentOdometer(readings: DatedOdometer[]): number {
-  return findLatest(readings.filter(({ odometer }) => odometer > 0))?.odometer ?? 0;
-}
-
-function isMatchingRecord(record: MaintenanceRecordData, template: MaintenanceTemplate): boolean {
-  return (
-    record.templateId === template.id ||
-    record.service.toLowerCase() === template.data.service.toLowerCase()
-  );
-}
-
-/** True once either interval has passed since the latest matching record. False without one. */
-export function isServiceOverdue(
+export function isMatchingRecord(
+  record: MaintenanceRecordData,
   template: MaintenanceTemplate,
-  records: MaintenanceRecordData[],
-  current: DatedOdometer,
 ): boolean {
-  const lastService = findLatest(records.filter((record) => isMatchingRecord(record, template)));
-  if (!lastService) return false;
+  return record.templateId === template.id || isSameService(record.service, template.data.service);
+}
 
-  const { intervalDays, intervalMiles } = template.data;
-  const isPastDate =
-    intervalDays !== undefined && current.date > addDays(lastService.date, intervalDays);
-  const isPastOdometer =
-    intervalMiles !== undefined &&
-    lastService.odometer > 0 &&
-    current.odometer > lastService.odometer + intervalMiles;
-  return isPastDate || isPastOdometer;
+/**
+ * A service without a reading counts miles from the first reading taken on or after its date. An
+ * earlier reading could make it overdue too soon.
+ */
+function findStartOdometer(
+  lastService: DatedOdometer,
+  odometerHistory: readonly DatedOdometer[],
+): number | undefined {
+  if (lastService.odometer > 0) return lastService.odometer;
+  return odometerHistory.filter(({ date }) => date >= lastService.date).at(-1)?.odometer;
+}
+
+function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left < right ? left : right;
+}
+
+/** Applies whichever interval comes first. `odometerHistory` starts with the current reading. */
+export function calculateServiceSchedule(
+  { intervalDays, intervalMiles }: MaintenanceTemplateData,
+  lastService: DatedOdometer,
+  odometerHistory: readonly DatedOdometer[],
+): ServiceSchedule {
+  const dueDate = intervalDays ? addDays(lastService.date, intervalDays) : null;
+  const dueFrom = dueDate ? addDays(dueDate, -DUE_WITHIN_DAYS) : MAX_DATE;
+  const overdueFrom = dueDate ? addDays(dueDate, 1) : MAX_DATE;
+
+  const current = odometerHistory.at(0);
+  const startOdometer = findStartOdometer(lastService, odometerHistory);
+  if (!intervalMiles || !startOdometer || !current) {
+    return { dueDate, dueOdometer: null, remainingMiles: null, dueFrom, overdueFrom };
+  }
+
+  const dueOdometer = startOdometer + intervalMiles;
+  const remainingMiles = dueOdometer - current.odometer;
+  return {
+    dueDate,
+    dueOdometer,
+    remainingMiles,
+    dueFrom: remainingMiles <= DUE_WITHIN_MILES ? getEarlierDate(dueFrom, current.date) : dueFrom,
+    overdueFrom: remainingMiles < 0 ? getEarlierDate(overdueFrom, current.date) : overdueFrom,
+  };
+}
+
+export function getServiceStatus(
+  { dueFrom, overdueFrom }: ServiceSchedule,
+  today: LocalDate,
+): ServiceStatus {
+  if (overdueFrom <= today) return "overdue";
+  return dueFrom <= today ? "due" : "good";
 }

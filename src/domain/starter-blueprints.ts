@@ -3,6 +3,7 @@ import type { BlueprintData } from "./entities";
 import { createLineItem } from "./line-items";
 import { deriveRecordId } from "./record-ids";
 import type { Settings } from "./settings";
+import { getStarterTemplateIds } from "./starter-maintenance-templates";
 
 interface StarterService {
   title: string;
@@ -184,7 +185,7 @@ export function buildStarterBlueprints(settings: Settings): { id: string; data: 
       steps,
       notesHtml: notes,
       lineItems: [{ ...createLineItem("labor", settings), description: title, qty: laborHours }],
-      maintenanceTemplateIds: [],
+      maintenanceTemplateIds: getStarterTemplateIds(key),
       durationMinutes: Number(laborHours) * MINUTES_PER_HOUR,
     },
   }));

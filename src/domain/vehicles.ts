@@ -1,8 +1,7 @@
-import { formatCount } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
-import type { LocalDate } from "./dates";
 import { formatDecimal } from "./decimal";
-import type { VehicleData } from "./entities";
+import type { ClientData, VehicleData } from "./entities";
 
 /** The fields of a vehicle that its form edits. */
 export type VehicleInput = Pick<
@@ -28,21 +27,32 @@ export function formatVehicleSelection(
   return firstVehicle && formatVehicleName(firstVehicle);
 }
 
+/** "Harbor Plumbing · Unit 2 · 2020 Ford Transit" */
+export function formatOwnedVehicle({
+  client,
+  vehicle,
+}: {
+  client?: ClientData;
+  vehicle: VehicleData;
+}): string {
+  return joinDetails([
+    client?.name,
+    formatUnitNumber(vehicle.unitNumber),
+    formatVehicleName(vehicle),
+  ]);
+}
+
+/** "5,000 mi" */
+export function formatMiles(miles: number): string {
+  return `${formatDecimal(miles)} mi`;
+}
+
 /** "61,204 mi", or undefined when the odometer is unknown. */
 export function formatOdometer(odometer: number): string | undefined {
-  return odometer > 0 ? `${formatDecimal(odometer)} mi` : undefined;
+  return odometer > 0 ? formatMiles(odometer) : undefined;
 }
 
 /** "Unit 12" for "12". A unit number that starts with a word, such as "Van 3", is unchanged. */
 export function formatUnitNumber(unitNumber: string | undefined): string | undefined {
   return unitNumber && /^\d/.test(unitNumber) ? `Unit ${unitNumber}` : unitNumber;
-}
-
-/** A changed reading is dated `today`. An unchanged one keeps its date, so newer readings still win. */
-export function getOdometerDate(
-  previous: VehicleData | undefined,
-  odometer: number,
-  today: LocalDate,
-): LocalDate | undefined {
-  return previous?.odometer === odometer ? previous.odometerDate : today;
 }

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 
 import { ErrorBoundary } from "@/components/shared/error-boundary";
 import { OverlayProvider } from "@/components/shared/overlay-provider";
+import { useNotificationCleanup } from "@/hooks/reminders/use-reminder-notifications";
 import { useSession } from "@/session/session-provider";
 import { fontAssets } from "@/theme/fonts";
 
@@ -18,6 +19,8 @@ export function AppNavigation() {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error, text renders in the system font.
   const isReady = (areFontsLoaded || fontError !== null) && session.status !== "loading";
+
+  useNotificationCleanup();
 
   useEffect(() => {
     if (isReady) {

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import type { BlueprintInput } from "@/domain/blueprints";
-import type { LineItem } from "@/domain/entities";
+import type { BlueprintData, LineItem } from "@/domain/entities";
 
 import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
 
@@ -19,9 +18,10 @@ export const blueprintSchema = z
     /** A step that was typed but not yet added. Saving adds it. */
     newStep: makeOptional(stepTextSchema),
     lineItems: z.array(z.custom<LineItem>()),
+    maintenanceTemplateIds: z.array(z.string()),
     notes: makeOptional(createTextSchema({ maxLength: 20_000 })),
   })
-  .transform(({ steps, newStep, notes = "", ...fields }): BlueprintInput => ({
+  .transform(({ steps, newStep, notes = "", ...fields }): BlueprintData => ({
     ...fields,
     steps: newStep ? [...steps, newStep] : steps,
     notesHtml: notes,
@@ -29,15 +29,14 @@ export const blueprintSchema = z
 
 export type BlueprintFormValues = z.input<typeof blueprintSchema>;
 
-export function toBlueprintFormValues(
-  blueprint: Partial<BlueprintInput> = {},
-): BlueprintFormValues {
+export function toBlueprintFormValues(blueprint: Partial<BlueprintData> = {}): BlueprintFormValues {
   return {
     title: blueprint.title ?? "",
     durationMinutes: blueprint.durationMinutes?.toString() ?? "",
     steps: blueprint.steps ?? [],
     newStep: "",
     lineItems: blueprint.lineItems ?? [],
+    maintenanceTemplateIds: blueprint.maintenanceTemplateIds ?? [],
     notes: blueprint.notesHtml ?? "",
   };
 }

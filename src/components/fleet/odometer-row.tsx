@@ -8,6 +8,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { type FleetVehicle, formatFleetVehicleName } from "@/domain/fleet";
 import { formatOdometer } from "@/domain/vehicles";
 import { useSaveFleetVehicle } from "@/hooks/fleet/use-fleet";
+import { useOdometerHint } from "@/hooks/odometer/use-odometer-history";
 import { fleetVehicleSchema } from "@/schemas/job-notes-schema";
 
 interface OdometerRowProps {
@@ -48,7 +49,7 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
   const { vehicle, odometer, notes = "" } = fleetVehicle;
   const form = useSchemaForm(fleetVehicleSchema, { odometer: String(odometer ?? ""), notes });
   const saveVehicle = useSaveFleetVehicle({ jobId, vehicleId: vehicle.id });
-  const storedReading = formatOdometer(vehicle.data.odometer);
+  const odometerHint = useOdometerHint(vehicle.id);
 
   return (
     <FormSheet
@@ -63,7 +64,7 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
         name="odometer"
         label="Odometer"
         suffix="mi"
-        hint={storedReading && `${storedReading} on file`}
+        hint={odometerHint}
         integer
         autoFocus
       />

@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 
+import { ServicePickerField } from "@/components/maintenance/service-picker-field";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { ChoiceField } from "@/components/shared/form/choice-field";
@@ -48,10 +49,15 @@ export function JobScopeFields({ form, blueprint }: JobScopeFieldsProps) {
   const canSelectAll =
     isFleetType(type) && clientVehicleIds.length > Math.max(vehicleIds.length, 1);
 
-  function applyBlueprintTitle({ data }: Blueprint) {
+  function applyBlueprint({ data }: Blueprint) {
     const title = form.getValues("title");
     if (title === "" || title === blueprint?.title)
       form.setValue("title", data.title, USER_EDIT_OPTIONS);
+    const addedIds = form
+      .getValues("maintenanceTemplateIds")
+      .filter((id) => !blueprint?.maintenanceTemplateIds.includes(id));
+    const templateIds = [...new Set([...data.maintenanceTemplateIds, ...addedIds])];
+    form.setValue("maintenanceTemplateIds", templateIds, USER_EDIT_OPTIONS);
   }
 
   return (
@@ -90,8 +96,11 @@ export function JobScopeFields({ form, blueprint }: JobScopeFieldsProps) {
           label="Template"
           hint={blueprint && formatBlueprintHint(blueprint, type)}
           clearable
-          onSelect={applyBlueprintTitle}
+          onSelect={applyBlueprint}
         />
+      )}
+      {vehicleIds.length > 0 && (
+        <ServicePickerField control={control} name="maintenanceTemplateIds" />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { ClientRow } from "@/components/clients/client-row";
 import { FleetVehicleList } from "@/components/fleet/fleet-vehicle-list";
 import { JobInspectionsSection } from "@/components/inspections/job-inspections-section";
+import { IncludedServicesSection } from "@/components/maintenance/included-services-section";
 import { JobQuotesSection } from "@/components/quotes/job-quotes-section";
 import { Card } from "@/components/shared/card";
 import { ListGroup } from "@/components/shared/list-group";
@@ -58,6 +59,10 @@ export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
           </Card>
         </Section>
       ) : null}
+      <IncludedServicesSection
+        templateIds={job.data.maintenanceTemplateIds}
+        isRecorded={job.data.completedAt !== undefined}
+      />
       <JobInspectionsSection jobId={job.id} />
       <RepairNotesSection job={job} />
       <JobQuotesSection jobId={job.id} />

@@ -27,6 +27,10 @@ export function useOpenRecord({ entity, id, data }: SyncRecord): (() => void) | 
       return () => navigate("SupplierDetail", { supplierId: id });
     case "blueprint":
       return () => navigate("BlueprintForm", { blueprintId: id });
+    case "maintenanceTemplate":
+      return () => navigate("Templates", { segment: "maintenance" });
+    case "maintenanceRecord":
+      return () => navigate("MaintenanceRecords", { vehicleId: data.vehicleId });
     case "businessSettings":
       return () => navigate("BusinessSettings");
     case "taxSettings":

@@ -1,4 +1,5 @@
 import { LineItemList } from "@/components/line-items/line-item-list";
+import { IncludedServicesSection } from "@/components/maintenance/included-services-section";
 import { Card } from "@/components/shared/card";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
@@ -46,6 +47,7 @@ export function BlueprintContent({ blueprint }: BlueprintContentProps) {
           <LineItemList lineItems={lineItems} showsMargin />
         </Section>
       )}
+      <IncludedServicesSection templateIds={blueprint.maintenanceTemplateIds} />
     </>
   );
 }

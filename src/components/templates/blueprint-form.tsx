@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import { LineItemEditor } from "@/components/line-items/line-item-editor";
+import { ServicePickerField } from "@/components/maintenance/service-picker-field";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { FormSection } from "@/components/shared/form/form-section";
 import { QuantityField } from "@/components/shared/form/quantity-field";
@@ -46,6 +47,7 @@ export function BlueprintForm({ title, blueprint, settings, onSaved }: Blueprint
         suffix="min"
         integer
       />
+      <ServicePickerField control={control} name="maintenanceTemplateIds" />
       <StepsEditor form={form} />
       <FormSection title="Flat rate">
         {lineItems.length === 0 && (

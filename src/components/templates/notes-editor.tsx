@@ -6,7 +6,7 @@ import { FormSection } from "@/components/shared/form/form-section";
 import { TextField } from "@/components/shared/form/text-field";
 import { SegmentedControl } from "@/components/shared/segmented-control";
 import { Text } from "@/components/shared/text";
-import type { BlueprintInput } from "@/domain/blueprints";
+import type { BlueprintData } from "@/domain/entities";
 import type { BlueprintFormValues } from "@/schemas/blueprint-schema";
 
 import { MarkdownNotes } from "./markdown-notes";
@@ -19,7 +19,7 @@ const MODE_OPTIONS: { value: EditorMode; label: string }[] = [
 ];
 
 interface NotesEditorProps {
-  control: Control<BlueprintFormValues, unknown, BlueprintInput>;
+  control: Control<BlueprintFormValues, unknown, BlueprintData>;
 }
 
 export function NotesEditor({ control }: NotesEditorProps) {

@@ -11,14 +11,14 @@ import { NumberMarker } from "@/components/shared/number-marker";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 import { TextAction } from "@/components/shared/text-action";
-import type { BlueprintInput } from "@/domain/blueprints";
+import type { BlueprintData } from "@/domain/entities";
 import type { BlueprintFormValues } from "@/schemas/blueprint-schema";
 import { showToast } from "@/stores/toast-store";
 
 import { StepSheet } from "./step-sheet";
 
 interface StepsEditorProps {
-  form: SchemaForm<BlueprintFormValues, BlueprintInput>;
+  form: SchemaForm<BlueprintFormValues, BlueprintData>;
 }
 
 /** Adds, edits, reorders and removes the steps of a blueprint. */

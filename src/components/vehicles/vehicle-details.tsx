@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { ClientRow } from "@/components/clients/client-row";
 import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
@@ -8,8 +10,9 @@ import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import type { VehicleDetail } from "@/database/repositories/vehicles";
 import { formatDate } from "@/domain/date-format";
-import { type LocalDate, toLocalDate } from "@/domain/dates";
-import { formatOdometer } from "@/domain/vehicles";
+import type { LocalDate } from "@/domain/dates";
+import { formatMiles } from "@/domain/vehicles";
+import { useOdometerHistory } from "@/hooks/odometer/use-odometer-history";
 import { joinDetails } from "@/utils/text";
 
 const MISSING_VALUE = "Not recorded";
@@ -20,20 +23,27 @@ interface VehicleDetailsProps {
 }
 
 export function VehicleDetails({ vehicle, today }: VehicleDetailsProps) {
-  const { engine, unitNumber, odometer, odometerDate, notes } = vehicle.data;
-  const readingDate = formatDate(odometerDate ?? toLocalDate(vehicle.createdAt), today);
+  const navigation = useNavigation();
+  const { engine, unitNumber, notes } = vehicle.data;
+  const reading = useOdometerHistory(vehicle.id).data?.at(0);
 
   return (
     <>
       <Section title="Details">
+        <ListGroup>
+          <ListRow
+            icon="speed"
+            title="Odometer"
+            subtitle={
+              reading
+                ? joinDetails([formatMiles(reading.odometer), formatDate(reading.date, today)])
+                : MISSING_VALUE
+            }
+            onPress={() => navigation.navigate("OdometerHistory", { vehicleId: vehicle.id })}
+          />
+        </ListGroup>
         <Card>
           <Column gap="sm">
-            <KeyValueRow
-              label="Odometer"
-              value={
-                odometer > 0 ? joinDetails([formatOdometer(odometer), readingDate]) : MISSING_VALUE
-              }
-            />
             <KeyValueRow label="Engine" value={engine ?? MISSING_VALUE} />
             {unitNumber ? <KeyValueRow label="Unit number" value={unitNumber} /> : null}
             {notes ? (

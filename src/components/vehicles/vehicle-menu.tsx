@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { useServiceHistoryActions } from "@/components/maintenance/use-service-history-actions";
 import { ActionSheet } from "@/components/shared/action-sheet";
 import { IconButton } from "@/components/shared/icon-button";
 import type { Vehicle } from "@/domain/entities";
@@ -15,6 +16,7 @@ export function VehicleMenu({ vehicle }: VehicleMenuProps) {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const deleteVehicle = useDeleteRecord("vehicle", "Vehicle deleted");
+  const serviceHistory = useServiceHistoryActions(vehicle);
 
   function handleDelete() {
     deleteVehicle.mutate(vehicle.id);
@@ -43,6 +45,12 @@ export function VehicleMenu({ vehicle }: VehicleMenuProps) {
         title={formatVehicleName(vehicle.data)}
         onClose={() => setIsOpen(false)}
         actions={[
+          ...serviceHistory.actions,
+          {
+            label: "Update odometer",
+            icon: "speed",
+            onPress: () => navigation.navigate("OdometerHistory", { vehicleId: vehicle.id }),
+          },
           {
             label: "Delete vehicle",
             description: "Its jobs and invoices are kept.",
@@ -52,6 +60,7 @@ export function VehicleMenu({ vehicle }: VehicleMenuProps) {
           },
         ]}
       />
+      {serviceHistory.sheet}
     </>
   );
 }

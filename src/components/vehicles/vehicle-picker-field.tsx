@@ -51,13 +51,13 @@ export function VehiclePickerField<TValues extends FieldValues, TParsed>({
       placeholder="Choose a vehicle"
       selectionLabel={formatVehicleSelection(vehicleIds.length, firstVehicle?.data)}
       useOptions={useVehicleOptions}
-      getOption={({ id, data }) => ({
+      getOption={({ id, data, currentOdometer }) => ({
         id,
         title: formatVehicleName(data),
         subtitle: joinDetails([
           formatUnitNumber(data.unitNumber),
           data.plate,
-          formatOdometer(data.odometer),
+          formatOdometer(currentOdometer),
         ]),
       })}
       onSelect={onSelect}

@@ -14,12 +14,15 @@ interface VehicleRowProps {
 
 export function VehicleRow({ vehicle }: VehicleRowProps) {
   const navigation = useNavigation();
-  const { unitNumber, odometer, plate } = vehicle.data;
+  const { unitNumber, plate } = vehicle.data;
 
   return (
     <ListRow
       title={formatVehicleName(vehicle.data)}
-      subtitle={joinDetails([formatUnitNumber(unitNumber), formatOdometer(odometer)])}
+      subtitle={joinDetails([
+        formatUnitNumber(unitNumber),
+        formatOdometer(vehicle.currentOdometer),
+      ])}
       plate={unitNumber ? undefined : plate}
       trailing={
         <Badge label={`Health ${vehicle.healthScore}`} tone={getHealthTone(vehicle.healthScore)} />

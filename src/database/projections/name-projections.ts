@@ -31,4 +31,5 @@ function defineNameProjection<E extends NamedEntity>(
 export const nameProjections = [
   defineNameProjection("supplier", ({ name }) => name),
   defineNameProjection("blueprint", ({ title }) => title),
+  defineNameProjection("maintenanceTemplate", ({ name }) => name),
 ];

@@ -1,31 +1,55 @@
+import { and, sql } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import {
   createRecord,
   findRecords,
   getRecord,
+  getRecordColumns,
   updateRecord,
   writeRecords,
 } from "@/database/records";
-import type { BlueprintInput } from "@/domain/blueprints";
-import type { Blueprint } from "@/domain/entities";
+import { blueprints } from "@/database/schema/templates";
+import type { Blueprint, BlueprintData } from "@/domain/entities";
 import { buildStarterBlueprints, STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
 
+import {
+  addStarterTemplates,
+  hasAddedStarterTemplates,
+  resolveStarterTemplateIds,
+} from "./maintenance-templates";
 import { getSettings } from "./settings";
 
 /** Updates the blueprint `blueprintId`, or creates one when it is undefined. */
 export function saveBlueprint(
   tx: Transaction,
-  input: BlueprintInput,
+  input: BlueprintData,
   blueprintId?: string,
 ): Promise<Blueprint> {
   return blueprintId
     ? updateRecord(tx, "blueprint", blueprintId, input)
-    : createRecord(tx, "blueprint", { ...input, maintenanceTemplateIds: [] });
+    : createRecord(tx, "blueprint", input);
 }
 
 export async function duplicateBlueprint(tx: Transaction, blueprintId: string): Promise<Blueprint> {
   const { data } = await getRecord(tx, "blueprint", blueprintId);
   return createRecord(tx, "blueprint", { ...data, title: `${data.title} (copy)` });
+}
+
+/** The oldest blueprint whose only service is the maintenance template `templateId`. */
+export async function findServiceBlueprint(
+  reader: Reader,
+  templateId: string,
+): Promise<Blueprint | undefined> {
+  const isMatch = sql`${blueprints.data} -> 'maintenanceTemplateIds' = json_array(${templateId})`;
+  const [blueprint] = await reader
+    .select(getRecordColumns(blueprints))
+    .from(blueprints)
+    .where(and(isNotDeleted(blueprints), isMatch))
+    .orderBy(blueprints.createdAt)
+    .limit(1);
+  return blueprint;
 }
 
 /** True once the starter set was added, even if its blueprints have been deleted since. */
@@ -34,11 +58,23 @@ export async function hasAddedStarterBlueprints(reader: Reader): Promise<boolean
   return records.length > 0;
 }
 
-/** Adds each starter blueprint that is missing or deleted, and leaves the others as they are. */
+/**
+ * Adds each starter blueprint that is missing or deleted, and leaves the others as they are. The
+ * starter maintenance templates come with them, so that their jobs write maintenance records.
+ */
 export async function addStarterBlueprints(tx: Transaction): Promise<void> {
   const records = await findRecords(tx, "blueprint", STARTER_BLUEPRINT_IDS);
   const existingIds = records.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
   const starters = buildStarterBlueprints(await getSettings(tx));
-  const missingStarters = starters.filter(({ id }) => !existingIds.includes(id));
+  if (!(await hasAddedStarterTemplates(tx))) await addStarterTemplates(tx);
+  const templateIds = await resolveStarterTemplateIds(tx);
+  const missingStarters = starters
+    .filter(({ id }) => !existingIds.includes(id))
+    .map(({ id, data }) => {
+      const maintenanceTemplateIds = data.maintenanceTemplateIds.flatMap(
+        (starterId) => templateIds.get(starterId) ?? [],
+      );
+      return { id, data: { ...data, maintenanceTemplateIds } };
+    });
   await writeRecords(tx, "blueprint", missingStarters);
 }

@@ -5,16 +5,35 @@ import {
   createBusinessSnapshot,
   createVehicleSnapshot,
 } from "@/domain/document-snapshots";
-import type { DocumentContent } from "@/domain/entities";
+import type { DocumentContent, VehicleSnapshot } from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
+import { indexById } from "@/utils/collections";
 
 import { findJobOdometers } from "./job-odometers";
+import { findCurrentOdometers } from "./odometers";
 import { getSettings } from "./settings";
 
 export type DocumentSnapshots = Pick<
   DocumentContent,
   "taxExempt" | "billTo" | "vehicles" | "business" | "terms" | "warranty"
 >;
+
+/** In the order of `vehicleIds`, each with the reading taken on `jobId` or else its current odometer. */
+export async function readVehicleSnapshots(
+  reader: Reader,
+  vehicleIds: readonly string[],
+  jobId?: string,
+): Promise<VehicleSnapshot[]> {
+  const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
+  const jobOdometers = jobId ? await findJobOdometers(reader, jobId) : undefined;
+  const currentOdometers = await findCurrentOdometers(reader, vehicleIds);
+  return vehicleIds
+    .flatMap((id) => vehiclesById.get(id) ?? [])
+    .map(({ id, data }) => {
+      const odometer = jobOdometers?.get(id) ?? currentOdometers.get(id) ?? 0;
+      return createVehicleSnapshot({ id, data: { ...data, odometer } });
+    });
+}
 
 /**
  * Reads what a quote or invoice copies from other records. With `issuedContent`, the copies that
@@ -29,13 +48,7 @@ export async function readDocumentSnapshots(
   }: { clientId: string; jobId?: string; vehicleIds: readonly string[] },
   issuedContent?: DocumentContent,
 ): Promise<DocumentSnapshots> {
-  const jobOdometers = jobId ? await findJobOdometers(reader, jobId) : undefined;
-  const currentVehicles = (await findRecords(reader, "vehicle", vehicleIds))
-    .map(createVehicleSnapshot)
-    .map((vehicle) => ({
-      ...vehicle,
-      odometer: jobOdometers?.get(vehicle.vehicleId) ?? vehicle.odometer,
-    }));
+  const currentVehicles = await readVehicleSnapshots(reader, vehicleIds, jobId);
   const candidates = [...(issuedContent?.vehicles ?? []), ...currentVehicles];
   const vehicles = vehicleIds.flatMap(
     (id) => candidates.find(({ vehicleId }) => vehicleId === id) ?? [],

@@ -13,6 +13,7 @@ import { RuleError } from "@/domain/rule-error";
 import type { TaskCounts } from "@/domain/tasks";
 import { indexById, sumBy } from "@/utils/collections";
 
+import { reconcileJobMaintenance } from "./job-maintenance";
 import { findJobOdometers, saveJobOdometer } from "./job-odometers";
 import { startScheduledJob } from "./job-status";
 import { countTasksByVehicle, listChecklistTasks, setTasksDone } from "./tasks";
@@ -87,6 +88,9 @@ async function updateVehicleProgress(
   // An unchanged record is not rewritten, as that could overwrite another device's edit.
   if (next.status !== previous.status || next.notes !== previous.notes) {
     await saveRecord(tx, "vehicleProgress", id, next);
+  }
+  if ((next.status === "skipped") !== (previous.status === "skipped")) {
+    await reconcileJobMaintenance(tx, jobId);
   }
   return previous;
 }

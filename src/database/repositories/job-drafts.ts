@@ -1,7 +1,8 @@
 import type { Reader } from "@/database/database";
-import { findRecord } from "@/database/records";
+import { findRecord, getRecord } from "@/database/records";
 import { getClientDefaults, getDefaultScheduledAt, type JobInput } from "@/domain/jobs";
 
+import { findServiceBlueprint } from "./blueprints";
 import { findClientDetail } from "./clients";
 
 /** The job to edit, or the records that a new job starts from. */
@@ -10,12 +11,25 @@ export interface JobDraftSource {
   clientId?: string;
   vehicleId?: string;
   blueprintId?: string;
+  /** The service that the job is booked for. */
+  maintenanceTemplateId?: string;
+}
+
+/** Selects the service, and a blueprint that performs that service alone if there is one. */
+async function getServiceDefaults(reader: Reader, templateId: string): Promise<Partial<JobInput>> {
+  const template = await getRecord(reader, "maintenanceTemplate", templateId);
+  const blueprint = await findServiceBlueprint(reader, templateId);
+  return {
+    title: blueprint?.data.title ?? template.data.name,
+    blueprintId: blueprint?.id,
+    maintenanceTemplateIds: [templateId],
+  };
 }
 
 /** Returns the values that the job form opens with, or null if `jobId` is unknown. */
 export async function findJobDraft(
   reader: Reader,
-  { jobId, clientId, vehicleId, blueprintId }: JobDraftSource,
+  { jobId, clientId, vehicleId, blueprintId, maintenanceTemplateId }: JobDraftSource,
   now: Date,
 ): Promise<Partial<JobInput> | null> {
   if (jobId) {
@@ -31,6 +45,11 @@ export async function findJobDraft(
     poNumber: client?.data.poNumber,
     ...(client && getClientDefaults(client)),
     ...(vehicle && { vehicleIds: [vehicle.id] }),
-    ...(blueprint && { blueprintId, title: blueprint.data.title }),
+    ...(blueprint && {
+      blueprintId,
+      title: blueprint.data.title,
+      maintenanceTemplateIds: blueprint.data.maintenanceTemplateIds,
+    }),
+    ...(maintenanceTemplateId && (await getServiceDefaults(reader, maintenanceTemplateId))),
   };
 }

@@ -12,6 +12,7 @@ import { RuleError } from "@/domain/rule-error";
 import { createStepTasks, getTaskKey, type NewTask } from "@/domain/tasks";
 
 import { attachJobStatuses } from "./invoiced-jobs";
+import { reconcileJobMaintenance } from "./job-maintenance";
 import { addTasks, listJobTasks } from "./tasks";
 
 /** Creates a job with its checklist. */
@@ -72,13 +73,20 @@ async function updateStepTasks(tx: Transaction, previous: Job, input: JobInput):
   await addTasks(tx, previous.id, newTasks);
 }
 
+function hasDifferentServices(previous: JobData, next: JobData): boolean {
+  return (
+    previous.vehicleIds.join() !== next.vehicleIds.join() ||
+    previous.maintenanceTemplateIds.join() !== next.maintenanceTemplateIds.join()
+  );
+}
+
 /** Updates the job `jobId`, or creates one when it is undefined. */
 export async function saveJob(tx: Transaction, input: JobInput, jobId?: string): Promise<Job> {
   const blueprint = await findBlueprintData(tx, input);
   const durationMinutes = input.durationMinutes ?? estimateDurationMinutes(input, blueprint);
   const fields = { ...input, durationMinutes };
   if (!jobId) {
-    const data: JobData = { ...fields, ...getBlueprintCopies(blueprint), status: "scheduled" };
+    const data: JobData = { ...getBlueprintCopies(blueprint), ...fields, status: "scheduled" };
     return createJob(tx, data, await listStepTasks(tx, input));
   }
 
@@ -87,9 +95,11 @@ export async function saveJob(tx: Transaction, input: JobInput, jobId?: string):
     throw new RuleError("This job is invoiced. Void its invoice before changing the client.");
   }
   await updateStepTasks(tx, previous, input);
-  return updateRecord(tx, "job", jobId, {
-    ...fields,
+  const job = await updateRecord(tx, "job", jobId, {
     ...(previous.data.blueprintId !== input.blueprintId && getBlueprintCopies(blueprint)),
+    ...fields,
     ...(previous.data.address !== input.address && { lat: undefined, lng: undefined }),
   });
+  if (hasDifferentServices(previous.data, job.data)) await reconcileJobMaintenance(tx, jobId);
+  return job;
 }

@@ -2,10 +2,12 @@ import { and, eq } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
-import { deleteRecord, findRecord, getRecord, saveRecord } from "@/database/records";
+import { deleteRecord, findRecord, getRecord, saveRecord, updateRecord } from "@/database/records";
 import { odometerReadings } from "@/database/schema/vehicles";
 import { toLocalDate } from "@/domain/dates";
 import { deriveRecordId } from "@/domain/record-ids";
+
+import { listJobMaintenanceRecords } from "./maintenance-records";
 
 /** Maps each vehicle's id to the miles read on the job `jobId`. */
 export async function findJobOdometers(
@@ -19,6 +21,20 @@ export async function findJobOdometers(
   return new Map(rows.map(({ data }) => [data.vehicleId, data.odometer]));
 }
 
+/** Copies a changed reading to the maintenance records that the job has already written. */
+async function updateRecordOdometers(
+  tx: Transaction,
+  { jobId, vehicleId }: { jobId: string; vehicleId: string },
+  odometer: number,
+): Promise<void> {
+  const records = await listJobMaintenanceRecords(tx, jobId);
+  for (const { id } of records.filter(
+    ({ data, deletedAt }) => data.vehicleId === vehicleId && !deletedAt,
+  )) {
+    await updateRecord(tx, "maintenanceRecord", id, { odometer });
+  }
+}
+
 /** A corrected reading keeps its date, so that readings taken since then still win. */
 export async function saveJobOdometer(
   tx: Transaction,
@@ -27,8 +43,11 @@ export async function saveJobOdometer(
 ): Promise<void> {
   const id = deriveRecordId("odometerReading", jobId, vehicleId);
   const previous = await findRecord(tx, "odometerReading", id);
+  const previousOdometer = previous?.deletedAt ? undefined : previous?.data.odometer;
+  if (odometer === previousOdometer) return;
+  await updateRecordOdometers(tx, { jobId, vehicleId }, odometer ?? 0);
   if (odometer === undefined) {
-    if (previous) await deleteRecord(tx, "odometerReading", id);
+    await deleteRecord(tx, "odometerReading", id);
     return;
   }
   const { data: job } = await getRecord(tx, "job", jobId);

@@ -6,6 +6,7 @@ import { RuleError } from "@/domain/rule-error";
 import { isRunning } from "@/domain/time-entries";
 
 import { attachJobStatuses } from "./invoiced-jobs";
+import { reconcileJobMaintenance } from "./job-maintenance";
 import { listJobTimeEntries, startTimer, stopTimer } from "./time-entries";
 
 /** What `revertJobStatus` needs to undo a change. */
@@ -28,7 +29,10 @@ async function stopJobTimers(tx: Transaction, jobId: string): Promise<void> {
   }
 }
 
-/** Stops the job's timers and marks it completed, unless it is. Every completion goes through here. */
+/**
+ * Stops the job's timers. Unless it is already done, marks it completed and records its services.
+ * Every completion goes through here.
+ */
 export async function completeJob(tx: Transaction, jobId: string): Promise<void> {
   await stopJobTimers(tx, jobId);
   const { data } = await getRecord(tx, "job", jobId);
@@ -39,6 +43,7 @@ export async function completeJob(tx: Transaction, jobId: string): Promise<void>
     jobId,
     getJobStatusChanges(data, "completed", tx.getNow().toISOString()),
   );
+  await reconcileJobMaintenance(tx, jobId);
 }
 
 async function getUninvoicedJob(reader: Reader, jobId: string): Promise<Job> {
@@ -63,6 +68,7 @@ export async function setJobStatus(
   const now = tx.getNow().toISOString();
   if (status !== "in_progress") await stopJobTimers(tx, jobId);
   await updateRecord(tx, "job", jobId, getJobStatusChanges(previousJob.data, status, now));
+  await reconcileJobMaintenance(tx, jobId);
   const event = { jobId, kind: "status", text: STATUS_EVENT_TEXTS[status], at: now };
   const { id: timelineEventId } = await createRecord(tx, "timelineEvent", event);
   return { previousJob, timelineEventId };
@@ -76,6 +82,7 @@ export async function revertJobStatus(
   const job = await getUninvoicedJob(tx, previousJob.id);
   const { status, completedAt } = previousJob.data;
   await updateRecord(tx, "job", job.id, { status, completedAt });
+  await reconcileJobMaintenance(tx, job.id);
   if (timelineEventId) await deleteRecord(tx, "timelineEvent", timelineEventId);
 }
 

@@ -2,20 +2,25 @@ import { and, max } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { getRecordColumns } from "@/database/records";
 import { diagnosticScans } from "@/database/schema/diagnostics";
-import { maintenanceRecords, maintenanceTemplates } from "@/database/schema/maintenance";
-import { type LocalDate, toLocalDate } from "@/domain/dates";
-import type { DiagnosticScanData, MaintenanceRecordData, Vehicle } from "@/domain/entities";
+import { vehicleServices } from "@/database/schema/vehicle-services";
+import type { LocalDate } from "@/domain/dates";
+import type { DiagnosticScanData, Vehicle } from "@/domain/entities";
 import { calculateHealthScore } from "@/domain/health-score";
-import { getCurrentOdometer, isServiceOverdue } from "@/domain/service-intervals";
+import { getServiceStatus } from "@/domain/service-intervals";
 import { groupBy } from "@/utils/collections";
 
+import { findCurrentOdometers, odometerTables } from "./odometers";
+
 /** The tables that `attachHealthScores` reads. */
-export const vehicleHealthTables = [diagnosticScans, maintenanceRecords, maintenanceTemplates];
+export const vehicleHealthTables = [...odometerTables, vehicleServices];
 
 export interface VehicleListItem extends Vehicle {
   healthScore: number;
+  /** The stored codes of the latest scan. */
+  activeCodes: string[];
+  /** Miles; 0 means unknown. Show this, never `data.odometer`, which is only the first reading. */
+  currentOdometer: number;
 }
 
 async function getLatestScans(
@@ -31,22 +36,6 @@ async function getLatestScans(
   return new Map(rows.map(({ data }) => [data.vehicleId, data]));
 }
 
-async function getMaintenanceRecords(
-  reader: Reader,
-  vehicleIds: string[],
-): Promise<Map<string, MaintenanceRecordData[]>> {
-  const rows = await reader
-    .select({ data: maintenanceRecords.data })
-    .from(maintenanceRecords)
-    .where(
-      and(isOneOf(maintenanceRecords.vehicleId, vehicleIds), isNotDeleted(maintenanceRecords)),
-    );
-  return groupBy(
-    rows.map(({ data }) => data),
-    ({ vehicleId }) => vehicleId,
-  );
-}
-
 export async function attachHealthScores(
   reader: Reader,
   vehicles: Vehicle[],
@@ -54,25 +43,23 @@ export async function attachHealthScores(
 ): Promise<VehicleListItem[]> {
   const vehicleIds = vehicles.map(({ id }) => id);
   const scansByVehicleId = await getLatestScans(reader, vehicleIds);
-  const recordsByVehicleId = await getMaintenanceRecords(reader, vehicleIds);
-  const templates = await reader
-    .select(getRecordColumns(maintenanceTemplates))
-    .from(maintenanceTemplates)
-    .where(isNotDeleted(maintenanceTemplates));
+  const odometersByVehicleId = await findCurrentOdometers(reader, vehicleIds);
+  const services = await reader
+    .select()
+    .from(vehicleServices)
+    .where(isOneOf(vehicleServices.vehicleId, vehicleIds));
+  const overdueServicesByVehicleId = groupBy(
+    services.filter((service) => getServiceStatus(service, today) === "overdue"),
+    ({ vehicleId }) => vehicleId,
+  );
 
   return vehicles.map((vehicle) => {
-    const records = recordsByVehicleId.get(vehicle.id) ?? [];
-    const { odometer, odometerDate = toLocalDate(vehicle.createdAt) } = vehicle.data;
-    const current = {
-      date: today,
-      odometer: getCurrentOdometer([...records, { date: odometerDate, odometer }]),
-    };
+    const activeCodes = scansByVehicleId.get(vehicle.id)?.codes ?? [];
     const healthScore = calculateHealthScore({
-      overdueServiceCount: templates.filter((template) =>
-        isServiceOverdue(template, records, current),
-      ).length,
-      activeCodeCount: scansByVehicleId.get(vehicle.id)?.codes.length ?? 0,
+      overdueServiceCount: overdueServicesByVehicleId.get(vehicle.id)?.length ?? 0,
+      activeCodeCount: activeCodes.length,
     });
-    return { ...vehicle, healthScore };
+    const currentOdometer = odometersByVehicleId.get(vehicle.id) ?? 0;
+    return { ...vehicle, healthScore, activeCodes, currentOdometer };
   });
 }

@@ -2,19 +2,14 @@ import { and, eq } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
-import {
-  createRecord,
-  findRecord,
-  getRecord,
-  getRecordColumns,
-  updateRecord,
-} from "@/database/records";
+import { createRecord, findRecord, getRecordColumns, updateRecord } from "@/database/records";
 import { searchEntries } from "@/database/schema/search";
 import { vehicles } from "@/database/schema/vehicles";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { Client, Vehicle } from "@/domain/entities";
-import { getOdometerDate, type VehicleInput } from "@/domain/vehicles";
+import type { VehicleInput } from "@/domain/vehicles";
 
+import { findCurrentOdometers } from "./odometers";
 import { matchEveryTerm } from "./search-conditions";
 import { attachHealthScores, type VehicleListItem } from "./vehicle-health";
 
@@ -64,16 +59,22 @@ export async function findVehicleDetail(
   return { ...listItem, client: await findRecord(reader, "client", vehicle.data.clientId) };
 }
 
-/** Updates the vehicle `vehicleId`, or creates one when it is undefined. */
+/**
+ * Updates the vehicle `vehicleId`, or creates one when it is undefined. On an update, an
+ * `input.odometer` that differs from the current odometer is added as a reading dated today.
+ */
 export async function saveVehicle(
   tx: Transaction,
   input: VehicleInput & { clientId: string },
   vehicleId?: string,
 ): Promise<Vehicle> {
-  const previous = vehicleId ? await getRecord(tx, "vehicle", vehicleId) : undefined;
-  const odometerDate = getOdometerDate(previous?.data, input.odometer, toLocalDate(tx.getNow()));
-  const data = { ...input, odometerDate };
-  return previous
-    ? updateRecord(tx, "vehicle", previous.id, data)
-    : createRecord(tx, "vehicle", data);
+  const today = toLocalDate(tx.getNow());
+  if (!vehicleId) return createRecord(tx, "vehicle", { ...input, odometerDate: today });
+
+  const { odometer, ...fields } = input;
+  const currentOdometers = await findCurrentOdometers(tx, [vehicleId]);
+  if (odometer > 0 && odometer !== currentOdometers.get(vehicleId)) {
+    await createRecord(tx, "odometerReading", { vehicleId, date: today, odometer });
+  }
+  return updateRecord(tx, "vehicle", vehicleId, fields);
 }

@@ -14,10 +14,12 @@ export const maintenanceRecords = sqliteTable(
     ...defineRecordColumns<"maintenanceRecord">(),
     vehicleId: defineTextField("vehicle_id", "vehicleId").notNull(),
     date: defineTextField("date", "date").notNull(),
+    jobId: defineTextField("job_id", "jobId"),
   },
   (table) => [
     defineUnsyncedIndex("maintenance_records", table),
     index("maintenance_records_by_vehicle").on(table.vehicleId, table.date),
+    index("maintenance_records_by_job").on(table.jobId),
   ],
 );
 

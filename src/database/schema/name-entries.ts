@@ -1,6 +1,6 @@
 import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-export type NamedEntity = "supplier" | "blueprint";
+export type NamedEntity = "supplier" | "blueprint" | "maintenanceTemplate";
 
 /** One row per record that is listed and searched by its name alone. Deleted records have none. */
 export const nameEntries = sqliteTable(

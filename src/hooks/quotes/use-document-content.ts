@@ -1,14 +1,12 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
-import { findRecords } from "@/database/records";
 import { assignDocumentNumbers } from "@/database/repositories/document-content";
-import { vehicles } from "@/database/schema/vehicles";
-import { createVehicleSnapshot } from "@/domain/document-snapshots";
+import { readVehicleSnapshots } from "@/database/repositories/document-snapshots";
+import { odometerTables } from "@/database/repositories/odometers";
 import type { DocumentKind } from "@/domain/documents";
 import type { VehicleSnapshot } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
-import { indexById } from "@/utils/collections";
 
 /** The vehicles as a document would list them, in the order of `vehicleIds`. */
 export function useVehicleSnapshots(
@@ -16,14 +14,9 @@ export function useVehicleSnapshots(
 ): UseQueryResult<VehicleSnapshot[]> {
   return useLocalQuery({
     queryKey: ["vehicles", "snapshots", vehicleIds],
-    tables: [vehicles],
+    tables: odometerTables,
     keepsPreviousData: true,
-    queryFn: async (reader) => {
-      const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
-      return vehicleIds
-        .flatMap((id) => vehiclesById.get(id) ?? [])
-        .map((vehicle) => createVehicleSnapshot(vehicle));
-    },
+    queryFn: (reader) => readVehicleSnapshots(reader, vehicleIds),
   });
 }
 

@@ -12,8 +12,7 @@ import {
 } from "@/database/repositories/blueprints";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import { blueprints } from "@/database/schema/templates";
-import type { BlueprintInput } from "@/domain/blueprints";
-import type { Blueprint } from "@/domain/entities";
+import type { Blueprint, BlueprintData } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 
@@ -39,8 +38,8 @@ export function useAddStarterBlueprints(): UseMutationResult<void, Error, void> 
 
 export function useSaveBlueprint(
   blueprintId?: string,
-): UseMutationResult<Blueprint, Error, BlueprintInput> {
-  return useLocalMutation((tx, input: BlueprintInput) => saveBlueprint(tx, input, blueprintId));
+): UseMutationResult<Blueprint, Error, BlueprintData> {
+  return useLocalMutation((tx, input: BlueprintData) => saveBlueprint(tx, input, blueprintId));
 }
 
 export function useDuplicateBlueprint(): UseMutationResult<Blueprint, Error, string> {

@@ -7,7 +7,13 @@ import { JobFormScreen } from "@/screens/jobs/job-form-screen";
 export type JobParamList = {
   JobDetail: { jobId: string; tab?: JobTab };
   FleetVehicle: { jobId: string; vehicleId: string };
-  JobForm: { jobId?: string; clientId?: string; vehicleId?: string; blueprintId?: string };
+  JobForm: {
+    jobId?: string;
+    clientId?: string;
+    vehicleId?: string;
+    blueprintId?: string;
+    maintenanceTemplateId?: string;
+  };
 };
 
 export const jobRoutes = (

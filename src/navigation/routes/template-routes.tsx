@@ -1,10 +1,10 @@
 import { Stack } from "@/navigation/stack";
 import { BlueprintDetailScreen } from "@/screens/templates/blueprint-detail-screen";
 import { BlueprintFormScreen } from "@/screens/templates/blueprint-form-screen";
-import { TemplatesScreen } from "@/screens/templates/templates-screen";
+import { type TemplateSegment, TemplatesScreen } from "@/screens/templates/templates-screen";
 
 export type TemplateParamList = {
-  Templates: undefined;
+  Templates: { segment?: TemplateSegment } | undefined;
   BlueprintDetail: { blueprintId: string };
   BlueprintForm: { blueprintId?: string };
 };

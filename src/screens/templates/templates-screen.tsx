@@ -1,13 +1,29 @@
 import { useState } from "react";
 
+import { MaintenanceTemplateList } from "@/components/maintenance/maintenance-template-list";
+import { MaintenanceTemplateSheet } from "@/components/maintenance/maintenance-template-sheet";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
+import { SegmentedControl } from "@/components/shared/segmented-control";
+import type { ChoiceOption } from "@/components/shared/use-single-choice";
 import { BlueprintList } from "@/components/templates/blueprint-list";
 import type { RootScreenProps } from "@/navigation/types";
 
-export function TemplatesScreen({ navigation }: RootScreenProps<"Templates">) {
+export type TemplateSegment = "blueprints" | "maintenance";
+
+const SEGMENT_OPTIONS: ChoiceOption<TemplateSegment>[] = [
+  { value: "blueprints", label: "Blueprints" },
+  { value: "maintenance", label: "Maintenance" },
+];
+
+export function TemplatesScreen({ navigation, route }: RootScreenProps<"Templates">) {
   const [search, setSearch] = useState("");
+  const [segment, setSegment] = useState(route.params?.segment ?? "blueprints");
+  const [isAddingTemplate, setIsAddingTemplate] = useState(false);
+  const isMaintenance = segment === "maintenance";
+  const List = isMaintenance ? MaintenanceTemplateList : BlueprintList;
+  const closeSheet = () => setIsAddingTemplate(false);
 
   return (
     <Screen
@@ -21,14 +37,25 @@ export function TemplatesScreen({ navigation }: RootScreenProps<"Templates">) {
           accessibilityLabel="Search templates"
         />
       }
+      headerTabs={
+        <SegmentedControl
+          accessibilityLabel="Kind of template"
+          options={SEGMENT_OPTIONS}
+          value={segment}
+          onChange={setSegment}
+        />
+      }
       floatingAction={
         <FloatingActionButton
-          accessibilityLabel="New blueprint"
-          onPress={() => navigation.navigate("BlueprintForm", {})}
+          accessibilityLabel={isMaintenance ? "New maintenance template" : "New blueprint"}
+          onPress={() =>
+            isMaintenance ? setIsAddingTemplate(true) : navigation.navigate("BlueprintForm", {})
+          }
         />
       }
     >
-      <BlueprintList search={search} onClearSearch={() => setSearch("")} />
+      <List search={search} onClearSearch={() => setSearch("")} />
+      {isAddingTemplate && <MaintenanceTemplateSheet onSaved={closeSheet} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,5 +1,8 @@
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
+import { VehicleInspectionsSection } from "@/components/inspections/vehicle-inspections-section";
 import { JobCard } from "@/components/jobs/job-card";
+import { MaintenanceRecordsSection } from "@/components/maintenance/maintenance-records-section";
+import { ServicesSection } from "@/components/maintenance/services-section";
 import { DeclinedWorkSection } from "@/components/quotes/declined-work-section";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
@@ -58,6 +61,9 @@ export function VehicleDetailScreen({ navigation, route }: RootScreenProps<"Vehi
                   <Banner tone="warning" icon="delete" message="This vehicle was deleted." />
                 )}
                 <ConflictBanner recordId={vehicleId} />
+                <ServicesSection vehicleId={vehicleId} today={today} />
+                <MaintenanceRecordsSection vehicleId={vehicleId} />
+                <VehicleInspectionsSection vehicleId={vehicleId} />
                 <VehicleDetails vehicle={vehicle} today={today} />
                 <DeclinedWorkSection vehicleId={vehicleId} today={today} />
                 <Section title="Service history" />

@@ -1,0 +1,62 @@
+import { Button } from "@/components/shared/button";
+import { DateField } from "@/components/shared/form/date-field";
+import { FormSheet } from "@/components/shared/form/form-sheet";
+import { QuantityField } from "@/components/shared/form/quantity-field";
+import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { formatOdometerOrigin, hasEditableDate, type OdometerEntry } from "@/domain/odometer";
+import {
+  useOdometerHint,
+  useRemoveOdometerEntry,
+  useSaveOdometerEntry,
+} from "@/hooks/odometer/use-odometer-history";
+import { useToday } from "@/hooks/time/use-today";
+import { odometerReadingSchema } from "@/schemas/maintenance-schemas";
+
+interface OdometerEntrySheetProps {
+  vehicleId: string;
+  /** The reading to correct. Without it the form adds one. */
+  entry?: OdometerEntry;
+  onClose: () => void;
+}
+
+export function OdometerEntrySheet({ vehicleId, entry, onClose }: OdometerEntrySheetProps) {
+  const today = useToday();
+  const form = useSchemaForm(odometerReadingSchema, {
+    odometer: String(entry?.odometer ?? ""),
+    date: entry?.date ?? today,
+  });
+  const odometerHint = useOdometerHint(vehicleId);
+  const saveEntry = useSaveOdometerEntry(vehicleId, entry);
+  const removeEntry = useRemoveOdometerEntry();
+
+  return (
+    <FormSheet
+      title={entry ? "Correct reading" : "Add reading"}
+      form={form}
+      submitLabel="Save reading"
+      onSubmit={(reading) => saveEntry.mutateAsync(reading).then(onClose)}
+      onClose={onClose}
+    >
+      <QuantityField
+        control={form.control}
+        name="odometer"
+        label="Odometer"
+        suffix="mi"
+        hint={entry ? formatOdometerOrigin(entry) : odometerHint}
+        integer
+        autoFocus
+        last
+      />
+      {(!entry || hasEditableDate(entry)) && (
+        <DateField control={form.control} name="date" label="Date" />
+      )}
+      {entry && (
+        <Button
+          label="Remove reading"
+          variant="destructiveLink"
+          onPress={() => removeEntry.mutate(entry, { onSuccess: onClose })}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,10 @@
+import {
+  useNotificationSchedule,
+  useNotificationTaps,
+} from "@/hooks/reminders/use-reminder-notifications";
+
+export function ReminderNotifications() {
+  useNotificationSchedule();
+  useNotificationTaps();
+  return null;
+}

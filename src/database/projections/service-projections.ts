@@ -1,0 +1,164 @@
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+
+import { isNotDeleted, isOneOf } from "@/database/conditions";
+import type { Reader } from "@/database/database";
+import { listMaintenanceRecords } from "@/database/repositories/maintenance-records";
+import { listMaintenanceTemplates } from "@/database/repositories/maintenance-templates";
+import { findOdometerHistories } from "@/database/repositories/odometers";
+import { clients } from "@/database/schema/clients";
+import { diagnosticScans } from "@/database/schema/diagnostics";
+import { jobVehicles } from "@/database/schema/job-vehicles";
+import { jobs } from "@/database/schema/jobs";
+import { maintenanceRecords, maintenanceTemplates, reminders } from "@/database/schema/maintenance";
+import { vehicleServices } from "@/database/schema/vehicle-services";
+import { odometerReadings, vehicles } from "@/database/schema/vehicles";
+import type { ReminderData } from "@/domain/entities";
+import { getReminderList } from "@/domain/reminders";
+import { calculateServiceSchedule, isMatchingRecord } from "@/domain/service-intervals";
+import { groupBy } from "@/utils/collections";
+
+import type { Projection } from "./projection";
+import { replaceRows } from "./replace-rows";
+
+type ServiceRow = typeof vehicleServices.$inferInsert;
+
+/** Lists, once per vehicle, the scheduled and in-progress jobs that include a service. */
+function listBookings(reader: Reader, condition: SQL) {
+  return reader
+    .select({ vehicleId: jobVehicles.vehicleId, jobId: jobs.id, job: jobs.data })
+    .from(jobVehicles)
+    .innerJoin(jobs, eq(jobs.id, jobVehicles.jobId))
+    .where(
+      and(
+        condition,
+        sql`${jobs.data} ->> 'status' in ('scheduled', 'in_progress')`,
+        sql`json_array_length(${jobs.data}, '$.maintenanceTemplateIds') > 0`,
+      ),
+    );
+}
+
+/** Those of `vehicleIds` that are not deleted and whose client is neither deleted nor archived. */
+async function findActiveVehicleIds(reader: Reader, vehicleIds: string[]): Promise<Set<string>> {
+  const rows = await reader
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .innerJoin(clients, eq(clients.id, vehicles.clientId))
+    .where(
+      and(
+        isOneOf(vehicles.id, vehicleIds),
+        isNotDeleted(vehicles),
+        isNotDeleted(clients),
+        isNull(clients.archivedAt),
+      ),
+    );
+  return new Set(rows.map(({ id }) => id));
+}
+
+async function findReminders(
+  reader: Reader,
+  vehicleIds: string[],
+): Promise<Map<string, ReminderData>> {
+  const rows = await reader
+    .select({ data: reminders.data })
+    .from(reminders)
+    .where(and(isOneOf(reminders.vehicleId, vehicleIds), isNotDeleted(reminders)));
+  return new Map(rows.map(({ data }) => [getIntervalKey(data), data]));
+}
+
+function getIntervalKey(
+  interval: Pick<ReminderData, "templateId" | "maintenanceRecordId">,
+): string {
+  return `${interval.templateId}/${interval.maintenanceRecordId}`;
+}
+
+async function buildServiceRows(reader: Reader, staleVehicleIds: string[]): Promise<ServiceRow[]> {
+  const records = await listMaintenanceRecords(reader, staleVehicleIds);
+  if (records.length === 0) return [];
+
+  const recordsByVehicleId = groupBy(records, ({ data }) => data.vehicleId);
+  const vehicleIds = [...recordsByVehicleId.keys()];
+  const templates = await listMaintenanceTemplates(reader);
+  const histories = await findOdometerHistories(reader, vehicleIds);
+  const activeVehicleIds = await findActiveVehicleIds(reader, vehicleIds);
+  const remindersByInterval = await findReminders(reader, vehicleIds);
+  const bookings = await listBookings(reader, isOneOf(jobVehicles.vehicleId, vehicleIds));
+  const bookingsByVehicleId = groupBy(bookings, ({ vehicleId }) => vehicleId);
+
+  const rows: ServiceRow[] = [];
+  for (const [vehicleId, vehicleRecords] of recordsByVehicleId) {
+    for (const template of templates) {
+      const latestRecord = vehicleRecords.find(({ data }) => isMatchingRecord(data, template));
+      if (!latestRecord) continue;
+      const interval = { vehicleId, templateId: template.id, maintenanceRecordId: latestRecord.id };
+      const reminder = remindersByInterval.get(getIntervalKey(interval));
+      const booking = bookingsByVehicleId
+        .get(vehicleId)
+        ?.find(({ job }) => job.maintenanceTemplateIds.includes(template.id));
+      const reminderList = getReminderList(reminder?.status, { hasOpenJob: booking !== undefined });
+      rows.push({
+        ...interval,
+        ...calculateServiceSchedule(
+          template.data,
+          latestRecord.data,
+          histories.get(vehicleId) ?? [],
+        ),
+        reminderList: activeVehicleIds.has(vehicleId) ? reminderList : null,
+        sentAt: reminder?.sentAt,
+        jobId: booking?.jobId,
+      });
+    }
+  }
+  return rows;
+}
+
+const vehicleServicesProjection: Projection = {
+  keyColumns: [
+    vehicles.id,
+    maintenanceRecords.vehicleId,
+    odometerReadings.vehicleId,
+    diagnosticScans.vehicleId,
+    reminders.vehicleId,
+  ],
+  async refreshRows(tx, keys) {
+    const rows = await buildServiceRows(tx, keys);
+    await replaceRows(tx, vehicleServices, { keyColumn: vehicleServices.vehicleId, keys }, rows);
+  },
+};
+
+/** Marks as stale the vehicles that depend on records which have no vehicle id column. */
+function defineDependency(
+  keyColumn: SQLiteColumn,
+  listDependents: (reader: Reader, keys: string[]) => Promise<{ vehicleId: string }[]>,
+): Projection {
+  return {
+    keyColumns: [keyColumn],
+    async refreshRows(tx, keys) {
+      for (const { vehicleId } of await listDependents(tx, keys)) {
+        tx.staleKeys.get(vehicleServicesProjection)?.add(vehicleId);
+      }
+    },
+  };
+}
+
+/** Must be refreshed in this order, after `jobVehiclesProjection`. */
+export const serviceProjections = [
+  defineDependency(maintenanceTemplates.id, (reader) =>
+    reader.selectDistinct({ vehicleId: maintenanceRecords.vehicleId }).from(maintenanceRecords),
+  ),
+  defineDependency(clients.id, (reader, clientIds) =>
+    reader
+      .select({ vehicleId: vehicles.id })
+      .from(vehicles)
+      .where(isOneOf(vehicles.clientId, clientIds)),
+  ),
+  defineDependency(jobs.id, async (reader, jobIds) => {
+    const previousBookings = await reader
+      .select({ vehicleId: vehicleServices.vehicleId })
+      .from(vehicleServices)
+      .where(isOneOf(vehicleServices.jobId, jobIds));
+    const currentBookings = await listBookings(reader, isOneOf(jobVehicles.jobId, jobIds));
+    return [...previousBookings, ...currentBookings];
+  }),
+  vehicleServicesProjection,
+];

@@ -1,0 +1,66 @@
+import { useRecordEditor } from "@/components/maintenance/use-record-editor";
+import { Button } from "@/components/shared/button";
+import { EmptyState } from "@/components/shared/empty-state";
+import { HeaderHeading } from "@/components/shared/header-heading";
+import { IconButton } from "@/components/shared/icon-button";
+import { PagedList } from "@/components/shared/paged-list";
+import { Screen } from "@/components/shared/screen";
+import { formatOdometer, formatVehicleName } from "@/domain/vehicles";
+import { useDocumentActions } from "@/hooks/documents/use-document-actions";
+import {
+  useMaintenanceRecords,
+  useServiceHistoryLoader,
+} from "@/hooks/maintenance/use-maintenance-records";
+import { useVehicle } from "@/hooks/vehicles/use-vehicles";
+import type { RootScreenProps } from "@/navigation/types";
+import { joinDetails } from "@/utils/text";
+
+export function MaintenanceRecordsScreen({ route }: RootScreenProps<"MaintenanceRecords">) {
+  const { vehicleId } = route.params;
+  const { data: vehicle } = useVehicle(vehicleId);
+  const recordsQuery = useMaintenanceRecords(vehicleId);
+  const editor = useRecordEditor(vehicleId, recordsQuery.data ?? []);
+  const { shareDocument, isPreparing } = useDocumentActions(useServiceHistoryLoader(vehicleId));
+
+  return (
+    <Screen
+      title="Maintenance records"
+      scrollable={false}
+      actions={
+        <IconButton
+          icon="ios-share"
+          accessibilityLabel="Share service history"
+          disabled={isPreparing}
+          onPress={shareDocument}
+        />
+      }
+      headerContent={
+        vehicle && (
+          <HeaderHeading
+            title={formatVehicleName(vehicle.data)}
+            subtitle={joinDetails([
+              vehicle.client?.data.name,
+              formatOdometer(vehicle.currentOdometer),
+            ])}
+            plate={vehicle.data.plate}
+          />
+        )
+      }
+      footer={<Button label="Add record" icon="add" onPress={editor.addRecord} />}
+    >
+      <PagedList
+        grouped
+        query={recordsQuery}
+        renderItem={editor.renderRow}
+        empty={
+          <EmptyState
+            icon="history"
+            title="No records yet"
+            message="Add this vehicle's last service to start reminders."
+          />
+        }
+      />
+      {editor.sheet}
+    </Screen>
+  );
+}
