@@ -1,6 +1,7 @@
 import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
 import { PhotoRecovery } from "@/components/media/photo-recovery";
 import { ReminderNotifications } from "@/components/reminders/reminder-notifications";
+import { GeocodePrefetcher } from "@/components/route/geocode-prefetcher";
 import { LiveUpdates } from "@/components/sync/live-updates";
 import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 
@@ -8,6 +9,7 @@ import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 export function BackgroundServices() {
   return (
     <>
+      <GeocodePrefetcher />
       <ReminderNotifications />
       <TimerKeepAwake />
       <LogoPrefetcher />
