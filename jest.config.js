@@ -50,6 +50,23 @@ function createPlatformProject(platform) {
   };
 }
 
+// These files also run in each time zone of createTimeZoneProject, so they assume no UTC offset.
+const dateTestPatterns = [
+  "<rootDir>/src/domain/__tests__/date*.test.ts",
+  "<rootDir>/src/database/repositories/__tests__/(time-entries|visits).test.ts",
+  "<rootDir>/test/acceptance/dates-and-time.test.ts",
+];
+
+function createTimeZoneProject(timeZone) {
+  return {
+    ...nodeProject,
+    displayName: timeZone,
+    testMatch: dateTestPatterns,
+    testEnvironment: "<rootDir>/test/time-zone-environment.js",
+    testEnvironmentOptions: { timeZone },
+  };
+}
+
 module.exports = {
   // On an empty cache, the first test of a file also transforms the modules that it loads.
   testTimeout: 120_000,
@@ -61,6 +78,8 @@ module.exports = {
       testMatch: ["<rootDir>/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/src/adapters/", "<rootDir>/test/(integration|e2e)/"],
     },
+    createTimeZoneProject("America/New_York"),
+    createTimeZoneProject("Australia/Sydney"),
     createPlatformProject("ios"),
     createPlatformProject("android"),
     {

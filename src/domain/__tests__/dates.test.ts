@@ -1,3 +1,5 @@
+import { getTimeZoneFixture } from "@test/time-zone-fixtures";
+
 import {
   addDays,
   countDaysBetween,
@@ -13,7 +15,7 @@ import {
   toLocalTime,
 } from "../dates";
 
-// jest.config.js sets the time zone to America/Los_Angeles.
+const { shortDate, longDate, dateAfterLongDate, newYearInstant } = getTimeZoneFixture();
 
 describe("local dates", () => {
   it("keeps a date through repeated conversions to Date and back", () => {
@@ -23,19 +25,21 @@ describe("local dates", () => {
   });
 
   it("takes an instant's date from the local clock, not from its UTC text", () => {
-    expect(toLocalDate("2027-01-01T02:30:00.000Z")).toBe("2026-12-31");
+    const instants = [new Date(Date.parse(newYearInstant) - 1), newYearInstant];
+
+    expect(instants.map(toLocalDate)).toEqual(["2026-12-31", "2027-01-01"]);
   });
 
   it("takes an instant's time from the local clock", () => {
-    expect(toLocalTime("2027-01-01T02:30:00.000Z")).toBe("18:30");
+    expect(toLocalTime(newYearInstant)).toBe("00:00");
   });
 
   it("adds calendar days across the end of daylight saving time", () => {
-    expect(addDays("2026-10-31", 2)).toBe("2026-11-02");
+    expect(addDays(longDate, 1)).toBe(dateAfterLongDate);
   });
 
   it("counts calendar days across the start of daylight saving time", () => {
-    expect(countDaysBetween("2026-03-07", "2026-03-09")).toBe(2);
+    expect(countDaysBetween(shortDate, addDays(shortDate, 2))).toBe(2);
   });
 
   it("accepts a leap day", () => {
@@ -62,17 +66,20 @@ describe("ranges", () => {
   });
 
   it("ends an instant range at the local midnight after the last day", () => {
-    expect(toInstantRange({ startDate: "2026-03-08", endDate: "2026-03-08" })).toEqual({
-      startInstant: "2026-03-08T08:00:00.000Z",
-      endInstant: "2026-03-09T07:00:00.000Z",
-    });
+    expect(toInstantRange(getPeriodRange("2026-06-01", "year")).endInstant).toBe(newYearInstant);
+  });
+
+  it("spans 23 hours on the day that daylight saving time starts", () => {
+    const { startInstant, endInstant } = toInstantRange(getPeriodRange(shortDate, "day"));
+
+    expect(countMinutesBetween(startInstant, endInstant)).toBe(23 * 60);
   });
 });
 
 describe("elapsed time", () => {
   it("omits the hour that daylight saving time skips", () => {
-    const start = toInstant("2026-03-08", "01:30");
-    const end = toInstant("2026-03-08", "03:30");
+    const start = toInstant(shortDate, "01:30");
+    const end = toInstant(shortDate, "03:30");
 
     expect(countMinutesBetween(start, end)).toBe(60);
   });
