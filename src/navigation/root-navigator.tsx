@@ -14,6 +14,7 @@ import { inspectionRoutes } from "./routes/inspection-routes";
 import { inventoryRoutes } from "./routes/inventory-routes";
 import { jobRoutes } from "./routes/job-routes";
 import { maintenanceRoutes } from "./routes/maintenance-routes";
+import { mileageRoutes } from "./routes/mileage-routes";
 import { paymentLinkRoutes } from "./routes/payment-link-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { quoteRoutes } from "./routes/quote-routes";
@@ -64,6 +65,7 @@ export function RootNavigator() {
         {diagnosticsRoutes}
         {maintenanceRoutes}
         {todayRoutes}
+        {mileageRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -18,6 +18,7 @@ import type { InspectionParamList } from "./routes/inspection-routes";
 import type { InventoryParamList } from "./routes/inventory-routes";
 import type { JobParamList } from "./routes/job-routes";
 import type { MaintenanceParamList } from "./routes/maintenance-routes";
+import type { MileageParamList } from "./routes/mileage-routes";
 import type { PaymentLinkParamList } from "./routes/payment-link-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { QuoteParamList } from "./routes/quote-routes";
@@ -57,7 +58,8 @@ export type RootStackParamList = {
   InspectionParamList &
   DiagnosticsParamList &
   MaintenanceParamList &
-  TodayParamList;
+  TodayParamList &
+  MileageParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
