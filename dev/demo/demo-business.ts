@@ -9,6 +9,7 @@ import { buildDemoJobWork } from "./job-work";
 import { buildDemoJobs } from "./jobs";
 import { buildDemoMaintenance } from "./maintenance";
 import { buildDemoMessages } from "./messages";
+import { buildDemoMileage } from "./mileage";
 import { buildDemoPhotos } from "./photos";
 import { buildDemoQuotes, DEMO_NEXT_QUOTE_NUMBER } from "./quotes";
 import { buildDemoScans } from "./scans";
@@ -34,6 +35,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoInspections(),
       ...buildDemoScans(),
       ...buildDemoMaintenance(),
+      ...buildDemoMileage(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
