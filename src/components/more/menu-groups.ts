@@ -39,6 +39,7 @@ export const MENU_GROUPS: MenuGroup[] = [
   {
     title: "Records",
     entries: [
+      { route: "Mileage", icon: "route", title: "Mileage", subtitle: "Trips and your deduction" },
       { route: "Time", icon: "timer", title: "Time", subtitle: "Hours by day, week and month" },
       { route: "Expenses", icon: "receipt", title: "Expenses", subtitle: "Receipts and spending" },
     ],
