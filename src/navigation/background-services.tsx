@@ -1,5 +1,6 @@
 import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
 import { PhotoRecovery } from "@/components/media/photo-recovery";
+import { TripRecorder } from "@/components/mileage/trip-recorder";
 import { ReminderNotifications } from "@/components/reminders/reminder-notifications";
 import { GeocodePrefetcher } from "@/components/route/geocode-prefetcher";
 import { LiveUpdates } from "@/components/sync/live-updates";
@@ -9,6 +10,7 @@ import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 export function BackgroundServices() {
   return (
     <>
+      <TripRecorder />
       <GeocodePrefetcher />
       <ReminderNotifications />
       <TimerKeepAwake />
