@@ -1,4 +1,5 @@
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
+import { TroubleCodesSection } from "@/components/diagnostics/trouble-codes-section";
 import { VehicleInspectionsSection } from "@/components/inspections/vehicle-inspections-section";
 import { JobCard } from "@/components/jobs/job-card";
 import { MaintenanceRecordsSection } from "@/components/maintenance/maintenance-records-section";
@@ -6,6 +7,7 @@ import { ServicesSection } from "@/components/maintenance/services-section";
 import { DeclinedWorkSection } from "@/components/quotes/declined-work-section";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
+import { ButtonRow } from "@/components/shared/button-row";
 import { Column } from "@/components/shared/column";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
@@ -44,11 +46,19 @@ export function VehicleDetailScreen({ navigation, route }: RootScreenProps<"Vehi
                 onPress={() => restoreVehicle.mutate(vehicleId)}
               />
             ) : (
-              <Button
-                label="New job"
-                icon="add"
-                onPress={() => navigation.navigate("JobForm", { vehicleId })}
-              />
+              <ButtonRow>
+                <Button
+                  label="Scan OBD2"
+                  icon="bluetooth"
+                  variant="tinted"
+                  onPress={() => navigation.navigate("ObdScan", { vehicleId })}
+                />
+                <Button
+                  label="New job"
+                  icon="add"
+                  onPress={() => navigation.navigate("JobForm", { vehicleId })}
+                />
+              </ButtonRow>
             )
           }
         >
@@ -61,6 +71,7 @@ export function VehicleDetailScreen({ navigation, route }: RootScreenProps<"Vehi
                   <Banner tone="warning" icon="delete" message="This vehicle was deleted." />
                 )}
                 <ConflictBanner recordId={vehicleId} />
+                <TroubleCodesSection vehicleId={vehicleId} today={today} />
                 <ServicesSection vehicleId={vehicleId} today={today} />
                 <MaintenanceRecordsSection vehicleId={vehicleId} />
                 <VehicleInspectionsSection vehicleId={vehicleId} />

@@ -1,11 +1,11 @@
 import { QueryView } from "@/components/shared/query-view";
 import { VehicleForm } from "@/components/vehicles/vehicle-form";
-import { useRecord } from "@/hooks/database/use-record";
+import { useVehicle } from "@/hooks/vehicles/use-vehicles";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function VehicleFormScreen({ navigation, route }: RootScreenProps<"VehicleForm">) {
   const { clientId, vehicleId } = route.params;
-  const vehicleQuery = useRecord("vehicle", vehicleId);
+  const vehicleQuery = useVehicle(vehicleId ?? "");
   const closeForm = () => navigation.goBack();
 
   if (!vehicleId) {
@@ -14,7 +14,13 @@ export function VehicleFormScreen({ navigation, route }: RootScreenProps<"Vehicl
 
   return (
     <QueryView query={vehicleQuery} screenTitle="Edit vehicle" notFoundTitle="Vehicle not found">
-      {(vehicle) => <VehicleForm clientId={clientId} vehicle={vehicle} onSaved={closeForm} />}
+      {(vehicle) => (
+        <VehicleForm
+          clientId={clientId}
+          vehicle={{ ...vehicle, data: { ...vehicle.data, odometer: vehicle.currentOdometer } }}
+          onSaved={closeForm}
+        />
+      )}
     </QueryView>
   );
 }
