@@ -96,6 +96,11 @@ CREATE TABLE `payments` (
 CREATE INDEX `payments_unsynced` ON `payments` (`updated_at`) WHERE "payments"."sync_state" <> 'synced';
 CREATE INDEX `payments_by_invoice` ON `payments` (`invoice_id`);
 CREATE INDEX `payments_by_quote` ON `payments` (`quote_id`) WHERE "payments"."quote_id" is not null;
+CREATE TABLE `calendar_mirror` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`is_enabled` integer NOT NULL
+);
+
 CREATE TABLE `clients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
