@@ -3,6 +3,7 @@ import type { Adapters } from "@/adapters/adapters";
 import { createStandInBarcodeScanner } from "./stand-in-barcode-scanner";
 import { createStandInBluetooth } from "./stand-in-bluetooth";
 import { createStandInBrowser } from "./stand-in-browser";
+import { createStandInCalendar } from "./stand-in-calendar";
 import { createStandInContacts } from "./stand-in-contacts";
 import { StandInDatePicker } from "./stand-in-date-picker";
 import { createStandInFiles } from "./stand-in-files";
@@ -59,5 +60,6 @@ export function createStandIns({
     barcodeScanner: createStandInBarcodeScanner(),
     MapView: StandInMapView,
     notifications: createStandInNotifications(),
+    calendar: createStandInCalendar(),
   } satisfies Adapters;
 }

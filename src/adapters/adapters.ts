@@ -1,6 +1,7 @@
 import type { BarcodeScannerAdapter } from "./barcode-scanner/barcode-scanner-adapter";
 import type { BluetoothAdapter } from "./bluetooth/bluetooth-adapter";
 import type { BrowserAdapter } from "./browser/browser-adapter";
+import type { CalendarAdapter } from "./calendar/calendar-adapter";
 import type { ContactsAdapter } from "./contacts/contacts-adapter";
 import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
 import type { FilesAdapter } from "./files/files-adapter";
@@ -52,4 +53,5 @@ export interface Adapters {
   barcodeScanner: BarcodeScannerAdapter;
   MapView: MapViewAdapter;
   notifications: NotificationsAdapter;
+  calendar: CalendarAdapter;
 }

@@ -6,6 +6,7 @@ import type { Adapters } from "./adapters";
 import { deviceBarcodeScanner } from "./barcode-scanner/device-barcode-scanner";
 import { deviceBluetooth } from "./bluetooth/device-bluetooth";
 import { deviceBrowser } from "./browser/device-browser";
+import { deviceCalendar } from "./calendar/device-calendar";
 import { deviceContacts } from "./contacts/device-contacts";
 import { DeviceDatePicker } from "./date-picker/device-date-picker";
 import { deviceFiles } from "./files/device-files";
@@ -50,5 +51,6 @@ export function createDeviceAdapters(): Adapters {
     barcodeScanner: deviceBarcodeScanner,
     MapView: createDeviceMapView(),
     notifications: createDeviceNotifications(),
+    calendar: deviceCalendar,
   };
 }
