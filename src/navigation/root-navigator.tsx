@@ -6,6 +6,7 @@ import { BackgroundServices } from "./background-services";
 import { accountRoutes } from "./routes/account-routes";
 import { authRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
+import { calendarRoutes } from "./routes/calendar-routes";
 import { clientRoutes } from "./routes/client-routes";
 import { diagnosticsRoutes } from "./routes/diagnostics-routes";
 import { documentRoutes } from "./routes/document-routes";
@@ -66,6 +67,7 @@ export function RootNavigator() {
         {maintenanceRoutes}
         {todayRoutes}
         {mileageRoutes}
+        {calendarRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -10,6 +10,7 @@ import type { JobStatusFilter } from "@/domain/jobs";
 import type { AccountParamList } from "./routes/account-routes";
 import type { AuthParamList } from "./routes/auth-routes";
 import type { BillingParamList, BillingTabParams } from "./routes/billing-routes";
+import type { CalendarParamList } from "./routes/calendar-routes";
 import type { ClientParamList } from "./routes/client-routes";
 import type { DiagnosticsParamList } from "./routes/diagnostics-routes";
 import type { DocumentParamList } from "./routes/document-routes";
@@ -59,7 +60,8 @@ export type RootStackParamList = {
   DiagnosticsParamList &
   MaintenanceParamList &
   TodayParamList &
-  MileageParamList;
+  MileageParamList &
+  CalendarParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
