@@ -16,6 +16,12 @@ export const MENU_GROUPS: MenuGroup[] = [
   {
     title: "Schedule",
     entries: [
+      {
+        route: "Calendar",
+        icon: "calendar-month",
+        title: "Calendar",
+        subtitle: "Visits by day and week",
+      },
       { route: "Reminders", icon: "notifications", title: "Reminders", subtitle: "Services due" },
     ],
   },
