@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import type { VehicleSummary } from "./clients";
 import type { Instant } from "./dates";
 import { calculateSubtotalCents } from "./document-totals";
-import type { BlueprintData, Client, Job, JobData, JobStatus, JobType, LineItem } from "./entities";
+import type { BlueprintData, Client, JobData, JobStatus, JobType, LineItem } from "./entities";
 import { formatMoney } from "./money";
 
 /** The fields of a job that its form edits. */
@@ -161,12 +161,4 @@ export function formatFlatRate(
   if (flatRateLineItems.length === 0) return undefined;
   const price = formatMoney(calculateSubtotalCents(flatRateLineItems));
   return type === "fleet_service" ? `${price} per vehicle` : `${price} flat rate`;
-}
-
-/** The first of `stops` that is in progress, or else the first that has not been started. */
-export function findCurrentStop<T extends Pick<Job, "data">>(stops: T[]): T | undefined {
-  return (
-    stops.find(({ data }) => data.status === "in_progress") ??
-    stops.find(({ data }) => data.status === "scheduled")
-  );
 }
