@@ -1,3 +1,4 @@
+import { CalendarMirrorService } from "@/components/calendar/calendar-mirror-service";
 import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
 import { PhotoRecovery } from "@/components/media/photo-recovery";
 import { TripRecorder } from "@/components/mileage/trip-recorder";
@@ -10,6 +11,7 @@ import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
 export function BackgroundServices() {
   return (
     <>
+      <CalendarMirrorService />
       <TripRecorder />
       <GeocodePrefetcher />
       <ReminderNotifications />
