@@ -1,3 +1,4 @@
+import { buildDemoAppointments } from "./appointments";
 import { buildDemoBilling } from "./billing";
 import { buildDemoClients } from "./clients";
 import type { AccountContent } from "./demo-account";
@@ -36,6 +37,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoScans(),
       ...buildDemoMaintenance(),
       ...buildDemoMileage(),
+      ...buildDemoAppointments(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
