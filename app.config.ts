@@ -10,11 +10,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "BLUETOOTH_ADMIN",
   "BLUETOOTH_CONNECT",
   "BLUETOOTH_SCAN",
-  "READ_CALENDAR",
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
   "SYSTEM_ALERT_WINDOW",
-  "WRITE_CALENDAR",
   "WRITE_CONTACTS",
   "WRITE_EXTERNAL_STORAGE",
 ];
@@ -48,7 +46,13 @@ const config: ExpoConfig = {
   plugins: [
     "@react-native-community/datetimepicker",
     "@rnmapbox/maps",
-    ["expo-calendar", { calendarPermission: false, remindersPermission: false }],
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Jackstand keeps your booked visits in a calendar of its own.",
+        remindersPermission: false,
+      },
+    ],
     ["expo-camera", { cameraPermission: CAMERA_PERMISSION, microphonePermission: false }],
     [
       "expo-contacts",

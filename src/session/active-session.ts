@@ -12,6 +12,7 @@ import { saveStoredSession, type StoredSession } from "./stored-session";
 
 export type SessionAdapters = Pick<
   Adapters,
+  | "calendar"
   | "createId"
   | "deleteDatabase"
   | "deviceName"

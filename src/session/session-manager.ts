@@ -8,6 +8,8 @@ import type { SessionTokens } from "@/api/api-types";
 import { createSession, registerAccount, resetPassword, revokeSession } from "@/api/auth-api";
 import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
 import { type Database, initializeDatabase } from "@/database/database";
+import { toLocalDate } from "@/domain/dates";
+import { removeMirroredEvents } from "@/sync/calendar-mirror";
 import { deleteAccountMedia } from "@/sync/media/media-paths";
 import { discardNumberBlocks } from "@/sync/number-blocks";
 
@@ -85,7 +87,7 @@ export class SessionManager {
     );
   }
 
-  /** Removes the account's database and media from this device once the server has deleted it. */
+  /** Removes the account's database, media and calendar events once the server has deleted it. */
   deleteAccount(password: string): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
       const session = this.getActiveSession();
@@ -97,6 +99,11 @@ export class SessionManager {
       await this.replaceState({ status: "signedOut" });
       await this.adapters.deleteDatabase(session.accountId);
       await deleteAccountMedia(this.adapters.files, session.accountId);
+      await removeMirroredEvents(
+        this.adapters.calendar,
+        session.accountId,
+        toLocalDate(new Date()),
+      );
     });
   }
 

@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 
+import { OverlapBanner } from "@/components/calendar/overlap-banner";
 import { ClientPickerField } from "@/components/clients/client-picker-field";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
@@ -18,8 +19,10 @@ import {
   type JobInput,
   usesBlueprint,
 } from "@/domain/jobs";
+import { DEFAULT_VISIT_MINUTES } from "@/domain/visits";
 import { useRecord } from "@/hooks/database/use-record";
 import { useSaveJob } from "@/hooks/jobs/use-jobs";
+import { visitTimeSchema } from "@/schemas/appointment-schema";
 import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
 
 import { JobScopeFields } from "./job-scope-fields";
@@ -27,21 +30,28 @@ import { JobScopeFields } from "./job-scope-fields";
 interface JobFormProps {
   /** The job to edit. Without it the form creates one. */
   jobId?: string;
+  /** The appointment that the new job replaces. */
+  appointmentId?: string;
   draft: Partial<JobInput>;
   onSaved: (job: Job) => void;
 }
 
-export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
+export function JobForm({ jobId, appointmentId, draft, onSaved }: JobFormProps) {
   const form = useSchemaForm(jobSchema, toJobFormValues(draft));
   const { control } = form;
-  const [clientId, date, type, vehicleIds, blueprintId] = useWatch({
+  const [clientId, date, time, durationText, type, vehicleIds, blueprintId] = useWatch({
     control,
-    name: ["clientId", "date", "type", "vehicleIds", "blueprintId"],
+    name: ["clientId", "date", "time", "durationMinutes", "type", "vehicleIds", "blueprintId"],
   });
   const { data: selectedClient } = useRecord("client", clientId);
   const { data: blueprint } = useRecord("blueprint", usesBlueprint(type) ? blueprintId : undefined);
   const estimatedMinutes = estimateDurationMinutes({ type, vehicleIds }, blueprint?.data);
-  const saveJob = useSaveJob(jobId);
+  const { data: interval } = visitTimeSchema.safeParse({
+    date,
+    time,
+    durationMinutes: durationText || String(estimatedMinutes ?? DEFAULT_VISIT_MINUTES),
+  });
+  const saveJob = useSaveJob({ jobId, appointmentId });
 
   function applyClientDefaults(nextClient: ClientListItem) {
     const defaults = getClientDefaults(nextClient);
@@ -70,6 +80,7 @@ export function JobForm({ jobId, draft, onSaved }: JobFormProps) {
         <DateField control={control} name="date" label="Date" clearable />
         {date !== "" && <TimeField control={control} name="time" label="Time" />}
       </FieldRow>
+      {interval && <OverlapBanner interval={interval} visitId={jobId ?? appointmentId} />}
       <TextField
         control={control}
         name="address"

@@ -13,6 +13,8 @@ export function useOpenRecord({ entity, id, data }: SyncRecord): (() => void) | 
       return () => navigate("VehicleDetail", { vehicleId: id });
     case "job":
       return () => navigate("JobDetail", { jobId: id });
+    case "appointment":
+      return () => navigate("AppointmentForm", { appointmentId: id });
     case "invoice":
       return () => navigate("InvoiceDetail", { invoiceId: id });
     case "quote":

@@ -1,5 +1,7 @@
 import type { Reader } from "@/database/database";
 import { findRecord, getRecord } from "@/database/records";
+import { countMinutesBetween, type Instant } from "@/domain/dates";
+import type { AppointmentData } from "@/domain/entities";
 import { getClientDefaults, getDefaultScheduledAt, type JobInput } from "@/domain/jobs";
 
 import { findServiceBlueprint } from "./blueprints";
@@ -37,11 +39,14 @@ export async function findJobDraft(
     return job?.data ?? null;
   }
   const vehicle = vehicleId ? await findRecord(reader, "vehicle", vehicleId) : undefined;
-  const ownerId = vehicle?.data.clientId ?? clientId;
+  const appointment = appointmentId
+    ? await findRecord(reader, "appointment", appointmentId)
+    : undefined;
+  const ownerId = vehicle?.data.clientId ?? appointment?.data.clientId ?? clientId;
   const client = ownerId ? await findClientDetail(reader, ownerId) : null;
   const blueprint = blueprintId ? await findRecord(reader, "blueprint", blueprintId) : undefined;
   return {
-    scheduledAt: getDefaultScheduledAt(now),
+    scheduledAt: scheduledAt ?? getDefaultScheduledAt(now),
     poNumber: client?.data.poNumber,
     ...(client && getClientDefaults(client)),
     ...(vehicle && { vehicleIds: [vehicle.id] }),

@@ -6,6 +6,7 @@ import type {
 import { useState } from "react";
 
 import { updateRecord } from "@/database/records";
+import { convertAppointmentToJob } from "@/database/repositories/appointments";
 import { findJobDraft, type JobDraftSource } from "@/database/repositories/job-drafts";
 import { saveJob } from "@/database/repositories/job-mutations";
 import {
@@ -79,8 +80,13 @@ export function useJobDraft(source: JobDraftSource): UseQueryResult<Partial<JobI
   });
 }
 
-export function useSaveJob(jobId?: string): UseMutationResult<Job, Error, JobInput> {
-  return useLocalMutation((tx, input: JobInput) => saveJob(tx, input, jobId));
+export function useSaveJob({
+  jobId,
+  appointmentId,
+}: JobDraftSource): UseMutationResult<Job, Error, JobInput> {
+  return useLocalMutation((tx, input: JobInput) =>
+    appointmentId ? convertAppointmentToJob(tx, appointmentId, input) : saveJob(tx, input, jobId),
+  );
 }
 
 export function useSaveRepairNotes(jobId: string): UseMutationResult<Job, Error, RepairNotes> {

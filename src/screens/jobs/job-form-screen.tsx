@@ -5,7 +5,7 @@ import { useJobDraft } from "@/hooks/jobs/use-jobs";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function JobFormScreen({ navigation, route }: RootScreenProps<"JobForm">) {
-  const { jobId } = route.params;
+  const { jobId, appointmentId } = route.params;
   const draftQuery = useJobDraft(route.params);
 
   function handleSaved(job: Job) {
@@ -22,7 +22,9 @@ export function JobFormScreen({ navigation, route }: RootScreenProps<"JobForm">)
       screenTitle={jobId ? "Edit job" : "New job"}
       notFoundTitle="Job not found"
     >
-      {(draft) => <JobForm jobId={jobId} draft={draft} onSaved={handleSaved} />}
+      {(draft) => (
+        <JobForm jobId={jobId} appointmentId={appointmentId} draft={draft} onSaved={handleSaved} />
+      )}
     </QueryView>
   );
 }

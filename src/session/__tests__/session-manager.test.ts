@@ -11,6 +11,7 @@ import { markRecordRejected } from "@/database/repositories/sync-queue";
 import { getMediaPath } from "@/sync/media/media-paths";
 import { addNumberBlock, getReservedNumbers } from "@/sync/number-blocks";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
+import { createStandInCalendar } from "@dev/stand-ins/stand-in-calendar";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
 import { createStandInPhotoPicker } from "@dev/stand-ins/stand-in-photo-picker";
@@ -37,6 +38,7 @@ beforeEach(async () => {
   network = createStandInNetwork();
   network.setOnline(false);
   adapters = {
+    calendar: createStandInCalendar(),
     createId: randomUUID,
     deleteDatabase: async (accountId) => rmSync(path.join(databaseDirectory, accountId)),
     deviceName: "Test phone",

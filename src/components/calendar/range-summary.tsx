@@ -1,0 +1,65 @@
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/shared/badge";
+import { Column } from "@/components/shared/column";
+import { SplitRow } from "@/components/shared/split-row";
+import { SurfaceView } from "@/components/shared/surface-view";
+import { Text } from "@/components/shared/text";
+import { formatBookedTotal } from "@/domain/calendar";
+import { filterOverlapping } from "@/domain/calendar-layout";
+import { formatLongDate, formatShortDate } from "@/domain/date-format";
+import type { DateRange, LocalDate } from "@/domain/dates";
+import type { Visit } from "@/domain/visits";
+import { layout, spacing } from "@/theme/metrics";
+
+import { MirrorProblemBanner } from "./mirror-problem-banner";
+
+interface RangeSummaryProps {
+  range: DateRange;
+  today: LocalDate;
+  /** The visits in `range`, or undefined while they load. */
+  visits: Visit[] | undefined;
+}
+
+function formatSubtitle(visits: Visit[] | undefined, range: DateRange): string {
+  if (!visits) return "Loading…";
+  if (visits.length === 0) return "Nothing booked. Tap a time to book it.";
+  return formatBookedTotal(visits, range);
+}
+
+export function RangeSummary({ range, today, visits }: RangeSummaryProps) {
+  const { startDate, endDate } = range;
+  const overlapCount =
+    visits?.filter((visit) => filterOverlapping(visits, visit).length > 0).length ?? 0;
+
+  return (
+    <SurfaceView surface="page" style={styles.summary}>
+      <SplitRow
+        trailing={
+          overlapCount > 0 && <Badge label={`${overlapCount} visits overlap`} tone="danger" />
+        }
+      >
+        <Column gap="none">
+          <Text variant="title" accessibilityRole="header">
+            {startDate === endDate
+              ? formatLongDate(startDate)
+              : `${formatShortDate(startDate, today)} – ${formatShortDate(endDate, today)}`}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatSubtitle(visits, range)}
+          </Text>
+        </Column>
+      </SplitRow>
+      <MirrorProblemBanner />
+    </SurfaceView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: spacing.sm,
+    paddingHorizontal: layout.gutter,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+  },
+});

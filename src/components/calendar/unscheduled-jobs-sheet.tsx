@@ -1,0 +1,61 @@
+import { useState } from "react";
+
+import { getJobSummary } from "@/components/jobs/job-summary";
+import { EmptyState } from "@/components/shared/empty-state";
+import { ListRow } from "@/components/shared/list-row";
+import { PagedList } from "@/components/shared/paged-list";
+import { Sheet } from "@/components/shared/sheet";
+import type { JobListItem } from "@/database/repositories/jobs";
+import { createVisitInterval } from "@/domain/calendar";
+import type { TimeInterval } from "@/domain/calendar-layout";
+import type { Instant } from "@/domain/dates";
+import { useUnscheduledJobs } from "@/hooks/calendar/use-scheduling";
+
+import { RescheduleSheet } from "./reschedule-sheet";
+
+interface UnscheduledJobsSheetProps {
+  start: Instant;
+  onSaved: (interval: TimeInterval) => void;
+  onClose: () => void;
+}
+
+/** Lists the jobs without a date, then confirms `start` as the time of the selected one. */
+export function UnscheduledJobsSheet({ start, onSaved, onClose }: UnscheduledJobsSheetProps) {
+  const jobsQuery = useUnscheduledJobs();
+  const [selectedJob, setSelectedJob] = useState<JobListItem>();
+
+  if (selectedJob) {
+    const { title, durationMinutes } = selectedJob.data;
+    const interval = createVisitInterval(start, durationMinutes);
+    return (
+      <RescheduleSheet
+        visit={{ id: selectedJob.id, kind: "job", title, ...interval }}
+        onSaved={onSaved}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet visible title="Jobs to schedule" scrollable={false} onClose={onClose}>
+      <PagedList
+        query={jobsQuery}
+        grouped
+        renderItem={(job) => (
+          <ListRow
+            title={job.data.title}
+            {...getJobSummary(job)}
+            onPress={() => setSelectedJob(job)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="event-available"
+            title="Every job has a date"
+            message="A job that you save without a date waits here until you book it."
+          />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { z } from "zod";
+
+import type { AppointmentInput } from "@/domain/calendar";
+import { MINUTES_PER_DAY, type TimeInterval } from "@/domain/calendar-layout";
+import { countMinutesBetween, toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
+import { calculateEnd } from "@/domain/time-entries";
+
+import {
+  createIntegerSchema,
+  createTextSchema,
+  dateSchema,
+  makeOptional,
+  timeSchema,
+} from "./fields";
+
+const MAX_DURATION_MINUTES = 7 * MINUTES_PER_DAY;
+
+const timeFieldsSchema = z.object({
+  date: dateSchema,
+  time: timeSchema,
+  durationMinutes: createIntegerSchema({
+    min: 1,
+    max: MAX_DURATION_MINUTES,
+    requiredMessage: "Enter how many minutes it takes.",
+  }),
+});
+
+function toTimeInterval(fields: z.output<typeof timeFieldsSchema>): TimeInterval {
+  const start = toInstant(fields.date, fields.time);
+  return { start, end: calculateEnd(start, fields.durationMinutes) };
+}
+
+export const visitTimeSchema = timeFieldsSchema.transform(toTimeInterval);
+
+export const appointmentSchema = timeFieldsSchema
+  .extend({
+    clientId: z.string().min(1, "Choose a client."),
+    jobId: makeOptional(z.string()),
+    title: makeOptional(createTextSchema({ maxLength: 120 })),
+    address: makeOptional(createTextSchema({ maxLength: 300 })),
+    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+  })
+  .transform(({ date, time, durationMinutes, ...fields }): AppointmentInput => ({
+    ...fields,
+    ...toTimeInterval({ date, time, durationMinutes }),
+  }));
+
+export type VisitTimeFormValues = z.input<typeof visitTimeSchema>;
+
+export function toVisitTimeFormValues({ start, end }: TimeInterval): VisitTimeFormValues {
+  return {
+    date: toLocalDate(start),
+    time: toLocalTime(start),
+    durationMinutes: String(countMinutesBetween(start, end)),
+  };
+}
+
+export function toAppointmentFormValues(
+  draft: TimeInterval & Partial<AppointmentInput>,
+): z.input<typeof appointmentSchema> {
+  return {
+    ...toVisitTimeFormValues(draft),
+    clientId: draft.clientId ?? "",
+    jobId: draft.jobId ?? "",
+    title: draft.title ?? "",
+    address: draft.address ?? "",
+    notes: draft.notes ?? "",
+  };
+}
