@@ -1,4 +1,5 @@
 import { ClientRow } from "@/components/clients/client-row";
+import { JobScanSection } from "@/components/diagnostics/job-scan-section";
 import { FleetVehicleList } from "@/components/fleet/fleet-vehicle-list";
 import { JobInspectionsSection } from "@/components/inspections/job-inspections-section";
 import { IncludedServicesSection } from "@/components/maintenance/included-services-section";
@@ -31,13 +32,14 @@ export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
   const { data: blueprint } = useRecord("blueprint", job.data.blueprintId);
   const isFleetService = job.data.type === "fleet_service";
   const isScheduled = job.status === "scheduled";
+  const isOpen = OPEN_JOB_STATUSES.includes(job.status);
   const checklist = { jobId: job.id };
   const visitCard = <JobVisitCard job={job} today={today} />;
 
   return (
     <>
       {isScheduled && visitCard}
-      {OPEN_JOB_STATUSES.includes(job.status) && <JobTimer jobId={job.id} />}
+      {isOpen && <JobTimer jobId={job.id} />}
       <JobProgressCards job={job} onOpenBudget={onOpenBudget} />
       <JobInvoicesSection job={job} />
       {isFleetService ? (
@@ -63,6 +65,9 @@ export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
         templateIds={job.data.maintenanceTemplateIds}
         isRecorded={job.data.completedAt !== undefined}
       />
+      {job.vehicles.length === 1 && (
+        <JobScanSection jobId={job.id} vehicleId={job.vehicles[0].id} canScan={isOpen} />
+      )}
       <JobInspectionsSection jobId={job.id} />
       <RepairNotesSection job={job} />
       <JobQuotesSection jobId={job.id} />
