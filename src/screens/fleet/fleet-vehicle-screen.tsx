@@ -1,3 +1,4 @@
+import { JobScanSection } from "@/components/diagnostics/job-scan-section";
 import { FleetVehicleFooter } from "@/components/fleet/fleet-vehicle-footer";
 import { OdometerRow } from "@/components/fleet/odometer-row";
 import { VEHICLE_PROGRESS_BADGES } from "@/components/fleet/vehicle-progress-badges";
@@ -84,6 +85,7 @@ export function FleetVehicleScreen({ navigation, route }: RootScreenProps<"Fleet
               checklist={{ jobId, vehicleId }}
             />
             <JobInspectionsSection jobId={jobId} vehicleId={vehicleId} />
+            <JobScanSection jobId={jobId} vehicleId={vehicleId} />
             <JobPartsTab jobId={jobId} vehicleId={vehicleId} />
           </Screen>
         );
