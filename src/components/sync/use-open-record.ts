@@ -19,6 +19,8 @@ export function useOpenRecord({ entity, id, data }: SyncRecord): (() => void) | 
       return () => navigate("InvoiceDetail", { invoiceId: id });
     case "quote":
       return () => navigate("QuoteDetail", { quoteId: id });
+    case "diagnosticScan":
+      return () => navigate("ScanDetail", { scanId: id });
     case "expense":
       return () => navigate("ExpenseForm", { expenseId: id });
     case "inspection":
