@@ -26,19 +26,30 @@ CREATE INDEX `invoice_summaries_by_status` ON `invoice_summaries` (`status`,`sor
 CREATE INDEX `invoice_summaries_by_client` ON `invoice_summaries` (`client_id`,`sort_key`);
 CREATE INDEX `invoice_summaries_by_job` ON `invoice_summaries` (`job_id`,`sort_key`);
 CREATE TABLE `revenue_entries` (
-	`payment_id` text NOT NULL,
+	`basis` text NOT NULL,
+	`date` text NOT NULL,
+	`payment_id` text,
 	`invoice_id` text,
 	`quote_id` text,
 	`client_id` text,
-	`date` text NOT NULL,
+	`job_id` text,
+	`tax_rate` text,
 	`revenue_cents` integer NOT NULL,
-	`tax_cents` integer NOT NULL
+	`tax_cents` integer NOT NULL,
+	`exempt_cents` integer NOT NULL,
+	`taxable_cents` integer NOT NULL,
+	`part_cents` integer NOT NULL,
+	`labor_cents` integer NOT NULL,
+	`fee_cents` integer NOT NULL,
+	`part_cost_cents` integer NOT NULL,
+	`labor_cost_cents` integer NOT NULL,
+	`fee_cost_cents` integer NOT NULL
 );
 
 CREATE INDEX `revenue_entries_by_invoice` ON `revenue_entries` (`invoice_id`);
 CREATE INDEX `revenue_entries_by_quote` ON `revenue_entries` (`quote_id`) WHERE "revenue_entries"."quote_id" is not null;
-CREATE INDEX `revenue_entries_by_client` ON `revenue_entries` (`client_id`,`revenue_cents`);
-CREATE INDEX `revenue_entries_by_date` ON `revenue_entries` (`date`,`revenue_cents`,`tax_cents`);
+CREATE INDEX `revenue_entries_by_client` ON `revenue_entries` (`basis`,`client_id`,`revenue_cents`);
+CREATE INDEX `revenue_entries_by_date` ON `revenue_entries` (`basis`,`date`,`revenue_cents`,`tax_cents`);
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -94,6 +105,7 @@ CREATE TABLE `payments` (
 );
 
 CREATE INDEX `payments_unsynced` ON `payments` (`updated_at`) WHERE "payments"."sync_state" <> 'synced';
+CREATE INDEX `payments_by_date` ON `payments` (`date`);
 CREATE INDEX `payments_by_invoice` ON `payments` (`invoice_id`);
 CREATE INDEX `payments_by_quote` ON `payments` (`quote_id`) WHERE "payments"."quote_id" is not null;
 CREATE TABLE `calendar_mirror` (
