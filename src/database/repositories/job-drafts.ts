@@ -15,6 +15,20 @@ export interface JobDraftSource {
   blueprintId?: string;
   /** The service that the job is booked for. */
   maintenanceTemplateId?: string;
+  /** The appointment that the new job replaces. */
+  appointmentId?: string;
+  scheduledAt?: Instant;
+}
+
+function getAppointmentDefaults(appointment: AppointmentData): Partial<JobInput> {
+  const { title, start, end, address, notes } = appointment;
+  return {
+    title,
+    notes,
+    scheduledAt: start,
+    durationMinutes: countMinutesBetween(start, end),
+    ...(address && { address }),
+  };
 }
 
 /** Selects the service, and a blueprint that performs that service alone if there is one. */
@@ -31,7 +45,15 @@ async function getServiceDefaults(reader: Reader, templateId: string): Promise<P
 /** Returns the values that the job form opens with, or null if `jobId` is unknown. */
 export async function findJobDraft(
   reader: Reader,
-  { jobId, clientId, vehicleId, blueprintId, maintenanceTemplateId }: JobDraftSource,
+  {
+    jobId,
+    clientId,
+    vehicleId,
+    blueprintId,
+    maintenanceTemplateId,
+    appointmentId,
+    scheduledAt,
+  }: JobDraftSource,
   now: Date,
 ): Promise<Partial<JobInput> | null> {
   if (jobId) {
@@ -56,5 +78,6 @@ export async function findJobDraft(
       maintenanceTemplateIds: blueprint.data.maintenanceTemplateIds,
     }),
     ...(maintenanceTemplateId && (await getServiceDefaults(reader, maintenanceTemplateId))),
+    ...(appointment && getAppointmentDefaults(appointment.data)),
   };
 }

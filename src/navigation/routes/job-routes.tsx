@@ -8,13 +8,7 @@ import { JobFormScreen } from "@/screens/jobs/job-form-screen";
 export type JobParamList = {
   JobDetail: { jobId: string; tab?: JobTab };
   FleetVehicle: { jobId: string; vehicleId: string };
-  JobForm: {
-    jobId?: string;
-    clientId?: string;
-    vehicleId?: string;
-    blueprintId?: string;
-    maintenanceTemplateId?: string;
-  };
+  JobForm: JobDraftSource;
 };
 
 export const jobRoutes = (
