@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withAndroidManifest } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -6,10 +7,6 @@ const APPLICATION_ID = "app.jackstand.mobile";
 
 // Libraries declare these by default. On iOS, `false` in a plugin's options removes a permission.
 const UNUSED_ANDROID_PERMISSIONS = [
-  "BLUETOOTH",
-  "BLUETOOTH_ADMIN",
-  "BLUETOOTH_CONNECT",
-  "BLUETOOTH_SCAN",
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
   "SYSTEM_ALERT_WINDOW",
@@ -92,7 +89,26 @@ const config: ExpoConfig = {
       },
     ],
     "expo-sqlite",
+    [
+      "react-native-ble-plx",
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          "Jackstand uses Bluetooth to read trouble codes through your OBD2 adapter.",
+      },
+    ],
   ],
 };
 
-export default config;
+/**
+ * The Bluetooth plugin declares the location permissions again, capped at Android 11. Trips need
+ * them on every version, so only expo-location's declarations are kept.
+ */
+function removeCappedLocationPermissions(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    delete manifestConfig.modResults.manifest["uses-permission-sdk-23"];
+    return manifestConfig;
+  });
+}
+
+export default removeCappedLocationPermissions(config);
