@@ -53,6 +53,7 @@ function createPlatformProject(platform) {
 // These files also run in each time zone of createTimeZoneProject, so they assume no UTC offset.
 const dateTestPatterns = [
   "<rootDir>/src/domain/__tests__/date*.test.ts",
+  "<rootDir>/src/domain/__tests__/calendar-layout.test.ts",
   "<rootDir>/src/database/repositories/__tests__/(time-entries|visits).test.ts",
   "<rootDir>/test/acceptance/dates-and-time.test.ts",
 ];
