@@ -3,12 +3,17 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Adapters } from "@/adapters/adapters";
 import type { BluetoothDevice, DiscoveredDevice } from "@/adapters/bluetooth/bluetooth-adapter";
-import type { ScanTarget } from "@/domain/obd/scans";
+import { compareVins, type ScanTarget } from "@/domain/obd/scans";
 
 import { type CommandChannel, openCommandChannel } from "./command-channel";
 import { deletePairedDevice, loadPairedDevice, savePairedDevice } from "./paired-device";
 import { classifyFailure, type ScanState, type ScanStep } from "./scan-state";
-import { clearTroubleCodes, readVehicleReport, startVehicleSession } from "./vehicle-session";
+import {
+  clearTroubleCodes,
+  readVehicleReport,
+  readVin,
+  startVehicleSession,
+} from "./vehicle-session";
 
 const ALL_STEPS: ScanStep[] = ["adapter", "vehicle", "clear", "monitors", "codes", "details"];
 
@@ -40,6 +45,7 @@ export function createScanController(
   const mutex = new Mutex();
   let abortController = new AbortController();
   let channel: CommandChannel | undefined;
+  let scannedVin: string | undefined;
 
   async function closeChannel() {
     const openChannel = channel;
@@ -115,6 +121,10 @@ export function createScanController(
     const session = await startVehicleSession(openChannel);
     if (clearsCodes) {
       setStep("clear");
+      // The adapter may have been moved to another vehicle since the scan.
+      if (compareVins(await readVin(session), scannedVin) === "mismatch") {
+        return setState({ status: "failed", failure: "vehicleChanged" });
+      }
       await clearTroubleCodes(session);
     }
 
@@ -125,6 +135,7 @@ export function createScanController(
       enteredManually: false,
       afterClearingCodes: clearsCodes,
     };
+    scannedVin = data.vin;
     setState({ status: "complete", device, scan: { id: createId(), data }, isConnected: true });
   }
 

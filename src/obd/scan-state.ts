@@ -12,7 +12,12 @@ import type { ReadStep } from "./vehicle-session";
 export type ScanStep = "adapter" | "vehicle" | "clear" | ReadStep;
 
 export type ScanFailure =
-  BluetoothErrorCode | "noAdapter" | "ignitionOff" | "readFailed" | "clearRefused";
+  | BluetoothErrorCode
+  | "noAdapter"
+  | "ignitionOff"
+  | "readFailed"
+  | "clearRefused"
+  | "vehicleChanged";
 
 export interface DiscoveryState {
   status: "discovering";

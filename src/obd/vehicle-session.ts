@@ -121,6 +121,10 @@ async function readFreezeFrame(session: VehicleSession): Promise<FreezeFrame | u
   return { troubleCode, readings };
 }
 
+export function readVin(session: VehicleSession): Promise<string | undefined> {
+  return ignoreObdError(readValue(session, VIN_REQUEST, parseVin));
+}
+
 /** Rejects unless the status and the stored codes are read. Any other value may be undefined. */
 export async function readVehicleReport(
   session: VehicleSession,
@@ -136,7 +140,7 @@ export async function readVehicleReport(
   const freezeFrame = await readFreezeFrame(session);
 
   onStep?.("details");
-  const vin = await ignoreObdError(readValue(session, VIN_REQUEST, parseVin));
+  const vin = await readVin(session);
   const kilometers = await ignoreObdError(
     readValue(session, ODOMETER_REQUEST, parseOdometerKilometers),
   );

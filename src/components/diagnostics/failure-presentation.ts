@@ -74,6 +74,12 @@ export const FAILURE_PRESENTATIONS: Record<ScanFailure, FailurePresentation> = {
       "The answer came back garbled, so there may be codes. Reseat the adapter and scan again.",
     extraAction: "changeDevice",
   },
+  vehicleChanged: {
+    icon: "directions-car",
+    title: "That's a different vehicle",
+    message:
+      "The adapter has moved since the scan, so nothing was cleared. Plug it back in and scan again.",
+  },
   clearRefused: {
     icon: "block",
     title: "The codes weren't cleared",

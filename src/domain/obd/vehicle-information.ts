@@ -1,3 +1,4 @@
+import { METERS_PER_MILE } from "@/domain/coordinates";
 import { findVinError } from "@/domain/vin";
 
 import { decodeUnsigned, formatHexByte, isBitSet } from "./bytes";
@@ -7,7 +8,7 @@ import { parseFixedPayloads, parsePayloads } from "./payloads";
 
 export const ODOMETER_REQUEST = "01A6";
 export const VIN_REQUEST = "0902";
-export const KILOMETERS_PER_MILE = 1.609344;
+export const KILOMETERS_PER_MILE = METERS_PER_MILE / 1000;
 
 const PIDS_PER_BITMAP = 32;
 

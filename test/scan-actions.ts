@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native";
+
+import { createRecord } from "@/database/records";
+import type { DiagnosticScanData } from "@/domain/entities";
+
+import { buildClient } from "./builders/clients";
+import { buildDiagnosticScan } from "./builders/diagnostics";
+import { buildVehicle } from "./builders/vehicles";
+import { openTab, renderApp, type RenderedApp, type User } from "./render-app";
+import { pressButton } from "./screen-actions";
+
+/** Opens the record of the simulated pickup, with the network off. */
+export async function openPickupOffline(
+  savedScan?: Partial<DiagnosticScanData>,
+): Promise<RenderedApp> {
+  const app = await renderApp({
+    seed: async (tx) => {
+      const { id: clientId } = await createRecord(
+        tx,
+        "client",
+        buildClient({ name: "Lee Okafor" }),
+      );
+      const vehicle = buildVehicle({
+        clientId,
+        year: 2014,
+        make: "Ford",
+        model: "F-150",
+        vin: "1FTFW1ETXEFA00142",
+      });
+      const { id: vehicleId } = await createRecord(tx, "vehicle", vehicle);
+      if (savedScan)
+        await createRecord(tx, "diagnosticScan", buildDiagnosticScan({ vehicleId, ...savedScan }));
+    },
+    online: false,
+  });
+  await openTab(app.user, "Clients");
+  await app.user.press(await screen.findByText("Lee Okafor"));
+  await pressButton(app.user, /^2014 Ford F-150/);
+  return app;
+}
+
+export async function pairAndScan(user: User): Promise<void> {
+  await pressButton(user, /Scan OBD2/);
+  await pressButton(user, /OBDII BLE/);
+}
