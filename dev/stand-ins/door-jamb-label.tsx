@@ -23,7 +23,7 @@ export function DoorJambLabel({ text }: DoorJambLabelProps) {
     <Svg width="100%" height="100%" viewBox="0 0 300 130">
       <Rect width={300} height={130} rx={6} fill="#F5F5F0" />
       <Text {...FONT} x={150} y={20} fontSize={10} fontWeight="bold">
-        VEHICLE CERTIFICATION LABEL
+        PREVIEW LABEL · TAP TO SCAN
       </Text>
       <Text {...FONT} x={150} y={35} fontSize={9}>
         GVWR 4300 LB · GAWR F 2400 LB · R 1950 LB

@@ -5,8 +5,6 @@ import type {
   BarcodeScannerAdapter,
   ViewfinderProps,
 } from "@/adapters/barcode-scanner/barcode-scanner-adapter";
-import { Text } from "@/components/shared/text";
-import { spacing } from "@/theme/metrics";
 
 import { DoorJambLabel } from "./door-jamb-label";
 
@@ -34,9 +32,6 @@ export function createStandInBarcodeScanner(): StandInBarcodeScanner {
         onPress={() => onScan(barcodeText)}
         style={[StyleSheet.absoluteFill, styles.scene, !isTorchOn && styles.unlit]}
       >
-        <Text variant="caption" color="onPrimary" style={styles.hint}>
-          Preview camera: tap the label to scan it
-        </Text>
         <View style={styles.label}>
           <DoorJambLabel text={barcodeText} />
         </View>
@@ -62,6 +57,5 @@ export function createStandInBarcodeScanner(): StandInBarcodeScanner {
 const styles = StyleSheet.create({
   scene: { alignItems: "center", justifyContent: "center", backgroundColor: "#52647D" },
   unlit: { opacity: 0.75 },
-  hint: { position: "absolute", top: spacing.lg },
   label: { width: "76%", height: 140, transform: [{ rotate: "-1.5deg" }] },
 });

@@ -90,7 +90,7 @@ export function createChecklistItems(): InspectionItem[] {
 }
 
 export const CUSTOM_SECTION = "Other";
-export const CHECKLIST_SECTIONS = [...Object.keys(CHECKLIST), CUSTOM_SECTION];
+export const CHECKLIST_SECTIONS = [CUSTOM_SECTION, ...Object.keys(CHECKLIST)];
 
 /** Returns undefined for the name of a custom item. */
 export function findChecklistItem(itemName: string): ChecklistItem | undefined {

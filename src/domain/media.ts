@@ -1,8 +1,10 @@
 import type { PhotoKind } from "./entities";
+import type { InspectionKey } from "./inspections";
 
 /** Where the photos of an open picker belong. It is stored, so that they survive an app restart. */
 export type CaptureTarget =
   | { type: "jobPhoto"; jobId: string; kind: PhotoKind }
+  | { type: "inspectionPhoto"; inspectionKey: InspectionKey; itemName: string }
   | { type: "expenseReceipt"; expenseId?: string; jobId?: string };
 
 /** How an image is stored. A logo is a PNG so that it keeps its transparency. */

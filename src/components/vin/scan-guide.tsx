@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   band: { flex: 1, gap: spacing.xs, padding: spacing.xl },
   frameRow: { zIndex: 1, flexDirection: "row", height: FRAME_HEIGHT },
   margin: { width: spacing.xl },
-  frame: { flex: 1 },
+  frame: { zIndex: 1, flex: 1 },
   corner: {
     position: "absolute",
     width: CORNER_SIZE,

@@ -5,10 +5,12 @@ import { findChecklistItem } from "@/domain/inspection-checklist";
 import { deriveInspectionId, formatMeasurement, listFindings } from "@/domain/inspections";
 import { OPEN_JOB_STATUSES } from "@/domain/jobs";
 import { createLineItem } from "@/domain/line-items";
+import { filterVehicleLines } from "@/domain/quotes";
 import { joinDetails } from "@/utils/text";
 
 import type { InspectionDetail } from "./inspection-queries";
 import { listRecordsByName } from "./named-records";
+import { listApprovedJobQuotes } from "./quote-details";
 import type { QuoteSource } from "./quote-editor-data";
 import { getSettings } from "./settings";
 
@@ -27,29 +29,34 @@ async function findRepairBlueprint(
     .at(0);
 }
 
-/** Findings that share a blueprint add its lines once. One without a blueprint adds an unpriced line. */
+/** The lines of the matching blueprint, or else one unpriced line. */
+async function buildRepairLines(
+  reader: Reader,
+  finding: InspectionItem,
+  vehicleId: string,
+): Promise<LineItem[]> {
+  const blueprint = await findRepairBlueprint(reader, finding);
+  if (blueprint) return createBlueprintLineItems(blueprint, vehicleId);
+  const description = joinDetails([finding.name, formatMeasurement(finding)]);
+  const laborLine = createLineItem("labor", await getSettings(reader));
+  return [{ ...laborLine, description, unitPriceCents: 0, vehicleId }];
+}
+
+/** Omits a repair that an earlier finding added, or that the client has approved on this job. */
 async function buildFindingLines(
   reader: Reader,
-  { items, vehicle }: InspectionDetail,
+  { key, items }: InspectionDetail,
 ): Promise<LineItem[]> {
-  const unpricedLine = {
-    ...createLineItem("labor", await getSettings(reader)),
-    unitPriceCents: 0,
-    vehicleId: vehicle.id,
-  };
+  const approvedLines = (await listApprovedJobQuotes(reader, key.jobId))
+    .filter(({ data }) => data.vehicles.some(({ vehicleId }) => vehicleId === key.vehicleId))
+    .flatMap(({ data }) => filterVehicleLines(data, key.vehicleId));
   const lineItems: LineItem[] = [];
-  const addedBlueprintIds = new Set<string>();
+  const isQuoted = ({ description }: LineItem): boolean =>
+    [...approvedLines, ...lineItems].some((line) => line.description === description);
+
   for (const finding of listFindings(items)) {
-    const blueprint = await findRepairBlueprint(reader, finding);
-    if (!blueprint) {
-      lineItems.push({
-        ...unpricedLine,
-        description: joinDetails([finding.name, formatMeasurement(finding)]),
-      });
-    } else if (!addedBlueprintIds.has(blueprint.id)) {
-      addedBlueprintIds.add(blueprint.id);
-      lineItems.push(...createBlueprintLineItems(blueprint, vehicle.id));
-    }
+    const repairLines = await buildRepairLines(reader, finding, key.vehicleId);
+    if (!repairLines.every(isQuoted)) lineItems.push(...repairLines);
   }
   return lineItems;
 }

@@ -17,8 +17,13 @@ export function useQuoteFindings(
   return useMutation({
     mutationFn: () => buildFindingsQuoteSource(reader, detail),
     onSuccess: (source) => {
+      const { lineItems = [] } = source;
+      if (lineItems.length === 0) {
+        showToast({ message: "Every finding is already on an approved quote." });
+        return;
+      }
       navigation.navigate("QuoteEditor", source);
-      const unpricedCount = source.lineItems?.filter((line) => line.unitPriceCents === 0).length;
+      const unpricedCount = lineItems.filter((line) => line.unitPriceCents === 0).length;
       if (unpricedCount) {
         showToast({
           message: `Add a price to ${formatCount(unpricedCount, "line")}.`,

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
+import { addInspectionPhoto } from "@/database/repositories/inspections";
 import { findCaptureTarget } from "@/database/repositories/media-files";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
 import { createJobPhotoOptions } from "@/hooks/photos/use-job-photos";
@@ -24,6 +25,13 @@ export function usePhotoRecovery(): void {
       const { jobId, kind } = target;
       await storePickedImages(context, uris, createJobPhotoOptions(database, jobId, kind));
       navigation.navigate("JobDetail", { jobId, tab: "photos" });
+    } else if (target?.type === "inspectionPhoto") {
+      const { inspectionKey, itemName } = target;
+      await storePickedImages(context, uris, {
+        attachImage: (remoteId) =>
+          database.write((tx) => addInspectionPhoto(tx, inspectionKey, itemName, remoteId)),
+      });
+      navigation.navigate("Inspection", inspectionKey);
     } else if (target?.type === "expenseReceipt") {
       const { expenseId, jobId } = target;
       await storePickedImages(context, uris, {

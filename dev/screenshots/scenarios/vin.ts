@@ -1,0 +1,54 @@
+import type { Page } from "@playwright/test";
+
+import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
+import { DEMO_VEHICLES } from "@dev/demo/vehicles";
+
+import type { Scenario } from "../scenario";
+
+async function openClient(page: Page): Promise<void> {
+  await openTab(page, "Clients");
+  await pressText(page, "Dana Ruiz");
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "vin-scanner",
+    prepare: async (page) => {
+      await openClient(page);
+      await pressButton(page, "Add vehicle");
+      await pressButton(page, "Scan VIN barcode");
+      await pressButton(page, "Light on");
+    },
+  },
+  {
+    name: "vin-camera-denied",
+    prepare: async (page) => {
+      await openClient(page);
+      await pressButton(page, "Add vehicle");
+      await page.evaluate(() => preview.standIns.barcodeScanner.setCameraState("denied"));
+      await pressButton(page, "Scan VIN barcode");
+      await waitForText(page, "Camera access is off");
+      await page.evaluate(() => preview.standIns.barcodeScanner.setCameraState("ready"));
+    },
+  },
+  {
+    name: "vin-duplicate",
+    prepare: async (page) => {
+      await openClient(page);
+      await pressButton(page, "Add vehicle");
+      await fillField(page, "VIN", DEMO_VEHICLES.leeF150.vin);
+      await waitForText(page, /already on file/);
+    },
+  },
+  {
+    name: "vin-scanned-in-sheet",
+    prepare: async (page) => {
+      await openClient(page);
+      await pressButton(page, "New job");
+      await pressButton(page, /^Vehicle/);
+      await pressButton(page, "New vehicle");
+      await pressButton(page, "Scan VIN barcode");
+      await pressButton(page, "Simulate a scan");
+    },
+  },
+];

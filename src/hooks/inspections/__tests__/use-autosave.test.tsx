@@ -1,0 +1,65 @@
+import { renderHook } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { z } from "zod";
+
+import { AUTOSAVE_INTERVAL_MS, useAutosave } from "../use-autosave";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function renderAutosave() {
+  const saveValue = jest.fn();
+  const hook = renderHook((text) => useAutosave(text, z.string().max(5), saveValue), {
+    initialProps: "",
+  });
+  return { ...hook, saveValue };
+}
+
+describe("useAutosave", () => {
+  it("writes once for several keystrokes", () => {
+    const { rerender, saveValue } = renderAutosave();
+    for (const text of ["W", "Wo", "Wor", "Worn"]) rerender(text);
+
+    jest.advanceTimersByTime(3 * AUTOSAVE_INTERVAL_MS);
+
+    expect(saveValue.mock.calls).toEqual([["Worn"]]);
+  });
+
+  it("saves when the app leaves the foreground", () => {
+    const addEventListener = jest.spyOn(AppState, "addEventListener");
+    const { rerender, saveValue } = renderAutosave();
+    rerender("Worn");
+    const [, handleAppState] = addEventListener.mock.lastCall;
+
+    handleAppState("background");
+
+    expect(saveValue).toHaveBeenCalledWith("Worn");
+  });
+
+  it("saves on unmount", () => {
+    const { rerender, unmount, saveValue } = renderAutosave();
+    rerender("Worn");
+
+    unmount();
+
+    expect(saveValue).toHaveBeenCalledWith("Worn");
+  });
+
+  it("does not save invalid text", async () => {
+    const { rerender, result, saveValue } = renderAutosave();
+    rerender("Too long");
+
+    expect(await result.current()).toBe(false);
+    expect(saveValue).not.toHaveBeenCalled();
+  });
+
+  it("retries a failed save", async () => {
+    const { rerender, saveValue } = renderAutosave();
+    saveValue.mockRejectedValueOnce(new Error("Disk full"));
+    rerender("Worn");
+
+    await jest.advanceTimersByTimeAsync(3 * AUTOSAVE_INTERVAL_MS);
+
+    expect(saveValue).toHaveBeenCalledTimes(2);
+  });
+});

@@ -1,0 +1,89 @@
+import { screen } from "@testing-library/react-native";
+
+import { createRecord } from "@/database/records";
+import { buildClient } from "@test/builders/clients";
+import { buildVehicle } from "@test/builders/vehicles";
+import { openTab, renderApp } from "@test/render-app";
+import { fillField, pressButton } from "@test/screen-actions";
+
+const FORD = { vin: "1FTFW1ETXEFA00142", year: 2014, make: "Ford", model: "F-150" };
+
+async function openVehicleForm() {
+  const app = await renderApp({
+    online: false,
+    seed: async (tx) => {
+      const client = await createRecord(tx, "client", buildClient({ name: "Lee Okafor" }));
+      await createRecord(tx, "vehicle", buildVehicle({ ...FORD, clientId: client.id }));
+    },
+  });
+  await openTab(app.user, "Clients");
+  await app.user.press(await screen.findByText("Lee Okafor"));
+  await pressButton(app.user, "Add vehicle");
+  return app;
+}
+
+async function scanBarcode(user) {
+  await pressButton(user, "Scan VIN barcode");
+  await pressButton(user, "Simulate a scan");
+}
+
+describe("VIN capture", () => {
+  it("fills in the VIN, year and make from a barcode", async () => {
+    const { user } = await openVehicleForm();
+
+    await scanBarcode(user);
+
+    expect(screen.getByLabelText("VIN")).toHaveDisplayValue("1HGCM82633A004352");
+    expect(screen.getByLabelText("Year")).toHaveDisplayValue("2003");
+    expect(screen.getByLabelText("Make")).toHaveDisplayValue("Honda");
+  });
+
+  it("replaces an autofilled value but not a typed one when the VIN changes", async () => {
+    const { user } = await openVehicleForm();
+    await fillField(user, "Year", "1999");
+    await scanBarcode(user);
+
+    await fillField(user, "VIN", FORD.vin);
+
+    expect(screen.getByLabelText("Year")).toHaveDisplayValue("1999");
+    expect(screen.getByLabelText("Make")).toHaveDisplayValue("Ford");
+  });
+
+  it("names the owner of a VIN that is already on file", async () => {
+    const { user } = await openVehicleForm();
+
+    await fillField(user, "VIN", FORD.vin.toLowerCase());
+
+    expect(await screen.findByText(/on file for Lee Okafor: 2014 Ford F-150/)).toBeOnTheScreen();
+  });
+
+  it("keeps scanning after a barcode without a VIN", async () => {
+    const { user, standIns } = await openVehicleForm();
+    standIns.barcodeScanner.setBarcodeText("225/65R17");
+
+    await scanBarcode(user);
+
+    expect(await screen.findByText("That barcode isn't a VIN")).toBeOnTheScreen();
+  });
+
+  it("links to the settings when camera access is denied", async () => {
+    const { user, standIns } = await openVehicleForm();
+    standIns.barcodeScanner.setCameraState("denied");
+    await pressButton(user, "Scan VIN barcode");
+
+    await pressButton(user, "Open settings");
+
+    expect(standIns.linking.settingsOpenCount).toBe(1);
+  });
+
+  it("returns to the form for manual entry when the camera fails", async () => {
+    const { user, standIns } = await openVehicleForm();
+    standIns.barcodeScanner.setCameraState("broken");
+    await pressButton(user, "Scan VIN barcode");
+    await screen.findByText("The camera didn't start");
+
+    await pressButton(user, "Type it");
+
+    expect(screen.queryByText("Scan VIN")).not.toBeOnTheScreen();
+  });
+});
