@@ -36,6 +36,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
                 onPress={() => navigation.navigate("RatesSettings")}
               />
               <ListRow
+                icon="route"
+                title="Mileage rates"
+                subtitle="Per business mile, by year"
+                onPress={() => navigation.navigate("MileageRates")}
+              />
+              <ListRow
                 icon="credit-card"
                 title="Card payments"
                 subtitle="Payment links through Stripe"
