@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import type { PaymentLinkData, PaymentLinkStatus } from "@/domain/entities";
 import { toLocalDate } from "@/domain/dates";
+import type { PaymentLinkData, PaymentLinkStatus } from "@/domain/entities";
 import { calculateInvoiceBalance } from "@/domain/invoice-balance";
 import type { SyncRecord } from "@/domain/records";
 
