@@ -10,7 +10,7 @@ import {
 import { buildDemoDocument } from "./document-content";
 import { DEMO_INVOICES, type DemoInvoice } from "./invoices";
 
-function buildInvoiceData(invoice: Omit<DemoInvoice, "payments">): InvoiceData {
+export function buildInvoiceData(invoice: Omit<DemoInvoice, "payments">): InvoiceData {
   const { number, status = "sent", poNumber, notes, dayOffset, termsDays = 0 } = invoice;
   return {
     ...buildDemoDocument(invoice),

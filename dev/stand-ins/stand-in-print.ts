@@ -1,3 +1,4 @@
+import type { FilePath, FilesAdapter } from "@/adapters/files/files-adapter";
 import { PDF_MIME_TYPE, type PrintAdapter } from "@/adapters/print/print-adapter";
 import type { PrintableDocument } from "@/documents/kit/layout";
 
@@ -13,7 +14,8 @@ function openInBrowserTab(markup: string): void {
   globalThis.open?.(URL.createObjectURL(new Blob([markup], { type: "text/html" })));
 }
 
-export function createStandInPrint(): StandInPrint {
+/** In place of a PDF, `createPdf` writes the document's HTML to `files`. */
+export function createStandInPrint(files: FilesAdapter): StandInPrint {
   const createdDocuments: PrintableDocument[] = [];
   const previewedDocuments: PrintableDocument[] = [];
   let error: Error | undefined;
@@ -24,12 +26,10 @@ export function createStandInPrint(): StandInPrint {
     async createPdf(document) {
       if (error) throw error;
       createdDocuments.push(document);
-      const { fileName } = document;
-      return {
-        uri: `file:///cache/${encodeURIComponent(fileName)}`,
-        mimeType: PDF_MIME_TYPE,
-        fileName,
-      };
+      const { fileName, markup } = document;
+      const path: FilePath = `cache/${fileName}`;
+      await files.writeFile(path, markup);
+      return { uri: files.getUri(path), mimeType: PDF_MIME_TYPE, fileName };
     },
     async previewPdf(document) {
       if (error) throw error;

@@ -34,6 +34,7 @@ export function createStandIns({
   openDatabase,
   server,
 }: RuntimeAdapters) {
+  const files = createStandInFiles();
   const network = createStandInNetwork();
   return {
     contacts: createStandInContacts(),
@@ -49,9 +50,9 @@ export function createStandIns({
     SafeAreaProvider: StandInSafeAreaProvider,
     secureStore: createStandInSecureStore(),
     server: createStandInServer(server, network),
-    print: createStandInPrint(),
+    print: createStandInPrint(files),
     share: createStandInShare(),
-    files: createStandInFiles(),
+    files,
     photoPicker: createStandInPhotoPicker(),
     keepAwake: createStandInKeepAwake(),
     browser: createStandInBrowser(),

@@ -3,9 +3,11 @@ import dayjs from "dayjs";
 import {
   countDaysBetween,
   countMinutesBetween,
+  type DateRange,
   type Instant,
   type LocalDate,
   MINUTES_PER_HOUR,
+  type Period,
   toLocalDate,
 } from "./dates";
 
@@ -37,6 +39,32 @@ export function formatDate(date: LocalDate, today: LocalDate): string {
   return dayjs(date).isSame(today, "year")
     ? dayjs(date).format("ddd, MMM D")
     : formatFullDate(date);
+}
+
+/** "Jan 8", "Jan 3–9" or "Jan 31 – Feb 6", with the year if `endDate` is outside that of `today`. */
+export function formatDateRange({ startDate, endDate }: DateRange, today?: LocalDate): string {
+  const [start, end] = [dayjs(startDate), dayjs(endDate)];
+  const yearSuffix = today && end.isSame(today, "year") ? "" : end.format(", YYYY");
+  if (startDate === endDate) return start.format("MMM D") + yearSuffix;
+  const endText = end.format(start.isSame(end, "month") ? "–D" : " – MMM D");
+  return start.format("MMM D") + endText + yearSuffix;
+}
+
+/** "Today", "Jan 3–9", "January 2027", "Q1 2027" or "2027" */
+export function formatPeriod(period: Period, range: DateRange, today: LocalDate): string {
+  const start = dayjs(range.startDate);
+  switch (period) {
+    case "day":
+      return formatDate(range.startDate, today);
+    case "week":
+      return formatDateRange(range, today);
+    case "month":
+      return start.format("MMMM YYYY");
+    case "quarter":
+      return `Q${start.quarter()} ${start.year()}`;
+    case "year":
+      return start.format("YYYY");
+  }
 }
 
 /** "9:30 AM" */

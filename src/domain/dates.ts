@@ -1,4 +1,7 @@
 import dayjs from "dayjs";
+import quarterOfYear from "dayjs/plugin/quarterOfYear";
+
+dayjs.extend(quarterOfYear);
 
 /** A calendar date in the device's time zone, as `YYYY-MM-DD`. Text order is date order. */
 export type LocalDate = string;
@@ -18,7 +21,7 @@ export interface InstantRange {
   endInstant: Instant;
 }
 
-export type Period = "day" | "week" | "month" | "year";
+export type Period = "day" | "week" | "month" | "quarter" | "year";
 
 export const MINUTES_PER_HOUR = 60;
 
@@ -63,7 +66,7 @@ export function countMinutesBetween(start: Instant, end: Instant): number {
   return Math.round(dayjs(end).diff(start, "minute", true));
 }
 
-/** The day, week (Sunday to Saturday), month or year that contains `date`. */
+/** The day, week (Sunday to Saturday), month, quarter or year that contains `date`. */
 export function getPeriodRange(date: LocalDate, period: Period): DateRange {
   return {
     startDate: dayjs(date).startOf(period).format(LOCAL_DATE_FORMAT),

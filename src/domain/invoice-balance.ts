@@ -1,3 +1,5 @@
+import { sumBy } from "@/utils/collections";
+
 import { addDays, countDaysBetween, type LocalDate } from "./dates";
 import type { InvoiceData, PaymentData } from "./entities";
 import { isDeposit, isProviderPayment, sumPayments } from "./payments";
@@ -26,19 +28,23 @@ export const AGING_GROUPS = [
 ] as const;
 
 /**
- * Sums the credits of `payments`, which are in date order. The server credits a provider's refund
+ * The credit of each of `payments`, which are in date order. The server credits a provider's refund
  * without knowing of an overpayment, so that credit is limited to the balance that the refund leaves.
  */
-function sumCredits(totalCents: number, payments: readonly BalancePayment[]): number {
-  let paidCents = 0;
-  let creditedCents = 0;
-  for (const payment of payments) {
+export function listAppliedCredits(
+  totalCents: number,
+  payments: readonly BalancePayment[],
+): number[] {
+  let balanceCents = totalCents;
+  return payments.map((payment) => {
     const { amountCents, creditCents = 0 } = payment;
-    paidCents += amountCents;
-    const owedCents = Math.max(totalCents - paidCents - creditedCents, 0);
-    creditedCents += isProviderPayment(payment) ? Math.min(creditCents, owedCents) : creditCents;
-  }
-  return creditedCents;
+    const owedCents = Math.max(balanceCents - amountCents, 0);
+    const appliedCents = isProviderPayment(payment)
+      ? Math.min(creditCents, owedCents)
+      : creditCents;
+    balanceCents -= amountCents + appliedCents;
+    return appliedCents;
+  });
 }
 
 /**
@@ -56,7 +62,7 @@ export function calculateInvoiceBalance(
   }
 
   const paidCents = sumPayments(payments);
-  const creditCents = sumCredits(invoice.totalCents, payments);
+  const creditCents = sumBy(listAppliedCredits(invoice.totalCents, payments), (cents) => cents);
   const balanceCents = invoice.totalCents - paidCents - creditCents;
   const amounts = { paidCents, creditCents, balanceCents };
 

@@ -26,6 +26,8 @@ export interface Colors extends Record<TextColor, string> {
   border: string;
   /** The unfilled part of bars, rings and switches. */
   track: string;
+  chartBar: string;
+  chartBarEmphasized: string;
   input: string;
   inputBorder: string;
   selected: string;
@@ -54,6 +56,8 @@ const lightCard: Colors = {
   fill: "#F3F4F6",
   border: "#E5E7EB",
   track: "#E5E7EB",
+  chartBar: "#93C5FD",
+  chartBarEmphasized: "#2563EB",
   input: "#FFFFFF",
   inputBorder: "#D1D5DB",
   selected: "#EFF6FF",
@@ -76,6 +80,8 @@ const darkCard: Colors = {
   fill: "#232E44",
   border: "#2B3750",
   track: "#2B3750",
+  chartBar: "#2563EB",
+  chartBarEmphasized: "#93C5FD",
   input: "#232E44",
   inputBorder: "#3B4863",
   selected: "#172554",

@@ -51,7 +51,7 @@ export function ExpenseRow({ entry, today, showsJob = true }: ExpenseRowProps) {
       value={formatMoney(entry.amountCents)}
       trailing={
         <Row gap="xs">
-          {entry.hasReceipt && (
+          {entry.receiptRemoteId !== undefined && (
             <Row accessible accessibilityLabel="Receipt attached">
               <Icon name="attach-file" size={14} color="muted" />
             </Row>

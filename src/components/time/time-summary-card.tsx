@@ -15,6 +15,7 @@ import { sumBy } from "@/utils/collections";
 
 const CHART_HEIGHT = 72;
 const DAYS_PER_WEEK = 7;
+const MAX_CHARTED_DAYS = 31;
 
 interface TimeSummaryCardProps {
   range: DateRange;
@@ -28,7 +29,7 @@ export function TimeSummaryCard({ range, dailyTotals }: TimeSummaryCardProps) {
 
   return (
     <Card>
-      {range.startDate !== range.endDate && <DailyChart range={range} dailyTotals={dailyTotals} />}
+      <DailyChart range={range} dailyTotals={dailyTotals} />
       <KeyValueRow
         label={`Billable · ${formatMoney(billableCents)}`}
         value={formatDuration(billableMinutes)}
@@ -44,6 +45,8 @@ export function TimeSummaryCard({ range, dailyTotals }: TimeSummaryCardProps) {
 function DailyChart({ range, dailyTotals }: TimeSummaryCardProps) {
   const { colors, tones } = useTheme();
   const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
+  if (dayCount === 1 || dayCount > MAX_CHARTED_DAYS) return null;
+
   const dates = Array.from({ length: dayCount }, (_, index) => addDays(range.startDate, index));
   const isWeek = dayCount <= DAYS_PER_WEEK;
   const scale = CHART_HEIGHT / Math.max(1, ...dailyTotals.map(({ minutes }) => minutes));

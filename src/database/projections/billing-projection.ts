@@ -12,11 +12,12 @@ import {
 import { quotes } from "@/database/schema/quotes";
 import { buildDocumentSearchText } from "@/domain/documents";
 import { isOpenStatus } from "@/domain/invoice-balance";
-import { calculateTaxShares } from "@/domain/revenue";
+import { createDepositAmounts } from "@/domain/revenue";
 import { indexById } from "@/utils/collections";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";
+import { buildRevenueEntries, type RevenueEntry } from "./revenue-entries";
 
 function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$inferInsert {
   const { number, clientId, jobId, issuedAt, dueAt } = invoice.data;
@@ -32,22 +33,6 @@ function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$i
     sortKey: `${issuedAt} ${invoice.createdAt}`,
     searchText: buildDocumentSearchText(invoice.data),
   };
-}
-
-function buildRevenueEntries(invoice: InvoiceDetail): (typeof revenueEntries.$inferInsert)[] {
-  if (invoice.status === "void") return [];
-  const amountsCents = invoice.payments.map(({ data }) => data.amountCents);
-  // A draft can hold only deposits, and its tax does not count until it is issued.
-  const taxCents = invoice.status === "draft" ? 0 : invoice.data.taxCents;
-  const taxSharesCents = calculateTaxShares({ ...invoice.data, taxCents }, amountsCents);
-  return invoice.payments.map((payment, index) => ({
-    invoiceId: invoice.id,
-    paymentId: payment.id,
-    clientId: invoice.data.clientId,
-    date: payment.data.date,
-    revenueCents: amountsCents[index] - taxSharesCents[index],
-    taxCents: taxSharesCents[index],
-  }));
 }
 
 /** Rewrites the summaries and revenue of `keys`, and returns the invoices among them. */
@@ -95,13 +80,13 @@ async function refreshUninvoicedDeposits(tx: Transaction, quoteIds: string[]): P
   );
   const depositQuoteIds = deposits.flatMap(({ data }) => data.quoteId ?? []);
   const quotesById = indexById(await findRecords(tx, "quote", depositQuoteIds));
-  const entries = deposits.map(({ id, data: { quoteId, date, amountCents } }) => ({
+  const entries = deposits.map(({ id, data: { quoteId, date, amountCents } }): RevenueEntry => ({
+    basis: "payment",
     paymentId: id,
     quoteId,
     clientId: quoteId && quotesById.get(quoteId)?.data.clientId,
     date,
-    revenueCents: amountCents,
-    taxCents: 0,
+    ...createDepositAmounts(amountCents),
   }));
   await replaceRows(
     tx,

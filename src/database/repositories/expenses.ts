@@ -1,7 +1,7 @@
 import { and, between, count, desc, eq, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
-import { isNotDeleted } from "@/database/conditions";
+import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
 import { createRecord, updateRecord } from "@/database/records";
@@ -27,7 +27,7 @@ export interface ExpenseListItem extends ExpenseEntry {
   partId?: string;
   jobId?: string;
   jobTitle?: string;
-  hasReceipt: boolean;
+  receiptRemoteId?: string;
   syncState: SyncState;
 }
 
@@ -81,7 +81,7 @@ function toListItem(row: Awaited<ReturnType<typeof selectEntries>>[number]): Exp
     partId: purchase?.partId,
     jobId: (expense ?? jobPart)?.jobId,
     jobTitle: job?.title,
-    hasReceipt: (expense ?? purchase ?? jobPart)?.receiptRemoteId !== undefined,
+    receiptRemoteId: (expense ?? purchase ?? jobPart)?.receiptRemoteId,
     syncState,
   };
 }
@@ -98,6 +98,14 @@ export async function listExpenseEntries(
 ): Promise<ExpenseListItem[]> {
   const condition = and(isInRange(range), category && eq(expenseEntries.category, category));
   const rows = await selectEntries(reader, condition).limit(limit).offset(offset);
+  return rows.map(toListItem);
+}
+
+export async function findExpenseEntries(
+  reader: Reader,
+  ids: readonly string[],
+): Promise<ExpenseListItem[]> {
+  const rows = await selectEntries(reader, isOneOf(expenseEntries.id, ids));
   return rows.map(toListItem);
 }
 

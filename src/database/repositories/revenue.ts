@@ -1,25 +1,36 @@
-import { between, eq } from "drizzle-orm";
+import { and, between, eq, type SQL } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
 import { revenueEntries } from "@/database/schema/billing-projections";
 import type { DateRange } from "@/domain/dates";
+import type { RevenueBasis } from "@/domain/revenue";
 
 export interface RevenueTotals {
-  /** Payments less refunds, less their share of tax. */
+  /** Sales less refunds, without tax. */
   revenueCents: number;
   taxCents: number;
 }
 
-/** Sums the payments dated within `range`. */
-export async function getRevenueTotals(reader: Reader, range: DateRange): Promise<RevenueTotals> {
+export function matchRevenueRange(basis: RevenueBasis, range: DateRange): SQL | undefined {
+  return and(
+    eq(revenueEntries.basis, basis),
+    between(revenueEntries.date, range.startDate, range.endDate),
+  );
+}
+
+export async function getRevenueTotals(
+  reader: Reader,
+  range: DateRange,
+  basis: RevenueBasis = "payment",
+): Promise<RevenueTotals> {
   const [totals] = await reader
     .select({
       revenueCents: sumColumn(revenueEntries.revenueCents),
       taxCents: sumColumn(revenueEntries.taxCents),
     })
     .from(revenueEntries)
-    .where(between(revenueEntries.date, range.startDate, range.endDate));
+    .where(matchRevenueRange(basis, range));
   return totals;
 }
 
@@ -31,6 +42,6 @@ export async function getClientLifetimeValueCents(
   const [{ revenueCents }] = await reader
     .select({ revenueCents: sumColumn(revenueEntries.revenueCents) })
     .from(revenueEntries)
-    .where(eq(revenueEntries.clientId, clientId));
+    .where(and(eq(revenueEntries.basis, "payment"), eq(revenueEntries.clientId, clientId)));
   return revenueCents;
 }

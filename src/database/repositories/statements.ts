@@ -67,7 +67,13 @@ function listClientPayments(
     .innerJoin(payments, eq(payments.id, revenueEntries.paymentId))
     .leftJoin(invoiceSummaries, eq(invoiceSummaries.invoiceId, revenueEntries.invoiceId))
     .leftJoin(quotes, eq(quotes.id, revenueEntries.quoteId))
-    .where(and(eq(revenueEntries.clientId, clientId), gte(payments.date, startDate)))
+    .where(
+      and(
+        eq(revenueEntries.basis, "payment"),
+        eq(revenueEntries.clientId, clientId),
+        gte(payments.date, startDate),
+      ),
+    )
     .orderBy(payments.date, payments.createdAt, invoiceSummaries.sortKey);
 }
 

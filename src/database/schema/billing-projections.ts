@@ -2,6 +2,7 @@ import { isNotNull } from "drizzle-orm";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { InvoiceStatus } from "@/domain/invoice-balance";
+import type { RevenueBasis } from "@/domain/revenue";
 
 /** One short row per invoice, with its derived status and balance. */
 export const invoiceSummaries = sqliteTable(
@@ -50,25 +51,44 @@ export const invoiceQuotes = sqliteTable(
   ],
 );
 
-/** One row per payment, split into revenue and tax collected. */
+/**
+ * The `SaleAmounts` of every sale, once on each basis, so a query must filter on `basis`. The payment
+ * basis has a row per payment; the invoice basis has one per issued invoice and one per credit.
+ */
 export const revenueEntries = sqliteTable(
   "revenue_entries",
   {
-    paymentId: text("payment_id").notNull(),
+    basis: text("basis").$type<RevenueBasis>().notNull(),
+    date: text("date").notNull(),
+    /** Null on the row of an invoice itself. */
+    paymentId: text("payment_id"),
     invoiceId: text("invoice_id"),
     /** Set instead of `invoiceId` on a deposit whose quote has no invoice. */
     quoteId: text("quote_id"),
     /** Null on a deposit whose quote has not been pulled yet. */
     clientId: text("client_id"),
-    /** The date of the payment. */
-    date: text("date").notNull(),
+    jobId: text("job_id"),
+    taxRate: text("tax_rate"),
     revenueCents: integer("revenue_cents").notNull(),
     taxCents: integer("tax_cents").notNull(),
+    exemptCents: integer("exempt_cents").notNull(),
+    taxableCents: integer("taxable_cents").notNull(),
+    partCents: integer("part_cents").notNull(),
+    laborCents: integer("labor_cents").notNull(),
+    feeCents: integer("fee_cents").notNull(),
+    partCostCents: integer("part_cost_cents").notNull(),
+    laborCostCents: integer("labor_cost_cents").notNull(),
+    feeCostCents: integer("fee_cost_cents").notNull(),
   },
   (table) => [
     index("revenue_entries_by_invoice").on(table.invoiceId),
     index("revenue_entries_by_quote").on(table.quoteId).where(isNotNull(table.quoteId)),
-    index("revenue_entries_by_client").on(table.clientId, table.revenueCents),
-    index("revenue_entries_by_date").on(table.date, table.revenueCents, table.taxCents),
+    index("revenue_entries_by_client").on(table.basis, table.clientId, table.revenueCents),
+    index("revenue_entries_by_date").on(
+      table.basis,
+      table.date,
+      table.revenueCents,
+      table.taxCents,
+    ),
   ],
 );

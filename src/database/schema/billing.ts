@@ -40,6 +40,7 @@ export const payments = sqliteTable(
   },
   (table) => [
     defineUnsyncedIndex("payments", table),
+    index("payments_by_date").on(table.date),
     index("payments_by_invoice").on(table.invoiceId),
     index("payments_by_quote").on(table.quoteId).where(isNotNull(table.quoteId)),
   ],

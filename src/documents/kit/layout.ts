@@ -25,9 +25,10 @@ interface DocumentLayout {
   body: HtmlValue;
 }
 
-function formatFileName(documentName: string): string {
+/** Shortens `documentName` and makes it safe on every file system. */
+export function formatBaseName(documentName: string): string {
   const safeName = documentName.replace(/[\\/:*?"<>|#%[\]{}^`]+/g, "-").replace(/\s+/g, " ");
-  return `${Array.from(safeName).slice(0, MAX_FILE_NAME_LENGTH).join("").trim()}.pdf`;
+  return Array.from(safeName).slice(0, MAX_FILE_NAME_LENGTH).join("").trim();
 }
 
 /** Escapes the characters that could end a CSS string or its `style` element. */
@@ -78,5 +79,5 @@ export function renderDocument({
         ${body}
       </body>
     </html>`;
-  return { fileName: formatFileName(documentName), markup: page.markup };
+  return { fileName: `${formatBaseName(documentName)}.pdf`, markup: page.markup };
 }

@@ -1,9 +1,11 @@
+import type { LocalDate, Period } from "@/domain/dates";
+import type { ExpenseCategory } from "@/domain/expense-categories";
 import { Stack } from "@/navigation/stack";
 import { ExpenseFormScreen } from "@/screens/expenses/expense-form-screen";
 import { ExpensesScreen } from "@/screens/expenses/expenses-screen";
 
 export type ExpenseParamList = {
-  Expenses: undefined;
+  Expenses: { period: Period; date: LocalDate; category: ExpenseCategory } | undefined;
   ExpenseForm: { expenseId?: string; jobId?: string; recoveredReceiptId?: string };
 };
 

@@ -1,8 +1,9 @@
+import type { LocalDate, Period } from "@/domain/dates";
 import { Stack } from "@/navigation/stack";
 import { TimeScreen } from "@/screens/time/time-screen";
 
 export type TimeParamList = {
-  Time: undefined;
+  Time: { period: Period; date: LocalDate } | undefined;
 };
 
 export const timeRoutes = (

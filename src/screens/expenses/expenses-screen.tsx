@@ -8,9 +8,8 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { SegmentedControl } from "@/components/shared/segmented-control";
-import { PeriodStepper } from "@/components/time/period-stepper";
-import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
-import type { ExpenseCategory } from "@/domain/expense-categories";
+import { PeriodStepper } from "@/components/shared/period-stepper";
+import { getPeriodRange, type Period } from "@/domain/dates";
 import { useCategoryTotals, useExpenseEntries } from "@/hooks/expenses/use-expenses";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
@@ -21,11 +20,11 @@ const PERIOD_OPTIONS: { value: Period; label: string }[] = [
   { value: "year", label: "Year" },
 ];
 
-export function ExpensesScreen({ navigation }: RootScreenProps<"Expenses">) {
+export function ExpensesScreen({ navigation, route: { params } }: RootScreenProps<"Expenses">) {
   const today = useToday();
-  const [period, setPeriod] = useState<Period>("month");
-  const [selectedDate, setSelectedDate] = useState<LocalDate>();
-  const [category, setCategory] = useState<ExpenseCategory>();
+  const [period, setPeriod] = useState(params?.period ?? "month");
+  const [selectedDate, setSelectedDate] = useState(params?.date);
+  const [category, setCategory] = useState(params?.category);
   const range = getPeriodRange(selectedDate ?? today, period);
   const entriesQuery = useExpenseEntries({ range, category });
   const { data: totals } = useCategoryTotals(range);

@@ -8,7 +8,7 @@ import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { SegmentedControl } from "@/components/shared/segmented-control";
-import { PeriodStepper } from "@/components/time/period-stepper";
+import { PeriodStepper } from "@/components/shared/period-stepper";
 import { RunningTimers } from "@/components/time/running-timers";
 import { TimeEntryRow } from "@/components/time/time-entry-row";
 import { TimeEntrySheet } from "@/components/time/time-entry-sheet";
@@ -25,18 +25,20 @@ import {
   useTimesheet,
 } from "@/hooks/time/use-time-entries";
 import { useToday } from "@/hooks/time/use-today";
+import type { RootScreenProps } from "@/navigation/types";
 import { joinDetails } from "@/utils/text";
 
 const PERIOD_OPTIONS: { value: Period; label: string }[] = [
   { value: "day", label: "Day" },
   { value: "week", label: "Week" },
   { value: "month", label: "Month" },
+  { value: "year", label: "Year" },
 ];
 
-export function TimeScreen() {
+export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
   const today = useToday();
-  const [period, setPeriod] = useState<Period>("week");
-  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const [period, setPeriod] = useState(params?.period ?? "week");
+  const [selectedDate, setSelectedDate] = useState(params?.date);
   const [sheet, setSheet] = useState<{ entryId?: string }>();
   const range = getPeriodRange(selectedDate ?? today, period);
   const timesheetQuery = useTimesheet(range);

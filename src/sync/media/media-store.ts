@@ -75,19 +75,27 @@ export async function loadImage(context: MediaContext, remoteId: string): Promis
 }
 
 /** Returns undefined if the image is not on this device and cannot be downloaded now. */
-export async function readMediaDataUri(
+export async function loadImageIfAvailable(
   context: MediaContext,
   remoteId: string,
-): Promise<string | undefined> {
+): Promise<MediaLocation | undefined> {
   try {
-    const { filePath, mimeType } = await loadImage(context, remoteId);
-    return `data:${mimeType};base64,${await context.adapters.files.readBase64(filePath)}`;
+    return await loadImage(context, remoteId);
   } catch (error) {
     if (error instanceof ApiError || isConnectionError(error)) {
       return undefined;
     }
     throw error;
   }
+}
+
+export async function readMediaDataUri(
+  context: MediaContext,
+  remoteId: string,
+): Promise<string | undefined> {
+  const image = await loadImageIfAvailable(context, remoteId);
+  if (!image) return undefined;
+  return `data:${image.mimeType};base64,${await context.adapters.files.readBase64(image.filePath)}`;
 }
 
 /** Removes an image from this device and from the upload queue. */

@@ -5,7 +5,7 @@ import { invoices, payments } from "@/database/schema/billing";
 import { invoiceSummaries, revenueEntries } from "@/database/schema/billing-projections";
 import { quotes } from "@/database/schema/quotes";
 import { calculateInvoiceBalance } from "@/domain/invoice-balance";
-import { calculateTaxShares } from "@/domain/revenue";
+import { calculatePaymentShares, calculateSaleAmounts } from "@/domain/revenue";
 import { sumBy } from "@/utils/collections";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildLineItem } from "@test/builders/documents";
@@ -101,10 +101,10 @@ async function recomputeRows(reader) {
     );
     summaries.push([id, data.clientId, status, balanceCents]);
     if (status === "void") continue;
-    const taxShares = calculateTaxShares(
-      status === "draft" ? { ...data, taxCents: 0 } : data,
+    const taxShares = calculatePaymentShares(
+      calculateSaleAmounts(data),
       invoicePayments.map((payment) => payment.amountCents),
-    );
+    ).map(({ taxCents }) => (status === "draft" ? 0 : taxCents));
     invoicePayments.forEach((payment, index) =>
       entries.push([
         payment.id,
@@ -130,6 +130,7 @@ async function readProjectedRows(reader) {
       .map((row) => [row.invoiceId, row.clientId, row.status, row.balanceCents])
       .sort(),
     entries: entries
+      .filter(({ basis }) => basis === "payment")
       .map((row) => [row.paymentId, row.invoiceId, row.clientId, row.revenueCents, row.taxCents])
       .sort(),
   };
