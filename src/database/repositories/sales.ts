@@ -1,0 +1,194 @@
+import { and, count, desc, eq, isNotNull, isNull, ne, type SQL, sql } from "drizzle-orm";
+
+import { sumColumn } from "@/database/aggregates";
+import type { Reader } from "@/database/database";
+import type { Page } from "@/database/page";
+import { payments } from "@/database/schema/billing";
+import { invoiceSummaries, revenueEntries as entries } from "@/database/schema/billing-projections";
+import { clients } from "@/database/schema/clients";
+import { jobs } from "@/database/schema/jobs";
+import { quotes } from "@/database/schema/quotes";
+import type { DateRange, LocalDate } from "@/domain/dates";
+import type { JobType, PaymentData } from "@/domain/entities";
+import type { DailyRevenue } from "@/domain/report-periods";
+import type { RevenueBasis } from "@/domain/revenue";
+import type { JobTypeTotals, SalesMeasure, SalesTotals } from "@/domain/sales-totals";
+
+import { clientNameColumn } from "./payment-ledger";
+import { matchRevenueRange } from "./revenue";
+
+export interface SalesScope {
+  basis: RevenueBasis;
+  range: DateRange;
+}
+
+/** Selects the entries that contribute to one figure of a report. */
+export interface SalesFilter extends SalesScope {
+  measure: SalesMeasure;
+  /** Null selects the invoices without a job. */
+  jobType?: JobType | null;
+  taxRate?: string;
+}
+
+export interface SalesEntry {
+  date: LocalDate;
+  /** The entry's contribution to the filter's measure. */
+  amountCents: number;
+  invoiceId: string | null;
+  quoteId: string | null;
+  paymentId: string | null;
+  payment: PaymentData | null;
+  documentNumber: string | null;
+  clientName: string | null;
+}
+
+export interface SalesEntryTotal {
+  amountCents: number;
+  entryCount: number;
+}
+
+export interface TaxRateTotals extends Pick<SalesTotals, "taxableCents" | "taxCents"> {
+  taxRate: string;
+}
+
+/** Every table that `listSalesEntries` reads. */
+export const salesEntryTables = [entries, jobs, payments, invoiceSummaries, quotes, clients];
+
+const invoicedCents = sql`(${entries.partCents} + ${entries.laborCents} + ${entries.feeCents})`;
+const costCents = sql`(${entries.partCostCents} + ${entries.laborCostCents} + ${entries.feeCostCents})`;
+
+/** A figure and the list behind it use the same expression, so they cannot disagree. */
+const MEASURES: Record<SalesMeasure, SQL> = {
+  revenueCents: sql`${entries.revenueCents}`,
+  exemptCents: sql`${entries.exemptCents}`,
+  untaxedCents: sql`(${entries.revenueCents} - ${entries.exemptCents} - ${entries.taxableCents})`,
+  taxableCents: sql`${entries.taxableCents}`,
+  taxCents: sql`${entries.taxCents}`,
+  receiptsCents: sql`max(${entries.revenueCents}, 0)`,
+  refundsCents: sql`min(${entries.revenueCents}, 0)`,
+  invoicedCents,
+  uninvoicedCents: sql`(${entries.revenueCents} - ${invoicedCents})`,
+  partCents: sql`${entries.partCents}`,
+  laborCents: sql`${entries.laborCents}`,
+  feeCents: sql`${entries.feeCents}`,
+  profitCents: sql`(${invoicedCents} - ${costCents})`,
+  partProfitCents: sql`(${entries.partCents} - ${entries.partCostCents})`,
+  laborProfitCents: sql`(${entries.laborCents} - ${entries.laborCostCents})`,
+  feeProfitCents: sql`(${entries.feeCents} - ${entries.feeCostCents})`,
+};
+
+/** Counts each job once, however many invoices and payments it has. A refund alone is no job. */
+export const jobCountColumn =
+  sql`count(distinct coalesce(${entries.jobId}, ${entries.invoiceId})) filter (where ${invoicedCents} > 0)`.mapWith(
+    Number,
+  );
+
+/** With `jobType`, the query must join `jobs`. */
+function matchFilter({ basis, range, measure, jobType, taxRate }: SalesFilter): SQL | undefined {
+  return and(
+    matchRevenueRange(basis, range),
+    ne(MEASURES[measure], 0),
+    jobType === null ? isNull(jobs.id) : jobType && eq(jobs.type, jobType),
+    taxRate ? eq(entries.taxRate, taxRate) : undefined,
+  );
+}
+
+/** Sums each of `measures` in one pass. */
+export async function getSalesTotals<Measure extends SalesMeasure>(
+  reader: Reader,
+  { basis, range }: SalesScope,
+  measures: readonly Measure[],
+): Promise<Record<Measure, number>> {
+  const [totals] = await reader
+    .select(Object.fromEntries(measures.map((measure) => [measure, sumColumn(MEASURES[measure])])))
+    .from(entries)
+    .where(matchRevenueRange(basis, range));
+  return totals as Record<Measure, number>;
+}
+
+/** The revenue of each date that has an entry. */
+export function listDailyRevenue(
+  reader: Reader,
+  { basis, range }: SalesScope,
+): Promise<DailyRevenue[]> {
+  return reader
+    .select({ date: entries.date, revenueCents: sumColumn(entries.revenueCents) })
+    .from(entries)
+    .where(matchRevenueRange(basis, range))
+    .groupBy(entries.date);
+}
+
+/** Largest total first. */
+export function listJobTypeTotals(reader: Reader, scope: SalesScope): Promise<JobTypeTotals[]> {
+  return reader
+    .select({
+      jobType: jobs.type,
+      jobCount: jobCountColumn,
+      invoicedCents: sumColumn(invoicedCents),
+    })
+    .from(entries)
+    .leftJoin(jobs, eq(jobs.id, entries.jobId))
+    .where(matchFilter({ ...scope, measure: "invoicedCents" }))
+    .groupBy(jobs.type)
+    .orderBy(desc(sumColumn(invoicedCents)));
+}
+
+/** The rates that have taxable sales or tax, lowest first. */
+export async function listTaxRateTotals(
+  reader: Reader,
+  { basis, range }: SalesScope,
+): Promise<TaxRateTotals[]> {
+  const rateTotals = await reader
+    .select({
+      taxRate: sql<string>`${entries.taxRate}`,
+      taxableCents: sumColumn(entries.taxableCents),
+      taxCents: sumColumn(entries.taxCents),
+    })
+    .from(entries)
+    .where(and(matchRevenueRange(basis, range), isNotNull(entries.taxRate)))
+    .groupBy(entries.taxRate);
+  return rateTotals
+    .filter(({ taxableCents, taxCents }) => taxableCents !== 0 || taxCents !== 0)
+    .sort((left, right) => Number(left.taxRate) - Number(right.taxRate));
+}
+
+/** Latest first, then largest first, which is the order of the date index. */
+export function listSalesEntries(
+  reader: Reader,
+  filter: SalesFilter,
+  page: Page,
+): Promise<SalesEntry[]> {
+  return reader
+    .select({
+      date: entries.date,
+      amountCents: sql<number>`${MEASURES[filter.measure]}`,
+      invoiceId: entries.invoiceId,
+      quoteId: entries.quoteId,
+      paymentId: entries.paymentId,
+      payment: payments.data,
+      documentNumber: sql<string | null>`coalesce(${invoiceSummaries.number}, ${quotes.number})`,
+      clientName: clientNameColumn,
+    })
+    .from(entries)
+    .leftJoin(jobs, eq(jobs.id, entries.jobId))
+    .leftJoin(payments, eq(payments.id, entries.paymentId))
+    .leftJoin(invoiceSummaries, eq(invoiceSummaries.invoiceId, entries.invoiceId))
+    .leftJoin(quotes, eq(quotes.id, entries.quoteId))
+    .leftJoin(clients, eq(clients.id, entries.clientId))
+    .where(matchFilter(filter))
+    .orderBy(desc(entries.date), desc(entries.revenueCents))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+export async function getSalesEntryTotal(
+  reader: Reader,
+  filter: SalesFilter,
+): Promise<SalesEntryTotal> {
+  const [total] = await reader
+    .select({ amountCents: sumColumn(MEASURES[filter.measure]), entryCount: count() })
+    .from(entries)
+    .leftJoin(jobs, eq(jobs.id, entries.jobId))
+    .where(matchFilter(filter));
+  return total;
+}

@@ -1,0 +1,116 @@
+import type { BusinessReport } from "@/database/repositories/business-report";
+import type { ClientValue } from "@/database/repositories/client-values";
+import { renderDetailsGrid } from "@/documents/kit/blocks";
+import type { Html } from "@/documents/kit/html";
+import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
+import { renderTable, type TableRow } from "@/documents/kit/table";
+import { formatDateRange } from "@/domain/date-format";
+import type { BusinessSnapshot } from "@/domain/entities";
+import { formatMoney } from "@/domain/money";
+import { formatChange } from "@/domain/report-periods";
+import {
+  calculateJobAverageCents,
+  formatJobType,
+  formatMargin,
+  type MarginFigure,
+} from "@/domain/sales-totals";
+import { formatHours } from "@/domain/time-entries";
+
+import { buildFigureColumns, buildScopeColumn } from "./report-layout";
+
+interface BusinessReportDocument {
+  business: BusinessSnapshot;
+  report: BusinessReport;
+  topClients: readonly ClientValue[];
+}
+
+function renderOverview(report: BusinessReport): Html {
+  const { revenueCents, comparison, time } = report;
+  return renderDetailsGrid([
+    buildScopeColumn(report),
+    {
+      title: "Revenue",
+      heading: formatMoney(revenueCents),
+      lines: [
+        comparison.changePercent !== null &&
+          `${formatChange(comparison.changePercent)} from ${formatMoney(comparison.revenueCents)} (${formatDateRange(comparison.range)})`,
+      ],
+    },
+    {
+      title: "Time",
+      values: [
+        { label: "Billable", value: formatHours(time.billableMinutes) },
+        { label: "Billable value", value: formatMoney(time.billableCents) },
+        { label: "Not billable", value: formatHours(time.minutes - time.billableMinutes) },
+      ],
+    },
+  ]);
+}
+
+function renderRevenue({ buckets, range, revenueCents }: BusinessReport): Html {
+  const rows = buckets
+    .filter((bucket) => bucket.range.startDate <= range.endDate)
+    .map((bucket) => [formatDateRange(bucket.range), formatMoney(bucket.revenueCents)]);
+  return renderTable({
+    title: "Revenue",
+    columns: buildFigureColumns("Dates", "Revenue"),
+    groups: [{ rows, footer: ["Total", formatMoney(revenueCents)] }],
+  });
+}
+
+function buildMarginRow(margin: MarginFigure): TableRow {
+  const { label, salesCents, profitCents } = margin;
+  const amounts = [salesCents, salesCents - profitCents, profitCents].map(formatMoney);
+  return [label, ...amounts, formatMargin(margin)];
+}
+
+function buildJobRow(label: string, totals: BusinessReport["jobTotals"]): TableRow {
+  const amounts = [totals.invoicedCents, calculateJobAverageCents(totals)].map(formatMoney);
+  return [label, String(totals.jobCount), ...amounts];
+}
+
+export function renderBusinessReport({
+  business,
+  report,
+  topClients,
+}: BusinessReportDocument): PrintableDocument {
+  const jobRows = report.jobTypeTotals.map((totals) =>
+    buildJobRow(formatJobType(totals.jobType), totals),
+  );
+  const clientRows = topClients.map(({ name, jobCount, lifetimeValueCents }) => [
+    name,
+    String(jobCount),
+    formatMoney(lifetimeValueCents),
+  ]);
+
+  return renderDocument({
+    title: "Business report",
+    reference: formatDateRange(report.range),
+    business,
+    body: [
+      renderOverview(report),
+      report.period !== "day" && renderRevenue(report),
+      renderTable({
+        title: "Margin",
+        columns: buildFigureColumns("Work", "Sales", "Cost", "Gross profit", "Margin"),
+        groups: [
+          {
+            rows: report.kindMargins.map(buildMarginRow),
+            footer: buildMarginRow(report.businessMargin),
+          },
+        ],
+      }),
+      renderTable({
+        title: "Job averages",
+        columns: buildFigureColumns("Type", "Jobs", "Sales", "Average"),
+        groups: [{ rows: jobRows, footer: buildJobRow("All jobs", report.jobTotals) }],
+      }),
+      renderTable({
+        title: "Top clients to date",
+        columns: buildFigureColumns("Client", "Jobs", "Lifetime value"),
+        groups: [{ rows: clientRows }],
+        emptyText: "No payments yet.",
+      }),
+    ],
+  });
+}

@@ -1,0 +1,61 @@
+import type { Reader } from "@/database/database";
+import { getBusinessReport, type ReportRequest } from "@/database/repositories/business-report";
+import { listClientValues } from "@/database/repositories/client-values";
+import type { SalesScope } from "@/database/repositories/sales";
+import { getSettings } from "@/database/repositories/settings";
+import {
+  getProfitAndLoss,
+  getSalesTaxReport,
+  listMonthlySalesTax,
+  type TaxYear,
+} from "@/database/repositories/tax-reports";
+import type { PrintableDocument } from "@/documents/kit/layout";
+import { renderBusinessReport } from "@/documents/reports/business-report-document";
+import { renderSalesTaxReport, type SalesTaxDocument } from "@/documents/tax/sales-tax-document";
+import { renderTaxSummary } from "@/documents/tax/tax-summary-document";
+import { getYearRange } from "@/domain/dates";
+import { createBusinessSnapshot } from "@/domain/document-snapshots";
+import type { BusinessSnapshot } from "@/domain/entities";
+
+const PRINTED_CLIENT_COUNT = 10;
+
+async function getBusiness(reader: Reader): Promise<BusinessSnapshot> {
+  return createBusinessSnapshot((await getSettings(reader)).business);
+}
+
+async function getSalesTaxContent(reader: Reader, scope: SalesScope): Promise<SalesTaxDocument> {
+  return {
+    business: await getBusiness(reader),
+    report: await getSalesTaxReport(reader, scope),
+    months: await listMonthlySalesTax(reader, scope),
+  };
+}
+
+export async function loadBusinessReportDocument(
+  reader: Reader,
+  request: ReportRequest,
+): Promise<PrintableDocument> {
+  return renderBusinessReport({
+    business: await getBusiness(reader),
+    report: await getBusinessReport(reader, request),
+    topClients: await listClientValues(reader, { limit: PRINTED_CLIENT_COUNT, offset: 0 }),
+  });
+}
+
+export async function loadSalesTaxDocument(
+  reader: Reader,
+  scope: SalesScope,
+): Promise<PrintableDocument> {
+  return renderSalesTaxReport(await getSalesTaxContent(reader, scope));
+}
+
+export async function loadTaxSummaryDocument(
+  reader: Reader,
+  { year, basis }: TaxYear,
+): Promise<PrintableDocument> {
+  return renderTaxSummary({
+    ...(await getSalesTaxContent(reader, { basis, range: getYearRange(year) })),
+    year,
+    statement: await getProfitAndLoss(reader, { year, basis }),
+  });
+}

@@ -1,0 +1,56 @@
+import { useState } from "react";
+
+import { BasisControl } from "@/components/reports/basis-control";
+import { PeriodFigure } from "@/components/reports/period-figure";
+import { SharePdfButton } from "@/components/reports/share-pdf-button";
+import { Button } from "@/components/shared/button";
+import { QueryView } from "@/components/shared/query-view";
+import { Screen } from "@/components/shared/screen";
+import { AccountantSheet } from "@/components/tax/accountant-sheet";
+import { ProfitAndLossStatement } from "@/components/tax/profit-and-loss-statement";
+import { getYear, getYearRange } from "@/domain/dates";
+import { formatNetLabel } from "@/domain/profit-and-loss";
+import { getDefaultTaxDate } from "@/domain/report-periods";
+import type { RevenueBasis } from "@/domain/revenue";
+import { loadTaxSummaryDocument } from "@/export/report-documents";
+import { useProfitAndLoss } from "@/hooks/tax/use-tax-reports";
+import { useToday } from "@/hooks/time/use-today";
+import { joinDetails } from "@/utils/text";
+
+export function ProfitAndLossScreen() {
+  const today = useToday();
+  const [basis, setBasis] = useState<RevenueBasis>("payment");
+  const [year, setYear] = useState(() => getYear(getDefaultTaxDate(today)));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const taxYear = { year, basis };
+  const statementQuery = useProfitAndLoss(taxYear);
+  const netProfitCents = statementQuery.data?.netProfitCents;
+
+  return (
+    <Screen
+      title="Profit and loss"
+      actions={
+        <SharePdfButton loadDocument={(reader) => loadTaxSummaryDocument(reader, taxYear)} />
+      }
+      headerContent={
+        <PeriodFigure
+          label={joinDetails([formatNetLabel(netProfitCents ?? 0), String(year)])}
+          amountCents={netProfitCents}
+          period="year"
+          range={getYearRange(year)}
+          today={today}
+          onChange={(date) => setYear(getYear(date))}
+        />
+      }
+      footer={
+        <Button label="Send to accountant" icon="send" onPress={() => setIsSheetOpen(true)} />
+      }
+    >
+      <QueryView query={statementQuery}>
+        {(statement) => <ProfitAndLossStatement {...taxYear} statement={statement} />}
+      </QueryView>
+      <BasisControl value={basis} onChange={setBasis} />
+      {isSheetOpen && <AccountantSheet {...taxYear} onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from "react";
+
+import { BasisControl } from "@/components/reports/basis-control";
+import { PeriodFigure } from "@/components/reports/period-figure";
+import { SharePdfButton } from "@/components/reports/share-pdf-button";
+import { useOpenSalesEntries } from "@/components/reports/use-open-sales-entries";
+import { QueryView } from "@/components/shared/query-view";
+import { Screen } from "@/components/shared/screen";
+import { SegmentedControl } from "@/components/shared/segmented-control";
+import { SalesTaxFigures } from "@/components/tax/sales-tax-figures";
+import { formatPeriod } from "@/domain/date-format";
+import { getPeriodRange, type Period } from "@/domain/dates";
+import { getDefaultTaxDate } from "@/domain/report-periods";
+import type { RevenueBasis } from "@/domain/revenue";
+import { TAX_LABELS } from "@/domain/sales-totals";
+import { loadSalesTaxDocument } from "@/export/report-documents";
+import { useSalesTaxReport } from "@/hooks/tax/use-tax-reports";
+import { useToday } from "@/hooks/time/use-today";
+import { joinDetails } from "@/utils/text";
+
+const PERIOD_OPTIONS: { value: Period; label: string }[] = [
+  { value: "month", label: "Month" },
+  { value: "quarter", label: "Quarter" },
+  { value: "year", label: "Year" },
+];
+
+export function SalesTaxScreen() {
+  const today = useToday();
+  const [basis, setBasis] = useState<RevenueBasis>("payment");
+  const [period, setPeriod] = useState<Period>("quarter");
+  const [date, setDate] = useState(() => getDefaultTaxDate(today));
+  const scope = { basis, range: getPeriodRange(date, period) };
+  const reportQuery = useSalesTaxReport(scope);
+  const openEntries = useOpenSalesEntries(scope);
+
+  return (
+    <Screen
+      title="Sales tax"
+      actions={<SharePdfButton loadDocument={(reader) => loadSalesTaxDocument(reader, scope)} />}
+      headerContent={
+        <>
+          <SegmentedControl
+            accessibilityLabel="Period"
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={setPeriod}
+          />
+          <PeriodFigure
+            label={joinDetails([TAX_LABELS[basis], formatPeriod(period, scope.range, today)])}
+            amountCents={reportQuery.data?.totals.taxCents}
+            period={period}
+            range={scope.range}
+            today={today}
+            onChange={setDate}
+            onPress={() => openEntries(TAX_LABELS[basis], "taxCents")}
+          />
+        </>
+      }
+    >
+      <QueryView query={reportQuery}>{(report) => <SalesTaxFigures report={report} />}</QueryView>
+      <BasisControl value={basis} onChange={setBasis} />
+    </Screen>
+  );
+}
