@@ -19,6 +19,7 @@ import { mileageRoutes } from "./routes/mileage-routes";
 import { paymentLinkRoutes } from "./routes/payment-link-routes";
 import { photoRoutes } from "./routes/photo-routes";
 import { quoteRoutes } from "./routes/quote-routes";
+import { reportRoutes } from "./routes/report-routes";
 import { settingsRoutes } from "./routes/settings-routes";
 import { syncRoutes } from "./routes/sync-routes";
 import { templateRoutes } from "./routes/template-routes";
@@ -68,6 +69,7 @@ export function RootNavigator() {
         {todayRoutes}
         {mileageRoutes}
         {calendarRoutes}
+        {reportRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -23,6 +23,7 @@ import type { MileageParamList } from "./routes/mileage-routes";
 import type { PaymentLinkParamList } from "./routes/payment-link-routes";
 import type { PhotoParamList } from "./routes/photo-routes";
 import type { QuoteParamList } from "./routes/quote-routes";
+import type { ReportParamList } from "./routes/report-routes";
 import type { SettingsParamList } from "./routes/settings-routes";
 import type { SyncParamList } from "./routes/sync-routes";
 import type { TemplateParamList } from "./routes/template-routes";
@@ -61,7 +62,8 @@ export type RootStackParamList = {
   MaintenanceParamList &
   TodayParamList &
   MileageParamList &
-  CalendarParamList;
+  CalendarParamList &
+  ReportParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
