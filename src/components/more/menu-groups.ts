@@ -54,6 +54,12 @@ export const MENU_GROUPS: MenuGroup[] = [
     title: "Business",
     entries: [
       {
+        route: "Reports",
+        icon: "bar-chart",
+        title: "Reports",
+        subtitle: "Revenue, margins, best clients",
+      },
+      {
         route: "Templates",
         icon: "checklist",
         title: "Templates",
