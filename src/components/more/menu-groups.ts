@@ -54,6 +54,12 @@ export const MENU_GROUPS: MenuGroup[] = [
     title: "Business",
     entries: [
       {
+        route: "SalesTax",
+        icon: "percent",
+        title: "Sales tax",
+        subtitle: "By month, quarter or year",
+      },
+      {
         route: "Reports",
         icon: "bar-chart",
         title: "Reports",
