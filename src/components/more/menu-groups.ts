@@ -54,6 +54,12 @@ export const MENU_GROUPS: MenuGroup[] = [
     title: "Business",
     entries: [
       {
+        route: "ProfitAndLoss",
+        icon: "account-balance",
+        title: "Profit and loss",
+        subtitle: "Schedule C, send to accountant",
+      },
+      {
         route: "SalesTax",
         icon: "percent",
         title: "Sales tax",
