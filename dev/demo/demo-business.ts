@@ -13,6 +13,7 @@ import { buildDemoMessages } from "./messages";
 import { buildDemoMileage } from "./mileage";
 import { buildDemoPhotos } from "./photos";
 import { buildDemoQuotes, DEMO_NEXT_QUOTE_NUMBER } from "./quotes";
+import { buildDemoSalesHistory } from "./sales-history";
 import { buildDemoScans } from "./scans";
 import { buildDemoSettings } from "./settings";
 import { buildDemoBlueprints } from "./templates";
@@ -38,6 +39,7 @@ export function buildDemoBusiness(): AccountContent {
       ...buildDemoMaintenance(),
       ...buildDemoMileage(),
       ...buildDemoAppointments(),
+      ...buildDemoSalesHistory(),
     ],
     nextNumbers: [
       { kind: "invoice", nextNumber: DEMO_NEXT_INVOICE_NUMBER },
