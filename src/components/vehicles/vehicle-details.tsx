@@ -6,6 +6,7 @@ import { Column } from "@/components/shared/column";
 import { Divider } from "@/components/shared/divider";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { ListGroup } from "@/components/shared/list-group";
+import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import type { VehicleDetail } from "@/database/repositories/vehicles";

@@ -1,10 +1,11 @@
 import { eq } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
-import { findRecords, getRecord } from "@/database/records";
+import { findRecord, findRecords, getRecord } from "@/database/records";
 import { jobVehicles } from "@/database/schema/job-vehicles";
 import { jobs } from "@/database/schema/jobs";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
+import { createBillToSnapshot, createBusinessSnapshot } from "@/domain/document-snapshots";
 import type {
   BillToSnapshot,
   BusinessSnapshot,
@@ -15,8 +16,9 @@ import { deriveRecordId } from "@/domain/record-ids";
 import type { EntityData } from "@/domain/records";
 import type { MaintenanceRecordInput, ServiceSchedule } from "@/domain/service-intervals";
 
-import { readDocumentSnapshots } from "./document-snapshots";
+import { readVehicleSnapshots } from "./document-snapshots";
 import { listMaintenanceRecords } from "./maintenance-records";
+import { getSettings } from "./settings";
 import { listVehicleServices } from "./vehicle-services";
 
 /** A maintenance record, or a job in the same shape. */
@@ -25,7 +27,7 @@ export type ServiceHistoryEntry = MaintenanceRecordInput;
 export interface ServiceHistory {
   date: LocalDate;
   business: BusinessSnapshot;
-  client: BillToSnapshot;
+  client?: BillToSnapshot;
   vehicle: VehicleSnapshot;
   services: (ServiceSchedule & { template: MaintenanceTemplateData })[];
   records: ServiceHistoryEntry[];
@@ -76,13 +78,15 @@ export async function getServiceHistory(
   today: LocalDate,
 ): Promise<ServiceHistory> {
   const { clientId } = (await getRecord(reader, "vehicle", vehicleId)).data;
-  const snapshots = await readDocumentSnapshots(reader, { clientId, vehicleIds: [vehicleId] });
+  const client = await findRecord(reader, "client", clientId);
+  const { business } = await getSettings(reader);
+  const [vehicle] = await readVehicleSnapshots(reader, [vehicleId]);
   const records = await listMaintenanceRecords(reader, [vehicleId]);
   return {
     date: today,
-    business: snapshots.business,
-    client: snapshots.billTo,
-    vehicle: snapshots.vehicles[0],
+    business: createBusinessSnapshot(business),
+    client: client && createBillToSnapshot(client.data),
+    vehicle,
     services: await listVehicleServices(reader, vehicleId),
     records: records.map(({ data }) => data),
     completedJobs: await listCompletedJobs(reader, vehicleId),

@@ -57,7 +57,7 @@ export function renderServiceHistory(history: ServiceHistory): PrintableDocument
     business,
     body: [
       renderDetailsGrid([
-        buildClientColumn("Owner", client),
+        client && buildClientColumn("Owner", client),
         buildVehicleColumn(vehicle),
         { title: "As of", heading: formatFullDate(date) },
       ]),
