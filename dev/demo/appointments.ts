@@ -17,7 +17,7 @@ const DEMO_APPOINTMENTS: DemoAppointment[] = [
     clientKey: "nora",
     title: "Pre-purchase check",
     dayOffset: 1,
-    time: "11:00",
+    time: "10:30",
     minutes: 60,
     notes: "The seller is bringing a 2018 RAV4.",
   },

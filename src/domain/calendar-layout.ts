@@ -5,15 +5,17 @@ import {
   type Instant,
   type LocalDate,
   MINUTES_PER_HOUR,
+  toInstant,
   toInstantRange,
   toLocalDate,
 } from "./dates";
 
 export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+export const WORKDAY_START_TIME = "08:00";
 
 /** A shorter visit is drawn this long, so that it can be read and pressed. */
-export const MIN_BLOCK_MINUTES = 30;
+const MIN_BLOCK_MINUTES = 30;
 
 /** Includes `start` and excludes `end`. */
 export interface TimeInterval {
@@ -113,13 +115,18 @@ export function calculateDayLayout<T extends TimeInterval>(
   return splitIntoClusters(sortedBlocks).flatMap(assignColumns);
 }
 
-/** The earliest time of day at which one of `visits` starts on one of `dates`. */
-export function findFirstStartMinute(
+/** The time of day that a grid of `dates` opens on. `visits` are those that the grid shows. */
+export function getInitialMinute(
   visits: readonly TimeInterval[],
   dates: readonly LocalDate[],
-): number | undefined {
+  now: Instant,
+): number {
+  if (visits.length === 0) {
+    const isToday = dates.every((date) => date === toLocalDate(now));
+    return getMinuteOfDay(isToday ? now : toInstant(dates[0], WORKDAY_START_TIME));
+  }
   const startMinutes = visits
     .filter(({ start }) => dates.includes(toLocalDate(start)))
     .map(({ start }) => getMinuteOfDay(start));
-  return startMinutes.length > 0 ? Math.min(...startMinutes) : undefined;
+  return startMinutes.length > 0 ? Math.min(...startMinutes) : 0;
 }

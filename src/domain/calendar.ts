@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import { sumBy } from "@/utils/collections";
 import { formatCount, joinDetails } from "@/utils/text";
 
-import type { TimeInterval } from "./calendar-layout";
+import { type TimeInterval, WORKDAY_START_TIME } from "./calendar-layout";
 import { formatDateTime, formatDuration, formatTime } from "./date-format";
 import {
   addDays,
@@ -28,8 +28,6 @@ export type AppointmentInput = Omit<AppointmentData, "lat" | "lng">;
 
 /** A time for the job or appointment `id`. */
 export type VisitTime = Pick<Visit, "id" | "kind" | "start" | "end">;
-
-const WORKDAY_START_TIME = "08:00";
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
@@ -79,5 +77,6 @@ export function formatOverlapWarning(overlappingVisits: readonly Visit[]): strin
   const [first, ...others] = overlappingVisits;
   if (!first) return undefined;
   const suffix = others.length > 0 ? ` and ${formatCount(others.length, "other visit")}` : "";
-  return `Overlaps ${first.title} (${formatTimeInterval(first)})${suffix}.`;
+  const nonBreakingTime = formatTimeInterval(first).replaceAll(" ", "\u00A0");
+  return `Overlaps ${first.title} (${nonBreakingTime})${suffix}.`;
 }

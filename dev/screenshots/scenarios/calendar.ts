@@ -24,7 +24,7 @@ async function openCalendar(page: Page, ...buttonNames: ButtonName[]): Promise<v
 async function openTomorrow(page: Page, ...buttonNames: ButtonName[]): Promise<void> {
   await openCalendar(page, "Jump to a date");
   await fillField(page, "Picker value", getDemoDate(1));
-  await pressButtons(page, ["Done", ...buttonNames]);
+  await pressButtons(page, ["OK", ...buttonNames]);
 }
 
 export const scenarios: Scenario[] = [
@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await openTomorrow(page, /^Coolant leak/, "Open job", "More actions", "Edit job");
       await pressButtons(page, [
-        /^Clear Date/i,
+        "Clear date",
         "Save job",
         "Back",
         "Book a visit",
@@ -60,6 +60,13 @@ export const scenarios: Scenario[] = [
   {
     name: "calendar-appointment",
     prepare: (page) => openTomorrow(page, /^Pre-purchase check/, "Edit"),
+  },
+  {
+    name: "calendar-job-form",
+    prepare: async (page) => {
+      await openTomorrow(page, /^Pre-purchase check/, "Edit", "Make it a job");
+      await fillField(page, "Budget", "150");
+    },
   },
   {
     name: "calendar-mirror-denied",

@@ -3,7 +3,7 @@ import { FormProvider, useWatch } from "react-hook-form";
 import { ClientPickerField } from "@/components/clients/client-picker-field";
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobPickerField } from "@/components/jobs/job-picker-field";
-import { Button } from "@/components/shared/button";
+import { Banner } from "@/components/shared/banner";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
@@ -79,6 +79,14 @@ export function AppointmentForm({ appointmentId, draft, onDone, onConvert }: App
       onSubmit={submitAppointment}
     >
       {appointmentId !== undefined && <ConflictBanner recordId={appointmentId} />}
+      {appointmentId !== undefined && jobId === "" && (
+        <Banner
+          tone="info"
+          icon="build"
+          message="Got the work?"
+          action={{ label: "Make it a job", onPress: onConvert }}
+        />
+      )}
       <ClientPickerField control={control} name="clientId" onSelect={applyClient} />
       <TextField control={control} name="title" label="Title" placeholder="What is it for?" />
       <FormProvider {...form}>
@@ -98,9 +106,6 @@ export function AppointmentForm({ appointmentId, draft, onDone, onConvert }: App
         onSelect={applyJob}
       />
       <TextField control={control} name="notes" label="Notes" preset="multiline" />
-      {appointmentId !== undefined && jobId === "" && (
-        <Button label="Make it a job" icon="build" variant="tinted" onPress={onConvert} />
-      )}
     </FormScreen>
   );
 }

@@ -20,7 +20,7 @@ export function MirrorProblemBanner({ isRequestDenied }: MirrorProblemBannerProp
     case "denied":
       return (
         <PermissionBanner
-          message="Calendar access is off, so visits show only in Jackstand."
+          message="Calendar access is off. Visits show only here."
           onOpenSettings={() => void linking.openSettings()}
         />
       );

@@ -6,13 +6,8 @@ import { BottomInsetContext } from "@/components/shared/bottom-inset-context";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
 import type { VisitListItem } from "@/database/repositories/visits";
-import { listDates, suggestStart } from "@/domain/calendar";
-import {
-  calculateDayLayout,
-  findFirstStartMinute,
-  getMinuteOfDay,
-  HOURS_PER_DAY,
-} from "@/domain/calendar-layout";
+import { listDates } from "@/domain/calendar";
+import { calculateDayLayout, getInitialMinute, HOURS_PER_DAY } from "@/domain/calendar-layout";
 import { type DateRange, type Instant, type LocalDate, toInstant } from "@/domain/dates";
 import { spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -58,10 +53,7 @@ export function TimeGrid({ range, ...columnProps }: TimeGridProps) {
 
   // An effect event, so that a later change to `visits` leaves the scroll position alone.
   const scrollToFirstVisit = useEffectEvent(() => {
-    const fallbackMinute = visits?.length
-      ? 0
-      : getMinuteOfDay(suggestStart(range.startDate, new Date()));
-    const minute = findFirstStartMinute(visits ?? [], dates) ?? fallbackMinute;
+    const minute = getInitialMinute(visits ?? [], dates, new Date().toISOString());
     const y = convertMinutesToHeight(Math.max(minute - SCROLL_MARGIN_MINUTES, 0));
     scrollRef.current?.scrollTo({ y, animated: false });
   });
@@ -137,7 +129,7 @@ const styles = StyleSheet.create({
   // The negative margin centers each label on its hour line.
   hourAxis: { width: HOUR_AXIS_WIDTH, marginTop: -spacing.sm, paddingRight: 6 },
   hourLabel: { height: HOUR_HEIGHT, fontSize: 11, letterSpacing: -0.2 },
-  column: { flex: 1, marginRight: spacing.md },
-  compactColumn: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
+  column: { flex: 1, marginRight: spacing.md, borderBottomWidth: 1 },
+  compactColumn: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth, borderBottomWidth: 1 },
   slot: { height: HOUR_HEIGHT, borderTopWidth: 1 },
 });

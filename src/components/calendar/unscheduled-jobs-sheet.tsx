@@ -21,7 +21,6 @@ interface UnscheduledJobsSheetProps {
 
 /** Lists the jobs without a date, then confirms `start` as the time of the selected one. */
 export function UnscheduledJobsSheet({ start, onSaved, onClose }: UnscheduledJobsSheetProps) {
-  const jobsQuery = useUnscheduledJobs();
   const [selectedJob, setSelectedJob] = useState<JobListItem>();
 
   if (selectedJob) {
@@ -38,24 +37,32 @@ export function UnscheduledJobsSheet({ start, onSaved, onClose }: UnscheduledJob
 
   return (
     <Sheet visible title="Jobs to schedule" scrollable={false} onClose={onClose}>
-      <PagedList
-        query={jobsQuery}
-        grouped
-        renderItem={(job) => (
-          <ListRow
-            title={job.data.title}
-            {...getJobSummary(job)}
-            onPress={() => setSelectedJob(job)}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="event-available"
-            title="Every job has a date"
-            message="A job that you save without a date waits here until you book it."
-          />
-        }
-      />
+      <UnscheduledJobList onSelect={setSelectedJob} />
     </Sheet>
+  );
+}
+
+interface UnscheduledJobListProps {
+  onSelect: (job: JobListItem) => void;
+}
+
+function UnscheduledJobList({ onSelect }: UnscheduledJobListProps) {
+  const jobsQuery = useUnscheduledJobs();
+
+  return (
+    <PagedList
+      query={jobsQuery}
+      grouped
+      renderItem={(job) => (
+        <ListRow title={job.data.title} {...getJobSummary(job)} onPress={() => onSelect(job)} />
+      )}
+      empty={
+        <EmptyState
+          icon="event-available"
+          title="Every job has a date"
+          message="A job that you save without a date waits here until you book it."
+        />
+      }
+    />
   );
 }

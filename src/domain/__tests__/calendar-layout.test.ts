@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { getTimeZoneFixture } from "@test/time-zone-fixtures";
 
 import { createVisitInterval, formatBookedTotal, formatDateTimeInterval } from "../calendar";
-import { calculateDayLayout, findFirstStartMinute } from "../calendar-layout";
+import { calculateDayLayout, getInitialMinute } from "../calendar-layout";
 import { addDays, getPeriodRange, toInstant } from "../dates";
 import { calculateEnd } from "../time-entries";
 
@@ -104,10 +104,22 @@ describe("calculateDayLayout", () => {
   });
 });
 
-it("skips a visit that began the night before when finding the first start", () => {
-  const visits = [buildInterval("23:00", 180), buildInterval("09:00", 60, NEXT_DATE)];
+describe("getInitialMinute", () => {
+  const now = toInstant(DATE, "10:05");
 
-  expect(findFirstStartMinute(visits, [NEXT_DATE])).toBe(540);
+  it("prefers the day's first visit to one that began the night before", () => {
+    const visits = [buildInterval("23:00", 180), buildInterval("09:00", 60, NEXT_DATE)];
+
+    expect(getInitialMinute(visits, [NEXT_DATE], now)).toBe(540);
+  });
+
+  it("is the current time if today is empty", () => {
+    expect(getInitialMinute([], [DATE], now)).toBe(605);
+  });
+
+  it("is the start of the workday on any other empty day", () => {
+    expect(getInitialMinute([], [NEXT_DATE], now)).toBe(480);
+  });
 });
 
 it("totals only the time inside the range", () => {
