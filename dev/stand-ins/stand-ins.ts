@@ -6,6 +6,7 @@ import { createStandInBrowser } from "./stand-in-browser";
 import { createStandInCalendar } from "./stand-in-calendar";
 import { createStandInContacts } from "./stand-in-contacts";
 import { StandInDatePicker } from "./stand-in-date-picker";
+import { createStandInDocumentPicker } from "./stand-in-document-picker";
 import { createStandInFiles } from "./stand-in-files";
 import { createStandInHaptics } from "./stand-in-haptics";
 import { createStandInKeepAwake } from "./stand-in-keep-awake";
@@ -62,5 +63,6 @@ export function createStandIns({
     MapView: StandInMapView,
     notifications: createStandInNotifications(),
     calendar: createStandInCalendar(),
+    documentPicker: createStandInDocumentPicker(),
   } satisfies Adapters;
 }

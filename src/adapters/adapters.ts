@@ -4,6 +4,7 @@ import type { BrowserAdapter } from "./browser/browser-adapter";
 import type { CalendarAdapter } from "./calendar/calendar-adapter";
 import type { ContactsAdapter } from "./contacts/contacts-adapter";
 import type { DatePickerAdapter } from "./date-picker/date-picker-adapter";
+import type { DocumentPickerAdapter } from "./document-picker/document-picker-adapter";
 import type { FilesAdapter } from "./files/files-adapter";
 import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { KeepAwakeAdapter } from "./keep-awake/keep-awake-adapter";
@@ -54,4 +55,5 @@ export interface Adapters {
   MapView: MapViewAdapter;
   notifications: NotificationsAdapter;
   calendar: CalendarAdapter;
+  documentPicker: DocumentPickerAdapter;
 }

@@ -9,6 +9,7 @@ import { deviceBrowser } from "./browser/device-browser";
 import { deviceCalendar } from "./calendar/device-calendar";
 import { deviceContacts } from "./contacts/device-contacts";
 import { DeviceDatePicker } from "./date-picker/device-date-picker";
+import { deviceDocumentPicker } from "./document-picker/device-document-picker";
 import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
@@ -52,5 +53,6 @@ export function createDeviceAdapters(): Adapters {
     MapView: createDeviceMapView(),
     notifications: createDeviceNotifications(),
     calendar: deviceCalendar,
+    documentPicker: deviceDocumentPicker,
   };
 }
