@@ -52,6 +52,7 @@ function createPlatformProject(platform) {
 
 // These files also run in each time zone of createTimeZoneProject, so they assume no UTC offset.
 const dateTestPatterns = [
+  "<rootDir>/src/**/mileage*.test.ts",
   "<rootDir>/src/domain/__tests__/date*.test.ts",
   "<rootDir>/src/domain/__tests__/calendar-layout.test.ts",
   "<rootDir>/src/database/repositories/__tests__/(time-entries|visits).test.ts",

@@ -29,6 +29,7 @@ export function createPreviewControls(
       await sessionManager.closeSession();
       resetOverlayStores();
       standIns.network.setOnline(true);
+      standIns.location.resetState();
       if (session) {
         await saveStoredSession(standIns.secureStore, session);
       } else {

@@ -31,12 +31,16 @@ export const STREET_POSITIONS = {
   "12 Mill Creek Rd": { lat: 30.2238, lng: -97.8351 },
 } satisfies Record<string, Coordinates>;
 
+const INITIAL_POSITION = STREET_POSITIONS["2210 Burleson Rd"];
+
 export interface StandInLocation extends LocationAdapter {
   readonly isTracking: boolean;
   /** The permission starts as "undetermined", which a request turns into "granted". */
   setPermission(permission: LocationPermission): void;
   setServicesEnabled(isEnabled: boolean): void;
   setPosition(position: Coordinates): void;
+  /** Restores the initial permission and position. */
+  resetState(): void;
   /** Plays a drive at once: north or south, then east or west, as on a street grid. */
   driveTo(destination: keyof typeof STREET_POSITIONS | Coordinates): void;
 }
@@ -47,7 +51,7 @@ export function createStandInLocation(network: NetworkAdapter): StandInLocation 
   let activeTrack: LocationFix[] | undefined;
   let permission: LocationPermission = "undetermined";
   let hasServicesEnabled = true;
-  let position: Coordinates = STREET_POSITIONS["2210 Burleson Rd"];
+  let position: Coordinates = INITIAL_POSITION;
   let timestampMs = 0;
   let isOnline = true;
   network.subscribe((nextIsOnline) => (isOnline = nextIsOnline));
@@ -122,6 +126,11 @@ export function createStandInLocation(network: NetworkAdapter): StandInLocation 
     },
     setPosition(nextPosition) {
       position = nextPosition;
+    },
+    resetState() {
+      permission = "undetermined";
+      hasServicesEnabled = true;
+      position = INITIAL_POSITION;
     },
     driveTo(destination) {
       const end = typeof destination === "string" ? STREET_POSITIONS[destination] : destination;

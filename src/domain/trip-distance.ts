@@ -1,3 +1,5 @@
+import { sumBy } from "@/utils/collections";
+
 import { calculateDistanceMeters, type Coordinates, METERS_PER_MILE } from "./coordinates";
 
 export interface LocationFix extends Coordinates {
@@ -26,8 +28,8 @@ const MAX_ACCURACY_METERS = 100;
 const MAX_SPEED_METERS_PER_SECOND = 60;
 const LOOKBACK_FIX_COUNT = 30;
 const MIN_STEP_METERS = 20;
-/** Two fixes of one position are almost never further apart than twice their summed accuracies. */
-const NOISE_FACTOR = 2;
+/** Two fixes of one position are rarely further apart than this times their summed accuracies. */
+const NOISE_FACTOR = 1.75;
 
 function isUsableFix({ lat, lng, accuracyMeters }: LocationFix): boolean {
   // A receiver without a position reports (0, 0), or on iOS a negative accuracy.
@@ -71,20 +73,36 @@ function hasMoved(from: LocationFix, to: LocationFix): boolean {
 }
 
 /**
- * Measures from an anchor that advances only once a fix is further away than noise explains, so
- * jitter while parked adds nothing and slow movement still accumulates.
+ * Starts a new cluster at each fix that is further from the current cluster's first fix than noise
+ * explains. Jitter while parked stays in one cluster, and slow movement still leaves it.
  */
-function measurePathMeters(fixes: readonly LocationFix[]): number {
-  let anchor = fixes[0];
-  let pathMeters = 0;
+function splitIntoClusters(fixes: readonly LocationFix[]): LocationFix[][] {
+  const clusters: LocationFix[][] = [];
   for (const fix of fixes) {
-    if (hasMoved(anchor, fix)) {
-      pathMeters += calculateDistanceMeters(anchor, fix);
-      anchor = fix;
-    }
+    const cluster = clusters.at(-1);
+    if (cluster && !hasMoved(cluster[0], fix)) cluster.push(fix);
+    else clusters.push([fix]);
   }
-  if (pathMeters === 0) return 0;
-  return pathMeters + calculateDistanceMeters(anchor, fixes[fixes.length - 1]);
+  return clusters;
+}
+
+/** The mean position, weighted by inverse variance. */
+function calculateCentroid(fixes: readonly LocationFix[]): Coordinates {
+  const getWeight = (fix: LocationFix): number => 1 / Math.max(1, fix.accuracyMeters) ** 2;
+  const totalWeight = sumBy(fixes, getWeight);
+  return {
+    lat: sumBy(fixes, (fix) => fix.lat * getWeight(fix)) / totalWeight,
+    lng: sumBy(fixes, (fix) => fix.lng * getWeight(fix)) / totalWeight,
+  };
+}
+
+function measurePathMeters(fixes: readonly LocationFix[]): number {
+  const clusters = splitIntoClusters(fixes);
+  if (clusters.length < 2) return 0;
+  const points = [fixes[0], ...clusters.map(calculateCentroid), fixes[fixes.length - 1]];
+  return points
+    .slice(1)
+    .reduce((sum, point, index) => sum + calculateDistanceMeters(points[index], point), 0);
 }
 
 export function summarizeTrack(fixes: readonly LocationFix[]): TrackSummary {

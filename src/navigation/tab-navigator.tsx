@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { TripBar } from "@/components/mileage/trip-bar";
 import { TimerBar } from "@/components/time/timer-bar";
 import { BillingScreen } from "@/screens/billing/billing-screen";
 import { ClientsScreen } from "@/screens/clients/clients-screen";
@@ -19,6 +20,7 @@ export function TabNavigator() {
       tabBar={(props) => (
         <TabBar {...props}>
           <TimerBar />
+          <TripBar />
         </TabBar>
       )}
     >

@@ -17,6 +17,7 @@ export type SessionAdapters = Pick<
   | "deleteDatabase"
   | "deviceName"
   | "files"
+  | "location"
   | "network"
   | "openDatabase"
   | "photoPicker"

@@ -20,6 +20,7 @@ import {
   saveStoredSession,
   type StoredSession,
 } from "./stored-session";
+import { endRecording } from "./trip-recording";
 
 export interface SignInInput {
   email: string;
@@ -95,6 +96,7 @@ export class SessionManager {
         throw new Error('deleteAccount requires status "signedIn"');
       }
       await deleteAccount(session.apiClient, password);
+      await this.stopRecording(session);
       await deleteStoredSession(this.adapters.secureStore);
       await this.replaceState({ status: "signedOut" });
       await this.adapters.deleteDatabase(session.accountId);
@@ -111,6 +113,9 @@ export class SessionManager {
   signOut(): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
       const session = this.getActiveSession();
+      if (session) {
+        await this.stopRecording(session);
+      }
       await deleteStoredSession(this.adapters.secureStore);
       await this.replaceState({ status: "signedOut" });
       if (session) {
@@ -164,6 +169,12 @@ export class SessionManager {
     if (isLeavingAccount) {
       await previous.database.close();
     }
+  }
+
+  /** Saves the running trip. Tracking stops even if that fails: it must not outlive the session. */
+  private async stopRecording({ database }: ActiveSession): Promise<void> {
+    const { adapters } = this;
+    await endRecording({ adapters, database }).catch(() => adapters.location.stopTracking());
   }
 
   private getActiveSession(): ActiveSession | undefined {

@@ -16,6 +16,9 @@ interface ClientContactCardProps {
 export function ClientContactCard({ client }: ClientContactCardProps) {
   const navigation = useNavigation();
   const { phone, email, address, taxId, notes } = client.data;
+  const destination = address
+    ? { address, purpose: `Client visit: ${client.data.name}` }
+    : undefined;
   const isReachable = Boolean(phone || email || address);
 
   if (!isReachable && !taxId && !notes) {
@@ -32,7 +35,11 @@ export function ClientContactCard({ client }: ClientContactCardProps) {
   }
 
   return (
-    <Card footer={isReachable && <ContactButtons phone={phone} email={email} address={address} />}>
+    <Card
+      footer={
+        isReachable && <ContactButtons phone={phone} email={email} destination={destination} />
+      }
+    >
       <Column gap="sm">
         <DetailLine icon="call" label="Phone" value={phone} />
         <DetailLine icon="mail" label="E-mail" value={email} />

@@ -4,16 +4,18 @@ import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet"
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { useContactActions } from "@/hooks/clients/use-contact-actions";
+import { type StopDestination, useNavigateToStop } from "@/hooks/mileage/use-navigate-to-stop";
 
 interface ContactButtonsProps {
   phone?: string;
   email?: string;
-  address?: string;
+  destination?: StopDestination;
 }
 
 /** Call, Message and Navigate, each shown only when its value is present. */
-export function ContactButtons({ phone, email, address }: ContactButtonsProps) {
-  const { callPhone, composeSms, composeMail, openDirections } = useContactActions();
+export function ContactButtons({ phone, email, destination }: ContactButtonsProps) {
+  const { callPhone, composeSms, composeMail } = useContactActions();
+  const navigateToStop = useNavigateToStop();
   const [isChannelSheetOpen, setIsChannelSheetOpen] = useState(false);
 
   const channels: SheetAction[] = [];
@@ -57,13 +59,13 @@ export function ContactButtons({ phone, email, address }: ContactButtonsProps) {
             onPress={startMessage}
           />
         )}
-        {address ? (
+        {destination ? (
           <Button
             label="Navigate"
             icon="near-me"
             variant="neutral"
             size="small"
-            onPress={() => openDirections(address)}
+            onPress={() => navigateToStop(destination)}
           />
         ) : null}
       </ButtonRow>

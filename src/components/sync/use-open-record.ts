@@ -25,6 +25,13 @@ export function useOpenRecord({ entity, id, data }: SyncRecord): (() => void) | 
       return () => navigate("ExpenseForm", { expenseId: id });
     case "inspection":
       return () => navigate("Inspection", { jobId: data.jobId, vehicleId: data.vehicleId });
+    case "trip":
+      return () => navigate("TripForm", { tripId: id });
+    case "mileageRate":
+      return () => navigate("MileageRates");
+    case "serviceVehicle":
+    case "yearlyOdometer":
+      return () => navigate("ServiceVehicles");
     case "part":
       return () => navigate("PartDetail", { partId: id });
     case "supplier":

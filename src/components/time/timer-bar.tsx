@@ -1,11 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/shared/icon";
-import { IconButton } from "@/components/shared/icon-button";
-import { Row } from "@/components/shared/row";
+import { ActivityBar } from "@/components/shared/activity-bar";
 import { Text } from "@/components/shared/text";
-import { Touchable } from "@/components/shared/touchable";
 import type { TimeEntry } from "@/domain/entities";
 import { formatTimeEntryTitle, formatTimerOverlap } from "@/domain/time-entries";
 import { useRecord } from "@/hooks/database/use-record";
@@ -42,7 +39,6 @@ interface TimerBarRowProps {
 
 function TimerBarRow({ timer }: TimerBarRowProps) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { data: job } = useRecord("job", timer.data.jobId);
   const stopTimer = useStopTimer();
   const title = formatTimeEntryTitle(timer.data, job?.data.title);
@@ -56,43 +52,18 @@ function TimerBarRow({ timer }: TimerBarRowProps) {
   }
 
   return (
-    <Row gap="none" style={[styles.row, { backgroundColor: colors.primary }]}>
-      <Touchable
-        accessibilityLabel={`Open timer: ${title}`}
-        onPress={openTimer}
-        style={styles.summary}
-      >
-        <Icon name="timer" size={20} color="onPrimary" />
-        <ElapsedTime
-          start={timer.data.start}
-          variant="title"
-          color="onPrimary"
-          style={styles.digits}
-        />
-        <Text color="onPrimary" numberOfLines={1}>
-          {title}
-        </Text>
-      </Touchable>
-      <IconButton
-        icon="stop-circle"
-        color="onPrimary"
-        accessibilityLabel={`Stop timer: ${title}`}
-        onPress={() => stopTimer.mutate(timer.id)}
-      />
-    </Row>
+    <ActivityBar
+      icon="timer"
+      figure={<ElapsedTime start={timer.data.start} variant="title" color="onPrimary" />}
+      title={title}
+      openLabel="Open timer"
+      onOpen={openTimer}
+      stopLabel="Stop timer"
+      onStop={() => stopTimer.mutate(timer.id)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   warning: { paddingHorizontal: layout.gutter, paddingVertical: spacing.sm },
-  row: { paddingRight: spacing.xs },
-  summary: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    minHeight: layout.touchTarget,
-    paddingLeft: layout.gutter,
-  },
-  digits: { flexShrink: 0 },
 });

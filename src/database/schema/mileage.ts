@@ -1,8 +1,14 @@
-import { index, sqliteTable } from "drizzle-orm/sqlite-core";
+import { type SQL, sql } from "drizzle-orm";
+import { index, type SQLiteColumn, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { TripCategory } from "@/domain/entities";
+import type { DistanceSource } from "@/domain/entities";
 
 import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
+
+/** Matches the trips that some device is recording. Queries that use it are served by an index. */
+export function isRunning(table: { end: SQLiteColumn; distanceSource: SQLiteColumn }): SQL {
+  return sql`(${table.end} is null and ${table.distanceSource} is 'gps')`;
+}
 
 export const trips = sqliteTable(
   "trips",
@@ -10,11 +16,18 @@ export const trips = sqliteTable(
     ...defineRecordColumns<"trip">(),
     start: defineTextField("start", "start").notNull(),
     end: defineTextField("end", "end"),
-    category: defineTextField<TripCategory>("category", "category").notNull(),
+    distanceSource: defineTextField<DistanceSource>("distance_source", "distanceSource"),
     serviceVehicleId: defineTextField("service_vehicle_id", "serviceVehicleId"),
   },
-  (table) => [defineUnsyncedIndex("trips", table), index("trips_by_start").on(table.start)],
+  (table) => [
+    defineUnsyncedIndex("trips", table),
+    index("trips_by_start").on(table.start),
+    index("trips_running").on(table.start).where(isRunning(table)),
+  ],
 );
+
+/** Unsynced. The trips that this device is recording, or whose addresses it has yet to look up. */
+export const deviceTrips = sqliteTable("device_trips", { tripId: text("trip_id").primaryKey() });
 
 export const serviceVehicles = sqliteTable(
   "service_vehicles",

@@ -7,12 +7,14 @@ import { QueryClient } from "@tanstack/react-query";
 
 import { revokeSession } from "@/api/auth-api";
 import { createRecord, findRecord } from "@/database/records";
+import { getMileageSummary } from "@/database/repositories/mileage-log";
 import { markRecordRejected } from "@/database/repositories/sync-queue";
 import { getMediaPath } from "@/sync/media/media-paths";
 import { addNumberBlock, getReservedNumbers } from "@/sync/number-blocks";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { createStandInCalendar } from "@dev/stand-ins/stand-in-calendar";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
+import { createStandInLocation, type StandInLocation } from "@dev/stand-ins/stand-in-location";
 import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
 import { createStandInPhotoPicker } from "@dev/stand-ins/stand-in-photo-picker";
 import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
@@ -22,12 +24,14 @@ import { openNodeSqlite } from "@test/node-sqlite";
 
 import type { SessionAdapters } from "../active-session";
 import { SessionManager } from "../session-manager";
+import { startRecording } from "../trip-recording";
 
 const credentials = buildCredentials();
 
 let backend: FakeBackend;
 let databaseDirectory: string;
 let network: StandInNetwork;
+let location: StandInLocation;
 let adapters: SessionAdapters;
 let queryClient: QueryClient;
 let manager: SessionManager;
@@ -37,12 +41,14 @@ beforeEach(async () => {
   databaseDirectory = mkdtempSync(path.join(tmpdir(), "jackstand-"));
   network = createStandInNetwork();
   network.setOnline(false);
+  location = createStandInLocation(network);
   adapters = {
     calendar: createStandInCalendar(),
     createId: randomUUID,
     deleteDatabase: async (accountId) => rmSync(path.join(databaseDirectory, accountId)),
     deviceName: "Test phone",
     files: createStandInFiles(),
+    location,
     network,
     openDatabase: async (accountId) => openNodeSqlite(path.join(databaseDirectory, accountId)),
     photoPicker: createStandInPhotoPicker(),
@@ -121,6 +127,25 @@ describe("launch", () => {
 });
 
 describe("sign-out", () => {
+  it("stops location tracking", async () => {
+    await startRecording({ adapters, database: getSession().database }, {});
+
+    await manager.signOut();
+
+    expect(location.isTracking).toBe(false);
+  });
+
+  it("saves the miles of the running trip", async () => {
+    await startRecording({ adapters, database: getSession().database }, {});
+    location.driveTo("418 Alder St");
+
+    await manager.signOut();
+    await manager.signIn(credentials);
+
+    const summary = await getMileageSummary(getSession().database.reader, new Date().getFullYear());
+    expect(summary.totalMiles).toBe("4");
+  });
+
   it("stays signed out on the next launch", async () => {
     await manager.signOut();
 

@@ -1,0 +1,43 @@
+import { Column } from "@/components/shared/column";
+import { HeaderFigure } from "@/components/shared/header-figure";
+import { Row } from "@/components/shared/row";
+import type { MileageSummary } from "@/domain/mileage-log";
+import { formatRate } from "@/domain/mileage-rates";
+import { formatMoney } from "@/domain/money";
+import { formatMileCount } from "@/domain/trips";
+
+import { YearButton } from "./year-button";
+
+interface MileageHeaderProps {
+  year: number;
+  /** Undefined while loading. */
+  summary: MileageSummary | undefined;
+  onYearChange: (year: number) => void;
+}
+
+function formatCaption(summary: MileageSummary): string {
+  const { businessMiles, rateTotals, unratedTripCount, parkingAndTollsCents } = summary;
+  const rates = rateTotals.map(({ ratePerMile }) => formatRate(ratePerMile)).join(" and ");
+  return [
+    `${formatMileCount(businessMiles)} business miles`,
+    rates && (unratedTripCount > 0 ? ", some without a rate" : ` at ${rates} a mile`),
+    parkingAndTollsCents > 0 && `\nPlus ${formatMoney(parkingAndTollsCents)} in parking and tolls`,
+  ]
+    .filter(Boolean)
+    .join("");
+}
+
+export function MileageHeader({ year, summary, onYearChange }: MileageHeaderProps) {
+  return (
+    <Row>
+      <Column grow>
+        <HeaderFigure
+          label={`${year} deduction`}
+          value={summary ? formatMoney(summary.deductionCents) : "–"}
+          caption={summary ? formatCaption(summary) : "Adding up your miles"}
+        />
+      </Column>
+      <YearButton year={year} onChange={onYearChange} />
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect } from "react";
+
+import { useAdapters } from "@/adapters/adapters-context";
+import { useDatabase } from "@/hooks/database/database-provider";
+import { useActiveTrip } from "@/hooks/mileage/use-trips";
+import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
+import { useIsOnline } from "@/hooks/sync/use-is-online";
+import { finalizeEndedTrips, reconcileTracking } from "@/session/trip-recording";
+import { showToast } from "@/stores/toast-store";
+
+/** Keeps location tracking in step with this device's trip, and fills in addresses when online. */
+export function TripRecorder() {
+  const adapters = useAdapters();
+  const database = useDatabase();
+  const activeTripId = useActiveTrip()?.id;
+  const isInForeground = useIsInForeground();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    // Tracking can stop in the background, but cannot start there.
+    if (activeTripId && !isInForeground) return;
+    reconcileTracking({ adapters, database }).catch(() => {
+      if (!activeTripId) return;
+      showToast({
+        message: "Your trip isn't being recorded. Turn on location, or end it and type the miles.",
+        tone: "danger",
+      });
+    });
+  }, [activeTripId, adapters, database, isInForeground]);
+
+  useEffect(() => {
+    if (!isOnline || !isInForeground) return;
+    // A trip whose lookup fails stays flagged as incomplete, and the next run retries it.
+    finalizeEndedTrips({ adapters, database }).catch(() => undefined);
+  }, [activeTripId, adapters, database, isInForeground, isOnline]);
+
+  return null;
+}

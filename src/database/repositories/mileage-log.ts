@@ -1,0 +1,173 @@
+import { and, asc, desc, gte, lt, not, type SQL } from "drizzle-orm";
+
+import { isNotDeleted, isOneOf } from "@/database/conditions";
+import type { Reader } from "@/database/database";
+import type { Page } from "@/database/page";
+import { findRecords, getRecordColumns } from "@/database/records";
+import { isRunning, mileageRates, trips } from "@/database/schema/mileage";
+import {
+  type DateRange,
+  getYear,
+  getYearRange,
+  listYearsSpanning,
+  toInstantRange,
+  toLocalDate,
+} from "@/domain/dates";
+import { createBusinessSnapshot } from "@/domain/document-snapshots";
+import type { BusinessSnapshot, ServiceVehicle } from "@/domain/entities";
+import {
+  calculateVehicleUsage,
+  type MileageSummary,
+  type OdometerReadings,
+  type RatedTrip,
+  rateTrip,
+  summarizeTrips,
+  type VehicleUsage,
+} from "@/domain/mileage-log";
+import { groupBy, indexById } from "@/utils/collections";
+
+import { listOwnerRates } from "./mileage-rates";
+import { getOdometerReadings, listServiceVehicles } from "./service-vehicles";
+import { getSettings } from "./settings";
+
+export interface TripFilter {
+  year: number;
+  /** Limits the list to these trips. */
+  tripIds?: string[];
+}
+
+export interface LogEntry extends RatedTrip {
+  vehicleName?: string;
+  jobTitle?: string;
+  clientName?: string;
+}
+
+export interface VehicleYear {
+  /** Absent for the trips that have no vehicle. */
+  vehicle?: ServiceVehicle;
+  readings: OdometerReadings;
+  summary: MileageSummary;
+  usage: VehicleUsage;
+}
+
+export interface MileageLog {
+  year: number;
+  business: BusinessSnapshot;
+  summary: MileageSummary;
+  vehicleYears: VehicleYear[];
+  entries: LogEntry[];
+}
+
+/** The tables that `listTrips` and `getMileageSummary` read. */
+export const mileageTables = [trips, mileageRates];
+
+/** A trip enters the log when it ends, on the local date of its start. */
+function isInLog(range: DateRange): SQL | undefined {
+  const { startInstant, endInstant } = toInstantRange(range);
+  return and(
+    gte(trips.start, startInstant),
+    lt(trips.start, endInstant),
+    isNotDeleted(trips),
+    not(isRunning(trips)),
+  );
+}
+
+/** Latest first. */
+export async function listTrips(
+  reader: Reader,
+  { year, tripIds }: TripFilter,
+  { limit, offset }: Page,
+): Promise<RatedTrip[]> {
+  const ownerRates = await listOwnerRates(reader);
+  const rows = await reader
+    .select(getRecordColumns(trips))
+    .from(trips)
+    .where(and(isInLog(getYearRange(year)), tripIds && isOneOf(trips.id, tripIds)))
+    .orderBy(desc(trips.start))
+    .limit(limit)
+    .offset(offset);
+  return rows.map((trip) => rateTrip(trip, ownerRates));
+}
+
+async function listRatedTrips(reader: Reader, range: DateRange): Promise<RatedTrip[]> {
+  const ownerRates = await listOwnerRates(reader);
+  const rows = await reader
+    .select(getRecordColumns(trips))
+    .from(trips)
+    .where(isInLog(range))
+    .orderBy(trips.start);
+  return rows.map((trip) => rateTrip(trip, ownerRates));
+}
+
+export async function getMileageSummary(reader: Reader, year: number): Promise<MileageSummary> {
+  return summarizeTrips(await listRatedTrips(reader, getYearRange(year)));
+}
+
+/** Latest first: this year, last year, and every year from the first trip to the last. */
+export async function listLogYears(reader: Reader, currentYear: number): Promise<number[]> {
+  const years = [currentYear - 1, currentYear];
+  for (const order of [asc, desc]) {
+    const rows = await reader
+      .select({ start: trips.start })
+      .from(trips)
+      .where(isNotDeleted(trips))
+      .orderBy(order(trips.start))
+      .limit(1);
+    years.push(...rows.map(({ start }) => getYear(toLocalDate(start))));
+  }
+  return listYearsSpanning(years);
+}
+
+/** The trips in `range`, earliest first, with the names that an export prints. */
+export async function listLogEntries(reader: Reader, range: DateRange): Promise<LogEntry[]> {
+  const ratedTrips = await listRatedTrips(reader, range);
+  const jobIds = ratedTrips.flatMap(({ data }) => data.jobId ?? []);
+  const jobs = await findRecords(reader, "job", jobIds);
+  const clientIds = jobs.map(({ data }) => data.clientId);
+  const jobsById = indexById(jobs);
+  const clientsById = indexById(await findRecords(reader, "client", clientIds));
+  const vehiclesById = indexById(await listServiceVehicles(reader));
+
+  return ratedTrips.map((trip) => {
+    const { jobId, serviceVehicleId } = trip.data;
+    const job = jobId ? jobsById.get(jobId) : undefined;
+    return {
+      ...trip,
+      vehicleName: serviceVehicleId && vehiclesById.get(serviceVehicleId)?.data.name,
+      jobTitle: job?.data.title,
+      clientName: job && clientsById.get(job.data.clientId)?.data.name,
+    };
+  });
+}
+
+/** One item per service vehicle, then one for the trips without a vehicle, if there are any. */
+export async function listVehicleYears(reader: Reader, year: number): Promise<VehicleYear[]> {
+  const vehicles = await listServiceVehicles(reader);
+  const tripsByVehicle = groupBy(await listRatedTrips(reader, getYearRange(year)), ({ data }) =>
+    vehicles.find(({ id }) => id === data.serviceVehicleId),
+  );
+
+  const vehicleYears: VehicleYear[] = [];
+  for (const vehicle of new Set([...vehicles, ...tripsByVehicle.keys()])) {
+    const readings = vehicle ? await getOdometerReadings(reader, vehicle.id, year) : {};
+    const summary = summarizeTrips(tripsByVehicle.get(vehicle) ?? []);
+    const usage = calculateVehicleUsage(summary, readings);
+    vehicleYears.push({ vehicle, readings, summary, usage });
+  }
+  return vehicleYears;
+}
+
+export async function getMileageLog(reader: Reader, year: number): Promise<MileageLog> {
+  const { business } = await getSettings(reader);
+  const entries = await listLogEntries(reader, getYearRange(year));
+  const vehicleYears = await listVehicleYears(reader, year);
+  return {
+    year,
+    business: createBusinessSnapshot(business),
+    summary: summarizeTrips(entries),
+    vehicleYears: vehicleYears.filter(
+      ({ summary, readings }) => summary.tripCount > 0 || readings.endOdometer,
+    ),
+    entries,
+  };
+}

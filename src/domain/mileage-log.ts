@@ -1,0 +1,135 @@
+import Big from "big.js";
+
+import { groupBy, sumBy } from "@/utils/collections";
+
+import { type LocalDate, toLocalDate } from "./dates";
+import { formatDecimal } from "./decimal";
+import type { Trip, TripCategory, YearlyOdometerData } from "./entities";
+import { calculateDeductionCents, type DatedRate, findRatePerMile } from "./mileage-rates";
+import { listMissingFields, subtractMiles } from "./trips";
+
+export interface RatedTrip extends Trip {
+  /** The local date of its start. */
+  date: LocalDate;
+  /** Absent unless this is a business trip on a date that has a rate. */
+  ratePerMile?: string;
+}
+
+export interface RateTotal {
+  ratePerMile: string;
+  miles: string;
+  deductionCents: number;
+}
+
+/** Miles are decimal strings. */
+export interface MileageSummary {
+  tripCount: number;
+  businessMiles: string;
+  commutingMiles: string;
+  personalMiles: string;
+  totalMiles: string;
+  rateTotals: RateTotal[];
+  /** Business miles times their rate, rounded once per rate, as on a tax return. */
+  deductionCents: number;
+  /** Of business trips. Deductible in addition to `deductionCents`. */
+  parkingAndTollsCents: number;
+  /** Business trips without a rate, which `deductionCents` leaves out. */
+  unratedTripCount: number;
+  /** The date of one such trip. */
+  unratedDate?: LocalDate;
+  incompleteTripIds: string[];
+}
+
+export type OdometerReadings = Pick<YearlyOdometerData, "startOdometer" | "endOdometer">;
+
+export interface VehicleUsage {
+  totalMiles: string;
+  /** Neither business nor commuting, including miles that only the odometer shows. */
+  otherMiles: string;
+  /** A whole number. Absent if the vehicle was not driven. */
+  businessPercent?: number;
+  /** Whether the trips add up to more than the odometer moved. */
+  exceedsOdometer: boolean;
+}
+
+export function rateTrip(trip: Trip, ownerRates: readonly DatedRate[]): RatedTrip {
+  const date = toLocalDate(trip.data.start);
+  const isBusiness = trip.data.category === "business";
+  return { ...trip, date, ratePerMile: isBusiness ? findRatePerMile(date, ownerRates) : undefined };
+}
+
+export function getTripDeductionCents({ data, ratePerMile }: RatedTrip): number | undefined {
+  return ratePerMile ? calculateDeductionCents(data.miles, ratePerMile) : undefined;
+}
+
+export function isUnrated({ data, ratePerMile }: RatedTrip): boolean {
+  return data.category === "business" && ratePerMile === undefined;
+}
+
+function sumMiles(trips: readonly Trip[]): string {
+  return trips.reduce((sum, { data }) => sum.plus(data.miles), new Big(0)).toFixed();
+}
+
+function listRateTotals(trips: readonly RatedTrip[]): RateTotal[] {
+  return [...groupBy(trips, (trip) => trip.ratePerMile)].flatMap(([ratePerMile, ratedTrips]) => {
+    if (ratePerMile === undefined) return [];
+    const miles = sumMiles(ratedTrips);
+    return { ratePerMile, miles, deductionCents: calculateDeductionCents(miles, ratePerMile) };
+  });
+}
+
+export function summarizeTrips(trips: readonly RatedTrip[]): MileageSummary {
+  const listCategory = (category: TripCategory): RatedTrip[] =>
+    trips.filter(({ data }) => data.category === category);
+  const businessTrips = listCategory("business");
+  const unratedTrips = trips.filter(isUnrated);
+  const rateTotals = listRateTotals(trips);
+
+  return {
+    tripCount: trips.length,
+    businessMiles: sumMiles(businessTrips),
+    commutingMiles: sumMiles(listCategory("commuting")),
+    personalMiles: sumMiles(listCategory("personal")),
+    totalMiles: sumMiles(trips),
+    rateTotals,
+    deductionCents: sumBy(rateTotals, (total) => total.deductionCents),
+    parkingAndTollsCents: sumBy(businessTrips, ({ data }) => data.parkingCents + data.tollsCents),
+    unratedTripCount: unratedTrips.length,
+    unratedDate: unratedTrips.at(0)?.date,
+    incompleteTripIds: trips
+      .filter(({ data }) => listMissingFields(data).length > 0)
+      .map(({ id }) => id),
+  };
+}
+
+/** One vehicle's year. The total comes from the odometer once both readings are known. */
+export function calculateVehicleUsage(
+  summary: MileageSummary,
+  { startOdometer, endOdometer }: OdometerReadings,
+): VehicleUsage {
+  const odometerMiles =
+    startOdometer && endOdometer ? subtractMiles(endOdometer, startOdometer) : summary.totalMiles;
+  const exceedsOdometer = new Big(summary.totalMiles).gt(odometerMiles);
+  const totalMiles = exceedsOdometer ? summary.totalMiles : odometerMiles;
+  const businessShare = Number(summary.businessMiles) / Number(totalMiles);
+
+  return {
+    totalMiles,
+    otherMiles: subtractMiles(
+      subtractMiles(totalMiles, summary.businessMiles),
+      summary.commutingMiles,
+    ),
+    businessPercent: Number(totalMiles) > 0 ? Math.round(businessShare * 100) : undefined,
+    exceedsOdometer,
+  };
+}
+
+export function formatOdometerReadings({ startOdometer, endOdometer }: OdometerReadings): string {
+  if (startOdometer && endOdometer) {
+    return `Odometer ${formatDecimal(startOdometer)} to ${formatDecimal(endOdometer)}`;
+  }
+  if (startOdometer) return `Odometer ${formatDecimal(startOdometer)} at start of year`;
+  return endOdometer
+    ? `Odometer ${formatDecimal(endOdometer)} at end of year`
+    : "No odometer readings";
+}
