@@ -1,6 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { fillField, pressButton, waitForLabel, waitForText } from "@dev/browser/page-actions";
+import {
+  fillField,
+  pressButton,
+  pressText,
+  waitForLabel,
+  waitForText,
+} from "@dev/browser/page-actions";
 
 import type { Scenario } from "../scenario";
 
@@ -28,7 +34,25 @@ export const scenarios: Scenario[] = [
       await pressButton(page, /^View route/);
       await pressButton(page, "Move No-start diagnosis up");
       await pressButton(page, "Back");
-      await waitForText(page, "Out of order");
+      await waitForText(page, "Booked earlier");
+    },
+  },
+  {
+    name: "today-first-job",
+    account: "empty",
+    prepare: async (page) => {
+      await pressText(page, "Add a client");
+      await fillField(page, "Name", "Bartholomew Featherstonehaugh-Cholmondeley of Westlake Hills");
+      await fillField(page, "Phone", "(512) 555-0142");
+      await fillField(page, "Address", "418 Alder St");
+      await pressButton(page, "Save client");
+      await pressButton(page, "New job");
+      await fillField(page, "Title", "Front brakes");
+      await pressButton(page, "Save job");
+      await waitForText(page, "Timeline");
+      await pressButton(page, "Back");
+      await pressButton(page, "Back");
+      await waitForText(page, "On my way");
     },
   },
   {

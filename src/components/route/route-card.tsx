@@ -14,8 +14,6 @@ import { formatCount } from "@/utils/text";
 
 import { RouteMap } from "./route-map";
 
-const MAP_HEIGHT = 120;
-
 interface RouteCardProps {
   stops: readonly Stop[];
 }
@@ -28,7 +26,7 @@ export function RouteCard({ stops }: RouteCardProps) {
 
   return (
     <Card padded={false} gap="none">
-      <RouteMap stops={stops} height={MAP_HEIGHT} />
+      <RouteMap stops={stops} style={styles.map} />
       <Row gap="none" wrap>
         <Touchable
           accessibilityLabel={`View route, ${summary}`}
@@ -56,6 +54,7 @@ export function RouteCard({ stops }: RouteCardProps) {
 }
 
 const styles = StyleSheet.create({
+  map: { height: 120 },
   summary: {
     flexGrow: 1,
     flexDirection: "row",

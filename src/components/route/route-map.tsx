@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { Text } from "@/components/shared/text";
@@ -13,11 +13,12 @@ const PIN_SIZE = 26;
 
 interface RouteMapProps {
   stops: readonly Stop[];
-  height: number;
+  /** Must set a height. */
+  style: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing in a build without a map, or while no stop has coordinates. */
-export function RouteMap({ stops, height }: RouteMapProps) {
+export function RouteMap({ stops, style }: RouteMapProps) {
   const { MapView } = useAdapters();
   const { colorScheme, colors, tones } = useTheme();
   const currentStop = findCurrentStop(stops);
@@ -28,7 +29,7 @@ export function RouteMap({ stops, height }: RouteMapProps) {
   if (!MapView || markers.length === 0) return null;
 
   return (
-    <View style={{ height, backgroundColor: colors.fill }}>
+    <View style={[{ backgroundColor: colors.fill }, style]}>
       <MapView markers={markers} lineColor={tones.info.accent} colorScheme={colorScheme} />
     </View>
   );

@@ -13,8 +13,16 @@ export function RouteResultBanners({ result, onUndo }: RouteResultBannersProps) 
   const { linking } = useAdapters();
   const { routableStopCount, savedMiles, locationStatus } = result;
 
+  const openSettings = () => void linking.openSettings();
+
   if (routableStopCount < 2) {
-    return (
+    // Android geocodes nothing without the permission.
+    return locationStatus === "denied" ? (
+      <PermissionBanner
+        message="Location access is off. Turn it on and check the addresses, or use the arrows."
+        onOpenSettings={openSettings}
+      />
+    ) : (
       <Banner
         tone="info"
         message="A route needs two upcoming stops with a known address. Check the addresses, or use the arrows."
@@ -32,12 +40,12 @@ export function RouteResultBanners({ result, onUndo }: RouteResultBannersProps) 
           action={{ label: "Undo", onPress: onUndo }}
         />
       ) : (
-        <Banner tone="success" message="Your stops are already in the best order." />
+        <Banner tone="success" message="No shorter order found. Nothing changed." />
       )}
       {locationStatus === "denied" && (
         <PermissionBanner
           message="Location access is off, so the route starts at a stop."
-          onOpenSettings={() => void linking.openSettings()}
+          onOpenSettings={openSettings}
         />
       )}
       {locationStatus === "unavailable" && (

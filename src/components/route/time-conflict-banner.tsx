@@ -16,16 +16,10 @@ export function TimeConflictBanner({ stops }: TimeConflictBannerProps) {
   if (conflicts.length === 0) return null;
 
   const [{ stop, laterStop }] = conflicts;
-  const summary =
+  const message =
     conflicts.length === 1
-      ? `Your ${formatTime(stop.start)} now comes after your ${formatTime(laterStop.start)}.`
-      : `${conflicts.length} stops now come after ones booked later.`;
+      ? `Stop ${stop.stopNumber} is still booked for ${formatTime(stop.start)}, before stop ${laterStop.stopNumber}. Tap its row to reschedule.`
+      : `${conflicts.length} stops are still booked for earlier times. Tap their rows to reschedule.`;
 
-  return (
-    <Banner
-      tone="warning"
-      icon="schedule"
-      message={`${summary} No times were changed. Tap a stop to reschedule it.`}
-    />
-  );
+  return <Banner tone="warning" icon="schedule" message={message} />;
 }

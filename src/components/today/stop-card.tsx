@@ -62,10 +62,10 @@ export function StopCard({ stop, isCurrent, hasTimeConflict }: StopCardProps) {
       <RecordCard
         tone={tone}
         title={stop.title}
-        subtitle={subtitle}
+        subtitle={hasTimeConflict ? stop.client?.data.name : subtitle}
         value={formatTime(stop.start)}
         valueVariant="bodyStrong"
-        badge={hasTimeConflict && <Badge label="Out of order" tone="warning" />}
+        badge={hasTimeConflict && <Badge label="Booked earlier" tone="warning" />}
         leading={<NumberMarker value={stop.stopNumber} tone={tone} />}
         unsynced={stop.syncState !== "synced"}
         onPress={() => openVisit(stop)}

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { StyleSheet } from "react-native";
 
 import { getDistanceStat } from "@/components/route/distance-stat";
 import { RouteMap } from "@/components/route/route-map";
@@ -8,7 +9,6 @@ import { TimeConflictBanner } from "@/components/route/time-conflict-banner";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import { Card } from "@/components/shared/card";
 import { ListGroup } from "@/components/shared/list-group";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
@@ -20,8 +20,7 @@ import { useSaveRoutePlan, useStops } from "@/hooks/route/use-stops";
 import { useIsOnline } from "@/hooks/sync/use-is-online";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
-
-const MAP_HEIGHT = 180;
+import { radius } from "@/theme/metrics";
 
 export function RouteScreen({ route }: RootScreenProps<"Route">) {
   const { buildsOnOpen } = route.params;
@@ -73,9 +72,7 @@ export function RouteScreen({ route }: RootScreenProps<"Route">) {
         </ButtonRow>
       }
     >
-      <Card padded={false}>
-        <RouteMap stops={stops} height={MAP_HEIGHT} />
-      </Card>
+      <RouteMap stops={stops} style={styles.map} />
       {result && (
         <>
           <RouteResultBanners result={result} onUndo={() => saveOrder(result.previousStopIds)} />
@@ -103,3 +100,7 @@ export function RouteScreen({ route }: RootScreenProps<"Route">) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { height: 156, overflow: "hidden", borderRadius: radius.card },
+});

@@ -50,7 +50,7 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
       <SyncBanner />
       <TodayAlerts />
       <QueryView query={stopsQuery}>{() => <DayPlan stops={stops} />}</QueryView>
-      <ReadyToInvoiceSection />
+      <ReadyToInvoiceSection today={today} />
       <OverdueInvoicesSection today={today} />
       <DoneStopsSection stops={stops} />
     </Screen>
