@@ -25,6 +25,7 @@ import { syncRoutes } from "./routes/sync-routes";
 import { templateRoutes } from "./routes/template-routes";
 import { timeRoutes } from "./routes/time-routes";
 import { todayRoutes } from "./routes/today-routes";
+import { transferRoutes } from "./routes/transfer-routes";
 import { vehicleRoutes } from "./routes/vehicle-routes";
 import { Stack } from "./stack";
 import { TabNavigator } from "./tab-navigator";
@@ -70,6 +71,7 @@ export function RootNavigator() {
         {mileageRoutes}
         {calendarRoutes}
         {reportRoutes}
+        {transferRoutes}
       </Stack.Navigator>
     </SetupGate>
   );

@@ -29,6 +29,7 @@ import type { SyncParamList } from "./routes/sync-routes";
 import type { TemplateParamList } from "./routes/template-routes";
 import type { TimeParamList } from "./routes/time-routes";
 import type { TodayParamList } from "./routes/today-routes";
+import type { TransferParamList } from "./routes/transfer-routes";
 import type { VehicleParamList } from "./routes/vehicle-routes";
 
 export type TabParamList = {
@@ -63,7 +64,8 @@ export type RootStackParamList = {
   TodayParamList &
   MileageParamList &
   CalendarParamList &
-  ReportParamList;
+  ReportParamList &
+  TransferParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
