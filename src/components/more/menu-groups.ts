@@ -53,6 +53,7 @@ export const MENU_GROUPS: MenuGroup[] = [
   {
     title: "Business",
     entries: [
+      { route: "Export", icon: "ios-share", title: "Export", subtitle: "CSV, PDF, HTML or JSON" },
       {
         route: "ProfitAndLoss",
         icon: "account-balance",
