@@ -53,6 +53,12 @@ export const MENU_GROUPS: MenuGroup[] = [
   {
     title: "Business",
     entries: [
+      {
+        route: "Import",
+        icon: "upload-file",
+        title: "Import",
+        subtitle: "Clients and parts from a spreadsheet",
+      },
       { route: "Export", icon: "ios-share", title: "Export", subtitle: "CSV, PDF, HTML or JSON" },
       {
         route: "ProfitAndLoss",
