@@ -82,6 +82,11 @@ export const scenarios: Scenario[] = [
   createScenario("obd-readiness", startScan, /^Emissions readiness/),
   createScenario("obd-clear-warning", startScan, "Clear codes"),
   createScenario("obd-cleared", startScan, "Clear codes", "Save and clear"),
+  createScenario("obd-job-entry", async (page) => {
+    await openTab(page, "Jobs");
+    await pressText(page, "No-start diagnosis");
+    await page.getByText("Each code becomes a task.").scrollIntoViewIfNeeded();
+  }),
   createScenario("obd-history", openVehicle, "Scans"),
   createScenario("obd-saved-scan", openVehicle, /^P0301/),
   {

@@ -2,7 +2,7 @@ import { Badge } from "@/components/shared/badge";
 import { Card } from "@/components/shared/card";
 import { SplitRow } from "@/components/shared/split-row";
 import { Text } from "@/components/shared/text";
-import { formatShortDate } from "@/domain/date-format";
+import { formatShortDate, formatTime } from "@/domain/date-format";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { DiagnosticScanData } from "@/domain/entities";
 import { describeTroubleCode } from "@/domain/obd/code-descriptions";
@@ -11,6 +11,12 @@ import { getCodeStatuses, listScanCodes } from "@/domain/obd/scans";
 import { joinDetails } from "@/utils/text";
 
 import { CODE_STATUS_PRESENTATIONS } from "./scan-presentation";
+
+/** "Sep 14", or the time of a scan made today. */
+function formatScanLabel({ at }: DiagnosticScanData, today: LocalDate): string {
+  const date = toLocalDate(at);
+  return date === today ? formatTime(at) : formatShortDate(date, today);
+}
 
 interface CodeCardProps {
   code: string;
@@ -24,8 +30,8 @@ export function CodeCard({ code, scan, previousScan, today, onPress }: CodeCardP
   const [status, ...otherStatuses] = getCodeStatuses(scan, code);
   const { tone, badgeLabel } = CODE_STATUS_PRESENTATIONS[status];
   const isNew = previousScan && !listScanCodes(previousScan).includes(code);
-  const previousDate = previousScan && formatShortDate(toLocalDate(previousScan.at), today);
-  const comparison = previousDate && `${isNew ? "Not" : "Seen"} in the ${previousDate} scan`;
+  const previousLabel = previousScan && formatScanLabel(previousScan, today);
+  const comparison = previousLabel && `${isNew ? "Not" : "Seen"} in the ${previousLabel} scan`;
   const conditions =
     scan.freezeFrame?.troubleCode === code && formatFreezeFrameSummary(scan.freezeFrame);
   const caption = joinDetails([

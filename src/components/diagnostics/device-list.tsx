@@ -12,9 +12,9 @@ import { ScanFailureView } from "./scan-failure-view";
 import { StepSpinner } from "./step-spinner";
 
 const PAIRING_STEPS = [
-  "Plug the adapter into the port under the dash",
+  "Plug the adapter in under the dash",
   "Turn the ignition on",
-  "Tap the adapter below. This phone remembers it",
+  "Pick it below, just this once",
 ];
 
 interface DeviceListProps {

@@ -55,6 +55,7 @@ export const FAILURE_PRESENTATIONS: Record<ScanFailure, FailurePresentation> = {
     icon: "vpn-key",
     title: "The vehicle isn't answering",
     message: "Turn the ignition on so that the dash lights up, then scan again.",
+    extraAction: "changeDevice",
   },
   disconnected: {
     icon: "link-off",

@@ -1,16 +1,24 @@
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { useOdometerHint } from "@/hooks/odometer/use-odometer-history";
 import { scanOdometerSchema } from "@/schemas/scan-schema";
 
 interface ScanOdometerSheetProps {
+  vehicleId: string;
   odometer?: number;
   onSave: (odometer: number | undefined) => void | Promise<void>;
   onClose: () => void;
 }
 
-export function ScanOdometerSheet({ odometer, onSave, onClose }: ScanOdometerSheetProps) {
+export function ScanOdometerSheet({
+  vehicleId,
+  odometer,
+  onSave,
+  onClose,
+}: ScanOdometerSheetProps) {
   const form = useSchemaForm(scanOdometerSchema, { odometer: String(odometer ?? "") });
+  const hint = useOdometerHint(vehicleId);
 
   return (
     <FormSheet
@@ -28,6 +36,7 @@ export function ScanOdometerSheet({ odometer, onSave, onClose }: ScanOdometerShe
         name="odometer"
         label="Odometer"
         suffix="mi"
+        hint={hint}
         integer
         autoFocus
         last

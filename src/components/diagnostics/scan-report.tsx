@@ -62,6 +62,7 @@ export function ScanReport({ scan, vehicle, onChangeOdometer, lastRow }: ScanRep
       )}
       {isEditingOdometer && (
         <ScanOdometerSheet
+          vehicleId={vehicle.id}
           odometer={odometer}
           onSave={onChangeOdometer}
           onClose={() => setIsEditingOdometer(false)}

@@ -76,7 +76,7 @@ export function ScanResultView({ state, vehicle, job, onClearCodes }: ScanResult
           message={
             hasClearableCodes
               ? "These codes came straight back, so the fault is still there."
-              : "Codes cleared. This is a fresh scan."
+              : "Codes cleared. Save this new scan to update the vehicle's record."
           }
         />
       )}
