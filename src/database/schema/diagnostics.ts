@@ -13,6 +13,7 @@ export const diagnosticScans = sqliteTable(
   (table) => [
     defineUnsyncedIndex("diagnostic_scans", table),
     index("diagnostic_scans_by_vehicle").on(table.vehicleId, table.at),
+    index("diagnostic_scans_by_at").on(table.at),
   ],
 );
 
