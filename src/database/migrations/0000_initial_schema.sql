@@ -179,6 +179,7 @@ CREATE TABLE `diagnostic_scans` (
 
 CREATE INDEX `diagnostic_scans_unsynced` ON `diagnostic_scans` (`updated_at`) WHERE "diagnostic_scans"."sync_state" <> 'synced';
 CREATE INDEX `diagnostic_scans_by_vehicle` ON `diagnostic_scans` (`vehicle_id`,`at`);
+CREATE INDEX `diagnostic_scans_by_at` ON `diagnostic_scans` (`at`);
 CREATE TABLE `inspections` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -305,6 +306,7 @@ CREATE TABLE `purchases` (
 
 CREATE INDEX `purchases_unsynced` ON `purchases` (`updated_at`) WHERE "purchases"."sync_state" <> 'synced';
 CREATE INDEX `purchases_by_part` ON `purchases` (`part_id`,`deleted_at`,`date`,`scaled_qty`);
+CREATE INDEX `purchases_by_date` ON `purchases` (`date`);
 CREATE INDEX `purchases_by_supplier` ON `purchases` (`supplier_id`,`date`);
 CREATE TABLE `stock_counts` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -322,6 +324,7 @@ CREATE TABLE `stock_counts` (
 );
 
 CREATE INDEX `stock_counts_unsynced` ON `stock_counts` (`updated_at`) WHERE "stock_counts"."sync_state" <> 'synced';
+CREATE INDEX `stock_counts_by_date` ON `stock_counts` (`date`,`id`);
 CREATE INDEX `stock_counts_by_part` ON `stock_counts` (`part_id`,`deleted_at`,`date`,`scaled_qty`);
 CREATE TABLE `suppliers` (
 	`id` text PRIMARY KEY NOT NULL,
