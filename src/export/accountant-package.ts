@@ -11,8 +11,9 @@ import type { PrintableDocument } from "@/documents/kit/layout";
 import { renderMileageLog } from "@/documents/mileage/mileage-log-document";
 import { TRIP_COLUMNS } from "@/documents/mileage/trip-columns";
 import { type DateRange, getYearRange } from "@/domain/dates";
+import { createImageBatchLoader } from "@/sync/media/image-batch-loader";
 import type { MediaContext } from "@/sync/media/media-context";
-import { loadImageIfAvailable, readMediaDataUri } from "@/sync/media/media-store";
+import { readMediaDataUri } from "@/sync/media/media-store";
 
 import { writeCsv } from "./csv-writer";
 import {
@@ -108,9 +109,10 @@ async function addReceipts(
   writer: PackageWriter,
   receipts: readonly Receipt[],
 ): Promise<ExpenseListItem[]> {
+  const loadReceipt = createImageBatchLoader(writer);
   const missingReceipts: ExpenseListItem[] = [];
   for (const { remoteId, expense } of receipts) {
-    const image = await loadImageIfAvailable(writer, remoteId);
+    const image = await loadReceipt(remoteId);
     if (image) {
       const extension = image.filePath.split(".").at(-1);
       await writer.zip.addFile(

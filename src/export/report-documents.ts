@@ -19,7 +19,7 @@ import type { BusinessSnapshot } from "@/domain/entities";
 
 const PRINTED_CLIENT_COUNT = 10;
 
-async function getBusiness(reader: Reader): Promise<BusinessSnapshot> {
+export async function getBusiness(reader: Reader): Promise<BusinessSnapshot> {
   return createBusinessSnapshot((await getSettings(reader)).business);
 }
 

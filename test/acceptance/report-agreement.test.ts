@@ -112,6 +112,16 @@ describe("for any generated business", () => {
       );
     }));
 
+  it("each invoice's taxable sales times its rate is within a cent of its tax", () =>
+    assertForAnyBusiness(async (reader) => {
+      const rows = await exportCsvRows(reader, { table: invoiceExportTable });
+
+      for (const row of rows.filter(({ Sales }) => Sales !== "")) {
+        const expectedCents = Number(row["Taxable sales"]) * Number(row["Tax rate"]);
+        expect(Math.abs(Number(row.Tax) * 100 - expectedCents)).toBeLessThan(1);
+      }
+    }));
+
   it.each(BASES)(
     "the days add up to the month, its chart and the year's income by %s date",
     (basis) =>

@@ -24,6 +24,14 @@ function clickButton(name: string | RegExp): Step {
   return (page) => pressButton(page, name);
 }
 
+const waitForStatement: Step = (page) => waitForText(page, "Left out");
+
+/** From January to April, the screen opens on the previous year. */
+const selectCurrentYear: Step = async (page) => {
+  const nextButton = page.getByRole("button", { name: "Next year" });
+  if (await nextButton.isEnabled()) await nextButton.click();
+};
+
 const scrollToEnd: Step = (page) =>
   page.getByText(/Accountants call this/).scrollIntoViewIfNeeded();
 
@@ -42,14 +50,31 @@ export const scenarios: Scenario[] = [
   { name: "reports-clients", prepare: openReport("Reports", clickButton("All clients")) },
   { name: "reports-empty", account: "empty", prepare: openReport("Reports") },
   { name: "tax-sales", prepare: openReport("Sales tax") },
-  { name: "tax-profit", prepare: openReport("Profit and loss") },
+  { name: "tax-profit", prepare: openReport("Profit and loss", waitForStatement) },
   {
     name: "tax-profit-end",
-    prepare: openReport("Profit and loss", (page) => waitForText(page, "Left out"), scrollToEnd),
+    prepare: openReport("Profit and loss", waitForStatement, scrollToEnd),
   },
   { name: "tax-profit-empty", account: "empty", prepare: openReport("Profit and loss") },
   {
     name: "tax-accountant",
     prepare: openReport("Profit and loss", clickButton("Send to accountant")),
+  },
+  {
+    name: "tax-missing-receipts",
+    offline: true,
+    prepare: openReport(
+      "Profit and loss",
+      selectCurrentYear,
+      clickButton("Send to accountant"),
+      clickButton("Share ZIP file"),
+      (page) => waitForText(page, "Send anyway"),
+    ),
+  },
+  {
+    name: "tax-profit-current",
+    prepare: openReport("Profit and loss", selectCurrentYear, (page) =>
+      page.getByText(/Standard mileage/).scrollIntoViewIfNeeded(),
+    ),
   },
 ];

@@ -20,6 +20,7 @@ const AXIS_WIDTH = 42;
 const AXIS_LABEL_HEIGHT = 16;
 const SECTION_COUNT = 2;
 const BAR_WIDTH_RATIO = 0.62;
+const BAR_RADIUS = 4;
 const MIN_BAR_HEIGHT = 3;
 /** Narrower columns show only the first letter of their label. */
 const MIN_LABEL_WIDTH = 28;
@@ -59,17 +60,17 @@ export function RevenueChart({ buckets, selectedDate, onPressRange }: RevenueCha
     <View style={styles.chart}>
       <ValueAxis stepCents={stepCents} />
       <View style={styles.plot} onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}>
-        <View aria-hidden style={styles.bars}>
+        <View aria-hidden style={[styles.bars, { left: barGap / 2 }]}>
           <BarChart
             data={bars}
-            width={plotWidth}
+            width={plotWidth - barGap}
             height={PLOT_HEIGHT}
             maxValue={PLOT_HEIGHT}
             noOfSections={SECTION_COUNT}
             barWidth={columnWidth - barGap}
-            barBorderRadius={radius.tag}
+            barBorderRadius={BAR_RADIUS}
             spacing={barGap}
-            initialSpacing={barGap / 2}
+            initialSpacing={0}
             endSpacing={0}
             rulesType="solid"
             rulesColor={colors.border}
@@ -131,7 +132,14 @@ const styles = StyleSheet.create({
     marginTop: PLOT_TOP - AXIS_LABEL_HEIGHT / 2,
   },
   plot: { flex: 1, flexDirection: "row" },
-  bars: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
+  bars: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
   column: { flex: 1, alignItems: "center", justifyContent: "flex-end", borderRadius: radius.tag },
   label: { fontSize: 12, lineHeight: AXIS_LABEL_HEIGHT },
 });

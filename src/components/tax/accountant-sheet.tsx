@@ -1,6 +1,7 @@
-import { ExportProgress } from "@/components/export/export-progress";
+import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
+import { ButtonRow } from "@/components/shared/button-row";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
@@ -38,17 +39,29 @@ export function AccountantSheet({ year, basis, onClose }: AccountantSheetProps) 
     if (progress !== undefined) {
       return (
         <>
-          <ExportProgress label="Making the file" progress={progress} />
+          <LabeledProgress label="Making the file" progress={progress} />
           <Button label="Cancel" variant="neutral" onPress={onClose} />
         </>
       );
     }
+    if (result && missingReceipts.length > 0) {
+      return (
+        <ButtonRow>
+          <Button label="Try again" variant="tinted" onPress={() => startExport(shareIfComplete)} />
+          <Button
+            label="Send anyway"
+            loading={shareFile.isPending}
+            onPress={() => sharePackage(result)}
+          />
+        </ButtonRow>
+      );
+    }
     return (
       <Button
-        label={missingReceipts.length > 0 ? "Send anyway" : "Share ZIP file"}
+        label="Share ZIP file"
         icon="ios-share"
         loading={shareFile.isPending}
-        onPress={() => (result ? sharePackage(result) : startExport(shareIfComplete))}
+        onPress={() => startExport(shareIfComplete)}
       />
     );
   }
@@ -93,7 +106,7 @@ function MissingReceipts({ expenses }: { expenses: readonly ExpenseListItem[] })
     <>
       <Banner
         tone="warning"
-        message={`This phone is missing ${formatCount(expenses.length, "receipt")}. Connect to the internet, here and on the phone that took the photos, and try again. The file lists what's missing.`}
+        message={`This phone is missing ${formatCount(expenses.length, "receipt")}. Connect it and the phone that took the photos, then try again. Or send the file with this list in it.`}
       />
       <ExpandableListGroup
         items={expenses}

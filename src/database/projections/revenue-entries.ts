@@ -43,9 +43,14 @@ function buildCreditEntries({ data, payments }: InvoiceDetail, sale: SaleAmounts
 
 function buildIssuedEntries(invoice: InvoiceDetail, amountsCents: number[]): RevenueEntry[] {
   const sale = calculateSaleAmounts(invoice.data);
+  const entry: RevenueEntry = { basis: "invoice", date: invoice.data.issuedAt, ...sale };
+  // Free work, such as a warranty repair, has no payment to carry its cost.
+  const isFree = invoice.data.totalCents === 0 && amountsCents.length === 0;
+  if (isFree) return [entry, { ...entry, basis: "payment" }];
+
   return [
     ...buildPaymentEntries(invoice, calculatePaymentShares(sale, amountsCents)),
-    { basis: "invoice", date: invoice.data.issuedAt, ...sale },
+    entry,
     ...buildCreditEntries(invoice, sale),
   ];
 }

@@ -107,6 +107,18 @@ describe("createAccountantPackage", () => {
     expect(await readCsvEntry("Missing receipts.csv")).toMatchObject([{ "Paid to": "AutoZone" }]);
   });
 
+  it("stops downloading after a connection error", async () => {
+    await addExpenseWithReceipt();
+    await addExpenseWithReceipt();
+    await moveReceiptsToServer();
+    await backend.close();
+    const sendRequest = jest.spyOn(context.apiClient, "sendRequest");
+
+    await createPackage();
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
   it("ends at full progress", async () => {
     await addExpenseWithReceipt();
     const onProgress = jest.fn();

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { BasisControl } from "@/components/reports/basis-control";
 import { PeriodFigure } from "@/components/reports/period-figure";
@@ -15,6 +16,7 @@ import type { RevenueBasis } from "@/domain/revenue";
 import { loadTaxSummaryDocument } from "@/export/report-documents";
 import { useProfitAndLoss } from "@/hooks/tax/use-tax-reports";
 import { useToday } from "@/hooks/time/use-today";
+import { spacing } from "@/theme/metrics";
 import { joinDetails } from "@/utils/text";
 
 export function ProfitAndLossScreen() {
@@ -33,14 +35,16 @@ export function ProfitAndLossScreen() {
         <SharePdfButton loadDocument={(reader) => loadTaxSummaryDocument(reader, taxYear)} />
       }
       headerContent={
-        <PeriodFigure
-          label={joinDetails([formatNetLabel(netProfitCents ?? 0), String(year)])}
-          amountCents={netProfitCents}
-          period="year"
-          range={getYearRange(year)}
-          today={today}
-          onChange={(date) => setYear(getYear(date))}
-        />
+        <View style={styles.figure}>
+          <PeriodFigure
+            label={joinDetails([formatNetLabel(netProfitCents ?? 0), String(year)])}
+            amountCents={netProfitCents}
+            period="year"
+            range={getYearRange(year)}
+            today={today}
+            onChange={(date) => setYear(getYear(date))}
+          />
+        </View>
       }
       footer={
         <Button label="Send to accountant" icon="send" onPress={() => setIsSheetOpen(true)} />
@@ -54,3 +58,8 @@ export function ProfitAndLossScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the arrows' touch targets inside the header's scroll view.
+  figure: { paddingTop: spacing.sm },
+});

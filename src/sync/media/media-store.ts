@@ -65,37 +65,35 @@ async function downloadImage(context: MediaContext, remoteId: string): Promise<M
   return registerFile(context, { remoteId, filePath, mimeType }, "uploaded");
 }
 
-/** Returns the paths of the image `remoteId`, after downloading it if this device lacks it. */
-export async function loadImage(context: MediaContext, remoteId: string): Promise<MediaLocation> {
-  const file = await findMediaFile(context.database.reader, remoteId);
-  if (file && (await context.adapters.files.hasFile(file.filePath))) {
-    return file;
-  }
-  return downloadSemaphore.runExclusive(() => downloadImage(context, remoteId));
-}
-
-/** Returns undefined if the image is not on this device and cannot be downloaded now. */
-export async function loadImageIfAvailable(
+/** Returns undefined if the image `remoteId` is not on this device. */
+export async function findLocalImage(
   context: MediaContext,
   remoteId: string,
 ): Promise<MediaLocation | undefined> {
+  const file = await findMediaFile(context.database.reader, remoteId);
+  return file && (await context.adapters.files.hasFile(file.filePath)) ? file : undefined;
+}
+
+/** Returns the paths of the image `remoteId`, after downloading it if this device lacks it. */
+export async function loadImage(context: MediaContext, remoteId: string): Promise<MediaLocation> {
+  const image = await findLocalImage(context, remoteId);
+  return image ?? downloadSemaphore.runExclusive(() => downloadImage(context, remoteId));
+}
+
+/** Returns undefined if the image is not on this device and cannot be downloaded now. */
+export async function readMediaDataUri(
+  context: MediaContext,
+  remoteId: string,
+): Promise<string | undefined> {
   try {
-    return await loadImage(context, remoteId);
+    const { filePath, mimeType } = await loadImage(context, remoteId);
+    return `data:${mimeType};base64,${await context.adapters.files.readBase64(filePath)}`;
   } catch (error) {
     if (error instanceof ApiError || isConnectionError(error)) {
       return undefined;
     }
     throw error;
   }
-}
-
-export async function readMediaDataUri(
-  context: MediaContext,
-  remoteId: string,
-): Promise<string | undefined> {
-  const image = await loadImageIfAvailable(context, remoteId);
-  if (!image) return undefined;
-  return `data:${image.mimeType};base64,${await context.adapters.files.readBase64(image.filePath)}`;
 }
 
 /** Removes an image from this device and from the upload queue. */

@@ -105,6 +105,15 @@ describe("getBusinessReport", () => {
     ]);
   });
 
+  it("counts the cost of free work on the payment basis", async () => {
+    await addRecord(
+      "invoice",
+      buildInvoice({ issuedAt: TODAY, lineItems: [PART], discountCents: 20000 }),
+    );
+
+    expect((await getReport()).businessMargin.profitCents).toBe(-12000);
+  });
+
   it("counts a job with two invoices once, under its current type", async () => {
     const { id: jobId } = await addRecord("job", buildJob({ type: "standard" }));
     await addSale({ jobId });

@@ -1,0 +1,102 @@
+import type { BusinessReport } from "@/database/repositories/business-report";
+import { renderBusinessReport } from "@/documents/reports/business-report-document";
+import { renderSalesTaxReport, type SalesTaxDocument } from "@/documents/tax/sales-tax-document";
+import { renderTaxSummary } from "@/documents/tax/tax-summary-document";
+import { getYearRange } from "@/domain/dates";
+import { summarizeTrips } from "@/domain/mileage-log";
+import { buildProfitAndLoss } from "@/domain/profit-and-loss";
+import { buildRevenueBuckets, splitRange } from "@/domain/report-periods";
+import { getBusinessMargin, listKindMargins, type SalesTaxTotals } from "@/domain/sales-totals";
+
+import { type DocumentSample, SAMPLE_BUSINESS } from "../sample";
+
+const YEAR = 2026;
+const SCOPE = { basis: "payment", range: getYearRange(YEAR) } as const;
+const MONTHS = splitRange(SCOPE.range, "month");
+
+function buildTaxTotals(monthCount: number): SalesTaxTotals {
+  return {
+    revenueCents: 1000000 * monthCount,
+    exemptCents: 50000 * monthCount,
+    untaxedCents: 550000 * monthCount,
+    taxableCents: 400000 * monthCount,
+    taxCents: 33000 * monthCount,
+    uninvoicedCents: 0,
+  };
+}
+
+const YEAR_TOTALS = buildTaxTotals(MONTHS.length);
+
+const SALES_TAX: SalesTaxDocument = {
+  business: SAMPLE_BUSINESS,
+  report: { ...SCOPE, totals: YEAR_TOTALS, rateTotals: [{ taxRate: "8.25", ...YEAR_TOTALS }] },
+  months: MONTHS.map((range) => ({ range, ...buildTaxTotals(1) })),
+};
+
+const STATEMENT = buildProfitAndLoss({
+  sales: { receiptsCents: 12042000, refundsCents: -42000, taxCents: YEAR_TOTALS.taxCents },
+  categoryTotals: [
+    { category: "parts", amountCents: 3210455 },
+    { category: "fuel", amountCents: 412090 },
+    { category: "equipment", amountCents: 349900 },
+    { category: "tools", amountCents: 128040 },
+    { category: "supplies", amountCents: 96412 },
+    { category: "meals", amountCents: 21850 },
+    { category: "parking_tolls", amountCents: 6400 },
+  ],
+  mileage: {
+    ...summarizeTrips([]),
+    businessMiles: "12000",
+    deductionCents: 891000,
+    parkingAndTollsCents: 18425,
+    unratedTripCount: 2,
+  },
+});
+
+const MARGIN_TOTALS = {
+  invoicedCents: 12000000,
+  profitCents: 8900000,
+  partCents: 5000000,
+  partProfitCents: 1900000,
+  laborCents: 6200000,
+  laborProfitCents: 6200000,
+  feeCents: 800000,
+  feeProfitCents: 800000,
+};
+
+const REPORT: BusinessReport = {
+  ...SCOPE,
+  period: "year",
+  revenueCents: YEAR_TOTALS.revenueCents,
+  comparison: { range: getYearRange(YEAR - 1), revenueCents: 10000000, changePercent: 20 },
+  buckets: buildRevenueBuckets(
+    MONTHS.map(({ startDate }) => ({ date: startDate, ...buildTaxTotals(1) })),
+    SCOPE.range.startDate,
+    "year",
+  ),
+  businessMargin: getBusinessMargin(MARGIN_TOTALS),
+  kindMargins: listKindMargins(MARGIN_TOTALS),
+  jobTotals: { jobCount: 340, invoicedCents: 12000000 },
+  jobTypeTotals: [
+    { jobType: "standard", jobCount: 260, invoicedCents: 7800000 },
+    { jobType: "fleet_service", jobCount: 80, invoicedCents: 4200000 },
+  ],
+  time: { minutes: 42000, billableMinutes: 31000, billableCents: 6200000 },
+};
+
+const TOP_CLIENTS = [
+  { id: "harbor", name: "Harbor Plumbing", jobCount: 38, lifetimeValueCents: 1842000 },
+];
+
+export const samples: DocumentSample[] = [
+  {
+    name: "report-business",
+    render: () =>
+      renderBusinessReport({ business: SAMPLE_BUSINESS, report: REPORT, topClients: TOP_CLIENTS }),
+  },
+  { name: "report-sales-tax", render: () => renderSalesTaxReport(SALES_TAX) },
+  {
+    name: "report-tax-summary",
+    render: () => renderTaxSummary({ ...SALES_TAX, year: YEAR, statement: STATEMENT }),
+  },
+];
