@@ -7,7 +7,7 @@ import { SurfaceView } from "@/components/shared/surface-view";
 import { Text } from "@/components/shared/text";
 import { formatBookedTotal } from "@/domain/calendar";
 import { filterOverlapping } from "@/domain/calendar-layout";
-import { formatLongDate, formatShortDate } from "@/domain/date-format";
+import { formatDateRange, formatLongDate } from "@/domain/date-format";
 import type { DateRange, LocalDate } from "@/domain/dates";
 import type { Visit } from "@/domain/visits";
 import { layout, spacing } from "@/theme/metrics";
@@ -41,9 +41,7 @@ export function RangeSummary({ range, today, visits }: RangeSummaryProps) {
       >
         <Column gap="none">
           <Text variant="title" accessibilityRole="header">
-            {startDate === endDate
-              ? formatLongDate(startDate)
-              : `${formatShortDate(startDate, today)} – ${formatShortDate(endDate, today)}`}
+            {startDate === endDate ? formatLongDate(startDate) : formatDateRange(range, today)}
           </Text>
           <Text variant="caption" color="muted">
             {formatSubtitle(visits, range)}
