@@ -5,15 +5,11 @@ import { Badge } from "@/components/shared/badge";
 import { ChipRow } from "@/components/shared/chip-row";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { Screen } from "@/components/shared/screen";
-import {
-  getInspectionReport,
-  type InspectionDetail,
-} from "@/database/repositories/inspection-queries";
-import { renderInspectionReport } from "@/documents/inspections/inspection-document";
+import type { InspectionDetail } from "@/database/repositories/inspection-queries";
 import { formatFleetVehicleName } from "@/domain/fleet";
 import { listFindings } from "@/domain/inspections";
 import { formatVehicleName } from "@/domain/vehicles";
-import type { DocumentLoader } from "@/hooks/documents/use-prepare-document";
+import { createInspectionReportLoader } from "@/hooks/inspections/inspection-report-loader";
 
 import { InspectionBody } from "./inspection-body";
 import {
@@ -36,8 +32,7 @@ export function InspectionView({ detail }: InspectionViewProps) {
     inspection?.data.completedAt && listFindings(items).length > 0 ? "findings" : "all",
   );
   const [isSending, setIsSending] = useState(false);
-  const loadDocument: DocumentLoader = async (reader) =>
-    renderInspectionReport(await getInspectionReport(reader, key));
+  const loadDocument = createInspectionReportLoader(key);
   const filterOptions = INSPECTION_FILTER_NAMES.map((value) => {
     const { label, selectItems } = INSPECTION_FILTERS[value];
     return { value, label: `${label} ${selectItems(items).length}` };

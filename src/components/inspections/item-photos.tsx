@@ -8,10 +8,8 @@ import { Column } from "@/components/shared/column";
 import { FieldFrame } from "@/components/shared/form/field-frame";
 import { Row } from "@/components/shared/row";
 import { Touchable } from "@/components/shared/touchable";
-import { addInspectionPhoto } from "@/database/repositories/inspections";
 import type { InspectionItemDetail, InspectionKey } from "@/domain/inspections";
-import { useDatabase } from "@/hooks/database/database-provider";
-import { type PhotoSource, usePhotoCapture } from "@/hooks/media/use-photo-capture";
+import { useInspectionPhotoCapture } from "@/hooks/inspections/use-inspection-photos";
 import { radius } from "@/theme/metrics";
 
 interface ItemPhotosProps {
@@ -19,22 +17,12 @@ interface ItemPhotosProps {
   item: InspectionItemDetail;
 }
 
-const LIBRARY_SELECTION_LIMIT = 6;
-
 export function ItemPhotos({ inspectionKey, item }: ItemPhotosProps) {
   const navigation = useNavigation();
-  const database = useDatabase();
-  const { capturePhotos, isCapturing, isCameraDenied } = usePhotoCapture();
-
-  function addPhotos(source: PhotoSource) {
-    void capturePhotos({
-      source,
-      selectionLimit: LIBRARY_SELECTION_LIMIT,
-      target: { type: "inspectionPhoto", inspectionKey, itemName: item.name },
-      attachImage: (remoteId) =>
-        database.write((tx) => addInspectionPhoto(tx, inspectionKey, item.name, remoteId)),
-    });
-  }
+  const { capturePhotos, isCapturing, isCameraDenied } = useInspectionPhotoCapture(
+    inspectionKey,
+    item.name,
+  );
 
   return (
     <FieldFrame label="Photos">
@@ -54,7 +42,11 @@ export function ItemPhotos({ inspectionKey, item }: ItemPhotosProps) {
             ))}
           </Row>
         )}
-        <PhotoSourceButtons subject="inspection" disabled={isCapturing} onSelect={addPhotos} />
+        <PhotoSourceButtons
+          subject="inspection"
+          disabled={isCapturing}
+          onSelect={(source) => void capturePhotos(source)}
+        />
         {isCameraDenied && <CameraPermissionBanner />}
       </Column>
     </FieldFrame>

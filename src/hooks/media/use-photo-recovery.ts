@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
-import { addInspectionPhoto } from "@/database/repositories/inspections";
 import { findCaptureTarget } from "@/database/repositories/media-files";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
+import { createInspectionPhotoOptions } from "@/hooks/inspections/use-inspection-photos";
 import { createJobPhotoOptions } from "@/hooks/photos/use-job-photos";
 import { showToast } from "@/stores/toast-store";
 
@@ -27,10 +27,8 @@ export function usePhotoRecovery(): void {
       navigation.navigate("JobDetail", { jobId, tab: "photos" });
     } else if (target?.type === "inspectionPhoto") {
       const { inspectionKey, itemName } = target;
-      await storePickedImages(context, uris, {
-        attachImage: (remoteId) =>
-          database.write((tx) => addInspectionPhoto(tx, inspectionKey, itemName, remoteId)),
-      });
+      const options = createInspectionPhotoOptions(database, inspectionKey, itemName);
+      await storePickedImages(context, uris, options);
       navigation.navigate("Inspection", inspectionKey);
     } else if (target?.type === "expenseReceipt") {
       const { expenseId, jobId } = target;

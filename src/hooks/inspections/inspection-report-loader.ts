@@ -1,0 +1,8 @@
+import { getInspectionReport } from "@/database/repositories/inspection-queries";
+import { renderInspectionReport } from "@/documents/inspections/inspection-document";
+import type { InspectionKey } from "@/domain/inspections";
+import type { DocumentLoader } from "@/hooks/documents/use-prepare-document";
+
+export function createInspectionReportLoader(key: InspectionKey): DocumentLoader {
+  return async (reader) => renderInspectionReport(await getInspectionReport(reader, key));
+}
