@@ -3,6 +3,11 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const IGNORED_PUNCTUATION = /['‘’"“”().,+#\-\u2010-\u2014]/g;
 const NATIONAL_PHONE_LENGTH = 10;
 
+/** What the search screen covers, in the order of its groups. */
+export const SEARCH_KINDS = ["client", "vehicle", "job", "invoice", "quote"] as const;
+
+export type SearchKind = (typeof SEARCH_KINDS)[number];
+
 /** Folds case, accents and punctuation. Applied to both the indexed text and the query. */
 export function normalizeSearchText(text: string): string {
   return text

@@ -1,6 +1,6 @@
+import type { Coordinates } from "./coordinates";
 import type { Instant } from "./dates";
 import type { Appointment, Job, JobStatus } from "./entities";
-import type { Coordinates } from "./coordinates";
 import type { SyncState } from "./records";
 import { calculateEnd } from "./time-entries";
 

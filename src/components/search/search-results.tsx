@@ -4,7 +4,8 @@ import { ListGroup } from "@/components/shared/list-group";
 import { PagedList } from "@/components/shared/paged-list";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
-import type { SearchFilter, SearchGroup, SearchKind } from "@/database/repositories/search";
+import type { SearchFilter, SearchGroup } from "@/database/repositories/search";
+import type { SearchKind } from "@/domain/search";
 import { useSearchGroups, useSearchResults } from "@/hooks/search/use-search";
 
 import { SearchResultItem } from "./search-result-item";

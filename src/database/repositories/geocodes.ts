@@ -1,8 +1,8 @@
 import { isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import { geocodes } from "@/database/schema/geocodes";
-import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { Coordinates } from "@/domain/coordinates";
+import { type LocalDate, toLocalDate } from "@/domain/dates";
 
 type Geocode = typeof geocodes.$inferSelect;
 

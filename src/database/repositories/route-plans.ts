@@ -1,8 +1,8 @@
 import type { Reader, Transaction } from "@/database/database";
 import { findRecord, saveRecord } from "@/database/records";
 import { routePlans } from "@/database/schema/schedule";
-import { getPeriodRange, type Instant, type LocalDate } from "@/domain/dates";
 import type { Coordinates } from "@/domain/coordinates";
+import { getPeriodRange, type Instant, type LocalDate } from "@/domain/dates";
 import { deriveRecordId } from "@/domain/record-ids";
 import {
   filterRoutableStops,

@@ -2,6 +2,7 @@ import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
 import { findRecords } from "@/database/records";
 import type { LocalDate } from "@/domain/dates";
+import { SEARCH_KINDS, type SearchKind } from "@/domain/search";
 import { indexById } from "@/utils/collections";
 
 import { type ClientListItem, listClients } from "./clients";
@@ -11,11 +12,7 @@ import type { QuoteDetail } from "./quote-details";
 import { listQuotes } from "./quote-queries";
 import { listVehicles, type VehicleDetail } from "./vehicles";
 
-export const SEARCH_KINDS = ["client", "vehicle", "job", "invoice", "quote"] as const;
-
 const GROUP_SIZE = 3;
-
-export type SearchKind = (typeof SEARCH_KINDS)[number];
 
 export type SearchResult =
   | (ClientListItem & { kind: "client" })

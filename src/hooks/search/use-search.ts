@@ -6,13 +6,13 @@ import {
   listSearchResults,
   type SearchFilter,
   type SearchGroup,
-  type SearchKind,
   type SearchResult,
 } from "@/database/repositories/search";
 import { invoices, payments } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
+import type { SearchKind } from "@/domain/search";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 
 const tables = [clients, vehicles, jobs, invoices, payments, ...quoteTables];

@@ -10,8 +10,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { NoMatchState } from "@/components/shared/no-match-state";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
-import { SEARCH_KINDS, type SearchKind } from "@/database/repositories/search";
-import { parseSearchTerms } from "@/domain/search";
+import { parseSearchTerms, SEARCH_KINDS, type SearchKind } from "@/domain/search";
 import { useToday } from "@/hooks/time/use-today";
 
 const KIND_OPTIONS: { value: SearchKind | "all"; label: string }[] = [
