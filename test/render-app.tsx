@@ -81,6 +81,7 @@ export async function renderApp({
     openDatabase: databases.openDatabase,
     server: { baseUrl: backend.url, httpAdapter, Socket: WebSocket },
   });
+  standIns.MapView = FakeMapView;
   if (signedIn) {
     await createSignedInAccount(standIns, accountOptions);
   }
@@ -88,7 +89,7 @@ export async function renderApp({
 
   const sessionManager = await new Promise<SessionManager>((resolve) => {
     render(
-      <App adapters={{ ...standIns, MapView: FakeMapView }}>
+      <App adapters={standIns}>
         <SessionObserver onMount={resolve} />
       </App>,
     );

@@ -6,6 +6,7 @@ import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildQuote } from "@test/builders/quotes";
+import { buildAppointment } from "@test/builders/schedule";
 import { buildVehicle } from "@test/builders/vehicles";
 import { renderApp } from "@test/render-app";
 import { fillField, pressButton } from "@test/screen-actions";
