@@ -5,6 +5,7 @@ import { formatMoney, formatMoneyInput } from "@/domain/money";
 
 interface ValueByKind {
   text: string;
+  boolean: boolean;
   /** Integer cents. */
   money: number;
   decimal: string | number;
@@ -27,11 +28,16 @@ interface KindFormats {
   /** Without symbols or grouping, so that a spreadsheet reads a number or a date. */
   plain: (value: string) => string;
   display: (value: string) => string;
-  json: (value: string) => string | number;
+  json: (value: string) => string | number | boolean;
+}
+
+function formatYesOrNo(value: string): string {
+  return value === "true" ? "Yes" : "No";
 }
 
 const FORMATS: Record<ColumnKind, KindFormats> = {
   text: { plain: String, display: String, json: String },
+  boolean: { plain: formatYesOrNo, display: formatYesOrNo, json: (value) => value === "true" },
   money: {
     plain: (cents) => formatMoneyInput(Number(cents)),
     display: (cents) => formatMoney(Number(cents)),
@@ -60,7 +66,7 @@ export function formatCell<Row>(
 export function toJsonObject<Row>(
   columns: readonly DataColumn<Row>[],
   row: Row,
-): Record<string, string | number | null> {
+): Record<string, string | number | boolean | null> {
   return Object.fromEntries(
     columns.map(({ header, kind, getValue }) => {
       const value = getValue(row);

@@ -7,7 +7,7 @@ import { type ExportQuery, type ExportRow, readExportBatches } from "./export-ta
 export interface ExportOutput {
   /** Appends to a file or to an entry of an archive. */
   appendText: (text: string) => Promise<void>;
-  /** Called with the row count of each batch. */
+  /** Called with the record count of each batch. */
   reportProgress: ProgressReporter;
 }
 
@@ -18,8 +18,8 @@ export async function writeCsv<Row extends ExportRow>(
 ): Promise<void> {
   const { columns } = query.table;
   await appendText(formatCsvHeader(columns));
-  await readExportBatches(reader, query, async (rows) => {
+  await readExportBatches(reader, query, async (rows, recordCount) => {
     await appendText(formatCsvRows(columns, rows));
-    await reportProgress(rows.length);
+    await reportProgress(recordCount);
   });
 }

@@ -1,14 +1,16 @@
-import { and, count, gte, lt, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Reader } from "@/database/database";
+import type { SyncedTable } from "@/database/schema/synced-tables";
 import type { DataColumn } from "@/documents/columns";
 import { addDays, type DateRange, toInstantRange } from "@/domain/dates";
-import { indexById } from "@/utils/collections";
+import { groupBy } from "@/utils/collections";
 
 const ROWS_PER_BATCH = 500;
 
 export interface ExportRow {
+  /** Several rows share an id when they are parts of one record, such as the lines of an invoice. */
   id: string;
 }
 
@@ -17,11 +19,15 @@ export interface ExportTable<Row extends ExportRow> {
   /** Also the base name of its file. */
   title: string;
   columns: readonly DataColumn<Row>[];
+  /** The columns that a PDF prints, when not all of them fit the width of a page. */
+  pdfHeaders?: readonly string[];
   idColumn: SQLiteColumn;
   /** An indexed, non-null text column of the same table. It orders the rows. */
   sortColumn: SQLiteColumn;
   /** What the text of `sortColumn` starts with, so that a date range can be applied to it. */
-  sortKind: "date" | "instant";
+  sortKind: "date" | "instant" | "name";
+  /** With `sortKind` "name", a date range applies to the creation time of this table's records. */
+  recordTable?: SyncedTable;
   /** Selects the rows to export, such as those that are not deleted. */
   condition?: SQL;
   /** Reads the rows `ids`, in any order. */
@@ -44,11 +50,23 @@ function getKeyRange<Row extends ExportRow>({
   table,
   range,
 }: ExportQuery<Row>): { startKey?: string; endKey?: string } {
-  if (!range) return {};
+  if (!range || table.sortKind === "name") return {};
   if (table.sortKind === "date")
     return { startKey: range.startDate, endKey: addDays(range.endDate, 1) };
   const { startInstant, endInstant } = toInstantRange(range);
   return { startKey: startInstant, endKey: endInstant };
+}
+
+function matchCreationTime<Row extends ExportRow>({
+  table,
+  range,
+}: ExportQuery<Row>): SQL | undefined {
+  const { idColumn, recordTable } = table;
+  if (!range || !recordTable) return undefined;
+  const { id, createdAt } = recordTable;
+  const { startInstant, endInstant } = toInstantRange(range);
+  const isMatch = and(eq(id, idColumn), gte(createdAt, startInstant), lt(createdAt, endInstant));
+  return sql`exists (select 1 from ${recordTable} where ${isMatch})`;
 }
 
 function matchRows<Row extends ExportRow>(
@@ -61,7 +79,12 @@ function matchRows<Row extends ExportRow>(
   const lowerBound = cursor
     ? sql`(${sortColumn}, ${idColumn}) > (${cursor.sortKey}, ${cursor.id})`
     : gte(sortColumn, startKey ?? "");
-  return and(lowerBound, endKey ? lt(sortColumn, endKey) : undefined, condition);
+  return and(
+    lowerBound,
+    endKey ? lt(sortColumn, endKey) : undefined,
+    condition,
+    matchCreationTime(query),
+  );
 }
 
 function listNextCursors<Row extends ExportRow>(
@@ -93,13 +116,16 @@ export async function countExportRows<Row extends ExportRow>(
 export async function readExportBatches<Row extends ExportRow>(
   reader: Reader,
   query: ExportQuery<Row>,
-  onBatch: (rows: Row[]) => Promise<void>,
+  onBatch: (rows: Row[], recordCount: number) => Promise<void>,
 ): Promise<void> {
   let cursors = await listNextCursors(reader, query);
   while (cursors.length > 0) {
     const ids = cursors.map(({ id }) => id);
-    const rowsById = indexById(await query.table.findRows(reader, ids));
-    await onBatch(ids.flatMap((id) => rowsById.get(id) ?? []));
+    const rowsById = groupBy(await query.table.findRows(reader, ids), ({ id }) => id);
+    await onBatch(
+      ids.flatMap((id) => rowsById.get(id) ?? []),
+      ids.length,
+    );
     cursors = await listNextCursors(reader, query, cursors.at(-1));
   }
 }

@@ -16,6 +16,11 @@ export function FirstClientPrompt() {
     >
       <Button label="Add client" icon="add" onPress={() => navigation.navigate("ClientForm", {})} />
       <ContactImportButton onPicked={(contact) => navigation.navigate("ClientForm", { contact })} />
+      <Button
+        label="Import a spreadsheet"
+        variant="link"
+        onPress={() => navigation.navigate("Import", { kind: "clients" })}
+      />
     </EmptyState>
   );
 }

@@ -33,6 +33,7 @@ export const purchases = sqliteTable(
   (table) => [
     defineUnsyncedIndex("purchases", table),
     index("purchases_by_part").on(table.partId, table.deletedAt, table.date, table.scaledQty),
+    index("purchases_by_date").on(table.date),
     index("purchases_by_supplier").on(table.supplierId, table.date),
   ],
 );
@@ -47,6 +48,8 @@ export const stockCounts = sqliteTable(
   },
   (table) => [
     defineUnsyncedIndex("stock_counts", table),
+    // An import gives all its counts one date, so paging by date needs the id too.
+    index("stock_counts_by_date").on(table.date, table.id),
     index("stock_counts_by_part").on(table.partId, table.deletedAt, table.date, table.scaledQty),
   ],
 );

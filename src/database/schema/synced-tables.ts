@@ -86,3 +86,5 @@ export const syncedTables = {
   syncConflict: syncConflicts,
   conflictResolution: conflictResolutions,
 } satisfies { [E in EntityName]: SyncedTable<E> };
+
+export const ENTITY_NAMES = Object.keys(syncedTables) as EntityName[];

@@ -1,7 +1,7 @@
 import { type ColumnKind, type DataColumn, formatCell } from "@/documents/columns";
 
 import type { Html } from "./html";
-import { renderTable, type TableColumn } from "./table";
+import { renderRow, renderTable, type TableColumn, type TableRow } from "./table";
 
 interface DataTable<Row> {
   title?: string;
@@ -12,19 +12,32 @@ interface DataTable<Row> {
 
 const COLUMN_FORMATS: Record<ColumnKind, TableColumn["format"]> = {
   text: undefined,
+  boolean: "compact",
   money: "numeric",
   decimal: "numeric",
   date: "compact",
   instant: "compact",
 };
 
+function toTableColumns<Row>(columns: readonly DataColumn<Row>[]): TableColumn[] {
+  return columns.map(({ header, kind }) => ({ heading: header, format: COLUMN_FORMATS[kind] }));
+}
+
+function toTableRows<Row>({ columns, rows }: DataTable<Row>): TableRow[] {
+  return rows.map((row) => columns.map((column) => formatCell(column, row, "display")));
+}
+
 /** Prints the columns of a CSV export as a table. */
 export function renderDataTable<Row>({ columns, rows, ...labels }: DataTable<Row>): Html {
   return renderTable({
     ...labels,
-    columns: columns.map(({ header, kind }) => ({ heading: header, format: COLUMN_FORMATS[kind] })),
-    groups: [
-      { rows: rows.map((row) => columns.map((column) => formatCell(column, row, "display"))) },
-    ],
+    columns: toTableColumns(columns),
+    groups: [{ rows: toTableRows({ columns, rows }) }],
   });
+}
+
+/** The `tr` elements alone, for a table that is written in batches. */
+export function renderDataRows<Row>(table: DataTable<Row>): Html[] {
+  const tableColumns = toTableColumns(table.columns);
+  return toTableRows(table).map((row) => renderRow(row, tableColumns));
 }

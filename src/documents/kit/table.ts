@@ -30,7 +30,7 @@ interface Table {
   emptyText?: string;
 }
 
-function renderRow(row: TableRow, columns: readonly TableColumn[], className: string): Html {
+export function renderRow(row: TableRow, columns: readonly TableColumn[], className = ""): Html {
   const cells = columns.map(({ format }, index) => html`<td class="${format}">${row[index]}</td>`);
   return html`<tr class="${className}">
     ${cells}

@@ -44,6 +44,7 @@ export const expenseExportTable: ExportTable<ExpenseListItem> = {
       getValue: (entry) => entry.receiptRemoteId && formatReceiptName(entry),
     },
   ],
+  pdfHeaders: ["Date", "Category", "Paid to", "Description", "Amount"],
   idColumn: expenseEntries.id,
   sortColumn: expenseEntries.date,
   sortKind: "date",

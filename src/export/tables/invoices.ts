@@ -59,6 +59,7 @@ export const invoiceExportTable: ExportTable<InvoiceExportRow> = {
     { header: "Client tax ID", kind: "text", getValue: ({ data }) => data.billTo?.taxId },
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
   ],
+  pdfHeaders: ["Number", "Date", "Status", "Client", "Tax", "Total", "Balance"],
   idColumn: invoiceSummaries.invoiceId,
   sortColumn: invoiceSummaries.sortKey,
   sortKind: "date",

@@ -28,6 +28,7 @@ export const paymentExportTable: ExportTable<LedgerPayment> = {
     { header: "Revenue", kind: "money", getValue: (row) => row.revenueCents ?? undefined },
     { header: "Sales tax", kind: "money", getValue: (row) => row.taxCents ?? undefined },
   ],
+  pdfHeaders: ["Date", "Type", "Client", "Invoice", "Method", "Amount"],
   idColumn: payments.id,
   sortColumn: payments.date,
   sortKind: "date",

@@ -58,6 +58,11 @@ export function InventoryScreen({ navigation, route }: RootScreenProps<"Inventor
           message="List what you carry. Jobs take from your stock, and Today tells you when to reorder."
         >
           <Button label="New part" icon="add" onPress={openPartForm} />
+          <Button
+            label="Import a spreadsheet"
+            variant="link"
+            onPress={() => navigation.navigate("Import", { kind: "parts" })}
+          />
         </EmptyState>
       </Screen>
     );

@@ -1,15 +1,15 @@
-import { Column } from "@/components/shared/column";
-import { KeyValueRow } from "@/components/shared/key-value-row";
-import { ProgressBar } from "@/components/shared/progress-bar";
+import { Column } from "./column";
+import { KeyValueRow } from "./key-value-row";
+import { ProgressBar } from "./progress-bar";
 import { formatPercent } from "@/domain/decimal";
 
-interface ExportProgressProps {
+interface LabeledProgressProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
 }
 
-export function ExportProgress({ label, progress }: ExportProgressProps) {
+export function LabeledProgress({ label, progress }: LabeledProgressProps) {
   return (
     <Column gap="sm">
       <KeyValueRow label={label} value={formatPercent(Math.floor(progress * 100))} />

@@ -1,0 +1,123 @@
+import { useMemo, useState } from "react";
+
+import { LabeledProgress } from "@/components/shared/labeled-progress";
+import { Banner } from "@/components/shared/banner";
+import { Button } from "@/components/shared/button";
+import { HeaderHeading } from "@/components/shared/header-heading";
+import { ListGroup } from "@/components/shared/list-group";
+import { ListRow } from "@/components/shared/list-row";
+import { Screen } from "@/components/shared/screen";
+import { Section } from "@/components/shared/section";
+import { SegmentedControl } from "@/components/shared/segmented-control";
+import { Text } from "@/components/shared/text";
+import type { ImportKind } from "@/domain/entities";
+import type { ImportPlan } from "@/domain/imports";
+import { usePlanImport } from "@/hooks/import/use-imports";
+import { assignField, hasNameColumn, suggestMapping } from "@/import/column-mapping";
+import type { ImportRequest } from "@/import/import-plan";
+import { type FilledColumn, listFilledColumns } from "@/import/spreadsheet";
+import { formatCount, joinDetails } from "@/utils/text";
+
+import { formatFieldLabel, ImportFieldSheet } from "./import-field-sheet";
+
+const KIND_OPTIONS: { value: ImportKind; label: string }[] = [
+  { value: "clients", label: "Clients and vehicles" },
+  { value: "parts", label: "Parts" },
+];
+
+interface ImportColumnsStepProps {
+  request: ImportRequest;
+  onChange: (request: ImportRequest) => void;
+  onPlanned: (plan: ImportPlan) => void;
+}
+
+export function ImportColumnsStep({ request, onChange, onPlanned }: ImportColumnsStepProps) {
+  const { kind, spreadsheet, mapping } = request;
+  const columns = useMemo(() => listFilledColumns(spreadsheet), [spreadsheet]);
+  const [editedColumn, setEditedColumn] = useState<FilledColumn>();
+  const planImport = usePlanImport();
+  const hasName = hasNameColumn(kind, mapping);
+
+  function updateRequest(changes: Partial<ImportRequest>) {
+    // Discards a running preview, which has the previous mapping.
+    planImport.reset();
+    setEditedColumn(undefined);
+    onChange({ ...request, ...changes });
+  }
+
+  return (
+    <Screen
+      title="Match columns"
+      headerContent={
+        <HeaderHeading
+          title={spreadsheet.fileName}
+          subtitle={joinDetails([
+            formatCount(spreadsheet.rows.length, "row"),
+            formatCount(columns.length, "column"),
+          ])}
+        />
+      }
+      headerTabs={
+        <SegmentedControl
+          accessibilityLabel="What the file lists"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={(nextKind) =>
+            updateRequest({
+              kind: nextKind,
+              mapping: suggestMapping(nextKind, spreadsheet.headers),
+            })
+          }
+        />
+      }
+      footer={
+        <>
+          {!hasName && <Banner tone="warning" message="Tap the column that has the names." />}
+          {planImport.isPending && (
+            <LabeledProgress label="Checking the rows" progress={planImport.progress} />
+          )}
+          <Button
+            label="Preview"
+            disabled={!hasName}
+            loading={planImport.isPending}
+            onPress={() => planImport.mutate(request, { onSuccess: (plan) => onPlanned(plan) })}
+          />
+        </>
+      }
+    >
+      <Section title="Your columns">
+        <ListGroup>
+          {columns.map((column) => {
+            const field = mapping[column.index];
+            return (
+              <ListRow
+                key={column.index}
+                title={column.name}
+                subtitle={column.sample}
+                accessibilityLabel={`${column.name}: ${formatFieldLabel(field)}`}
+                trailing={
+                  <Text variant="control" color={field ? "link" : "muted"}>
+                    {formatFieldLabel(field)}
+                  </Text>
+                }
+                chevron
+                onPress={() => setEditedColumn(column)}
+              />
+            );
+          })}
+        </ListGroup>
+      </Section>
+      {editedColumn && (
+        <ImportFieldSheet
+          kind={kind}
+          columnName={editedColumn.name}
+          value={mapping[editedColumn.index]}
+          onSelect={(field) =>
+            updateRequest({ mapping: assignField(mapping, editedColumn.index, field) })
+          }
+          onClose={() => setEditedColumn(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

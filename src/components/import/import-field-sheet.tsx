@@ -1,0 +1,45 @@
+import { PickerRow } from "@/components/shared/form/picker-row";
+import { ListGroup } from "@/components/shared/list-group";
+import { Sheet } from "@/components/shared/sheet";
+import type { ImportKind } from "@/domain/entities";
+import { FIELD_DEFINITIONS, FIELDS_BY_KIND, type ImportField } from "@/import/import-fields";
+
+interface ImportFieldSheetProps {
+  kind: ImportKind;
+  columnName: string;
+  value: ImportField | undefined;
+  onSelect: (field: ImportField | undefined) => void;
+  onClose: () => void;
+}
+
+export function formatFieldLabel(field: ImportField | undefined): string {
+  return field ? FIELD_DEFINITIONS[field].label : "Left out";
+}
+
+/** Mount it only while it is open. */
+export function ImportFieldSheet({
+  kind,
+  columnName,
+  value,
+  onSelect,
+  onClose,
+}: ImportFieldSheetProps) {
+  return (
+    <Sheet visible title={`What's in “${columnName}”?`} onClose={onClose}>
+      <ListGroup>
+        {[undefined, ...FIELDS_BY_KIND[kind]].map((field) => {
+          const label = formatFieldLabel(field);
+          return (
+            <PickerRow
+              key={label}
+              role="radio"
+              option={{ id: label, title: label }}
+              isSelected={field === value}
+              onPress={() => onSelect(field)}
+            />
+          );
+        })}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { and, not } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
+import type { Reader } from "@/database/database";
+import { findRecords } from "@/database/records";
+import type { LogEntry } from "@/database/repositories/mileage-log";
+import { listOwnerRates } from "@/database/repositories/mileage-rates";
+import { isRunning, trips } from "@/database/schema/mileage";
+import { appointments } from "@/database/schema/schedule";
+import { timeEntries } from "@/database/schema/time";
+import { TRIP_COLUMNS } from "@/documents/mileage/trip-columns";
+import type { Appointment, TimeEntry } from "@/domain/entities";
+import { calculateLaborCents } from "@/domain/labor";
+import { rateTrip } from "@/domain/mileage-log";
+import type { ExportTable } from "@/export/export-table";
+import {
+  attachRelatedRecords,
+  CLIENT_COLUMN,
+  findDataById,
+  JOB_COLUMN,
+  type RelatedRecords,
+} from "@/export/related-records";
+
+export const timeEntryExportTable: ExportTable<TimeEntry & RelatedRecords> = {
+  title: "Time entries",
+  columns: [
+    { header: "Started", kind: "instant", getValue: ({ data }) => data.start },
+    { header: "Ended", kind: "instant", getValue: ({ data }) => data.end },
+    JOB_COLUMN,
+    CLIENT_COLUMN,
+    { header: "Description", kind: "text", getValue: ({ data }) => data.description },
+    { header: "Billable", kind: "boolean", getValue: ({ data }) => data.billable },
+    { header: "Minutes", kind: "decimal", getValue: ({ data }) => data.minutes },
+    { header: "Hourly rate", kind: "money", getValue: ({ data }) => data.rateCents },
+    {
+      header: "Labor",
+      kind: "money",
+      getValue: ({ data }) => calculateLaborCents(data.minutes, data.rateCents),
+    },
+  ],
+  pdfHeaders: ["Started", "Job", "Client", "Billable", "Minutes", "Labor"],
+  idColumn: timeEntries.id,
+  sortColumn: timeEntries.start,
+  sortKind: "instant",
+  condition: isNotDeleted(timeEntries),
+  findRows: async (reader, ids) =>
+    attachRelatedRecords(reader, await findRecords(reader, "timeEntry", ids)),
+};
+
+export const appointmentExportTable: ExportTable<Appointment & RelatedRecords> = {
+  title: "Appointments",
+  columns: [
+    { header: "Start", kind: "instant", getValue: ({ data }) => data.start },
+    { header: "End", kind: "instant", getValue: ({ data }) => data.end },
+    { header: "Title", kind: "text", getValue: ({ data }) => data.title },
+    CLIENT_COLUMN,
+    JOB_COLUMN,
+    { header: "Address", kind: "text", getValue: ({ data }) => data.address },
+    { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
+  ],
+  pdfHeaders: ["Start", "Title", "Client", "Address"],
+  idColumn: appointments.id,
+  sortColumn: appointments.start,
+  sortKind: "instant",
+  condition: isNotDeleted(appointments),
+  findRows: async (reader, ids) =>
+    attachRelatedRecords(reader, await findRecords(reader, "appointment", ids)),
+};
+
+async function findTripRows(reader: Reader, ids: string[]): Promise<LogEntry[]> {
+  const ownerRates = await listOwnerRates(reader);
+  const rows = await attachRelatedRecords(reader, await findRecords(reader, "trip", ids));
+  const vehicleIds = rows.map(({ data }) => data.serviceVehicleId);
+  const vehiclesById = await findDataById(reader, "serviceVehicle", vehicleIds);
+  return rows.map((row) => ({
+    ...rateTrip(row, ownerRates),
+    vehicleName: vehiclesById.get(row.data.serviceVehicleId)?.name,
+    jobTitle: row.job?.title,
+    clientName: row.client?.name,
+  }));
+}
+
+export const tripExportTable: ExportTable<LogEntry> = {
+  title: "Trips",
+  columns: TRIP_COLUMNS,
+  pdfHeaders: ["Date", "Type", "Purpose", "Destination", "Miles", "Deduction"],
+  idColumn: trips.id,
+  sortColumn: trips.start,
+  sortKind: "instant",
+  condition: and(isNotDeleted(trips), not(isRunning(trips))),
+  findRows: findTripRows,
+};

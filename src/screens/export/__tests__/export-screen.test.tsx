@@ -1,0 +1,65 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { writeRecords } from "@/database/records";
+import { MAX_PDF_ROWS } from "@/domain/exports";
+import { buildSupplier } from "@test/builders/inventory";
+import { openTab, renderApp, type User } from "@test/render-app";
+import { pressButton } from "@test/screen-actions";
+
+async function chooseOption(user: User, field: string, option: string) {
+  await pressButton(user, field);
+  await user.press(await screen.findByRole("radio", { name: option }));
+}
+
+async function openSupplierExport(supplierCount: number) {
+  const app = await renderApp({
+    online: false,
+    seed: (tx) =>
+      writeRecords(
+        tx,
+        "supplier",
+        Array.from({ length: supplierCount }, () => ({ id: tx.createId(), data: buildSupplier() })),
+      ),
+  });
+  await openTab(app.user, "More");
+  await pressButton(app.user, /^Export/);
+  await chooseOption(app.user, "What to export", "Suppliers");
+  return app;
+}
+
+it("offers CSV in place of a PDF above the row limit", async () => {
+  const { user } = await openSupplierExport(MAX_PDF_ROWS + 1);
+  await user.press(screen.getByRole("radio", { name: "PDF" }));
+
+  await pressButton(user, "Use CSV");
+
+  expect(await screen.findByRole("button", { name: "Export CSV" })).toBeOnTheScreen();
+});
+
+it("says when the dates hold nothing", async () => {
+  const { user } = await openSupplierExport(1);
+
+  await chooseOption(user, "Dates", "Last year");
+
+  expect(await screen.findByText(/Nothing to export/)).toBeOnTheScreen();
+});
+
+it("shares everything as JSON", async () => {
+  const { user, standIns } = await openSupplierExport(1);
+  await chooseOption(user, "What to export", "Everything");
+
+  await pressButton(user, "Export JSON");
+
+  await waitFor(() =>
+    expect(standIns.share.sharedFiles).toMatchObject([{ mimeType: "application/json" }]),
+  );
+});
+
+it("says when the file cannot be written", async () => {
+  const { user, standIns } = await openSupplierExport(1);
+  standIns.files.setStorageFull(true);
+
+  await pressButton(user, "Export CSV");
+
+  expect(await screen.findByText(/Couldn't make the file/)).toBeOnTheScreen();
+});

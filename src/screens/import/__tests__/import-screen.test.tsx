@@ -1,0 +1,65 @@
+import { screen } from "@testing-library/react-native";
+
+import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
+import { openTab, renderApp } from "@test/render-app";
+import { pressButton } from "@test/screen-actions";
+
+async function chooseFile(text: string, fileName = "List.csv") {
+  const { user, standIns } = await renderApp({ online: false });
+  standIns.documentPicker.setDocument({ fileName, text });
+  await openTab(user, "Clients");
+  await pressButton(user, "Import a spreadsheet");
+  await pressButton(user, "Choose a CSV file");
+  return user;
+}
+
+async function importFile(text: string) {
+  const user = await chooseFile(text);
+  await pressButton(user, "Preview");
+  await pressButton(user, /^Import \d+ rows/);
+  return user;
+}
+
+it("lists imported clients", async () => {
+  const user = await importFile(DEMO_CLIENTS_CSV);
+
+  await pressButton(user, "View clients");
+
+  expect(await screen.findByText("Noor Haddad")).toBeOnTheScreen();
+});
+
+it("lists imported parts", async () => {
+  const user = await importFile(DEMO_PARTS_CSV);
+
+  await pressButton(user, "View parts");
+
+  expect(await screen.findByText("Serpentine belt")).toBeOnTheScreen();
+});
+
+it("undoes an import from the list of past imports", async () => {
+  const user = await importFile(DEMO_CLIENTS_CSV);
+  await pressButton(user, "Import another file");
+
+  await pressButton(user, "Undo List.csv");
+  await pressButton(user, "Undo import");
+
+  expect(await screen.findByText("Removed 8 records.")).toBeOnTheScreen();
+});
+
+it("keeps a column that the user matched after going back from the preview", async () => {
+  const user = await chooseFile("Who,Phone\nDana Ruiz,555-0142");
+  await pressButton(user, "Who: Left out");
+  await user.press(await screen.findByRole("radio", { name: "Name" }));
+  await pressButton(user, "Preview");
+  await screen.findByText("1 client");
+
+  await pressButton(user, "Back");
+
+  expect(await screen.findByRole("button", { name: "Who: Name" })).toBeOnTheScreen();
+});
+
+it("explains how to save a workbook as CSV", async () => {
+  await chooseFile("PK", "Clients.xlsx");
+
+  expect(await screen.findByText(/is a workbook.*Save As/)).toBeOnTheScreen();
+});
