@@ -29,7 +29,14 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["**/.expo/", "dist/", "dev/public/", "server/", "src/api/schema.d.ts"]),
+  globalIgnores([
+    "**/.expo/",
+    "bench/.cache/",
+    "dist/",
+    "dev/public/",
+    "server/",
+    "src/api/schema.d.ts",
+  ]),
   expoConfig,
   prettierConfig,
   {

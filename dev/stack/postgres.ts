@@ -1,6 +1,6 @@
 import { userInfo } from "node:os";
 
-import { Client, escapeIdentifier } from "pg";
+import { Client, escapeIdentifier, type QueryResultRow } from "pg";
 
 export const DATABASE_URL = process.env.DATABASE_URL ?? "postgres://localhost/jackstand";
 
@@ -30,14 +30,14 @@ export async function connectToDatabase(databaseUrl: string): Promise<Client> {
 }
 
 /** Runs `statement` in the maintenance database of the server that `databaseUrl` points to. */
-async function runMaintenanceQuery(
+export async function runMaintenanceQuery<Row extends QueryResultRow>(
   databaseUrl: string,
   statement: string,
   parameters: string[] = [],
-): Promise<unknown[]> {
+): Promise<Row[]> {
   const client = await connectToDatabase(replaceDatabaseName(databaseUrl, "postgres"));
   try {
-    return (await client.query(statement, parameters)).rows;
+    return (await client.query<Row>(statement, parameters)).rows;
   } finally {
     await client.end();
   }
