@@ -1,8 +1,8 @@
-import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
+import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Sheet } from "@/components/shared/sheet";
