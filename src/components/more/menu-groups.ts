@@ -14,7 +14,7 @@ interface MenuGroup {
 /** The menu of the More tab, in display order. */
 export const MENU_GROUPS: MenuGroup[] = [
   {
-    title: "Schedule",
+    title: "Work",
     entries: [
       {
         route: "Calendar",
@@ -23,49 +23,43 @@ export const MENU_GROUPS: MenuGroup[] = [
         subtitle: "Visits by day and week",
       },
       { route: "Reminders", icon: "notifications", title: "Reminders", subtitle: "Services due" },
+      { route: "Time", icon: "timer", title: "Time", subtitle: "Hours by day, week and month" },
+      {
+        route: "Templates",
+        icon: "checklist",
+        title: "Templates",
+        subtitle: "Procedures and service intervals",
+      },
     ],
   },
   {
     title: "Parts",
     entries: [
       {
-        route: "PartsPortal",
-        icon: "travel-explore",
-        title: "Parts portal",
-        subtitle: "Search eBay",
-      },
-      {
         route: "Inventory",
         icon: "inventory-2",
         title: "Inventory",
         subtitle: "Parts and suppliers",
       },
+      {
+        route: "PartsPortal",
+        icon: "travel-explore",
+        title: "Parts portal",
+        subtitle: "Search eBay",
+      },
     ],
   },
   {
-    title: "Records",
+    title: "Money and taxes",
     entries: [
+      {
+        route: "Reports",
+        icon: "bar-chart",
+        title: "Reports",
+        subtitle: "Revenue, margins, best clients",
+      },
       { route: "Mileage", icon: "route", title: "Mileage", subtitle: "Trips and your deduction" },
-      { route: "Time", icon: "timer", title: "Time", subtitle: "Hours by day, week and month" },
       { route: "Expenses", icon: "receipt", title: "Expenses", subtitle: "Receipts and spending" },
-    ],
-  },
-  {
-    title: "Business",
-    entries: [
-      {
-        route: "Import",
-        icon: "upload-file",
-        title: "Import",
-        subtitle: "Clients and parts from a spreadsheet",
-      },
-      { route: "Export", icon: "ios-share", title: "Export", subtitle: "CSV, PDF, HTML or JSON" },
-      {
-        route: "ProfitAndLoss",
-        icon: "account-balance",
-        title: "Profit and loss",
-        subtitle: "Schedule C, send to accountant",
-      },
       {
         route: "SalesTax",
         icon: "percent",
@@ -73,24 +67,30 @@ export const MENU_GROUPS: MenuGroup[] = [
         subtitle: "By month, quarter or year",
       },
       {
-        route: "Reports",
-        icon: "bar-chart",
-        title: "Reports",
-        subtitle: "Revenue, margins, best clients",
+        route: "ProfitAndLoss",
+        icon: "account-balance",
+        title: "Profit and loss",
+        subtitle: "Schedule C, send to accountant",
       },
+    ],
+  },
+  {
+    title: "Your data",
+    entries: [
+      { route: "Export", icon: "ios-share", title: "Export", subtitle: "CSV, PDF, HTML or JSON" },
       {
-        route: "Templates",
-        icon: "checklist",
-        title: "Templates",
-        subtitle: "Steps and flat rates",
+        route: "Import",
+        icon: "upload-file",
+        title: "Import",
+        subtitle: "Clients and parts from a spreadsheet",
       },
+      { route: "SyncSettings", icon: "cloud", title: "Sync", subtitle: "Backup status" },
     ],
   },
   {
     title: "Account",
     entries: [
       { route: "Settings", icon: "settings", title: "Settings", subtitle: "Tax, rates, invoices" },
-      { route: "SyncSettings", icon: "cloud", title: "Sync", subtitle: "Backup status" },
     ],
   },
 ];
