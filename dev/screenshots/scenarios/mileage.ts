@@ -19,7 +19,7 @@ async function openMileage(page: Page, ...buttonNames: (string | RegExp)[]): Pro
 async function openLastYear(page: Page): Promise<void> {
   await openMileage(page, /^Change year/);
   await pressText(page, LAST_YEAR);
-  await waitForText(page, `${LAST_YEAR} deduction`);
+  await waitForText(page, "in parking and tolls");
 }
 
 async function recordDrive(page: Page): Promise<void> {

@@ -89,18 +89,18 @@ export async function listTrips(
   return rows.map((trip) => rateTrip(trip, ownerRates));
 }
 
-async function listRatedTrips(reader: Reader, range: DateRange): Promise<RatedTrip[]> {
+async function listRatedTrips(reader: Reader, condition: SQL | undefined): Promise<RatedTrip[]> {
   const ownerRates = await listOwnerRates(reader);
   const rows = await reader
     .select(getRecordColumns(trips))
     .from(trips)
-    .where(isInLog(range))
+    .where(condition)
     .orderBy(trips.start);
   return rows.map((trip) => rateTrip(trip, ownerRates));
 }
 
 export async function getMileageSummary(reader: Reader, year: number): Promise<MileageSummary> {
-  return summarizeTrips(await listRatedTrips(reader, getYearRange(year)));
+  return summarizeTrips(await listRatedTrips(reader, isInLog(getYearRange(year))));
 }
 
 /** Latest first: this year, last year, and every year from the first trip to the last. */
@@ -118,9 +118,8 @@ export async function listLogYears(reader: Reader, currentYear: number): Promise
   return listYearsSpanning(years);
 }
 
-/** The trips in `range`, earliest first, with the names that an export prints. */
-export async function listLogEntries(reader: Reader, range: DateRange): Promise<LogEntry[]> {
-  const ratedTrips = await listRatedTrips(reader, range);
+/** Adds the names that an export prints. */
+async function toLogEntries(reader: Reader, ratedTrips: RatedTrip[]): Promise<LogEntry[]> {
   const jobIds = ratedTrips.flatMap(({ data }) => data.jobId ?? []);
   const jobs = await findRecords(reader, "job", jobIds);
   const clientIds = jobs.map(({ data }) => data.clientId);
@@ -140,11 +139,25 @@ export async function listLogEntries(reader: Reader, range: DateRange): Promise<
   });
 }
 
+/** Earliest first. */
+export async function listLogEntries(reader: Reader, range: DateRange): Promise<LogEntry[]> {
+  return toLogEntries(reader, await listRatedTrips(reader, isInLog(range)));
+}
+
+/** Earliest first. */
+export async function findLogEntries(
+  reader: Reader,
+  tripIds: readonly string[],
+): Promise<LogEntry[]> {
+  return toLogEntries(reader, await listRatedTrips(reader, isOneOf(trips.id, tripIds)));
+}
+
 /** One item per service vehicle, then one for the trips without a vehicle, if there are any. */
 export async function listVehicleYears(reader: Reader, year: number): Promise<VehicleYear[]> {
   const vehicles = await listServiceVehicles(reader);
-  const tripsByVehicle = groupBy(await listRatedTrips(reader, getYearRange(year)), ({ data }) =>
-    vehicles.find(({ id }) => id === data.serviceVehicleId),
+  const tripsByVehicle = groupBy(
+    await listRatedTrips(reader, isInLog(getYearRange(year))),
+    ({ data }) => vehicles.find(({ id }) => id === data.serviceVehicleId),
   );
 
   const vehicleYears: VehicleYear[] = [];

@@ -7,7 +7,7 @@ import {
   renderMutedText,
   renderTotals,
 } from "@/documents/kit/blocks";
-import type { Html } from "@/documents/kit/html";
+import { html, type Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
 import { renderTable, type TableRow } from "@/documents/kit/table";
 import { formatFullDate, formatShortDate, formatTime } from "@/domain/date-format";
@@ -101,10 +101,9 @@ function renderTripDeduction(entry: LogEntry): Html {
     tollsCents > 0 && `+ ${formatMoney(tollsCents)} tolls`,
   ];
   const deductionCents = getTripDeductionCents(entry);
-  return renderCaptionedText(
-    deductionCents === undefined ? "No rate" : formatMoney(deductionCents),
-    extraCosts.filter(Boolean).join(" "),
-  );
+  const deduction = deductionCents === undefined ? "No rate" : formatMoney(deductionCents);
+  const captions = extraCosts.map((cost) => cost && html`<div><small>${cost}</small></div>`);
+  return html`${renderLines([deduction])}${captions}`;
 }
 
 function buildTripRow(entry: LogEntry, showsVehicle: boolean): TableRow {

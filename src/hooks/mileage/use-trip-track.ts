@@ -2,8 +2,8 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import type { Trip } from "@/domain/entities";
 import type { Coordinates } from "@/domain/coordinates";
+import type { Trip } from "@/domain/entities";
 import type { TrackSummary } from "@/domain/trip-distance";
 import { summarizeTripTrack } from "@/domain/trips";
 import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
