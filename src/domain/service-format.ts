@@ -6,6 +6,8 @@ import type { MaintenanceTemplateData } from "./entities";
 import { DUE_WITHIN_DAYS, getServiceStatus, type ServiceSchedule } from "./service-intervals";
 import { formatMiles } from "./vehicles";
 
+const DAYS_PER_YEAR = 365;
+
 const STATUS_TONES = { good: "success", due: "warning", overdue: "danger" } as const;
 
 interface ServiceText {
@@ -23,11 +25,18 @@ function joinAlternatives(alternatives: (string | false)[]): string {
   return alternatives.filter(Boolean).join(" or ");
 }
 
+function formatDays(dayCount: number): string {
+  const isWholeYears = dayCount % DAYS_PER_YEAR === 0;
+  return isWholeYears
+    ? formatCount(dayCount / DAYS_PER_YEAR, "year")
+    : formatCount(dayCount, "day");
+}
+
 /** "Every 5,000 mi or 180 days" */
 export function formatIntervals({ intervalMiles, intervalDays }: MaintenanceTemplateData): string {
   const intervals = joinAlternatives([
     intervalMiles !== undefined && formatMiles(intervalMiles),
-    intervalDays !== undefined && formatCount(intervalDays, "day"),
+    intervalDays !== undefined && formatDays(intervalDays),
   ]);
   return intervals ? `Every ${intervals}` : "No interval";
 }

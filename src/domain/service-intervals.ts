@@ -37,7 +37,7 @@ export function isSameService(left: string, right: string): boolean {
 }
 
 export function isMatchingRecord(
-  record: MaintenanceRecordData,
+  record: Pick<MaintenanceRecordData, "service" | "templateId">,
   template: MaintenanceTemplate,
 ): boolean {
   return record.templateId === template.id || isSameService(record.service, template.data.service);

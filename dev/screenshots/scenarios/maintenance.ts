@@ -9,6 +9,11 @@ async function openReminders(page: Page): Promise<void> {
   await pressText(page, "Reminders");
 }
 
+async function openDueList(page: Page): Promise<void> {
+  await openReminders(page);
+  await waitForText(page, "880 mi over");
+}
+
 async function openTruck(page: Page): Promise<void> {
   await openReminders(page);
   await pressText(page, "880 mi over");
@@ -34,7 +39,7 @@ function createSteps(
 const MENU_BUTTON = "More actions for Tire rotation";
 
 export const scenarios: Scenario[] = [
-  { name: "reminders", prepare: openReminders },
+  { name: "reminders", prepare: openDueList },
   { name: "reminders-empty", account: "empty", prepare: openReminders },
   { name: "reminder-menu", prepare: createSteps(openReminders, MENU_BUTTON) },
   { name: "reminder-send", prepare: createSteps(openReminders, "Send again") },
@@ -43,7 +48,7 @@ export const scenarios: Scenario[] = [
     name: "reminders-denied",
     prepare: async (page) => {
       await page.evaluate(() => preview.standIns.notifications.setPermission("denied"));
-      await openReminders(page);
+      await openDueList(page);
     },
   },
   { name: "reminder-job", prepare: createSteps(openTruck, /880 mi over/, /Book job/) },

@@ -53,8 +53,8 @@ export function MaintenanceTemplateList({ search, onClearSearch }: MaintenanceTe
           ) : (
             <EmptyState
               icon="event-repeat"
-              title="Know when each service is due"
-              message="A template repeats a service by miles or days. Start with typical intervals and adjust them."
+              title="Know what's due, and when"
+              message="A template repeats a service by miles or days. Start with typical intervals."
             >
               <Button
                 label={ADD_STARTERS_LABEL}

@@ -3,6 +3,7 @@ import { DateField } from "@/components/shared/form/date-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { formatFullDate } from "@/domain/date-format";
 import { formatOdometerOrigin, hasEditableDate, type OdometerEntry } from "@/domain/odometer";
 import {
   useOdometerHint,
@@ -11,6 +12,7 @@ import {
 } from "@/hooks/odometer/use-odometer-history";
 import { useToday } from "@/hooks/time/use-today";
 import { odometerReadingSchema } from "@/schemas/maintenance-schemas";
+import { joinDetails } from "@/utils/text";
 
 interface OdometerEntrySheetProps {
   vehicleId: string;
@@ -42,7 +44,11 @@ export function OdometerEntrySheet({ vehicleId, entry, onClose }: OdometerEntryS
         name="odometer"
         label="Odometer"
         suffix="mi"
-        hint={entry ? formatOdometerOrigin(entry) : odometerHint}
+        hint={
+          entry
+            ? joinDetails([formatFullDate(entry.date), formatOdometerOrigin(entry)])
+            : odometerHint
+        }
         integer
         autoFocus
         last

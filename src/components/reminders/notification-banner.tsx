@@ -1,21 +1,24 @@
 import { useAdapters } from "@/adapters/adapters-context";
 import { Banner } from "@/components/shared/banner";
 import { PermissionBanner } from "@/components/shared/permission-banner";
+import { useAllMaintenanceTemplates } from "@/hooks/maintenance/use-maintenance-templates";
 import {
   useNotificationPermission,
   useRequestNotificationPermission,
 } from "@/hooks/reminders/use-notification-permission";
 
-/** Offers notifications, or links to the system settings once they are denied. */
+/** Once a service can come due, offers notifications, or links to the settings if they are denied. */
 export function NotificationBanner() {
   const { linking } = useAdapters();
   const permission = useNotificationPermission();
   const requestPermission = useRequestNotificationPermission();
+  const { data: templates = [] } = useAllMaintenanceTemplates();
+  if (templates.length === 0) return null;
 
   if (permission === "denied") {
     return (
       <PermissionBanner
-        message="Notifications are off. Due services still show on Today."
+        message="Notifications are off. Check Today instead."
         onOpenSettings={() => void linking.openSettings()}
       />
     );
@@ -25,7 +28,7 @@ export function NotificationBanner() {
     <Banner
       tone="info"
       icon="notifications-active"
-      message="Get notified when a service comes due"
+      message="Get due-date notifications"
       action={{ label: "Turn on", onPress: () => requestPermission.mutate() }}
     />
   );

@@ -1,8 +1,7 @@
 import { MaintenanceRecordSheet } from "@/components/maintenance/maintenance-record-sheet";
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
-import { markReminderSent } from "@/database/repositories/reminders";
 import type { ServiceDetail } from "@/database/repositories/vehicle-services";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import { getReminderSendOptions } from "@/hooks/reminders/reminder-send-options";
 import { useCompleteReminder } from "@/hooks/reminders/use-reminders";
 
 interface ReminderSheetProps {
@@ -11,24 +10,10 @@ interface ReminderSheetProps {
 }
 
 export function SendReminderSheet({ service, onClose }: ReminderSheetProps) {
-  const { vehicle, vehicleId, template } = service;
-  const vehicleName = formatVehicleName(vehicle);
-  const unitNumber = formatUnitNumber(vehicle.unitNumber);
-  const values = {
-    service: template.name,
-    vehicle: unitNumber ? `${vehicleName} (${unitNumber})` : vehicleName,
-  };
-
   return (
     <SendDocumentSheet
+      {...getReminderSendOptions(service)}
       title="Send reminder"
-      message={{
-        kind: "service_reminder",
-        clientId: vehicle.clientId,
-        recordId: vehicleId,
-        values,
-      }}
-      onSent={(tx) => markReminderSent(tx, service)}
       onClose={onClose}
     />
   );

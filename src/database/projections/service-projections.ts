@@ -3,6 +3,7 @@ import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
+import { findRecords } from "@/database/records";
 import { listMaintenanceRecords } from "@/database/repositories/maintenance-records";
 import { listMaintenanceTemplates } from "@/database/repositories/maintenance-templates";
 import { findOdometerHistories } from "@/database/repositories/odometers";
@@ -14,6 +15,7 @@ import { maintenanceRecords, maintenanceTemplates, reminders } from "@/database/
 import { vehicleServices } from "@/database/schema/vehicle-services";
 import { odometerReadings, vehicles } from "@/database/schema/vehicles";
 import type { ReminderData } from "@/domain/entities";
+import { OPEN_JOB_STATUSES } from "@/domain/jobs";
 import { getReminderList } from "@/domain/reminders";
 import { calculateServiceSchedule, isMatchingRecord } from "@/domain/service-intervals";
 import { groupBy } from "@/utils/collections";
@@ -32,7 +34,7 @@ function listBookings(reader: Reader, condition: SQL) {
     .where(
       and(
         condition,
-        sql`${jobs.data} ->> 'status' in ('scheduled', 'in_progress')`,
+        isOneOf(sql`${jobs.data} ->> 'status'`, OPEN_JOB_STATUSES),
         sql`json_array_length(${jobs.data}, '$.maintenanceTemplateIds') > 0`,
       ),
     );
@@ -126,6 +128,29 @@ const vehicleServicesProjection: Projection = {
   },
 };
 
+/** Lists the vehicles with a record that matched one of `templateIds` before a write, or does now. */
+async function listTemplateVehicles(
+  reader: Reader,
+  templateIds: string[],
+): Promise<{ vehicleId: string }[]> {
+  const templates = await findRecords(reader, "maintenanceTemplate", templateIds);
+  const previousMatches = await reader
+    .select({ vehicleId: vehicleServices.vehicleId })
+    .from(vehicleServices)
+    .where(isOneOf(vehicleServices.templateId, templateIds));
+  const service = sql<string>`${maintenanceRecords.data} ->> 'service'`;
+  const templateId = sql<string>`coalesce(${maintenanceRecords.data} ->> 'templateId', '')`;
+  const candidates = await reader.selectDistinct({ service, templateId }).from(maintenanceRecords);
+  const matchingServices = candidates
+    .filter((candidate) => templates.some((template) => isMatchingRecord(candidate, template)))
+    .map((candidate) => candidate.service);
+  const currentMatches = await reader
+    .select({ vehicleId: maintenanceRecords.vehicleId })
+    .from(maintenanceRecords)
+    .where(isOneOf(service, matchingServices));
+  return [...previousMatches, ...currentMatches];
+}
+
 /** Marks as stale the vehicles that depend on records which have no vehicle id column. */
 function defineDependency(
   keyColumn: SQLiteColumn,
@@ -143,9 +168,7 @@ function defineDependency(
 
 /** Must be refreshed in this order, after `jobVehiclesProjection`. */
 export const serviceProjections = [
-  defineDependency(maintenanceTemplates.id, (reader) =>
-    reader.selectDistinct({ vehicleId: maintenanceRecords.vehicleId }).from(maintenanceRecords),
-  ),
+  defineDependency(maintenanceTemplates.id, listTemplateVehicles),
   defineDependency(clients.id, (reader, clientIds) =>
     reader
       .select({ vehicleId: vehicles.id })

@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
@@ -16,12 +16,12 @@ export async function listMaintenanceRecords(
   vehicleIds: readonly string[],
   page?: Page,
 ): Promise<MaintenanceRecord[]> {
-  const { vehicleId, date, createdAt, id } = maintenanceRecords;
+  const { vehicleId, date, createdAt, data, id } = maintenanceRecords;
   const query = reader
     .select(getRecordColumns(maintenanceRecords))
     .from(maintenanceRecords)
     .where(and(isOneOf(vehicleId, vehicleIds), isNotDeleted(maintenanceRecords)))
-    .orderBy(desc(date), desc(createdAt), id);
+    .orderBy(desc(date), desc(createdAt), sql`${data} ->> 'service'`, id);
   return page ? query.limit(page.limit).offset(page.offset) : query;
 }
 

@@ -3,8 +3,8 @@ import type { Reader, Transaction } from "@/database/database";
 import { findRecords, getRecordColumns, writeRecords } from "@/database/records";
 import { maintenanceTemplates } from "@/database/schema/maintenance";
 import type { MaintenanceTemplate } from "@/domain/entities";
-import { STARTER_MAINTENANCE_TEMPLATES } from "@/domain/starter-maintenance-templates";
 import { isSameService } from "@/domain/service-intervals";
+import { STARTER_MAINTENANCE_TEMPLATES } from "@/domain/starter-maintenance-templates";
 
 /** Lists every template in the order of creation. */
 export function listMaintenanceTemplates(reader: Reader): Promise<MaintenanceTemplate[]> {

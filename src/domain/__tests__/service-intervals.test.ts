@@ -54,6 +54,10 @@ describe("a service recorded without a reading", () => {
   });
 });
 
+it("formats whole years as years", () => {
+  expect(formatIntervals(buildMaintenanceTemplate({ intervalDays: 730 }))).toBe("Every 2 years");
+});
+
 it("formats both intervals of a template", () => {
   expect(formatIntervals(TEMPLATE)).toBe("Every 5,000 mi or 90 days");
 });

@@ -118,6 +118,13 @@ describe("health score", () => {
     expect(await getHealthScore()).toBe(100);
   });
 
+  it("ignores pending and permanent codes", async () => {
+    const codes = { pendingCodes: ["P0171"], permanentCodes: ["P0420"] };
+    await insertRecord("diagnosticScan", buildDiagnosticScan({ vehicleId, ...codes }));
+
+    expect(await getHealthScore()).toBe(100);
+  });
+
   it("counts the codes of the latest scan only", async () => {
     await recordScan("10:00", ["P0301"]);
     await recordScan("09:00", ["P0301", "P0171", "P0420"]);

@@ -133,7 +133,7 @@ describe("notifications", () => {
     await pressButton(user, /^Settings/);
 
     await pressButton(user, /^Sign out/);
-    await pressButton(user, "Sign out");
+    await pressButton(user, "Sign out anyway");
 
     await waitFor(() => expect(standIns.notifications.getScheduled()).toEqual([]));
   });
