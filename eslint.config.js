@@ -73,6 +73,6 @@ module.exports = defineConfig([
   },
   restrictImports(["index.ts", "src/**"], []),
   restrictImports(["src/{screens,components}/**"], [SQL]),
-  restrictImports(["src/{api,database,documents,export,import,sync}/**"], [USER_INTERFACE]),
+  restrictImports(["src/{api,database,documents,export,import,obd,sync}/**"], [USER_INTERFACE]),
   restrictImports(["src/domain/**"], [USER_INTERFACE, INPUT_OUTPUT]),
 ]);
