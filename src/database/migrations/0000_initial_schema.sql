@@ -776,6 +776,11 @@ CREATE TABLE `tax_settings` (
 );
 
 CREATE INDEX `tax_settings_unsynced` ON `tax_settings` (`updated_at`) WHERE "tax_settings"."sync_state" <> 'synced';
+CREATE TABLE `deferred_indexes` (
+	`name` text PRIMARY KEY NOT NULL,
+	`create_statement` text NOT NULL
+);
+
 CREATE TABLE `number_blocks` (
 	`kind` text NOT NULL,
 	`next_number` integer NOT NULL,
