@@ -44,6 +44,9 @@ export function formatDate(date: LocalDate, today: LocalDate): string {
 /** "Jan 8", "Jan 3–9" or "Jan 31 – Feb 6", with the year if `endDate` is outside that of `today`. */
 export function formatDateRange({ startDate, endDate }: DateRange, today?: LocalDate): string {
   const [start, end] = [dayjs(startDate), dayjs(endDate)];
+  if (!today && !start.isSame(end, "year")) {
+    return `${formatFullDate(startDate)} – ${formatFullDate(endDate)}`;
+  }
   const yearSuffix = today && end.isSame(today, "year") ? "" : end.format(", YYYY");
   if (startDate === endDate) return start.format("MMM D") + yearSuffix;
   const endText = end.format(start.isSame(end, "month") ? "–D" : " – MMM D");

@@ -1,12 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import { openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
-import { DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
+import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 
 import type { Scenario } from "../scenario";
 
-const CHOOSE_FILE = "Choose a CSV file";
-const IMPORT_STEPS = [CHOOSE_FILE, "Preview", /^Import \d+ rows/];
+const CLIENTS_FILE = { fileName: "Customers.csv", text: DEMO_CLIENTS_CSV };
+const PARTS_FILE = { fileName: "Van stock.csv", text: DEMO_PARTS_CSV };
+const IMPORT_BUTTON = /^Import \d+ rows/;
 
 /** Opens a screen from More, then presses each of `buttonNames` in order. */
 async function openScreen(
@@ -21,11 +22,18 @@ async function openScreen(
   }
 }
 
-function setDocument(page: Page, fileName: string, text: string): Promise<void> {
-  return page.evaluate((document) => preview.standIns.documentPicker.setDocument(document), {
-    fileName,
-    text,
-  });
+async function chooseFile(
+  page: Page,
+  file: typeof CLIENTS_FILE,
+  ...buttonNames: (string | RegExp)[]
+): Promise<void> {
+  await page.evaluate((document) => preview.standIns.documentPicker.setDocument(document), file);
+  await openScreen(page, "Import", "Choose a CSV file", ...buttonNames);
+}
+
+async function previewFile(page: Page, file: typeof CLIENTS_FILE): Promise<void> {
+  await chooseFile(page, file, "Preview");
+  await waitForText(page, IMPORT_BUTTON);
 }
 
 async function chooseExportOption(page: Page, field: string, option: string): Promise<void> {
@@ -44,37 +52,29 @@ export const scenarios: Scenario[] = [
   },
   {
     name: "export-everything",
-    prepare: (page) => chooseExportOption(page, "What to export", "Everything"),
-  },
-  { name: "import-columns", prepare: (page) => openScreen(page, "Import", CHOOSE_FILE) },
-  {
-    name: "import-field",
-    prepare: (page) => openScreen(page, "Import", CHOOSE_FILE, "Mobile: Phone"),
-  },
-  { name: "import-preview", prepare: (page) => openScreen(page, "Import", CHOOSE_FILE, "Preview") },
-  {
-    name: "import-parts",
     prepare: async (page) => {
-      await setDocument(page, "Van stock.csv", DEMO_PARTS_CSV);
-      await openScreen(page, "Import", CHOOSE_FILE, "Preview");
+      await chooseExportOption(page, "What to export", "Everything");
+      await waitForText(page, /\d records/);
     },
   },
+  { name: "import-columns", prepare: (page) => chooseFile(page, CLIENTS_FILE) },
+  { name: "import-field", prepare: (page) => chooseFile(page, CLIENTS_FILE, "Mobile: Phone") },
+  { name: "import-preview", prepare: (page) => previewFile(page, CLIENTS_FILE) },
+  { name: "import-parts", prepare: (page) => previewFile(page, PARTS_FILE) },
   {
     name: "import-done",
     prepare: async (page) => {
-      await openScreen(page, "Import", ...IMPORT_STEPS);
+      await chooseFile(page, CLIENTS_FILE, "Preview", IMPORT_BUTTON);
       await waitForText(page, "View clients");
     },
   },
   {
     name: "import-history",
-    prepare: (page) => openScreen(page, "Import", ...IMPORT_STEPS, "Import another file"),
+    prepare: (page) =>
+      chooseFile(page, PARTS_FILE, "Preview", IMPORT_BUTTON, "Import another file"),
   },
   {
     name: "import-workbook",
-    prepare: async (page) => {
-      await setDocument(page, "Customers.xlsx", "");
-      await openScreen(page, "Import", CHOOSE_FILE);
-    },
+    prepare: (page) => chooseFile(page, { fileName: "Customers.xlsx", text: "" }),
   },
 ];

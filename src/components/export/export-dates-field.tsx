@@ -1,8 +1,7 @@
 import { useState } from "react";
 
-import { PickerRow } from "@/components/shared/form/picker-row";
+import { PickerGroup } from "@/components/shared/form/picker-group";
 import { SelectBox } from "@/components/shared/form/select-box";
-import { ListGroup } from "@/components/shared/list-group";
 import { Sheet } from "@/components/shared/sheet";
 import { formatDateRange } from "@/domain/date-format";
 import { getPeriodRange } from "@/domain/dates";
@@ -32,18 +31,6 @@ export function ExportDatesField({ value, hint, onChange }: ExportDatesFieldProp
     onChange(dates);
   }
 
-  function renderRow({ label, range }: ExportDates, onPress: () => void) {
-    return (
-      <PickerRow
-        key={label}
-        role="radio"
-        option={{ id: label, title: label, subtitle: range && formatDateRange(range) }}
-        isSelected={label === value.label}
-        onPress={onPress}
-      />
-    );
-  }
-
   return (
     <>
       <SelectBox
@@ -56,10 +43,18 @@ export function ExportDatesField({ value, hint, onChange }: ExportDatesFieldProp
         onOpen={() => setOpenSheet("presets")}
       />
       <Sheet visible={openSheet === "presets"} title="Dates" onClose={closeSheet}>
-        <ListGroup>
-          {listDatePresets(today).map((preset) => renderRow(preset, () => selectDates(preset)))}
-          {renderRow({ label: CUSTOM_LABEL }, () => setOpenSheet("custom"))}
-        </ListGroup>
+        <PickerGroup<ExportDates>
+          items={[...listDatePresets(today), { label: CUSTOM_LABEL }]}
+          getOption={({ label, range }) => ({
+            id: label,
+            title: label,
+            subtitle: range && formatDateRange(range),
+          })}
+          selectedId={value.label}
+          onSelect={(dates) =>
+            dates.label === CUSTOM_LABEL ? setOpenSheet("custom") : selectDates(dates)
+          }
+        />
       </Sheet>
       {openSheet === "custom" && (
         <DateRangeSheet

@@ -1,11 +1,10 @@
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
+import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
 import { type ExportSelection, useFileExport } from "@/hooks/export/use-export";
 import { useShareFile } from "@/hooks/export/use-share-file";
 import { formatCount } from "@/utils/text";
-
-import { LabeledProgress } from "@/components/shared/labeled-progress";
 
 interface ExportFooterProps {
   selection: ExportSelection;

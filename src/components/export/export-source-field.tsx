@@ -1,8 +1,7 @@
 import { useState } from "react";
 
-import { PickerRow } from "@/components/shared/form/picker-row";
+import { PickerGroup } from "@/components/shared/form/picker-group";
 import { SelectBox } from "@/components/shared/form/select-box";
-import { ListGroup } from "@/components/shared/list-group";
 import { Section } from "@/components/shared/section";
 import { Sheet } from "@/components/shared/sheet";
 import {
@@ -19,14 +18,13 @@ interface ExportSourceFieldProps {
 export function ExportSourceField({ value, onChange }: ExportSourceFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function renderRow(source: ExportSource, subtitle?: string) {
+  function renderGroup(sources: ExportSource[], subtitle?: string) {
     return (
-      <PickerRow
-        key={source.title}
-        role="radio"
-        option={{ id: source.title, title: source.title, subtitle }}
-        isSelected={source === value}
-        onPress={() => {
+      <PickerGroup
+        items={sources}
+        getOption={({ title }) => ({ id: title, title, subtitle })}
+        selectedId={value.title}
+        onSelect={(source) => {
           setIsOpen(false);
           onChange(source);
         }}
@@ -45,10 +43,10 @@ export function ExportSourceField({ value, onChange }: ExportSourceFieldProps) {
         onOpen={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title="What to export" onClose={() => setIsOpen(false)}>
-        <ListGroup>{renderRow(ALL_RECORDS_SOURCE, "All your records in one JSON file")}</ListGroup>
+        {renderGroup([ALL_RECORDS_SOURCE], "All your records in one JSON file")}
         {EXPORT_SOURCE_GROUPS.map(({ title, sources }) => (
           <Section key={title} title={title}>
-            <ListGroup>{sources.map((source) => renderRow(source))}</ListGroup>
+            {renderGroup(sources)}
           </Section>
         ))}
       </Sheet>

@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
 
-import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { HeaderHeading } from "@/components/shared/header-heading";
+import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Screen } from "@/components/shared/screen";
@@ -73,7 +73,7 @@ export function ImportColumnsStep({ request, onChange, onPlanned }: ImportColumn
       footer={
         <>
           {!hasName && <Banner tone="warning" message="Tap the column that has the names." />}
-          {planImport.isPending && (
+          {planImport.isPending && planImport.progress > 0 && (
             <LabeledProgress label="Checking the rows" progress={planImport.progress} />
           )}
           <Button

@@ -1,5 +1,4 @@
-import { PickerRow } from "@/components/shared/form/picker-row";
-import { ListGroup } from "@/components/shared/list-group";
+import { PickerGroup } from "@/components/shared/form/picker-group";
 import { Sheet } from "@/components/shared/sheet";
 import type { ImportKind } from "@/domain/entities";
 import { FIELD_DEFINITIONS, FIELDS_BY_KIND, type ImportField } from "@/import/import-fields";
@@ -26,20 +25,12 @@ export function ImportFieldSheet({
 }: ImportFieldSheetProps) {
   return (
     <Sheet visible title={`What's in “${columnName}”?`} onClose={onClose}>
-      <ListGroup>
-        {[undefined, ...FIELDS_BY_KIND[kind]].map((field) => {
-          const label = formatFieldLabel(field);
-          return (
-            <PickerRow
-              key={label}
-              role="radio"
-              option={{ id: label, title: label }}
-              isSelected={field === value}
-              onPress={() => onSelect(field)}
-            />
-          );
-        })}
-      </ListGroup>
+      <PickerGroup
+        items={[undefined, ...FIELDS_BY_KIND[kind]]}
+        getOption={(field) => ({ id: field ?? "", title: formatFieldLabel(field) })}
+        selectedId={value ?? ""}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }

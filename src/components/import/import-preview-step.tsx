@@ -1,10 +1,10 @@
 import { useMemo, useState } from "react";
 
-import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { HeaderHeading } from "@/components/shared/header-heading";
+import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { PagedList, type PagedQueryState } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { formatDecimal } from "@/domain/decimal";

@@ -19,8 +19,8 @@ export function ImportResultStep({ plan, batch, onViewRecords, onRestart }: Impo
       <EmptyState
         icon="check"
         tone="success"
-        title={`Added ${formatPlannedRecords(plan)}`}
-        message="You can undo this later, under More, then Import."
+        title="Import finished"
+        message={`Added ${formatPlannedRecords(plan)}. You can undo this later from the Import screen.`}
       >
         <Button label={`View ${plan.kind}`} onPress={onViewRecords} />
         <Button label="Import another file" variant="tinted" onPress={onRestart} />

@@ -19,15 +19,15 @@ interface PlannedRowCardProps {
 export function PlannedRowCard({ row }: PlannedRowCardProps) {
   const badge = ROW_STATUS_BADGES[row.status];
   return (
-    <Card tone={badge.tone} gap="sm">
+    <Card tone={badge.tone} gap="xs">
       <SplitRow trailing={<Badge {...badge} />}>
         <Text variant="title" numberOfLines={2}>
           {row.title || "No name"}
         </Text>
-        <Text variant="caption" color="muted">
-          {joinDetails([`Row ${row.rowNumber}`, row.summary])}
-        </Text>
       </SplitRow>
+      <Text variant="caption" color="muted">
+        {joinDetails([`Row ${row.rowNumber}`, row.summary])}
+      </Text>
       {row.messages.length > 0 && <Text variant="caption">{row.messages.join(" ")}</Text>}
     </Card>
   );

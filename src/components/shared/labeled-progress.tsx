@@ -1,7 +1,8 @@
+import { formatPercent } from "@/domain/decimal";
+
 import { Column } from "./column";
 import { KeyValueRow } from "./key-value-row";
 import { ProgressBar } from "./progress-bar";
-import { formatPercent } from "@/domain/decimal";
 
 interface LabeledProgressProps {
   label: string;

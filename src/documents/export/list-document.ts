@@ -16,7 +16,9 @@ td { max-width: 220px; overflow-wrap: break-word; }
 /** A browser scrolls sideways, so the page grows to hold every column. */
 const SCREEN_STYLES = new Html(`<style>
 body { width: max-content; min-width: 100%; padding: 0 32px; }
+.letterhead { width: calc(100vw - 64px); border-bottom: 0; }
 td { max-width: 360px; white-space: pre-line; }
+.numeric, .compact { width: auto; }
 thead th { position: sticky; top: 0; background: Canvas; }
 </style>`);
 

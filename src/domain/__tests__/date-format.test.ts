@@ -1,5 +1,6 @@
 import {
   formatDate,
+  formatDateRange,
   formatDuration,
   formatRelativeTime,
   formatShortDate,
@@ -57,4 +58,10 @@ describe("formatRelativeTime", () => {
       expectedText,
     );
   });
+});
+
+it("names both years of a range that spans two", () => {
+  expect(formatDateRange({ startDate: "2026-01-01", endDate: "2027-01-31" })).toBe(
+    "Jan 1, 2026 – Jan 31, 2027",
+  );
 });

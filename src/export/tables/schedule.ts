@@ -1,22 +1,18 @@
 import { and, not } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import type { Reader } from "@/database/database";
 import { findRecords } from "@/database/records";
-import type { LogEntry } from "@/database/repositories/mileage-log";
-import { listOwnerRates } from "@/database/repositories/mileage-rates";
+import { findLogEntries, type LogEntry } from "@/database/repositories/mileage-log";
 import { isRunning, trips } from "@/database/schema/mileage";
 import { appointments } from "@/database/schema/schedule";
 import { timeEntries } from "@/database/schema/time";
 import { TRIP_COLUMNS } from "@/documents/mileage/trip-columns";
 import type { Appointment, TimeEntry } from "@/domain/entities";
 import { calculateLaborCents } from "@/domain/labor";
-import { rateTrip } from "@/domain/mileage-log";
 import type { ExportTable } from "@/export/export-table";
 import {
   attachRelatedRecords,
   CLIENT_COLUMN,
-  findDataById,
   JOB_COLUMN,
   type RelatedRecords,
 } from "@/export/related-records";
@@ -67,19 +63,6 @@ export const appointmentExportTable: ExportTable<Appointment & RelatedRecords> =
     attachRelatedRecords(reader, await findRecords(reader, "appointment", ids)),
 };
 
-async function findTripRows(reader: Reader, ids: string[]): Promise<LogEntry[]> {
-  const ownerRates = await listOwnerRates(reader);
-  const rows = await attachRelatedRecords(reader, await findRecords(reader, "trip", ids));
-  const vehicleIds = rows.map(({ data }) => data.serviceVehicleId);
-  const vehiclesById = await findDataById(reader, "serviceVehicle", vehicleIds);
-  return rows.map((row) => ({
-    ...rateTrip(row, ownerRates),
-    vehicleName: vehiclesById.get(row.data.serviceVehicleId)?.name,
-    jobTitle: row.job?.title,
-    clientName: row.client?.name,
-  }));
-}
-
 export const tripExportTable: ExportTable<LogEntry> = {
   title: "Trips",
   columns: TRIP_COLUMNS,
@@ -88,5 +71,5 @@ export const tripExportTable: ExportTable<LogEntry> = {
   sortColumn: trips.start,
   sortKind: "instant",
   condition: and(isNotDeleted(trips), not(isRunning(trips))),
-  findRows: findTripRows,
+  findRows: findLogEntries,
 };

@@ -54,6 +54,7 @@ export function usePlanImport(): MutationWithProgress<ImportPlan, ImportRequest>
     gcTime: 0,
     mutationFn: (request: ImportRequest) =>
       planImport({ reader, createId, today }, request, setProgress),
+    onMutate: () => setProgress(0),
     onError: () => showToast({ message: "Couldn't check the file. Try again.", tone: "danger" }),
   });
   return { ...mutation, progress };
