@@ -19,6 +19,7 @@ export const maintenanceRecords = sqliteTable(
   (table) => [
     defineUnsyncedIndex("maintenance_records", table),
     index("maintenance_records_by_vehicle").on(table.vehicleId, table.date),
+    index("maintenance_records_by_date").on(table.date),
     index("maintenance_records_by_job").on(table.jobId),
   ],
 );
