@@ -452,6 +452,7 @@ CREATE TABLE `maintenance_records` (
 
 CREATE INDEX `maintenance_records_unsynced` ON `maintenance_records` (`updated_at`) WHERE "maintenance_records"."sync_state" <> 'synced';
 CREATE INDEX `maintenance_records_by_vehicle` ON `maintenance_records` (`vehicle_id`,`date`);
+CREATE INDEX `maintenance_records_by_date` ON `maintenance_records` (`date`);
 CREATE INDEX `maintenance_records_by_job` ON `maintenance_records` (`job_id`);
 CREATE TABLE `maintenance_templates` (
 	`id` text PRIMARY KEY NOT NULL,
