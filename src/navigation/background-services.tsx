@@ -1,24 +1,26 @@
-import { CalendarMirrorService } from "@/components/calendar/calendar-mirror-service";
-import { LogoPrefetcher } from "@/components/documents/logo-prefetcher";
-import { PhotoRecovery } from "@/components/media/photo-recovery";
-import { TripRecorder } from "@/components/mileage/trip-recorder";
-import { ReminderNotifications } from "@/components/reminders/reminder-notifications";
-import { GeocodePrefetcher } from "@/components/route/geocode-prefetcher";
-import { LiveUpdates } from "@/components/sync/live-updates";
-import { TimerKeepAwake } from "@/components/time/timer-keep-awake";
+import { useCalendarReconciliation } from "@/hooks/calendar/use-calendar-reconciliation";
+import { useLogoPrefetch } from "@/hooks/documents/use-logo-prefetch";
+import { usePhotoRecovery } from "@/hooks/media/use-photo-recovery";
+import { useTripRecorder } from "@/hooks/mileage/use-trip-recorder";
+import {
+  useNotificationSchedule,
+  useNotificationTaps,
+} from "@/hooks/reminders/use-reminder-notifications";
+import { useGeocodePrefetch } from "@/hooks/route/use-geocode-prefetch";
+import { useLiveUpdates } from "@/hooks/sync/use-live-updates";
+import { useTimerKeepAwake } from "@/hooks/time/use-timer-keep-awake";
 
-/** Mounts the work that runs on every screen while an account is open. Nothing here is visible. */
+/** Runs the effects that are active on every screen while an account is open. */
 export function BackgroundServices() {
-  return (
-    <>
-      <CalendarMirrorService />
-      <TripRecorder />
-      <GeocodePrefetcher />
-      <ReminderNotifications />
-      <TimerKeepAwake />
-      <LogoPrefetcher />
-      <PhotoRecovery />
-      <LiveUpdates />
-    </>
-  );
+  useCalendarReconciliation();
+  useTripRecorder();
+  useGeocodePrefetch();
+  useNotificationSchedule();
+  useNotificationTaps();
+  useTimerKeepAwake();
+  useLogoPrefetch();
+  usePhotoRecovery();
+  useLiveUpdates();
+
+  return null;
 }

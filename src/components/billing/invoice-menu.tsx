@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
-import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
-import { IconButton } from "@/components/shared/icon-button";
+import type { SheetAction } from "@/components/shared/action-sheet";
+import { MenuButton } from "@/components/shared/menu-button";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
 import { getDirectPayments, sumPayments } from "@/domain/payments";
 import {
@@ -31,7 +30,6 @@ function describeVoid({ payments, paidCents }: InvoiceDetail): string {
 
 export function InvoiceMenu({ invoice, paymentEditor, onEdit }: InvoiceMenuProps) {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const markSent = useMarkInvoiceSent();
   const deleteDraft = useDeleteDraftInvoice();
   const voidInvoice = useVoidInvoice();
@@ -73,10 +71,7 @@ export function InvoiceMenu({ invoice, paymentEditor, onEdit }: InvoiceMenuProps
       label: "Delete draft",
       icon: "delete",
       destructive: true,
-      onPress: () => {
-        deleteDraft.mutate(id);
-        navigation.goBack();
-      },
+      onPress: () => deleteDraft.mutate(id, { onSuccess: () => navigation.goBack() }),
     },
     !isDraft && {
       label: "Void invoice",
@@ -87,19 +82,5 @@ export function InvoiceMenu({ invoice, paymentEditor, onEdit }: InvoiceMenuProps
     },
   ];
 
-  return (
-    <>
-      <IconButton
-        icon="more-vert"
-        accessibilityLabel="More actions"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        title={data.number ?? "Invoice"}
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={actions.filter((action) => action !== false)}
-      />
-    </>
-  );
+  return <MenuButton title={data.number ?? "Invoice"} actions={actions} />;
 }

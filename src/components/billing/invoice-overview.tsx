@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { DocumentSections } from "@/components/documents/document-sections";
-import { useInvoiceDocument } from "@/components/documents/use-invoice-document";
+import { useBillingDocument } from "@/components/documents/use-billing-document";
 import { UnbilledItemsSection } from "@/components/jobs/unbilled-items-section";
 import { DocumentNotes } from "@/components/line-items/document-notes";
 import { LineItemList } from "@/components/line-items/line-item-list";
@@ -14,6 +14,7 @@ import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
 import { isOpenStatus } from "@/domain/invoice-balance";
+import { getInvoiceSendOptions } from "@/hooks/documents/billing-send-options";
 import { useToday } from "@/hooks/time/use-today";
 import { requestConfirmation } from "@/stores/dialog-store";
 
@@ -45,7 +46,9 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
   const today = useToday();
   const paymentEditor = usePaymentEditor(invoice.payments);
   const paymentLinkFlow = usePaymentLinkFlow(invoice);
-  const { previewDocument, openSendSheet, sendSheet } = useInvoiceDocument(invoice);
+  const { previewDocument, openSendSheet, sendSheet } = useBillingDocument(
+    getInvoiceSendOptions(invoice),
+  );
   const { id: invoiceId, status, data } = invoice;
   const isDraft = status === "draft";
 

@@ -3,16 +3,16 @@ import { FormProvider, useWatch } from "react-hook-form";
 import { ClientPickerField } from "@/components/clients/client-picker-field";
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobPickerField } from "@/components/jobs/job-picker-field";
+import { FormDeleteButton } from "@/components/records/form-delete-button";
 import { Banner } from "@/components/shared/banner";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { IconButton } from "@/components/shared/icon-button";
 import type { AppointmentInput } from "@/domain/calendar";
 import type { TimeInterval } from "@/domain/calendar-layout";
 import type { Client, Job } from "@/domain/entities";
 import { useSaveAppointment } from "@/hooks/calendar/use-scheduling";
-import { useDeleteRecord, useRecord } from "@/hooks/database/use-record";
+import { useRecord } from "@/hooks/database/use-record";
 import { appointmentSchema, toAppointmentFormValues } from "@/schemas/appointment-schema";
 
 import { VisitTimeFields } from "./visit-time-fields";
@@ -21,18 +21,21 @@ interface AppointmentFormProps {
   /** The appointment to edit. Without it the form creates one. */
   appointmentId?: string;
   draft: TimeInterval & Partial<AppointmentInput>;
-  /** Called after a save or a deletion. */
-  onDone: () => void;
+  onSaved: () => void;
   onConvert: () => void;
 }
 
-export function AppointmentForm({ appointmentId, draft, onDone, onConvert }: AppointmentFormProps) {
+export function AppointmentForm({
+  appointmentId,
+  draft,
+  onSaved,
+  onConvert,
+}: AppointmentFormProps) {
   const form = useSchemaForm(appointmentSchema, toAppointmentFormValues(draft));
   const { control } = form;
   const [clientId, jobId] = useWatch({ control, name: ["clientId", "jobId"] });
   const { data: selectedClient } = useRecord("client", clientId);
   const saveAppointment = useSaveAppointment(appointmentId);
-  const deleteAppointment = useDeleteRecord("appointment", "Appointment deleted");
 
   function suggestAddress(suggestedAddress = "") {
     const address = form.getValues("address");
@@ -52,13 +55,7 @@ export function AppointmentForm({ appointmentId, draft, onDone, onConvert }: App
 
   async function submitAppointment(input: AppointmentInput) {
     await saveAppointment.mutateAsync(input);
-    onDone();
-  }
-
-  function handleDelete(id: string) {
-    // Otherwise leaving would ask whether to discard changes to the deleted appointment.
-    form.reset();
-    deleteAppointment.mutate(id, { onSuccess: onDone });
+    onSaved();
   }
 
   return (
@@ -67,10 +64,11 @@ export function AppointmentForm({ appointmentId, draft, onDone, onConvert }: App
       navigationButton="close"
       actions={
         appointmentId !== undefined && (
-          <IconButton
-            icon="delete"
-            accessibilityLabel="Delete appointment"
-            onPress={() => handleDelete(appointmentId)}
+          <FormDeleteButton
+            form={form}
+            entity="appointment"
+            id={appointmentId}
+            noun="Appointment"
           />
         )
       }

@@ -1,4 +1,3 @@
-import { useAdapters } from "@/adapters/adapters-context";
 import { Banner } from "@/components/shared/banner";
 import { PermissionBanner } from "@/components/shared/permission-banner";
 import { useIsMirrorEnabled, useSetMirrorEnabled } from "@/hooks/calendar/use-calendar-mirror";
@@ -11,19 +10,13 @@ interface MirrorProblemBannerProps {
 
 /** Renders nothing while the device calendar is up to date. */
 export function MirrorProblemBanner({ isRequestDenied }: MirrorProblemBannerProps) {
-  const { linking } = useAdapters();
   const problem = useCalendarMirrorStore((state) => state.problem);
   const isEnabled = useIsMirrorEnabled();
   const setEnabled = useSetMirrorEnabled();
 
   switch (isRequestDenied ? "denied" : problem) {
     case "denied":
-      return (
-        <PermissionBanner
-          message="Calendar access is off. Visits show only here."
-          onOpenSettings={() => void linking.openSettings()}
-        />
-      );
+      return <PermissionBanner message="Calendar access is off. Visits show only here." />;
     case "hidden":
       return (
         <Banner

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
-import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
-import { IconButton } from "@/components/shared/icon-button";
+import type { SheetAction } from "@/components/shared/action-sheet";
+import { RecordMenu } from "@/components/shared/record-menu";
 import type { ClientDetail } from "@/database/repositories/clients";
 import { useArchiveClient, useDeleteClient, useRestoreClient } from "@/hooks/clients/use-clients";
 
@@ -12,7 +11,6 @@ interface ClientMenuProps {
 
 export function ClientMenu({ client }: ClientMenuProps) {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const archiveClient = useArchiveClient();
   const deleteClient = useDeleteClient();
   const restoreClient = useRestoreClient();
@@ -42,23 +40,11 @@ export function ClientMenu({ client }: ClientMenuProps) {
   }
 
   return (
-    <>
-      <IconButton
-        icon="edit"
-        accessibilityLabel="Edit client"
-        onPress={() => navigation.navigate("ClientForm", { clientId: client.id })}
-      />
-      <IconButton
-        icon="more-vert"
-        accessibilityLabel="More actions"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={client.data.name}
-        actions={[getStatusAction()]}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <RecordMenu
+      title={client.data.name}
+      editLabel="Edit client"
+      onEdit={() => navigation.navigate("ClientForm", { clientId: client.id })}
+      actions={[getStatusAction()]}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { useAdapters } from "@/adapters/adapters-context";
 import type { PickedContact } from "@/adapters/contacts/contacts-adapter";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
@@ -10,17 +9,13 @@ interface ContactImportButtonProps {
 }
 
 export function ContactImportButton({ onPicked }: ContactImportButtonProps) {
-  const { linking } = useAdapters();
   const { pickContact, isDenied } = useContactImport(onPicked);
 
   return (
     <Column gap="md">
       <Button label="Import from contacts" icon="contacts" variant="tinted" onPress={pickContact} />
       {isDenied && (
-        <PermissionBanner
-          message="Access to contacts is off. Turn it on, or type the client's details."
-          onOpenSettings={() => linking.openSettings()}
-        />
+        <PermissionBanner message="Access to contacts is off. Turn it on, or type the client's details." />
       )}
     </Column>
   );

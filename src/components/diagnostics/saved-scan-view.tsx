@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
+import { useDeleteAction } from "@/components/records/use-delete-action";
 import { Button } from "@/components/shared/button";
 import { ListRow } from "@/components/shared/list-row";
 import { RecordMenu } from "@/components/shared/record-menu";
@@ -8,7 +9,6 @@ import { Screen } from "@/components/shared/screen";
 import { formatDateTime } from "@/domain/date-format";
 import type { DiagnosticScan, Job, Vehicle } from "@/domain/entities";
 import { listScanCodes } from "@/domain/obd/scans";
-import { useDeleteRecord } from "@/hooks/database/use-record";
 import {
   useCreateJobFromScan,
   useSaveScan,
@@ -33,17 +33,17 @@ export function SavedScanView({ scan, vehicle }: SavedScanViewProps) {
   const saveScan = useSaveScan();
   const createJob = useCreateJobFromScan();
   const updateScan = useUpdateScan(scan.id);
-  const deleteScan = useDeleteRecord("diagnosticScan", "Scan deleted");
   const linkedJob = job && job.id === scan.data.jobId ? job : undefined;
+  const deleteAction = useDeleteAction({
+    entity: "diagnosticScan",
+    id: scan.id,
+    noun: "Scan",
+    description: linkedJob && "Its tasks stay on the job.",
+  });
   const originLabel = getScanOriginLabel(scan.data);
 
   function openJob({ id }: Job) {
     navigation.navigate("JobDetail", { jobId: id });
-  }
-
-  function handleDelete() {
-    deleteScan.mutate(scan.id);
-    navigation.goBack();
   }
 
   function renderFooter() {
@@ -72,15 +72,7 @@ export function SavedScanView({ scan, vehicle }: SavedScanViewProps) {
           title={dateTime}
           editLabel="Edit scan"
           onEdit={() => navigation.navigate("ScanEdit", { scanId: scan.id })}
-          actions={[
-            {
-              label: "Delete scan",
-              description: linkedJob && "Its tasks stay on the job.",
-              icon: "delete",
-              destructive: true,
-              onPress: handleDelete,
-            },
-          ]}
+          actions={[deleteAction]}
         />
       }
       headerContent={

@@ -6,7 +6,7 @@ import type { BillingSendOptions } from "@/hooks/documents/billing-send-options"
 import { useDocumentActions } from "@/hooks/documents/use-document-actions";
 import { showToast } from "@/stores/toast-store";
 
-export interface BillingDocument {
+interface BillingDocument {
   previewDocument: () => void;
   /** Refuses an unnumbered document with a toast. */
   openSendSheet: () => void;

@@ -4,16 +4,15 @@ import { useEffect } from "react";
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobPickerField } from "@/components/jobs/job-picker-field";
 import { PhotoField } from "@/components/media/photo-field";
+import { FormDeleteButton } from "@/components/records/form-delete-button";
 import { DateField } from "@/components/shared/form/date-field";
-import { DisplayMoneyField } from "@/components/shared/form/display-money-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { FormScreen } from "@/components/shared/form/form-screen";
+import { MoneyField } from "@/components/shared/form/money-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { IconButton } from "@/components/shared/icon-button";
 import type { Expense } from "@/domain/entities";
 import type { ExpenseInput } from "@/domain/expenses";
-import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useSaveExpense } from "@/hooks/expenses/use-expenses";
 import { useToday } from "@/hooks/time/use-today";
 import { expenseSchema, toExpenseFormValues } from "@/schemas/expense-schema";
@@ -38,7 +37,6 @@ export function ExpenseForm({ expense, jobId, recoveredReceiptId }: ExpenseFormP
   );
   const { control, setValue } = form;
   const saveExpense = useSaveExpense(expense?.id);
-  const deleteExpense = useDeleteRecord("expense", "Expense deleted");
 
   useEffect(() => {
     if (recoveredReceiptId) setValue("receiptRemoteId", recoveredReceiptId, { shouldDirty: true });
@@ -49,35 +47,23 @@ export function ExpenseForm({ expense, jobId, recoveredReceiptId }: ExpenseFormP
     navigation.goBack();
   }
 
-  function deleteAndClose(expenseId: string) {
-    // Without the reset, closing would ask whether to discard edits to the deleted expense.
-    form.reset();
-    deleteExpense.mutate(expenseId, { onSuccess: () => navigation.goBack() });
-  }
-
   return (
     <FormScreen
       title={expense ? "Edit expense" : "New expense"}
       navigationButton="close"
       actions={
-        expense && (
-          <IconButton
-            icon="delete"
-            accessibilityLabel="Delete expense"
-            onPress={() => deleteAndClose(expense.id)}
-          />
-        )
+        expense && <FormDeleteButton form={form} entity="expense" id={expense.id} noun="Expense" />
       }
       form={form}
       submitLabel="Save expense"
       onSubmit={saveAndClose}
     >
       {expense && <ConflictBanner recordId={expense.id} />}
-      <DisplayMoneyField
+      <MoneyField
         control={control}
         name="amountCents"
         label="Amount"
-        placeholder="0.00"
+        variant="display"
         autoFocus={!expense}
       />
       <CategoryPickerField control={control} name="category" />

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
-import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
-import { IconButton } from "@/components/shared/icon-button";
+import type { SheetAction } from "@/components/shared/action-sheet";
+import { MenuButton } from "@/components/shared/menu-button";
 import type { JobListItem } from "@/database/repositories/jobs";
 import { isFleetType } from "@/domain/jobs";
 import { formatVehicleSelection } from "@/domain/vehicles";
@@ -18,7 +18,6 @@ interface JobDocumentsButtonProps {
 }
 
 export function JobDocumentsButton({ job }: JobDocumentsButtonProps) {
-  const [isOpen, setIsOpen] = useState(false);
   const [sendingKind, setSendingKind] = useState<JobDocumentKind>();
   const documents = useJobDocuments(job.id);
   const { clientId, title, type, vehicleIds } = job.data;
@@ -37,16 +36,13 @@ export function JobDocumentsButton({ job }: JobDocumentsButtonProps) {
 
   return (
     <>
-      <IconButton
+      <MenuButton
         icon="ios-share"
         accessibilityLabel="Print or send"
         disabled={Object.values(documents).some(({ isPreparing }) => isPreparing)}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
+
         title="Print or send"
-        onClose={() => setIsOpen(false)}
+
         actions={[
           ...listActions("work_order"),
           ...(isFleetType(type) ? listActions("fleet_summary") : []),

@@ -1,4 +1,3 @@
-import { useAdapters } from "@/adapters/adapters-context";
 import { PermissionBanner } from "@/components/shared/permission-banner";
 import { type LocationProblem, useLocationProblem } from "@/hooks/mileage/use-location-problem";
 
@@ -14,14 +13,8 @@ interface LocationBannerProps {
 }
 
 export function LocationBanner({ consequence }: LocationBannerProps) {
-  const { linking } = useAdapters();
   const problem = useLocationProblem();
   if (!problem) return null;
 
-  return (
-    <PermissionBanner
-      message={`${PROBLEM_MESSAGES[problem]}, ${consequence}.`}
-      onOpenSettings={() => void linking.openSettings()}
-    />
-  );
+  return <PermissionBanner message={`${PROBLEM_MESSAGES[problem]}, ${consequence}.`} />;
 }

@@ -4,6 +4,7 @@ import { useWatch } from "react-hook-form";
 
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { JobPickerField } from "@/components/jobs/job-picker-field";
+import { FormDeleteButton } from "@/components/records/form-delete-button";
 import { Banner } from "@/components/shared/banner";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { DateField } from "@/components/shared/form/date-field";
@@ -13,13 +14,11 @@ import { MoneyField } from "@/components/shared/form/money-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { TimeField } from "@/components/shared/form/time-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { IconButton } from "@/components/shared/icon-button";
 import type { JobListItem } from "@/database/repositories/jobs";
 import { getYear } from "@/domain/dates";
 import type { Trip, TripCategory, TripData } from "@/domain/entities";
 import { isUnrated } from "@/domain/mileage-log";
 import { isTripRunning, type TripInput } from "@/domain/trips";
-import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useSaveTrip } from "@/hooks/mileage/use-trips";
 import { toTripFormValues, type TripFormValues, tripSchema } from "@/schemas/mileage-schemas";
 
@@ -51,7 +50,6 @@ export function TripForm({ trip, defaults }: TripFormProps) {
   const { control } = form;
   const category = useWatch({ control, name: "category" });
   const saveTrip = useSaveTrip(trip?.id);
-  const deleteTrip = useDeleteRecord("trip", "Trip deleted");
 
   function fillIfBlank(name: "purpose" | "endAddr", value: string | undefined) {
     if (value && !form.getValues(name)) form.setValue(name, value, { shouldDirty: true });
@@ -68,25 +66,11 @@ export function TripForm({ trip, defaults }: TripFormProps) {
     navigation.dispatch(StackActions.popTo("Mileage", { year: getYear(savedTrip.date), rateDate }));
   }
 
-  function deleteAndClose(tripId: string) {
-    // Without the reset, closing would ask whether to discard edits to the deleted trip.
-    form.reset();
-    deleteTrip.mutate(tripId, { onSuccess: () => navigation.goBack() });
-  }
-
   return (
     <FormScreen
       title={trip ? "Edit trip" : "New trip"}
       navigationButton="close"
-      actions={
-        trip && (
-          <IconButton
-            icon="delete"
-            accessibilityLabel="Delete trip"
-            onPress={() => deleteAndClose(trip.id)}
-          />
-        )
-      }
+      actions={trip && <FormDeleteButton form={form} entity="trip" id={trip.id} noun="Trip" />}
       form={form}
       submitLabel="Save trip"
       onSubmit={saveAndClose}
@@ -132,8 +116,8 @@ export function TripForm({ trip, defaults }: TripFormProps) {
       </FieldRow>
       <ServiceVehiclePickerField control={control} name="serviceVehicleId" />
       <FieldRow>
-        <MoneyField control={control} name="parkingCents" label="Parking" placeholder="0.00" />
-        <MoneyField control={control} name="tollsCents" label="Tolls" placeholder="0.00" last />
+        <MoneyField control={control} name="parkingCents" label="Parking" />
+        <MoneyField control={control} name="tollsCents" label="Tolls" last />
       </FieldRow>
     </FormScreen>
   );

@@ -1,10 +1,9 @@
 import { useState } from "react";
 
 import { CameraPermissionBanner } from "@/components/media/camera-permission-banner";
-import { ActionSheet } from "@/components/shared/action-sheet";
 import { Button } from "@/components/shared/button";
 import type { IconName } from "@/components/shared/icon";
-import { IconButton } from "@/components/shared/icon-button";
+import { MenuButton } from "@/components/shared/menu-button";
 import { Sheet } from "@/components/shared/sheet";
 import type { PhotoKind } from "@/domain/entities";
 import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/photos";
@@ -22,7 +21,6 @@ const KIND_DETAILS: Record<PhotoKind, { icon: IconName; description: string }> =
 
 export function JobCameraButton({ jobId }: JobCameraButtonProps) {
   const { capturePhotos, isCapturing, isCameraDenied, dismissDenial } = useJobPhotoCapture(jobId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [selectedKind, setSelectedKind] = useState<PhotoKind>("before");
 
   function takePhoto(kind: PhotoKind) {
@@ -37,17 +35,14 @@ export function JobCameraButton({ jobId }: JobCameraButtonProps) {
 
   return (
     <>
-      <IconButton
+      <MenuButton
         icon="photo-camera"
         variant="filled"
         accessibilityLabel="Take a photo"
         disabled={isCapturing}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        visible={isMenuOpen}
+
         title="Take a photo"
-        onClose={() => setIsMenuOpen(false)}
+
         actions={PHOTO_KINDS.map((kind) => ({
           ...KIND_DETAILS[kind],
           label: PHOTO_KIND_LABELS[kind],

@@ -3,22 +3,23 @@ import { useState } from "react";
 
 import { DepositsSection } from "@/components/billing/deposits-section";
 import { DocumentSections } from "@/components/documents/document-sections";
-import { useQuoteDocument } from "@/components/documents/use-quote-document";
+import { useBillingDocument } from "@/components/documents/use-billing-document";
 import { DocumentNotes } from "@/components/line-items/document-notes";
 import { LineItemList } from "@/components/line-items/line-item-list";
 import { TotalsCard } from "@/components/line-items/totals-card";
-import { ActionSheet } from "@/components/shared/action-sheet";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { HeaderFigure } from "@/components/shared/header-figure";
 import { IconButton } from "@/components/shared/icon-button";
+import { MenuButton } from "@/components/shared/menu-button";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import type { QuoteDetail } from "@/database/repositories/quote-details";
 import { formatDocumentCaption } from "@/domain/documents";
 import { formatMoney } from "@/domain/money";
 import { getQuoteStatus } from "@/domain/quotes";
+import { getQuoteSendOptions } from "@/hooks/documents/billing-send-options";
 import { useToday } from "@/hooks/time/use-today";
 
 import { ApprovalSection } from "./approval-section";
@@ -38,9 +39,11 @@ interface QuoteDetailViewProps {
 export function QuoteDetailView({ quote }: QuoteDetailViewProps) {
   const navigation = useNavigation();
   const today = useToday();
-  const [openSheet, setOpenSheet] = useState<"menu" | "extension" | "approval">();
+  const [openSheet, setOpenSheet] = useState<"extension" | "approval">();
   const [showsMargin, setShowsMargin] = useState(true);
-  const { previewDocument, openSendSheet, sendSheet } = useQuoteDocument(quote);
+  const { previewDocument, openSendSheet, sendSheet } = useBillingDocument(
+    getQuoteSendOptions(quote),
+  );
 
   const { data, approval } = quote;
   const status = getQuoteStatus(quote, today);
@@ -78,11 +81,7 @@ export function QuoteDetailView({ quote }: QuoteDetailViewProps) {
             accessibilityLabel={actions[header].label}
             onPress={actions[header].onPress}
           />
-          <IconButton
-            icon="more-vert"
-            accessibilityLabel="More actions"
-            onPress={() => setOpenSheet("menu")}
-          />
+          <MenuButton title={data.number ?? "Quote"} actions={menuActions} />
         </>
       }
       headerContent={
@@ -133,12 +132,6 @@ export function QuoteDetailView({ quote }: QuoteDetailViewProps) {
       <QuoteDetailsSection quote={quote} />
       <DocumentSections entity="quote" record={quote} locked={approval !== undefined} />
 
-      <ActionSheet
-        title={data.number ?? "Quote"}
-        visible={openSheet === "menu"}
-        actions={menuActions}
-        onClose={closeSheet}
-      />
       {openSheet === "extension" && (
         <ExtendQuoteSheet quote={quote} today={today} onClose={closeSheet} />
       )}

@@ -1,4 +1,3 @@
-import { useAdapters } from "@/adapters/adapters-context";
 import { Banner } from "@/components/shared/banner";
 import { PermissionBanner } from "@/components/shared/permission-banner";
 import { useAllMaintenanceTemplates } from "@/hooks/maintenance/use-maintenance-templates";
@@ -9,19 +8,13 @@ import {
 
 /** Once a service can come due, offers notifications, or links to the settings if they are denied. */
 export function NotificationBanner() {
-  const { linking } = useAdapters();
   const permission = useNotificationPermission();
   const requestPermission = useRequestNotificationPermission();
   const { data: templates = [] } = useAllMaintenanceTemplates();
   if (templates.length === 0) return null;
 
   if (permission === "denied") {
-    return (
-      <PermissionBanner
-        message="Notifications are off. Check Today instead."
-        onOpenSettings={() => void linking.openSettings()}
-      />
-    );
+    return <PermissionBanner message="Notifications are off. Check Today instead." />;
   }
   if (permission !== "undetermined") return null;
   return (

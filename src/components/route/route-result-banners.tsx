@@ -1,4 +1,3 @@
-import { useAdapters } from "@/adapters/adapters-context";
 import { Banner } from "@/components/shared/banner";
 import { PermissionBanner } from "@/components/shared/permission-banner";
 import { formatRouteMiles } from "@/domain/stops";
@@ -10,18 +9,12 @@ interface RouteResultBannersProps {
 }
 
 export function RouteResultBanners({ result, onUndo }: RouteResultBannersProps) {
-  const { linking } = useAdapters();
   const { routableStopCount, savedMiles, locationStatus } = result;
-
-  const openSettings = () => void linking.openSettings();
 
   if (routableStopCount < 2) {
     // Android geocodes nothing without the permission.
     return locationStatus === "denied" ? (
-      <PermissionBanner
-        message="Location access is off. Turn it on and check the addresses, or use the arrows."
-        onOpenSettings={openSettings}
-      />
+      <PermissionBanner message="Location access is off. Turn it on and check the addresses, or use the arrows." />
     ) : (
       <Banner
         tone="info"
@@ -43,10 +36,7 @@ export function RouteResultBanners({ result, onUndo }: RouteResultBannersProps) 
         <Banner tone="success" message="No shorter order found. Nothing changed." />
       )}
       {locationStatus === "denied" && (
-        <PermissionBanner
-          message="Location access is off, so the route starts at a stop."
-          onOpenSettings={openSettings}
-        />
+        <PermissionBanner message="Location access is off, so the route starts at a stop." />
       )}
       {locationStatus === "unavailable" && (
         <Banner

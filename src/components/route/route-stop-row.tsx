@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { JOB_STATUS_TONES } from "@/components/jobs/job-status-badge";
 import { Badge } from "@/components/shared/badge";
 import { Column } from "@/components/shared/column";
-import { IconButton } from "@/components/shared/icon-button";
+import { MoveButtons } from "@/components/shared/move-buttons";
 import { NumberMarker } from "@/components/shared/number-marker";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
@@ -57,19 +57,11 @@ export function RouteStopRow({ stop, stopCount, conflictingStop, onMove }: Route
           {addressProblem && <Badge label={addressProblem} tone="neutral" />}
         </Column>
       </Touchable>
-      <IconButton
-        icon="arrow-upward"
-        color="link"
-        accessibilityLabel={`Move ${title} up`}
-        disabled={stopNumber === 1}
-        onPress={() => onMove(-1)}
-      />
-      <IconButton
-        icon="arrow-downward"
-        color="link"
-        accessibilityLabel={`Move ${title} down`}
-        disabled={stopNumber === stopCount}
-        onPress={() => onMove(1)}
+      <MoveButtons
+        itemName={title}
+        isFirst={stopNumber === 1}
+        isLast={stopNumber === stopCount}
+        onMove={onMove}
       />
     </Row>
   );

@@ -1,8 +1,7 @@
 import { CheckRow } from "@/components/shared/check-row";
 import { Icon } from "@/components/shared/icon";
-import { IconButton } from "@/components/shared/icon-button";
 import { ListRow } from "@/components/shared/list-row";
-import { Row } from "@/components/shared/row";
+import { MoveButtons, type MoveButtonsProps } from "@/components/shared/move-buttons";
 import type { Task } from "@/domain/entities";
 import { useUpdateTask } from "@/hooks/tasks/use-tasks";
 
@@ -23,15 +22,11 @@ export function TaskRow({ task }: TaskRowProps) {
   );
 }
 
-interface EditableTaskRowProps extends TaskRowProps {
-  isFirst: boolean;
-  isLast: boolean;
+interface EditableTaskRowProps extends TaskRowProps, Omit<MoveButtonsProps, "itemName"> {
   onPress: () => void;
-  onMove: (offset: number) => void;
 }
 
-/** Reorders with buttons, which unlike dragging work with gloves and with a screen reader. */
-export function EditableTaskRow({ task, isFirst, isLast, onPress, onMove }: EditableTaskRowProps) {
+export function EditableTaskRow({ task, onPress, ...moveProps }: EditableTaskRowProps) {
   const { title } = task.data;
 
   return (
@@ -40,22 +35,7 @@ export function EditableTaskRow({ task, isFirst, isLast, onPress, onMove }: Edit
       accessibilityLabel={`Edit ${title}`}
       leading={<Icon name="edit" size={20} color="link" />}
       onPress={onPress}
-      action={
-        <Row gap="none">
-          <IconButton
-            icon="arrow-upward"
-            accessibilityLabel={`Move ${title} up`}
-            disabled={isFirst}
-            onPress={() => onMove(-1)}
-          />
-          <IconButton
-            icon="arrow-downward"
-            accessibilityLabel={`Move ${title} down`}
-            disabled={isLast}
-            onPress={() => onMove(1)}
-          />
-        </Row>
-      }
+      action={<MoveButtons itemName={title} {...moveProps} />}
     />
   );
 }

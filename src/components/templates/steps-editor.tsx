@@ -4,9 +4,9 @@ import { useWatch } from "react-hook-form";
 import { Column } from "@/components/shared/column";
 import { InputField } from "@/components/shared/form/input-field";
 import type { SchemaForm } from "@/components/shared/form/use-schema-form";
-import { IconButton } from "@/components/shared/icon-button";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
+import { MoveButtons } from "@/components/shared/move-buttons";
 import { NumberMarker } from "@/components/shared/number-marker";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
@@ -53,20 +53,12 @@ export function StepsEditor({ form }: StepsEditorProps) {
 
   function renderMoveButtons(index: number) {
     return (
-      <Row gap="none">
-        <IconButton
-          icon="arrow-upward"
-          accessibilityLabel={`Move step ${index + 1} up`}
-          disabled={index === 0}
-          onPress={() => swapWithNextStep(index - 1)}
-        />
-        <IconButton
-          icon="arrow-downward"
-          accessibilityLabel={`Move step ${index + 1} down`}
-          disabled={index === steps.length - 1}
-          onPress={() => swapWithNextStep(index)}
-        />
-      </Row>
+      <MoveButtons
+        itemName={`step ${index + 1}`}
+        isFirst={index === 0}
+        isLast={index === steps.length - 1}
+        onMove={(offset) => swapWithNextStep(offset < 0 ? index - 1 : index)}
+      />
     );
   }
 

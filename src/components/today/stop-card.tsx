@@ -1,13 +1,10 @@
-import { useState } from "react";
-
 import { JOB_STATUS_TONES } from "@/components/jobs/job-status-badge";
 import { useOpenVisit } from "@/components/schedule/use-open-visit";
 import { getVisitSummary } from "@/components/schedule/visit-summary";
-import { ActionSheet } from "@/components/shared/action-sheet";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import { IconButton } from "@/components/shared/icon-button";
+import { MenuButton } from "@/components/shared/menu-button";
 import { NumberMarker } from "@/components/shared/number-marker";
 import { RecordCard } from "@/components/shared/record-card";
 import type { Stop } from "@/database/repositories/route-plans";
@@ -25,7 +22,6 @@ interface StopCardProps {
 export function StopCard({ stop, isCurrent, hasTimeConflict }: StopCardProps) {
   const openVisit = useOpenVisit();
   const actions = useStopActions(stop);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { subtitle, plate } = getVisitSummary(stop);
   const tone = JOB_STATUS_TONES[stop.status];
 
@@ -49,34 +45,26 @@ export function StopCard({ stop, isCurrent, hasTimeConflict }: StopCardProps) {
     </ButtonRow>
   );
   const menuButton = actions.length > 0 && (
-    <IconButton
-      icon="more-vert"
+    <MenuButton
       color="muted"
       accessibilityLabel={`Actions for stop ${stop.stopNumber}`}
-      onPress={() => setIsMenuVisible(true)}
+      title={stop.title}
+      actions={actions}
     />
   );
 
   return (
-    <>
-      <RecordCard
-        tone={tone}
-        title={stop.title}
-        subtitle={hasTimeConflict ? stop.client?.data.name : subtitle}
-        value={formatTime(stop.start)}
-        valueVariant="bodyStrong"
-        badge={hasTimeConflict && <Badge label="Booked earlier" tone="warning" />}
-        leading={<NumberMarker value={stop.stopNumber} tone={tone} />}
-        unsynced={stop.syncState !== "synced"}
-        onPress={() => openVisit(stop)}
-        {...(isCurrent ? { plate, footer: buttons } : { action: menuButton })}
-      />
-      <ActionSheet
-        visible={isMenuVisible}
-        title={stop.title}
-        actions={actions}
-        onClose={() => setIsMenuVisible(false)}
-      />
-    </>
+    <RecordCard
+      tone={tone}
+      title={stop.title}
+      subtitle={hasTimeConflict ? stop.client?.data.name : subtitle}
+      value={formatTime(stop.start)}
+      valueVariant="bodyStrong"
+      badge={hasTimeConflict && <Badge label="Booked earlier" tone="warning" />}
+      leading={<NumberMarker value={stop.stopNumber} tone={tone} />}
+      unsynced={stop.syncState !== "synced"}
+      onPress={() => openVisit(stop)}
+      {...(isCurrent ? { plate, footer: buttons } : { action: menuButton })}
+    />
   );
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
 import { useServiceHistoryActions } from "@/components/maintenance/use-service-history-actions";
-import { ActionSheet } from "@/components/shared/action-sheet";
-import { IconButton } from "@/components/shared/icon-button";
+import { useDeleteAction } from "@/components/records/use-delete-action";
+import { RecordMenu } from "@/components/shared/record-menu";
 import type { Vehicle } from "@/domain/entities";
 import { formatVehicleName } from "@/domain/vehicles";
-import { useDeleteRecord } from "@/hooks/database/use-record";
 
 interface VehicleMenuProps {
   vehicle: Vehicle;
@@ -14,36 +12,25 @@ interface VehicleMenuProps {
 
 export function VehicleMenu({ vehicle }: VehicleMenuProps) {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
-  const deleteVehicle = useDeleteRecord("vehicle", "Vehicle deleted");
+  const deleteAction = useDeleteAction({
+    entity: "vehicle",
+    id: vehicle.id,
+    noun: "Vehicle",
+    description: "Its jobs and invoices are kept.",
+  });
   const serviceHistory = useServiceHistoryActions(vehicle);
-
-  function handleDelete() {
-    deleteVehicle.mutate(vehicle.id);
-    navigation.goBack();
-  }
 
   return (
     <>
-      <IconButton
-        icon="edit"
-        accessibilityLabel="Edit vehicle"
-        onPress={() =>
+      <RecordMenu
+        title={formatVehicleName(vehicle.data)}
+        editLabel="Edit vehicle"
+        onEdit={() =>
           navigation.navigate("VehicleForm", {
             clientId: vehicle.data.clientId,
             vehicleId: vehicle.id,
           })
         }
-      />
-      <IconButton
-        icon="more-vert"
-        accessibilityLabel="More actions"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={formatVehicleName(vehicle.data)}
-        onClose={() => setIsOpen(false)}
         actions={[
           ...serviceHistory.actions,
           {
@@ -51,13 +38,7 @@ export function VehicleMenu({ vehicle }: VehicleMenuProps) {
             icon: "speed",
             onPress: () => navigation.navigate("OdometerHistory", { vehicleId: vehicle.id }),
           },
-          {
-            label: "Delete vehicle",
-            description: "Its jobs and invoices are kept.",
-            icon: "delete",
-            destructive: true,
-            onPress: handleDelete,
-          },
+          deleteAction,
         ]}
       />
       {serviceHistory.sheet}

@@ -18,7 +18,7 @@ export function AppointmentFormScreen({ navigation, route }: RootScreenProps<"Ap
       <AppointmentForm
         appointmentId={appointmentId}
         draft={appointment?.data ?? createVisitInterval(start ?? defaultStart)}
-        onDone={() => navigation.goBack()}
+        onSaved={() => navigation.goBack()}
         onConvert={() => navigation.replace("JobForm", { appointmentId })}
       />
     );

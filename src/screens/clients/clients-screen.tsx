@@ -3,10 +3,10 @@ import { useState } from "react";
 import { ClientRow } from "@/components/clients/client-row";
 import { formatClientSummary } from "@/components/clients/client-summary";
 import { FirstClientPrompt } from "@/components/clients/first-client-prompt";
-import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
+import { NoMatchState } from "@/components/shared/no-match-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
@@ -85,13 +85,11 @@ export function ClientsScreen({ navigation }: TabScreenProps<"Clients">) {
         )}
         empty={
           search ? (
-            <EmptyState
-              icon="search-off"
+            <NoMatchState
               title="No clients match"
               message="Try part of a name, phone number, plate or VIN, or another filter."
-            >
-              <Button label="Clear search" variant="tinted" onPress={() => setSearch("")} />
-            </EmptyState>
+              onClearSearch={() => setSearch("")}
+            />
           ) : (
             <EmptyState
               icon="people"

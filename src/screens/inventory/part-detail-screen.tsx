@@ -7,6 +7,7 @@ import { PartSuppliersSection } from "@/components/inventory/part-suppliers-sect
 import { PurchaseSheet } from "@/components/inventory/purchase-sheet";
 import { StockCountSheet } from "@/components/inventory/stock-count-sheet";
 import { StockHistoryList } from "@/components/inventory/stock-history-list";
+import { useDeleteAction } from "@/components/records/use-delete-action";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
@@ -15,14 +16,18 @@ import { QueryView } from "@/components/shared/query-view";
 import { RecordMenu } from "@/components/shared/record-menu";
 import { Screen } from "@/components/shared/screen";
 import type { PurchaseKind } from "@/domain/inventory";
-import { useDeleteRecord } from "@/hooks/database/use-record";
 import { usePart } from "@/hooks/inventory/use-parts";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function PartDetailScreen({ navigation, route }: RootScreenProps<"PartDetail">) {
   const { partId } = route.params;
   const partQuery = usePart(partId);
-  const deletePart = useDeleteRecord("part", "Part deleted");
+  const deleteAction = useDeleteAction({
+    entity: "part",
+    id: partId,
+    noun: "Part",
+    description: "Past jobs, invoices and expenses keep it.",
+  });
   const [purchaseKind, setPurchaseKind] = useState<PurchaseKind>();
   const [isCounting, setIsCounting] = useState(false);
 
@@ -43,14 +48,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<"PartDet
                   icon: "assignment-return",
                   onPress: () => setPurchaseKind("return"),
                 },
-                {
-                  label: "Delete part",
-                  description: "Past jobs, invoices and expenses keep it.",
-                  icon: "delete",
-                  destructive: true,
-                  onPress: () =>
-                    deletePart.mutate(partId, { onSuccess: () => navigation.goBack() }),
-                },
+                deleteAction,
               ]}
             />
           }

@@ -4,18 +4,24 @@ import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { SupplierContactCard } from "@/components/inventory/supplier-contact-card";
 import { SupplierPurchaseList } from "@/components/inventory/supplier-purchase-list";
 import { SupplierSheet } from "@/components/inventory/supplier-sheet";
+import { useDeleteAction } from "@/components/records/use-delete-action";
 import { Badge } from "@/components/shared/badge";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { QueryView } from "@/components/shared/query-view";
 import { RecordMenu } from "@/components/shared/record-menu";
 import { Screen } from "@/components/shared/screen";
-import { useDeleteRecord, useRecord } from "@/hooks/database/use-record";
+import { useRecord } from "@/hooks/database/use-record";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function SupplierDetailScreen({ navigation, route }: RootScreenProps<"SupplierDetail">) {
   const { supplierId } = route.params;
   const supplierQuery = useRecord("supplier", supplierId);
-  const deleteSupplier = useDeleteRecord("supplier", "Supplier deleted");
+  const deleteAction = useDeleteAction({
+    entity: "supplier",
+    id: supplierId,
+    noun: "Supplier",
+    description: "Your purchases and stock stay as they are.",
+  });
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -29,16 +35,7 @@ export function SupplierDetailScreen({ navigation, route }: RootScreenProps<"Sup
               title={supplier.data.name}
               editLabel="Edit supplier"
               onEdit={() => setIsEditing(true)}
-              actions={[
-                {
-                  label: "Delete supplier",
-                  description: "Your purchases and stock stay as they are.",
-                  icon: "delete",
-                  destructive: true,
-                  onPress: () =>
-                    deleteSupplier.mutate(supplierId, { onSuccess: () => navigation.goBack() }),
-                },
-              ]}
+              actions={[deleteAction]}
             />
           }
           headerContent={

@@ -1,4 +1,5 @@
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
+import { useDeleteAction } from "@/components/records/use-delete-action";
 import { Button } from "@/components/shared/button";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { QueryView } from "@/components/shared/query-view";
@@ -8,7 +9,7 @@ import { Text } from "@/components/shared/text";
 import { BlueprintContent } from "@/components/templates/blueprint-content";
 import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/blueprints";
 import type { Blueprint } from "@/domain/entities";
-import { useDeleteRecord, useRecord } from "@/hooks/database/use-record";
+import { useRecord } from "@/hooks/database/use-record";
 import { useDuplicateBlueprint } from "@/hooks/templates/use-blueprints";
 import type { RootScreenProps } from "@/navigation/types";
 
@@ -16,7 +17,12 @@ export function BlueprintDetailScreen({ navigation, route }: RootScreenProps<"Bl
   const { blueprintId } = route.params;
   const blueprintQuery = useRecord("blueprint", blueprintId);
   const duplicateBlueprint = useDuplicateBlueprint();
-  const deleteBlueprint = useDeleteRecord("blueprint", "Blueprint deleted");
+  const deleteAction = useDeleteAction({
+    entity: "blueprint",
+    id: blueprintId,
+    noun: "Blueprint",
+    description: "Jobs that started from it keep their tasks and prices.",
+  });
 
   function showCopy({ id }: Blueprint) {
     navigation.replace("BlueprintDetail", { blueprintId: id });
@@ -38,14 +44,7 @@ export function BlueprintDetailScreen({ navigation, route }: RootScreenProps<"Bl
                   icon: "content-copy",
                   onPress: () => duplicateBlueprint.mutate(blueprintId, { onSuccess: showCopy }),
                 },
-                {
-                  label: "Delete blueprint",
-                  description: "Jobs that started from it keep their tasks and prices.",
-                  icon: "delete",
-                  destructive: true,
-                  onPress: () =>
-                    deleteBlueprint.mutate(blueprintId, { onSuccess: () => navigation.goBack() }),
-                },
+                deleteAction,
               ]}
             />
           }

@@ -1,12 +1,13 @@
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { useRunningTimers } from "@/hooks/time/use-time-entries";
+
+import { useRunningTimers } from "./use-time-entries";
 
 const LOCK_TAG = "timer";
 
 /** Keeps the screen awake while any timer runs. */
-export function TimerKeepAwake() {
+export function useTimerKeepAwake(): void {
   const { keepAwake } = useAdapters();
   const { data: timers = [] } = useRunningTimers();
   const isTimerRunning = timers.length > 0;
@@ -14,6 +15,4 @@ export function TimerKeepAwake() {
   useEffect(() => {
     if (isTimerRunning) return keepAwake.acquireLock(LOCK_TAG);
   }, [isTimerRunning, keepAwake]);
-
-  return null;
 }

@@ -2,15 +2,16 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
 import { useActiveSession } from "@/session/session-provider";
 import { connectLiveUpdates } from "@/sync/live-updates";
 import type { SyncPhase } from "@/sync/sync-scheduler";
 
+import { useIsInForeground } from "./use-is-in-foreground";
+
 const CONNECTED_PHASES: SyncPhase[] = ["idle", "syncing", "failed"];
 
 /** Keeps the server's event socket open while the app is in the foreground and able to sync. */
-export function LiveUpdates() {
+export function useLiveUpdates(): void {
   const { server } = useAdapters();
   const { getTokens, syncScheduler } = useActiveSession();
   const isInForeground = useIsInForeground();
@@ -26,6 +27,4 @@ export function LiveUpdates() {
       requestSync: () => void syncScheduler.requestSync(),
     });
   }, [canSync, getTokens, isInForeground, server, syncScheduler]);
-
-  return null;
 }

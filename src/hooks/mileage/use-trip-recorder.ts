@@ -2,14 +2,15 @@ import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { useDatabase } from "@/hooks/database/database-provider";
-import { useActiveTrip } from "@/hooks/mileage/use-trips";
 import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
 import { useIsOnline } from "@/hooks/sync/use-is-online";
 import { finalizeEndedTrips, reconcileTracking } from "@/session/trip-recording";
 import { showToast } from "@/stores/toast-store";
 
-/** Keeps location tracking in step with this device's trip, and fills in addresses when online. */
-export function TripRecorder() {
+import { useActiveTrip } from "./use-trips";
+
+/** Keeps location tracking synchronized with this device's trip, and fills in addresses when online. */
+export function useTripRecorder(): void {
   const adapters = useAdapters();
   const database = useDatabase();
   const activeTripId = useActiveTrip()?.id;
@@ -33,6 +34,4 @@ export function TripRecorder() {
     // A trip whose lookup fails stays flagged as incomplete, and the next run retries it.
     finalizeEndedTrips({ adapters, database }).catch(() => undefined);
   }, [activeTripId, adapters, database, isInForeground, isOnline]);
-
-  return null;
 }

@@ -1,6 +1,0 @@
-import { usePhotoRecovery } from "@/hooks/media/use-photo-recovery";
-
-export function PhotoRecovery() {
-  usePhotoRecovery();
-  return null;
-}

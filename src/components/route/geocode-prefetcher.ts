@@ -1,6 +1,0 @@
-import { useGeocodePrefetch } from "@/hooks/route/use-geocode-prefetch";
-
-export function GeocodePrefetcher(): null {
-  useGeocodePrefetch();
-  return null;
-}
