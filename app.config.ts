@@ -1,21 +1,27 @@
 import type { ExpoConfig } from "expo/config";
-import { withAndroidManifest } from "expo/config-plugins";
+import { withAndroidManifest, withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
 const APPLICATION_ID = "app.jackstand.mobile";
 
 // Libraries declare these by default. On iOS, `false` in a plugin's options removes a permission.
+// scripts/expected-permissions.ts lists those that remain.
 const UNUSED_ANDROID_PERMISSIONS = [
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
   "SYSTEM_ALERT_WINDOW",
   "WRITE_CONTACTS",
-  "WRITE_EXTERNAL_STORAGE",
 ];
 
 const CAMERA_PERMISSION =
   "Jackstand uses the camera to scan VIN barcodes and to photograph your work and your receipts.";
+
+// A release build would crash at launch without the URL, and both systems block plain HTTP in one.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === "production" && !apiUrl?.startsWith("https://")) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, got ${apiUrl}`);
+}
 
 const config: ExpoConfig = {
   name: "Jackstand",
@@ -73,10 +79,10 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationWhenInUsePermission:
           "Jackstand uses your location to measure the trips you start and to order your stops.",
-        motionUsagePermission: false,
+        // App Store Connect rejects a build without this key, as expo-location links CoreMotion.
+        motionUsagePermission: "Jackstand does not read your motion or fitness activity.",
       },
     ],
-    "expo-mail-composer",
     ["expo-notifications", { icon: "./assets/adaptive-icon.png", color: "#2563EB" }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
@@ -111,4 +117,24 @@ function removeCappedLocationPermissions(baseConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-export default removeCappedLocationPermissions(config);
+/** expo-notifications adds the push entitlement, but every notification is local. */
+function removePushEntitlement(baseConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(baseConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
+  });
+}
+
+/** expo-task-manager adds the "fetch" mode, but the only background task records a trip. */
+function removeBackgroundFetchMode(baseConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(baseConfig, (plistConfig) => {
+    const infoPlist = plistConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== "fetch");
+    return plistConfig;
+  });
+}
+
+// Plugins that are applied here edit the native files after those in `config.plugins`.
+export default removeBackgroundFetchMode(
+  removePushEntitlement(removeCappedLocationPermissions(config)),
+);
