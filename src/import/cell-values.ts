@@ -1,6 +1,7 @@
 /** How the numbers of one file mark their decimals. */
 export type DecimalStyle = "point" | "comma" | "mixed" | "unknown";
 
+const MAX_SHOWN_LENGTH = 40;
 const PLACEHOLDER_PATTERN = /^(#?n\/a|#?N\/A|NA|NULL|null|NaN|None|none|[-–—]+)$/;
 const INVISIBLE_PATTERN = /[\u200b\ufeff\u001a]/g;
 /** One separator before exactly three digits: either thousands or decimals. */
@@ -13,6 +14,12 @@ export function cleanCell(cell: string): string {
     .replace(/\u00a0/g, " ")
     .trim()
     .replace(/^'(?=[=+\-@\d])|^="(.*)"$/, "$1");
+}
+
+/** The start of `cell` on one line, for a message or a sample. */
+export function shortenCell(cell: string): string {
+  const line = cell.replace(/\s+/g, " ");
+  return line.length > MAX_SHOWN_LENGTH ? `${line.slice(0, MAX_SHOWN_LENGTH)}…` : line;
 }
 
 /** True for text that stands for "no value", such as "N/A". */

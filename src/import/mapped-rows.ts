@@ -1,11 +1,16 @@
 import type { z } from "zod";
 
-import { type DecimalStyle, findDecimalStyle, isPlaceholder, normalizeNumber } from "./cell-values";
+import {
+  type DecimalStyle,
+  findDecimalStyle,
+  isPlaceholder,
+  normalizeNumber,
+  shortenCell,
+} from "./cell-values";
 import type { ColumnMapping } from "./column-mapping";
 import { FIELD_DEFINITIONS, type ImportField, isImportField } from "./import-fields";
 import type { Spreadsheet } from "./spreadsheet";
 
-const MAX_QUOTED_LENGTH = 40;
 const FOOTER_PATTERN =
   /^((grand |sub)?totals?[\W\d]*$|(report )?(generated|exported|printed)(:| on | by | from | \d)|(source|notes?):|# |(mon|tues|wednes|thurs|fri|satur|sun)day, \w+ \d)/i;
 
@@ -91,9 +96,7 @@ export function describeProblem(row: MappedRow, field: ImportField, message: str
   if (isNumeric && normalizeNumber(text, row.decimalStyle) === null) {
     return `${label} “${text}” could be thousands or a decimal. Write it like 1250 or 1.25.`;
   }
-  const quotedText =
-    text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-  return `${label} “${quotedText}”: ${message}`;
+  return `${label} “${shortenCell(text)}”: ${message}`;
 }
 
 /** Describes the errors of a form schema whose keys are named like the import's fields. */

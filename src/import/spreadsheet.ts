@@ -4,7 +4,7 @@ import type { PickedDocument } from "@/adapters/document-picker/document-picker-
 import { RuleError } from "@/domain/rule-error";
 import { formatCount } from "@/utils/text";
 
-import { cleanCell } from "./cell-values";
+import { cleanCell, shortenCell } from "./cell-values";
 import { countKnownHeaders } from "./column-mapping";
 
 export const MAX_IMPORT_ROWS = 60_000;
@@ -143,7 +143,7 @@ export function listFilledColumns({ headers, rows }: Spreadsheet): FilledColumn[
   return headers.flatMap((header, index) => {
     const sample = rows.find(({ cells }) => cells[index])?.cells[index];
     return sample
-      ? { index, name: header || `Column ${index + 1}`, sample: sample.replace(/\s+/g, " ") }
+      ? { index, name: header || `Column ${index + 1}`, sample: shortenCell(sample) }
       : [];
   });
 }
