@@ -9,6 +9,9 @@ use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use utoipa::ToSchema;
 
+/// A connection exception, insufficient resources such as disk space, and a shutdown or start-up.
+const OUTAGE_SQLSTATE_PREFIXES: [&str; 3] = ["080", "53", "57P"];
+
 pub type ApiResult<T> = Result<T, ApiError>;
 
 #[derive(Debug, thiserror::Error)]
@@ -60,6 +63,8 @@ pub enum ApiError {
     Internal(#[from] anyhow::Error),
     #[error("database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),
+    #[error("media storage is unavailable")]
+    MediaStorageUnavailable(#[from] std::io::Error),
     #[error("mail is unavailable because SMTP_URL is not set")]
     MailUnavailable,
     #[error("{0} is not configured on this server")]
@@ -141,7 +146,9 @@ impl ApiError {
             }
             Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
             Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, ErrorCode::InternalError),
-            Self::DatabaseUnavailable(_) | Self::MailUnavailable => (
+            Self::DatabaseUnavailable(_)
+            | Self::MediaStorageUnavailable(_)
+            | Self::MailUnavailable => (
                 StatusCode::SERVICE_UNAVAILABLE,
                 ErrorCode::ServiceUnavailable,
             ),
@@ -176,12 +183,23 @@ impl IntoResponse for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        match error {
-            sqlx::Error::Io(_) | sqlx::Error::PoolClosed | sqlx::Error::PoolTimedOut => {
-                Self::DatabaseUnavailable(error)
-            }
-            _ => Self::Internal(error.into()),
+        if is_database_outage(&error) {
+            Self::DatabaseUnavailable(error)
+        } else {
+            Self::Internal(error.into())
         }
+    }
+}
+
+fn is_database_outage(error: &sqlx::Error) -> bool {
+    match error {
+        sqlx::Error::Io(_) | sqlx::Error::PoolClosed | sqlx::Error::PoolTimedOut => true,
+        sqlx::Error::Database(error) => error.code().is_some_and(|sqlstate| {
+            OUTAGE_SQLSTATE_PREFIXES
+                .iter()
+                .any(|prefix| sqlstate.starts_with(prefix))
+        }),
+        _ => false,
     }
 }
 
@@ -212,11 +230,5 @@ impl From<PathRejection> for ApiError {
 impl From<MultipartError> for ApiError {
     fn from(error: MultipartError) -> Self {
         Self::from_body_rejection(error.status(), error.body_text())
-    }
-}
-
-impl From<std::io::Error> for ApiError {
-    fn from(error: std::io::Error) -> Self {
-        Self::Internal(error.into())
     }
 }

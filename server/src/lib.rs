@@ -15,6 +15,7 @@ pub mod numbers;
 pub mod parts;
 pub mod payments;
 pub mod pruning;
+pub mod queue_worker;
 pub mod rate_limit;
 pub mod restore;
 pub mod router;

@@ -42,8 +42,10 @@ pub async fn prune_expired_data(state: &AppState) -> anyhow::Result<()> {
     if mail_count > 0 {
         tracing::error!(mail_count, "discarded mail that expired unsent");
     }
+    prune_write_log(pool).await?;
+
+    // Files come last, so that an unavailable media directory leaves no table unpruned.
     delete_queued_media(pool, &state.media_storage).await?;
     state.media_storage.prune_temporary_files().await?;
-    prune_write_log(pool).await?;
     Ok(())
 }

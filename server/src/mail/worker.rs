@@ -9,10 +9,11 @@ use lettre::message::header::ContentType;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use sqlx::PgPool;
 use tokio::sync::Notify;
-use tokio::time::{sleep, timeout};
+use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
 
 use super::queue::{QueuedMail, delete_mail, lease_next_mail, schedule_retry};
+use crate::queue_worker::QueueWorker;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(5);
 const SEND_TIMEOUT: Duration = Duration::from_secs(20);
@@ -51,18 +52,13 @@ impl Mailer {
 
     /// Runs until `shutdown_token` is cancelled, and finishes the mail that it is sending.
     pub async fn run_worker(self, pool: PgPool, shutdown_token: CancellationToken) {
-        while !shutdown_token.is_cancelled() {
-            match self.process_next_mail(&pool).await {
-                Ok(true) => continue,
-                Ok(false) => {}
-                Err(error) => tracing::error!("cannot access the mail queue: {error}"),
-            }
-            tokio::select! {
-                () = sleep(POLL_INTERVAL) => {}
-                () = self.wake_signal.notified() => {}
-                () = shutdown_token.cancelled() => {}
-            }
-        }
+        let worker = QueueWorker {
+            queue_name: "mail queue",
+            poll_interval: POLL_INTERVAL,
+            wake_signal: &self.wake_signal,
+            shutdown_token: &shutdown_token,
+        };
+        worker.process_items(|| self.process_next_mail(&pool)).await;
     }
 
     /// Returns whether a mail was due.

@@ -25,8 +25,7 @@ impl MediaStorage {
         let storage = Self {
             root_directory: root_directory.into(),
         };
-        fs::create_dir_all(storage.get_temporary_directory())?;
-        NamedTempFile::new_in(storage.get_temporary_directory())?;
+        create_file_in(&storage.get_temporary_directory())?;
         Ok(storage)
     }
 
@@ -36,11 +35,8 @@ impl MediaStorage {
 
     /// The file is removed when it is dropped, as by a cancelled request.
     pub(super) async fn create_temporary_file(&self) -> io::Result<NamedTempFile> {
-        self.run_blocking(|storage| {
-            fs::create_dir_all(storage.get_temporary_directory())?;
-            NamedTempFile::new_in(storage.get_temporary_directory())
-        })
-        .await
+        self.run_blocking(|storage| create_file_in(&storage.get_temporary_directory()))
+            .await
     }
 
     /// Renames `file` to its final path. Its content and its name are durable on return.
@@ -67,11 +63,7 @@ impl MediaStorage {
 
     pub async fn prune_temporary_files(&self) -> io::Result<()> {
         self.run_blocking(|storage| {
-            for entry in fs::read_dir(storage.get_temporary_directory())? {
-                // An upload or another instance may move the file meanwhile.
-                ignore_not_found(remove_file_if_expired(&entry?.path()))?;
-            }
-            Ok(())
+            ignore_not_found(remove_expired_files(&storage.get_temporary_directory()))
         })
         .await
     }
@@ -91,6 +83,19 @@ impl MediaStorage {
         let storage = self.clone();
         tokio::task::spawn_blocking(|| task(storage)).await?
     }
+}
+
+fn create_file_in(directory: &Path) -> io::Result<NamedTempFile> {
+    fs::create_dir_all(directory)?;
+    NamedTempFile::new_in(directory)
+}
+
+fn remove_expired_files(directory: &Path) -> io::Result<()> {
+    for entry in fs::read_dir(directory)? {
+        // An upload or another instance may move the file meanwhile.
+        ignore_not_found(remove_file_if_expired(&entry?.path()))?;
+    }
+    Ok(())
 }
 
 fn remove_file_if_expired(path: &Path) -> io::Result<()> {

@@ -6,12 +6,12 @@ use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::PgPool;
-use tokio::time::sleep;
 
 use super::PaymentService;
 use super::link_store::find_link;
 use super::reconciliation::reconcile_link;
 use crate::error::ApiResult;
+use crate::queue_worker::QueueWorker;
 use crate::state::AppState;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(5);
@@ -26,25 +26,27 @@ struct DueLink {
 
 /// Runs until `state.shutdown_token` is cancelled.
 pub async fn run_worker(state: AppState, service: Arc<PaymentService>) {
-    let poll_interval = POLL_INTERVAL.min(service.reconciliation_interval);
-    while !state.shutdown_token.is_cancelled() {
-        match lease_next_link(&state.pool).await {
-            Ok(Some(link)) => {
-                let result = process_link(&state, &service, &link).await;
-                if let Err(error) = result.context("cannot reconcile payment link") {
-                    tracing::warn!(link_ref = link.provider_ref, "{error:#}");
-                }
-                continue;
-            }
-            Ok(None) => {}
-            Err(error) => tracing::error!("cannot access the payment link queue: {error}"),
-        }
-        tokio::select! {
-            () = sleep(poll_interval) => {}
-            () = service.wake_signal.notified() => {}
-            () = state.shutdown_token.cancelled() => {}
-        }
+    let worker = QueueWorker {
+        queue_name: "payment link queue",
+        poll_interval: POLL_INTERVAL.min(service.reconciliation_interval),
+        wake_signal: &service.wake_signal,
+        shutdown_token: &state.shutdown_token,
+    };
+    worker
+        .process_items(|| process_next_link(&state, &service))
+        .await;
+}
+
+/// Returns whether a link was due.
+async fn process_next_link(state: &AppState, service: &PaymentService) -> sqlx::Result<bool> {
+    let Some(link) = lease_next_link(&state.pool).await? else {
+        return Ok(false);
+    };
+    let result = process_link(state, service, &link).await;
+    if let Err(error) = result.context("cannot reconcile payment link") {
+        tracing::warn!(link_ref = link.provider_ref, "{error:#}");
     }
+    Ok(true)
 }
 
 async fn process_link(state: &AppState, service: &PaymentService, due: &DueLink) -> ApiResult<()> {

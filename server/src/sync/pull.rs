@@ -82,7 +82,14 @@ pub async fn pull_records(
         None => 0,
     };
     let latest_write = write_log::load_latest_entry(&mut transaction, account_id).await?;
-    let page = load_page(&mut transaction, account_id, previous_sequence, limit).await?;
+    let page = if previous_sequence < latest_write.last_sequence {
+        load_page(&mut transaction, account_id, previous_sequence, limit).await?
+    } else {
+        Page {
+            records: Vec::new(),
+            last_sequence: previous_sequence,
+        }
+    };
     transaction.commit().await?;
 
     let cursor = Cursor {

@@ -1,6 +1,9 @@
 //! `POST /sync/push`.
 
+use axum::body::Bytes;
 use axum::extract::State;
+use axum::extract::rejection::BytesRejection;
+use serde::de::IgnoredAny;
 use serde::{Deserialize, Serialize};
 use serde_json::value::RawValue;
 use utoipa::ToSchema;
@@ -22,6 +25,12 @@ pub struct PushRequest {
     // Parsed one at a time, so that an invalid record cannot fail its batch.
     #[schema(value_type = Vec<SyncRecord>, max_items = 1000)]
     records: Vec<Box<RawValue>>,
+}
+
+/// A `PushRequest` whose records are counted and not stored.
+#[derive(Deserialize)]
+struct CountedPushRequest {
+    records: Vec<IgnoredAny>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -62,16 +71,10 @@ struct RecordIdentifiers {
 pub async fn push_records(
     State(state): State<AppState>,
     session: Session,
-    Json(request): Json<PushRequest>,
+    body: Result<Bytes, BytesRejection>,
 ) -> ApiResult<Json<PushResponse>> {
-    let record_count = request.records.len();
-    if record_count > MAX_RECORD_COUNT {
-        return Err(ApiError::PayloadTooLarge(format!(
-            "records must have at most {MAX_RECORD_COUNT} items, got {record_count}"
-        )));
-    }
-
-    let mut versions = Vec::with_capacity(record_count);
+    let request = parse_request(body?)?;
+    let mut versions = Vec::with_capacity(request.records.len());
     let mut rejected_records = Vec::new();
     for raw_record in request.records {
         match parse_record(&raw_record) {
@@ -89,6 +92,18 @@ pub async fn push_records(
         payments.wake_worker();
     }
     Ok(Json(PushResponse { rejected_records }))
+}
+
+/// Counts first: a body of millions of tiny items would take over 20 times its size in memory.
+fn parse_request(body: Bytes) -> ApiResult<PushRequest> {
+    let axum::Json(CountedPushRequest { records }) = axum::Json::from_bytes(&body)?;
+    let record_count = records.len();
+    if record_count > MAX_RECORD_COUNT {
+        return Err(ApiError::PayloadTooLarge(format!(
+            "records must have at most {MAX_RECORD_COUNT} items, got {record_count}"
+        )));
+    }
+    Ok(axum::Json::from_bytes(&body)?.0)
 }
 
 fn parse_record(raw_record: &RawValue) -> anyhow::Result<RecordVersion> {

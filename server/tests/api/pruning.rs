@@ -66,3 +66,13 @@ async fn invalidates_a_cursor_superseded_over_a_year_ago_and_keeps_the_records(p
     response.assert_error(409, "cursor_invalid");
     assert_eq!(device.pull_records().await.len(), 2);
 }
+
+#[sqlx::test]
+async fn tolerates_a_missing_media_directory(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    std::fs::remove_dir_all(&app.state.config.media_directory).unwrap();
+
+    let result = prune_expired_data(&app.state).await;
+
+    assert!(result.is_ok(), "{result:?}");
+}
