@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import type { Credentials, SessionTokens } from "@/api/api-types";
-import { registerAccount } from "@/api/auth-api";
+import { createSession, registerAccount } from "@/api/auth-api";
 import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
 
 /** An account that a test reaches through the API alone, without the app. */
@@ -16,10 +16,25 @@ export function buildCredentials(overrides: Partial<Credentials> = {}): Credenti
   return { email: `${randomUUID()}@example.com`, password: "torque-wrench-90", ...overrides };
 }
 
-export async function registerApiAccount(baseUrl: string): Promise<ApiAccount> {
+async function connectAccount(
+  baseUrl: string,
+  credentials: Credentials,
+  requestTokens: typeof createSession,
+): Promise<ApiAccount> {
   const client = createApiClient({ baseUrl });
-  const credentials = buildCredentials();
-  const tokens = await registerAccount(client, credentials);
+  const tokens = await requestTokens(client, credentials);
   const apiClient = createAuthenticatedClient(client, createMemoryTokenStorage(tokens));
   return { credentials, tokens, apiClient };
+}
+
+export function registerApiAccount(
+  baseUrl: string,
+  credentials: Credentials = buildCredentials(),
+): Promise<ApiAccount> {
+  return connectAccount(baseUrl, credentials, registerAccount);
+}
+
+/** Starts another session of an existing account. */
+export function signInApiAccount(baseUrl: string, credentials: Credentials): Promise<ApiAccount> {
+  return connectAccount(baseUrl, credentials, createSession);
 }

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import { type AddressInfo, createServer } from "node:net";
 
 import type { Express } from "express";
 
@@ -25,4 +25,13 @@ export async function listenOnLoopback(app: Express, port = 0): Promise<Loopback
       await once(server, "close");
     },
   };
+}
+
+/** Binds and releases `requestedPort`, and returns it. Port 0 requests any free port. */
+export async function probePort(requestedPort: number): Promise<number> {
+  const server = createServer().listen(requestedPort, LOOPBACK_HOST);
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), "close");
+  return port;
 }

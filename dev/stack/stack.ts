@@ -1,6 +1,4 @@
-import { once } from "node:events";
 import { cp, rm } from "node:fs/promises";
-import { type AddressInfo, createServer } from "node:net";
 import { setTimeout } from "node:timers/promises";
 
 import { concurrently } from "concurrently";
@@ -8,6 +6,7 @@ import { concurrently } from "concurrently";
 import { startFakeEbay } from "@dev/fake-ebay/fake-ebay";
 import { startFakeStripe } from "@dev/fake-stripe/fake-stripe";
 
+import { probePort } from "./loopback-server";
 import { type ReceivedMail, startMailCatcher } from "./mail-catcher";
 import {
   createDatabaseIfMissing,
@@ -59,15 +58,6 @@ export async function isStackRunning({ serverUrl, previewUrl }: StackUrls): Prom
   } catch {
     return false;
   }
-}
-
-/** Binds and releases `requestedPort`, and returns it. Port 0 requests any free port. */
-async function probePort(requestedPort: number): Promise<number> {
-  const server = createServer().listen(requestedPort, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
 }
 
 async function checkPortIsFree(port: number, variableName: string): Promise<void> {

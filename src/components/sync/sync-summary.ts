@@ -3,6 +3,7 @@ import type { IconName } from "@/components/shared/icon";
 import type { UnsyncedCounts } from "@/database/repositories/sync-queue";
 import type { SchedulerState } from "@/sync/sync-scheduler";
 import type { Tone } from "@/theme/colors";
+import { isStorageFullError } from "@/utils/storage-error";
 import { formatCount } from "@/utils/text";
 
 interface SyncCounts extends UnsyncedCounts {
@@ -57,6 +58,23 @@ function describeCounts({ pending, rejected, conflicts, uploads }: SyncCounts): 
   };
 }
 
+function describeFailure(error: unknown): StatusText {
+  if (isStorageFullError(error)) {
+    return {
+      icon: "sync-problem",
+      tone: "danger",
+      title: "This phone is full",
+      message: "Free up some storage, and sync carries on by itself. Your saved work is safe.",
+    };
+  }
+  return {
+    icon: "sync-problem",
+    tone: "warning",
+    title: isConnectionError(error) ? "Can't reach Jackstand" : "Sync didn't finish",
+    message: "Your work is saved on this phone. We'll keep trying.",
+  };
+}
+
 function describeStatus({ phase, error }: SchedulerState, counts: SyncCounts): StatusText {
   switch (phase) {
     case "idle":
@@ -76,12 +94,7 @@ function describeStatus({ phase, error }: SchedulerState, counts: SyncCounts): S
         message: "Your work saves on this phone and syncs when you're back online.",
       };
     case "failed":
-      return {
-        icon: "sync-problem",
-        tone: "warning",
-        title: isConnectionError(error) ? "Can't reach Jackstand" : "Sync didn't finish",
-        message: "Your work is saved on this phone. We'll keep trying.",
-      };
+      return describeFailure(error);
     case "sessionExpired":
       return {
         icon: "sync-lock",

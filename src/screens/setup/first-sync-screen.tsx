@@ -14,6 +14,9 @@ import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useActiveSession } from "@/session/session-provider";
 import type { SyncPhase } from "@/sync/sync-scheduler";
 import { useTheme } from "@/theme/use-theme";
+import { isStorageFullError } from "@/utils/storage-error";
+
+const STORAGE_FULL_MESSAGE = "This phone is full. Free up some storage, then try again.";
 
 const FAILURE_MESSAGES: Partial<Record<SyncPhase, string>> = {
   offline: "Needs connection. This carries on as soon as you have a signal.",
@@ -25,10 +28,10 @@ const FAILURE_MESSAGES: Partial<Record<SyncPhase, string>> = {
 export function FirstSyncScreen() {
   const { colors } = useTheme();
   const { email } = useActiveSession();
-  const { phase } = useSyncStatus();
+  const { phase, error } = useSyncStatus();
   const requestSync = useRequestSync();
   const signOut = useSignOut();
-  const failureMessage = FAILURE_MESSAGES[phase];
+  const failureMessage = isStorageFullError(error) ? STORAGE_FULL_MESSAGE : FAILURE_MESSAGES[phase];
 
   return (
     <AuthLayout

@@ -21,21 +21,30 @@ const PNG_FIRST_BYTE = 0x89;
 // Bounds the memory of a screen that shows many images: each download is decoded for its thumbnail.
 const downloadSemaphore = new Semaphore(3);
 
-/** The row is written last, so that no row ever refers to an incomplete file. */
+/**
+ * The row is written last, so that no row ever refers to an incomplete file. A failure, as on a
+ * full phone, deletes the file and its thumbnail, which nothing could find without their row.
+ */
 async function registerFile(
   { accountId, adapters: { files, photoPicker }, database }: MediaContext,
   file: Omit<MediaLocation, "thumbnailPath">,
   uploadState: UploadState,
 ): Promise<MediaLocation> {
-  const thumbnail = await photoPicker.resizeImage(files.getUri(file.filePath), {
-    maxEdgePixels: THUMBNAIL_EDGE_PIXELS,
-    mimeType: file.mimeType,
-  });
-  const thumbnailPath = getMediaPath(accountId, `${file.remoteId}-thumbnail`, thumbnail.mimeType);
-  await files.importFile(thumbnail.uri, thumbnailPath);
-
+  const { remoteId, filePath, mimeType } = file;
+  const thumbnailPath = getMediaPath(accountId, `${remoteId}-thumbnail`, mimeType);
   const location = { ...file, thumbnailPath };
-  await database.write((tx) => saveMediaFile(tx, location, uploadState));
+  try {
+    const thumbnail = await photoPicker.resizeImage(files.getUri(filePath), {
+      maxEdgePixels: THUMBNAIL_EDGE_PIXELS,
+      mimeType,
+    });
+    await files.importFile(thumbnail.uri, thumbnailPath);
+    await database.write((tx) => saveMediaFile(tx, location, uploadState));
+  } catch (error) {
+    await files.deleteFile(filePath);
+    await files.deleteFile(thumbnailPath);
+    throw error;
+  }
   return location;
 }
 
