@@ -9,7 +9,17 @@ export interface Toast {
   onUndo?: () => void;
 }
 
-export const useToastStore = create<{ toast?: Toast }>(() => ({}));
+interface ToastState {
+  toast?: Toast;
+  /** The height of the focused screen's tab bar, footer and safe area, which a toast must clear. */
+  bottomOffset: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ bottomOffset: 0 }));
+
+export function setToastOffset(bottomOffset: number): void {
+  useToastStore.setState({ bottomOffset });
+}
 
 /** Shows a toast in place of the current one. */
 export function showToast(toast: Toast): void {

@@ -11,6 +11,7 @@ import { BottomInsetContext } from "./bottom-inset-context";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { SurfaceView } from "./surface-view";
 import { ToastAvoidingView } from "./toast-avoiding-view";
+import { useToastOffset } from "./use-toast-offset";
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Drawn on the dark header, under the title. */
@@ -45,6 +46,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset((tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0));
   // With large text, pinned header content would leave little room for the body.
   const scrollsHeaderContent = useIsLargeText() && scrollable;
 

@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters/adapters-context";
+import { useSheetStore } from "@/stores/sheet-store";
 import { dismissToast, dismissUndoToast, useToastStore, type Toast } from "@/stores/toast-store";
 import { shadows } from "@/theme/colors";
 import { layout, radius, spacing } from "@/theme/metrics";
@@ -19,13 +20,11 @@ import { TextAction } from "./text-action";
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
-/** Clears the tab bar or a footer with one row of buttons. */
-const BOTTOM_OFFSET = 86;
+const SHEET_FOOTER_HEIGHT = layout.buttonHeight + 2 * spacing.md;
 
 /** Renders the toast shown with `showToast`. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
   const { haptics } = useAdapters();
 
   useEffect(() => {
@@ -42,13 +41,21 @@ export function ToastHost() {
   // An Undo must not outlive the providers whose database it writes to.
   useEffect(() => dismissUndoToast, []);
 
-  if (!toast) return null;
+  return toast ? <PositionedToast {...toast} /> : null;
+}
+
+function PositionedToast(toast: Toast) {
+  const insets = useSafeAreaInsets();
+  const screenOffset = useToastStore((state) => state.bottomOffset);
+  const isSheetOpen = useSheetStore((state) => state.openSheetIds.length > 0);
+  const bottomOffset = isSheetOpen ? insets.bottom + SHEET_FOOTER_HEIGHT : screenOffset;
+
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       style={[
         styles.host,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { bottom: bottomOffset + layout.cardGap },
         !toast.onUndo && styles.inert,
       ]}
     >
