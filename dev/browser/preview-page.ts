@@ -6,6 +6,7 @@ const BUNDLE_TIMEOUT_MS = 600_000;
 
 interface PreviewOptions {
   viewport?: ViewportSize;
+  deviceScaleFactor?: number;
   /** Receives uncaught exceptions and `console.error` messages. */
   onError: (message: string) => void;
 }
@@ -14,9 +15,9 @@ interface PreviewOptions {
 export async function openPreview(
   browser: Browser,
   previewUrl: string,
-  { viewport = { width: 390, height: 844 }, onError }: PreviewOptions,
+  { viewport = { width: 390, height: 844 }, deviceScaleFactor = 2, onError }: PreviewOptions,
 ): Promise<Page> {
-  const page = await browser.newPage({ viewport, deviceScaleFactor: 2, reducedMotion: "reduce" });
+  const page = await browser.newPage({ viewport, deviceScaleFactor, reducedMotion: "reduce" });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on("pageerror", (error) => onError(error.stack ?? error.message));
   page.on("console", (message) => {
@@ -25,6 +26,8 @@ export async function openPreview(
       onError(message.text());
     }
   });
+  // React's development build profiles every render if these functions exist, which is slow.
+  await page.addInitScript("delete console.createTask; delete console.timeStamp;");
   // Metro's sockets stay unconnected, so that saving a source file does not reload the page.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 

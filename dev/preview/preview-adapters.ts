@@ -13,6 +13,8 @@ import {
 import { localStorageSecureStore } from "@dev/stand-ins/stand-in-secure-store";
 import { createStandIns, type StandIns } from "@dev/stand-ins/stand-ins";
 
+import { instrumentConnection } from "./database-instrumentation";
+
 export function createPreviewAdapters(): StandIns {
   const standIns = createStandIns({
     createId: randomUUID,
@@ -34,7 +36,7 @@ export function createPreviewAdapters(): StandIns {
     return {
       ...standIns,
       deleteDatabase: async () => undefined,
-      openDatabase: () => openExpoSqlite(":memory:"),
+      openDatabase: async () => instrumentConnection(await openExpoSqlite(":memory:")),
     };
   }
   return { ...standIns, secureStore: localStorageSecureStore };

@@ -6,17 +6,34 @@ import {
 } from "@/session/stored-session";
 import type { StandIns } from "@dev/stand-ins/stand-ins";
 
+import { type DatabaseFault, isDatabaseBusy, setDatabaseFault } from "./database-instrumentation";
+import { setFontScale } from "./font-scale";
 import { resetOverlayStores } from "./overlay-stores";
 
 export interface PreviewControls {
   standIns: StandIns;
+  isDatabaseBusy(): boolean;
   /** Remounts the app on `session`, or signed out, and resolves after its first sync. */
   restartApp(session?: StoredSession): Promise<void>;
+  /** Applies to a tab opened with `?storage=memory`, until the next `restartApp`. */
+  setDatabaseFault(fault: DatabaseFault | undefined): void;
+  /** Applies until the next `restartApp`. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {
   /** Controls the preview from the browser's console and from Playwright. */
   var preview: PreviewControls;
+}
+
+function resetStandIns(standIns: StandIns): void {
+  standIns.barcodeScanner.setCameraState("ready");
+  standIns.calendar.setPermitted(true);
+  standIns.location.resetState();
+  standIns.messaging.setResult("sent");
+  standIns.network.setOnline(true);
+  standIns.notifications.setPermission("undetermined");
+  standIns.photoPicker.setCameraDenied(false);
 }
 
 export function createPreviewControls(
@@ -25,11 +42,15 @@ export function createPreviewControls(
 ): PreviewControls {
   return {
     standIns,
+    isDatabaseBusy,
+    setDatabaseFault,
+    setFontScale,
     async restartApp(session) {
+      setDatabaseFault(undefined);
+      setFontScale(1);
       await sessionManager.closeSession();
       resetOverlayStores();
-      standIns.network.setOnline(true);
-      standIns.location.resetState();
+      resetStandIns(standIns);
       if (session) {
         await saveStoredSession(standIns.secureStore, session);
       } else {

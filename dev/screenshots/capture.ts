@@ -20,19 +20,24 @@ import type { Scenario } from "./scenario";
 import { createScenarioSession } from "./scenario-session";
 
 const THEMES = ["light", "dark"] as const;
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+const REGULAR_SIZE = { fileSuffix: "", viewport: { width: 390, height: 844 } };
+const SMALL_SIZE = { fileSuffix: "-small", viewport: { width: 360, height: 640 } };
 const STABILITY_INTERVAL_MS = 200;
-const MAX_STABILITY_CHECK_COUNT = 15;
+const MAX_STABILITY_CHECK_COUNT = 25;
 
 const { values: options, positionals: namePatterns } = parseArgs({
   allowPositionals: true,
   options: {
     output: { type: "string", default: "screenshots" },
+    scale: { type: "string", default: "2" },
     small: { type: "boolean", default: false },
+    "both-sizes": { type: "boolean", default: false },
     theme: { type: "string" },
   },
 });
 const themes = THEMES.filter((theme) => (options.theme ?? theme) === theme);
+const initialSize = options.small ? SMALL_SIZE : REGULAR_SIZE;
+const sizes = options["both-sizes"] ? [REGULAR_SIZE, SMALL_SIZE] : [initialSize];
 
 async function loadScenarios(): Promise<Scenario[]> {
   const directory = path.resolve("dev/screenshots/scenarios");
@@ -47,13 +52,13 @@ async function loadScenarios(): Promise<Scenario[]> {
 async function waitForStableContent(page: Page): Promise<void> {
   let previousHtml = "";
   for (let checkCount = 0; checkCount < MAX_STABILITY_CHECK_COUNT; checkCount += 1) {
-    const html = await page.evaluate(async () => {
+    const { html, isDatabaseBusy } = await page.evaluate(async () => {
       await document.fonts.ready;
       // Chromium delivers color scheme and layout events with the next frame.
       await new Promise(requestAnimationFrame);
-      return document.body.innerHTML;
+      return { html: document.body.innerHTML, isDatabaseBusy: preview.isDatabaseBusy() };
     });
-    if (html === previousHtml) {
+    if (html === previousHtml && !isDatabaseBusy) {
       return;
     }
     previousHtml = html;
@@ -62,7 +67,7 @@ async function waitForStableContent(page: Page): Promise<void> {
 }
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {
-  const filePath = path.join(options.output, `${name}${options.small ? "-small" : ""}.png`);
+  const filePath = path.join(options.output, `${name}.png`);
   await page.screenshot({ path: filePath });
   console.log(filePath);
 }
@@ -70,14 +75,21 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 async function captureScenario(page: Page, scenario: Scenario, serverUrl: string): Promise<void> {
   const session = await createScenarioSession(serverUrl, scenario.account ?? "demo");
   await page.emulateMedia({ colorScheme: themes[0] });
+  await page.setViewportSize(initialSize.viewport);
   await page.evaluate((storedSession) => preview.restartApp(storedSession), session);
   await setOnline(page, !scenario.offline);
   await scenario.prepare?.(page);
+  if (scenario.fontScale) {
+    await page.evaluate((fontScale) => preview.setFontScale(fontScale), scenario.fontScale);
+  }
 
   for (const theme of themes) {
     await page.emulateMedia({ colorScheme: theme });
-    await waitForStableContent(page);
-    await saveScreenshot(page, `${scenario.name}-${theme}`);
+    for (const { fileSuffix, viewport } of sizes) {
+      await page.setViewportSize(viewport);
+      await waitForStableContent(page);
+      await saveScreenshot(page, `${scenario.name}-${theme}${fileSuffix}`);
+    }
   }
 }
 
@@ -90,7 +102,7 @@ async function captureScenarios(scenarios: Scenario[], stack: StackUrls): Promis
   const browser = await launchChromium();
   try {
     const page = await openPreview(browser, `${stack.previewUrl}/?storage=memory`, {
-      viewport: options.small ? SMALL_VIEWPORT : undefined,
+      deviceScaleFactor: Number(options.scale),
       onError: (message) => reportError("Page error", message),
     });
     for (const scenario of scenarios) {

@@ -6,9 +6,11 @@ import { buildDemoBusiness } from "@dev/demo/demo-business";
 import { buildDemoSettings } from "@dev/demo/settings";
 
 import type { ScenarioAccount } from "./scenario";
+import { buildStressBusiness } from "./stress-business";
 
 const recordBuilders = {
   demo: buildDemoBusiness,
+  stress: buildStressBusiness,
   empty: () => ({ records: buildDemoSettings() }),
   new: () => ({ records: [] }),
 };

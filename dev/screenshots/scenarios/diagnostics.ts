@@ -89,6 +89,7 @@ export const scenarios: Scenario[] = [
   }),
   createScenario("obd-history", openVehicle, "Scans"),
   createScenario("obd-saved-scan", openVehicle, /^P0301/),
+  createScenario("obd-scan-edit", openVehicle, /^P0301/, "Edit scan"),
   {
     name: "obd-manual-entry",
     prepare: async (page) => {

@@ -49,6 +49,7 @@ function createJobScenario(name: string, tabName: string, ...buttonNames: string
 export const scenarios: Scenario[] = [
   { name: "today", prepare: (page) => waitForText(page, "Front brakes") },
   { name: "today-empty", account: "empty" },
+  { name: "today-offline", offline: true },
   { name: "jobs", prepare: (page) => openTab(page, "Jobs") },
   { name: "jobs-empty", account: "empty", prepare: (page) => openTab(page, "Jobs") },
   { name: "job-detail", prepare: startTimer },
@@ -137,6 +138,18 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await startTimer(page);
       await pressButton(page, "Back");
+    },
+  },
+  {
+    name: "timer-bar-toast",
+    prepare: async (page) => {
+      await startTimer(page);
+      await pressButton(page, "Back");
+      await openTab(page, "Billing");
+      await pressText(page, /^Draft/);
+      await pressText(page, /INV-01044/);
+      await pressButton(page, "More actions");
+      await pressText(page, /^Delete/);
     },
   },
   { name: "time", prepare: openTimeScreen },

@@ -22,11 +22,6 @@ function denyCamera(page: Page): Promise<void> {
   return page.evaluate(() => preview.standIns.photoPicker.setCameraDenied(true));
 }
 
-// The stand-ins outlive a scenario.
-function allowCamera(page: Page): Promise<void> {
-  return page.evaluate(() => preview.standIns.photoPicker.setCameraDenied(false));
-}
-
 export const scenarios: Scenario[] = [
   { name: "photos", prepare: (page) => openPhotosTab(page) },
   { name: "photos-empty", prepare: (page) => openPhotosTab(page, "No-start diagnosis") },
@@ -80,7 +75,6 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Take a photo");
       await pressText(page, "How you found it");
       await waitForText(page, "Choose from library");
-      await allowCamera(page);
     },
   },
   {

@@ -18,6 +18,7 @@ import { setOnline } from "@dev/browser/preview-page";
 
 import type { Scenario } from "../scenario";
 import { createScenarioSession } from "../scenario-session";
+import { importClients } from "./transfer";
 
 function openSyncSettings(page: Page): Promise<void> {
   return pressButton(page, /^Sync status/);
@@ -121,6 +122,17 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await addClient(page, "Gate code 4417");
       await openSyncSettings(page);
+    },
+  },
+  {
+    name: "sync-queue",
+    offline: true,
+    prepare: async (page) => {
+      // The import leaves more records pending than the Sync screen lists.
+      await importClients(page);
+      await pressButton(page, "View clients");
+      await openSyncSettings(page);
+      await pressButton(page, "See all");
     },
   },
   {

@@ -36,6 +36,11 @@ async function previewFile(page: Page, file: typeof CLIENTS_FILE): Promise<void>
   await waitForText(page, IMPORT_BUTTON);
 }
 
+export async function importClients(page: Page): Promise<void> {
+  await chooseFile(page, CLIENTS_FILE, "Preview", IMPORT_BUTTON);
+  await waitForText(page, "View clients");
+}
+
 async function chooseExportOption(page: Page, field: string, option: string): Promise<void> {
   await openScreen(page, "Export", field);
   await page.getByRole("radio", { name: option }).click();
@@ -57,17 +62,12 @@ export const scenarios: Scenario[] = [
       await waitForText(page, /\d records/);
     },
   },
+  { name: "import", prepare: (page) => openScreen(page, "Import") },
   { name: "import-columns", prepare: (page) => chooseFile(page, CLIENTS_FILE) },
   { name: "import-field", prepare: (page) => chooseFile(page, CLIENTS_FILE, "Mobile: Phone") },
   { name: "import-preview", prepare: (page) => previewFile(page, CLIENTS_FILE) },
   { name: "import-parts", prepare: (page) => previewFile(page, PARTS_FILE) },
-  {
-    name: "import-done",
-    prepare: async (page) => {
-      await chooseFile(page, CLIENTS_FILE, "Preview", IMPORT_BUTTON);
-      await waitForText(page, "View clients");
-    },
-  },
+  { name: "import-done", prepare: importClients },
   {
     name: "import-history",
     prepare: (page) =>

@@ -28,7 +28,6 @@ export const scenarios: Scenario[] = [
       await page.evaluate(() => preview.standIns.barcodeScanner.setCameraState("denied"));
       await pressButton(page, "Scan VIN barcode");
       await waitForText(page, "Camera access is off");
-      await page.evaluate(() => preview.standIns.barcodeScanner.setCameraState("ready"));
     },
   },
   {

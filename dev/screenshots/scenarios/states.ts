@@ -1,0 +1,70 @@
+import type { Page } from "@playwright/test";
+
+import { openTab, pressText } from "@dev/browser/page-actions";
+import type { DatabaseFault } from "@dev/preview/database-instrumentation";
+
+import type { Scenario } from "../scenario";
+
+/** A tab, then the texts to press. Patterns match the demo and the stress business alike. */
+type ScreenPath = [tabName: string, ...texts: (string | RegExp)[]];
+
+const MAIN_SCREENS: Record<string, ScreenPath> = {
+  today: ["Today"],
+  jobs: ["Jobs"],
+  job: ["Today", /^Front brakes/],
+  clients: ["Clients"],
+  client: ["Clients", /^Dana Ruiz/],
+  vehicle: ["Clients", /^Dana Ruiz/, /^2019 Honda CR-V/],
+  billing: ["Billing"],
+  invoice: ["Billing", /INV-01019/],
+  quote: ["Billing", "Quotes", /^Q-00218 ·/],
+  calendar: ["More", "Calendar"],
+  reminders: ["More", "Reminders"],
+  inventory: ["More", "Inventory"],
+  mileage: ["More", "Mileage"],
+  expenses: ["More", "Expenses"],
+  reports: ["More", "Reports"],
+  "sales-tax": ["More", "Sales tax"],
+};
+
+const FAULT_SCREEN_NAMES = ["job", "clients", "billing", "calendar", "mileage", "reports"];
+
+/** `fault` starts just before the last step, so that only the destination's queries meet it. */
+async function openScreen(
+  page: Page,
+  [tabName, ...texts]: ScreenPath,
+  fault?: DatabaseFault,
+): Promise<void> {
+  const steps = [() => openTab(page, tabName), ...texts.map((text) => () => pressText(page, text))];
+  for (const step of steps) {
+    if (step === steps.at(-1)) {
+      await page.evaluate((value) => preview.setDatabaseFault(value), fault);
+    }
+    await step();
+  }
+}
+
+function createFaultScenarios(namePrefix: string, fault: DatabaseFault): Scenario[] {
+  return FAULT_SCREEN_NAMES.map((name) => ({
+    name: `${namePrefix}-${name}`,
+    prepare: (page) => openScreen(page, MAIN_SCREENS[name], fault),
+  }));
+}
+
+function createLayoutScenarios(
+  namePrefix: string,
+  options: Pick<Scenario, "account" | "fontScale">,
+): Scenario[] {
+  return Object.entries(MAIN_SCREENS).map(([name, screenPath]) => ({
+    ...options,
+    name: `${namePrefix}-${name}`,
+    prepare: (page) => openScreen(page, screenPath),
+  }));
+}
+
+export const scenarios: Scenario[] = [
+  ...createLayoutScenarios("stress", { account: "stress" }),
+  ...createLayoutScenarios("large-text", { fontScale: 2 }),
+  ...createFaultScenarios("loading", "stall"),
+  ...createFaultScenarios("load-error", "error"),
+];
