@@ -33,7 +33,7 @@ export function InvoiceListEmptyState({
   return hasSearch ? (
     <EmptyState
       icon="search-off"
-      title="No matching invoices"
+      title="No invoices match"
       message="Try a client's name, an invoice or PO number, or a plate."
     >
       {showAllButton}

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { EmptyState } from "@/components/shared/empty-state";
+import { NoMatchState } from "@/components/shared/no-match-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { SearchBar } from "@/components/shared/search-bar";
 import { Section } from "@/components/shared/section";
@@ -54,10 +55,10 @@ export function ClientVehicleList({ client }: ClientVehicleListProps) {
         </Column>
       }
       empty={
-        <EmptyState
-          icon="search-off"
+        <NoMatchState
           title="No vehicles match"
           message="Try the last few characters of the plate or VIN."
+          onClearSearch={() => setSearch("")}
         />
       }
     />

@@ -39,7 +39,7 @@ const EMPTY_STATES: Record<EmptyReason, ComponentProps<typeof EmptyState>> = {
   },
   search: {
     icon: "search-off",
-    title: "No matching quotes",
+    title: "No quotes match",
     message: "Try a client's name, a quote's number or title, or a plate.",
   },
 };

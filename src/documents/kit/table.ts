@@ -42,7 +42,7 @@ function renderGroup(
   columns: readonly TableColumn[],
 ): HtmlValue {
   const isKeptWithPrevious = (rowIndex: number): boolean =>
-    heading !== undefined && (rowIndex === 0 || rows.length <= MAX_UNBROKEN_ROW_COUNT);
+    rowIndex === 0 ? heading !== undefined : rows.length <= MAX_UNBROKEN_ROW_COUNT;
   return [
     heading &&
       html`<tr class="group-heading">

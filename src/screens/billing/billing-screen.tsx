@@ -33,6 +33,7 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
   const isSearching = search !== undefined;
   const { data: hasInvoices = true } = useHasInvoices();
   const { data: hasQuotes = true } = useHasQuotes({ view: "all", today });
+  const hasDocuments = showsInvoices ? hasInvoices : hasQuotes;
 
   function toggleSearch() {
     setSearch(isSearching ? undefined : "");
@@ -80,11 +81,11 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
             value={kind}
             onChange={(nextKind) => navigation.setParams({ kind: nextKind })}
           />
-          {searchBar || (!isLargeText && figures)}
+          {searchBar || (hasDocuments && !isLargeText && figures)}
         </>
       }
       floatingAction={
-        (showsInvoices ? hasInvoices : hasQuotes) && (
+        hasDocuments && (
           <FloatingActionButton accessibilityLabel={`New ${kind}`} onPress={openEditor} />
         )
       }
@@ -96,7 +97,7 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
           selectedView={invoiceView}
           onViewChange={(view) => navigation.setParams({ invoiceView: view })}
           // With large text the figures scroll, because pinned they would fill the screen.
-          header={isLargeText && !isSearching && <Card>{figures}</Card>}
+          header={hasInvoices && isLargeText && !isSearching && <Card>{figures}</Card>}
         />
       ) : (
         <QuoteList search={search} />

@@ -5,6 +5,7 @@ import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
+import { IconButton } from "@/components/shared/icon-button";
 import { NoMatchState } from "@/components/shared/no-match-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
@@ -15,6 +16,7 @@ import { formatDecimal } from "@/domain/decimal";
 import { formatMoney } from "@/domain/money";
 import { useInventoryTotals, useParts } from "@/hooks/inventory/use-parts";
 import type { RootScreenProps } from "@/navigation/types";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 
 export type StockFilter = "all" | "low";
 
@@ -36,13 +38,12 @@ export function InventoryScreen({ navigation, route }: RootScreenProps<"Inventor
   const [filter, setFilter] = useState<StockFilter>(route.params?.filter ?? "all");
   const { data: totals } = useInventoryTotals();
   const partsQuery = useParts({ search, isLow: filter === "low" });
-  const suppliersButton = (
-    <Button
-      label="Suppliers"
-      variant="link"
-      size="small"
-      onPress={() => navigation.navigate("Suppliers")}
-    />
+  const openSuppliers = () => navigation.navigate("Suppliers");
+  // With large text, the label would overlap the title.
+  const suppliersButton = useIsLargeText() ? (
+    <IconButton icon="storefront" accessibilityLabel="Suppliers" onPress={openSuppliers} />
+  ) : (
+    <Button label="Suppliers" variant="link" size="small" onPress={openSuppliers} />
   );
 
   function openPartForm() {
