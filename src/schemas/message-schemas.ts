@@ -39,7 +39,7 @@ export const sendMessageSchema = z
 export type SendMessageFormValues = z.input<typeof sendMessageSchema>;
 
 /** Prefers e-mail for an attachment, because many carriers drop a PDF from a text message. */
-export function getSendMessageFormValues(
+export function toSendMessageFormValues(
   { phone = "", email = "", subject, body }: MessageDraft,
   hasAttachment: boolean,
 ): SendMessageFormValues {

@@ -21,7 +21,7 @@ export const numberingSchema = z.object({
 export type NumberingFormValues = z.input<typeof numberingSchema>;
 export type ParsedNumbering = z.output<typeof numberingSchema>;
 
-export function getNumberingFormValues(
+export function toNumberingFormValues(
   kind: NumberKind,
   { numbering, documents }: Settings,
   nextNumber: number | undefined,

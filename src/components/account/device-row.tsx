@@ -1,8 +1,8 @@
 import type { DeviceSession } from "@/api/api-types";
-import { showRequestErrorToast } from "@/components/auth/request-error-message";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { ListRow } from "@/components/shared/list-row";
+import { showRequestErrorToast } from "@/components/shared/request-error-message";
 import { formatShortDate } from "@/domain/date-format";
 import { toLocalDate } from "@/domain/dates";
 import { useRevokeDeviceSession } from "@/hooks/account/use-account";

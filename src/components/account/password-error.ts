@@ -1,7 +1,7 @@
 import type { FieldValues, Path, UseFormSetError } from "react-hook-form";
 
 import { hasErrorCode } from "@/api/api-error";
-import { showRequestErrorToast } from "@/components/auth/request-error-message";
+import { showRequestErrorToast } from "@/components/shared/request-error-message";
 
 /** Shows an incorrect password under `fieldName`, and any other request error as a toast. */
 export function showPasswordRequestError<TValues extends FieldValues>(

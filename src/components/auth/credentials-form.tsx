@@ -7,14 +7,14 @@ import { PasswordField } from "@/components/shared/form/password-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useFormSubmit } from "@/components/shared/form/use-form-submit";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { getRequestErrorMessage } from "@/components/shared/request-error-message";
 import {
   type CredentialValues,
   NEW_PASSWORD_HINT,
   registrationSchema,
   signInSchema,
-} from "@/schemas/auth";
+} from "@/schemas/auth-schemas";
 
-import { getRequestErrorMessage } from "./request-error-message";
 import { RootErrorBanner } from "./root-error-banner";
 
 const MODES = {

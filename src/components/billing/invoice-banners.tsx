@@ -1,4 +1,4 @@
-import { UnnumberedBanner } from "@/components/line-items/unnumbered-banner";
+import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { ApprovedTotalBanner } from "@/components/quotes/approved-total-banner";
 import { Banner } from "@/components/shared/banner";
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";

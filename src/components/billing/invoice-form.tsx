@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 
-import { DocumentForm } from "@/components/line-items/document-form";
+import { DocumentForm } from "@/components/documents/document-form";
 import { ApprovedTotalBanner } from "@/components/quotes/approved-total-banner";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";

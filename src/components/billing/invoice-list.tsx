@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { UnnumberedBanner } from "@/components/line-items/unnumbered-banner";
+import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { ChipRow } from "@/components/shared/chip-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { SyncBanner } from "@/components/sync/sync-banner";

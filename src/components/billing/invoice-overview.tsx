@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
+import { DocumentNotes } from "@/components/documents/document-notes";
 import { DocumentSections } from "@/components/documents/document-sections";
+import { TotalsCard } from "@/components/documents/totals-card";
 import { useBillingDocument } from "@/components/documents/use-billing-document";
 import { UnbilledItemsSection } from "@/components/jobs/unbilled-items-section";
-import { DocumentNotes } from "@/components/line-items/document-notes";
 import { LineItemList } from "@/components/line-items/line-item-list";
-import { TotalsCard } from "@/components/line-items/totals-card";
 import { OpenPaymentLinks } from "@/components/payment-links/open-payment-links";
 import { usePaymentLinkFlow } from "@/components/payment-links/use-payment-link-flow";
 import { IconButton } from "@/components/shared/icon-button";

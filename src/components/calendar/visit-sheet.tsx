@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { DetailLine } from "@/components/clients/detail-line";
 import { getVisitSummary } from "@/components/schedule/visit-summary";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { Column } from "@/components/shared/column";
+import { DetailLine } from "@/components/shared/detail-line";
 import { Row } from "@/components/shared/row";
 import { Sheet } from "@/components/shared/sheet";
 import { UnsyncedMark } from "@/components/shared/unsynced-mark";

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
+import { DetailLine } from "@/components/shared/detail-line";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import type { Client } from "@/domain/entities";
 
 import { ContactButtons } from "./contact-buttons";
-import { DetailLine } from "./detail-line";
 
 interface ClientContactCardProps {
   client: Client;

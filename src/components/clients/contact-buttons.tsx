@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import { useContactActions } from "@/hooks/clients/use-contact-actions";
+import { useContactActions } from "@/hooks/device/use-contact-actions";
 import { type StopDestination, useNavigateToStop } from "@/hooks/mileage/use-navigate-to-stop";
 
 interface ContactButtonsProps {

@@ -7,7 +7,7 @@ import { formatShortDate } from "@/domain/date-format";
 import type { Part } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
 import { formatWebHost } from "@/domain/web-address";
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { usePartSuppliers } from "@/hooks/inventory/use-suppliers";
 import { useToday } from "@/hooks/time/use-today";
 import { joinDetails } from "@/utils/text";

@@ -1,12 +1,12 @@
 import { ContactButtons } from "@/components/clients/contact-buttons";
-import { DetailLine } from "@/components/clients/detail-line";
 import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
+import { DetailLine } from "@/components/shared/detail-line";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import type { SupplierData } from "@/domain/entities";
 import { formatWebHost } from "@/domain/web-address";
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 
 interface SupplierContactCardProps {
   supplier: SupplierData;

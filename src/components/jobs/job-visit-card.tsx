@@ -1,7 +1,7 @@
 import { ContactButtons } from "@/components/clients/contact-buttons";
-import { DetailLine } from "@/components/clients/detail-line";
 import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
+import { DetailLine } from "@/components/shared/detail-line";
 import { Text } from "@/components/shared/text";
 import type { JobListItem } from "@/database/repositories/jobs";
 import { formatDateTime, formatDuration } from "@/domain/date-format";

@@ -11,7 +11,7 @@ import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
 import { MESSAGE_CHANNELS, type MessageDraft, type OutgoingMessage } from "@/domain/messages";
 import { useMessageDraft } from "@/hooks/messages/use-messages";
 import { type SendDocumentOptions, useSendDocument } from "@/hooks/messages/use-send-document";
-import { getSendMessageFormValues, sendMessageSchema } from "@/schemas/message-schemas";
+import { sendMessageSchema, toSendMessageFormValues } from "@/schemas/message-schemas";
 import { showToast } from "@/stores/toast-store";
 
 import { AttachmentRow } from "./attachment-row";
@@ -51,7 +51,7 @@ function SendForm({
   const { message, loadDocument } = options;
   const form = useSchemaForm(
     sendMessageSchema,
-    getSendMessageFormValues(draft, loadDocument !== undefined),
+    toSendMessageFormValues(draft, loadDocument !== undefined),
   );
   const { control } = form;
   const channel = useWatch({ control, name: "channel" });

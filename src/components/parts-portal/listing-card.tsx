@@ -10,7 +10,7 @@ import { Icon } from "@/components/shared/icon";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 import { createPartDraft, formatListingPrice, type PartListing } from "@/domain/part-listings";
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 

@@ -4,9 +4,9 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Section } from "@/components/shared/section";
 import { buildEbaySearchUrl, type Fitment } from "@/domain/part-listings";
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useIsOnline } from "@/hooks/device/use-is-online";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { usePartListings } from "@/hooks/parts-portal/use-part-listings";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
 
 import { ListingCard } from "./listing-card";
 

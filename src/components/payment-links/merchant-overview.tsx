@@ -1,14 +1,14 @@
 import type { MerchantStatus } from "@/api/payments-api";
-import { showRequestErrorToast } from "@/components/auth/request-error-message";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
+import { showRequestErrorToast } from "@/components/shared/request-error-message";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { useConnectMerchant } from "@/hooks/payment-links/use-merchant";
 
 import { MERCHANT_PRESENTATIONS, PROVIDER_DASHBOARD_URL } from "./merchant-presentation";

@@ -1,15 +1,15 @@
 import type { ComponentProps } from "react";
 
-import { showRequestErrorToast } from "@/components/auth/request-error-message";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { Column } from "@/components/shared/column";
 import { EmptyState } from "@/components/shared/empty-state";
+import { showRequestErrorToast } from "@/components/shared/request-error-message";
 import { Sheet } from "@/components/shared/sheet";
 import { Text } from "@/components/shared/text";
 import type { PaymentLinkData, PaymentLinkStatus } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { useDeactivatePaymentLink } from "@/hooks/payment-links/use-payment-links";
 import { requestConfirmation } from "@/stores/dialog-store";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
-import { UnnumberedBanner } from "@/components/line-items/unnumbered-banner";
+import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { Banner } from "@/components/shared/banner";
 import type { QuoteDetail } from "@/database/repositories/quote-details";
 import { formatMoney } from "@/domain/money";

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { DepositsSection } from "@/components/billing/deposits-section";
+import { DocumentNotes } from "@/components/documents/document-notes";
 import { DocumentSections } from "@/components/documents/document-sections";
+import { TotalsCard } from "@/components/documents/totals-card";
 import { useBillingDocument } from "@/components/documents/use-billing-document";
-import { DocumentNotes } from "@/components/line-items/document-notes";
 import { LineItemList } from "@/components/line-items/line-item-list";
-import { TotalsCard } from "@/components/line-items/totals-card";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";

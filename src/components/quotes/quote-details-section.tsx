@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { DocumentLinks } from "@/components/line-items/document-links";
+import { DocumentLinks } from "@/components/documents/document-links";
 import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { ListRow } from "@/components/shared/list-row";

@@ -1,4 +1,4 @@
-import { DocumentForm } from "@/components/line-items/document-form";
+import { DocumentForm } from "@/components/documents/document-form";
 import { Banner } from "@/components/shared/banner";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { UnnumberedBanner } from "@/components/line-items/unnumbered-banner";
+import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { Card } from "@/components/shared/card";
 import { ChipRow } from "@/components/shared/chip-row";
 import { PagedList } from "@/components/shared/paged-list";

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useFormState } from "react-hook-form";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { DocumentNotes } from "@/components/line-items/document-notes";
+import { DocumentNotes } from "@/components/documents/document-notes";
+import { TotalsCard } from "@/components/documents/totals-card";
 import { LineItemList } from "@/components/line-items/line-item-list";
-import { TotalsCard } from "@/components/line-items/totals-card";
 import { Button } from "@/components/shared/button";
 import { confirmDiscard } from "@/components/shared/form/confirm-discard";
 import { TextField } from "@/components/shared/form/text-field";

@@ -1,7 +1,7 @@
 import type { Control } from "react-hook-form";
 
 import { TextField } from "@/components/shared/form/text-field";
-import type { BusinessFormValues, ParsedBusiness } from "@/schemas/settings";
+import type { BusinessFormValues, ParsedBusiness } from "@/schemas/settings-schemas";
 
 interface BusinessFieldsProps {
   control: Control<BusinessFormValues, unknown, ParsedBusiness>;

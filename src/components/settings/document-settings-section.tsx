@@ -5,7 +5,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
 import { formatPaymentTerms, formatQuoteValidity } from "@/domain/settings";
-import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
+import { useReservedNumbers } from "@/hooks/numbers/use-numbers";
 import { useSettings } from "@/hooks/settings/use-settings";
 import { formatDocumentNumber } from "@/sync/number-blocks";
 import { joinDetails } from "@/utils/text";

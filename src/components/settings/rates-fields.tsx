@@ -4,7 +4,7 @@ import { FormSection } from "@/components/shared/form/form-section";
 import { MoneyField } from "@/components/shared/form/money-field";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
-import type { ParsedRates, RatesFormValues } from "@/schemas/settings";
+import type { ParsedRates, RatesFormValues } from "@/schemas/settings-schemas";
 
 interface RatesFieldsProps {
   control: Control<RatesFormValues, unknown, ParsedRates>;

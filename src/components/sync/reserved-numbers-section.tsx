@@ -2,7 +2,7 @@ import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
-import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
+import { useReservedNumbers } from "@/hooks/numbers/use-numbers";
 
 export function ReservedNumbersSection() {
   const { data: invoiceNumbers } = useReservedNumbers("invoice");

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import Markdown, { MarkdownIt } from "react-native-markdown-display";
 
-import { useOpenWebPage } from "@/hooks/browser/use-open-web-page";
+import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import type { Colors } from "@/theme/colors";
 import { fontFamilies } from "@/theme/fonts";
 import { radius, spacing } from "@/theme/metrics";

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useAdapters } from "@/adapters/adapters-context";
 import { visitTables } from "@/database/repositories/visits";
 import { calendarMirror } from "@/database/schema/calendar-mirror";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useToday } from "@/hooks/time/use-today";
 import { useActiveSession } from "@/session/session-provider";
 import { setMirrorProblem } from "@/stores/calendar-mirror-store";

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
 import { hasErrorCode } from "@/api/api-error";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
+import { useIsOnline } from "@/hooks/device/use-is-online";
 import { loadImage } from "@/sync/media/media-store";
 
 import { useMediaContext } from "./use-media-context";

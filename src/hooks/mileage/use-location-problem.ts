@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { LocationAdapter } from "@/adapters/location/location-adapter";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 
 /** Why a trip cannot be recorded. */
 export type LocationProblem = "denied" | "approximate" | "disabled";

@@ -1,8 +1,8 @@
 import { useAdapters } from "@/adapters/adapters-context";
 import { findActiveTrip } from "@/database/repositories/trips";
 import { formatTripTitle } from "@/domain/trips";
-import { useContactActions } from "@/hooks/clients/use-contact-actions";
 import { useDatabase } from "@/hooks/database/database-provider";
+import { useContactActions } from "@/hooks/device/use-contact-actions";
 import { endRecording } from "@/session/trip-recording";
 import { requestConfirmation } from "@/stores/dialog-store";
 

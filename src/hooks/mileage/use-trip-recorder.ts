@@ -2,8 +2,8 @@ import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { useDatabase } from "@/hooks/database/database-provider";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
+import { useIsOnline } from "@/hooks/device/use-is-online";
 import { finalizeEndedTrips, reconcileTracking } from "@/session/trip-recording";
 import { showToast } from "@/stores/toast-store";
 

@@ -6,8 +6,8 @@ import type { Coordinates } from "@/domain/coordinates";
 import type { Trip } from "@/domain/entities";
 import type { TrackSummary } from "@/domain/trip-distance";
 import { summarizeTripTrack } from "@/domain/trips";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
+import { useIsOnline } from "@/hooks/device/use-is-online";
 
 /** The track so far of the trip that this device is recording. It is not read in the background. */
 export function useTripTrack({ id, data: { start } }: Trip): TrackSummary {

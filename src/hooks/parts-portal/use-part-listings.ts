@@ -6,7 +6,7 @@ import {
 
 import { type PartListingPage, searchParts } from "@/api/parts-api";
 import type { Fitment, PartListing } from "@/domain/part-listings";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
+import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useApiClient } from "@/session/session-provider";
 
 const STALE_TIME_MS = 15 * 60_000;

@@ -13,7 +13,7 @@ import {
   ONBOARDING_RETURN_URL,
   startOnboarding,
 } from "@/api/payments-api";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useApiClient } from "@/session/session-provider";
 
 const MERCHANT_STATUS_KEY = ["merchant", "status"];

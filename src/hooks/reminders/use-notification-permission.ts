@@ -7,7 +7,7 @@ import {
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { NotificationPermission } from "@/adapters/notifications/notifications-adapter";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { showToast } from "@/stores/toast-store";
 
 const PERMISSION_QUERY_KEY = ["notificationPermission"];

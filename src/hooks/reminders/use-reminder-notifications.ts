@@ -7,7 +7,7 @@ import { listReminderNotifications } from "@/database/repositories/reminder-noti
 import { serviceDetailTables } from "@/database/repositories/vehicle-services";
 import type { NotificationTarget } from "@/domain/reminder-notifications";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useToday } from "@/hooks/time/use-today";
 import { useSession } from "@/session/session-provider";
 

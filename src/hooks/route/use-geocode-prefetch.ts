@@ -3,9 +3,9 @@ import { useEffect } from "react";
 import { useAdapters } from "@/adapters/adapters-context";
 import { addDays } from "@/domain/dates";
 import { useDatabase } from "@/hooks/database/database-provider";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
+import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useVisits } from "@/hooks/schedule/use-visits";
-import { useIsInForeground } from "@/hooks/sync/use-is-in-foreground";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
 import { useToday } from "@/hooks/time/use-today";
 
 import { geocodeVisits } from "./geocode-visits";

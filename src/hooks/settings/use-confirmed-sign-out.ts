@@ -1,4 +1,4 @@
-import { useSignOut } from "@/hooks/auth/use-sign-out";
+import { useSignOut } from "@/hooks/auth/use-auth";
 import { usePendingUploadCount } from "@/hooks/media/use-media-uploads";
 import { useUnsyncedCount } from "@/hooks/sync/use-unsynced-count";
 import { requestConfirmation } from "@/stores/dialog-store";

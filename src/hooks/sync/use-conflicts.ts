@@ -23,11 +23,9 @@ import { syncedTables } from "@/database/schema/synced-tables";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 
-import { syncKeys } from "./sync-keys";
-
 export function useConflicts(filter: ConflictFilter): UseInfiniteQueryResult<Conflict[]> {
   return useLocalPagedQuery({
-    queryKey: syncKeys.conflicts(filter),
+    queryKey: ["sync", "conflicts", filter],
     tables: conflictTables,
     queryFn: (reader, page) => listConflicts(reader, filter, page),
   });
@@ -35,7 +33,7 @@ export function useConflicts(filter: ConflictFilter): UseInfiniteQueryResult<Con
 
 export function useConflictCounts(): Record<ConflictFilter, number> {
   const { data } = useLocalQuery({
-    queryKey: syncKeys.conflictCounts,
+    queryKey: ["sync", "conflictCounts"],
     tables: conflictTables,
     queryFn: countConflicts,
   });
@@ -44,7 +42,7 @@ export function useConflictCounts(): Record<ConflictFilter, number> {
 
 export function useUnreviewedConflict(recordId: string): UseQueryResult<Conflict | null> {
   return useLocalQuery({
-    queryKey: syncKeys.recordConflict(recordId),
+    queryKey: ["sync", "recordConflict", recordId],
     tables: conflictTables,
     queryFn: async (reader) => (await findUnreviewedConflict(reader, recordId)) ?? null,
   });
@@ -52,7 +50,7 @@ export function useUnreviewedConflict(recordId: string): UseQueryResult<Conflict
 
 export function useConflictDetail(conflictId: string): UseQueryResult<ConflictDetail | null> {
   return useLocalQuery({
-    queryKey: syncKeys.conflictDetail(conflictId),
+    queryKey: ["sync", "conflictDetail", conflictId],
     tables: Object.values(syncedTables),
     queryFn: async (reader) => (await findConflictDetail(reader, conflictId)) ?? null,
   });

@@ -2,11 +2,10 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useAdapters } from "@/adapters/adapters-context";
+import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useActiveSession } from "@/session/session-provider";
 import { connectLiveUpdates } from "@/sync/live-updates";
 import type { SyncPhase } from "@/sync/sync-scheduler";
-
-import { useIsInForeground } from "./use-is-in-foreground";
 
 const CONNECTED_PHASES: SyncPhase[] = ["idle", "syncing", "failed"];
 

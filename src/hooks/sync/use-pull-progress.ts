@@ -2,8 +2,6 @@ import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
 import { syncCheckpoint } from "@/database/schema/sync";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 
-import { syncKeys } from "./sync-keys";
-
 interface PullProgress {
   pulledCount: number;
   /** From 0 to 1. */
@@ -13,7 +11,7 @@ interface PullProgress {
 /** Undefined unless a pull has applied some of its pages and not the last. */
 export function usePullProgress(): PullProgress | undefined {
   const { data: checkpoint } = useLocalQuery({
-    queryKey: syncKeys.pullProgress,
+    queryKey: ["sync", "pullProgress"],
     tables: [syncCheckpoint],
     queryFn: getSyncCheckpoint,
   });

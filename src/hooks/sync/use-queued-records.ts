@@ -8,11 +8,9 @@ import {
 import { syncedTables } from "@/database/schema/synced-tables";
 import { useLocalPagedQuery } from "@/hooks/database/use-local-query";
 
-import { syncKeys } from "./sync-keys";
-
 export function useQueuedRecords(state: UnsyncedState): UseInfiniteQueryResult<QueuedRecord[]> {
   return useLocalPagedQuery({
-    queryKey: syncKeys.queuedRecords(state),
+    queryKey: ["sync", "queuedRecords", state],
     tables: Object.values(syncedTables),
     queryFn: (reader, page) => listOldestQueuedRecords(reader, state, page),
   });

@@ -6,8 +6,6 @@ import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useActiveSession } from "@/session/session-provider";
 import type { SchedulerState } from "@/sync/sync-scheduler";
 
-import { syncKeys } from "./sync-keys";
-
 export interface SyncStatus extends SchedulerState {
   lastSyncedAt: string | undefined;
   /** Whether this device has ever pulled to the end. Until then a missing record may still arrive. */
@@ -17,7 +15,7 @@ export interface SyncStatus extends SchedulerState {
 export function useSyncStatus(): SyncStatus {
   const schedulerState = useStore(useActiveSession().syncScheduler.store);
   const { data } = useLocalQuery({
-    queryKey: syncKeys.lastSyncedAt,
+    queryKey: ["sync", "lastSyncedAt"],
     tables: [syncCheckpoint],
     queryFn: async (reader) => (await getSyncCheckpoint(reader)).lastSyncedAt,
   });

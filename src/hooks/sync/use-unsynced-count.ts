@@ -4,11 +4,9 @@ import { countUnsyncedRecords, type UnsyncedCounts } from "@/database/repositori
 import { syncedTables } from "@/database/schema/synced-tables";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 
-import { syncKeys } from "./sync-keys";
-
 export function useUnsyncedCountsByState(): UseQueryResult<UnsyncedCounts> {
   return useLocalQuery({
-    queryKey: syncKeys.unsyncedCounts,
+    queryKey: ["sync", "unsyncedCounts"],
     tables: Object.values(syncedTables),
     queryFn: countUnsyncedRecords,
   });

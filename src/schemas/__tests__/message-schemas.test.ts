@@ -3,8 +3,8 @@ import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
 
 import {
   createMessageTemplateSchema,
-  getSendMessageFormValues,
   sendMessageSchema,
+  toSendMessageFormValues,
 } from "../message-schemas";
 
 const TEXT = { subject: "Subject", body: "Body" };
@@ -47,5 +47,5 @@ it.each([
   [{ email }, false, "email"],
   [{}, true, "share"],
 ])("defaults the channel for %j with attachment %s to %s", (contact, hasAttachment, expected) => {
-  expect(getSendMessageFormValues({ ...TEXT, ...contact }, hasAttachment).channel).toBe(expected);
+  expect(toSendMessageFormValues({ ...TEXT, ...contact }, hasAttachment).channel).toBe(expected);
 });

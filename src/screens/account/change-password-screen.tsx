@@ -6,7 +6,7 @@ import { PasswordField } from "@/components/shared/form/password-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { useChangePassword } from "@/hooks/account/use-account";
 import type { RootScreenProps } from "@/navigation/types";
-import { changePasswordSchema, NEW_PASSWORD_HINT } from "@/schemas/auth";
+import { changePasswordSchema, NEW_PASSWORD_HINT } from "@/schemas/auth-schemas";
 import { showToast } from "@/stores/toast-store";
 
 export function ChangePasswordScreen({ navigation }: RootScreenProps<"ChangePassword">) {

@@ -8,7 +8,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import { useDeleteAccount } from "@/hooks/account/use-account";
-import { deleteAccountSchema } from "@/schemas/auth";
+import { deleteAccountSchema } from "@/schemas/auth-schemas";
 import { useActiveSession } from "@/session/session-provider";
 import { requestConfirmation } from "@/stores/dialog-store";
 import { showToast } from "@/stores/toast-store";

@@ -1,8 +1,8 @@
 import { DeviceRow } from "@/components/account/device-row";
-import { getRequestErrorMessage } from "@/components/auth/request-error-message";
 import { Card } from "@/components/shared/card";
 import { ErrorState } from "@/components/shared/error-state";
 import { ListGroup } from "@/components/shared/list-group";
+import { getRequestErrorMessage } from "@/components/shared/request-error-message";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { SkeletonList } from "@/components/shared/skeleton-list";

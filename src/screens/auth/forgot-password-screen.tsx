@@ -1,15 +1,15 @@
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { AuthLink } from "@/components/auth/auth-link";
-import { getRequestErrorMessage } from "@/components/auth/request-error-message";
 import { RootErrorBanner } from "@/components/auth/root-error-banner";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { TextField } from "@/components/shared/form/text-field";
 import { useFormSubmit } from "@/components/shared/form/use-form-submit";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { useRequestResetCode } from "@/hooks/auth/use-password-reset";
+import { getRequestErrorMessage } from "@/components/shared/request-error-message";
+import { useRequestResetCode } from "@/hooks/auth/use-auth";
 import type { RootScreenProps } from "@/navigation/types";
-import { forgotPasswordSchema } from "@/schemas/auth";
+import { forgotPasswordSchema } from "@/schemas/auth-schemas";
 
 export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<"ForgotPassword">) {
   const form = useSchemaForm(forgotPasswordSchema, { email: route.params.email });

@@ -1,8 +1,8 @@
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { CredentialsForm } from "@/components/auth/credentials-form";
-import { useSignIn } from "@/hooks/auth/use-sign-in";
+import { useSignIn } from "@/hooks/auth/use-auth";
 import type { RootScreenProps } from "@/navigation/types";
-import type { CredentialValues } from "@/schemas/auth";
+import type { CredentialValues } from "@/schemas/auth-schemas";
 import { useActiveSession } from "@/session/session-provider";
 import { showToast } from "@/stores/toast-store";
 

@@ -1,10 +1,6 @@
 import { hasErrorCode } from "@/api/api-error";
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { AuthLink } from "@/components/auth/auth-link";
-import {
-  getRequestErrorMessage,
-  showRequestErrorToast,
-} from "@/components/auth/request-error-message";
 import { RootErrorBanner } from "@/components/auth/root-error-banner";
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
@@ -12,9 +8,13 @@ import { InputField } from "@/components/shared/form/input-field";
 import { PasswordField } from "@/components/shared/form/password-field";
 import { useFormSubmit } from "@/components/shared/form/use-form-submit";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { useRequestResetCode, useResetPassword } from "@/hooks/auth/use-password-reset";
+import {
+  getRequestErrorMessage,
+  showRequestErrorToast,
+} from "@/components/shared/request-error-message";
+import { useRequestResetCode, useResetPassword } from "@/hooks/auth/use-auth";
 import type { RootScreenProps } from "@/navigation/types";
-import { NEW_PASSWORD_HINT, resetPasswordSchema } from "@/schemas/auth";
+import { NEW_PASSWORD_HINT, resetPasswordSchema } from "@/schemas/auth-schemas";
 import { useSession } from "@/session/session-provider";
 import { showToast } from "@/stores/toast-store";
 

@@ -1,7 +1,7 @@
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { AuthLink } from "@/components/auth/auth-link";
 import { CredentialsForm } from "@/components/auth/credentials-form";
-import { useSignIn } from "@/hooks/auth/use-sign-in";
+import { useSignIn } from "@/hooks/auth/use-auth";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {

@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { DetailLine } from "@/components/clients/detail-line";
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { PartHeader } from "@/components/inventory/part-header";
 import { PartSuppliersSection } from "@/components/inventory/part-suppliers-section";
@@ -12,6 +11,7 @@ import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { Card } from "@/components/shared/card";
+import { DetailLine } from "@/components/shared/detail-line";
 import { QueryView } from "@/components/shared/query-view";
 import { RecordMenu } from "@/components/shared/record-menu";
 import { Screen } from "@/components/shared/screen";

@@ -1,12 +1,11 @@
+import { SharePdfButton } from "@/components/documents/share-pdf-button";
 import { useRecordEditor } from "@/components/maintenance/use-record-editor";
 import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
 import { HeaderHeading } from "@/components/shared/header-heading";
-import { IconButton } from "@/components/shared/icon-button";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { formatOdometer, formatVehicleName } from "@/domain/vehicles";
-import { useDocumentActions } from "@/hooks/documents/use-document-actions";
 import {
   useMaintenanceRecords,
   useServiceHistoryLoader,
@@ -20,19 +19,14 @@ export function MaintenanceRecordsScreen({ route }: RootScreenProps<"Maintenance
   const { data: vehicle } = useVehicle(vehicleId);
   const recordsQuery = useMaintenanceRecords(vehicleId);
   const editor = useRecordEditor(vehicleId, recordsQuery.data ?? []);
-  const { shareDocument, isPreparing } = useDocumentActions(useServiceHistoryLoader(vehicleId));
+  const loadDocument = useServiceHistoryLoader(vehicleId);
 
   return (
     <Screen
       title="Maintenance records"
       scrollable={false}
       actions={
-        <IconButton
-          icon="ios-share"
-          accessibilityLabel="Share service history"
-          disabled={isPreparing}
-          onPress={shareDocument}
-        />
+        <SharePdfButton accessibilityLabel="Share service history" loadDocument={loadDocument} />
       }
       headerContent={
         vehicle && (

@@ -1,9 +1,9 @@
 import { hasErrorCode } from "@/api/api-error";
-import { getRequestErrorMessage } from "@/components/auth/request-error-message";
 import { MerchantOverview } from "@/components/payment-links/merchant-overview";
 import { PROVIDER_NOT_CONFIGURED } from "@/components/payment-links/merchant-presentation";
 import { EmptyState } from "@/components/shared/empty-state";
 import { ErrorState } from "@/components/shared/error-state";
+import { getRequestErrorMessage } from "@/components/shared/request-error-message";
 import { Screen } from "@/components/shared/screen";
 import { SkeletonList } from "@/components/shared/skeleton-list";
 import { useMerchantStatus } from "@/hooks/payment-links/use-merchant";

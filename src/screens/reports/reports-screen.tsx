@@ -1,11 +1,11 @@
 import { useState } from "react";
 
+import { SharePdfButton } from "@/components/documents/share-pdf-button";
 import { BasisControl } from "@/components/reports/basis-control";
 import { ChangeBadge } from "@/components/reports/change-badge";
 import { PeriodFigure } from "@/components/reports/period-figure";
 import { ReportBreakdowns } from "@/components/reports/report-breakdowns";
 import { ReportOverview } from "@/components/reports/report-overview";
-import { SharePdfButton } from "@/components/reports/share-pdf-button";
 import { TopClientsSection } from "@/components/reports/top-clients-section";
 import { useOpenSalesEntries } from "@/components/reports/use-open-sales-entries";
 import { QueryView } from "@/components/shared/query-view";

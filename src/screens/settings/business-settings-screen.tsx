@@ -7,7 +7,7 @@ import { Text } from "@/components/shared/text";
 import type { Settings } from "@/domain/settings";
 import { useSaveSettingsForm } from "@/hooks/settings/use-save-settings-form";
 import { useSettings } from "@/hooks/settings/use-settings";
-import { businessSchema, getBusinessFormValues } from "@/schemas/settings";
+import { businessSchema, toBusinessFormValues } from "@/schemas/settings-schemas";
 
 const TITLE = "Business profile";
 
@@ -20,7 +20,7 @@ export function BusinessSettingsScreen() {
 }
 
 function BusinessForm({ settings }: { settings: Settings }) {
-  const form = useSchemaForm(businessSchema, getBusinessFormValues(settings));
+  const form = useSchemaForm(businessSchema, toBusinessFormValues(settings));
   const saveSettings = useSaveSettingsForm();
 
   return (

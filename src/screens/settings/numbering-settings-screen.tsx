@@ -1,24 +1,22 @@
 import { hasErrorCode } from "@/api/api-error";
 import type { NumberKind } from "@/api/api-types";
-import { getRequestErrorMessage } from "@/components/auth/request-error-message";
 import { NumberingFields } from "@/components/settings/numbering-fields";
 import { Banner } from "@/components/shared/banner";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { QueryView } from "@/components/shared/query-view";
+import { getRequestErrorMessage } from "@/components/shared/request-error-message";
 import type { Settings } from "@/domain/settings";
-import { useNextNumbers } from "@/hooks/numbers/use-next-numbers";
-import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
-import { useSetNextNumber } from "@/hooks/numbers/use-set-next-number";
+import { useIsOnline } from "@/hooks/device/use-is-online";
+import { useNextNumbers, useReservedNumbers, useSetNextNumber } from "@/hooks/numbers/use-numbers";
 import { useSaveSettingsForm } from "@/hooks/settings/use-save-settings-form";
 import { useSettings } from "@/hooks/settings/use-settings";
-import { useIsOnline } from "@/hooks/sync/use-is-online";
 import type { RootScreenProps } from "@/navigation/types";
 import {
   getNumberingChanges,
-  getNumberingFormValues,
   numberingSchema,
   type ParsedNumbering,
+  toNumberingFormValues,
 } from "@/schemas/numbering-schema";
 import { requestConfirmation } from "@/stores/dialog-store";
 import { formatDocumentNumber } from "@/sync/number-blocks";
@@ -52,10 +50,7 @@ interface NumberingFormProps {
 }
 
 function NumberingForm({ kind, settings, currentNumber }: NumberingFormProps) {
-  const form = useSchemaForm(
-    numberingSchema,
-    getNumberingFormValues(kind, settings, currentNumber),
-  );
+  const form = useSchemaForm(numberingSchema, toNumberingFormValues(kind, settings, currentNumber));
   const isOnline = useIsOnline();
   const nextNumbersQuery = useNextNumbers();
   const setNextNumber = useSetNextNumber();

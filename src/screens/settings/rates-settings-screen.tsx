@@ -5,7 +5,7 @@ import { QueryView } from "@/components/shared/query-view";
 import type { Settings } from "@/domain/settings";
 import { useSaveSettingsForm } from "@/hooks/settings/use-save-settings-form";
 import { useSettings } from "@/hooks/settings/use-settings";
-import { getRatesFormValues, ratesSchema } from "@/schemas/settings";
+import { ratesSchema, toRatesFormValues } from "@/schemas/settings-schemas";
 
 const TITLE = "Tax and rates";
 
@@ -18,7 +18,7 @@ export function RatesSettingsScreen() {
 }
 
 function RatesForm({ settings }: { settings: Settings }) {
-  const form = useSchemaForm(ratesSchema, getRatesFormValues(settings));
+  const form = useSchemaForm(ratesSchema, toRatesFormValues(settings));
   const saveSettings = useSaveSettingsForm();
 
   return (

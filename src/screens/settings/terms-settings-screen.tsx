@@ -6,7 +6,7 @@ import { Text } from "@/components/shared/text";
 import type { Settings } from "@/domain/settings";
 import { useSaveSettingsForm } from "@/hooks/settings/use-save-settings-form";
 import { useSettings } from "@/hooks/settings/use-settings";
-import { getTermsFormValues, termsSchema } from "@/schemas/settings";
+import { termsSchema, toTermsFormValues } from "@/schemas/settings-schemas";
 
 const TITLE = "Terms and warranty";
 
@@ -19,7 +19,7 @@ export function TermsSettingsScreen() {
 }
 
 function TermsForm({ settings }: { settings: Settings }) {
-  const form = useSchemaForm(termsSchema, getTermsFormValues(settings));
+  const form = useSchemaForm(termsSchema, toTermsFormValues(settings));
   const saveSettings = useSaveSettingsForm();
 
   return (

@@ -8,7 +8,7 @@ import { Column } from "@/components/shared/column";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 import { PullProgress } from "@/components/sync/pull-progress";
-import { useSignOut } from "@/hooks/auth/use-sign-out";
+import { useSignOut } from "@/hooks/auth/use-auth";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useActiveSession } from "@/session/session-provider";

@@ -1,29 +1,29 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { getRequestErrorMessage } from "@/components/auth/request-error-message";
 import { BusinessFields } from "@/components/settings/business-fields";
 import { NumberingFields } from "@/components/settings/numbering-fields";
 import { RatesFields } from "@/components/settings/rates-fields";
 import { SetupStep } from "@/components/setup/setup-step";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { IconButton } from "@/components/shared/icon-button";
+import { getRequestErrorMessage } from "@/components/shared/request-error-message";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
-import { useSetNextNumber } from "@/hooks/numbers/use-set-next-number";
+import { useSetNextNumber } from "@/hooks/numbers/use-numbers";
 import { useConfirmedSignOut } from "@/hooks/settings/use-confirmed-sign-out";
 import { useUpdateSettings } from "@/hooks/settings/use-settings";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
 import {
   getNumberingChanges,
-  getNumberingFormValues,
   numberingSchema,
   type ParsedNumbering,
+  toNumberingFormValues,
 } from "@/schemas/numbering-schema";
 import {
   businessSchema,
-  getBusinessFormValues,
-  getRatesFormValues,
   ratesSchema,
-} from "@/schemas/settings";
+  toBusinessFormValues,
+  toRatesFormValues,
+} from "@/schemas/settings-schemas";
 import { useActiveSession } from "@/session/session-provider";
 
 /** The value of a new account's invoice counter on the server. */
@@ -44,18 +44,18 @@ export function SetupNavigator() {
   const updateSettings = useUpdateSettings();
 
   const businessForm = useSchemaForm(businessSchema, {
-    ...getBusinessFormValues(DEFAULT_SETTINGS),
+    ...toBusinessFormValues(DEFAULT_SETTINGS),
     email,
   });
   // No rate is a safe default, so the owner must enter both.
   const ratesForm = useSchemaForm(ratesSchema, {
-    ...getRatesFormValues(DEFAULT_SETTINGS),
+    ...toRatesFormValues(DEFAULT_SETTINGS),
     hourlyRate: "",
     taxRate: "",
   });
   const invoicingForm = useSchemaForm(
     numberingSchema,
-    getNumberingFormValues("invoice", DEFAULT_SETTINGS, INITIAL_NUMBER),
+    toNumberingFormValues("invoice", DEFAULT_SETTINGS, INITIAL_NUMBER),
   );
 
   async function finishSetup(numbering: ParsedNumbering) {

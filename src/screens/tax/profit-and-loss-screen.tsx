@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SharePdfButton } from "@/components/documents/share-pdf-button";
 import { BasisControl } from "@/components/reports/basis-control";
 import { PeriodFigure } from "@/components/reports/period-figure";
-import { SharePdfButton } from "@/components/reports/share-pdf-button";
 import { Button } from "@/components/shared/button";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";

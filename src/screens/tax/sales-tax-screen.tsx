@@ -1,8 +1,8 @@
 import { useState } from "react";
 
+import { SharePdfButton } from "@/components/documents/share-pdf-button";
 import { BasisControl } from "@/components/reports/basis-control";
 import { PeriodFigure } from "@/components/reports/period-figure";
-import { SharePdfButton } from "@/components/reports/share-pdf-button";
 import { useOpenSalesEntries } from "@/components/reports/use-open-sales-entries";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";

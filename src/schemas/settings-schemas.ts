@@ -51,7 +51,7 @@ export type ParsedBusiness = z.output<typeof businessSchema>;
 export type RatesFormValues = z.input<typeof ratesSchema>;
 export type ParsedRates = z.output<typeof ratesSchema>;
 
-export function getBusinessFormValues({ business }: Settings): BusinessFormValues {
+export function toBusinessFormValues({ business }: Settings): BusinessFormValues {
   return {
     name: business.name,
     ownerName: business.ownerName ?? "",
@@ -64,7 +64,7 @@ export function getBusinessFormValues({ business }: Settings): BusinessFormValue
   };
 }
 
-export function getRatesFormValues({ pricing, tax }: Settings): RatesFormValues {
+export function toRatesFormValues({ pricing, tax }: Settings): RatesFormValues {
   const { hourlyRateCents, hourlyCostCents, partsMarkupPercent } = pricing;
   return {
     hourlyRate: formatMoneyInput(hourlyRateCents),
@@ -74,6 +74,6 @@ export function getRatesFormValues({ pricing, tax }: Settings): RatesFormValues 
   };
 }
 
-export function getTermsFormValues({ documents }: Settings): z.input<typeof termsSchema> {
+export function toTermsFormValues({ documents }: Settings): z.input<typeof termsSchema> {
   return { terms: documents.terms ?? "", warranty: documents.warranty ?? "" };
 }

@@ -4,14 +4,18 @@ import type { DocumentLoader } from "@/hooks/documents/use-prepare-document";
 
 interface SharePdfButtonProps {
   loadDocument: DocumentLoader;
+  accessibilityLabel?: string;
 }
 
-export function SharePdfButton({ loadDocument }: SharePdfButtonProps) {
+export function SharePdfButton({
+  loadDocument,
+  accessibilityLabel = "Share as PDF",
+}: SharePdfButtonProps) {
   const { shareDocument, isPreparing } = useDocumentActions(loadDocument);
   return (
     <IconButton
       icon="ios-share"
-      accessibilityLabel="Share as PDF"
+      accessibilityLabel={accessibilityLabel}
       disabled={isPreparing}
       onPress={shareDocument}
     />

@@ -1,7 +1,7 @@
 import { Banner } from "@/components/shared/banner";
 import type { DocumentKind } from "@/domain/documents";
-import { useReservedNumbers } from "@/hooks/numbers/use-reserved-numbers";
-import { useAssignDocumentNumbers } from "@/hooks/quotes/use-document-content";
+import { useAssignDocumentNumbers } from "@/hooks/documents/use-document-content";
+import { useReservedNumbers } from "@/hooks/numbers/use-numbers";
 
 interface UnnumberedBannerProps {
   kind: DocumentKind;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 
 import { ClientPickerField } from "@/components/clients/client-picker-field";
+import { LineItemEditor } from "@/components/line-items/line-item-editor";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { FormSection } from "@/components/shared/form/form-section";
 import { MoneyField } from "@/components/shared/form/money-field";
@@ -12,10 +13,9 @@ import type { ClientListItem } from "@/database/repositories/clients";
 import type { DocumentData } from "@/domain/documents";
 import { getClientDefaults } from "@/domain/jobs";
 import type { Settings } from "@/domain/settings";
-import { useVehicleSnapshots } from "@/hooks/quotes/use-document-content";
+import { useVehicleSnapshots } from "@/hooks/documents/use-document-content";
 import type { DocumentFormValues } from "@/schemas/document-schema";
 
-import { LineItemEditor } from "./line-item-editor";
 import { TotalsCard } from "./totals-card";
 import { useDocumentPricing } from "./use-document-pricing";
 

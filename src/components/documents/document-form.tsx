@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 
+import { MarginSummary } from "@/components/line-items/margin-summary";
 import type { FormProps } from "@/components/shared/form/form-footer";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import type { DocumentFormValues } from "@/schemas/document-schema";
 
 import { DocumentFields, type DocumentFieldsProps } from "./document-fields";
-import { MarginSummary } from "./margin-summary";
 import { useDocumentPricing } from "./use-document-pricing";
 
 interface DocumentFormProps<TValues extends DocumentFormValues, TParsed>

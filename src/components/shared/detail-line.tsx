@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "@/components/shared/icon";
-import { Text } from "@/components/shared/text";
 import { spacing } from "@/theme/metrics";
+
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
 
 interface DetailLineProps {
   icon: IconName;
