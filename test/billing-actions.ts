@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { openTab, type User } from "./render-app";
-import { fillField, pressButton } from "./screen-actions";
+import { fillField, pickOption, pressButton, pressText, selectOption } from "./screen-actions";
 
 export async function startInvoice(user: User, clientName: string): Promise<void> {
   await openTab(user, "Billing");
   await screen.findByText("Write your first invoice");
   await pressButton(user, "New invoice");
-  await pressButton(user, "Client");
-  await user.press(await screen.findByRole("radio", { name: new RegExp(clientName) }));
+  await pickOption(user, "Client", new RegExp(clientName));
 }
 
 export async function addPartLine(user: User, textByLabel: Record<string, string>): Promise<void> {
@@ -22,8 +21,8 @@ export async function addPartLine(user: User, textByLabel: Record<string, string
 
 export async function openInvoice(user: User, number: string): Promise<void> {
   await openTab(user, "Billing");
-  await user.press(await screen.findByRole("radio", { name: "All" }));
-  await user.press(await screen.findByText(new RegExp(number)));
+  await selectOption(user, "All");
+  await pressText(user, new RegExp(number));
 }
 
 export async function submitPayment(user: User, amount: string): Promise<void> {

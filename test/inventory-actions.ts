@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
 import { savePart } from "@/database/repositories/parts";
@@ -9,7 +7,7 @@ import { buildPart } from "./builders/inventory";
 import { buildJob } from "./builders/jobs";
 import { buildVehicle } from "./builders/vehicles";
 import { openTab, type User } from "./render-app";
-import { fillField, pressButton } from "./screen-actions";
+import { fillField, pressButton, selectOption } from "./screen-actions";
 
 /** A job on a 2019 Honda CR-V, and 3 oil filters with a reorder level of 2. */
 export async function seedJobAndStock(tx: Transaction): Promise<void> {
@@ -30,12 +28,12 @@ export async function seedJobAndStock(tx: Transaction): Promise<void> {
 export async function openJobParts(user: User): Promise<void> {
   await openTab(user, "Jobs");
   await pressButton(user, /Annual service/);
-  await user.press(await screen.findByRole("radio", { name: "Parts" }));
+  await selectOption(user, "Parts");
 }
 
 export async function addOilFilters(user: User, qty: string): Promise<void> {
   await pressButton(user, /^From stock/);
-  await user.press(await screen.findByRole("radio", { name: "Oil filter" }));
+  await selectOption(user, "Oil filter");
   await fillField(user, "Quantity", qty);
   await pressButton(user, "Add to job");
 }

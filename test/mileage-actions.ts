@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab, type User } from "./render-app";
-import { fillField, pressButton } from "./screen-actions";
+import type { User } from "./render-app";
+import { fillField, openFromMore, pressButton } from "./screen-actions";
 
 export async function openMileage(user: User): Promise<void> {
-  await openTab(user, "More");
-  await user.press(await screen.findByText("Mileage"));
+  await openFromMore(user, "Mileage");
   await screen.findByText(/business miles/);
 }
 

@@ -2,15 +2,16 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { openTab, type User } from "./render-app";
+import { pressText } from "./screen-actions";
 
 export async function openQuoteList(user: User): Promise<void> {
   await openTab(user, "Billing");
-  await user.press(await screen.findByText("Quotes"));
+  await pressText(user, "Quotes");
 }
 
 export async function openQuote(user: User, number: string): Promise<void> {
   await openQuoteList(user);
-  await user.press(await screen.findByText(new RegExp(number)));
+  await pressText(user, new RegExp(number));
 }
 
 export async function drawSignature(): Promise<void> {

@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import { createRecord } from "@/database/records";
 import type { DiagnosticScanData } from "@/domain/entities";
 
@@ -7,7 +5,7 @@ import { buildClient } from "./builders/clients";
 import { buildDiagnosticScan } from "./builders/diagnostics";
 import { buildVehicle } from "./builders/vehicles";
 import { openTab, renderApp, type RenderedApp, type User } from "./render-app";
-import { pressButton } from "./screen-actions";
+import { pressButton, pressText } from "./screen-actions";
 
 /** Opens the record of the simulated pickup, with the network off. */
 export async function openPickupOffline(
@@ -34,7 +32,7 @@ export async function openPickupOffline(
     online: false,
   });
   await openTab(app.user, "Clients");
-  await app.user.press(await screen.findByText("Lee Okafor"));
+  await pressText(app.user, "Lee Okafor");
   await pressButton(app.user, /^2014 Ford F-150/);
   return app;
 }

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { openTab, renderApp } from "@test/render-app";
+import { pressButton } from "@test/screen-actions";
 
 describe("app navigation", () => {
   it("opens on Sign in without a stored session", async () => {
@@ -28,7 +29,7 @@ describe("app navigation", () => {
     jest.spyOn(standIns, "openDatabase").mockRejectedValueOnce(new Error("disk I/O error"));
     await restartApp();
 
-    await user.press(await screen.findByRole("button", { name: "Try again" }));
+    await pressButton(user, "Try again");
 
     expect(await screen.findByRole("tab", { name: "Today" })).toBeSelected();
   });

@@ -2,17 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { createApiClient } from "@/api/api-client";
 import { createSession, registerAccount } from "@/api/auth-api";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { renderApp } from "@test/render-app";
+import { fillField, openFromMore, pressButton } from "@test/screen-actions";
 import { TEST_CREDENTIALS } from "@test/test-account";
 
 const NEW_PASSWORD = "a-new-password";
-
-async function openSettingsRow(user, title) {
-  await openTab(user, "More");
-  await user.press(await screen.findByText("Settings"));
-  await user.press(await screen.findByText(title));
-}
 
 describe("Forgot password", () => {
   async function requestCode(user) {
@@ -82,7 +76,7 @@ describe("Change password", () => {
     ["explains an incorrect password", "incorrect", "That isn't your current password."],
   ])("%s", async (_name, currentPassword, expectedText) => {
     const { user } = await renderApp();
-    await openSettingsRow(user, "Change password");
+    await openFromMore(user, "Settings", "Change password");
     await fillField(user, "Current password", currentPassword);
     await fillField(user, "New password", NEW_PASSWORD);
 
@@ -99,7 +93,7 @@ describe("Devices", () => {
       ...TEST_CREDENTIALS,
       deviceName: "Van tablet",
     });
-    await openSettingsRow(user, "Devices");
+    await openFromMore(user, "Settings", "Devices");
 
     await pressButton(user, "Sign out Van tablet");
     await pressButton(user, "Sign out device");
@@ -110,7 +104,7 @@ describe("Devices", () => {
   it("asks for a connection while offline", async () => {
     const { user } = await renderApp({ online: false });
 
-    await openSettingsRow(user, "Devices");
+    await openFromMore(user, "Settings", "Devices");
 
     expect(await screen.findByText(/Needs connection/)).toBeOnTheScreen();
   });
@@ -118,7 +112,7 @@ describe("Devices", () => {
 
 it("deletes the account and returns to Sign in", async () => {
   const { user, backend } = await renderApp();
-  await openSettingsRow(user, "Delete account");
+  await openFromMore(user, "Settings", "Delete account");
   await fillField(user, "Password", TEST_CREDENTIALS.password);
 
   await pressButton(user, "Delete my account");

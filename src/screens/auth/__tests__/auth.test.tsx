@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { renderApp } from "@test/render-app";
+import { fillField, openFromMore, pressButton } from "@test/screen-actions";
 import { TEST_CREDENTIALS } from "@test/test-account";
 
 async function submitCredentials(user, buttonName, overrides = {}) {
@@ -15,8 +15,7 @@ async function submitCredentials(user, buttonName, overrides = {}) {
 async function renderAfterSignOut() {
   const app = await renderApp();
   await app.runSync();
-  await openTab(app.user, "More");
-  await app.user.press(await screen.findByText("Settings"));
+  await openFromMore(app.user, "Settings");
   await pressButton(app.user, "Sign out");
   await pressButton(app.user, "Sign out");
   return app;

@@ -7,7 +7,7 @@ import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildAppointment } from "@test/builders/schedule";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pickOption, pressButton } from "@test/screen-actions";
 import { TEST_CREDENTIALS } from "@test/test-account";
 
 const today = toLocalDate(new Date());
@@ -63,8 +63,7 @@ it("books an appointment in the pressed slot", async () => {
   const { user } = await renderCalendar();
   await pressButton(user, /at 3 PM$/);
   await pressButton(user, /An estimate, a quick look/);
-  await pressButton(user, "Client");
-  await user.press(await screen.findByRole("radio", { name: /Dana Ruiz/ }));
+  await pickOption(user, "Client", /Dana Ruiz/);
 
   await pressButton(user, "Save appointment");
 

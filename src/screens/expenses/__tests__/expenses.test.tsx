@@ -8,7 +8,7 @@ import { buildExpense } from "@test/builders/expenses";
 import { buildPart, buildPurchase } from "@test/builders/inventory";
 import { buildJob } from "@test/builders/jobs";
 import { openTab, renderApp, type RenderAppOptions, type User } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pickOption, pressButton, selectOption } from "@test/screen-actions";
 
 const today = toLocalDate(new Date());
 
@@ -20,15 +20,10 @@ async function renderExpenses(seed?: RenderAppOptions["seed"]) {
   return app;
 }
 
-async function selectOption(user: User, name: string) {
-  await user.press(await screen.findByRole("radio", { name }));
-}
-
 async function startFuelExpense(user: User) {
   await pressButton(user, "Add expense");
   await fillField(user, "Amount", "78.20");
-  await pressButton(user, "Category");
-  await selectOption(user, "Fuel");
+  await pickOption(user, "Category", "Fuel");
 }
 
 async function seedTwoExpenses(tx: Transaction) {
@@ -78,8 +73,7 @@ describe("expense form", () => {
       createRecord(tx, "job", buildJob({ title: "Front brakes" })),
     );
     await startFuelExpense(user);
-    await pressButton(user, "Job");
-    await selectOption(user, "Front brakes");
+    await pickOption(user, "Job", "Front brakes");
 
     await pressButton(user, "Save expense");
 

@@ -3,13 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { writeRecords } from "@/database/records";
 import { MAX_PDF_ROWS } from "@/domain/exports";
 import { buildSupplier } from "@test/builders/inventory";
-import { openTab, renderApp, type User } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
-
-async function chooseOption(user: User, field: string, option: string) {
-  await pressButton(user, field);
-  await user.press(await screen.findByRole("radio", { name: option }));
-}
+import { openTab, renderApp } from "@test/render-app";
+import { pickOption, pressButton, selectOption } from "@test/screen-actions";
 
 async function openSupplierExport(supplierCount: number) {
   const app = await renderApp({
@@ -23,13 +18,13 @@ async function openSupplierExport(supplierCount: number) {
   });
   await openTab(app.user, "More");
   await pressButton(app.user, /^Export/);
-  await chooseOption(app.user, "What to export", "Suppliers");
+  await pickOption(app.user, "What to export", "Suppliers");
   return app;
 }
 
 it("offers CSV in place of a PDF above the row limit", async () => {
   const { user } = await openSupplierExport(MAX_PDF_ROWS + 1);
-  await user.press(screen.getByRole("radio", { name: "PDF" }));
+  await selectOption(user, "PDF");
 
   await pressButton(user, "Use CSV");
 
@@ -39,14 +34,14 @@ it("offers CSV in place of a PDF above the row limit", async () => {
 it("says when the dates hold nothing", async () => {
   const { user } = await openSupplierExport(1);
 
-  await chooseOption(user, "Dates", "Last year");
+  await pickOption(user, "Dates", "Last year");
 
   expect(await screen.findByText(/Nothing to export/)).toBeOnTheScreen();
 });
 
 it("shares everything as JSON", async () => {
   const { user, standIns } = await openSupplierExport(1);
-  await chooseOption(user, "What to export", "Everything");
+  await pickOption(user, "What to export", "Everything");
 
   await pressButton(user, "Export JSON");
 

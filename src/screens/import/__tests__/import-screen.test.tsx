@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { openTab, renderApp } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
+import { pressButton, selectOption } from "@test/screen-actions";
 
 async function chooseFile(text: string, fileName = "List.csv") {
   const { user, standIns } = await renderApp({ online: false });
@@ -49,7 +49,7 @@ it("undoes an import from the list of past imports", async () => {
 it("keeps a column that the user matched after going back from the preview", async () => {
   const user = await chooseFile("Who,Phone\nDana Ruiz,555-0142");
   await pressButton(user, "Who: Left out");
-  await user.press(await screen.findByRole("radio", { name: "Name" }));
+  await selectOption(user, "Name");
   await pressButton(user, "Preview");
   await screen.findByText("1 client");
 

@@ -2,9 +2,9 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { updateInspectionItems } from "@/database/repositories/inspections";
 import { getDocumentText } from "@test/document-text";
-import { renderAppWithJob, selectOption } from "@test/job-actions";
+import { renderAppWithJob } from "@test/job-actions";
 import { openTab } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 async function openJob(user) {
   await openTab(user, "Jobs");

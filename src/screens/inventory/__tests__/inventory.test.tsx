@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { addOilFilters, openJobParts, seedJobAndStock } from "@test/inventory-actions";
 import { openTab, renderApp, type User } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, pressMenuAction } from "@test/screen-actions";
 
 async function renderMenuEntry(name: RegExp) {
   const app = await renderApp({ seed: seedJobAndStock });
@@ -64,8 +64,7 @@ describe("part detail", () => {
 
   it("takes a return out of stock", async () => {
     const user = await renderPartDetail();
-    await pressButton(user, "More actions");
-    await pressButton(user, "Return to supplier");
+    await pressMenuAction(user, "Return to supplier");
     await fillField(user, "Quantity", "2");
 
     await pressButton(user, "Save return");

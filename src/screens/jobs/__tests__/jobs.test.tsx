@@ -3,14 +3,15 @@ import { screen } from "@testing-library/react-native";
 import { createRecord } from "@/database/records";
 import { buildBlueprint } from "@test/builders/templates";
 import { buildVehicle } from "@test/builders/vehicles";
-import { renderAppWithJob, selectOption } from "@test/job-actions";
+import { renderAppWithJob } from "@test/job-actions";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
-
-async function selectClient(user, name) {
-  await pressButton(user, "Client");
-  await selectOption(user, new RegExp(name));
-}
+import {
+  fillField,
+  pickOption,
+  pressButton,
+  pressMenuAction,
+  selectOption,
+} from "@test/screen-actions";
 
 describe("Today", () => {
   it("counts the stops that are done", async () => {
@@ -74,9 +75,9 @@ describe("job form", () => {
   it("replaces the default address and vehicle when the client changes", async () => {
     const { user } = await renderAppWithJob();
     await pressButton(user, "New job");
-    await selectClient(user, "Dana Ruiz");
+    await pickOption(user, "Client", /Dana Ruiz/);
 
-    await selectClient(user, "Mia Chen");
+    await pickOption(user, "Client", /Mia Chen/);
 
     expect(await screen.findByLabelText("Address")).toHaveDisplayValue("7 Lakeview Dr");
     expect(screen.getByText("Choose a vehicle")).toBeOnTheScreen();
@@ -92,12 +93,11 @@ describe("job form", () => {
       );
     });
     await pressButton(user, "New job");
-    await selectClient(user, "Dana Ruiz");
+    await pickOption(user, "Client", /Dana Ruiz/);
 
     await selectOption(user, "Fleet Service");
     await pressButton(user, "Select all 2 vehicles");
-    await pressButton(user, "Template");
-    await selectOption(user, /Oil change/);
+    await pickOption(user, "Template", /Oil change/);
     await pressButton(user, "Save job");
 
     expect(await screen.findAllByText("0 of 2 tasks")).toHaveLength(2);
@@ -108,7 +108,7 @@ describe("job form", () => {
     await pressButton(user, "New job");
     await fillField(user, "Address", "Office lot");
 
-    await selectClient(user, "Mia Chen");
+    await pickOption(user, "Client", /Mia Chen/);
 
     expect(await screen.findByLabelText("Address")).toHaveDisplayValue("Office lot");
   });
@@ -136,8 +136,7 @@ describe("job detail", () => {
   it("restores a deleted job with Undo", async () => {
     const { user } = await renderAppWithJob();
     await pressButton(user, "Open job");
-    await pressButton(user, "More actions");
-    await pressButton(user, "Delete job");
+    await pressMenuAction(user, "Delete job");
     await screen.findByText("No jobs today");
 
     await pressButton(user, "Undo");

@@ -5,8 +5,8 @@ import { openInvoice } from "@test/billing-actions";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildJob, buildPhoto } from "@test/builders/jobs";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { renderApp } from "@test/render-app";
+import { fillField, openFromMore, pressButton, selectOption } from "@test/screen-actions";
 
 const CONTACT = { phone: "(512) 555-0142", email: "dana@example.com" };
 
@@ -63,7 +63,7 @@ describe("sending an invoice", () => {
   it("asks for a number when the client has none", async () => {
     const { user } = await openSendSheet({ client: {} });
 
-    await user.press(await screen.findByRole("radio", { name: "Text" }));
+    await selectOption(user, "Text");
     await pressButton(user, "Send by text");
 
     expect(await screen.findByText("Enter a phone number.")).toBeOnTheScreen();
@@ -123,10 +123,7 @@ it("shares a reminder to a client with no phone or e-mail", async () => {
 describe("message templates", () => {
   async function openTemplate() {
     const { user } = await renderApp();
-    await openTab(user, "More");
-    for (const title of ["Settings", "Message templates", "On my way"]) {
-      await user.press(await screen.findByText(title));
-    }
+    await openFromMore(user, "Settings", "Message templates", "On my way");
     return user;
   }
 

@@ -11,7 +11,7 @@ import { buildJob } from "@test/builders/jobs";
 import { buildTrip } from "@test/builders/mileage";
 import { logTrip, openMileage } from "@test/mileage-actions";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, waitForTextRemoval } from "@test/screen-actions";
 
 const YEAR = new Date().getFullYear();
 
@@ -127,7 +127,7 @@ it("applies the suggested rate of late 2026 once it is confirmed", async () => {
 it("shows all trips again once the last incomplete one is filled in", async () => {
   const { user } = await renderMileage({ purpose: "" }, { purpose: "Oil change" });
   await pressButton(user, "Show");
-  await waitFor(() => expect(screen.queryAllByText("Oil change").length).toBe(0));
+  await waitForTextRemoval("Oil change");
 
   await pressButton(user, /Add purpose/);
   await fillField(user, "Purpose", "Parts pickup");

@@ -6,8 +6,8 @@ import { openInvoice, submitPayment } from "@test/billing-actions";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
-import { openTab, renderApp } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
+import { renderApp } from "@test/render-app";
+import { openFromMore, pressButton, pressText } from "@test/screen-actions";
 
 const QR_CODE_LABEL = "QR code for the payment link";
 
@@ -47,19 +47,13 @@ async function renderLinkedInvoice() {
   return app;
 }
 
-async function openCardPayments(user) {
-  await openTab(user, "More");
-  await user.press(await screen.findByText("Settings"));
-  await user.press(await screen.findByText("Card payments"));
-}
-
 describe("Card payments", () => {
   it("shows the new status when onboarding closes", async () => {
     const { user, standIns, account } = await renderAccount("not_connected");
     standIns.browser.openAuthSession = async () => {
       account.merchantStatus = "active";
     };
-    await openCardPayments(user);
+    await openFromMore(user, "Settings", "Card payments");
 
     await pressButton(user, "Connect Stripe");
 
@@ -68,7 +62,7 @@ describe("Card payments", () => {
 
   it("offers to continue an onboarding that was left unfinished", async () => {
     const { user } = await renderAccount("not_connected");
-    await openCardPayments(user);
+    await openFromMore(user, "Settings", "Card payments");
 
     await pressButton(user, "Connect Stripe");
 
@@ -79,7 +73,7 @@ describe("Card payments", () => {
     const { user, backend } = await renderAccount("not_connected");
     backend.switches.hasStripeKeys = false;
 
-    await openCardPayments(user);
+    await openFromMore(user, "Settings", "Card payments");
 
     expect(await screen.findByText("Card payments aren't available")).toBeOnTheScreen();
   });
@@ -164,7 +158,7 @@ describe("an invoice with a link", () => {
     const { user, standIns } = await renderLinkedInvoice();
     standIns.network.setOnline(false);
 
-    await user.press(await screen.findByText("Payment link is active"));
+    await pressText(user, "Payment link is active");
 
     expect(await screen.findByLabelText(QR_CODE_LABEL)).toBeOnTheScreen();
   });

@@ -8,7 +8,7 @@ import { mediaFiles } from "@/database/schema/media";
 import type { PhotoData } from "@/domain/entities";
 import { buildJob, buildPhoto } from "@test/builders/jobs";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 async function renderPhotosTab(photos: Partial<PhotoData>[] = [], { online = true } = {}) {
   const app = await renderApp({
@@ -27,7 +27,7 @@ async function renderPhotosTab(photos: Partial<PhotoData>[] = [], { online = tru
   app.standIns.photoPicker.setPictures(["logo"]);
   await openTab(app.user, "Jobs");
   await pressButton(app.user, /Front brakes/);
-  await app.user.press(await screen.findByRole("radio", { name: "Photos" }));
+  await selectOption(app.user, "Photos");
   return app;
 }
 
@@ -153,7 +153,7 @@ describe("photo viewer", () => {
     await pressButton(user, "Before photo: Scored");
     await pressButton(user, "Edit photo");
 
-    await user.press(await screen.findByRole("radio", { name: "Other" }));
+    await selectOption(user, "Other");
     await fillField(user, "Caption", "Part label");
     await pressButton(user, "Save");
 

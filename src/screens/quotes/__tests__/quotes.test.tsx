@@ -13,7 +13,14 @@ import { buildVehicle } from "@test/builders/vehicles";
 import { decodePngPixels, loadCanvasKit } from "@test/canvas-kit";
 import { drawSignature, openQuote, openQuoteList } from "@test/quote-actions";
 import { renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import {
+  fillField,
+  pickOption,
+  pressButton,
+  pressMenuAction,
+  pressText,
+  selectOption,
+} from "@test/screen-actions";
 
 const PAD_SET = buildLineItem({
   kind: "part",
@@ -58,8 +65,7 @@ describe("quote editor", () => {
     await openQuoteList(user);
     await screen.findByText("Write your first quote");
     await user.press(screen.getByText("New quote"));
-    await pressButton(user, "Client");
-    await user.press(await screen.findByRole("radio", { name: /Dana Ruiz/ }));
+    await pickOption(user, "Client", /Dana Ruiz/);
     await addPartLine(user, { "Part number": "BR-900", "Price each": "50" });
 
     await pressButton(user, "Save quote");
@@ -87,7 +93,7 @@ describe("quote editor", () => {
     await pressButton(user, "Edit quote");
 
     await pressButton(user, "Add from inventory");
-    await user.press(await screen.findByText("Oil filter"));
+    await pressText(user, "Oil filter");
     await pressButton(user, "Add line");
 
     expect(await screen.findByLabelText("Total: $86.00")).toBeOnTheScreen();
@@ -109,7 +115,7 @@ describe("quote editor", () => {
     await pressButton(user, "Edit quote");
 
     await pressButton(user, "Add from a blueprint");
-    await user.press(await screen.findByText("Oil service"));
+    await pressText(user, "Oil service");
 
     expect(await screen.findByLabelText("Total: $192.00")).toBeOnTheScreen();
     expect(screen.getByRole("header", { name: /Van 2/ })).toHaveTextContent(/\$60\.00/);
@@ -169,7 +175,7 @@ describe("quote detail", () => {
   it("locks a quote whose approval is recorded", async () => {
     const { user } = await openSentQuote();
     await pressButton(user, "Record approval");
-    await user.press(await screen.findByRole("radio", { name: "Text" }));
+    await selectOption(user, "Text");
 
     await pressButton(user, "Save approval");
 
@@ -190,8 +196,7 @@ describe("quote detail", () => {
 
   it("offers declined work again from the vehicle", async () => {
     const { user } = await openSentQuote();
-    await pressButton(user, "More actions");
-    await pressButton(user, /Mark as declined/);
+    await pressMenuAction(user, /Mark as declined/);
     await pressButton(user, /Van 1/);
     await screen.findByText("Declined work");
 

@@ -1,9 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { selectOption } from "@test/job-actions";
 import { seedServicedVehicle } from "@test/maintenance-records";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 async function renderServicedVehicle(daysAgo) {
   let vehicleId;

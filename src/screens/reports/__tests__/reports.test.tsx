@@ -10,9 +10,9 @@ import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
 import { buildExpense } from "@test/builders/expenses";
 import { getDocumentText } from "@test/document-text";
-import { openTab, renderApp } from "@test/render-app";
+import { renderApp } from "@test/render-app";
 import { createPaidInvoice } from "@test/sales-actions";
-import { pressButton } from "@test/screen-actions";
+import { openFromMore, pressButton, selectOption } from "@test/screen-actions";
 
 const TODAY = toLocalDate(new Date());
 const TAX_DATE = getDefaultTaxDate(TODAY);
@@ -30,8 +30,7 @@ function seedExpense(tx, overrides = {}) {
 
 async function openReport(title, seed) {
   const app = await renderApp({ seed, online: false });
-  await openTab(app.user, "More");
-  await app.user.press(await screen.findByText(title));
+  await openFromMore(app.user, title);
   return app;
 }
 
@@ -51,7 +50,7 @@ describe("Reports", () => {
     );
     await screen.findByText("0 jobs");
 
-    await user.press(screen.getByRole("radio", { name: "Invoice date" }));
+    await selectOption(user, "Invoice date");
 
     expect(await screen.findByText("$100 gross profit")).toBeOnTheScreen();
   });

@@ -1,13 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { renderApp } from "@test/render-app";
+import { fillField, openFromMore, pressButton, pressText } from "@test/screen-actions";
 
 async function openSettingsRow(title, options = {}) {
   const app = await renderApp(options);
-  await openTab(app.user, "More");
-  await app.user.press(await screen.findByText("Settings"));
-  await app.user.press(await screen.findByText(title));
+  await openFromMore(app.user, "Settings", title);
   return app;
 }
 
@@ -82,7 +80,7 @@ it("keeps a saved warranty", async () => {
 
   await fillField(user, "Warranty", "12 months");
   await pressButton(user, "Save");
-  await user.press(await screen.findByText("Printed on quotes and invoices"));
+  await pressText(user, "Printed on quotes and invoices");
 
   expect(await screen.findByLabelText("Warranty")).toHaveDisplayValue("12 months");
 });

@@ -31,7 +31,7 @@ function waitForClientData({ database }, expected) {
 async function renderSyncSettings(options?: RenderAppOptions) {
   const app = await renderApp(options);
   await app.runSync();
-  await app.user.press(await screen.findByRole("button", { name: /^Sync status/ }));
+  await pressButton(app.user, /^Sync status/);
   return app;
 }
 
@@ -57,7 +57,7 @@ describe("header and banner", () => {
     backend.switches.isUnauthorized = true;
     await runSync();
 
-    await user.press(await screen.findByRole("button", { name: "Sign in" }));
+    await pressButton(user, "Sign in");
 
     expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe("Sync screen", () => {
     const { backend, user } = await renderSyncSettings();
     backend.switches.isUnavailable = true;
 
-    await user.press(await screen.findByRole("button", { name: "Sync now" }));
+    await pressButton(user, "Sync now");
 
     expect(await screen.findByText("Sync didn't finish")).toBeOnTheScreen();
   });

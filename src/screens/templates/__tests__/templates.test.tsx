@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createRecord } from "@/database/records";
 import { buildBlueprint } from "@test/builders/templates";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, pressMenuAction, selectOption } from "@test/screen-actions";
 
 async function renderTemplates(options?: Parameters<typeof renderApp>[0]) {
   const { user } = await renderApp(options);
@@ -69,25 +69,23 @@ it("previews notes as Markdown, with the text as typed", async () => {
   await pressButton(user, "Edit blueprint");
   await fillField(user, "Notes", '**Pads <worn> & 17" rotors**');
 
-  await user.press(screen.getByRole("radio", { name: "Preview" }));
+  await selectOption(user, "Preview");
 
   expect(screen.getByText('Pads <worn> & 17" rotors')).toBeOnTheScreen();
 });
 
 it("opens the copy of a duplicated blueprint", async () => {
   const user = await renderBlueprint();
-  await pressButton(user, "More actions");
 
-  await pressButton(user, "Duplicate");
+  await pressMenuAction(user, "Duplicate");
 
   expect(await screen.findByText("Oil change (copy)")).toBeOnTheScreen();
 });
 
 it("removes a deleted blueprint from the list", async () => {
   const user = await renderBlueprint();
-  await pressButton(user, "More actions");
 
-  await pressButton(user, /Delete blueprint/);
+  await pressMenuAction(user, /Delete blueprint/);
 
   expect(await screen.findByText("Set up a service once")).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { buildQuote } from "@test/builders/quotes";
 import { buildAppointment } from "@test/builders/schedule";
 import { buildVehicle } from "@test/builders/vehicles";
 import { renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, pressText } from "@test/screen-actions";
 
 /** In time order. From the stand-in's position, the shortest order is the reverse. */
 const STOPS = [
@@ -62,7 +62,7 @@ describe("stops", () => {
     const { user, standIns } = await renderDay();
     await pressButton(user, "Actions for stop 2");
 
-    await user.press(await screen.findByText("(512) 555-0142"));
+    await pressText(user, "(512) 555-0142");
 
     expect(standIns.linking.openedUrls).toEqual([expect.stringMatching(/^tel:.*5550142$/)]);
   });

@@ -4,7 +4,7 @@ import { createRecord } from "@/database/records";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, pressText } from "@test/screen-actions";
 
 const FORD = { vin: "1FTFW1ETXEFA00142", year: 2014, make: "Ford", model: "F-150" };
 
@@ -17,7 +17,7 @@ async function openVehicleForm() {
     },
   });
   await openTab(app.user, "Clients");
-  await app.user.press(await screen.findByText("Lee Okafor"));
+  await pressText(app.user, "Lee Okafor");
   await pressButton(app.user, "Add vehicle");
   return app;
 }
