@@ -27,9 +27,17 @@ export const MINUTES_PER_HOUR = 60;
 
 const LOCAL_DATE_FORMAT = "YYYY-MM-DD";
 
+/** Equals dayjs's `format(LOCAL_DATE_FORMAT)`, which is too slow to call for every record. */
+function formatLocalDate(date: Date): LocalDate {
+  const year = String(date.getFullYear()).padStart(4, "0");
+  const month = String(date.getMonth() + 1).padStart(2, "0");
+  const day = String(date.getDate()).padStart(2, "0");
+  return `${year}-${month}-${day}`;
+}
+
 /** The local date on which `instant` falls, which may differ from the date in its UTC text. */
 export function toLocalDate(instant: Instant | Date): LocalDate {
-  return dayjs(instant).format(LOCAL_DATE_FORMAT);
+  return formatLocalDate(dayjs(instant).toDate());
 }
 
 /** The local time of day of `instant`, as `HH:mm`. */
@@ -53,7 +61,9 @@ export function isLocalDate(text: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return dayjs(date).add(dayCount, "day").format(LOCAL_DATE_FORMAT);
+  const result = parseLocalDate(date);
+  result.setDate(result.getDate() + dayCount);
+  return formatLocalDate(result);
 }
 
 /** Calendar days from `startDate` to `endDate`; negative when `endDate` is earlier. */
@@ -108,11 +118,16 @@ export function splitMinutesByDate(
 ): { date: LocalDate; minutes: number }[] {
   const dailyMinutes = [];
   let allocatedMinutes = 0;
-  for (let date = toLocalDate(start); toInstant(date) < end; date = addDays(date, 1)) {
-    const nextMidnight = toInstant(addDays(date, 1));
-    const elapsedMinutes = countMinutesBetween(start, nextMidnight < end ? nextMidnight : end);
+  let date = toLocalDate(start);
+  let partEnd: Instant;
+  do {
+    const nextDate = addDays(date, 1);
+    const nextMidnight = toInstant(nextDate);
+    partEnd = nextMidnight < end ? nextMidnight : end;
+    const elapsedMinutes = countMinutesBetween(start, partEnd);
     dailyMinutes.push({ date, minutes: elapsedMinutes - allocatedMinutes });
     allocatedMinutes = elapsedMinutes;
-  }
+    date = nextDate;
+  } while (partEnd < end);
   return dailyMinutes;
 }

@@ -30,6 +30,17 @@ export function roundToInteger(value: Big): number {
   return rounded.eq(0) ? 0 : rounded.toNumber();
 }
 
+/**
+ * Returns `value` × `numerator` / `denominator`, rounded half away from zero. All three are
+ * integers, and `denominator` is positive.
+ */
+export function scaleInteger(value: number, numerator: number, denominator: number): number {
+  const product = BigInt(value) * BigInt(numerator);
+  const divisor = BigInt(denominator);
+  const roundingOffset = product < 0n ? -divisor / 2n : divisor / 2n;
+  return Number((product + roundingOffset) / divisor);
+}
+
 /** Groups thousands and drops trailing zeros: 61204 gives "61,204", "1.50" gives "1.5". */
 export function formatDecimal(value: string | number): string {
   const [integerDigits, fractionDigits] = new Big(value).toFixed().split(".");

@@ -1,6 +1,6 @@
 import Big from "big.js";
 
-import { formatDecimal, parseDecimal, roundToInteger } from "./decimal";
+import { formatDecimal, parseDecimal, roundToInteger, scaleInteger } from "./decimal";
 
 const CENTS_PER_DOLLAR = 100;
 
@@ -42,5 +42,9 @@ export function formatOptionalMoneyInput(cents: number | undefined): string {
 
 /** Multiplies `cents` by the decimal `factor` and rounds the product once. */
 export function multiplyCents(cents: number, factor: string | number): number {
-  return roundToInteger(new Big(factor).times(cents));
+  // Most factors are whole quantities, which need no decimal arithmetic.
+  const numericFactor = Number(factor);
+  return Number.isSafeInteger(numericFactor)
+    ? scaleInteger(cents, numericFactor, 1)
+    : roundToInteger(new Big(factor).times(cents));
 }

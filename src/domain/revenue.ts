@@ -1,6 +1,4 @@
-import Big from "big.js";
-
-import { roundToInteger } from "./decimal";
+import { scaleInteger } from "./decimal";
 import { calculateExtendedCents, calculateLineTotalCents } from "./document-totals";
 import type { DocumentContent, LineItem } from "./entities";
 
@@ -52,7 +50,7 @@ const AMOUNT_FIELDS = Object.keys(ZERO_AMOUNTS) as (keyof SaleAmounts)[];
 /** `cents` × `numerator` / `denominator`, rounded once, and at most `cents`. */
 function prorateCents(cents: number, numerator: number, denominator: number): number {
   if (cents === 0 || numerator >= denominator) return cents;
-  return roundToInteger(new Big(cents).times(numerator).div(denominator));
+  return scaleInteger(cents, numerator, denominator);
 }
 
 /** Scales the prices of `sale` down to `revenueCents`, so that the three kinds add up to it. */

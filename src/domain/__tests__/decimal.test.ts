@@ -1,4 +1,4 @@
-import { formatDecimal, formatPercent, parseDecimal } from "../decimal";
+import { formatDecimal, formatPercent, parseDecimal, scaleInteger } from "../decimal";
 
 describe("parseDecimal", () => {
   it.each([
@@ -27,5 +27,21 @@ describe("formatDecimal", () => {
 describe("formatPercent", () => {
   it("drops trailing zeros", () => {
     expect(formatPercent("8.250")).toBe("8.25%");
+  });
+});
+
+describe("scaleInteger", () => {
+  it.each([
+    [5, 1, 2, 3],
+    [-5, 1, 2, -3],
+    [4, 1, 3, 1],
+    [5, 1, 3, 2],
+    [-1, 1, 3, 0],
+  ])("rounds %i × %i / %i to %i", (value, numerator, denominator, expectedResult) => {
+    expect(scaleInteger(value, numerator, denominator)).toBe(expectedResult);
+  });
+
+  it("is exact when the product exceeds the safe integers", () => {
+    expect(scaleInteger(Number.MAX_SAFE_INTEGER - 1, 3, 6)).toBe(2 ** 52 - 1);
   });
 });
