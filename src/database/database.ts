@@ -3,7 +3,8 @@ import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { SqliteConnection } from "@/adapters/sqlite/sqlite-adapter";
 
-import { applyMigrations } from "./migrate";
+import { restoreIndexes } from "./deferred-indexes";
+import { applyMigrations, isSchemaOutdated } from "./migrate";
 import migrationScripts from "./migrations/bundle.json";
 import type { StaleKeys } from "./projections/projection";
 import { refreshProjections } from "./projections/projection-refresh";
@@ -41,8 +42,12 @@ export interface Database {
 }
 
 // With synchronous = FULL, a commit survives a power loss. A negative cache_size is in KiB.
-const CONNECTION_PRAGMAS =
-  "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16384;";
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16384;
+  PRAGMA temp_store = MEMORY;
+`;
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
 
@@ -61,35 +66,42 @@ export async function initializeDatabase(
   { createId, getNow = () => new Date() }: DatabaseOptions,
 ): Promise<Database> {
   await connection.executeScript(CONNECTION_PRAGMAS);
+  if (await isSchemaOutdated(connection, migrationScripts)) {
+    // A migration may name an index that an unfinished first sync has dropped.
+    const queryBuilder = createDrizzle(connection.executeStatement);
+    await runInTransaction(connection, () => restoreIndexes(queryBuilder));
+  }
   await applyMigrations(connection, migrationScripts);
 
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
 
-  function createTransaction(changedTableNames: Set<string>): Transaction {
-    const queryBuilder = createDrizzle((statement, parameters) => {
+  // One builder serves every transaction, so that its prepared queries are reused.
+  const writtenTableNames = new Set<string>();
+  const staleKeys: StaleKeys = new Map(projections.map((projection) => [projection, new Set()]));
+  const tx: Transaction = Object.assign(
+    createDrizzle((statement, parameters) => {
       const tableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
       if (tableName) {
-        changedTableNames.add(tableName);
+        writtenTableNames.add(tableName);
       }
       return connection.executeStatement(statement, parameters);
-    });
-    const staleKeys: StaleKeys = new Map(projections.map((projection) => [projection, new Set()]));
-    return Object.assign(queryBuilder, { createId, getNow, staleKeys });
-  }
+    }),
+    { createId, getNow, staleKeys },
+  );
 
   return {
     reader: createDrizzle((statement, parameters) =>
       mutex.runExclusive(() => connection.executeStatement(statement, parameters)),
     ),
     async write(action) {
-      const changedTableNames = new Set<string>();
-      const tx = createTransaction(changedTableNames);
-      const result = await mutex.runExclusive(() =>
+      const { result, changedTableNames } = await mutex.runExclusive(() =>
         runInTransaction(connection, async () => {
+          writtenTableNames.clear();
+          staleKeys.forEach((keys) => keys.clear());
           const actionResult = await action(tx);
           await refreshProjections(tx);
-          return actionResult;
+          return { result: actionResult, changedTableNames: new Set(writtenTableNames) };
         }),
       );
       if (changedTableNames.size > 0) {

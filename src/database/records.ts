@@ -1,4 +1,6 @@
-import type { EntityData, EntityName, StoredRecord } from "@/domain/records";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+
+import type { EntityData, EntityName, StoredRecord, SyncState } from "@/domain/records";
 import { indexById } from "@/utils/collections";
 
 import { isOneOf } from "./conditions";
@@ -7,6 +9,17 @@ import { storeVersions } from "./record-storage";
 import { type SyncedTable, syncedTables } from "./schema/synced-tables";
 
 const MAX_ANCESTOR_REVISIONS = 100;
+
+type RecordRow = [
+  id: string,
+  revision: string,
+  ancestorRevisionsJson: string,
+  createdAt: string,
+  updatedAt: string,
+  deletedAt: string | null,
+  syncState: SyncState,
+  dataJson: string,
+];
 
 export interface RecordWrite<E extends EntityName> {
   id: string;
@@ -23,19 +36,40 @@ export function getRecordColumns<T extends SyncedTable>(
   return { id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, syncState, data };
 }
 
+/**
+ * Returns the records that match `condition`. For many rows, prefer it to `getRecordColumns`:
+ * Drizzle's generic row mapping takes longer than the query.
+ */
+export async function selectRecords<E extends EntityName>(
+  reader: Reader,
+  entity: E,
+  condition: SQL = sql`true`,
+  sortKeys: SQLWrapper[] = [],
+): Promise<StoredRecord<E>[]> {
+  const orderBy = sql`order by ${sql.join(sortKeys, sql`, `)}`.if(sortKeys.length > 0);
+  const rows = await reader.values<RecordRow>(sql`
+    select id, revision, ancestor_revisions, created_at, updated_at, deleted_at, sync_state, data
+    from ${syncedTables[entity]} where ${condition} ${orderBy}
+  `);
+  return rows.map((row) => ({
+    id: row[0],
+    revision: row[1],
+    ancestorRevisions: JSON.parse(row[2]),
+    createdAt: row[3],
+    updatedAt: row[4],
+    deletedAt: row[5],
+    syncState: row[6],
+    data: JSON.parse(row[7]),
+  }));
+}
+
 /** Returns the records that exist among `ids`, deleted ones included, in no particular order. */
 export async function findRecords<E extends EntityName>(
   reader: Reader,
   entity: E,
   ids: readonly string[],
 ): Promise<StoredRecord<E>[]> {
-  const table: SyncedTable = syncedTables[entity];
-  const rows = await reader
-    .select(getRecordColumns(table))
-    .from(table)
-    .where(isOneOf(table.id, ids));
-  // TypeScript cannot relate a generic entity name to the row type of its table.
-  return rows as StoredRecord<E>[];
+  return ids.length > 0 ? selectRecords(reader, entity, isOneOf(syncedTables[entity].id, ids)) : [];
 }
 
 /** Returns the record `id`, even if it is deleted. */

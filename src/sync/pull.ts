@@ -2,16 +2,24 @@ import { hasErrorCode } from "@/api/api-error";
 import type { PullResponse } from "@/api/api-types";
 import { pullRecords } from "@/api/sync-api";
 import type { Database, Transaction } from "@/database/database";
-import { storeVersions } from "@/database/record-storage";
+import { deferIndexes, restoreIndexes } from "@/database/deferred-indexes";
+import { rebuildProjections } from "@/database/projections/projection-refresh";
+import { storeVersions, upsertVersions } from "@/database/record-storage";
 import { saveConflicts } from "@/database/repositories/conflicts";
 import { getSyncCheckpoint, updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
-import { findUnsyncedRecords, requeueAllRecords } from "@/database/repositories/sync-queue";
+import {
+  countUnsyncedRecords,
+  findUnsyncedRecords,
+  requeueAllRecords,
+} from "@/database/repositories/sync-queue";
 import { isConflicting, isNewerVersion } from "@/domain/record-versions";
 import type { EntityName, SyncRecord } from "@/domain/records";
 import { groupBy, indexById } from "@/utils/collections";
 
 import { discardOutdatedNumberBlocks } from "./number-blocks";
 import type { SyncContext } from "./sync-context";
+
+type RecordsByEntity = Map<EntityName, SyncRecord[]>;
 
 /** Stores the pulled versions of one entity. Returns the local changes that they overwrote. */
 async function mergePulledRecords(
@@ -38,29 +46,60 @@ async function mergePulledRecords(
   return overwrittenRecords;
 }
 
-async function advanceCheckpoint(tx: Transaction, page: PullResponse): Promise<void> {
-  const { cursor, remainingCount } = page;
-  const progress = page.hasMore
-    ? { pulledCount: (await getSyncCheckpoint(tx)).pulledCount + page.records.length }
-    : { pulledCount: 0, lastSyncedAt: tx.getNow().toISOString() };
-  await updateSyncCheckpoint(tx, { cursor, remainingCount, ...progress });
+async function mergePage(tx: Transaction, recordsByEntity: RecordsByEntity): Promise<void> {
+  const overwrittenRecords: SyncRecord[] = [];
+  for (const [entity, pulledRecords] of recordsByEntity) {
+    overwrittenRecords.push(...(await mergePulledRecords(tx, entity, pulledRecords)));
+  }
+  if (overwrittenRecords.length > 0) {
+    await saveConflicts(tx, overwrittenRecords);
+  }
+}
+
+/**
+ * No screen reads records before the first sync ends, so its last page builds the indexes and
+ * projections, once, in the transaction that sets `lastSyncedAt`.
+ */
+async function storeFirstSyncPage(
+  tx: Transaction,
+  recordsByEntity: RecordsByEntity,
+  { hasMore }: Pick<PullResponse, "hasMore">,
+): Promise<void> {
+  if (hasMore) {
+    await deferIndexes(tx);
+  }
+  const { pending, rejected } = await countUnsyncedRecords(tx);
+  if (pending + rejected > 0) {
+    await mergePage(tx, recordsByEntity);
+  } else {
+    for (const [entity, pulledRecords] of recordsByEntity) {
+      await upsertVersions(tx, entity, pulledRecords, "synced");
+    }
+  }
+  if (!hasMore) {
+    await restoreIndexes(tx);
+    await rebuildProjections(tx);
+  }
 }
 
 /** A page and its cursor commit together, so a killed app resumes without skipping a record. */
 export function applyPulledPage(database: Database, page: PullResponse): Promise<void> {
+  const { records, cursor, hasMore, remainingCount } = page;
   return database.write(async (tx) => {
-    const recordsByEntity = groupBy(page.records, ({ entity }) => entity);
-    const overwrittenRecords: SyncRecord[] = [];
-    for (const [entity, pulledRecords] of recordsByEntity) {
-      overwrittenRecords.push(...(await mergePulledRecords(tx, entity, pulledRecords)));
-    }
-    if (overwrittenRecords.length > 0) {
-      await saveConflicts(tx, overwrittenRecords);
+    const { lastSyncedAt, pulledCount } = await getSyncCheckpoint(tx);
+    const recordsByEntity = groupBy(records, ({ entity }) => entity);
+    if (lastSyncedAt === null) {
+      await storeFirstSyncPage(tx, recordsByEntity, { hasMore });
+    } else {
+      await mergePage(tx, recordsByEntity);
     }
     if (recordsByEntity.has("numberingSettings")) {
       await discardOutdatedNumberBlocks(tx);
     }
-    await advanceCheckpoint(tx, page);
+    const progress = hasMore
+      ? { pulledCount: pulledCount + records.length }
+      : { pulledCount: 0, lastSyncedAt: tx.getNow().toISOString() };
+    await updateSyncCheckpoint(tx, { cursor, remainingCount, ...progress });
   });
 }
 

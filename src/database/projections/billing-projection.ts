@@ -35,9 +35,12 @@ function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$i
   };
 }
 
-/** Rewrites the summaries and revenue of `keys`, and returns the invoices among them. */
-async function refreshInvoices(tx: Transaction, keys: string[]): Promise<InvoiceDetail[]> {
-  const details = await findInvoiceDetails(tx, keys);
+/** Replaces the summaries and revenue of the invoices `keys` with those of `details`. */
+async function replaceInvoiceRows(
+  tx: Transaction,
+  keys: string[],
+  details: InvoiceDetail[],
+): Promise<void> {
   const summaries = details.map(buildInvoiceSummary);
   const entries = details.flatMap(buildRevenueEntries);
   await replaceRows(
@@ -47,7 +50,6 @@ async function refreshInvoices(tx: Transaction, keys: string[]): Promise<Invoice
     summaries,
   );
   await replaceRows(tx, revenueEntries, { keyColumn: revenueEntries.invoiceId, keys }, entries);
-  return details;
 }
 
 /** Rewrites the links of the invoices `keys`, and returns both the previous and the new ones. */
@@ -102,19 +104,22 @@ async function refreshUninvoicedDeposits(tx: Transaction, quoteIds: string[]): P
  */
 export const billingProjection: Projection = {
   keyColumns: [invoices.id, payments.invoiceId, quotes.id, payments.quoteId],
+  rebuildColumns: [invoices.id, payments.quoteId],
   async refreshRows(tx, keys) {
-    const details = await refreshInvoices(tx, keys);
+    const details = await findInvoiceDetails(tx, keys);
     const changedLinks = await refreshQuoteLinks(tx, keys, details);
     const quoteIds = [...keys, ...changedLinks.map(({ quoteId }) => quoteId)];
 
-    // The first pass assigned deposits by the previous links. The new ones can move a deposit to
+    // `details` has its deposits by the previous links. The new ones can move a deposit to
     // or from any invoice that has, or had, the same quote.
     const currentLinks = await tx
       .select()
       .from(invoiceQuotes)
       .where(isOneOf(invoiceQuotes.quoteId, quoteIds));
     const linkedInvoiceIds = [...changedLinks, ...currentLinks].map(({ invoiceId }) => invoiceId);
-    if (linkedInvoiceIds.length > 0) await refreshInvoices(tx, linkedInvoiceIds);
+    const linkedDetails = await findInvoiceDetails(tx, linkedInvoiceIds);
+    const detailsById = indexById([...details, ...linkedDetails]);
+    await replaceInvoiceRows(tx, [...keys, ...linkedInvoiceIds], [...detailsById.values()]);
     await refreshUninvoicedDeposits(tx, quoteIds);
   },
 };

@@ -1,28 +1,29 @@
+import { sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
 import { splitIntoChunks } from "@/utils/collections";
 
+import type { Projection } from "./projection";
+
 type SourceTable = SQLiteTable & { id: SQLiteColumn };
 
 const KEYS_PER_REFRESH = 500;
 
+/** Returns one row per record, with its value of each of `keyColumns`. */
 async function readKeys(
   tx: Transaction,
   table: SourceTable,
-  keyColumn: SQLiteColumn,
+  keyColumns: SQLiteColumn[],
   ids: string[],
-): Promise<string[]> {
-  if (keyColumn === table.id) {
-    return ids;
+): Promise<(string | null)[][]> {
+  if (keyColumns.every((column) => column === table.id)) {
+    return ids.map((id) => keyColumns.map(() => id));
   }
-  const rows = await tx
-    .select({ key: keyColumn })
-    .from(table)
-    .where(isOneOf(table.id, ids))
-    .values();
-  return rows.map(([key]) => key).filter((key) => typeof key === "string");
+  return tx.values(
+    sql`select ${sql.join(keyColumns, sql`, `)} from ${table} where ${isOneOf(table.id, ids)}`,
+  );
 }
 
 /** Marks as stale every projection key that the records `ids` of `table` hold now. */
@@ -31,11 +32,14 @@ export async function markStaleKeys(
   table: SourceTable,
   ids: string[],
 ): Promise<void> {
-  for (const [projection, keys] of tx.staleKeys) {
-    for (const keyColumn of projection.keyColumns.filter((column) => column.table === table)) {
-      const heldKeys = await readKeys(tx, table, keyColumn, ids);
-      heldKeys.forEach((key) => keys.add(key));
-    }
+  const targets = [...tx.staleKeys].flatMap(([{ keyColumns }, keys]) =>
+    keyColumns.filter((column) => column.table === table).map((column) => ({ column, keys })),
+  );
+  const keyColumns = targets.map(({ column }) => column);
+  for (const row of await readKeys(tx, table, keyColumns, ids)) {
+    row.forEach((key, index) => {
+      if (key !== null) targets[index].keys.add(key);
+    });
   }
 }
 
@@ -49,5 +53,35 @@ export async function refreshProjections(tx: Transaction): Promise<void> {
       await projection.refreshRows(tx, keyChunk);
     }
     keys.clear();
+  }
+}
+
+/** Reads in rowid order, in which the records of one chunk, and their children, share pages. */
+async function refreshAllKeys(
+  tx: Transaction,
+  projection: Projection,
+  keyColumn: SQLiteColumn,
+): Promise<void> {
+  let lastRowid = 0;
+  for (;;) {
+    const rows = await tx.values<[rowid: number, key: string]>(sql`
+      select rowid, ${keyColumn} from ${keyColumn.table}
+      where rowid > ${lastRowid} and ${keyColumn} is not null
+      order by rowid limit ${KEYS_PER_REFRESH}
+    `);
+    if (rows.length === 0) {
+      return;
+    }
+    await projection.refreshRows(tx, [...new Set(rows.map(([, key]) => key))]);
+    [lastRowid] = rows[rows.length - 1];
+  }
+}
+
+/** Recomputes every projection row, after records were stored without marking their keys. */
+export async function rebuildProjections(tx: Transaction): Promise<void> {
+  for (const projection of tx.staleKeys.keys()) {
+    for (const keyColumn of projection.rebuildColumns ?? projection.keyColumns) {
+      await refreshAllKeys(tx, projection, keyColumn);
+    }
   }
 }

@@ -1,7 +1,6 @@
 import { billingProjection } from "./billing-projection";
 import { dailyTimeProjection } from "./daily-time-projection";
 import { expenseProjections } from "./expense-projections";
-import { jobStatusProjection } from "./job-status-projection";
 import { jobVehiclesProjection } from "./job-vehicles-projection";
 import { nameProjections } from "./name-projections";
 import type { Projection } from "./projection";
@@ -21,6 +20,5 @@ export const projections: Projection[] = [
   stockProjection,
   ...nameProjections,
   ...expenseProjections,
-  jobStatusProjection,
   ...serviceProjections,
 ];

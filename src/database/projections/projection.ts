@@ -10,6 +10,11 @@ export interface Projection {
    * `[invoices.id, payments.invoiceId]`.
    */
   keyColumns: SQLiteColumn[];
+  /**
+   * Those of `keyColumns` whose keys alone produce every row, such as `[invoices.id]`. A rebuild
+   * skips the others. The default is all of `keyColumns`.
+   */
+  rebuildColumns?: SQLiteColumn[];
   /** Recomputes the rows for `keys`. A key's record may be deleted, or may not have arrived yet. */
   refreshRows(tx: Transaction, keys: string[]): Promise<void>;
 }

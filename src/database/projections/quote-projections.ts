@@ -47,6 +47,7 @@ function buildDeclinedWorkEntries(quote: QuoteDetail): (typeof declinedWorkEntri
 /** Maintains `quoteSummaries` and `declinedWorkEntries`. Reads `invoiceQuotes`. */
 export const quoteProjection: Projection = {
   keyColumns: [quotes.id, quoteApprovals.quoteId],
+  rebuildColumns: [quotes.id],
   async refreshRows(tx, keys) {
     const details = await findQuoteDetails(tx, keys);
     const summaries = details.map(buildQuoteSummary);
@@ -64,6 +65,7 @@ export const quoteProjection: Projection = {
 /** Refreshes the quotes that a changed invoice bills now, or billed before the change. */
 export const invoicedQuoteProjection: Projection = {
   keyColumns: [invoices.id],
+  rebuildColumns: [],
   async refreshRows(tx, invoiceIds) {
     const previouslyBilled = tx
       .select({ quoteId: quoteSummaries.quoteId })

@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
@@ -40,20 +40,19 @@ function listBookings(reader: Reader, condition: SQL) {
     );
 }
 
-/** Those of `vehicleIds` that are not deleted and whose client is neither deleted nor archived. */
+/** Matches a vehicle that is not deleted and whose client is neither deleted nor archived. */
+const isActiveVehicle = and(
+  isNotDeleted(vehicles),
+  isNotDeleted(clients),
+  isNull(clients.archivedAt),
+);
+
 async function findActiveVehicleIds(reader: Reader, vehicleIds: string[]): Promise<Set<string>> {
   const rows = await reader
     .select({ id: vehicles.id })
     .from(vehicles)
     .innerJoin(clients, eq(clients.id, vehicles.clientId))
-    .where(
-      and(
-        isOneOf(vehicles.id, vehicleIds),
-        isNotDeleted(vehicles),
-        isNotDeleted(clients),
-        isNull(clients.archivedAt),
-      ),
-    );
+    .where(and(isOneOf(vehicles.id, vehicleIds), isActiveVehicle));
   return new Set(rows.map(({ id }) => id));
 }
 
@@ -122,6 +121,7 @@ const vehicleServicesProjection: Projection = {
     diagnosticScans.vehicleId,
     reminders.vehicleId,
   ],
+  rebuildColumns: [vehicles.id],
   async refreshRows(tx, keys) {
     const rows = await buildServiceRows(tx, keys);
     await replaceRows(tx, vehicleServices, { keyColumn: vehicleServices.vehicleId, keys }, rows);
@@ -151,6 +151,20 @@ async function listTemplateVehicles(
   return [...previousMatches, ...currentMatches];
 }
 
+/** Lists the vehicles whose reminders a write to one of `clientIds` has turned on or off. */
+function listToggledVehicles(
+  reader: Reader,
+  clientIds: string[],
+): Promise<{ vehicleId: string }[]> {
+  const wasActive = isNotNull(vehicleServices.reminderList);
+  return reader
+    .select({ vehicleId: vehicles.id })
+    .from(vehicles)
+    .innerJoin(clients, eq(clients.id, vehicles.clientId))
+    .innerJoin(vehicleServices, eq(vehicleServices.vehicleId, vehicles.id))
+    .where(and(isOneOf(clients.id, clientIds), sql`(${wasActive}) <> ${isActiveVehicle}`));
+}
+
 /** Marks as stale the vehicles that depend on records which have no vehicle id column. */
 function defineDependency(
   keyColumn: SQLiteColumn,
@@ -158,6 +172,7 @@ function defineDependency(
 ): Projection {
   return {
     keyColumns: [keyColumn],
+    rebuildColumns: [],
     async refreshRows(tx, keys) {
       for (const { vehicleId } of await listDependents(tx, keys)) {
         tx.staleKeys.get(vehicleServicesProjection)?.add(vehicleId);
@@ -169,12 +184,7 @@ function defineDependency(
 /** Must be refreshed in this order, after `jobVehiclesProjection`. */
 export const serviceProjections = [
   defineDependency(maintenanceTemplates.id, listTemplateVehicles),
-  defineDependency(clients.id, (reader, clientIds) =>
-    reader
-      .select({ vehicleId: vehicles.id })
-      .from(vehicles)
-      .where(isOneOf(vehicles.clientId, clientIds)),
-  ),
+  defineDependency(clients.id, listToggledVehicles),
   defineDependency(jobs.id, async (reader, jobIds) => {
     const previousBookings = await reader
       .select({ vehicleId: vehicleServices.vehicleId })

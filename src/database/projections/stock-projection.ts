@@ -3,18 +3,22 @@ import { calculateStockQuantities } from "@/database/repositories/stock";
 import { jobParts, parts, purchases, stockCounts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
 import type { Part } from "@/domain/entities";
-import { getStockStatus } from "@/domain/inventory";
+import { needsReorder } from "@/domain/inventory";
 import { multiplyCents } from "@/domain/money";
 import { buildSearchText, buildSortKey } from "@/domain/search";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";
 
-function buildPartSummary({ id, data }: Part, qty: string): typeof partSummaries.$inferInsert {
+function buildPartSummary(
+  { id, data }: Part,
+  stockQty: string | undefined,
+): typeof partSummaries.$inferInsert {
+  const qty = stockQty ?? "0";
   return {
     partId: id,
     qty,
-    isLow: getStockStatus(qty, data.reorderLevel) !== "in_stock",
+    isLow: needsReorder(stockQty, data.reorderLevel),
     valueCents: Math.max(multiplyCents(data.unitCostCents, qty), 0),
     sortKey: buildSortKey(data.name),
     searchText: buildSearchText([data.name, data.partNumber]),
@@ -23,12 +27,13 @@ function buildPartSummary({ id, data }: Part, qty: string): typeof partSummaries
 
 export const stockProjection: Projection = {
   keyColumns: [parts.id, purchases.partId, stockCounts.partId, jobParts.partId],
+  rebuildColumns: [parts.id],
   async refreshRows(tx, keys) {
     const partRecords = await findRecords(tx, "part", keys);
     const quantities = await calculateStockQuantities(tx, keys);
     const summaries = partRecords
       .filter(({ deletedAt }) => !deletedAt)
-      .map((part) => buildPartSummary(part, quantities.get(part.id) ?? "0"));
+      .map((part) => buildPartSummary(part, quantities.get(part.id)));
     await replaceRows(tx, partSummaries, { keyColumn: partSummaries.partId, keys }, summaries);
   },
 };

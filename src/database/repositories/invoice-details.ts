@@ -2,7 +2,7 @@ import { and, or } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { findRecords, getRecordColumns } from "@/database/records";
+import { findRecords, selectRecords } from "@/database/records";
 import { payments } from "@/database/schema/billing";
 import type { Invoice, Payment } from "@/domain/entities";
 import { calculateInvoiceBalance, type InvoiceBalance } from "@/domain/invoice-balance";
@@ -31,16 +31,15 @@ async function findPaymentsByInvoiceId(
   const invoiceIds = invoiceRecords.map(({ id }) => id);
   const quoteIds = invoiceRecords.flatMap(({ data }) => data.quoteIds);
   const invoiceIdByQuoteId = await findQuoteInvoiceIds(reader, quoteIds);
-  const paymentRecords = await reader
-    .select(getRecordColumns(payments))
-    .from(payments)
-    .where(
-      and(
-        or(isOneOf(payments.invoiceId, invoiceIds), isOneOf(payments.quoteId, quoteIds)),
-        isNotDeleted(payments),
-      ),
-    )
-    .orderBy(payments.date, payments.createdAt, payments.id);
+  const paymentRecords = await selectRecords(
+    reader,
+    "payment",
+    and(
+      or(isOneOf(payments.invoiceId, invoiceIds), isOneOf(payments.quoteId, quoteIds)),
+      isNotDeleted(payments),
+    ),
+    [payments.date, payments.createdAt, payments.id],
+  );
   return groupBy(paymentRecords, ({ data }) =>
     data.quoteId ? invoiceIdByQuoteId.get(data.quoteId) : data.invoiceId,
   );
@@ -55,6 +54,7 @@ export async function findInvoiceDetails(
   invoiceIds: readonly string[],
 ): Promise<InvoiceDetail[]> {
   const invoiceRecords = await findRecords(reader, "invoice", invoiceIds);
+  if (invoiceRecords.length === 0) return [];
   const paymentsByInvoiceId = await findPaymentsByInvoiceId(reader, invoiceRecords);
 
   return invoiceRecords.flatMap((invoice) => {

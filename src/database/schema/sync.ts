@@ -14,6 +14,12 @@ export const syncCheckpoint = sqliteTable("sync_checkpoint", {
   needsMediaReupload: integer("needs_media_reupload", { mode: "boolean" }).notNull().default(false),
 });
 
+/** The indexes that an unfinished first sync has dropped. */
+export const deferredIndexes = sqliteTable("deferred_indexes", {
+  name: text("name").primaryKey(),
+  createStatement: text("create_statement").notNull(),
+});
+
 /** The unused part of each range of document numbers that the server reserved for this device. */
 export const numberBlocks = sqliteTable(
   "number_blocks",
