@@ -18,7 +18,7 @@ export const documentSchema = z
     lineItems: z.array(z.custom<LineItem>()),
     discountCents: discountSchema,
     taxRate: percentSchema,
-    poNumber: makeOptional(createTextSchema({ maxLength: 40 })),
+    poNumber: makeOptional(createTextSchema({ maxLength: 60 })),
     notes: makeOptional(createTextSchema({ maxLength: 2000 })),
   })
   .refine(({ lineItems, discountCents }) => discountCents <= calculateSubtotalCents(lineItems), {

@@ -2,8 +2,9 @@ import { z } from "zod";
 
 import { toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
 import { isFleetType, JOB_TYPES, type JobInput, usesBlueprint } from "@/domain/jobs";
-import { formatMoneyInput } from "@/domain/money";
+import { formatOptionalMoneyInput } from "@/domain/money";
 
+import { documentSchema } from "./document-schema";
 import {
   createIntegerSchema,
   createMoneySchema,
@@ -23,7 +24,7 @@ export const jobSchema = z
     title: createTextSchema({ maxLength: 120, requiredMessage: "Enter a title for the job." }),
     blueprintId: z.string(),
     maintenanceTemplateIds: z.array(z.string()),
-    poNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+    poNumber: documentSchema.shape.poNumber,
     durationMinutes: makeOptional(createIntegerSchema({ min: 1, max: MAX_DURATION_MINUTES })),
     budget: makeOptional(createMoneySchema()),
     date: makeOptional(dateSchema),
@@ -62,7 +63,7 @@ export function toJobFormValues(job: Partial<JobInput> = {}): JobFormValues {
     maintenanceTemplateIds: job.maintenanceTemplateIds ?? [],
     poNumber: job.poNumber ?? "",
     durationMinutes: String(job.durationMinutes ?? ""),
-    budget: job.budgetCents ? formatMoneyInput(job.budgetCents) : "",
+    budget: formatOptionalMoneyInput(job.budgetCents),
     date: job.scheduledAt ? toLocalDate(job.scheduledAt) : "",
     time: job.scheduledAt ? toLocalTime(job.scheduledAt) : "",
     address: job.address ?? "",

@@ -61,15 +61,23 @@ export const signatureSchema = z.object({
 
 export type SignatureFormValues = z.infer<typeof signatureSchema>;
 
-const remoteApprovalFieldsSchema = z.object({
-  method: z.enum(REMOTE_APPROVAL_METHODS),
+const approvalFieldsSchema = z.object({
   signerName: signerNameSchema,
-  phone: makeOptional(phoneSchema),
-  email: makeOptional(emailSchema),
+  phone: z.string(),
+  email: z.string(),
   date: dateSchema,
   time: timeSchema,
   amountCents: createMoneySchema({ requiredMessage: "Enter the amount that they approved." }),
 });
+
+/** Validates only the contact field that `method` shows. */
+const remoteApprovalFieldsSchema = z.discriminatedUnion("method", [
+  approvalFieldsSchema.extend({ method: z.literal("email"), email: makeOptional(emailSchema) }),
+  approvalFieldsSchema.extend({
+    method: z.enum(REMOTE_APPROVAL_METHODS).exclude(["email"]),
+    phone: makeOptional(phoneSchema),
+  }),
+]);
 
 export function createRemoteApprovalSchema(
   expiresAt: LocalDate,

@@ -6,7 +6,7 @@ import { useTheme } from "@/theme/use-theme";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";
-import { useSingleChoice, type SingleChoiceProps } from "./use-single-choice";
+import { type SingleChoiceProps, useSingleChoice } from "./use-single-choice";
 
 const CHIP_HEIGHT = 36;
 const HIT_SLOP = getVerticalHitSlop(CHIP_HEIGHT);
@@ -47,7 +47,7 @@ export function ChipRow<Value>({
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             {...getRadioProps(option)}
             hitSlop={HIT_SLOP}
             onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}

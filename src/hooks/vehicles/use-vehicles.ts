@@ -35,6 +35,8 @@ export function useVehicle(vehicleId: string): UseQueryResult<VehicleDetail | nu
   return useLocalQuery({
     queryKey: ["vehicles", "detail", vehicleId, today],
     tables: [vehicles, clients, ...vehicleHealthTables],
+    // Keeps an open form mounted when `today` changes at midnight.
+    keepsPreviousData: true,
     queryFn: (reader) => findVehicleDetail(reader, vehicleId, today),
   });
 }
