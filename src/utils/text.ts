@@ -7,3 +7,8 @@ export function joinDetails(details: (string | false | null | undefined)[]): str
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString("en-US")} ${count === 1 ? noun : `${noun}s`}`;
 }
+
+/** Formats a figure, or gives a dash for one that is still loading or does not apply. */
+export function formatFigure<T>(value: T | null | undefined, format: (value: T) => string): string {
+  return value === undefined || value === null ? "–" : format(value);
+}

@@ -1,5 +1,6 @@
 import { type Control, useWatch } from "react-hook-form";
 
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
@@ -8,7 +9,7 @@ import { TextField } from "@/components/shared/form/text-field";
 import { CLIENT_TYPE_LABELS, CLIENT_TYPES, type ClientInput } from "@/domain/clients";
 import type { ClientFormValues } from "@/schemas/client-schema";
 
-const TYPE_OPTIONS = CLIENT_TYPES.map((value) => ({ value, label: CLIENT_TYPE_LABELS[value] }));
+const TYPE_OPTIONS = toChoiceOptions(CLIENT_TYPES, CLIENT_TYPE_LABELS);
 
 interface ClientFieldsProps {
   control: Control<ClientFormValues, unknown, ClientInput>;

@@ -6,7 +6,7 @@ import { CLIENT_TYPE_LABELS } from "@/domain/clients";
 import { formatDecimal } from "@/domain/decimal";
 import { formatMoney } from "@/domain/money";
 import { useClientBalance, useClientLifetimeValue } from "@/hooks/billing/use-invoices";
-import { joinDetails } from "@/utils/text";
+import { formatFigure, joinDetails } from "@/utils/text";
 
 const STATUS_BADGES = {
   active: undefined,
@@ -16,10 +16,6 @@ const STATUS_BADGES = {
 
 interface ClientHeaderProps {
   client: ClientDetail;
-}
-
-function formatLoadedMoney(cents: number | undefined): string {
-  return cents === undefined ? "–" : formatMoney(cents);
 }
 
 export function ClientHeader({ client }: ClientHeaderProps) {
@@ -40,8 +36,8 @@ export function ClientHeader({ client }: ClientHeaderProps) {
       />
       <StatRow
         stats={[
-          { label: "Lifetime value", value: formatLoadedMoney(lifetimeValueCents) },
-          { label: "Balance due", value: formatLoadedMoney(balanceCents) },
+          { label: "Lifetime value", value: formatFigure(lifetimeValueCents, formatMoney) },
+          { label: "Balance due", value: formatFigure(balanceCents, formatMoney) },
           {
             label: client.vehicleCount === 1 ? "Vehicle" : "Vehicles",
             value: formatDecimal(client.vehicleCount),

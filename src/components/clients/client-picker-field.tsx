@@ -1,6 +1,6 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
 import type { ClientListItem } from "@/database/repositories/clients";
 import { useClients } from "@/hooks/clients/use-clients";
@@ -9,11 +9,10 @@ import { useRecord } from "@/hooks/database/use-record";
 import { formatClientSummary } from "./client-summary";
 import { NewClientSheet } from "./new-client-sheet";
 
-interface ClientPickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
-  FieldProps<TValues, TParsed, string | string[]>,
-  "label"
+interface ClientPickerFieldProps<TValues extends FieldValues, TParsed> extends EntityPickerProps<
+  TValues,
+  TParsed
 > {
-  label?: string;
   /** Called after the user selects a different client or creates one. */
   onSelect?: (client: ClientListItem) => void;
 }
@@ -24,17 +23,16 @@ function useClientOptions(search: string) {
 
 /** Picks an active client or creates one. The field's value is the client's id. */
 export function ClientPickerField<TValues extends FieldValues, TParsed>({
-  label = "Client",
   onSelect,
   ...fieldProps
 }: ClientPickerFieldProps<TValues, TParsed>) {
-  const clientId: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const clientId: string = useWatch(fieldProps);
   const { data: selectedClient } = useRecord("client", clientId);
 
   return (
     <PickerField<TValues, TParsed, ClientListItem>
       {...fieldProps}
-      label={label}
+      label="Client"
       placeholder="Choose a client"
       selectionLabel={selectedClient?.data.name}
       useOptions={useClientOptions}

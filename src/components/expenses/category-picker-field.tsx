@@ -1,8 +1,8 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
-import type { PagedQueryState } from "@/components/shared/paged-list";
+import { type PagedQueryState, toLoadedQuery } from "@/components/shared/paged-list";
 import {
   EXPENSE_CATEGORY_RULES,
   type ExpenseCategory,
@@ -12,29 +12,22 @@ import {
 } from "@/domain/expense-categories";
 
 function searchCategories(search: string): PagedQueryState<ExpenseCategory> {
-  return {
-    data: SELECTABLE_EXPENSE_CATEGORIES.filter((category) =>
+  return toLoadedQuery(
+    SELECTABLE_EXPENSE_CATEGORIES.filter((category) =>
       EXPENSE_CATEGORY_RULES[category].label.toLowerCase().includes(search.toLowerCase()),
     ),
-    isError: false,
-    hasNextPage: false,
-    isFetchingNextPage: false,
-    fetchNextPage: () => undefined,
-    refetch: () => undefined,
-  };
+  );
 }
 
-export function CategoryPickerField<TValues extends FieldValues, TParsed>({
-  control,
-  name,
-}: Pick<FieldProps<TValues, TParsed, string | string[]>, "control" | "name">) {
-  const storedCategory: string = useWatch({ control, name });
+export function CategoryPickerField<TValues extends FieldValues, TParsed>(
+  fieldProps: EntityPickerProps<TValues, TParsed>,
+) {
+  const storedCategory: string = useWatch(fieldProps);
   const selection = storedCategory ? toExpenseCategory(storedCategory) : undefined;
 
   return (
     <PickerField<TValues, TParsed, ExpenseCategory>
-      control={control}
-      name={name}
+      {...fieldProps}
       label="Category"
       placeholder="Choose a category"
       hint={

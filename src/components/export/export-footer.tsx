@@ -2,8 +2,8 @@ import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
+import { useShareFile } from "@/hooks/device/use-share-file";
 import { type ExportSelection, useFileExport } from "@/hooks/export/use-export";
-import { useShareFile } from "@/hooks/export/use-share-file";
 import { formatCount } from "@/utils/text";
 
 interface ExportFooterProps {

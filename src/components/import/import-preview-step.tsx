@@ -5,7 +5,7 @@ import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { LabeledProgress } from "@/components/shared/labeled-progress";
-import { PagedList, type PagedQueryState } from "@/components/shared/paged-list";
+import { PagedList, toLoadedQuery } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { formatDecimal } from "@/domain/decimal";
 import {
@@ -44,17 +44,6 @@ function buildFilters(plan: ImportPlan): { value: RowFilter; label: string; rows
     { value: "all", label: "All", rows: statusFilters.flatMap(({ rows }) => rows) },
     ...statusFilters,
   ];
-}
-
-function toLoadedQuery(rows: PlannedRow[] | undefined): PagedQueryState<PlannedRow> {
-  return {
-    data: rows,
-    isError: false,
-    hasNextPage: false,
-    isFetchingNextPage: false,
-    refetch() {},
-    fetchNextPage() {},
-  };
 }
 
 export function ImportPreviewStep({ plan, progress, onImport }: ImportPreviewStepProps) {

@@ -2,10 +2,11 @@ import { Badge } from "@/components/shared/badge";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { StatRow } from "@/components/shared/stat-row";
 import { formatQuantity, type StockedPart } from "@/domain/inventory";
+import { calculateLineMarginPercent } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
-import { joinDetails } from "@/utils/text";
+import { formatFigure, joinDetails } from "@/utils/text";
 
-import { formatPartMargin, getStockBadge } from "./part-labels";
+import { getStockBadge } from "./part-labels";
 
 interface PartHeaderProps {
   part: StockedPart;
@@ -26,7 +27,10 @@ export function PartHeader({ part }: PartHeaderProps) {
           { label: "On hand", value: formatQuantity(part.qty, unit) },
           { label: "Cost", value: formatMoney(unitCostCents) },
           { label: "Price", value: formatMoney(unitPriceCents) },
-          { label: "Margin", value: formatPartMargin(part.data) ?? "—" },
+          {
+            label: "Margin",
+            value: formatFigure(calculateLineMarginPercent(part.data), formatPercent),
+          },
         ]}
       />
     </>

@@ -1,6 +1,6 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
 import type { Supplier } from "@/domain/entities";
 import { useRecord } from "@/hooks/database/use-record";
@@ -8,9 +8,9 @@ import { useSuppliers } from "@/hooks/inventory/use-suppliers";
 
 import { SupplierSheet } from "./supplier-sheet";
 
-interface SupplierPickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
-  FieldProps<TValues, TParsed, string | string[]>,
-  "label"
+interface SupplierPickerFieldProps<TValues extends FieldValues, TParsed> extends EntityPickerProps<
+  TValues,
+  TParsed
 > {
   label?: string;
 }
@@ -20,7 +20,7 @@ export function SupplierPickerField<TValues extends FieldValues, TParsed>({
   label = "Supplier",
   ...fieldProps
 }: SupplierPickerFieldProps<TValues, TParsed>) {
-  const supplierId: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const supplierId: string = useWatch(fieldProps);
   const { data: selectedSupplier } = useRecord("supplier", supplierId);
 
   return (

@@ -1,6 +1,6 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
 import type { JobListItem } from "@/database/repositories/jobs";
 import { formatShortDate } from "@/domain/date-format";
@@ -10,9 +10,9 @@ import { useJobs } from "@/hooks/jobs/use-jobs";
 import { useToday } from "@/hooks/time/use-today";
 import { joinDetails } from "@/utils/text";
 
-interface JobPickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
-  FieldProps<TValues, TParsed, string | string[]>,
-  "label"
+interface JobPickerFieldProps<TValues extends FieldValues, TParsed> extends EntityPickerProps<
+  TValues,
+  TParsed
 > {
   onSelect?: (job: JobListItem) => void;
 }
@@ -26,7 +26,7 @@ export function JobPickerField<TValues extends FieldValues, TParsed>(
   fieldProps: JobPickerFieldProps<TValues, TParsed>,
 ) {
   const today = useToday();
-  const jobId: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const jobId: string = useWatch(fieldProps);
   const { data: selectedJob } = useRecord("job", jobId);
 
   return (

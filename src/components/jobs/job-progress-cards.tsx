@@ -7,13 +7,12 @@ import { formatWholeDollars } from "@/domain/money";
 import { calculatePercentDone, type TaskCounts } from "@/domain/tasks";
 import { useJobBudget } from "@/hooks/jobs/use-job-budget";
 import { useJobTaskCounts } from "@/hooks/tasks/use-tasks";
+import { formatFigure } from "@/utils/text";
 
 interface JobProgressCardsProps {
   job: Job;
   onOpenBudget: () => void;
 }
-
-const LOADING_TEXT = "–";
 
 function formatTaskProgress(taskCounts: TaskCounts): string {
   return taskCounts.taskCount === 0 ? "None yet" : `${calculatePercentDone(taskCounts)}% done`;
@@ -33,12 +32,12 @@ export function JobProgressCards({ job, onOpenBudget }: JobProgressCardsProps) {
 
   return (
     <Row>
-      <StatCard label="Tasks" value={taskCounts ? formatTaskProgress(taskCounts) : LOADING_TEXT}>
+      <StatCard label="Tasks" value={formatFigure(taskCounts, formatTaskProgress)}>
         <ProgressBar progress={percentDone / 100} tone="success" accessibilityLabel="Tasks done" />
       </StatCard>
       <StatCard
         label={budgetCents > 0 ? "Budget" : "Cost, no budget"}
-        value={budget ? formatBudgetUse(budget) : LOADING_TEXT}
+        value={formatFigure(budget, formatBudgetUse)}
         valueColor={isOverBudget ? "danger" : "text"}
         onPress={onOpenBudget}
       >

@@ -93,9 +93,7 @@ export function JobScopeFields({ form, blueprint }: JobScopeFieldsProps) {
         <BlueprintPickerField
           control={control}
           name="blueprintId"
-          label="Template"
           hint={blueprint && formatBlueprintHint(blueprint, type)}
-          clearable
           onSelect={applyBlueprint}
         />
       )}

@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import { Button } from "@/components/shared/button";
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { FormSheet } from "@/components/shared/form/form-sheet";
@@ -38,15 +39,9 @@ interface LineItemSheetProps {
   onClose: () => void;
 }
 
-const KIND_OPTIONS = LINE_ITEM_KINDS.map((value) => ({
-  value,
-  label: LINE_ITEM_KIND_LABELS[value],
-}));
+const KIND_OPTIONS = toChoiceOptions(LINE_ITEM_KINDS, LINE_ITEM_KIND_LABELS);
 
-const CONDITION_OPTIONS = PART_CONDITIONS.map((value) => ({
-  value,
-  label: PART_CONDITION_LABELS[value],
-}));
+const CONDITION_OPTIONS = toChoiceOptions(PART_CONDITIONS, PART_CONDITION_LABELS);
 
 const DESCRIPTION_PLACEHOLDERS: Record<LineItemKind, string> = {
   labor: "Describe the work",

@@ -2,6 +2,7 @@ import { StatRow } from "@/components/shared/stat-row";
 import { formatPercent } from "@/domain/decimal";
 import { calculateDocumentMargin, type CostedLine } from "@/domain/margin";
 import { formatMoney } from "@/domain/money";
+import { formatFigure } from "@/utils/text";
 
 interface MarginSummaryProps {
   lineItems: readonly CostedLine[];
@@ -28,7 +29,7 @@ export function MarginSummary({
       stats={[
         { label: totalLabel, value: formatMoney(totalCents ?? costCents + profitCents) },
         { label: "Profit", value: formatMoney(profitCents) },
-        { label: "Margin", value: marginPercent === null ? "—" : formatPercent(marginPercent) },
+        { label: "Margin", value: formatFigure(marginPercent, formatPercent) },
       ]}
     />
   );

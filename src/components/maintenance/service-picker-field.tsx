@@ -1,6 +1,6 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
 import type { MaintenanceTemplate } from "@/domain/entities";
 import { formatIntervals } from "@/domain/service-format";
@@ -13,17 +13,15 @@ import { MaintenanceTemplateSheet } from "./maintenance-template-sheet";
 import { StarterTemplatesOffer } from "./starter-templates-offer";
 
 /** Picks the services that a job performs. The value is an array of maintenance template ids. */
-export function ServicePickerField<TValues extends FieldValues, TParsed>({
-  control,
-  name,
-}: Pick<FieldProps<TValues, TParsed, string | string[]>, "control" | "name">) {
-  const templateIds: string[] = useWatch({ control, name });
+export function ServicePickerField<TValues extends FieldValues, TParsed>(
+  fieldProps: EntityPickerProps<TValues, TParsed>,
+) {
+  const templateIds: string[] = useWatch(fieldProps);
   const serviceNames = useServiceNames(templateIds);
 
   return (
     <PickerField<TValues, TParsed, MaintenanceTemplate>
-      control={control}
-      name={name}
+      {...fieldProps}
       label="Maintenance services"
       placeholder="Optional"
       hint="Recorded on the vehicle when the job is finished."

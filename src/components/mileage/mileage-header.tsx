@@ -5,6 +5,7 @@ import type { MileageSummary } from "@/domain/mileage-log";
 import { formatRate } from "@/domain/mileage-rates";
 import { formatMoney } from "@/domain/money";
 import { formatMileCount } from "@/domain/trips";
+import { formatFigure } from "@/utils/text";
 
 import { YearButton } from "./year-button";
 
@@ -33,7 +34,7 @@ export function MileageHeader({ year, summary, onYearChange }: MileageHeaderProp
       <Column grow>
         <HeaderFigure
           label={`${year} deduction`}
-          value={summary ? formatMoney(summary.deductionCents) : "–"}
+          value={formatFigure(summary?.deductionCents, formatMoney)}
           caption={summary ? formatCaption(summary) : "Adding up your miles"}
         />
       </Column>

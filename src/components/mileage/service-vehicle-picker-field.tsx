@@ -1,6 +1,6 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
 import { getYear } from "@/domain/dates";
 import type { ServiceVehicle } from "@/domain/entities";
@@ -12,10 +12,10 @@ import { ServiceVehicleSheet } from "./service-vehicle-sheet";
 
 /** Picks a service vehicle or creates one. The field's value is the vehicle's id, or "". */
 export function ServiceVehiclePickerField<TValues extends FieldValues, TParsed>(
-  fieldProps: Omit<FieldProps<TValues, TParsed, string | string[]>, "label">,
+  fieldProps: EntityPickerProps<TValues, TParsed>,
 ) {
   const year = getYear(useToday());
-  const vehicleId: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const vehicleId: string = useWatch(fieldProps);
   const { data: selectedVehicle } = useRecord("serviceVehicle", vehicleId);
 
   return (

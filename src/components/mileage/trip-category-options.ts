@@ -1,7 +1,8 @@
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { TRIP_CATEGORY_LABELS } from "@/domain/trips";
 import { tripDetailsSchema } from "@/schemas/mileage-schemas";
 
-export const TRIP_CATEGORY_OPTIONS = tripDetailsSchema.shape.category.options.map((value) => ({
-  value,
-  label: TRIP_CATEGORY_LABELS[value],
-}));
+export const TRIP_CATEGORY_OPTIONS = toChoiceOptions(
+  tripDetailsSchema.shape.category.options,
+  TRIP_CATEGORY_LABELS,
+);

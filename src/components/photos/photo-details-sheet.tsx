@@ -1,3 +1,4 @@
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
@@ -12,7 +13,7 @@ interface PhotoDetailsSheetProps {
   onClose: () => void;
 }
 
-const KIND_OPTIONS = PHOTO_KINDS.map((kind) => ({ value: kind, label: PHOTO_KIND_LABELS[kind] }));
+const KIND_OPTIONS = toChoiceOptions(PHOTO_KINDS, PHOTO_KIND_LABELS);
 
 export function PhotoDetailsSheet({ photo, onClose }: PhotoDetailsSheetProps) {
   const { kind, caption = "" } = photo.data;

@@ -1,11 +1,12 @@
 import { Card } from "@/components/shared/card";
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { Section } from "@/components/shared/section";
 import { SegmentedControl } from "@/components/shared/segmented-control";
 import { Text } from "@/components/shared/text";
 import { REVENUE_BASIS_LABELS, type RevenueBasis } from "@/domain/revenue";
 
 const BASES: RevenueBasis[] = ["payment", "invoice"];
-const OPTIONS = BASES.map((value) => ({ value, label: REVENUE_BASIS_LABELS[value] }));
+const OPTIONS = toChoiceOptions(BASES, REVENUE_BASIS_LABELS);
 
 const DESCRIPTIONS: Record<RevenueBasis, string> = {
   payment: "A sale counts when you're paid. Accountants call this the cash basis.",

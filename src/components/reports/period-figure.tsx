@@ -8,6 +8,7 @@ import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
 import { formatMoney } from "@/domain/money";
 import { spacing } from "@/theme/metrics";
+import { formatFigure } from "@/utils/text";
 
 interface PeriodFigureProps extends Omit<PeriodStepperProps, "maxDate"> {
   label: string;
@@ -21,7 +22,7 @@ interface PeriodFigureProps extends Omit<PeriodStepperProps, "maxDate"> {
 export function PeriodFigure({ amountCents, badge, onPress, ...stepperProps }: PeriodFigureProps) {
   const figure = (
     <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-      {amountCents === undefined ? "—" : formatMoney(amountCents)}
+      {formatFigure(amountCents, formatMoney)}
     </Text>
   );
 

@@ -1,6 +1,7 @@
 import { formatMoney } from "@/domain/money";
 import type { Tone } from "@/theme/colors";
 import { sumBy } from "@/utils/collections";
+import { formatFigure } from "@/utils/text";
 
 import { Column } from "./column";
 import { HeaderFigure } from "./header-figure";
@@ -16,7 +17,7 @@ interface AmountBreakdownProps {
 /** The sum of `segments` as a header figure, above their proportions and amounts. */
 export function AmountBreakdown({ label, segments }: AmountBreakdownProps) {
   const isLoading = segments.some(({ cents }) => cents === undefined);
-  const formatAmount = (cents = 0) => (isLoading ? "—" : formatMoney(cents));
+  const formatAmount = (cents = 0) => formatFigure(isLoading ? undefined : cents, formatMoney);
 
   return (
     <Column gap="sm">

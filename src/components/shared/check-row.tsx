@@ -2,33 +2,21 @@ import { StyleSheet } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { layout, spacing } from "@/theme/metrics";
-import { joinDetails } from "@/utils/text";
 
-import { Column } from "./column";
 import { Icon } from "./icon";
 import { Row } from "./row";
-import { SubtitleLine } from "./subtitle-line";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { UnsyncedMark } from "./unsynced-mark";
 
 interface CheckRowProps {
   title: string;
-  subtitle?: string;
-  plate?: string;
   checked: boolean;
   unsynced?: boolean;
   onChange: (checked: boolean) => void;
 }
 
-export function CheckRow({
-  title,
-  subtitle,
-  plate,
-  checked,
-  unsynced = false,
-  onChange,
-}: CheckRowProps) {
+export function CheckRow({ title, checked, unsynced = false, onChange }: CheckRowProps) {
   const { haptics } = useAdapters();
 
   function toggleChecked() {
@@ -39,7 +27,7 @@ export function CheckRow({
   return (
     <Touchable
       accessibilityRole="checkbox"
-      accessibilityLabel={joinDetails([title, subtitle, plate])}
+      accessibilityLabel={title}
       aria-checked={checked}
       feedback="highlight"
       onPress={toggleChecked}
@@ -50,13 +38,10 @@ export function CheckRow({
         size={26}
         color={checked ? "success" : "muted"}
       />
-      <Column grow>
-        <Row gap="xs">
-          <Text variant="bodyMedium">{title}</Text>
-          {unsynced && <UnsyncedMark />}
-        </Row>
-        <SubtitleLine text={subtitle} plate={plate} />
-      </Column>
+      <Row grow gap="xs">
+        <Text variant="bodyMedium">{title}</Text>
+        {unsynced && <UnsyncedMark />}
+      </Row>
     </Touchable>
   );
 }

@@ -13,7 +13,6 @@ interface HeaderHeadingProps {
   /** A second muted line, such as a VIN. */
   detail?: string;
   badge?: ReactNode;
-  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -23,12 +22,10 @@ export function HeaderHeading({
   plate,
   detail,
   badge,
-  leading,
   trailing,
 }: HeaderHeadingProps) {
   return (
     <Row gap="md">
-      {leading}
       <Column grow gap="xs">
         <SplitRow trailing={badge}>
           <Text accessibilityRole="header" variant="heading" numberOfLines={3}>

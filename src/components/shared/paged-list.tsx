@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { FlashList } from "@shopify/flash-list";
-import { useContext, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { layout, radius, spacing } from "@/theme/metrics";
@@ -9,7 +9,7 @@ import { useTheme } from "@/theme/use-theme";
 import { Banner } from "./banner";
 import { BottomInsetContext } from "./bottom-inset-context";
 import { Divider } from "./divider";
-import { QueryView, type QueryState } from "./query-view";
+import { type QueryState, QueryView } from "./query-view";
 import { useIsInsideSheet } from "./sheet";
 import { SurfaceView } from "./surface-view";
 
@@ -18,6 +18,18 @@ export interface PagedQueryState<Item> extends QueryState<readonly Item[]> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: (options: { cancelRefetch: boolean }) => unknown;
+}
+
+/** Presents `items`, which are already in memory, as a query with one page. */
+export function toLoadedQuery<Item>(items: readonly Item[] | undefined): PagedQueryState<Item> {
+  return {
+    data: items,
+    isError: false,
+    hasNextPage: false,
+    isFetchingNextPage: false,
+    fetchNextPage: () => undefined,
+    refetch: () => undefined,
+  };
 }
 
 interface PagedListProps<Item> {

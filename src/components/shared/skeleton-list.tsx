@@ -6,14 +6,12 @@ import { Card } from "./card";
 import { Row } from "./row";
 import { Skeleton } from "./skeleton";
 
-interface SkeletonListProps {
-  rowCount?: number;
-}
+const ROW_COUNT = 4;
 
-export function SkeletonList({ rowCount = 4 }: SkeletonListProps) {
+export function SkeletonList() {
   return (
     <View accessible accessibilityLabel="Loading" aria-busy style={styles.list}>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} gap="md">
           <Row justify="space-between">
             <Skeleton width="45%" height={18} />

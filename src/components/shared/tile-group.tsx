@@ -4,10 +4,11 @@ import { radius, spacing } from "@/theme/metrics";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 import { useTheme } from "@/theme/use-theme";
 
+import type { ChoiceOption } from "./choice-options";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
-import { useSingleChoice, type ChoiceOption, type SingleChoiceProps } from "./use-single-choice";
+import { type SingleChoiceProps, useSingleChoice } from "./use-single-choice";
 
 export interface TileOption<Value> extends ChoiceOption<Value> {
   icon: IconName;

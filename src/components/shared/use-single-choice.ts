@@ -2,10 +2,7 @@ import type { PressableProps } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 
-export interface ChoiceOption<Value> {
-  value: Value;
-  label: string;
-}
+import type { ChoiceOption } from "./choice-options";
 
 /** The props that ChipRow, SegmentedControl and TileGroup share. */
 export interface SingleChoiceProps<Value, Option = ChoiceOption<Value>> {

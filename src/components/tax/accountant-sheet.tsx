@@ -13,7 +13,7 @@ import { formatFullDate } from "@/domain/date-format";
 import { EXPENSE_CATEGORY_RULES } from "@/domain/expense-categories";
 import { formatMoney } from "@/domain/money";
 import type { AccountantPackage } from "@/export/accountant-package";
-import { useShareFile } from "@/hooks/export/use-share-file";
+import { useShareFile } from "@/hooks/device/use-share-file";
 import { useAccountantPackage } from "@/hooks/tax/use-tax-reports";
 import { formatCount, joinDetails } from "@/utils/text";
 

@@ -2,6 +2,7 @@ import { StatRow } from "@/components/shared/stat-row";
 import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
 import { formatHours } from "@/domain/time-entries";
 import { useTimeTotals } from "@/hooks/time/use-time-entries";
+import { formatFigure } from "@/utils/text";
 
 interface TimeStatsProps {
   today: LocalDate;
@@ -9,7 +10,7 @@ interface TimeStatsProps {
 
 function useHoursText(today: LocalDate, period: Period): string {
   const { data: totals } = useTimeTotals(getPeriodRange(today, period));
-  return totals ? formatHours(totals.minutes) : "–";
+  return formatFigure(totals?.minutes, formatHours);
 }
 
 export function TimeStats({ today }: TimeStatsProps) {

@@ -6,8 +6,9 @@ import { Column } from "@/components/shared/column";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { Text } from "@/components/shared/text";
 import type { DailyTimeTotals } from "@/database/repositories/time-totals";
+import { listDates } from "@/domain/calendar";
 import { formatDuration } from "@/domain/date-format";
-import { addDays, countDaysBetween, type DateRange } from "@/domain/dates";
+import type { DateRange } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
@@ -44,10 +45,10 @@ export function TimeSummaryCard({ range, dailyTotals }: TimeSummaryCardProps) {
 /** One bar per day, with the billable part at its base. The list below gives the same figures. */
 function DailyChart({ range, dailyTotals }: TimeSummaryCardProps) {
   const { colors, tones } = useTheme();
-  const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
+  const dates = listDates(range);
+  const dayCount = dates.length;
   if (dayCount === 1 || dayCount > MAX_CHARTED_DAYS) return null;
 
-  const dates = Array.from({ length: dayCount }, (_, index) => addDays(range.startDate, index));
   const isWeek = dayCount <= DAYS_PER_WEEK;
   const scale = CHART_HEIGHT / Math.max(1, ...dailyTotals.map(({ minutes }) => minutes));
   const labeledDates = isWeek ? dates : [range.startDate, range.endDate];

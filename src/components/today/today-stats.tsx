@@ -8,7 +8,7 @@ import type { LocalDate } from "@/domain/dates";
 import { formatWholeDollars } from "@/domain/money";
 import { filterOpenStops } from "@/domain/stops";
 import { useCollectedCents } from "@/hooks/billing/use-invoices";
-import { formatCount } from "@/utils/text";
+import { formatCount, formatFigure } from "@/utils/text";
 
 interface TodayStatsProps {
   today: LocalDate;
@@ -30,10 +30,7 @@ export function TodayStats({ today, stops }: TodayStatsProps) {
         stops.length > 0 ? `${doneCount} of ${formatCount(stops.length, "stop")} done` : "No stops",
     },
     getDistanceStat(stops) ?? getNextStopStat(stops),
-    {
-      value: collectedCents === undefined ? "–" : formatWholeDollars(collectedCents),
-      label: "Collected",
-    },
+    { value: formatFigure(collectedCents, formatWholeDollars), label: "Collected" },
   ];
 
   return <StatRow stats={stats.filter((stat) => stat !== undefined)} />;

@@ -1,8 +1,7 @@
 import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { FieldProps } from "@/components/shared/form/field-props";
+import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
-import type { Vehicle } from "@/domain/entities";
 import {
   formatOdometer,
   formatUnitNumber,
@@ -15,25 +14,22 @@ import { joinDetails } from "@/utils/text";
 
 import { NewVehicleSheet } from "./new-vehicle-sheet";
 
-interface VehiclePickerFieldProps<TValues extends FieldValues, TParsed> extends Omit<
-  FieldProps<TValues, TParsed, string | string[]>,
-  "label"
+interface VehiclePickerFieldProps<TValues extends FieldValues, TParsed> extends EntityPickerProps<
+  TValues,
+  TParsed
 > {
   /** The owner of the listed vehicles. The field is hidden while this is blank. */
   clientId: string;
   label?: string;
-  /** Called after the user selects a vehicle or creates one. */
-  onSelect?: (vehicle: Vehicle) => void;
 }
 
 /** Picks or creates a client's vehicles: one if the value is an id, several if it is an id array. */
 export function VehiclePickerField<TValues extends FieldValues, TParsed>({
   clientId,
   label = "Vehicle",
-  onSelect,
   ...fieldProps
 }: VehiclePickerFieldProps<TValues, TParsed>) {
-  const value: string | string[] = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const value: string | string[] = useWatch(fieldProps);
   const vehicleIds = [value].flat().filter(Boolean);
   const { data: firstVehicle } = useRecord("vehicle", vehicleIds.at(0));
 
@@ -60,17 +56,13 @@ export function VehiclePickerField<TValues extends FieldValues, TParsed>({
           formatOdometer(currentOdometer),
         ]),
       })}
-      onSelect={onSelect}
       create={{
         label: "New vehicle",
         renderSheet: ({ onCreated, onClose }) => (
           <NewVehicleSheet
             clientId={clientId}
             onClose={onClose}
-            onCreated={(vehicle) => {
-              onCreated(vehicle.id);
-              onSelect?.(vehicle);
-            }}
+            onCreated={({ id }) => onCreated(id)}
           />
         ),
       }}

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { PrintableDocument } from "@/documents/kit/layout";
-import { RuleError } from "@/domain/rule-error";
+import { shareFileOrThrow } from "@/hooks/device/use-share-file";
 
 import { type DocumentLoader, showDocumentError, usePrepareDocument } from "./use-prepare-document";
 
@@ -32,8 +32,7 @@ export function useDocumentActions(loadDocument: DocumentLoader): DocumentAction
   }
 
   async function sharePdf(document: PrintableDocument): Promise<void> {
-    const result = await share.shareFile(await print.createPdf(document));
-    if (result === "unavailable") throw new RuleError("This device can't share files.");
+    await shareFileOrThrow(share, await print.createPdf(document));
   }
 
   return {

@@ -4,11 +4,11 @@ import { useAdapters } from "@/adapters/adapters-context";
 import type { FilePath } from "@/adapters/files/files-adapter";
 import type { Reader } from "@/database/database";
 import { CSV_MIME_TYPE, type CsvFile } from "@/documents/csv";
-import { RuleError } from "@/domain/rule-error";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
+import { shareFileOrThrow } from "@/hooks/device/use-share-file";
 
-export type CsvLoader = (reader: Reader) => Promise<CsvFile>;
+type CsvLoader = (reader: Reader) => Promise<CsvFile>;
 
 /** `mutate(loadCsv)` writes the file and opens the share sheet. A failure shows a toast. */
 export function useShareCsv(): UseMutationResult<void, Error, CsvLoader> {
@@ -21,9 +21,7 @@ export function useShareCsv(): UseMutationResult<void, Error, CsvLoader> {
       const path: FilePath = `cache/exports/${fileName}`;
       await files.writeFile(path, content);
       const file = { uri: files.getUri(path), mimeType: CSV_MIME_TYPE, fileName };
-      if ((await share.shareFile(file)) === "unavailable") {
-        throw new RuleError("This device can't share files.");
-      }
+      await shareFileOrThrow(share, file);
     },
     onError: showWriteError,
   });

@@ -6,19 +6,13 @@ import { ExpenseTotal } from "@/components/expenses/expense-total";
 import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
 import { PagedList } from "@/components/shared/paged-list";
+import { PeriodControl } from "@/components/shared/period-control";
 import { PeriodStepper } from "@/components/shared/period-stepper";
 import { Screen } from "@/components/shared/screen";
-import { SegmentedControl } from "@/components/shared/segmented-control";
-import { getPeriodRange, type Period } from "@/domain/dates";
+import { getPeriodRange } from "@/domain/dates";
 import { useCategoryTotals, useExpenseEntries } from "@/hooks/expenses/use-expenses";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
-
-const PERIOD_OPTIONS: { value: Period; label: string }[] = [
-  { value: "week", label: "Week" },
-  { value: "month", label: "Month" },
-  { value: "year", label: "Year" },
-];
 
 export function ExpensesScreen({ navigation, route: { params } }: RootScreenProps<"Expenses">) {
   const today = useToday();
@@ -51,12 +45,7 @@ export function ExpensesScreen({ navigation, route: { params } }: RootScreenProp
       scrollable={false}
       headerContent={<ExpenseTotal totals={totals} category={category} />}
       headerTabs={
-        <SegmentedControl
-          accessibilityLabel="Period"
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={setPeriod}
-        />
+        <PeriodControl periods={["week", "month", "year"]} value={period} onChange={setPeriod} />
       }
       footer={
         <Button

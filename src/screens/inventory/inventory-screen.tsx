@@ -17,6 +17,7 @@ import { formatMoney } from "@/domain/money";
 import { useInventoryTotals, useParts } from "@/hooks/inventory/use-parts";
 import type { RootScreenProps } from "@/navigation/types";
 import { useIsLargeText } from "@/theme/use-is-large-text";
+import { formatFigure } from "@/utils/text";
 
 export type StockFilter = "all" | "low";
 
@@ -27,9 +28,9 @@ const FILTER_OPTIONS: { value: StockFilter; label: string }[] = [
 
 function buildStats(totals: InventoryTotals | undefined): Stat[] {
   return [
-    { label: "Stock value at cost", value: totals ? formatMoney(totals.valueCents) : "–" },
-    { label: "Parts", value: totals ? formatDecimal(totals.partCount) : "–" },
-    { label: "To reorder", value: totals ? formatDecimal(totals.lowCount) : "–" },
+    { label: "Stock value at cost", value: formatFigure(totals?.valueCents, formatMoney) },
+    { label: "Parts", value: formatFigure(totals?.partCount, formatDecimal) },
+    { label: "To reorder", value: formatFigure(totals?.lowCount, formatDecimal) },
   ];
 }
 

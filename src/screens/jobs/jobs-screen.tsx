@@ -6,6 +6,7 @@ import { JOB_TYPE_ICONS } from "@/components/jobs/job-type-options";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
 import { PagedList } from "@/components/shared/paged-list";
@@ -27,7 +28,7 @@ import type { TabScreenProps } from "@/navigation/types";
 const STATUS_OPTIONS: { value: JobStatusFilter; label: string }[] = [
   { value: "open", label: "Open" },
   { value: "all", label: "All" },
-  ...JOB_STATUSES.map((value) => ({ value, label: JOB_STATUS_LABELS[value] })),
+  ...toChoiceOptions(JOB_STATUSES, JOB_STATUS_LABELS),
 ];
 
 export function JobsScreen({ navigation, route }: TabScreenProps<"Jobs">) {

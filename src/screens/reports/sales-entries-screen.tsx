@@ -9,7 +9,7 @@ import { REVENUE_BASIS_LABELS } from "@/domain/revenue";
 import { useSalesEntries, useSalesEntryTotal } from "@/hooks/reports/use-reports";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
-import { formatCount } from "@/utils/text";
+import { formatCount, formatFigure } from "@/utils/text";
 
 export function SalesEntriesScreen({ route }: RootScreenProps<"SalesEntries">) {
   const { title, filter } = route.params;
@@ -25,7 +25,7 @@ export function SalesEntriesScreen({ route }: RootScreenProps<"SalesEntries">) {
       headerContent={
         <HeaderFigure
           label={formatDateRange(filter.range)}
-          value={total ? formatMoney(total.amountCents) : "—"}
+          value={formatFigure(total?.amountCents, formatMoney)}
           caption={`${total ? formatCount(total.entryCount, "record") : "Records"}, by ${basisLabel}`}
         />
       }

@@ -6,6 +6,7 @@ import {
   SEARCH_KIND_LABELS,
 } from "@/components/search/search-results";
 import { ChipRow } from "@/components/shared/chip-row";
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { EmptyState } from "@/components/shared/empty-state";
 import { NoMatchState } from "@/components/shared/no-match-state";
 import { Screen } from "@/components/shared/screen";
@@ -15,7 +16,7 @@ import { useToday } from "@/hooks/time/use-today";
 
 const KIND_OPTIONS: { value: SearchKind | "all"; label: string }[] = [
   { value: "all", label: "All" },
-  ...SEARCH_KINDS.map((value) => ({ value, label: SEARCH_KIND_LABELS[value] })),
+  ...toChoiceOptions(SEARCH_KINDS, SEARCH_KIND_LABELS),
 ];
 
 export function SearchScreen() {

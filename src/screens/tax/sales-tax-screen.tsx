@@ -4,9 +4,9 @@ import { SharePdfButton } from "@/components/documents/share-pdf-button";
 import { BasisControl } from "@/components/reports/basis-control";
 import { PeriodFigure } from "@/components/reports/period-figure";
 import { useOpenSalesEntries } from "@/components/reports/use-open-sales-entries";
+import { PeriodControl } from "@/components/shared/period-control";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
-import { SegmentedControl } from "@/components/shared/segmented-control";
 import { SalesTaxFigures } from "@/components/tax/sales-tax-figures";
 import { formatPeriod } from "@/domain/date-format";
 import { getPeriodRange, type Period } from "@/domain/dates";
@@ -17,12 +17,6 @@ import { loadSalesTaxDocument } from "@/export/report-documents";
 import { useSalesTaxReport } from "@/hooks/tax/use-tax-reports";
 import { useToday } from "@/hooks/time/use-today";
 import { joinDetails } from "@/utils/text";
-
-const PERIOD_OPTIONS: { value: Period; label: string }[] = [
-  { value: "month", label: "Month" },
-  { value: "quarter", label: "Quarter" },
-  { value: "year", label: "Year" },
-];
 
 export function SalesTaxScreen() {
   const today = useToday();
@@ -39,9 +33,8 @@ export function SalesTaxScreen() {
       actions={<SharePdfButton loadDocument={(reader) => loadSalesTaxDocument(reader, scope)} />}
       headerContent={
         <>
-          <SegmentedControl
-            accessibilityLabel="Period"
-            options={PERIOD_OPTIONS}
+          <PeriodControl
+            periods={["month", "quarter", "year"]}
             value={period}
             onChange={setPeriod}
           />

@@ -2,11 +2,11 @@ import { useState } from "react";
 
 import { MaintenanceTemplateList } from "@/components/maintenance/maintenance-template-list";
 import { MaintenanceTemplateSheet } from "@/components/maintenance/maintenance-template-sheet";
+import type { ChoiceOption } from "@/components/shared/choice-options";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
 import { SegmentedControl } from "@/components/shared/segmented-control";
-import type { ChoiceOption } from "@/components/shared/use-single-choice";
 import { BlueprintList } from "@/components/templates/blueprint-list";
 import type { RootScreenProps } from "@/navigation/types";
 

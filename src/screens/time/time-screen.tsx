@@ -5,10 +5,10 @@ import { ButtonRow } from "@/components/shared/button-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { ListGroup } from "@/components/shared/list-group";
 import { PagedList } from "@/components/shared/paged-list";
+import { PeriodControl } from "@/components/shared/period-control";
 import { PeriodStepper } from "@/components/shared/period-stepper";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import { SegmentedControl } from "@/components/shared/segmented-control";
 import { RunningTimers } from "@/components/time/running-timers";
 import { TimeEntryRow } from "@/components/time/time-entry-row";
 import { TimeEntrySheet } from "@/components/time/time-entry-sheet";
@@ -16,7 +16,7 @@ import { TimeStats } from "@/components/time/time-stats";
 import { TimeSummaryCard } from "@/components/time/time-summary-card";
 import type { TimesheetRow } from "@/database/repositories/time-totals";
 import { formatDate, formatDuration } from "@/domain/date-format";
-import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
+import { getPeriodRange, type LocalDate } from "@/domain/dates";
 import { formatTimeEntryTitle } from "@/domain/time-entries";
 import {
   useDailyTimeTotals,
@@ -27,13 +27,6 @@ import {
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
 import { joinDetails } from "@/utils/text";
-
-const PERIOD_OPTIONS: { value: Period; label: string }[] = [
-  { value: "day", label: "Day" },
-  { value: "week", label: "Week" },
-  { value: "month", label: "Month" },
-  { value: "year", label: "Year" },
-];
 
 export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
   const today = useToday();
@@ -75,9 +68,8 @@ export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
       scrollable={false}
       headerContent={<TimeStats today={today} />}
       headerTabs={
-        <SegmentedControl
-          accessibilityLabel="Period"
-          options={PERIOD_OPTIONS}
+        <PeriodControl
+          periods={["day", "week", "month", "year"]}
           value={period}
           onChange={setPeriod}
         />

@@ -8,3 +8,9 @@ export interface FieldProps<TValues extends FieldValues, TParsed, TValue = strin
   /** Shown under the field while it has no error. */
   hint?: string;
 }
+
+/** Props of a PickerField for one entity, which has its own label. */
+export type EntityPickerProps<TValues extends FieldValues, TParsed> = Omit<
+  FieldProps<TValues, TParsed, string | string[]>,
+  "label"
+>;
