@@ -2,19 +2,14 @@ import { and, eq, lt } from "drizzle-orm";
 
 import type { NumberBlock, NumberKind } from "@/api/api-types";
 import type { Reader, Transaction } from "@/database/database";
-import { findRecord, updateRecord } from "@/database/records";
-import { invoices } from "@/database/schema/billing";
-import { quotes } from "@/database/schema/quotes";
+import { getSettings, updateSettings } from "@/database/repositories/settings";
 import { numberBlocks } from "@/database/schema/sync";
-import { deriveRecordId } from "@/domain/record-ids";
+import { syncedTables } from "@/database/schema/synced-tables";
 import { sumBy } from "@/utils/collections";
 
 export const NUMBER_KINDS = numberBlocks.kind.enumValues;
 
 const COUNTER_DIGIT_COUNT = 5;
-const NUMBERING_SETTINGS_ID = deriveRecordId("numberingSettings");
-const DOCUMENT_TABLES = { invoice: invoices, quote: quotes };
-const START_NUMBER_FIELDS = { invoice: "invoiceStartNumber", quote: "quoteStartNumber" } as const;
 
 export interface ReservedNumbers {
   remainingCount: number;
@@ -75,7 +70,7 @@ async function takeCounter(tx: Transaction, kind: NumberKind): Promise<number | 
 
 /** A deleted document counts, because it can be restored. */
 async function isNumberInUse(reader: Reader, kind: NumberKind, number: string): Promise<boolean> {
-  const table = DOCUMENT_TABLES[kind];
+  const table = syncedTables[kind];
   return (await reader.$count(table, eq(table.number, number))) > 0;
 }
 
@@ -118,18 +113,13 @@ export async function saveStartNumber(
   startNumber: number,
 ): Promise<void> {
   await discardBlocksBelow(tx, kind, startNumber);
-  // Before set-up has saved the settings, no other device holds a block.
-  if (await findRecord(tx, "numberingSettings", NUMBERING_SETTINGS_ID)) {
-    await updateRecord(tx, "numberingSettings", NUMBERING_SETTINGS_ID, {
-      [START_NUMBER_FIELDS[kind]]: startNumber,
-    });
-  }
+  await updateSettings(tx, { numbering: { [`${kind}StartNumber`]: startNumber } });
 }
 
 /** Discards the blocks that were reserved before another device changed "Next number". */
 export async function discardOutdatedNumberBlocks(tx: Transaction): Promise<void> {
-  const settings = await findRecord(tx, "numberingSettings", NUMBERING_SETTINGS_ID);
+  const { numbering } = await getSettings(tx);
   for (const kind of NUMBER_KINDS) {
-    await discardBlocksBelow(tx, kind, settings?.data[START_NUMBER_FIELDS[kind]] ?? 0);
+    await discardBlocksBelow(tx, kind, numbering[`${kind}StartNumber`] ?? 0);
   }
 }

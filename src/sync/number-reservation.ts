@@ -1,7 +1,7 @@
 import type { NumberKind, SetNextNumberRequest } from "@/api/api-types";
 import { reserveNumbers, setNextNumber } from "@/api/numbers-api";
-import { findRecord } from "@/database/records";
-import { deriveRecordId } from "@/domain/record-ids";
+import { getSettings } from "@/database/repositories/settings";
+import { isSetupComplete } from "@/domain/settings";
 
 import { addNumberBlock, getReservedNumbers, NUMBER_KINDS, saveStartNumber } from "./number-blocks";
 import type { SyncContext } from "./sync-context";
@@ -22,8 +22,7 @@ async function refillNumbersOfKind(
 
 export async function refillNumberBlocks(context: SyncContext): Promise<void> {
   // A reservation before set-up would stop the owner from choosing a first number inside it.
-  const settingsId = deriveRecordId("businessSettings");
-  if (!(await findRecord(context.database.reader, "businessSettings", settingsId))) {
+  if (!isSetupComplete(await getSettings(context.database.reader))) {
     return;
   }
   for (const kind of NUMBER_KINDS) {

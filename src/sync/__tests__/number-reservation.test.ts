@@ -1,6 +1,5 @@
 import { getNextNumbers } from "@/api/numbers-api";
-import { saveRecord } from "@/database/records";
-import { deriveRecordId } from "@/domain/record-ids";
+import { updateSettings } from "@/database/repositories/settings";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { registerApiAccount } from "@test/api-account";
 import { buildBusinessSettings } from "@test/builders/settings";
@@ -9,6 +8,7 @@ import { openTestDatabase } from "@test/test-database";
 import { addNumberBlock, getReservedNumbers } from "../number-blocks";
 import { changeNextNumber, refillNumberBlocks } from "../number-reservation";
 import type { SyncContext } from "../sync-context";
+import { syncRecords } from "../sync-engine";
 
 let backend: FakeBackend;
 let device: SyncContext;
@@ -36,12 +36,7 @@ it.each([
   [20, 20],
 ])("refills %d remaining numbers to %d", async (remainingCount, expectedCount) => {
   await device.database.write(async (tx) => {
-    await saveRecord(
-      tx,
-      "businessSettings",
-      deriveRecordId("businessSettings"),
-      buildBusinessSettings(),
-    );
+    await updateSettings(tx, { business: buildBusinessSettings() });
     await addNumberBlock(tx, "invoice", { firstNumber: 101, lastNumber: 100 + remainingCount });
   });
 
@@ -65,4 +60,18 @@ it("accepts the same next number twice", async () => {
   await changeNextNumber(device, request);
 
   await expect(changeNextNumber(device, request)).resolves.toBeUndefined();
+});
+
+it("makes another device discard its block, in an account with the default prefixes", async () => {
+  const otherDevice = { ...device, database: await openTestDatabase() };
+  await otherDevice.database.write((tx) =>
+    addNumberBlock(tx, "invoice", { firstNumber: 1, lastNumber: 20 }),
+  );
+
+  await changeNextNumber(device, { kind: "invoice", nextNumber: 1001 });
+  await syncRecords(device);
+  await syncRecords(otherDevice);
+
+  const reserved = await getReservedNumbers(otherDevice.database.reader, "invoice");
+  expect(reserved.remainingCount).toBe(0);
 });
