@@ -43,7 +43,7 @@ export async function saveInvoice(
 
   // A cancelled job can be billed, as for a trip fee, and stays cancelled.
   const job = input.jobId ? await findRecord(tx, "job", input.jobId) : undefined;
-  if (job && job.data.status !== "cancelled") await completeJob(tx, job.id);
+  if (job && !job.deletedAt && job.data.status !== "cancelled") await completeJob(tx, job.id);
   return createRecord(tx, "invoice", { ...changes, status: "draft" });
 }
 

@@ -1,6 +1,7 @@
-import { createRecord, updateRecord } from "@/database/records";
+import { createRecord, deleteRecord, updateRecord } from "@/database/records";
 import { addStarterBlueprints } from "@/database/repositories/blueprints";
 import { setVehicleStatus } from "@/database/repositories/fleet";
+import { createInvoice } from "@/database/repositories/invoices";
 import { findJobDraft } from "@/database/repositories/job-drafts";
 import { saveJob } from "@/database/repositories/job-mutations";
 import { saveJobOdometer } from "@/database/repositories/job-odometers";
@@ -55,6 +56,17 @@ async function listJobRecords() {
 }
 
 describe("a job's maintenance records", () => {
+  it("are not written when an invoice names a deleted job", async () => {
+    await database.write((tx) => deleteRecord(tx, "job", job.id));
+    const { clientId, vehicleIds } = job.data;
+
+    await database.write((tx) =>
+      createInvoice(tx, { jobId: job.id, clientId, vehicleIds, quoteIds: [], lineItems: [] }),
+    );
+
+    expect(await listJobRecords()).toEqual([]);
+  });
+
   it("are written on completion, with the job's reading", async () => {
     await saveOdometer(52400);
 
