@@ -65,3 +65,8 @@ export function calculateDocumentTotals(document: DocumentTotalsInput): Document
   );
   return { subtotalCents, taxCents, totalCents: netCents + taxCents };
 }
+
+/** The discount that `totals` include. It is less than the stored one if that exceeds the subtotal. */
+export function getAppliedDiscountCents(totals: DocumentTotals): number {
+  return totals.subtotalCents + totals.taxCents - totals.totalCents;
+}

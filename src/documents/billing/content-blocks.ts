@@ -11,7 +11,7 @@ import type { Html, HtmlValue } from "@/documents/kit/html";
 import { buildClientColumn, buildVehicleColumn } from "@/documents/kit/record-details";
 import { formatFullDate, formatTime } from "@/domain/date-format";
 import { toLocalDate } from "@/domain/dates";
-import { calculateSubtotalCents } from "@/domain/document-totals";
+import { calculateSubtotalCents, getAppliedDiscountCents } from "@/domain/document-totals";
 import type {
   ApprovalMethod,
   DocumentContent,
@@ -68,14 +68,13 @@ export function renderParties(
 
 /** The rows above the total: a subtotal per kind of line, their sum, the discount and the tax. */
 export function listSubtotalRows(content: DocumentContent): LabeledValue[] {
-  const { lineItems, subtotalCents, taxCents, totalCents } = content;
+  const { lineItems, subtotalCents, taxCents } = content;
   const kindRows = LINE_ITEM_KINDS.flatMap((kind) => {
     const lines = lineItems.filter((line) => line.kind === kind);
     if (lines.length === 0) return [];
     return { label: SUBTOTAL_LABELS[kind], value: formatMoney(calculateSubtotalCents(lines)) };
   });
-  // Differs from `discountCents` when that exceeds the subtotal.
-  const appliedDiscountCents = subtotalCents + taxCents - totalCents;
+  const appliedDiscountCents = getAppliedDiscountCents(content);
   return [
     ...kindRows,
     { label: "Subtotal", value: formatMoney(subtotalCents), emphasis: "strong" },

@@ -5,7 +5,9 @@ import { voidInvoice } from "@/database/repositories/invoices";
 import { saveRefund } from "@/database/repositories/payments";
 import { getYearRange } from "@/domain/dates";
 import { buildInvoice } from "@test/builders/billing";
+import { buildLineItem } from "@test/builders/documents";
 import { buildExpense } from "@test/builders/expenses";
+import { buildQuote } from "@test/builders/quotes";
 import { exportCsvRows } from "@test/exported-csv";
 import { createPaidInvoice } from "@test/sales-actions";
 import { openTestDatabase } from "@test/test-database";
@@ -13,6 +15,7 @@ import { openTestDatabase } from "@test/test-database";
 import { expenseExportTable } from "../tables/expenses";
 import { invoiceExportTable } from "../tables/invoices";
 import { paymentExportTable } from "../tables/payments";
+import { quoteExportTable } from "../tables/quotes";
 
 let database;
 
@@ -61,4 +64,14 @@ describe("writeCsv", () => {
       { Type: "Refund", Invoice: "INV-00001", Amount: "-100.00", Revenue: "" },
     ]);
   });
+});
+
+it("exports a quote's discount, so that its amounts add up", async () => {
+  const lineItems = [buildLineItem({ unitPriceCents: 30000 })];
+  const quote = buildQuote({ lineItems, discountCents: 5000, taxRate: "0" });
+  await database.write((tx) => createRecord(tx, "quote", quote));
+
+  expect(await exportCsvRows(database.reader, { table: quoteExportTable })).toMatchObject([
+    { Subtotal: "300.00", Discount: "50.00", Tax: "0.00", Total: "250.00" },
+  ]);
 });

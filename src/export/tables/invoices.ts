@@ -1,5 +1,6 @@
 import { findInvoiceDetails, type InvoiceDetail } from "@/database/repositories/invoice-details";
 import { invoiceSummaries } from "@/database/schema/billing-projections";
+import { getAppliedDiscountCents } from "@/domain/document-totals";
 import { formatDocumentVehicles } from "@/domain/documents";
 import { INVOICE_STATUS_LABELS } from "@/domain/invoices";
 import { calculateSaleAmounts, type SaleAmounts, sumLineItems } from "@/domain/revenue";
@@ -37,12 +38,7 @@ export const invoiceExportTable: ExportTable<InvoiceExportRow> = {
     { header: "Labor", kind: "money", getValue: ({ lineTotals }) => lineTotals.laborCents },
     { header: "Parts", kind: "money", getValue: ({ lineTotals }) => lineTotals.partCents },
     { header: "Fees", kind: "money", getValue: ({ lineTotals }) => lineTotals.feeCents },
-    {
-      header: "Discount",
-      kind: "money",
-      // The stored discount can exceed the subtotal; this is the part that applied.
-      getValue: ({ data }) => data.subtotalCents + data.taxCents - data.totalCents,
-    },
+    { header: "Discount", kind: "money", getValue: ({ data }) => getAppliedDiscountCents(data) },
     { header: "Tax rate", kind: "decimal", getValue: ({ data }) => data.taxRate },
     { header: "Tax", kind: "money", getValue: ({ data }) => data.taxCents },
     { header: "Total", kind: "money", getValue: ({ data }) => data.totalCents },

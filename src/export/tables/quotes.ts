@@ -1,6 +1,7 @@
 import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quote-details";
 import { quoteSummaries } from "@/database/schema/quote-projections";
 import { toLocalDate } from "@/domain/dates";
+import { getAppliedDiscountCents } from "@/domain/document-totals";
 import { formatDocumentVehicles } from "@/domain/documents";
 import { getQuoteStatus, getQuoteTitle } from "@/domain/quotes";
 import { formatIdentifier } from "@/domain/record-labels";
@@ -25,6 +26,7 @@ export const quoteExportTable: ExportTable<QuoteDetail> = {
     },
     { header: "Work", kind: "text", getValue: ({ data }) => getQuoteTitle(data) },
     { header: "Subtotal", kind: "money", getValue: ({ data }) => data.subtotalCents },
+    { header: "Discount", kind: "money", getValue: ({ data }) => getAppliedDiscountCents(data) },
     { header: "Tax", kind: "money", getValue: ({ data }) => data.taxCents },
     { header: "Total", kind: "money", getValue: ({ data }) => data.totalCents },
     { header: "Approved by", kind: "text", getValue: ({ approval }) => approval?.data.signerName },
