@@ -10,6 +10,7 @@ function findExposed(locator: Locator): Locator {
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole("tab", { name }).click();
+  await page.getByRole("tab", { name, selected: true }).waitFor();
 }
 
 export async function pressButton(page: Page, name: TextMatch): Promise<void> {

@@ -9,8 +9,14 @@ async function openBillingView(page: Page, view: string): Promise<void> {
   await pressText(page, view);
 }
 
+async function searchInvoices(page: Page, search: string): Promise<void> {
+  await openTab(page, "Billing");
+  await pressButton(page, "Search");
+  await fillField(page, "Search invoices", search);
+}
+
 export async function openInvoice(page: Page, number: string): Promise<void> {
-  await openBillingView(page, "All");
+  await searchInvoices(page, number);
   await pressText(page, new RegExp(number));
   await waitForText(page, "Line items");
 }
@@ -57,14 +63,7 @@ async function startDeposit(page: Page): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: "billing", prepare: (page) => openBillingView(page, "Open") },
   { name: "billing-empty", account: "empty", prepare: (page) => openTab(page, "Billing") },
-  {
-    name: "billing-search",
-    prepare: async (page) => {
-      await openTab(page, "Billing");
-      await pressButton(page, "Search");
-      await fillField(page, "Search invoices", "dana");
-    },
-  },
+  { name: "billing-search", prepare: (page) => searchInvoices(page, "dana") },
   { name: "invoice", prepare: (page) => openInvoice(page, "INV-01043") },
   { name: "invoice-draft", prepare: (page) => openInvoice(page, "INV-01044") },
   { name: "invoice-paid", prepare: (page) => openInvoice(page, "INV-01034") },

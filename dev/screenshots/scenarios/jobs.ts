@@ -129,7 +129,7 @@ export const scenarios: Scenario[] = [
       await fillField(page, "Search", "Harbor");
       await page.getByRole("radio", { name: /Harbor/ }).click();
       await pressText(page, "Fleet Service");
-      await pressButton(page, "Template");
+      await pressButton(page, "Blueprint");
       await pressText(page, "Brake fluid flush");
     },
   },

@@ -16,7 +16,7 @@ const MAIN_SCREENS: Record<string, ScreenPath> = {
   client: ["Clients", /^Dana Ruiz/],
   vehicle: ["Clients", /^Dana Ruiz/, /^2019 Honda CR-V/],
   billing: ["Billing"],
-  invoice: ["Billing", /INV-01019/],
+  invoice: ["Billing", /^INV-/],
   quote: ["Billing", "Quotes", /^Q-00218 ·/],
   calendar: ["More", "Calendar"],
   reminders: ["More", "Reminders"],

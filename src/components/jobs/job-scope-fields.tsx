@@ -17,9 +17,9 @@ import { formatCount, joinDetails } from "@/utils/text";
 import { JOB_TYPE_TILE_OPTIONS } from "./job-type-options";
 
 const TYPE_HINTS: Record<JobType, string> = {
-  standard: "Starts with a template's tasks and flat rate.",
+  standard: "Starts with a blueprint's tasks and flat rate.",
   custom: "Starts blank. Bills the time and parts you record.",
-  fleet_service: "One template, tracked on each vehicle.",
+  fleet_service: "One blueprint, tracked on each vehicle.",
   fleet_ops: "Other work for a fleet, with or without vehicles.",
 };
 

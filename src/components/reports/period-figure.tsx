@@ -29,16 +29,14 @@ export function PeriodFigure({ amountCents, badge, onPress, ...stepperProps }: P
   return (
     <Column style={styles.container}>
       <PeriodStepper {...stepperProps} maxDate={stepperProps.today} />
-      <Row gap="sm">
-        <Column grow>
-          {onPress ? (
-            <Touchable accessibilityHint="Lists the records behind this amount" onPress={onPress}>
-              {figure}
-            </Touchable>
-          ) : (
-            figure
-          )}
-        </Column>
+      <Row wrap gap="sm" justify="space-between">
+        {onPress ? (
+          <Touchable accessibilityHint="Lists the records behind this amount" onPress={onPress}>
+            {figure}
+          </Touchable>
+        ) : (
+          figure
+        )}
         {badge}
       </Row>
     </Column>

@@ -23,7 +23,7 @@ export interface ScreenHeaderProps {
 }
 
 /** Taller content, as with large text on a small phone, scrolls so that the body stays usable. */
-const MAX_CONTENT_HEIGHT_RATIO = 0.3;
+const MAX_CONTENT_HEIGHT_RATIO = 1 / 3;
 
 export function ScreenHeader({
   title,

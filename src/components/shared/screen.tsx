@@ -8,6 +8,7 @@ import { layout, spacing } from "@/theme/metrics";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 
 import { BottomInsetContext } from "./bottom-inset-context";
+import { ListHeaderContext } from "./list-header-context";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { SurfaceView } from "./surface-view";
 import { ToastAvoidingView } from "./toast-avoiding-view";
@@ -47,8 +48,9 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   useToastOffset((tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0));
-  // With large text, pinned header content would leave little room for the body.
-  const scrollsHeaderContent = useIsLargeText() && scrollable;
+  // With large text, pinned header content would leave little room for the body. A list without a
+  // footer has enough, and its header often holds a search bar, which must stay mounted.
+  const scrollsHeaderContent = useIsLargeText() && (scrollable || Boolean(footer));
 
   // The tab bar already covers the bottom safe area.
   const safeAreaBottom = tabBarHeight === undefined ? insets.bottom : 0;
@@ -81,7 +83,11 @@ export function Screen({
             <View style={[styles.body, { paddingBottom: bottomInset }]}>{children}</View>
           </KeyboardAwareScrollView>
         ) : (
-          <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
+          <BottomInsetContext value={bottomInset}>
+            <ListHeaderContext value={scrollsHeaderContent && headerPanel}>
+              {children}
+            </ListHeaderContext>
+          </BottomInsetContext>
         )}
         {floatingAction ? (
           <ToastAvoidingView style={[styles.floatingAction, { bottom: bodyBottom }]}>

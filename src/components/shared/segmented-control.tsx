@@ -1,16 +1,24 @@
 import { StyleSheet, View } from "react-native";
 
 import { getVerticalHitSlop, radius, spacing } from "@/theme/metrics";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 import { useTheme } from "@/theme/use-theme";
 
+import { ChipRow } from "./chip-row";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { useSingleChoice, type SingleChoiceProps } from "./use-single-choice";
 
 const SEGMENT_HEIGHT = 34;
+const MAX_LARGE_TEXT_SEGMENT_COUNT = 3;
 
-/** Two to four short options of equal width. */
-export function SegmentedControl<Value>({
+/** Two to four short options of equal width. With large text, four options scroll as chips. */
+export function SegmentedControl<Value>(props: SingleChoiceProps<Value>) {
+  const overflows = useIsLargeText() && props.options.length > MAX_LARGE_TEXT_SEGMENT_COUNT;
+  return overflows ? <ChipRow {...props} /> : <SegmentTrack {...props} />;
+}
+
+function SegmentTrack<Value>({
   accessibilityLabel,
   options,
   value,

@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { sumBy } from "@/utils/collections";
+
 import { Row } from "./row";
 import { Text } from "./text";
 
@@ -12,12 +14,18 @@ interface StatRowProps {
   stats: readonly Stat[];
 }
 
+/** How many characters of `figure` text share one line on a screen 360 dp wide. */
+const MAX_FIGURE_CHARACTER_COUNT = 30;
+
 export function StatRow({ stats }: StatRowProps) {
+  const characterCount = sumBy(stats, ({ value }) => value.length);
+  const valueVariant = characterCount > MAX_FIGURE_CHARACTER_COUNT ? "captionStrong" : "figure";
+
   return (
     <Row wrap gap="md" align="flex-start" justify="space-between">
       {stats.map(({ label, value }) => (
         <View key={label} accessible accessibilityLabel={`${label}: ${value}`}>
-          <Text variant="figure">{value}</Text>
+          <Text variant={valueVariant}>{value}</Text>
           <Text variant="caption" color="muted">
             {label}
           </Text>

@@ -26,8 +26,8 @@ export function BlueprintPickerField<TValues extends FieldValues, TParsed>(
     <PickerField<TValues, TParsed, Blueprint>
       {...fieldProps}
       {...blueprintPickerSource}
-      label="Template"
-      placeholder="Choose a template"
+      label="Blueprint"
+      placeholder="Choose a blueprint"
       clearable
       selectionLabel={selectedBlueprint?.data.title}
     />

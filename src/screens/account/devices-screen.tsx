@@ -1,8 +1,7 @@
 import { DeviceRow } from "@/components/account/device-row";
 import { Card } from "@/components/shared/card";
-import { ErrorState } from "@/components/shared/error-state";
 import { ListGroup } from "@/components/shared/list-group";
-import { getRequestErrorMessage } from "@/components/shared/request-error-message";
+import { RequestErrorState } from "@/components/shared/request-error-state";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { SkeletonList } from "@/components/shared/skeleton-list";
@@ -21,13 +20,7 @@ function DeviceSections() {
   const { data: sessions, error, refetch } = useDeviceSessions();
 
   if (error) {
-    return (
-      <ErrorState
-        title="Couldn't load your devices"
-        message={getRequestErrorMessage(error)}
-        onRetry={refetch}
-      />
-    );
+    return <RequestErrorState title="Couldn't load your devices" error={error} onRetry={refetch} />;
   }
   if (!sessions) return <SkeletonList />;
 

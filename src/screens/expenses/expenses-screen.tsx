@@ -43,9 +43,11 @@ export function ExpensesScreen({ navigation, route: { params } }: RootScreenProp
     <Screen
       title="Expenses"
       scrollable={false}
-      headerContent={<ExpenseTotal totals={totals} category={category} />}
-      headerTabs={
-        <PeriodControl periods={["week", "month", "year"]} value={period} onChange={setPeriod} />
+      headerContent={
+        <>
+          <PeriodControl periods={["week", "month", "year"]} value={period} onChange={setPeriod} />
+          <ExpenseTotal totals={totals} category={category} />
+        </>
       }
       footer={
         <Button

@@ -2,8 +2,7 @@ import { hasErrorCode } from "@/api/api-error";
 import { MerchantOverview } from "@/components/payment-links/merchant-overview";
 import { PROVIDER_NOT_CONFIGURED } from "@/components/payment-links/merchant-presentation";
 import { EmptyState } from "@/components/shared/empty-state";
-import { ErrorState } from "@/components/shared/error-state";
-import { getRequestErrorMessage } from "@/components/shared/request-error-message";
+import { RequestErrorState } from "@/components/shared/request-error-state";
 import { Screen } from "@/components/shared/screen";
 import { SkeletonList } from "@/components/shared/skeleton-list";
 import { useMerchantStatus } from "@/hooks/payment-links/use-merchant";
@@ -28,11 +27,5 @@ function StatusError({ error, onRetry }: StatusErrorProps) {
   if (hasErrorCode(error, "provider_not_configured")) {
     return <EmptyState {...PROVIDER_NOT_CONFIGURED} />;
   }
-  return (
-    <ErrorState
-      title="Couldn't reach Stripe"
-      message={getRequestErrorMessage(error)}
-      onRetry={onRetry}
-    />
-  );
+  return <RequestErrorState title="Couldn't reach Stripe" error={error} onRetry={onRetry} />;
 }

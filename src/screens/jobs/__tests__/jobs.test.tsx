@@ -97,7 +97,7 @@ describe("job form", () => {
 
     await selectOption(user, "Fleet Service");
     await pressButton(user, "Select all 2 vehicles");
-    await pickOption(user, "Template", /Oil change/);
+    await pickOption(user, "Blueprint", /Oil change/);
     await pressButton(user, "Save job");
 
     expect(await screen.findAllByText("0 of 2 tasks")).toHaveLength(2);
