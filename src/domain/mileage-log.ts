@@ -15,6 +15,19 @@ export interface RatedTrip extends Trip {
   ratePerMile?: string;
 }
 
+/** The sums of one or more trips that share a category and a rate. */
+export interface TripGroup {
+  category: TripCategory;
+  /** The local date of the earliest trip. */
+  date: LocalDate;
+  /** Applies only if `category` is "business". */
+  ratePerMile?: string;
+  tripCount: number;
+  miles: string;
+  parkingAndTollsCents: number;
+  incompleteTripIds: string[];
+}
+
 export interface RateTotal {
   ratePerMile: string;
   miles: string;
@@ -66,40 +79,53 @@ export function isUnrated({ data, ratePerMile }: RatedTrip): boolean {
   return data.category === "business" && ratePerMile === undefined;
 }
 
-function sumMiles(trips: readonly Trip[]): string {
-  return trips.reduce((sum, { data }) => sum.plus(data.miles), new Big(0)).toFixed();
+function sumMiles(groups: readonly TripGroup[]): string {
+  return groups.reduce((sum, { miles }) => sum.plus(miles), new Big(0)).toFixed();
 }
 
-function listRateTotals(trips: readonly RatedTrip[]): RateTotal[] {
-  return [...groupBy(trips, (trip) => trip.ratePerMile)].flatMap(([ratePerMile, ratedTrips]) => {
+function listRateTotals(businessGroups: readonly TripGroup[]): RateTotal[] {
+  const groupsByRate = groupBy(businessGroups, ({ ratePerMile }) => ratePerMile);
+  return [...groupsByRate].flatMap(([ratePerMile, groups]) => {
     if (ratePerMile === undefined) return [];
-    const miles = sumMiles(ratedTrips);
+    const miles = sumMiles(groups);
     return { ratePerMile, miles, deductionCents: calculateDeductionCents(miles, ratePerMile) };
   });
 }
 
-export function summarizeTrips(trips: readonly RatedTrip[]): MileageSummary {
-  const listCategory = (category: TripCategory): RatedTrip[] =>
-    trips.filter(({ data }) => data.category === category);
-  const businessTrips = listCategory("business");
-  const unratedTrips = trips.filter(isUnrated);
-  const rateTotals = listRateTotals(trips);
+/** `groups` must be in date order. */
+export function summarizeTripGroups(groups: readonly TripGroup[]): MileageSummary {
+  const listCategory = (category: TripCategory): TripGroup[] =>
+    groups.filter((group) => group.category === category);
+  const businessGroups = listCategory("business");
+  const unratedGroups = businessGroups.filter(({ ratePerMile }) => ratePerMile === undefined);
+  const rateTotals = listRateTotals(businessGroups);
 
   return {
-    tripCount: trips.length,
-    businessMiles: sumMiles(businessTrips),
+    tripCount: sumBy(groups, (group) => group.tripCount),
+    businessMiles: sumMiles(businessGroups),
     commutingMiles: sumMiles(listCategory("commuting")),
     personalMiles: sumMiles(listCategory("personal")),
-    totalMiles: sumMiles(trips),
+    totalMiles: sumMiles(groups),
     rateTotals,
     deductionCents: sumBy(rateTotals, (total) => total.deductionCents),
-    parkingAndTollsCents: sumBy(businessTrips, ({ data }) => data.parkingCents + data.tollsCents),
-    unratedTripCount: unratedTrips.length,
-    unratedDate: unratedTrips.at(0)?.date,
-    incompleteTripIds: trips
-      .filter(({ data }) => listMissingFields(data).length > 0)
-      .map(({ id }) => id),
+    parkingAndTollsCents: sumBy(businessGroups, (group) => group.parkingAndTollsCents),
+    unratedTripCount: sumBy(unratedGroups, (group) => group.tripCount),
+    unratedDate: unratedGroups.at(0)?.date,
+    incompleteTripIds: groups.flatMap((group) => group.incompleteTripIds),
   };
+}
+
+export function summarizeTrips(trips: readonly RatedTrip[]): MileageSummary {
+  const groups = trips.map(({ id, date, ratePerMile, data }) => ({
+    category: data.category,
+    date,
+    ratePerMile,
+    tripCount: 1,
+    miles: data.miles,
+    parkingAndTollsCents: data.parkingCents + data.tollsCents,
+    incompleteTripIds: listMissingFields(data).length > 0 ? [id] : [],
+  }));
+  return summarizeTripGroups(groups);
 }
 
 /** One vehicle's year. The total comes from the odometer once both readings are known. */

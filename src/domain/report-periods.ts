@@ -6,7 +6,6 @@ import {
   addDays,
   type DateRange,
   getPeriodRange,
-  isDateInRange,
   type LocalDate,
   type Period,
   toLocalDate,
@@ -87,8 +86,12 @@ export function splitRange(range: DateRange, period: Period): DateRange[] {
   return parts;
 }
 
-export function sumDailyRevenue(days: readonly DailyRevenue[], range: DateRange): number {
-  return sumBy(days, ({ date, revenueCents }) => (isDateInRange(date, range) ? revenueCents : 0));
+export function sumDailyRevenue(
+  days: readonly DailyRevenue[],
+  { startDate, endDate }: DateRange,
+): number {
+  const daysInRange = days.filter(({ date }) => date >= startDate && date <= endDate);
+  return sumBy(daysInRange, ({ revenueCents }) => revenueCents);
 }
 
 /** "Mon", "3–9" or "Jan" */

@@ -1,3 +1,5 @@
+import { sumBy } from "@/utils/collections";
+
 import Big from "big.js";
 
 import { formatPercent, roundToInteger } from "./decimal";
@@ -86,6 +88,22 @@ export const TAX_LABELS: Record<RevenueBasis, string> = {
 
 export type MarginTotals = Pick<SalesTotals, (typeof MARGIN_MEASURES)[number]>;
 export type SalesTaxTotals = Pick<SalesTotals, (typeof SALES_TAX_MEASURES)[number]>;
+
+export function mapMeasures<Measure extends SalesMeasure, Value>(
+  measures: readonly Measure[],
+  getValue: (measure: Measure) => Value,
+): Record<Measure, Value> {
+  const entries = measures.map((measure) => [measure, getValue(measure)]);
+  return Object.fromEntries(entries);
+}
+
+/** Adds up each of `measures` over `groups`. */
+export function sumMeasures<Measure extends SalesMeasure>(
+  measures: readonly Measure[],
+  groups: readonly Record<NoInfer<Measure>, number>[],
+): Record<Measure, number> {
+  return mapMeasures(measures, (measure) => sumBy(groups, (group) => group[measure]));
+}
 
 /** The margin of each kind of line that has sales or costs. */
 export function listKindMargins(totals: MarginTotals): MarginFigure[] {

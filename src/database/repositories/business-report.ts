@@ -20,11 +20,12 @@ import {
   listKindMargins,
   MARGIN_MEASURES,
   type MarginFigure,
+  sumMeasures,
 } from "@/domain/sales-totals";
 import { sumBy } from "@/utils/collections";
 
 import { getRevenueTotals } from "./revenue";
-import { getSalesTotals, listDailyRevenue, listJobTypeTotals, type SalesScope } from "./sales";
+import { listDailyRevenue, listTotalsByJobType, type SalesScope } from "./sales";
 import { getTimeTotals, type TimeTotals } from "./time-totals";
 
 export interface ReportRequest {
@@ -64,8 +65,8 @@ export async function getBusinessReport(
   const previousCents = (await getRevenueTotals(reader, comparisonRange, basis)).revenueCents;
   // A sale dated after today has no counterpart in the comparison range.
   const elapsedCents = sumDailyRevenue(days, getElapsedRange(range, today));
-  const marginTotals = await getSalesTotals(reader, scope, MARGIN_MEASURES);
-  const jobTypeTotals = await listJobTypeTotals(reader, scope);
+  const jobTypeTotals = await listTotalsByJobType(reader, scope);
+  const marginTotals = sumMeasures(MARGIN_MEASURES, jobTypeTotals);
 
   return {
     ...scope,
@@ -83,7 +84,9 @@ export async function getBusinessReport(
       invoicedCents: marginTotals.invoicedCents,
       jobCount: sumBy(jobTypeTotals, ({ jobCount }) => jobCount),
     },
-    jobTypeTotals: jobTypeTotals.filter(({ jobCount }) => jobCount > 0),
+    jobTypeTotals: jobTypeTotals
+      .filter(({ jobCount }) => jobCount > 0)
+      .map(({ jobType, jobCount, invoicedCents }) => ({ jobType, jobCount, invoicedCents })),
     time: await getTimeTotals(reader, range),
   };
 }

@@ -4,6 +4,7 @@ import { sumColumn } from "@/database/aggregates";
 import { isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
+import { definePreparedQuery } from "@/database/prepared-query";
 import { findRecords } from "@/database/records";
 import { revenueEntries } from "@/database/schema/billing-projections";
 import { indexById } from "@/utils/collections";
@@ -20,21 +21,25 @@ export interface ClientValue {
   jobCount: number;
 }
 
-/** Ranks the clients that have ever paid, highest lifetime value first. */
-export async function listClientValues(reader: Reader, page: Page): Promise<ClientValue[]> {
-  const { clientId } = revenueEntries;
-  const isPayment = eq(revenueEntries.basis, "payment");
+const { clientId } = revenueEntries;
+const isPayment = eq(revenueEntries.basis, "payment");
+
+const selectRanking = definePreparedQuery((reader) => {
   const lifetimeValueCents = sumColumn(revenueEntries.revenueCents);
-  // The ranking reads only an index. Names and job counts are read for the one page.
-  const ranking = await reader
+  return reader
     .select({ id: sql<string>`${clientId}`, lifetimeValueCents })
     .from(revenueEntries)
     .where(and(isPayment, isNotNull(clientId)))
     .groupBy(clientId)
     .orderBy(desc(lifetimeValueCents), clientId)
-    .limit(page.limit)
-    .offset(page.offset);
+    .limit(sql.placeholder("limit"))
+    .offset(sql.placeholder("offset"));
+});
 
+/** Ranks the clients that have ever paid, highest lifetime value first. */
+export async function listClientValues(reader: Reader, page: Page): Promise<ClientValue[]> {
+  // The ranking reads only an index. Names and job counts are read for the one page.
+  const ranking = await selectRanking(reader, { ...page });
   const clientIds = ranking.map(({ id }) => id);
   const clientsById = indexById(await findRecords(reader, "client", clientIds));
   const countsById = indexById(

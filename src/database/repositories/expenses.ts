@@ -4,6 +4,7 @@ import { sumColumn } from "@/database/aggregates";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
+import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
 import { createRecord, updateRecord } from "@/database/records";
 import { expenseEntries } from "@/database/schema/expense-entries";
 import { expenses } from "@/database/schema/expenses";
@@ -109,15 +110,19 @@ export async function findExpenseEntries(
   return rows.map(toListItem);
 }
 
-/** Totals all spending in `range` by category, largest first. */
-export function listCategoryTotals(reader: Reader, range: DateRange): Promise<CategoryTotal[]> {
+const selectCategoryTotals = definePreparedQuery((reader) => {
   const amountCents = sumColumn(expenseEntries.amountCents);
   return reader
     .select({ category: expenseEntries.category, amountCents, entryCount: count() })
     .from(expenseEntries)
-    .where(isInRange(range))
+    .where(isInDateRange(expenseEntries.date))
     .groupBy(expenseEntries.category)
     .orderBy(desc(amountCents));
+});
+
+/** Totals all spending in `range` by category, largest first. */
+export function listCategoryTotals(reader: Reader, range: DateRange): Promise<CategoryTotal[]> {
+  return selectCategoryTotals(reader, { ...range });
 }
 
 /** Lists the expenses linked to a job. Its parts are a separate cost and are never included. */
@@ -126,12 +131,16 @@ export async function listJobExpenses(reader: Reader, jobId: string): Promise<Ex
   return rows.map(toListItem);
 }
 
-/** The total of `listJobExpenses`, in cents. */
-export async function sumJobExpenses(reader: Reader, jobId: string): Promise<number> {
-  const [{ totalCents }] = await reader
+const selectJobExpenseTotal = definePreparedQuery((reader) =>
+  reader
     .select({ totalCents: sumColumn(expenses.amountCents) })
     .from(expenses)
-    .where(and(eq(expenses.jobId, jobId), isNotDeleted(expenses)));
+    .where(and(eq(expenses.jobId, sql.placeholder("jobId")), isNotDeleted(expenses))),
+);
+
+/** The total of `listJobExpenses`, in cents. */
+export async function sumJobExpenses(reader: Reader, jobId: string): Promise<number> {
+  const [{ totalCents }] = await selectJobExpenseTotal(reader, { jobId });
   return totalCents;
 }
 

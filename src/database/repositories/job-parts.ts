@@ -1,7 +1,8 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
+import { definePreparedQuery } from "@/database/prepared-query";
 import {
   createRecord,
   findRecord,
@@ -20,14 +21,18 @@ import { stockTables } from "./parts";
 /** The tables that `listJobParts` reads. */
 export const jobPartTables = stockTables;
 
-/** Lists the parts used on a job, in the order that they were added. */
-export async function listJobParts(reader: Reader, jobId: string): Promise<JobPartDetail[]> {
-  const rows = await reader
+const selectJobParts = definePreparedQuery((reader) =>
+  reader
     .select({ ...getRecordColumns(jobParts), stockQty: partSummaries.qty })
     .from(jobParts)
     .leftJoin(partSummaries, eq(partSummaries.partId, jobParts.partId))
-    .where(and(eq(jobParts.jobId, jobId), isNotDeleted(jobParts)))
-    .orderBy(jobParts.createdAt, jobParts.id);
+    .where(and(eq(jobParts.jobId, sql.placeholder("jobId")), isNotDeleted(jobParts)))
+    .orderBy(jobParts.createdAt, jobParts.id),
+);
+
+/** Lists the parts used on a job, in the order that they were added. */
+export async function listJobParts(reader: Reader, jobId: string): Promise<JobPartDetail[]> {
+  const rows = await selectJobParts(reader, { jobId });
   const partIds = rows.flatMap(({ data }) => data.partId ?? []);
   const partsById = indexById(await findRecords(reader, "part", partIds));
 

@@ -1,10 +1,10 @@
-import { and, asc, desc, gte, lt, not, type SQL } from "drizzle-orm";
+import { and, asc, desc, type SQL } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import { findRecords, getRecordColumns } from "@/database/records";
-import { isRunning, mileageRates, trips } from "@/database/schema/mileage";
+import { findRecords, getRecordColumns, selectRecords } from "@/database/records";
+import { mileageRates, trips } from "@/database/schema/mileage";
 import {
   type DateRange,
   getYear,
@@ -21,6 +21,7 @@ import {
   type OdometerReadings,
   type RatedTrip,
   rateTrip,
+  summarizeTripGroups,
   summarizeTrips,
   type VehicleUsage,
 } from "@/domain/mileage-log";
@@ -29,6 +30,7 @@ import { groupBy, indexById } from "@/utils/collections";
 import { listOwnerRates } from "./mileage-rates";
 import { getOdometerReadings, listServiceVehicles } from "./service-vehicles";
 import { getSettings } from "./settings";
+import { isInLog, listTripGroups } from "./trip-groups";
 
 export interface TripFilter {
   year: number;
@@ -61,17 +63,6 @@ export interface MileageLog {
 /** The tables that `listTrips` and `getMileageSummary` read. */
 export const mileageTables = [trips, mileageRates];
 
-/** A trip enters the log when it ends, on the local date of its start. */
-function isInLog(range: DateRange): SQL | undefined {
-  const { startInstant, endInstant } = toInstantRange(range);
-  return and(
-    gte(trips.start, startInstant),
-    lt(trips.start, endInstant),
-    isNotDeleted(trips),
-    not(isRunning(trips)),
-  );
-}
-
 /** Latest first. */
 export async function listTrips(
   reader: Reader,
@@ -82,7 +73,7 @@ export async function listTrips(
   const rows = await reader
     .select(getRecordColumns(trips))
     .from(trips)
-    .where(and(isInLog(getYearRange(year)), tripIds && isOneOf(trips.id, tripIds)))
+    .where(and(isInLog(toInstantRange(getYearRange(year))), tripIds && isOneOf(trips.id, tripIds)))
     .orderBy(desc(trips.start))
     .limit(limit)
     .offset(offset);
@@ -91,16 +82,12 @@ export async function listTrips(
 
 async function listRatedTrips(reader: Reader, condition: SQL | undefined): Promise<RatedTrip[]> {
   const ownerRates = await listOwnerRates(reader);
-  const rows = await reader
-    .select(getRecordColumns(trips))
-    .from(trips)
-    .where(condition)
-    .orderBy(trips.start);
+  const rows = await selectRecords(reader, "trip", condition, [trips.start]);
   return rows.map((trip) => rateTrip(trip, ownerRates));
 }
 
 export async function getMileageSummary(reader: Reader, year: number): Promise<MileageSummary> {
-  return summarizeTrips(await listRatedTrips(reader, isInLog(getYearRange(year))));
+  return summarizeTripGroups(await listTripGroups(reader, year));
 }
 
 /** Latest first: this year, last year, and every year from the first trip to the last. */
@@ -141,7 +128,7 @@ async function toLogEntries(reader: Reader, ratedTrips: RatedTrip[]): Promise<Lo
 
 /** Earliest first. */
 export async function listLogEntries(reader: Reader, range: DateRange): Promise<LogEntry[]> {
-  return toLogEntries(reader, await listRatedTrips(reader, isInLog(range)));
+  return toLogEntries(reader, await listRatedTrips(reader, isInLog(toInstantRange(range))));
 }
 
 /** Earliest first. */
@@ -156,7 +143,7 @@ export async function findLogEntries(
 export async function listVehicleYears(reader: Reader, year: number): Promise<VehicleYear[]> {
   const vehicles = await listServiceVehicles(reader);
   const tripsByVehicle = groupBy(
-    await listRatedTrips(reader, isInLog(getYearRange(year))),
+    await listRatedTrips(reader, isInLog(toInstantRange(getYearRange(year)))),
     ({ data }) => vehicles.find(({ id }) => id === data.serviceVehicleId),
   );
 

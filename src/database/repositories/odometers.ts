@@ -1,10 +1,12 @@
-import { and } from "drizzle-orm";
+import { and, type SQL, sql } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import { deleteRecord, findRecords, restoreRecord, updateRecord } from "@/database/records";
 import { diagnosticScans } from "@/database/schema/diagnostics";
+import { maintenanceRecords } from "@/database/schema/maintenance";
 import { syncedTables } from "@/database/schema/synced-tables";
+import { odometerReadings } from "@/database/schema/vehicles";
 import { toLocalDate } from "@/domain/dates";
 import {
   buildOdometerHistory,
@@ -17,12 +19,13 @@ import { groupBy } from "@/utils/collections";
 /** The tables that hold odometer readings. */
 export const odometerTables = [
   syncedTables.vehicle,
-  syncedTables.odometerReading,
-  syncedTables.maintenanceRecord,
+  odometerReadings,
+  maintenanceRecords,
   diagnosticScans,
 ];
 
 type VehicleOdometerSource = OdometerSource & { vehicleId: string };
+type DatedTable = typeof odometerReadings | typeof maintenanceRecords;
 
 async function listVehicleSources(
   reader: Reader,
@@ -38,32 +41,52 @@ async function listVehicleSources(
 async function listDatedSources(
   reader: Reader,
   entity: "odometerReading" | "maintenanceRecord" | "diagnosticScan",
-  vehicleIds: readonly string[],
+  condition: SQL,
 ): Promise<VehicleOdometerSource[]> {
   const table = syncedTables[entity];
   const rows = await reader
     .select({ id: table.id, createdAt: table.createdAt, data: table.data })
     .from(table)
-    .where(and(isOneOf(table.vehicleId, vehicleIds), isNotDeleted(table)));
+    .where(and(condition, isNotDeleted(table)));
   return rows.map(({ id, createdAt, data }) => {
     const date = "date" in data ? data.date : toLocalDate(data.at);
     return { entity, id, createdAt, vehicleId: data.vehicleId, date, odometer: data.odometer ?? 0 };
   });
 }
 
-/** Maps each vehicle's id to its readings from all sources, the current one first. */
-export async function findOdometerHistories(
+/** Matches the one row of each vehicle that `buildOdometerHistory` would put first. */
+function matchLatestReadings(table: DatedTable, vehicleIds: readonly string[]): SQL {
+  const latestId = sql`
+    select id from ${table}
+    where vehicle_id = vehicle_ids.value and deleted_at is null and data ->> 'odometer' > 0
+    order by date desc, created_at desc, id desc limit 1`;
+  return sql`${table.id} in (
+    select (${latestId}) from json_each(${JSON.stringify(vehicleIds)}) as vehicle_ids
+  )`;
+}
+
+async function readHistories(
   reader: Reader,
   vehicleIds: readonly string[],
+  matchRows: (table: DatedTable) => SQL,
 ): Promise<Map<string, OdometerEntry[]>> {
+  const isVehicleScan = isOneOf(diagnosticScans.vehicleId, vehicleIds);
   const sources = [
     ...(await listVehicleSources(reader, vehicleIds)),
-    ...(await listDatedSources(reader, "odometerReading", vehicleIds)),
-    ...(await listDatedSources(reader, "maintenanceRecord", vehicleIds)),
-    ...(await listDatedSources(reader, "diagnosticScan", vehicleIds)),
+    ...(await listDatedSources(reader, "odometerReading", matchRows(odometerReadings))),
+    ...(await listDatedSources(reader, "maintenanceRecord", matchRows(maintenanceRecords))),
+    ...(await listDatedSources(reader, "diagnosticScan", isVehicleScan)),
   ];
   const groups = [...groupBy(sources, ({ vehicleId }) => vehicleId)];
   return new Map(groups.map(([vehicleId, group]) => [vehicleId, buildOdometerHistory(group)]));
+}
+
+/** Maps each vehicle's id to its readings from all sources, the current one first. */
+export function findOdometerHistories(
+  reader: Reader,
+  vehicleIds: readonly string[],
+): Promise<Map<string, OdometerEntry[]>> {
+  return readHistories(reader, vehicleIds, (table) => isOneOf(table.vehicleId, vehicleIds));
 }
 
 export async function listOdometerHistory(
@@ -78,7 +101,9 @@ export async function findCurrentOdometers(
   reader: Reader,
   vehicleIds: readonly string[],
 ): Promise<Map<string, number>> {
-  const histories = await findOdometerHistories(reader, vehicleIds);
+  const histories = await readHistories(reader, vehicleIds, (table) =>
+    matchLatestReadings(table, vehicleIds),
+  );
   return new Map(vehicleIds.map((id) => [id, histories.get(id)?.at(0)?.odometer ?? 0]));
 }
 

@@ -1,7 +1,8 @@
-import { and, between, eq, type SQL } from "drizzle-orm";
+import { and, between, eq, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
+import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
 import { revenueEntries } from "@/database/schema/billing-projections";
 import type { DateRange } from "@/domain/dates";
 import type { RevenueBasis } from "@/domain/revenue";
@@ -19,18 +20,28 @@ export function matchRevenueRange(basis: RevenueBasis, range: DateRange): SQL | 
   );
 }
 
-export async function getRevenueTotals(
-  reader: Reader,
-  range: DateRange,
-  basis: RevenueBasis = "payment",
-): Promise<RevenueTotals> {
-  const [totals] = await reader
+/** `matchRevenueRange` for a prepared query, with the placeholders `basis`, `startDate` and `endDate`. */
+export const isInRevenueRange = and(
+  eq(revenueEntries.basis, sql.placeholder("basis")),
+  isInDateRange(revenueEntries.date),
+);
+
+const selectRevenueTotals = definePreparedQuery((reader) =>
+  reader
     .select({
       revenueCents: sumColumn(revenueEntries.revenueCents),
       taxCents: sumColumn(revenueEntries.taxCents),
     })
     .from(revenueEntries)
-    .where(matchRevenueRange(basis, range));
+    .where(isInRevenueRange),
+);
+
+export async function getRevenueTotals(
+  reader: Reader,
+  range: DateRange,
+  basis: RevenueBasis = "payment",
+): Promise<RevenueTotals> {
+  const [totals] = await selectRevenueTotals(reader, { basis, ...range });
   return totals;
 }
 

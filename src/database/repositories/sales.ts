@@ -1,8 +1,9 @@
-import { and, count, desc, eq, isNotNull, isNull, ne, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
+import { definePreparedQuery } from "@/database/prepared-query";
 import { payments } from "@/database/schema/billing";
 import { invoiceSummaries, revenueEntries as entries } from "@/database/schema/billing-projections";
 import { clients } from "@/database/schema/clients";
@@ -12,10 +13,19 @@ import type { DateRange, LocalDate } from "@/domain/dates";
 import type { JobType, PaymentData } from "@/domain/entities";
 import type { DailyRevenue } from "@/domain/report-periods";
 import type { RevenueBasis } from "@/domain/revenue";
-import type { JobTypeTotals, SalesMeasure, SalesTotals } from "@/domain/sales-totals";
+import {
+  type JobTypeTotals,
+  mapMeasures,
+  MARGIN_MEASURES,
+  type MarginTotals,
+  SALES_TAX_MEASURES,
+  type SalesMeasure,
+  type SalesTaxTotals,
+  type SalesTotals,
+} from "@/domain/sales-totals";
 
 import { clientNameColumn } from "./payment-ledger";
-import { matchRevenueRange } from "./revenue";
+import { isInRevenueRange, matchRevenueRange } from "./revenue";
 
 export interface SalesScope {
   basis: RevenueBasis;
@@ -93,17 +103,51 @@ function matchFilter({ basis, range, measure, jobType, taxRate }: SalesFilter): 
   );
 }
 
-/** Sums each of `measures` in one pass. */
-export async function getSalesTotals<Measure extends SalesMeasure>(
+function buildSumColumns<Measure extends SalesMeasure>(
+  measures: readonly Measure[],
+): Record<Measure, SQL<number>> {
+  return mapMeasures(measures, (measure) => sumColumn(MEASURES[measure]));
+}
+
+const selectReceiptTotals = definePreparedQuery((reader) =>
+  reader
+    .select(buildSumColumns(["receiptsCents", "refundsCents", "taxCents"]))
+    .from(entries)
+    .where(isInRevenueRange),
+);
+
+const selectDailyRevenue = definePreparedQuery((reader) =>
+  reader
+    .select({ date: entries.date, revenueCents: sumColumn(entries.revenueCents) })
+    .from(entries)
+    .where(isInRevenueRange)
+    .groupBy(entries.date),
+);
+
+const selectTotalsByJobType = definePreparedQuery((reader) =>
+  reader
+    .select({ jobType: jobs.type, jobCount: jobCountColumn, ...buildSumColumns(MARGIN_MEASURES) })
+    .from(entries)
+    .leftJoin(jobs, eq(jobs.id, entries.jobId))
+    .where(isInRevenueRange)
+    .groupBy(jobs.type)
+    .orderBy(desc(sumColumn(invoicedCents))),
+);
+
+const selectTotalsByTaxRate = definePreparedQuery((reader) =>
+  reader
+    .select({ taxRate: entries.taxRate, ...buildSumColumns(SALES_TAX_MEASURES) })
+    .from(entries)
+    .where(isInRevenueRange)
+    .groupBy(entries.taxRate),
+);
+
+export async function getReceiptTotals(
   reader: Reader,
   { basis, range }: SalesScope,
-  measures: readonly Measure[],
-): Promise<Record<Measure, number>> {
-  const [totals] = await reader
-    .select(Object.fromEntries(measures.map((measure) => [measure, sumColumn(MEASURES[measure])])))
-    .from(entries)
-    .where(matchRevenueRange(basis, range));
-  return totals as Record<Measure, number>;
+): Promise<Pick<SalesTotals, "receiptsCents" | "refundsCents" | "taxCents">> {
+  const [totals] = await selectReceiptTotals(reader, { basis, ...range });
+  return totals;
 }
 
 /** The revenue of each date that has an entry. */
@@ -111,45 +155,23 @@ export function listDailyRevenue(
   reader: Reader,
   { basis, range }: SalesScope,
 ): Promise<DailyRevenue[]> {
-  return reader
-    .select({ date: entries.date, revenueCents: sumColumn(entries.revenueCents) })
-    .from(entries)
-    .where(matchRevenueRange(basis, range))
-    .groupBy(entries.date);
+  return selectDailyRevenue(reader, { basis, ...range });
 }
 
-/** Largest total first. */
-export function listJobTypeTotals(reader: Reader, scope: SalesScope): Promise<JobTypeTotals[]> {
-  return reader
-    .select({
-      jobType: jobs.type,
-      jobCount: jobCountColumn,
-      invoicedCents: sumColumn(invoicedCents),
-    })
-    .from(entries)
-    .leftJoin(jobs, eq(jobs.id, entries.jobId))
-    .where(matchFilter({ ...scope, measure: "invoicedCents" }))
-    .groupBy(jobs.type)
-    .orderBy(desc(sumColumn(invoicedCents)));
-}
-
-/** The rates that have taxable sales or tax, lowest first. */
-export async function listTaxRateTotals(
+/** Largest `invoicedCents` first. Every entry is in one of the groups. */
+export function listTotalsByJobType(
   reader: Reader,
   { basis, range }: SalesScope,
-): Promise<TaxRateTotals[]> {
-  const rateTotals = await reader
-    .select({
-      taxRate: sql<string>`${entries.taxRate}`,
-      taxableCents: sumColumn(entries.taxableCents),
-      taxCents: sumColumn(entries.taxCents),
-    })
-    .from(entries)
-    .where(and(matchRevenueRange(basis, range), isNotNull(entries.taxRate)))
-    .groupBy(entries.taxRate);
-  return rateTotals
-    .filter(({ taxableCents, taxCents }) => taxableCents !== 0 || taxCents !== 0)
-    .sort((left, right) => Number(left.taxRate) - Number(right.taxRate));
+): Promise<(JobTypeTotals & MarginTotals)[]> {
+  return selectTotalsByJobType(reader, { basis, ...range });
+}
+
+/** `taxRate` is null for the deposits whose quotes have no invoice. */
+export function listTotalsByTaxRate(
+  reader: Reader,
+  { basis, range }: SalesScope,
+): Promise<(SalesTaxTotals & { taxRate: string | null })[]> {
+  return selectTotalsByTaxRate(reader, { basis, ...range });
 }
 
 /** Latest first, then largest first, which is the order of the date index. */

@@ -70,8 +70,9 @@ function listClientPayments(
     .where(
       and(
         eq(revenueEntries.basis, "payment"),
-        eq(revenueEntries.clientId, clientId),
-        gte(payments.date, startDate),
+        gte(revenueEntries.date, startDate),
+        // The unary plus makes the planner search by date, not through the client's whole history.
+        sql`+${revenueEntries.clientId} = ${clientId}`,
       ),
     )
     .orderBy(payments.date, payments.createdAt, invoiceSummaries.sortKey);

@@ -1,8 +1,9 @@
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
+import { definePreparedQuery } from "@/database/prepared-query";
 import { getRecordColumns } from "@/database/records";
 import { isUnsynced } from "@/database/schema/record-columns";
 import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
@@ -20,7 +21,7 @@ export interface QueuedRecord {
   error: string | null;
 }
 
-function hasState(table: SyncedTable, state: UnsyncedState): SQL {
+function hasState(table: SyncedTable, state: UnsyncedState | Placeholder): SQL {
   // SQLite uses a partial index only if the query repeats the index's condition.
   return sql`${isUnsynced(table)} and ${table.syncState} = ${state}`;
 }
@@ -31,14 +32,29 @@ export function unionSyncedTables(buildSelect: (table: SyncedTable, entity: stri
   return sql.join(selects, sql` union all `);
 }
 
-async function listEntitiesWithState(reader: Reader, state: UnsyncedState): Promise<EntityName[]> {
-  const rows = await reader.values<[EntityName]>(
-    unionSyncedTables(
-      (table, entity) =>
-        sql`select ${entity} where exists (select 1 from ${table} where ${hasState(table, state)})`,
-    ),
+const selectEntitiesWithState = definePreparedQuery((reader) => {
+  const state = sql.placeholder("state");
+  const entities = unionSyncedTables(
+    (table, entity) =>
+      sql`select ${entity} as entity where exists (select 1 from ${table} where ${hasState(table, state)})`,
   );
-  return rows.map(([entity]) => entity);
+  return reader.select({ entity: sql<EntityName>`entity` }).from(sql`(${entities})`);
+});
+
+const selectCountsByState = definePreparedQuery((reader) => {
+  const states = unionSyncedTables(
+    (table) => sql`select ${table.syncState} as state from ${table} where ${isUnsynced(table)}`,
+  );
+  const state = sql<UnsyncedState>`state`;
+  return reader
+    .select({ state, recordCount: count() })
+    .from(sql`(${states})`)
+    .groupBy(state);
+});
+
+async function listEntitiesWithState(reader: Reader, state: UnsyncedState): Promise<EntityName[]> {
+  const rows = await selectEntitiesWithState(reader, { state });
+  return rows.map(({ entity }) => entity);
 }
 
 async function selectQueuedRecords(
@@ -109,13 +125,11 @@ export async function findUnsyncedRecords(
 }
 
 export async function countUnsyncedRecords(reader: Reader): Promise<UnsyncedCounts> {
-  const states = unionSyncedTables(
-    (table) => sql`select ${table.syncState} as state from ${table} where ${isUnsynced(table)}`,
-  );
-  const rows = await reader.values<[UnsyncedState, number]>(
-    sql`select state, count(*) from (${states}) group by state`,
-  );
-  return { pending: 0, rejected: 0, ...Object.fromEntries(rows) };
+  const counts = { pending: 0, rejected: 0 };
+  for (const { state, recordCount } of await selectCountsByState(reader)) {
+    counts[state] = recordCount;
+  }
+  return counts;
 }
 
 /** Has no effect if the row has been edited since `record` was read. */

@@ -5,11 +5,16 @@ import { type DateRange, getYearRange } from "@/domain/dates";
 import { buildProfitAndLoss, type ProfitAndLoss } from "@/domain/profit-and-loss";
 import { splitRange } from "@/domain/report-periods";
 import type { RevenueBasis } from "@/domain/revenue";
-import { SALES_TAX_MEASURES, type SalesTaxTotals } from "@/domain/sales-totals";
+import { SALES_TAX_MEASURES, type SalesTaxTotals, sumMeasures } from "@/domain/sales-totals";
 
 import { listCategoryTotals } from "./expenses";
 import { getMileageSummary, mileageTables } from "./mileage-log";
-import { getSalesTotals, listTaxRateTotals, type SalesScope, type TaxRateTotals } from "./sales";
+import {
+  getReceiptTotals,
+  listTotalsByTaxRate,
+  type SalesScope,
+  type TaxRateTotals,
+} from "./sales";
 
 export interface TaxYear {
   year: number;
@@ -28,22 +33,26 @@ export interface MonthlySalesTax extends SalesTaxTotals {
 /** Every table that `getProfitAndLoss` reads. */
 export const profitAndLossTables = [revenueEntries, expenseEntries, ...mileageTables];
 
+/** `rateTotals` holds the rates that have taxable sales or tax, lowest first. */
 export async function getSalesTaxReport(
   reader: Reader,
   scope: SalesScope,
 ): Promise<SalesTaxReport> {
-  return {
-    ...scope,
-    totals: await getSalesTotals(reader, scope, SALES_TAX_MEASURES),
-    rateTotals: await listTaxRateTotals(reader, scope),
-  };
+  const groups = await listTotalsByTaxRate(reader, scope);
+  const rateTotals = groups
+    .flatMap(({ taxRate, taxableCents, taxCents }) =>
+      taxRate ? { taxRate, taxableCents, taxCents } : [],
+    )
+    .filter(({ taxableCents, taxCents }) => taxableCents !== 0 || taxCents !== 0)
+    .sort((left, right) => Number(left.taxRate) - Number(right.taxRate));
+  return { ...scope, totals: sumMeasures(SALES_TAX_MEASURES, groups), rateTotals };
 }
 
 export function listMonthlySalesTax(reader: Reader, scope: SalesScope): Promise<MonthlySalesTax[]> {
   return Promise.all(
     splitRange(scope.range, "month").map(async (range) => ({
       range,
-      ...(await getSalesTotals(reader, { ...scope, range }, SALES_TAX_MEASURES)),
+      ...(await getSalesTaxReport(reader, { ...scope, range })).totals,
     })),
   );
 }
@@ -54,11 +63,7 @@ export async function getProfitAndLoss(
 ): Promise<ProfitAndLoss> {
   const range = getYearRange(year);
   return buildProfitAndLoss({
-    sales: await getSalesTotals(reader, { basis, range }, [
-      "receiptsCents",
-      "refundsCents",
-      "taxCents",
-    ]),
+    sales: await getReceiptTotals(reader, { basis, range }),
     categoryTotals: await listCategoryTotals(reader, range),
     mileage: await getMileageSummary(reader, year),
   });

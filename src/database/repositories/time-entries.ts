@@ -1,7 +1,8 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
+import { definePreparedQuery } from "@/database/prepared-query";
 import { createRecord, getRecord, getRecordColumns, updateRecord } from "@/database/records";
 import { timeEntries } from "@/database/schema/time";
 import type { TimeEntry } from "@/domain/entities";
@@ -24,13 +25,17 @@ export function listRunningTimers(reader: Reader): Promise<TimeEntry[]> {
     .orderBy(timeEntries.start);
 }
 
-/** Lists a job's time entries, oldest first, running timers included. */
-export function listJobTimeEntries(reader: Reader, jobId: string): Promise<TimeEntry[]> {
-  return reader
+const selectJobTimeEntries = definePreparedQuery((reader) =>
+  reader
     .select(getRecordColumns(timeEntries))
     .from(timeEntries)
-    .where(and(eq(timeEntries.jobId, jobId), isNotDeleted(timeEntries)))
-    .orderBy(timeEntries.start);
+    .where(and(eq(timeEntries.jobId, sql.placeholder("jobId")), isNotDeleted(timeEntries)))
+    .orderBy(timeEntries.start),
+);
+
+/** Lists a job's time entries, oldest first, running timers included. */
+export function listJobTimeEntries(reader: Reader, jobId: string): Promise<TimeEntry[]> {
+  return selectJobTimeEntries(reader, { jobId });
 }
 
 /** Does nothing to a timer that has already stopped. */

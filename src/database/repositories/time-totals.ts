@@ -3,6 +3,7 @@ import { between, desc, eq, type SQL } from "drizzle-orm";
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
+import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
 import { findRecords, getRecordColumns } from "@/database/records";
 import { dailyTime, timeEntries } from "@/database/schema/time";
 import type { DateRange, LocalDate } from "@/domain/dates";
@@ -36,8 +37,12 @@ function matchRange({ startDate, endDate }: DateRange): SQL {
   return between(dailyTime.date, startDate, endDate);
 }
 
+const selectTimeTotals = definePreparedQuery((reader) =>
+  reader.select(totalColumns).from(dailyTime).where(isInDateRange(dailyTime.date)),
+);
+
 export async function getTimeTotals(reader: Reader, range: DateRange): Promise<TimeTotals> {
-  const [totals] = await reader.select(totalColumns).from(dailyTime).where(matchRange(range));
+  const [totals] = await selectTimeTotals(reader, { ...range });
   return totals;
 }
 

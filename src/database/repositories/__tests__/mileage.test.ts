@@ -64,6 +64,21 @@ describe("year summary", () => {
     });
   });
 
+  it.each<Partial<TripData>>([
+    { miles: "0.07" },
+    { miles: "0" },
+    { purpose: "" },
+    { endAddr: "" },
+    { category: "personal", purpose: "", endAddr: "" },
+  ])("equals the summary of the printed log with a trip of %j", async (overrides) => {
+    await addTrip("2022-06-30", { miles: "0.1", tollsCents: 175 });
+    await addTrip("2022-07-01", overrides);
+
+    const { summary } = await getMileageLog(database.reader, 2022);
+
+    expect(await getMileageSummary(database.reader, 2022)).toEqual(summary);
+  });
+
   it("selects the rate by the local start date", async () => {
     await addTrip("2022-06-30", { miles: "100", start: toInstant("2022-06-30", "23:30") });
     await addTrip("2022-07-01", { miles: "10", start: toInstant("2022-07-01", "00:30") });
