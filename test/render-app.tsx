@@ -13,6 +13,7 @@ import { createStandIns, type StandIns } from "@dev/stand-ins/stand-ins";
 
 import { FakeMapView } from "./fake-map-view";
 import { createMemoryDatabases } from "./memory-databases";
+import { logReads, takeUndeclaredReads } from "./query-log";
 import { type AccountOptions, createSignedInAccount } from "./test-account";
 
 export type User = ReturnType<typeof userEvent.setup>;
@@ -47,6 +48,7 @@ afterEach(async () => {
   for (const runTask of cleanupTasks.splice(0).reverse()) {
     await runTask();
   }
+  expect(takeUndeclaredReads()).toEqual([]);
 });
 
 function getActiveSession(sessionManager: SessionManager) {
@@ -78,7 +80,7 @@ export async function renderApp({
   const standIns = createStandIns({
     createId: randomUUID,
     deleteDatabase: databases.deleteDatabase,
-    openDatabase: databases.openDatabase,
+    openDatabase: async (accountId) => logReads(await databases.openDatabase(accountId)),
     server: { baseUrl: backend.url, httpAdapter, Socket: WebSocket },
   });
   standIns.MapView = FakeMapView;

@@ -18,5 +18,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   useBottomSheetScrollableCreator: () => undefined,
 }));
 
+jest.mock("@/hooks/database/query-client", () => {
+  const { createQueryClient } = jest.requireActual("@/hooks/database/query-client");
+  return { createQueryClient: () => require("./query-log").logFetches(createQueryClient()) };
+});
+
 // The first query for a screen also waits for that screen's lazy imports to be transformed.
 configure({ asyncUtilTimeout: 15_000 });

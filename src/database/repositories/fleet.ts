@@ -13,7 +13,7 @@ import { RuleError } from "@/domain/rule-error";
 import type { TaskCounts } from "@/domain/tasks";
 import { indexById, sumBy } from "@/utils/collections";
 
-import { reconcileJobMaintenance } from "./job-maintenance";
+import { listServicedVehicleIds, reconcileJobMaintenance } from "./job-maintenance";
 import { findJobOdometers, saveJobOdometer } from "./job-odometers";
 import { startScheduledJob } from "./job-status";
 import { countTasksByVehicle, listChecklistTasks, setTasksDone } from "./tasks";
@@ -64,14 +64,18 @@ export async function listFleetVehicles(reader: Reader, jobId: string): Promise<
 
 /** Counts the tasks on all of a job's checklists, except those of skipped vehicles. */
 export async function countJobTasks(reader: Reader, jobId: string): Promise<TaskCounts> {
-  const { data: job } = await getRecord(reader, "job", jobId);
+  const job = await getRecord(reader, "job", jobId);
   const jobTasks = await listChecklistTasks(reader, { jobId });
   const doneJobTasks = jobTasks.filter(({ data }) => data.done);
-  const fleet = job.type === "fleet_service" ? await listFleetVehicles(reader, jobId) : [];
-  const servicedFleet = fleet.filter(({ status }) => status !== "skipped");
+  const checklists = [{ taskCount: jobTasks.length, doneTaskCount: doneJobTasks.length }];
+  if (job.data.type === "fleet_service") {
+    const countsByVehicleId = await countTasksByVehicle(reader, jobId);
+    const vehicleIds = await listServicedVehicleIds(reader, job);
+    checklists.push(...vehicleIds.flatMap((id) => countsByVehicleId.get(id) ?? []));
+  }
   return {
-    taskCount: jobTasks.length + sumBy(servicedFleet, ({ taskCount }) => taskCount),
-    doneTaskCount: doneJobTasks.length + sumBy(servicedFleet, ({ doneTaskCount }) => doneTaskCount),
+    taskCount: sumBy(checklists, ({ taskCount }) => taskCount),
+    doneTaskCount: sumBy(checklists, ({ doneTaskCount }) => doneTaskCount),
   };
 }
 

@@ -10,8 +10,8 @@ import type { Invoice, LineItem } from "@/domain/entities";
 import type { NewInvoiceInput } from "@/domain/invoices";
 import { calculateJobBill, getOfferKey, type JobBillingSources } from "@/domain/job-billing";
 
-import { listFleetVehicles } from "./fleet";
 import { createInvoice, saveInvoice } from "./invoices";
+import { listServicedVehicleIds } from "./job-maintenance";
 import { jobPartTables, listJobParts } from "./job-parts";
 import { completeJob } from "./job-status";
 import { listJobQuotes, type QuoteDetail, quoteTables } from "./quote-details";
@@ -43,16 +43,14 @@ export function listJobInvoices(
 }
 
 async function readBillingSources(reader: Reader, jobId: string): Promise<JobBillingSources> {
-  const { data: job } = await getRecord(reader, "job", jobId);
-  const fleet = job.type === "fleet_service" ? await listFleetVehicles(reader, jobId) : [];
-  const skippedVehicleIds = new Set(
-    fleet.filter(({ status }) => status === "skipped").map(({ vehicle }) => vehicle.id),
-  );
+  const job = await getRecord(reader, "job", jobId);
+  const { type, vehicleIds } = job.data;
   const jobQuotes = await listJobQuotes(reader, jobId);
   const jobInvoices = await listJobInvoices(reader, jobId, jobQuotes);
   return {
-    job,
-    servicedVehicleIds: job.vehicleIds.filter((vehicleId) => !skippedVehicleIds.has(vehicleId)),
+    job: job.data,
+    servicedVehicleIds:
+      type === "fleet_service" ? await listServicedVehicleIds(reader, job) : vehicleIds,
     timeEntries: await listJobTimeEntries(reader, jobId),
     parts: await listJobParts(reader, jobId),
     approvedQuotes: jobQuotes.filter(({ approval }) => approval !== undefined),

@@ -12,7 +12,8 @@ import { indexById } from "@/utils/collections";
 import { findJobOdometers } from "./job-odometers";
 import { listJobMaintenanceRecords } from "./maintenance-records";
 
-async function listServicedVehicleIds(reader: Reader, job: Job): Promise<string[]> {
+/** The job's vehicles that were not skipped. */
+export async function listServicedVehicleIds(reader: Reader, job: Job): Promise<string[]> {
   const rows = await reader
     .select({ data: vehicleProgress.data })
     .from(vehicleProgress)

@@ -6,6 +6,7 @@ import { createRecord, getRecord, getRecordColumns, updateRecord } from "@/datab
 import { payments } from "@/database/schema/billing";
 import { expenses } from "@/database/schema/expenses";
 import { jobs, photos, timelineEvents } from "@/database/schema/jobs";
+import { mediaFiles } from "@/database/schema/media";
 import { sentMessages } from "@/database/schema/messages";
 import { timeEntries } from "@/database/schema/time";
 import type { Expense, Payment, SentMessage, TimelineEvent } from "@/domain/entities";
@@ -23,6 +24,7 @@ export const timelineTables = [
   timelineEvents,
   timeEntries,
   photos,
+  mediaFiles,
   expenses,
   payments,
   sentMessages,

@@ -27,6 +27,9 @@ import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
+import { maintenanceTemplates } from "@/database/schema/maintenance";
+import { appointments } from "@/database/schema/schedule";
+import { blueprints } from "@/database/schema/templates";
 import { vehicles } from "@/database/schema/vehicles";
 import type { Job } from "@/domain/entities";
 import {
@@ -67,6 +70,8 @@ export function useJob(jobId: string): UseQueryResult<JobDetail | null> {
   return useLocalQuery({
     queryKey: ["jobs", "detail", jobId, today],
     tables: [...tables, ...vehicleHealthTables],
+    // Keeps an open sheet mounted when `today` changes at midnight.
+    keepsPreviousData: true,
     queryFn: (reader) => findJobDetail(reader, jobId, today),
   });
 }
@@ -75,7 +80,7 @@ export function useJobDraft(source: JobDraftSource): UseQueryResult<Partial<JobI
   const [openedAt] = useState(() => new Date());
   return useLocalQuery({
     queryKey: ["jobs", "draft", source, openedAt],
-    tables,
+    tables: [...tables, appointments, blueprints, maintenanceTemplates],
     queryFn: (reader) => findJobDraft(reader, source, openedAt),
   });
 }

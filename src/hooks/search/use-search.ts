@@ -8,6 +8,7 @@ import {
   type SearchGroup,
   type SearchResult,
 } from "@/database/repositories/search";
+import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
 import { invoices, payments } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
@@ -15,7 +16,15 @@ import { vehicles } from "@/database/schema/vehicles";
 import type { SearchKind } from "@/domain/search";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 
-const tables = [clients, vehicles, jobs, invoices, payments, ...quoteTables];
+const tables = [
+  clients,
+  vehicles,
+  jobs,
+  invoices,
+  payments,
+  ...quoteTables,
+  ...vehicleHealthTables,
+];
 
 export function useSearchGroups(filter: SearchFilter): UseQueryResult<SearchGroup[]> {
   return useLocalQuery({
