@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { RecordCard } from "@/components/shared/record-card";
@@ -18,7 +19,11 @@ interface InvoiceCardProps {
 }
 
 /** Shows the balance of an open invoice, and the total of any other. */
-export function InvoiceCard({ invoice, today, showsClient = true }: InvoiceCardProps) {
+export const InvoiceCard = memo(function InvoiceCard({
+  invoice,
+  today,
+  showsClient = true,
+}: InvoiceCardProps) {
   const navigation = useNavigation();
   const { number = "No number", billTo, issuedAt, dueAt, totalCents } = invoice.data;
   const isOpen = isOpenStatus(invoice.status);
@@ -37,4 +42,4 @@ export function InvoiceCard({ invoice, today, showsClient = true }: InvoiceCardP
       onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { RecordCard } from "@/components/shared/record-card";
@@ -12,7 +13,7 @@ interface PartCardProps {
   part: StockedPart;
 }
 
-export function PartCard({ part }: PartCardProps) {
+export const PartCard = memo(function PartCard({ part }: PartCardProps) {
   const navigation = useNavigation();
   const { name, unit, unitPriceCents } = part.data;
   const badge = getStockBadge(part);
@@ -33,4 +34,4 @@ export function PartCard({ part }: PartCardProps) {
       onPress={() => navigation.navigate("PartDetail", { partId: part.id })}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { Column } from "@/components/shared/column";
@@ -23,7 +24,7 @@ function formatTimeOrDate(instant: Instant, today: LocalDate, context?: JobConte
   return date === today && !context ? formatTime(instant) : formatDate(date, today);
 }
 
-export function JobCard({ job, today, context }: JobCardProps) {
+export const JobCard = memo(function JobCard({ job, today, context }: JobCardProps) {
   const navigation = useNavigation();
   const { title, scheduledAt, completedAt } = job.data;
   const shownAt = scheduledAt ?? completedAt;
@@ -45,7 +46,7 @@ export function JobCard({ job, today, context }: JobCardProps) {
       onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
     />
   );
-}
+});
 
 function OverBudgetBadge({ job }: Pick<JobCardProps, "job">) {
   const { data: budget } = useJobBudget(job);

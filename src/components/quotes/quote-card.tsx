@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { RecordCard } from "@/components/shared/record-card";
@@ -17,7 +18,11 @@ interface QuoteCardProps {
   showsClient?: boolean;
 }
 
-export function QuoteCard({ quote, today, showsClient = true }: QuoteCardProps) {
+export const QuoteCard = memo(function QuoteCard({
+  quote,
+  today,
+  showsClient = true,
+}: QuoteCardProps) {
   const navigation = useNavigation<RootNavigation>();
   const { number = "No number", billTo, totalCents } = quote.data;
   const badge = getQuoteBadge(quote, today);
@@ -33,4 +38,4 @@ export function QuoteCard({ quote, today, showsClient = true }: QuoteCardProps) 
       onPress={() => navigation.push("QuoteDetail", { quoteId: quote.id })}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { InvoiceCard } from "@/components/billing/invoice-card";
 import { ClientRow } from "@/components/clients/client-row";
@@ -15,7 +16,10 @@ interface SearchResultItemProps {
   today: LocalDate;
 }
 
-export function SearchResultItem({ result, today }: SearchResultItemProps) {
+export const SearchResultItem = memo(function SearchResultItem({
+  result,
+  today,
+}: SearchResultItemProps) {
   const navigation = useNavigation();
 
   switch (result.kind) {
@@ -42,4 +46,4 @@ export function SearchResultItem({ result, today }: SearchResultItemProps) {
     case "quote":
       return <QuoteCard quote={result} today={today} />;
   }
-}
+});

@@ -1,4 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
 
 import {
   listStops,
@@ -6,20 +8,33 @@ import {
   type Stop,
   stopTables,
 } from "@/database/repositories/route-plans";
-import { type LocalDate, toInstant, toLocalTime } from "@/domain/dates";
+import type { LocalDate } from "@/domain/dates";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
-import { useTimerClock } from "@/hooks/time/use-timer-clock";
+
+const REFETCH_INTERVAL_MS = 60_000;
 
 export function useStops(date: LocalDate): UseQueryResult<Stop[]> {
-  // An appointment's status depends on the time.
-  const now = useTimerClock(toInstant(date), "minute");
-  return useLocalQuery({
-    queryKey: ["stops", date, toLocalTime(now)],
+  const stopsQuery = useLocalQuery({
+    queryKey: ["stops", date],
     tables: stopTables,
     keepsPreviousData: true,
-    queryFn: (reader) => listStops(reader, date, now),
+    queryFn: (reader) => listStops(reader, date, new Date().toISOString()),
   });
+  const { refetch } = stopsQuery;
+
+  // An appointment's status depends on the time. An unchanged result re-renders nothing.
+  useEffect(() => {
+    const refetchStops = () => void refetch({ cancelRefetch: false });
+    const interval = setInterval(refetchStops, REFETCH_INTERVAL_MS);
+    const subscription = AppState.addEventListener("change", refetchStops);
+    return () => {
+      clearInterval(interval);
+      subscription.remove();
+    };
+  }, [refetch]);
+
+  return stopsQuery;
 }
 
 export function useSaveRoutePlan(date: LocalDate): UseMutationResult<void, Error, string[]> {

@@ -83,7 +83,7 @@ describe("a keystroke", () => {
 });
 
 describe("a write", () => {
-  it("refetches only the task queries and the sync count when a task is checked", async () => {
+  it("refetches only the queries that read tasks when a task is checked", async () => {
     const { user } = await openJob({}, (tx, job) =>
       createRecord(tx, "task", buildTask({ jobId: job.id, title: "Bleed brakes" })),
     );
@@ -95,6 +95,7 @@ describe("a write", () => {
     await screen.findByRole("checkbox", { name: /Bleed brakes/, checked: true });
 
     expect(takeRefetchedQueryNames()).toEqual([
+      "fleet/job",
       "sync/unsyncedCounts",
       "tasks/checklist",
       "tasks/counts",
