@@ -114,8 +114,9 @@ function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): Li
 
 /**
  * Decides what a job's next invoice holds. One source sets the price: approved quotes, or else the
- * flat rate, or else the time and parts recorded. Whatever the other sources add is only offered,
- * as is all unquoted work once the job has an invoice.
+ * flat rate, or else the time and parts recorded. A flat rate sets the price only for the line kinds
+ * that it has, so parts are billed on top of one that is all labor. Whatever the other sources add
+ * is only offered, as is work on a skipped vehicle, and all unquoted work once the job has an invoice.
  */
 export function calculateJobBill(sources: JobBillingSources): JobBill {
   const { approvedQuotes, invoices } = sources;
@@ -143,18 +144,23 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
     ),
   ];
 
-  const billsFlatRate = (line: LineItem) =>
+  const isUnpriced = (line: LineItem) =>
     invoices.length === 0 && !(mergedQuote && isInQuoteScope(line, mergedQuote.vehicleIds));
-  const billsRecordedWork = invoices.length === 0 && fixedLines.length === 0;
+  const flatRateKinds = new Set(flatRateLines.map(({ kind }) => kind));
+  const servicedVehicleIds = new Set(sources.servicedVehicleIds);
+  const billsRecordedLine = (line: LineItem) =>
+    isUnpriced(line) &&
+    !flatRateKinds.has(line.kind) &&
+    (!line.vehicleId || servicedVehicleIds.has(line.vehicleId));
   return {
     lineItems: [
       ...quotedLines,
-      ...flatRateLines.filter(billsFlatRate),
-      ...(billsRecordedWork ? recordedLines : []),
+      ...flatRateLines.filter(isUnpriced),
+      ...recordedLines.filter(billsRecordedLine),
     ],
     offeredLineItems: [
-      ...flatRateLines.filter((line) => !billsFlatRate(line)),
-      ...(billsRecordedWork ? [] : recordedLines),
+      ...flatRateLines.filter((line) => !isUnpriced(line)),
+      ...recordedLines.filter((line) => !billsRecordedLine(line)),
     ],
     quoteIds: quotes.map(({ id }) => id),
     quoteTerms: mergedQuote,

@@ -1,3 +1,4 @@
+import { PaymentLinkButton } from "@/components/payment-links/payment-link-button";
 import type { PaymentLinkFlow } from "@/components/payment-links/use-payment-link-flow";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
@@ -38,20 +39,13 @@ export function InvoiceFooter({
   }
   return (
     <ButtonRow>
-      {status === "draft" && (
+      {status === "draft" ? (
         <Button label="Send invoice" variant="tinted" disabled={!data.number} onPress={onSend} />
+      ) : (
+        <PaymentLinkButton invoice={invoice} flow={paymentLinkFlow} />
       )}
       {balanceCents > 0 && (
-        <>
-          <Button
-            label="Send payment link"
-            variant="tinted"
-            disabled={!data.number}
-            loading={paymentLinkFlow.isRequesting}
-            onPress={paymentLinkFlow.requestLink}
-          />
-          <Button label="Record payment" variant="success" onPress={onRecordPayment} />
-        </>
+        <Button label="Record payment" variant="success" onPress={onRecordPayment} />
       )}
     </ButtonRow>
   );

@@ -19,6 +19,7 @@ interface InvoiceMenuProps {
   invoice: InvoiceDetail;
   paymentEditor: PaymentEditor;
   onEdit: () => void;
+  onExport: () => void;
 }
 
 function describeVoid({ payments, paidCents }: InvoiceDetail): string {
@@ -28,7 +29,7 @@ function describeVoid({ payments, paidCents }: InvoiceDetail): string {
     : "It keeps its number and is no longer owed";
 }
 
-export function InvoiceMenu({ invoice, paymentEditor, onEdit }: InvoiceMenuProps) {
+export function InvoiceMenu({ invoice, paymentEditor, onEdit, onExport }: InvoiceMenuProps) {
   const navigation = useNavigation();
   const markSent = useMarkInvoiceSent();
   const deleteDraft = useDeleteDraftInvoice();
@@ -51,6 +52,7 @@ export function InvoiceMenu({ invoice, paymentEditor, onEdit }: InvoiceMenuProps
       onPress: () => markSent.mutate(id),
     },
     !isDraft && { label: "Edit invoice", icon: "edit", onPress: onEdit },
+    { label: "Export PDF", icon: "picture-as-pdf", onPress: onExport },
     status === "paid" && {
       label: "Record payment",
       icon: "payments",

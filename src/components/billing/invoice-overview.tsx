@@ -8,6 +8,7 @@ import { useBillingDocument } from "@/components/documents/use-billing-document"
 import { UnbilledItemsSection } from "@/components/jobs/unbilled-items-section";
 import { LineItemList } from "@/components/line-items/line-item-list";
 import { OpenPaymentLinks } from "@/components/payment-links/open-payment-links";
+import { PaymentLinkButton } from "@/components/payment-links/payment-link-button";
 import { usePaymentLinkFlow } from "@/components/payment-links/use-payment-link-flow";
 import { IconButton } from "@/components/shared/icon-button";
 import { Screen } from "@/components/shared/screen";
@@ -46,7 +47,7 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
   const today = useToday();
   const paymentEditor = usePaymentEditor(invoice.payments);
   const paymentLinkFlow = usePaymentLinkFlow(invoice);
-  const { previewDocument, openSendSheet, sendSheet } = useBillingDocument(
+  const { previewDocument, shareDocument, openSendSheet, sendSheet } = useBillingDocument(
     getInvoiceSendOptions(invoice),
   );
   const { id: invoiceId, status, data } = invoice;
@@ -64,7 +65,12 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
       ) : (
         <IconButton icon="ios-share" accessibilityLabel="Send or share" onPress={openSendSheet} />
       )}
-      <InvoiceMenu invoice={invoice} paymentEditor={paymentEditor} onEdit={openEditor} />
+      <InvoiceMenu
+        invoice={invoice}
+        paymentEditor={paymentEditor}
+        onEdit={openEditor}
+        onExport={shareDocument}
+      />
     </>
   );
 
@@ -86,7 +92,7 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
       <ConflictBanner recordId={invoiceId} />
       <InvoiceBanners invoice={invoice} onRefund={paymentEditor.openNewRefund} />
       <OpenPaymentLinks invoice={invoice} onLinkPress={paymentLinkFlow.showLink} />
-      {isDraft && data.jobId && <UnbilledItemsSection jobId={data.jobId} />}
+      {isDraft && data.jobId && <UnbilledItemsSection jobId={data.jobId} showsWarning />}
       <Section title="Line items" action={{ label: "Preview PDF", onPress: previewDocument }}>
         <LineItemList
           lineItems={data.lineItems}
@@ -96,6 +102,7 @@ export function InvoiceOverview({ invoice }: InvoiceOverviewProps) {
         <TotalsCard document={data} />
       </Section>
       <PaymentsSection invoice={invoice} today={today} editor={paymentEditor} />
+      {isDraft && <PaymentLinkButton invoice={invoice} flow={paymentLinkFlow} />}
       {isOpenStatus(status) && <PaymentReminderButton invoice={invoice} />}
       <DocumentNotes notes={data.notes} />
       <InvoiceDetailsSection data={data} />

@@ -8,6 +8,8 @@ import { showToast } from "@/stores/toast-store";
 
 interface BillingDocument {
   previewDocument: () => void;
+  /** Opens the share sheet with the PDF. Unlike sending, it changes no status and is not logged. */
+  shareDocument: () => void;
   /** Refuses an unnumbered document with a toast. */
   openSendSheet: () => void;
   /** Render it once in the calling screen. */
@@ -16,7 +18,7 @@ interface BillingDocument {
 
 export function useBillingDocument(options: BillingSendOptions): BillingDocument {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { previewDocument } = useDocumentActions(options.loadDocument);
+  const { previewDocument, shareDocument } = useDocumentActions(options.loadDocument);
   const { kind, values } = options.message;
   const documentName = MESSAGE_DEFINITIONS[kind].label.toLowerCase();
 
@@ -36,5 +38,5 @@ export function useBillingDocument(options: BillingSendOptions): BillingDocument
       onClose={() => setIsSheetOpen(false)}
     />
   );
-  return { previewDocument, openSendSheet, sendSheet };
+  return { previewDocument, shareDocument, openSendSheet, sendSheet };
 }

@@ -1,3 +1,4 @@
+import Big from "big.js";
 import { useWatch } from "react-hook-form";
 
 import { PhotoField } from "@/components/media/photo-field";
@@ -16,11 +17,13 @@ import { formatQuantity, type StockedPart } from "@/domain/inventory";
 import { findOverdrawnQuantity } from "@/domain/job-parts";
 import { PART_CONDITION_LABELS, PART_CONDITIONS } from "@/domain/line-items";
 import { useDeleteRecord } from "@/hooks/database/use-record";
-import { useJobPartVehicles, useSaveJobPart } from "@/hooks/inventory/use-job-parts";
+import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
+import { useSaveJobParts } from "@/hooks/inventory/use-job-parts";
 import { usePart } from "@/hooks/inventory/use-parts";
 import { useSuggestedPrice } from "@/hooks/inventory/use-suggested-price";
 import { useToday } from "@/hooks/time/use-today";
 import { jobPartSchema, toJobPartFormValues } from "@/schemas/inventory-schemas";
+import { EACH_VEHICLE } from "@/schemas/line-item-schema";
 import { requestConfirmation } from "@/stores/dialog-store";
 
 import { formatPerUnit, formatVehicleLabel } from "./part-labels";
@@ -63,8 +66,8 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
   const form = useSchemaForm(jobPartSchema, toJobPartFormValues({ date: defaultDate, ...draft }));
   const { control } = form;
   const { data: part } = usePart(draft.partId);
-  const { data: vehicles = [] } = useJobPartVehicles(draft.jobId);
-  const saveJobPart = useSaveJobPart(jobPart?.id);
+  const { data: fleet = [] } = useFleetVehicles(draft.jobId);
+  const saveJobParts = useSaveJobParts(jobPart?.id);
   const deleteJobPart = useDeleteRecord("jobPart", "Part removed");
   const [costText, priceText] = useWatch({ control, name: ["unitCostCents", "unitPriceCents"] });
   const priceHint = useSuggestedPrice({
@@ -76,8 +79,16 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
   const unit = part?.data.unit;
 
   async function submitJobPart(fields: Omit<JobPartData, "jobId">) {
-    if (part && !(await confirmStockUse(part, fields.qty, jobPart?.data.qty))) return;
-    await saveJobPart.mutateAsync({ ...fields, jobId: draft.jobId, partId: draft.partId });
+    const vehicleIds =
+      fields.vehicleId === EACH_VEHICLE
+        ? fleet.filter(({ status }) => status !== "skipped").map(({ vehicle }) => vehicle.id)
+        : [fields.vehicleId];
+    const totalQty = new Big(fields.qty).times(vehicleIds.length).toFixed();
+    if (part && !(await confirmStockUse(part, totalQty, jobPart?.data.qty))) return;
+    const { jobId, partId } = draft;
+    await saveJobParts.mutateAsync(
+      vehicleIds.map((vehicleId) => ({ ...fields, jobId, partId, vehicleId })),
+    );
     onClose();
   }
 
@@ -118,7 +129,7 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
           last
         />
       </FieldRow>
-      {vehicles.length > 1 && (
+      {fleet.length > 1 && (
         <ChoiceField
           control={control}
           name="vehicleId"
@@ -126,7 +137,11 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
           variant="chips"
           options={[
             { value: "", label: "Whole job" },
-            ...vehicles.map(({ id, data }) => ({ value: id, label: formatVehicleLabel(data) })),
+            ...(jobPart ? [] : [{ value: EACH_VEHICLE, label: "Each vehicle" }]),
+            ...fleet.map(({ vehicle }) => ({
+              value: vehicle.id,
+              label: formatVehicleLabel(vehicle.data),
+            })),
           ]}
         />
       )}

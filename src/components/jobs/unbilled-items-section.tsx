@@ -1,3 +1,4 @@
+import { Banner } from "@/components/shared/banner";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { IconButton } from "@/components/shared/icon-button";
 import { ListRow } from "@/components/shared/list-row";
@@ -10,17 +11,21 @@ import { formatLineItemDetail } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
 import { useRecord } from "@/hooks/database/use-record";
 import { useBillOfferedLineItems, useOfferedLineItems } from "@/hooks/jobs/use-job-billing";
+import { sumBy } from "@/utils/collections";
 import { joinDetails } from "@/utils/text";
 
 interface UnbilledItemsSectionProps {
   jobId: string;
+  /** Adds a warning with the total, for an invoice that is about to go out. */
+  showsWarning?: boolean;
 }
 
 /** Offers the work on a job that its invoices leave out. Renders nothing when there is none. */
-export function UnbilledItemsSection({ jobId }: UnbilledItemsSectionProps) {
+export function UnbilledItemsSection({ jobId, showsWarning }: UnbilledItemsSectionProps) {
   const { data: lines = [] } = useOfferedLineItems(jobId);
   const billLines = useBillOfferedLineItems(jobId);
   if (lines.length === 0) return null;
+  const totalCents = sumBy(lines, calculateLineTotalCents);
 
   return (
     <Section
@@ -31,6 +36,12 @@ export function UnbilledItemsSection({ jobId }: UnbilledItemsSectionProps) {
           : undefined
       }
     >
+      {showsWarning && (
+        <Banner
+          tone="warning"
+          message={`${formatMoney(totalCents)} isn't on this invoice. Add whatever the agreed price doesn't cover.`}
+        />
+      )}
       <ExpandableListGroup
         items={lines}
         renderItem={(line) => (

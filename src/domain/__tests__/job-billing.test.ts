@@ -111,12 +111,20 @@ describe("a flat-rate job", () => {
     expect(getDescriptions(bill.offeredLineItems)).toEqual(["Drain plug"]);
   });
 
-  it("offers time when the flat rate has no labor", () => {
+  it("bills the parts used when the flat rate has no parts", () => {
+    const job = buildJob({ flatRateLineItems: [FLAT_LABOR] });
+
+    const { lineItems } = calculateBill({ job, parts: [buildUsedPart("Oil")] });
+
+    expect(getDescriptions(lineItems)).toEqual(["Oil change", "Oil"]);
+  });
+
+  it("bills time when the flat rate has no labor", () => {
     const job = buildJob({ flatRateLineItems: [FLAT_OIL] });
 
-    const { offeredLineItems } = calculateBill({ job, timeEntries: [buildTime()] });
+    const { lineItems } = calculateBill({ job, timeEntries: [buildTime()] });
 
-    expect(offeredLineItems).toMatchObject([{ timeEntryId: "time-1" }]);
+    expect(lineItems).toMatchObject([FLAT_OIL, { timeEntryId: "time-1" }]);
   });
 });
 
@@ -130,6 +138,14 @@ describe("a quoted job", () => {
     expect(getDescriptions([...bill.lineItems, ...bill.offeredLineItems])).toEqual([
       "Quoted labor",
     ]);
+  });
+
+  it("only offers a part that the client did not approve", () => {
+    const parts = [buildUsedPart("Oil")];
+
+    const { offeredLineItems } = calculateBill({ approvedQuotes: [buildApprovedQuote()], parts });
+
+    expect(getDescriptions(offeredLineItems)).toEqual(["Oil"]);
   });
 
   it("carries the ids and discounts of a quote and its supplement", () => {
@@ -169,6 +185,15 @@ describe("a Fleet Service job", () => {
     const { offeredLineItems } = calculateBill({ ...fleetSources, parts });
 
     expect(offeredLineItems).toMatchObject([{ qty: "1", vehicleId: "van-2" }]);
+  });
+
+  it("only offers a part on a vehicle that was skipped", () => {
+    const job = buildJob({ type: "fleet_service", flatRateLineItems: [FLAT_LABOR] });
+    const parts = [buildUsedPart("Filter", { vehicleId: "van-3" })];
+
+    const { offeredLineItems } = calculateBill({ ...fleetSources, job, parts });
+
+    expect(getDescriptions(offeredLineItems)).toEqual(["Filter"]);
   });
 
   it("keeps the flat rate of the vehicles that a quote is not for", () => {

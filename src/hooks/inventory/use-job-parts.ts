@@ -8,7 +8,7 @@ import {
 } from "@/database/repositories/job-parts";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
-import type { JobPart, JobPartData, Vehicle } from "@/domain/entities";
+import type { JobPartData, Vehicle } from "@/domain/entities";
 import type { JobPartDetail } from "@/domain/job-parts";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
@@ -29,6 +29,9 @@ export function useJobPartVehicles(jobId: string): UseQueryResult<Vehicle[]> {
   });
 }
 
-export function useSaveJobPart(jobPartId?: string): UseMutationResult<JobPart, Error, JobPartData> {
-  return useLocalMutation((tx, data: JobPartData) => saveJobPart(tx, data, jobPartId));
+/** Creates each of the parts, or updates `jobPartId` from the only one. */
+export function useSaveJobParts(jobPartId?: string): UseMutationResult<void, Error, JobPartData[]> {
+  return useLocalMutation(async (tx, jobParts: JobPartData[]) => {
+    for (const data of jobParts) await saveJobPart(tx, data, jobPartId);
+  });
 }

@@ -216,6 +216,17 @@ describe("invoice detail", () => {
     expect(await screen.findByText("Sent")).toBeOnTheScreen();
   });
 
+  it("exports the PDF to the share sheet", async () => {
+    const { user, standIns } = await renderInvoice({ paidCents: 10000 });
+
+    await pressButton(user, "More actions");
+    await pressButton(user, "Export PDF");
+
+    await waitFor(() =>
+      expect(standIns.share.sharedFiles).toMatchObject([{ mimeType: "application/pdf" }]),
+    );
+  });
+
   it("refunds the excess of an overpayment", async () => {
     const { user } = await renderInvoice({ paidCents: 32000 });
 
