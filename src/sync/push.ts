@@ -2,9 +2,12 @@ import type { ApiClient } from "@/api/api-client";
 import { ApiError } from "@/api/api-error";
 import type { RejectedRecord } from "@/api/api-types";
 import { MAX_PUSH_RECORD_COUNT, pushRecords } from "@/api/sync-api";
-import type { Reader } from "@/database/database";
+import type { Reader, Transaction } from "@/database/database";
+import { getRecord, updateRecord } from "@/database/records";
 import { listQueuedRecords, markRecordRejected } from "@/database/repositories/sync-queue";
+import { sanitizeRecordText } from "@/domain/record-text";
 import type { SyncRecord } from "@/domain/records";
+import { isDeepEqual } from "@/utils/equality";
 
 import type { SyncContext } from "./sync-context";
 
@@ -48,6 +51,14 @@ async function sendBatch(apiClient: ApiClient, batch: SyncRecord[]): Promise<Rej
   }
 }
 
+/** The owner cannot edit a deleted record, so its text is corrected here, which queues it again. */
+async function repairDeletedRecord(tx: Transaction, { entity, id }: SyncRecord): Promise<void> {
+  const { data, deletedAt } = await getRecord(tx, entity, id);
+  if (!deletedAt) return;
+  const sanitizedData = sanitizeRecordText(data);
+  if (!isDeepEqual(data, sanitizedData)) await updateRecord(tx, entity, id, sanitizedData);
+}
+
 /** Sends `batch` and marks the rejected rows. Accepted rows stay pending until a pull returns them. */
 export async function pushBatch(
   { database, apiClient }: SyncContext,
@@ -63,6 +74,7 @@ export async function pushBatch(
       const error = errorsByRevision.get(record.revision);
       if (error !== undefined) {
         await markRecordRejected(tx, record, error);
+        await repairDeletedRecord(tx, record);
       }
     }
   });

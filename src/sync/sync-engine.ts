@@ -1,5 +1,6 @@
 import type { SyncRecord } from "@/domain/records";
 
+import { resolveIdenticalConflicts } from "./identical-conflicts";
 import { pullChanges } from "./pull";
 import { pushBatch, readPendingBatch } from "./push";
 import type { SyncContext } from "./sync-context";
@@ -27,6 +28,7 @@ export async function syncRecords(context: SyncContext): Promise<void> {
       await pushBatch(context, batch);
     }
     await pullChanges(context);
+    await resolveIdenticalConflicts(context.database);
 
     const pushedBatch = batch;
     batch = await readPendingBatch(context.database.reader);

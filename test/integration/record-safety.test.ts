@@ -104,6 +104,37 @@ describeBackends((getUrl) => {
     });
   });
 
+  it("asks for no review of the same edit made on two devices", async () => {
+    const deviceA = await createDevice(account.apiClient, "09:00");
+    const deviceB = await createDevice(account.apiClient, "10:00");
+    const { id } = await addRecord(deviceA, "client", buildClient());
+    await syncRecords(deviceA);
+    await syncRecords(deviceB);
+
+    for (const device of [deviceA, deviceB]) {
+      await device.database.write((tx) => updateRecord(tx, "client", id, { notes: "Gate 1234" }));
+      await syncRecords(device);
+    }
+
+    expect(await countConflicts(deviceB.database.reader)).toEqual({ unreviewed: 0, reviewed: 1 });
+  });
+
+  it.each([
+    ["a NUL character", "Gate\0code"],
+    ["an oversized note", "x".repeat(2 * MEBIBYTE)],
+  ])("syncs the deletion of a record with %s", async (_name, notes) => {
+    const phone = await createDevice(account.apiClient);
+    const { id } = await addRecord(phone, "client", buildClient({ notes }));
+    await phone.database.write((tx) => deleteRecord(tx, "client", id));
+
+    await syncRecords(phone);
+
+    expect(await findRecord(phone.database.reader, "client", id)).toMatchObject({
+      deletedAt: expect.any(String),
+      syncState: "synced",
+    });
+  });
+
   it.each([
     ["a NUL character", "Gate\0code", /hidden character/],
     ["an oversized note", "x".repeat(2 * MEBIBYTE), /too big/],

@@ -61,6 +61,10 @@ export function listConflicts(
   return selectConflicts(reader, condition).limit(page.limit).offset(page.offset);
 }
 
+export function listUnreviewedConflicts(reader: Reader): Promise<Conflict[]> {
+  return selectConflicts(reader, isNull(conflictResolutions.id));
+}
+
 export async function findConflict(reader: Reader, id: string): Promise<Conflict | undefined> {
   const [conflict] = await selectConflicts(reader, eq(syncConflicts.id, id));
   return conflict;
