@@ -1,6 +1,7 @@
 import {
   type InfiniteData,
   keepPreviousData,
+  type NotifyOnChangeProps,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -16,6 +17,18 @@ import { useDatabase } from "./database-provider";
 
 const PAGE_SIZE = 30;
 
+/**
+ * By default react-query re-renders only for the properties that have been read so far. A sheet
+ * renders its content late, so a query could finish unnoticed before its `data` is first read.
+ */
+const OBSERVED_PROPERTIES: NotifyOnChangeProps = [
+  "data",
+  "status",
+  "isPlaceholderData",
+  "hasNextPage",
+  "isFetchingNextPage",
+];
+
 interface LocalQueryOptions {
   queryKey: QueryKey;
   /** Every table that `queryFn` reads. The query refetches after a commit to one of them. */
@@ -30,6 +43,7 @@ function buildQueryOptions({ queryKey, tables, enabled, keepsPreviousData }: Loc
     queryKey,
     enabled,
     staleTime: Infinity,
+    notifyOnChangeProps: OBSERVED_PROPERTIES,
     meta: { tableNames: tables.map((table) => getTableName(table)) },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
