@@ -15,12 +15,20 @@ export type PurchaseKind = "purchase" | "return";
 /** The fields that the part form edits. `openingQty` applies to a new part only. */
 export type PartInput = Omit<PartData, "importBatchId"> & { openingQty?: string };
 
-/** Every status but "in_stock" raises the low-stock alert. */
 export function getStockStatus(qty: string, reorderLevel: string): StockStatus {
   const quantity = new Big(qty);
   if (quantity.lt(0)) return "negative";
   if (quantity.eq(0)) return "out";
   return quantity.lte(reorderLevel) ? "low" : "in_stock";
+}
+
+/**
+ * Whether a part raises the low-stock alert. `qty` is undefined for a part that was never stocked,
+ * which is only a price-list entry unless it has a reorder level.
+ */
+export function needsReorder(qty: string | undefined, reorderLevel: string): boolean {
+  if (qty === undefined) return Number(reorderLevel) > 0;
+  return getStockStatus(qty, reorderLevel) !== "in_stock";
 }
 
 export function getPurchaseKind({ qty }: PurchaseData): PurchaseKind {

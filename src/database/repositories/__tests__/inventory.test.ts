@@ -131,6 +131,13 @@ describe("part list", () => {
     expect(await listPartNames({ isLow: true })).toEqual(["At level"]);
   });
 
+  it("alerts on a part that was never stocked only if it has a reorder level", async () => {
+    await addPart({ name: "Saved listing", openingQty: "0", reorderLevel: "0" });
+    await addPart({ name: "To stock", openingQty: "0", reorderLevel: "2" });
+
+    expect(await listPartNames({ isLow: true })).toEqual(["To stock"]);
+  });
+
   it("finds a part number typed without its punctuation", async () => {
     await addPart({ name: "Pads", partNumber: "CP-1843" });
     await addPart({ name: "Rotor" });
