@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Avatar } from "@/components/shared/avatar";
+import { Badge } from "@/components/shared/badge";
 import { ListRow } from "@/components/shared/list-row";
 import type { Client } from "@/domain/entities";
 
@@ -12,7 +13,7 @@ interface ClientRowProps {
 
 export function ClientRow({ client, subtitle = client.data.phone, plate }: ClientRowProps) {
   const navigation = useNavigation();
-  const { name, type } = client.data;
+  const { name, type, archivedAt } = client.data;
 
   return (
     <ListRow
@@ -20,6 +21,7 @@ export function ClientRow({ client, subtitle = client.data.phone, plate }: Clien
       subtitle={subtitle}
       plate={plate}
       leading={<Avatar name={name} icon={type === "commercial" ? "business" : undefined} />}
+      trailing={archivedAt ? <Badge label="Archived" tone="neutral" /> : undefined}
       unsynced={client.syncState !== "synced"}
       onPress={() => navigation.navigate("ClientDetail", { clientId: client.id })}
     />

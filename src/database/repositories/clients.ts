@@ -34,6 +34,8 @@ export interface ClientFilter {
   type?: ClientType;
   /** Lists the archived clients instead of the active ones. */
   isArchived?: boolean;
+  /** Lists the archived clients along with the active ones. */
+  includesArchived?: boolean;
 }
 
 export type ClientListItem = Client & VehicleSummary;
@@ -93,7 +95,7 @@ async function attachVehicleSummaries(
 /** Lists clients in name order. */
 export async function listClients(
   reader: Reader,
-  { search = "", type, isArchived }: ClientFilter,
+  { search = "", type, isArchived, includesArchived }: ClientFilter,
   page: Page,
 ): Promise<ClientListItem[]> {
   const clientRecords = await reader
@@ -105,7 +107,10 @@ export async function listClients(
         eq(searchEntries.entity, "client"),
         type && eq(searchEntries.type, type),
         matchEveryTerm(search),
-        isArchived ? matchArchivedClients(reader) : isActiveClient,
+        or(
+          isArchived ? undefined : isActiveClient,
+          isArchived || includesArchived ? matchArchivedClients(reader) : undefined,
+        ),
       ),
     )
     .orderBy(searchEntries.sortKey, searchEntries.recordId)

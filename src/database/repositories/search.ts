@@ -59,7 +59,7 @@ export async function listSearchResults(
 ): Promise<SearchResult[]> {
   switch (kind) {
     case "client":
-      return attachKind(await listClients(reader, { search }, page), kind);
+      return attachKind(await listClients(reader, { search, includesArchived: true }, page), kind);
     case "vehicle":
       return attachKind(await searchVehicles(reader, { search, today }, page), kind);
     case "job":

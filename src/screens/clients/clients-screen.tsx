@@ -33,6 +33,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<"Clients">) {
     search,
     type: CLIENT_TYPES.find((type) => type === filter),
     isArchived: filter === "archived",
+    includesArchived: search.trim() !== "",
   });
 
   if (!hasClients) {

@@ -144,6 +144,16 @@ describe("client detail", () => {
 
     expect(await screen.findByRole("button", { name: /Dana Ruiz/ })).toBeOnTheScreen();
   });
+
+  it("finds an archived client by searching", async () => {
+    const { user } = await openClientDetail(seedInvoicedClient);
+    await pressButton(user, "More actions");
+    await pressButton(user, /^Archive client/);
+
+    await fillField(user, "Search clients", "ruiz");
+
+    expect(await screen.findByRole("button", { name: /Archived/ })).toHaveTextContent(/Dana Ruiz/);
+  });
 });
 
 describe("vehicles", () => {
