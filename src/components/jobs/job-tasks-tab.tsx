@@ -1,5 +1,6 @@
 import { ClientRow } from "@/components/clients/client-row";
 import { JobScanSection } from "@/components/diagnostics/job-scan-section";
+import { JobVehicleScansSection } from "@/components/diagnostics/job-vehicle-scans-section";
 import { FleetVehicleList } from "@/components/fleet/fleet-vehicle-list";
 import { JobInspectionsSection } from "@/components/inspections/job-inspections-section";
 import { IncludedServicesSection } from "@/components/maintenance/included-services-section";
@@ -68,7 +69,10 @@ export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
       {job.vehicles.length === 1 && (
         <JobScanSection jobId={job.id} vehicleId={job.vehicles[0].id} canScan={isOpen} />
       )}
-      <JobInspectionsSection jobId={job.id} />
+      {job.vehicles.length > 1 && isOpen && !isFleetService && (
+        <JobVehicleScansSection jobId={job.id} vehicles={job.vehicles} />
+      )}
+      {!isFleetService && <JobInspectionsSection jobId={job.id} />}
       <RepairNotesSection job={job} />
       <JobQuotesSection jobId={job.id} />
       {!isScheduled && <Section title="Visit">{visitCard}</Section>}

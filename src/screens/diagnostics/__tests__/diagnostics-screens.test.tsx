@@ -1,5 +1,9 @@
+import { randomUUID } from "node:crypto";
+
 import { screen } from "@testing-library/react-native";
 
+import { createRecord } from "@/database/records";
+import { buildVehicle } from "@test/builders/vehicles";
 import { renderAppWithJob } from "@test/job-actions";
 import { openTab } from "@test/render-app";
 import { openPickupOffline, pairAndScan } from "@test/scan-actions";
@@ -26,6 +30,21 @@ describe("OBD2 scan", () => {
     await pressButton(user, "Save and add tasks");
 
     expect(await screen.findByText("Diagnose P0301: Cylinder 1 misfire")).toBeOnTheScreen();
+  });
+
+  it("starts from a job with several vehicles, for the one that is pressed", async () => {
+    const vehicleIds = [randomUUID(), randomUUID()];
+    const { user } = await renderAppWithJob({ vehicleIds }, async (tx) => {
+      await createRecord(tx, "vehicle", buildVehicle({ model: "Civic" }), vehicleIds[0]);
+      await createRecord(tx, "vehicle", buildVehicle({ model: "Pilot" }), vehicleIds[1]);
+    });
+    await openTab(user, "Jobs");
+    await user.press(await screen.findByText("Front brakes"));
+
+    await pressButton(user, /^Scan .*Pilot/);
+
+    await screen.findByText("Pair your adapter");
+    expect(screen.getByText(/Pilot/)).toBeOnTheScreen();
   });
 
   it("warns about the VIN of another vehicle", async () => {
