@@ -102,13 +102,20 @@ export function isJobDone(status: JobStatus): boolean {
   return status === "completed" || status === "invoiced";
 }
 
-/** The changes that move `job` to `status`. `completedAt` is present exactly while a job is done. */
+/**
+ * The changes that move `job` to `status`. `completedAt` is present exactly while a job is done.
+ * Starting a job without a date schedules it for `now`, which puts it on Today.
+ */
 export function getJobStatusChanges(
   job: JobData,
   status: JobStatus,
   now: Instant,
-): Pick<JobData, "status" | "completedAt"> {
-  return { status, completedAt: isJobDone(status) ? (job.completedAt ?? now) : undefined };
+): Pick<JobData, "status" | "completedAt" | "scheduledAt"> {
+  return {
+    status,
+    completedAt: isJobDone(status) ? (job.completedAt ?? now) : undefined,
+    scheduledAt: job.scheduledAt ?? (status === "in_progress" ? now : undefined),
+  };
 }
 
 /** What a job takes from its client: the address, and the vehicle if there is only one. */

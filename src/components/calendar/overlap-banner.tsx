@@ -2,6 +2,7 @@ import { Banner } from "@/components/shared/banner";
 import { formatOverlapWarning } from "@/domain/calendar";
 import { filterOverlapping, type TimeInterval } from "@/domain/calendar-layout";
 import { toLocalDate } from "@/domain/dates";
+import { isJobDone } from "@/domain/jobs";
 import { useVisits } from "@/hooks/schedule/use-visits";
 
 interface OverlapBannerProps {
@@ -10,13 +11,13 @@ interface OverlapBannerProps {
   visitId?: string;
 }
 
-/** Names the visits that share time with `interval`. Renders nothing if there are none. */
+/** Names the unfinished visits that share time with `interval`, if there are any. */
 export function OverlapBanner({ interval, visitId }: OverlapBannerProps) {
   const { data: visits = [] } = useVisits({
     startDate: toLocalDate(interval.start),
     endDate: toLocalDate(interval.end),
   });
-  const otherVisits = visits.filter(({ id }) => id !== visitId);
+  const otherVisits = visits.filter(({ id, status }) => id !== visitId && !isJobDone(status));
   const message = formatOverlapWarning(filterOverlapping(otherVisits, interval));
 
   return message ? <Banner tone="warning" message={message} /> : null;

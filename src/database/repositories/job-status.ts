@@ -80,8 +80,8 @@ export async function revertJobStatus(
   { previousJob, timelineEventId }: JobStatusChange,
 ): Promise<void> {
   const job = await getUninvoicedJob(tx, previousJob.id);
-  const { status, completedAt } = previousJob.data;
-  await updateRecord(tx, "job", job.id, { status, completedAt });
+  const { status, completedAt, scheduledAt } = previousJob.data;
+  await updateRecord(tx, "job", job.id, { status, completedAt, scheduledAt });
   await reconcileJobMaintenance(tx, job.id);
   if (timelineEventId) await deleteRecord(tx, "timelineEvent", timelineEventId);
 }

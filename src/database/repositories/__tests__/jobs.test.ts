@@ -181,6 +181,14 @@ describe("setJobStatus", () => {
     expect(data).toMatchObject({ status: "completed", completedAt: NOW.toISOString() });
   });
 
+  it("schedules a job without a date for the moment that it is started", async () => {
+    const { id } = await createJob({ scheduledAt: undefined });
+
+    await database.write((tx) => setJobStatus(tx, id, "in_progress"));
+
+    expect((await getRecord(database.reader, "job", id)).data.scheduledAt).toBe(NOW.toISOString());
+  });
+
   it("restores the completion time when reopening is reverted", async () => {
     const completedAt = toInstant("2027-01-02", "15:00");
     const { id } = await createJob({ status: "completed", completedAt });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { createVisitInterval } from "@/domain/calendar";
@@ -72,6 +72,17 @@ it("books an appointment in the pressed slot", async () => {
 
 it("warns in the job form when the pressed slot is partly taken", async () => {
   const { user } = await renderCalendar();
+  await pressButton(user, /at 1 PM$/);
+
+  await pressButton(user, /New job/);
+
+  expect(await screen.findByText("Overlaps Estimate (1:00 PM – 1:45 PM).")).toBeOnTheScreen();
+});
+
+it("leaves a finished job out of the overlap warning", async () => {
+  const { user, database } = await renderCalendar();
+  const finishedJob = buildJob({ scheduledAt: toInstant(today, "13:30"), status: "completed" });
+  await act(() => database.write((tx) => createRecord(tx, "job", finishedJob)));
   await pressButton(user, /at 1 PM$/);
 
   await pressButton(user, /New job/);
