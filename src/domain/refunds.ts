@@ -1,9 +1,9 @@
 import { groupBy } from "@/utils/collections";
 
-import type { Payment, PaymentData } from "./entities";
+import type { Payment, PaymentData, PaymentMethod } from "./entities";
 import type { InvoiceBalance } from "./invoice-balance";
 import type { PaymentInput } from "./invoices";
-import { allocateAmount, getDirectPayments, isDeposit, sumPayments } from "./payments";
+import { allocateAmount, getDirectPayments, isDeposit, isRefund, sumPayments } from "./payments";
 
 interface RefundedInvoice extends InvoiceBalance {
   id: string;
@@ -54,4 +54,9 @@ export function buildInvoiceRefunds(invoice: RefundedInvoice, input: PaymentInpu
       creditCents: creditsCents[index] || undefined,
     }))
     .filter(({ amountCents }) => amountCents !== 0);
+}
+
+/** Money usually goes back the way it last came. `payments` is in date order. */
+export function getDefaultRefundMethod(payments: readonly Pick<Payment, "data">[]): PaymentMethod {
+  return payments.findLast(({ data }) => !isRefund(data))?.data.method ?? "cash";
 }

@@ -6,6 +6,7 @@ import { Section } from "@/components/shared/section";
 import type { Payment } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
 import { sumPayments } from "@/domain/payments";
+import { getDefaultRefundMethod } from "@/domain/refunds";
 import { useQuoteDeposits } from "@/hooks/billing/use-payments";
 import { useRecord } from "@/hooks/database/use-record";
 import { useToday } from "@/hooks/time/use-today";
@@ -86,6 +87,7 @@ export function DepositsSection({ quoteId, totalCents, canRecord }: DepositsSect
           target={{ quoteId }}
           paidCents={paidCents}
           defaultAmountCents={paidCents}
+          defaultMethod={getDefaultRefundMethod(deposits)}
           explanation="What you give back won't come off the invoice."
           refund={editor.editedPayment}
           onClose={editor.closeSheet}

@@ -1,5 +1,6 @@
 import type { InvoiceDetail } from "@/database/repositories/invoice-details";
 import { isProviderPayment } from "@/domain/payments";
+import { getDefaultRefundMethod } from "@/domain/refunds";
 
 import { PaymentSheet } from "./payment-sheet";
 import { RefundSheet } from "./refund-sheet";
@@ -34,6 +35,7 @@ export function InvoicePaymentSheets({ invoice, editor }: InvoicePaymentSheetsPr
       target={{ invoiceId }}
       paidCents={paidCents}
       defaultAmountCents={balanceCents < 0 ? Math.min(-balanceCents, paidCents) : paidCents}
+      defaultMethod={getDefaultRefundMethod(invoice.payments)}
       explanation={explainRefund(invoice)}
       refund={editedPayment}
       onClose={closeSheet}

@@ -4,7 +4,7 @@ import { Button } from "@/components/shared/button";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { Text } from "@/components/shared/text";
-import type { Payment } from "@/domain/entities";
+import type { Payment, PaymentMethod } from "@/domain/entities";
 import type { PaymentInput } from "@/domain/invoices";
 import { formatMoney } from "@/domain/money";
 import type { PaymentTarget } from "@/domain/payments";
@@ -20,6 +20,7 @@ interface RefundSheetProps {
   /** Payments less refunds, `refund` included. */
   paidCents: number;
   defaultAmountCents: number;
+  defaultMethod: PaymentMethod;
   /** Says what the refund does to the amount owed. */
   explanation: string;
   /** The refund to correct. Without it, the sheet records a new one. */
@@ -31,6 +32,7 @@ export function RefundSheet({
   target,
   paidCents,
   defaultAmountCents,
+  defaultMethod,
   explanation,
   refund,
   onClose,
@@ -38,7 +40,7 @@ export function RefundSheet({
   const refundableCents = paidCents - (refund?.data.amountCents ?? 0);
   const form = useSchemaForm(
     createRefundSchema(refundableCents),
-    usePaymentFormValues(refund, defaultAmountCents),
+    usePaymentFormValues(refund, defaultAmountCents, defaultMethod),
   );
   const amountText = useWatch({ control: form.control, name: "amountCents" });
   const amountCents = paymentAmountSchema.safeParse(amountText).data;

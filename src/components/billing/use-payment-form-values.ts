@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { Payment } from "@/domain/entities";
+import type { Payment, PaymentMethod } from "@/domain/entities";
 import type { PaymentInput } from "@/domain/invoices";
 import { useToday } from "@/hooks/time/use-today";
 import { type PaymentFormValues, toPaymentFormValues } from "@/schemas/payment-schema";
@@ -9,11 +9,12 @@ import { type PaymentFormValues, toPaymentFormValues } from "@/schemas/payment-s
 export function usePaymentFormValues(
   payment: Payment | undefined,
   defaultAmountCents: number,
+  defaultMethod: PaymentMethod = "cash",
 ): PaymentFormValues {
   const today = useToday();
   const [newPayment] = useState<PaymentInput>({
     amountCents: defaultAmountCents,
-    method: "cash",
+    method: defaultMethod,
     date: today,
   });
   return toPaymentFormValues(payment?.data ?? newPayment);
