@@ -140,12 +140,13 @@ export const emailSchema: FieldSchema<string> = createTextSchema({
   requiredMessage: "Enter an e-mail address.",
 }).regex(/^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/, "Enter an e-mail like name@example.com.");
 
-/** A phone number, stored with the punctuation that was typed. */
+/** A phone number. Typed punctuation is kept; ten bare digits, as a keypad gives, are punctuated. */
 export const phoneSchema: FieldSchema<string> = createTextSchema({
   maxLength: MAX_PHONE_LENGTH,
   requiredMessage: "Enter a phone number.",
 })
   .overwrite((text) => text.replace(DIRECTION_MARK_PATTERN, ""))
+  .overwrite((text) => text.replace(/^(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3"))
   .refine(
     (text) => PHONE_PATTERN.test(text) && text.replace(/\D/g, "").length >= MIN_PHONE_DIGITS,
     "Enter a phone number like (555) 010-0142.",

@@ -7,6 +7,7 @@ import type { JobListItem } from "@/database/repositories/jobs";
 import { formatDateTime, formatDuration } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
 import { formatFlatRate, JOB_TYPE_LABELS } from "@/domain/jobs";
+import { formatPoNumber } from "@/domain/po-number";
 import { joinDetails } from "@/utils/text";
 
 interface JobVisitCardProps {
@@ -31,7 +32,7 @@ export function JobVisitCard({ job, today }: JobVisitCardProps) {
           <Text variant="caption" color="muted">
             {joinDetails([
               JOB_TYPE_LABELS[type],
-              poNumber && `PO ${poNumber}`,
+              poNumber && formatPoNumber(poNumber),
               durationMinutes !== undefined && formatDuration(durationMinutes),
             ])}
           </Text>

@@ -10,6 +10,7 @@ import { formatDocumentVehicles } from "@/domain/documents";
 import { AGING_GROUPS, countDaysLate } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
 import { formatPaymentTitle, STATEMENT_PERIOD_DAYS } from "@/domain/payments";
+import { formatPoNumber } from "@/domain/po-number";
 import { formatCount, joinDetails } from "@/utils/text";
 
 function renderInvoices({ invoices, date }: Statement): Html {
@@ -17,7 +18,7 @@ function renderInvoices({ invoices, date }: Statement): Html {
     const daysLate = countDaysLate({ status, dueAt: data.dueAt }, date);
     const caption = joinDetails([
       formatDocumentVehicles(data.vehicles),
-      data.poNumber && `PO ${data.poNumber}`,
+      data.poNumber && formatPoNumber(data.poNumber),
     ]);
     return [
       renderCaptionedText(data.number ?? "No number", caption),

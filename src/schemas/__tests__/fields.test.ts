@@ -125,6 +125,10 @@ describe("emailSchema", () => {
 });
 
 describe("phoneSchema", () => {
+  it("punctuates ten bare digits", () => {
+    expect(phoneSchema.parse("5125550142")).toBe("(512) 555-0142");
+  });
+
   it.each(["(512) 555-0142", "+1 512.555.0142", "512-555-0142 ext. 12"])("keeps %j", (text) => {
     expect(phoneSchema.parse(text)).toBe(text);
   });
