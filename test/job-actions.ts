@@ -9,6 +9,7 @@ import { buildClient } from "./builders/clients";
 import { buildJob } from "./builders/jobs";
 import { buildVehicle } from "./builders/vehicles";
 import { renderApp, type RenderedApp, type User } from "./render-app";
+import { pressButton } from "./screen-actions";
 
 /** Renders the app offline, with one job today. `seedJobRecords` adds records that belong to it. */
 export function renderAppWithJob(
@@ -40,6 +41,16 @@ export function renderAppWithJob(
     await seedJobRecords?.(tx, job);
   }
   return renderApp({ seed: seedRecords, online: false });
+}
+
+/** Like `renderAppWithJob`, with the job in progress and open. */
+export async function openJob(
+  jobOverrides: Partial<JobData> = {},
+  seedJobRecords?: (tx: Transaction, job: Job) => Promise<unknown>,
+): Promise<RenderedApp> {
+  const app = await renderAppWithJob({ status: "in_progress", ...jobOverrides }, seedJobRecords);
+  await pressButton(app.user, "Open job");
+  return app;
 }
 
 /** Presses a tab, a chip or a row of a picker. */

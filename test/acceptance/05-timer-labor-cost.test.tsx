@@ -1,0 +1,35 @@
+import { screen } from "@testing-library/react-native";
+
+import { setClock } from "@test/clock";
+import { openJob } from "@test/job-actions";
+import { openTab } from "@test/render-app";
+import { pressButton } from "@test/screen-actions";
+
+afterEach(() => jest.useRealTimers());
+
+async function runTimerForHalfAnHour() {
+  setClock("09:00");
+  const app = await openJob();
+  await pressButton(app.user, "Start timer");
+  await screen.findByRole("button", { name: "Stop timer" });
+  setClock("09:30");
+  await pressButton(app.user, "Stop timer");
+  await screen.findByRole("button", { name: "Start timer" });
+  return app;
+}
+
+it("costs 45.00 for 30 minutes at 90.00", async () => {
+  await runTimerForHalfAnHour();
+
+  expect(await screen.findByText("$45.00 labor so far")).toBeOnTheScreen();
+});
+
+it("adds 30 minutes to the weekly total as 0.5 h", async () => {
+  const { user } = await runTimerForHalfAnHour();
+
+  await pressButton(user, "Back");
+  await openTab(user, "More");
+  await pressButton(user, /^Time/);
+
+  expect(await screen.findByLabelText("This week: 0.5 h")).toBeOnTheScreen();
+});

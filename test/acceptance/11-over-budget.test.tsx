@@ -1,0 +1,16 @@
+import { screen } from "@testing-library/react-native";
+
+import { openJob, selectOption } from "@test/job-actions";
+import { fillField, pressButton } from "@test/screen-actions";
+
+it("flags a budget of 100.00 after a part that costs 120.00", async () => {
+  const { user } = await openJob({ budgetCents: 10000 });
+  await selectOption(user, "Parts");
+
+  await pressButton(user, /Bought for this job/);
+  await fillField(user, "Part name", "Caliper");
+  await fillField(user, "Cost each", "120");
+  await pressButton(user, "Add to job");
+
+  expect(await screen.findByText("Over budget by $20.00")).toBeOnTheScreen();
+});
