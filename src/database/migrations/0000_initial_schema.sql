@@ -23,7 +23,7 @@ CREATE INDEX `invoice_summaries_by_due_date` ON `invoice_summaries` (`is_open`,`
 CREATE INDEX `invoice_summaries_by_number` ON `invoice_summaries` (`number`,`status`);
 CREATE INDEX `invoice_summaries_by_sort_key` ON `invoice_summaries` (`sort_key`);
 CREATE INDEX `invoice_summaries_by_status` ON `invoice_summaries` (`status`,`sort_key`);
-CREATE INDEX `invoice_summaries_by_client` ON `invoice_summaries` (`client_id`,`sort_key`);
+CREATE INDEX `invoice_summaries_by_client` ON `invoice_summaries` (`client_id`,`sort_key`,`balance_cents`);
 CREATE INDEX `invoice_summaries_by_job` ON `invoice_summaries` (`job_id`,`sort_key`);
 CREATE TABLE `revenue_entries` (
 	`basis` text NOT NULL,
@@ -62,15 +62,12 @@ CREATE TABLE `invoices` (
 	`data` text NOT NULL,
 	`number` text GENERATED ALWAYS AS (json_extract(data, '$.number')) VIRTUAL,
 	`client_id` text GENERATED ALWAYS AS (json_extract(data, '$.clientId')) VIRTUAL NOT NULL,
-	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
-	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL,
-	`issued_at` text GENERATED ALWAYS AS (json_extract(data, '$.issuedAt')) VIRTUAL NOT NULL,
-	`total_cents` integer GENERATED ALWAYS AS (json_extract(data, '$.totalCents')) VIRTUAL NOT NULL
+	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL
 );
 
 CREATE INDEX `invoices_unsynced` ON `invoices` (`updated_at`) WHERE "invoices"."sync_state" <> 'synced';
 CREATE INDEX `invoices_by_number` ON `invoices` (`number`);
-CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`issued_at`);
+CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`);
 CREATE INDEX `invoices_by_job` ON `invoices` (`job_id`);
 CREATE TABLE `payment_links` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -82,8 +79,7 @@ CREATE TABLE `payment_links` (
 	`sync_state` text NOT NULL,
 	`sync_error` text,
 	`data` text NOT NULL,
-	`invoice_id` text GENERATED ALWAYS AS (json_extract(data, '$.invoiceId')) VIRTUAL NOT NULL,
-	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL
+	`invoice_id` text GENERATED ALWAYS AS (json_extract(data, '$.invoiceId')) VIRTUAL NOT NULL
 );
 
 CREATE INDEX `payment_links_unsynced` ON `payment_links` (`updated_at`) WHERE "payment_links"."sync_state" <> 'synced';
@@ -100,8 +96,7 @@ CREATE TABLE `payments` (
 	`data` text NOT NULL,
 	`invoice_id` text GENERATED ALWAYS AS (json_extract(data, '$.invoiceId')) VIRTUAL,
 	`quote_id` text GENERATED ALWAYS AS (json_extract(data, '$.quoteId')) VIRTUAL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
-	`amount_cents` integer GENERATED ALWAYS AS (json_extract(data, '$.amountCents')) VIRTUAL NOT NULL
+	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL
 );
 
 CREATE INDEX `payments_unsynced` ON `payments` (`updated_at`) WHERE "payments"."sync_state" <> 'synced';
@@ -123,7 +118,6 @@ CREATE TABLE `clients` (
 	`sync_state` text NOT NULL,
 	`sync_error` text,
 	`data` text NOT NULL,
-	`type` text GENERATED ALWAYS AS (json_extract(data, '$.type')) VIRTUAL NOT NULL,
 	`archived_at` text GENERATED ALWAYS AS (json_extract(data, '$.archivedAt')) VIRTUAL
 );
 
@@ -218,13 +212,10 @@ CREATE TABLE `expenses` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
-	`category` text GENERATED ALWAYS AS (json_extract(data, '$.category')) VIRTUAL NOT NULL,
-	`date` text GENERATED ALWAYS AS (json_extract(data, '$.date')) VIRTUAL NOT NULL,
 	`amount_cents` integer GENERATED ALWAYS AS (json_extract(data, '$.amountCents')) VIRTUAL NOT NULL
 );
 
 CREATE INDEX `expenses_unsynced` ON `expenses` (`updated_at`) WHERE "expenses"."sync_state" <> 'synced';
-CREATE INDEX `expenses_by_date` ON `expenses` (`date`);
 CREATE INDEX `expenses_by_job` ON `expenses` (`job_id`) WHERE "expenses"."job_id" is not null;
 CREATE TABLE `geocodes` (
 	`address` text PRIMARY KEY NOT NULL,
@@ -360,7 +351,6 @@ CREATE TABLE `jobs` (
 	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL,
 	`type` text GENERATED ALWAYS AS (json_extract(data, '$.type')) VIRTUAL NOT NULL,
 	`scheduled_at` text GENERATED ALWAYS AS (json_extract(data, '$.scheduledAt')) VIRTUAL,
-	`completed_at` text GENERATED ALWAYS AS (json_extract(data, '$.completedAt')) VIRTUAL,
 	`sort_at` text GENERATED ALWAYS AS (coalesce(scheduled_at, created_at)) VIRTUAL NOT NULL
 );
 
@@ -368,7 +358,6 @@ CREATE INDEX `jobs_unsynced` ON `jobs` (`updated_at`) WHERE "jobs"."sync_state" 
 CREATE INDEX `jobs_by_scheduled_at` ON `jobs` (`scheduled_at`);
 CREATE INDEX `jobs_by_sort_at` ON `jobs` (`sort_at`);
 CREATE INDEX `jobs_by_status` ON `jobs` (`status`,`sort_at`);
-CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`,`sort_at`);
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -380,7 +369,6 @@ CREATE TABLE `photos` (
 	`sync_error` text,
 	`data` text NOT NULL,
 	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL NOT NULL,
-	`remote_id` text GENERATED ALWAYS AS (json_extract(data, '$.remoteId')) VIRTUAL,
 	`taken_at` text GENERATED ALWAYS AS (json_extract(data, '$.takenAt')) VIRTUAL NOT NULL
 );
 
@@ -654,20 +642,11 @@ CREATE TABLE `quotes` (
 	`sync_state` text NOT NULL,
 	`sync_error` text,
 	`data` text NOT NULL,
-	`number` text GENERATED ALWAYS AS (json_extract(data, '$.number')) VIRTUAL,
-	`client_id` text GENERATED ALWAYS AS (json_extract(data, '$.clientId')) VIRTUAL NOT NULL,
-	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
-	`parent_quote_id` text GENERATED ALWAYS AS (json_extract(data, '$.parentQuoteId')) VIRTUAL,
-	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL,
-	`expires_at` text GENERATED ALWAYS AS (json_extract(data, '$.expiresAt')) VIRTUAL NOT NULL
+	`number` text GENERATED ALWAYS AS (json_extract(data, '$.number')) VIRTUAL
 );
 
 CREATE INDEX `quotes_unsynced` ON `quotes` (`updated_at`) WHERE "quotes"."sync_state" <> 'synced';
 CREATE INDEX `quotes_by_number` ON `quotes` (`number`);
-CREATE INDEX `quotes_by_created_at` ON `quotes` (`created_at`);
-CREATE INDEX `quotes_by_client` ON `quotes` (`client_id`,`created_at`);
-CREATE INDEX `quotes_by_job` ON `quotes` (`job_id`);
-CREATE INDEX `quotes_by_parent` ON `quotes` (`parent_quote_id`) WHERE "quotes"."parent_quote_id" is not null;
 CREATE TABLE `appointments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -678,14 +657,11 @@ CREATE TABLE `appointments` (
 	`sync_state` text NOT NULL,
 	`sync_error` text,
 	`data` text NOT NULL,
-	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
-	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL,
-	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL NOT NULL
+	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL
 );
 
 CREATE INDEX `appointments_unsynced` ON `appointments` (`updated_at`) WHERE "appointments"."sync_state" <> 'synced';
 CREATE INDEX `appointments_by_start` ON `appointments` (`start`);
-CREATE INDEX `appointments_by_job` ON `appointments` (`job_id`) WHERE "appointments"."job_id" is not null;
 CREATE TABLE `route_plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -833,9 +809,7 @@ CREATE TABLE `time_entries` (
 	`data` text NOT NULL,
 	`job_id` text GENERATED ALWAYS AS (json_extract(data, '$.jobId')) VIRTUAL,
 	`start` text GENERATED ALWAYS AS (json_extract(data, '$.start')) VIRTUAL NOT NULL,
-	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL,
-	`billable` integer GENERATED ALWAYS AS (json_extract(data, '$.billable')) VIRTUAL NOT NULL,
-	`minutes` integer GENERATED ALWAYS AS (json_extract(data, '$.minutes')) VIRTUAL NOT NULL
+	`end` text GENERATED ALWAYS AS (json_extract(data, '$.end')) VIRTUAL
 );
 
 CREATE INDEX `time_entries_unsynced` ON `time_entries` (`updated_at`) WHERE "time_entries"."sync_state" <> 'synced';
