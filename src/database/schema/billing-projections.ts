@@ -32,7 +32,7 @@ export const invoiceSummaries = sqliteTable(
     index("invoice_summaries_by_number").on(table.number, table.status),
     index("invoice_summaries_by_sort_key").on(table.sortKey),
     index("invoice_summaries_by_status").on(table.status, table.sortKey),
-    index("invoice_summaries_by_client").on(table.clientId, table.sortKey),
+    index("invoice_summaries_by_client").on(table.clientId, table.sortKey, table.balanceCents),
     index("invoice_summaries_by_job").on(table.jobId, table.sortKey),
   ],
 );

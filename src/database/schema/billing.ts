@@ -1,14 +1,7 @@
 import { isNotNull } from "drizzle-orm";
 import { index, sqliteTable } from "drizzle-orm/sqlite-core";
 
-import type { PaymentLinkStatus, StoredInvoiceStatus } from "@/domain/entities";
-
-import {
-  defineIntegerField,
-  defineRecordColumns,
-  defineTextField,
-  defineUnsyncedIndex,
-} from "./record-columns";
+import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
 
 export const invoices = sqliteTable(
   "invoices",
@@ -17,14 +10,11 @@ export const invoices = sqliteTable(
     number: defineTextField("number", "number"),
     clientId: defineTextField("client_id", "clientId").notNull(),
     jobId: defineTextField("job_id", "jobId"),
-    status: defineTextField<StoredInvoiceStatus>("status", "status").notNull(),
-    issuedAt: defineTextField("issued_at", "issuedAt").notNull(),
-    totalCents: defineIntegerField("total_cents", "totalCents").notNull(),
   },
   (table) => [
     defineUnsyncedIndex("invoices", table),
     index("invoices_by_number").on(table.number),
-    index("invoices_by_client").on(table.clientId, table.issuedAt),
+    index("invoices_by_client").on(table.clientId),
     index("invoices_by_job").on(table.jobId),
   ],
 );
@@ -36,7 +26,6 @@ export const payments = sqliteTable(
     invoiceId: defineTextField("invoice_id", "invoiceId"),
     quoteId: defineTextField("quote_id", "quoteId"),
     date: defineTextField("date", "date").notNull(),
-    amountCents: defineIntegerField("amount_cents", "amountCents").notNull(),
   },
   (table) => [
     defineUnsyncedIndex("payments", table),
@@ -51,7 +40,6 @@ export const paymentLinks = sqliteTable(
   {
     ...defineRecordColumns<"paymentLink">(),
     invoiceId: defineTextField("invoice_id", "invoiceId").notNull(),
-    status: defineTextField<PaymentLinkStatus>("status", "status").notNull(),
   },
   (table) => [
     defineUnsyncedIndex("payment_links", table),

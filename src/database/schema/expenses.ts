@@ -13,13 +13,10 @@ export const expenses = sqliteTable(
   {
     ...defineRecordColumns<"expense">(),
     jobId: defineTextField("job_id", "jobId"),
-    category: defineTextField("category", "category").notNull(),
-    date: defineTextField("date", "date").notNull(),
     amountCents: defineIntegerField("amount_cents", "amountCents").notNull(),
   },
   (table) => [
     defineUnsyncedIndex("expenses", table),
-    index("expenses_by_date").on(table.date),
     index("expenses_by_job").on(table.jobId).where(isNotNull(table.jobId)),
   ],
 );

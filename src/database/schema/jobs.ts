@@ -19,7 +19,6 @@ export const jobs = sqliteTable(
     status: defineTextField<JobStatus>("status", "status").notNull(),
     type: defineTextField<JobType>("type", "type").notNull(),
     scheduledAt: defineTextField("scheduled_at", "scheduledAt"),
-    completedAt: defineTextField("completed_at", "completedAt"),
     /** Orders lists, where an unscheduled job takes its creation time. */
     sortAt: text("sort_at")
       .generatedAlwaysAs(sql`coalesce(scheduled_at, created_at)`)
@@ -30,7 +29,6 @@ export const jobs = sqliteTable(
     index("jobs_by_scheduled_at").on(table.scheduledAt),
     index("jobs_by_sort_at").on(table.sortAt),
     index("jobs_by_status").on(table.status, table.sortAt),
-    index("jobs_by_client").on(table.clientId, table.sortAt),
   ],
 );
 
@@ -54,7 +52,6 @@ export const photos = sqliteTable(
   {
     ...defineRecordColumns<"photo">(),
     jobId: defineTextField("job_id", "jobId").notNull(),
-    remoteId: defineTextField("remote_id", "remoteId"),
     takenAt: defineTextField("taken_at", "takenAt").notNull(),
   },
   (table) => [defineUnsyncedIndex("photos", table), index("photos_by_job").on(table.jobId)],

@@ -1,7 +1,4 @@
-import { isNotNull } from "drizzle-orm";
 import { index, sqliteTable } from "drizzle-orm/sqlite-core";
-
-import type { StoredQuoteStatus } from "@/domain/entities";
 
 import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
 
@@ -10,20 +7,8 @@ export const quotes = sqliteTable(
   {
     ...defineRecordColumns<"quote">(),
     number: defineTextField("number", "number"),
-    clientId: defineTextField("client_id", "clientId").notNull(),
-    jobId: defineTextField("job_id", "jobId"),
-    parentQuoteId: defineTextField("parent_quote_id", "parentQuoteId"),
-    status: defineTextField<StoredQuoteStatus>("status", "status").notNull(),
-    expiresAt: defineTextField("expires_at", "expiresAt").notNull(),
   },
-  (table) => [
-    defineUnsyncedIndex("quotes", table),
-    index("quotes_by_number").on(table.number),
-    index("quotes_by_created_at").on(table.createdAt),
-    index("quotes_by_client").on(table.clientId, table.createdAt),
-    index("quotes_by_job").on(table.jobId),
-    index("quotes_by_parent").on(table.parentQuoteId).where(isNotNull(table.parentQuoteId)),
-  ],
+  (table) => [defineUnsyncedIndex("quotes", table), index("quotes_by_number").on(table.number)],
 );
 
 export const quoteApprovals = sqliteTable(

@@ -1,12 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import {
-  defineBooleanField,
-  defineIntegerField,
-  defineRecordColumns,
-  defineTextField,
-  defineUnsyncedIndex,
-} from "./record-columns";
+import { defineRecordColumns, defineTextField, defineUnsyncedIndex } from "./record-columns";
 
 export const timeEntries = sqliteTable(
   "time_entries",
@@ -15,8 +9,6 @@ export const timeEntries = sqliteTable(
     jobId: defineTextField("job_id", "jobId"),
     start: defineTextField("start", "start").notNull(),
     end: defineTextField("end", "end"),
-    billable: defineBooleanField("billable", "billable").notNull(),
-    minutes: defineIntegerField("minutes", "minutes").notNull(),
   },
   (table) => [
     defineUnsyncedIndex("time_entries", table),
