@@ -12,6 +12,7 @@ import {
   makeOptional,
   timeSchema,
 } from "./fields";
+import { addressSchema, clientIdSchema, notesSchema, optionalIdSchema } from "./record-fields";
 
 const MAX_DURATION_MINUTES = 7 * MINUTES_PER_DAY;
 
@@ -34,11 +35,11 @@ export const visitTimeSchema = timeFieldsSchema.transform(toTimeInterval);
 
 export const appointmentSchema = timeFieldsSchema
   .extend({
-    clientId: z.string().min(1, "Choose a client."),
-    jobId: makeOptional(z.string()),
+    clientId: clientIdSchema,
+    jobId: optionalIdSchema,
     title: makeOptional(createTextSchema({ maxLength: 120 })),
-    address: makeOptional(createTextSchema({ maxLength: 300 })),
-    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+    address: addressSchema,
+    notes: notesSchema,
   })
   .transform(({ date, time, durationMinutes, ...fields }): AppointmentInput => ({
     ...fields,

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 import { CLIENT_TYPES, type ClientInput } from "@/domain/clients";
 
-import { documentSchema } from "./document-schema";
 import {
   createIntegerSchema,
   createTextSchema,
@@ -10,6 +9,7 @@ import {
   makeOptional,
   phoneSchema,
 } from "./fields";
+import { addressSchema, notesSchema, poNumberSchema } from "./record-fields";
 
 export const clientSchema = z
   .object({
@@ -18,12 +18,12 @@ export const clientSchema = z
     company: makeOptional(createTextSchema({ maxLength: 120 })),
     phone: makeOptional(phoneSchema),
     email: makeOptional(emailSchema),
-    address: makeOptional(createTextSchema({ maxLength: 300 })),
+    address: addressSchema,
     taxExempt: z.boolean(),
     taxId: makeOptional(createTextSchema({ maxLength: 40 })),
     paymentTermsDays: makeOptional(createIntegerSchema({ min: 0, max: 365 })),
-    poNumber: documentSchema.shape.poNumber,
-    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+    poNumber: poNumberSchema,
+    notes: notesSchema,
   })
   .refine(({ taxExempt, taxId }) => !taxExempt || taxId !== undefined, {
     path: ["taxId"],

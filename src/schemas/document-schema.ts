@@ -5,20 +5,19 @@ import type { DocumentInput } from "@/domain/documents";
 import type { LineItem } from "@/domain/entities";
 import { formatOptionalMoneyInput } from "@/domain/money";
 
-import { createMoneySchema, createTextSchema, makeOptional, percentSchema } from "./fields";
-
-export const discountSchema = makeOptional(createMoneySchema()).transform((cents) => cents ?? 0);
+import { createTextSchema, makeOptional, percentSchema } from "./fields";
+import { amountOrZeroSchema, clientIdSchema, poNumberSchema } from "./record-fields";
 
 /** The fields that the quote form and the invoice form share. */
 export const documentSchema = z
   .object({
-    clientId: z.string().min(1, "Choose a client."),
+    clientId: clientIdSchema,
     vehicleIds: z.array(z.string()),
     // Each line has already passed `lineItemSchema`.
     lineItems: z.array(z.custom<LineItem>()),
-    discountCents: discountSchema,
+    discountCents: amountOrZeroSchema,
     taxRate: percentSchema,
-    poNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+    poNumber: poNumberSchema,
     notes: makeOptional(createTextSchema({ maxLength: 2000 })),
   })
   .refine(({ lineItems, discountCents }) => discountCents <= calculateSubtotalCents(lineItems), {

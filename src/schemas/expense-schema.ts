@@ -4,6 +4,7 @@ import type { ExpenseInput } from "@/domain/expenses";
 import { formatOptionalMoneyInput } from "@/domain/money";
 
 import { createMoneySchema, createTextSchema, dateSchema, makeOptional } from "./fields";
+import { optionalIdSchema } from "./record-fields";
 
 export const expenseSchema = z.object({
   amountCents: createMoneySchema({ requiredMessage: "Enter the amount you spent.", minCents: 1 }),
@@ -11,8 +12,8 @@ export const expenseSchema = z.object({
   date: dateSchema,
   vendor: makeOptional(createTextSchema({ maxLength: 120 })),
   description: makeOptional(createTextSchema({ maxLength: 200 })),
-  jobId: makeOptional(z.string()),
-  receiptRemoteId: makeOptional(z.string()),
+  jobId: optionalIdSchema,
+  receiptRemoteId: optionalIdSchema,
 });
 
 export function toExpenseFormValues(expense: Partial<ExpenseInput>): z.input<typeof expenseSchema> {

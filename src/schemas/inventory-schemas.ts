@@ -14,16 +14,13 @@ import {
   makeOptional,
   phoneSchema,
 } from "./fields";
+import { notesSchema, optionalIdSchema, partNumberSchema, priceSchema } from "./record-fields";
 
 const partNameSchema = createTextSchema({
   maxLength: 200,
   requiredMessage: "Enter the part's name.",
 });
-const partNumberSchema = makeOptional(createTextSchema({ maxLength: 60 }));
 const costSchema = createMoneySchema({ requiredMessage: "Enter the cost, or 0." });
-const priceSchema = createMoneySchema({ requiredMessage: "Enter a price, or 0." });
-const notesSchema = makeOptional(createTextSchema({ maxLength: 5000 }));
-const optionalIdSchema = makeOptional(z.string());
 const stockQuantitySchema = createDecimalSchema({ allowsZero: true });
 const webAddressSchema = makeOptional(
   createTextSchema({ maxLength: 2000 }).regex(

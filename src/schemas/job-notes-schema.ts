@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
-import { MAX_ODOMETER_MILES } from "./vehicle-schema";
+import { MAX_ODOMETER_MILES } from "./record-fields";
 
 const noteSchema = createTextSchema({ maxLength: 2000, requiredMessage: "Write a note." });
 

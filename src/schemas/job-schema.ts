@@ -4,7 +4,6 @@ import { toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
 import { isFleetType, JOB_TYPES, type JobInput, usesBlueprint } from "@/domain/jobs";
 import { formatOptionalMoneyInput } from "@/domain/money";
 
-import { documentSchema } from "./document-schema";
 import {
   createIntegerSchema,
   createMoneySchema,
@@ -13,24 +12,31 @@ import {
   makeOptional,
   timeSchema,
 } from "./fields";
+import {
+  addressSchema,
+  clientIdSchema,
+  notesSchema,
+  optionalIdSchema,
+  poNumberSchema,
+} from "./record-fields";
 
 const MAX_DURATION_MINUTES = 999_999;
 
 export const jobSchema = z
   .object({
-    clientId: z.string().min(1, "Choose a client."),
+    clientId: clientIdSchema,
     vehicleIds: z.array(z.string()),
     type: z.enum(JOB_TYPES),
     title: createTextSchema({ maxLength: 120, requiredMessage: "Enter a title for the job." }),
-    blueprintId: z.string(),
+    blueprintId: optionalIdSchema,
     maintenanceTemplateIds: z.array(z.string()),
-    poNumber: documentSchema.shape.poNumber,
+    poNumber: poNumberSchema,
     durationMinutes: makeOptional(createIntegerSchema({ min: 1, max: MAX_DURATION_MINUTES })),
     budget: makeOptional(createMoneySchema()),
     date: makeOptional(dateSchema),
     time: makeOptional(timeSchema),
-    address: makeOptional(createTextSchema({ maxLength: 300 })),
-    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+    address: addressSchema,
+    notes: notesSchema,
   })
   .refine(({ date, time }) => !date || time !== undefined, {
     path: ["time"],
@@ -44,7 +50,7 @@ export const jobSchema = z
     ({ budget = 0, date, time, address = "", blueprintId, poNumber, ...fields }): JobInput => ({
       ...fields,
       ...(isFleetType(fields.type) && { poNumber }),
-      blueprintId: usesBlueprint(fields.type) && blueprintId ? blueprintId : undefined,
+      blueprintId: usesBlueprint(fields.type) ? blueprintId : undefined,
       address,
       budgetCents: budget,
       scheduledAt: date && toInstant(date, time),

@@ -13,6 +13,7 @@ import {
   type FieldSchema,
   makeOptional,
 } from "./fields";
+import { optionalIdSchema, partNumberSchema, priceSchema } from "./record-fields";
 
 const MAX_MINUTES = 999_999;
 
@@ -24,14 +25,14 @@ function createLineItemSchema(quantitySchema: FieldSchema<LineQuantity>) {
     kind: z.enum(LINE_ITEM_KINDS),
     description: createTextSchema({ maxLength: 500, requiredMessage: "Enter a description." }),
     quantity: quantitySchema,
-    unitPriceCents: createMoneySchema({ requiredMessage: "Enter a price, or 0." }),
+    unitPriceCents: priceSchema,
     unitCostCents: makeOptional(createMoneySchema()).transform((cents) => cents ?? 0),
     taxable: z.boolean(),
-    partNumber: makeOptional(createTextSchema({ maxLength: 60 })),
+    partNumber: partNumberSchema,
     partCondition: z
       .enum(["", ...PART_CONDITIONS])
       .transform((condition) => condition || undefined),
-    vehicleId: z.string().transform((vehicleId) => vehicleId || undefined),
+    vehicleId: optionalIdSchema,
   });
 }
 
@@ -43,8 +44,8 @@ export const timedLineItemSchema = createLineItemSchema(
   createIntegerSchema({ min: 1, max: MAX_MINUTES }).transform((minutes) => ({ minutes })),
 );
 
-export type LineItemFormValues = z.input<typeof lineItemSchema>;
-export type ParsedLineItemForm = z.output<typeof lineItemSchema>;
+type LineItemFormValues = z.input<typeof lineItemSchema>;
+type ParsedLineItemForm = z.output<typeof lineItemSchema>;
 
 export function toLineItemFormValues(
   line: LineItem,

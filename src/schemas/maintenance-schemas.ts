@@ -5,7 +5,7 @@ import type { MaintenanceTemplateData } from "@/domain/entities";
 import type { MaintenanceRecordInput } from "@/domain/service-intervals";
 
 import { createIntegerSchema, createTextSchema, dateSchema, makeOptional } from "./fields";
-import { MAX_ODOMETER_MILES } from "./vehicle-schema";
+import { MAX_ODOMETER_MILES, notesSchema } from "./record-fields";
 
 const MAX_INTERVAL_MILES = 500_000;
 const MAX_INTERVAL_DAYS = 7300;
@@ -52,7 +52,7 @@ export const maintenanceRecordSchema = z
     }),
     date: pastDateSchema,
     odometer: makeOptional(createIntegerSchema({ min: 0, max: MAX_ODOMETER_MILES })),
-    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+    notes: notesSchema,
   })
   .transform(({ odometer = 0, ...fields }): MaintenanceRecordInput => ({ ...fields, odometer }));
 

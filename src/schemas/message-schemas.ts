@@ -36,7 +36,7 @@ export const sendMessageSchema = z
     return z.NEVER;
   });
 
-export type SendMessageFormValues = z.input<typeof sendMessageSchema>;
+type SendMessageFormValues = z.input<typeof sendMessageSchema>;
 
 /** Prefers e-mail for an attachment, because many carriers drop a PDF from a text message. */
 export function toSendMessageFormValues(

@@ -10,12 +10,12 @@ import type { TripDetails, TripDistance } from "@/domain/trips";
 
 import {
   createDecimalSchema,
-  createMoneySchema,
   createTextSchema,
   dateSchema,
   makeOptional,
   timeSchema,
 } from "./fields";
+import { amountOrZeroSchema, optionalIdSchema } from "./record-fields";
 
 /** A longer trip is taken for a typing error, such as an odometer reading entered as miles. */
 const MAX_TRIP_MILES = 3000;
@@ -25,7 +25,6 @@ const MAX_RATE_PER_MILE = 5;
 const blankableTextSchema = makeOptional(createTextSchema({ maxLength: 300 })).transform(
   (text) => text ?? "",
 );
-const costSchema = makeOptional(createMoneySchema()).transform((cents) => cents ?? 0);
 const odometerSchema = createDecimalSchema({
   requiredMessage: "Enter the odometer reading.",
   allowsZero: true,
@@ -71,8 +70,8 @@ export const distanceSchema = z
 export const tripDetailsSchema = z.object({
   category: z.enum(["business", "commuting", "personal"]),
   purpose: blankableTextSchema,
-  jobId: makeOptional(z.string()),
-  serviceVehicleId: makeOptional(z.string()),
+  jobId: optionalIdSchema,
+  serviceVehicleId: optionalIdSchema,
 });
 
 export const tripSchema = tripDetailsSchema.extend({
@@ -81,8 +80,8 @@ export const tripSchema = tripDetailsSchema.extend({
   time: timeSchema,
   startAddr: blankableTextSchema,
   endAddr: blankableTextSchema,
-  parkingCents: costSchema,
-  tollsCents: costSchema,
+  parkingCents: amountOrZeroSchema,
+  tollsCents: amountOrZeroSchema,
 });
 
 export type TripFormValues = z.input<typeof tripSchema>;

@@ -5,6 +5,7 @@ import { formatMoney, formatOptionalMoneyInput } from "@/domain/money";
 import { sumPayments } from "@/domain/payments";
 
 import { createMoneySchema, createTextSchema, dateSchema, makeOptional } from "./fields";
+import { amountOrZeroSchema } from "./record-fields";
 
 export const paymentAmountSchema = createMoneySchema({
   requiredMessage: "Enter the amount.",
@@ -28,14 +29,9 @@ export function createRefundSchema(refundableCents: number): typeof paymentSchem
   });
 }
 
-/** A blank allocation is zero. */
-export const allocationAmountSchema = makeOptional(createMoneySchema()).transform(
-  (cents) => cents ?? 0,
-);
-
 export const splitPaymentSchema = paymentSchema
   .extend({
-    allocations: z.array(z.object({ invoiceId: z.string(), amountCents: allocationAmountSchema })),
+    allocations: z.array(z.object({ invoiceId: z.string(), amountCents: amountOrZeroSchema })),
   })
   .refine(({ amountCents, allocations }) => sumPayments(allocations) === amountCents, {
     path: ["amountCents"],

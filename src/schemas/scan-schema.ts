@@ -11,7 +11,7 @@ import {
   makeOptional,
   timeSchema,
 } from "./fields";
-import { MAX_ODOMETER_MILES } from "./vehicle-schema";
+import { MAX_ODOMETER_MILES } from "./record-fields";
 
 const MAX_VOLTS = 60;
 
@@ -50,7 +50,7 @@ export const scanSchema = scanOdometerSchema
     error: "Pick a date and time that have passed.",
   });
 
-export type ScanFormValues = z.input<typeof scanSchema>;
+type ScanFormValues = z.input<typeof scanSchema>;
 
 export function toScanFormValues(scan: DiagnosticScanData): ScanFormValues {
   const lightState = scan.checkEngineLightOn ? "on" : "off";

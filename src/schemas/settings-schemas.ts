@@ -12,16 +12,17 @@ import {
   percentSchema,
   phoneSchema,
 } from "./fields";
+import { addressSchema, optionalIdSchema } from "./record-fields";
 
 export const businessSchema = z.object({
   name: createTextSchema({ maxLength: 120, requiredMessage: "Enter your business name." }),
   ownerName: makeOptional(createTextSchema({ maxLength: 120 })),
   phone: makeOptional(phoneSchema),
   email: makeOptional(emailSchema),
-  address: makeOptional(createTextSchema({ maxLength: 300 })),
+  address: addressSchema,
   website: makeOptional(createTextSchema({ maxLength: 200 })),
   registrationNumber: makeOptional(createTextSchema({ maxLength: 60 })),
-  logoRemoteId: makeOptional(z.string()),
+  logoRemoteId: optionalIdSchema,
 });
 
 export const ratesSchema = z

@@ -12,6 +12,7 @@ import {
   makeOptional,
   timeSchema,
 } from "./fields";
+import { optionalIdSchema } from "./record-fields";
 
 /** Allows for a timer that was left running for weeks. */
 const MAX_DURATION_VALUE = 999;
@@ -19,7 +20,7 @@ const MAX_DURATION_VALUE = 999;
 const durationPartSchema = makeOptional(createIntegerSchema({ min: 0, max: MAX_DURATION_VALUE }));
 
 const fieldsSchema = z.object({
-  jobId: z.string(),
+  jobId: optionalIdSchema,
   date: dateSchema,
   time: timeSchema,
   hours: durationPartSchema,
@@ -29,7 +30,7 @@ const fieldsSchema = z.object({
   description: makeOptional(createTextSchema({ maxLength: 200 })),
 });
 
-export type TimeEntryFormValues = z.input<typeof fieldsSchema>;
+type TimeEntryFormValues = z.input<typeof fieldsSchema>;
 
 /** `initialInput` is what the form opened with. Without `minutes`, it is a running timer. */
 export function createTimeEntrySchema(
@@ -43,12 +44,11 @@ export function createTimeEntrySchema(
       path: ["minutes"],
       error: "Enter the time worked.",
     })
-    .transform(({ jobId, date, time, hours = 0, minutes = 0, ...fields }) => {
+    .transform(({ date, time, hours = 0, minutes = 0, ...fields }) => {
       // The fields hold no seconds and no UTC offset, which an unchanged start must keep.
       const isStartUnchanged = date === initialValues.date && time === initialValues.time;
       return {
         ...fields,
-        jobId: jobId || undefined,
         start: isStartUnchanged ? initialInput.start : toInstant(date, time),
         minutes: hasDuration ? hours * MINUTES_PER_HOUR + minutes : undefined,
       };

@@ -4,11 +4,11 @@ import type { VehicleInput } from "@/domain/vehicles";
 import { findVinError, normalizeVin, VIN_LENGTH, type VinError } from "@/domain/vin";
 
 import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
+import { MAX_ODOMETER_MILES, notesSchema } from "./record-fields";
 
 const MIN_MODEL_YEAR = 1900;
 // A model year can go on sale more than a year before it begins.
 const MAX_MODEL_YEAR = new Date().getFullYear() + 2;
-export const MAX_ODOMETER_MILES = 9_999_999;
 
 function describeVinError(error: VinError, vin: string): string {
   switch (error) {
@@ -43,7 +43,7 @@ export const vehicleSchema = z
     plate: makeOptional(createTextSchema({ maxLength: 12 }).toUpperCase()),
     unitNumber: makeOptional(createTextSchema({ maxLength: 20 })),
     odometer: makeOptional(createIntegerSchema({ min: 0, max: MAX_ODOMETER_MILES })),
-    notes: makeOptional(createTextSchema({ maxLength: 5000 })),
+    notes: notesSchema,
   })
   .transform(({ odometer = 0, ...fields }): VehicleInput => ({ ...fields, odometer }));
 

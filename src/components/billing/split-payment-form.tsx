@@ -14,12 +14,12 @@ import type { LocalDate } from "@/domain/dates";
 import { formatMoney, formatOptionalMoneyInput } from "@/domain/money";
 import { allocateAmount, type SplitPaymentInput } from "@/domain/payments";
 import {
-  allocationAmountSchema,
   paymentAmountSchema,
   type SplitPaymentFormValues,
   splitPaymentSchema,
   toPaymentFormValues,
 } from "@/schemas/payment-schema";
+import { amountOrZeroSchema } from "@/schemas/record-fields";
 import { sumBy } from "@/utils/collections";
 import { formatCount, joinDetails } from "@/utils/text";
 
@@ -63,7 +63,7 @@ export function SplitPaymentForm({
   const [amountText, allocations] = useWatch({ control, name: ["amountCents", "allocations"] });
   const amountCents = paymentAmountSchema.safeParse(amountText).data;
   const sharesCents = allocations.map(
-    (allocation) => allocationAmountSchema.safeParse(allocation.amountCents).data ?? 0,
+    (allocation) => amountOrZeroSchema.safeParse(allocation.amountCents).data ?? 0,
   );
   const unappliedCents = (amountCents ?? 0) - sumBy(sharesCents, (cents) => cents);
 

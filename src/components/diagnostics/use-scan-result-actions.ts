@@ -8,7 +8,7 @@ import { useCreateJobFromScan, useSaveScan } from "@/hooks/diagnostics/use-scans
 import { confirmClearCodes, confirmDiscardScan, confirmVinMismatch } from "./scan-confirmations";
 
 /** Each action saves the scan. */
-export type ScanResultAction = "save" | "createJob" | "clearCodes";
+type ScanResultAction = "save" | "createJob" | "clearCodes";
 
 /** Returns a function that runs one action at a time. Leaving the screen otherwise asks first. */
 export function useScanResultActions(

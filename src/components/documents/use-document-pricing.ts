@@ -3,8 +3,9 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { calculateDocumentTotals } from "@/domain/document-totals";
 import type { DocumentData, DocumentPricing } from "@/domain/documents";
 import { useRecord } from "@/hooks/database/use-record";
-import { discountSchema, type DocumentFormValues } from "@/schemas/document-schema";
+import type { DocumentFormValues } from "@/schemas/document-schema";
 import { percentSchema } from "@/schemas/fields";
+import { amountOrZeroSchema } from "@/schemas/record-fields";
 
 /** The live totals of the enclosing DocumentForm. Text that is not valid yet counts as zero. */
 export function useDocumentPricing(issuedData: DocumentData | undefined): DocumentPricing {
@@ -16,7 +17,7 @@ export function useDocumentPricing(issuedData: DocumentData | undefined): Docume
   const client = useRecord("client", clientId).data?.data;
   const pricing = {
     lineItems,
-    discountCents: discountSchema.safeParse(discountText).data ?? 0,
+    discountCents: amountOrZeroSchema.safeParse(discountText).data ?? 0,
     taxRate: percentSchema.safeParse(taxRateText).data ?? "0",
     taxExempt: (issuedData?.clientId === clientId ? issuedData : client)?.taxExempt ?? false,
   };

@@ -1,6 +1,7 @@
 import { Badge } from "@/components/shared/badge";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { StatRow } from "@/components/shared/stat-row";
+import { formatPercent } from "@/domain/decimal";
 import { formatQuantity, type StockedPart } from "@/domain/inventory";
 import { calculateLineMarginPercent } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";

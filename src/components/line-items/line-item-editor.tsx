@@ -16,7 +16,7 @@ import { formatCount } from "@/utils/text";
 import { LineItemList } from "./line-item-list";
 import { LineItemSheet } from "./line-item-sheet";
 
-export type LineItemsUpdater = (currentLines: LineItem[]) => LineItem[];
+type LineItemsUpdater = (currentLines: LineItem[]) => LineItem[];
 
 interface LineItemEditorProps {
   lineItems: readonly LineItem[];

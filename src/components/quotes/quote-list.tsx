@@ -1,23 +1,22 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
-import { Card } from "@/components/shared/card";
 import { ChipRow } from "@/components/shared/chip-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import type { QuoteView } from "@/database/repositories/quote-queries";
 import { useHasQuotes, useQuotes, useUnnumberedQuoteIds } from "@/hooks/quotes/use-quotes";
 import { useToday } from "@/hooks/time/use-today";
-import { useIsLargeText } from "@/theme/use-is-large-text";
 import { formatCount } from "@/utils/text";
 
 import { QuoteCard } from "./quote-card";
 import { QuoteListEmptyState } from "./quote-list-empty-state";
-import { QuoteSummaryHeader } from "./quote-summary-header";
 
 interface QuoteListProps {
   /** Undefined while the search bar is closed. A search covers all quotes. */
   search?: string;
+  /** Scrolls with the list, above its banners. */
+  header?: ReactNode;
 }
 
 const VIEW_OPTIONS: { value: QuoteView; label: string }[] = [
@@ -28,9 +27,8 @@ const VIEW_OPTIONS: { value: QuoteView; label: string }[] = [
   { value: "all", label: "All" },
 ];
 
-export function QuoteList({ search }: QuoteListProps) {
+export function QuoteList({ search, header }: QuoteListProps) {
   const today = useToday();
-  const isLargeText = useIsLargeText();
   const [selectedView, setSelectedView] = useState<QuoteView>();
   const { data: hasQuotes = true } = useHasQuotes({ view: "all", today });
   const { data: hasOpenQuotes = true } = useHasQuotes({ view: "open", today });
@@ -47,11 +45,7 @@ export function QuoteList({ search }: QuoteListProps) {
       renderItem={(quote) => <QuoteCard quote={quote} today={today} />}
       header={
         <>
-          {isLargeText && showsViews && (
-            <Card>
-              <QuoteSummaryHeader today={today} />
-            </Card>
-          )}
+          {header}
           <SyncBanner />
           {unnumberedCount > 0 && (
             <UnnumberedBanner

@@ -2,14 +2,14 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import type { TextColor, Tone } from "@/theme/colors";
 import { getVerticalHitSlop, layout, radius, spacing } from "@/theme/metrics";
-import { useTheme, type Theme } from "@/theme/use-theme";
+import { type Theme, useTheme } from "@/theme/use-theme";
 
 import { useIsInsideButtonRow } from "./button-row";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export type ButtonVariant =
+type ButtonVariant =
   "primary" | "success" | "destructive" | "tinted" | "neutral" | "link" | "destructiveLink";
 
 interface ButtonProps {

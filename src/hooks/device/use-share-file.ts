@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import type { SharedFile } from "@/adapters/share/share-adapter";
+import type { ShareAdapter, SharedFile } from "@/adapters/share/share-adapter";
+import { RuleError } from "@/domain/rule-error";
 import { showToast } from "@/stores/toast-store";
 
 export async function shareFileOrThrow(share: ShareAdapter, file: SharedFile): Promise<void> {

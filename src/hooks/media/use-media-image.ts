@@ -12,7 +12,7 @@ const RETRY_INTERVAL_MS = 10_000;
 /** "notUploaded" means that the device that took the photo has not sent it to the server yet. */
 export type UnavailableStatus = "offline" | "notUploaded" | "failed";
 
-export type MediaImageState =
+type MediaImageState =
   | { status: "ready"; fullUri: string; thumbnailUri: string }
   | { status: "loading" | UnavailableStatus };
 

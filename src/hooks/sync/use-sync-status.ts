@@ -6,7 +6,7 @@ import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useActiveSession } from "@/session/session-provider";
 import type { SchedulerState } from "@/sync/sync-scheduler";
 
-export interface SyncStatus extends SchedulerState {
+interface SyncStatus extends SchedulerState {
   lastSyncedAt: string | undefined;
   /** Whether this device has ever pulled to the end. Until then a missing record may still arrive. */
   hasCompletedFirstSync: boolean;

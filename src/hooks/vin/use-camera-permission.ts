@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 
-export type CameraPermission = "pending" | "granted" | "denied";
+type CameraPermission = "pending" | "granted" | "denied";
 
 /** Asks on mount, and checks again when the user returns from the system settings. */
 export function useCameraPermission(): CameraPermission {

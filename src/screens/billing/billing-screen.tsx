@@ -49,6 +49,8 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
   ) : (
     <QuoteSummaryHeader today={today} />
   );
+  // With large text the figures scroll, because pinned they would fill the screen.
+  const listHeader = hasDocuments && isLargeText && !isSearching && <Card>{figures}</Card>;
   const searchBar = isSearching && (
     <SearchBar
       value={search}
@@ -96,11 +98,10 @@ export function BillingScreen({ navigation, route }: TabScreenProps<"Billing">) 
           today={today}
           selectedView={invoiceView}
           onViewChange={(view) => navigation.setParams({ invoiceView: view })}
-          // With large text the figures scroll, because pinned they would fill the screen.
-          header={hasInvoices && isLargeText && !isSearching && <Card>{figures}</Card>}
+          header={listHeader}
         />
       ) : (
-        <QuoteList search={search} />
+        <QuoteList search={search} header={listHeader} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import { type ReactNode, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
 
 import { Button } from "@/components/shared/button";
 import { Sheet } from "@/components/shared/sheet";
@@ -8,7 +8,7 @@ import type { FieldProps } from "./field-props";
 import { PickerList, type PickerSource } from "./picker-list";
 import { SelectBox } from "./select-box";
 
-export interface CreateSheetProps {
+interface CreateSheetProps {
   /** The search text at the moment the user chose to create, to pre-fill the new record. */
   search: string;
   onCreated: (id: string) => void;
