@@ -1,9 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import { createRecord, getRecord, updateRecord } from "@/database/records";
 import { saveConflicts } from "@/database/repositories/conflicts";
 import { updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { clearAppStateListeners, setAppState } from "@test/app-state";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";
 import { openTab, renderApp, type RenderAppOptions } from "@test/render-app";
@@ -163,19 +163,13 @@ describe("first sync", () => {
 });
 
 describe("live updates", () => {
-  function setAppState(appState) {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      listener(appState);
-    }
-  }
-
   function waitForSocketCount({ backend }, expectedCount) {
     const [session] = backend.state.sessionsBySessionToken.values();
     return waitFor(() => expect(session.sockets.size).toBe(expectedCount));
   }
 
   async function renderConnectedApp() {
-    jest.mocked(AppState.addEventListener).mockClear();
+    clearAppStateListeners();
     const app = await renderApp({ seed: seedClient });
     await openTab(app.user, "Clients");
     await waitForSocketCount(app, 1);

@@ -1,9 +1,13 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import { toInstant } from "@/domain/dates";
+import { clearAppStateListeners, setAppState } from "@test/app-state";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
+import { setClock } from "@test/clock";
 import { openTab, renderApp } from "@test/render-app";
+import { openPickupOffline } from "@test/scan-actions";
 import { fillField, pressButton, pressText } from "@test/screen-actions";
 
 const FORD = { vin: "1FTFW1ETXEFA00142", year: 2014, make: "Ford", model: "F-150" };
@@ -85,5 +89,22 @@ describe("VIN capture", () => {
     await pressButton(user, "Type it");
 
     expect(screen.queryByText("Scan VIN")).not.toBeOnTheScreen();
+  });
+});
+
+describe("an edited vehicle", () => {
+  afterEach(() => jest.useRealTimers());
+
+  it("keeps typed text when the date changes", async () => {
+    setClock("23:00");
+    clearAppStateListeners();
+    const { user } = await openPickupOffline();
+    await pressButton(user, "Edit vehicle");
+    await fillField(user, "Engine", "5.0L V8");
+
+    jest.setSystemTime(new Date(toInstant("2027-01-09", "07:00")));
+    await act(async () => setAppState("active"));
+
+    expect(await screen.findByLabelText("Engine")).toHaveDisplayValue("5.0L V8");
   });
 });
