@@ -18,7 +18,7 @@ function enlargeDocument(data: DocumentData): Partial<DocumentData> {
   const lineItems = [largeLine, ...data.lineItems];
   return {
     lineItems,
-    billTo: { ...data.billTo, name: padName(data.billTo.name) },
+    billTo: data.billTo && { ...data.billTo, name: padName(data.billTo.name) },
     ...calculateDocumentTotals({ ...data, lineItems, taxRatePercent: data.taxRate }),
   };
 }
@@ -26,7 +26,7 @@ function enlargeDocument(data: DocumentData): Partial<DocumentData> {
 const overrideBuilders: {
   [Entity in EntityName]?: (data: EntityData<Entity>) => Partial<EntityData<Entity>>;
 } = {
-  appointment: ({ title }) => ({ title: padName(title) }),
+  appointment: ({ title = "Estimate" }) => ({ title: padName(title) }),
   blueprint: ({ title }) => ({ title: padName(title) }),
   client: ({ name }) => ({ name: padName(name) }),
   expense: () => ({ amountCents: LARGE_AMOUNT_CENTS }),

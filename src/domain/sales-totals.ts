@@ -127,7 +127,7 @@ export function getBusinessMargin({ invoicedCents, profitCents }: MarginTotals):
 /** "64%", or a dash without sales. */
 export function formatMargin({ salesCents, profitCents }: MarginFigure): string {
   const percent = calculateMarginPercent(salesCents, salesCents - profitCents);
-  return percent === null ? "—" : formatPercent(percent);
+  return percent === null ? "–" : formatPercent(percent);
 }
 
 /** Zero when `jobCount` is zero. */

@@ -8,6 +8,7 @@ import { formatShortDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
 import { isOpenStatus } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
+import { formatVehicleSelection } from "@/domain/vehicles";
 
 import { formatDueDate, getInvoiceBadge } from "./invoice-presentation";
 
@@ -25,17 +26,18 @@ export const InvoiceCard = memo(function InvoiceCard({
   showsClient = true,
 }: InvoiceCardProps) {
   const navigation = useNavigation();
-  const { number = "No number", billTo, issuedAt, dueAt, totalCents } = invoice.data;
+  const { number = "No number", billTo, vehicles, issuedAt, dueAt, totalCents } = invoice.data;
   const isOpen = isOpenStatus(invoice.status);
   const badge = getInvoiceBadge(invoice, today);
   const clientName = showsClient ? billTo?.name : undefined;
+  const vehicleText = formatVehicleSelection(vehicles.length, vehicles[0]) ?? "Invoice";
   const dateText = isOpen ? formatDueDate(dueAt, today) : formatShortDate(issuedAt, today);
 
   return (
     <RecordCard
       tone={badge.tone}
       title={clientName ?? number}
-      subtitle={`${clientName ? number : "Invoice"} · ${dateText}`}
+      subtitle={`${clientName ? number : vehicleText} · ${dateText}`}
       value={formatMoney(isOpen ? invoice.balanceCents : totalCents)}
       badge={<Badge {...badge} />}
       unsynced={invoice.syncState !== "synced"}

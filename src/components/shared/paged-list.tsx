@@ -9,6 +9,7 @@ import { useTheme } from "@/theme/use-theme";
 import { Banner } from "./banner";
 import { BottomInsetContext } from "./bottom-inset-context";
 import { Divider } from "./divider";
+import { ListHeaderContext } from "./list-header-context";
 import { type QueryState, QueryView } from "./query-view";
 import { useIsInsideSheet } from "./sheet";
 import { SurfaceView } from "./surface-view";
@@ -58,6 +59,7 @@ export function PagedList<Item>({
   empty,
   grouped = false,
 }: PagedListProps<Item>) {
+  const screenHeader = useContext(ListHeaderContext);
   const bottomInset = useContext(BottomInsetContext);
   const isInsideSheet = useIsInsideSheet();
   const SheetScrollView = useBottomSheetScrollableCreator();
@@ -83,6 +85,7 @@ export function PagedList<Item>({
       }
       ListHeaderComponent={
         <View style={styles.header}>
+          {screenHeader ? <View style={styles.screenHeader}>{screenHeader}</View> : null}
           {header}
           {/* Adds the gap under the header only if the header renders something. */}
           <View />
@@ -155,6 +158,7 @@ function PageStatus({ query }: { query: PagedQueryState<unknown> }) {
 
 const styles = StyleSheet.create({
   header: { gap: layout.cardGap, paddingTop: spacing.md },
+  screenHeader: { marginHorizontal: -layout.gutter, marginTop: -spacing.md },
   separateCell: { gap: layout.cardGap, paddingBottom: layout.cardGap },
   groupedCell: { overflow: "hidden" },
   firstCell: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
