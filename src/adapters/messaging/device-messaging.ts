@@ -44,6 +44,10 @@ export const deviceMessaging: MessagingAdapter = {
 
   async composeMail(message) {
     const { recipient, subject, body, attachments = [] } = message;
+    if (Platform.OS === "android" && attachments.length === 0) {
+      // Without attachments, the library sends an ACTION_SENDTO intent that lacks its mailto URI.
+      return openMailtoUrl(message);
+    }
     if (!(await MailComposer.isAvailableAsync())) {
       // The iOS composer requires an Apple Mail account. A mailto URL reaches any other mail app,
       // but cannot carry attachments.
