@@ -7,7 +7,7 @@ import { FormDeleteButton } from "@/components/records/form-delete-button";
 import { Banner } from "@/components/shared/banner";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { TextField } from "@/components/shared/form/text-field";
-import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { USER_EDIT_OPTIONS, useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { AppointmentInput } from "@/domain/calendar";
 import type { TimeInterval } from "@/domain/calendar-layout";
 import type { Client, Job } from "@/domain/entities";
@@ -49,7 +49,7 @@ export function AppointmentForm({
   }
 
   function applyJob({ data }: Job) {
-    form.setValue("clientId", data.clientId, { shouldDirty: true, shouldValidate: true });
+    form.setValue("clientId", data.clientId, USER_EDIT_OPTIONS);
     suggestAddress(data.address);
   }
 

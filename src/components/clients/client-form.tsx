@@ -1,6 +1,6 @@
 import type { PickedContact } from "@/adapters/contacts/contacts-adapter";
 import { FormScreen } from "@/components/shared/form/form-screen";
-import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { USER_EDIT_OPTIONS, useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { Client } from "@/domain/entities";
 import { useSaveClient } from "@/hooks/clients/use-clients";
 import { clientSchema, toClientFormValues } from "@/schemas/client-schema";
@@ -26,10 +26,7 @@ export function ClientForm({ client, contact, onSaved }: ClientFormProps) {
     for (const field of IMPORTED_FIELDS) {
       // Where the contact has no value, typed text stays and a previous import's value goes.
       const typedText = form.getFieldState(field).isTouched ? form.getValues(field) : "";
-      form.setValue(field, pickedContact[field] ?? typedText, {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
+      form.setValue(field, pickedContact[field] ?? typedText, USER_EDIT_OPTIONS);
     }
   }
 

@@ -1,7 +1,6 @@
+import { OdometerField } from "@/components/odometer/odometer-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
-import { QuantityField } from "@/components/shared/form/quantity-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { useOdometerHint } from "@/hooks/odometer/use-odometer-history";
 import { scanOdometerSchema } from "@/schemas/scan-schema";
 
 interface ScanOdometerSheetProps {
@@ -18,7 +17,6 @@ export function ScanOdometerSheet({
   onClose,
 }: ScanOdometerSheetProps) {
   const form = useSchemaForm(scanOdometerSchema, { odometer: String(odometer ?? "") });
-  const hint = useOdometerHint(vehicleId);
 
   return (
     <FormSheet
@@ -31,13 +29,11 @@ export function ScanOdometerSheet({
       }}
       onClose={onClose}
     >
-      <QuantityField
+      <OdometerField
         control={form.control}
         name="odometer"
-        label="Odometer"
-        suffix="mi"
-        hint={hint}
-        integer
+        vehicleId={vehicleId}
+
         autoFocus
         last
       />

@@ -1,10 +1,11 @@
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
-import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
 import { useShareFile } from "@/hooks/device/use-share-file";
 import { type ExportSelection, useFileExport } from "@/hooks/export/use-export";
 import { formatCount } from "@/utils/text";
+
+import { ExportErrorBanner, ExportProgress } from "./export-status";
 
 interface ExportFooterProps {
   selection: ExportSelection;
@@ -18,14 +19,7 @@ export function ExportFooter({ selection, recordCount, onSelectCsv }: ExportFoot
   const shareFile = useShareFile();
   const hasTooManyRecords = selection.format === "pdf" && (recordCount ?? 0) > MAX_PDF_ROWS;
 
-  if (progress !== undefined) {
-    return (
-      <>
-        <LabeledProgress label="Making the file" progress={progress} />
-        <Button label="Cancel" variant="neutral" onPress={cancelExport} />
-      </>
-    );
-  }
+  if (progress !== undefined) return <ExportProgress progress={progress} onCancel={cancelExport} />;
   // A record can have several rows, so the limit may be reached only during the export.
   if (hasTooManyRecords || error instanceof PdfRowLimitError) {
     return (
@@ -40,12 +34,7 @@ export function ExportFooter({ selection, recordCount, onSelectCsv }: ExportFoot
   }
   return (
     <>
-      {error && (
-        <Banner
-          tone="danger"
-          message="Couldn't make the file. Check that your phone has free storage, then try again."
-        />
-      )}
+      {error && <ExportErrorBanner />}
       {recordCount === 0 && (
         <Banner tone="info" message="Nothing to export. Pick other dates or another list." />
       )}

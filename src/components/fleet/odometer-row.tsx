@@ -1,14 +1,13 @@
 import { useState } from "react";
 
+import { OdometerField } from "@/components/odometer/odometer-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
-import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { ListRow } from "@/components/shared/list-row";
 import { type FleetVehicle, formatFleetVehicleName } from "@/domain/fleet";
 import { formatOdometer } from "@/domain/vehicles";
 import { useSaveFleetVehicle } from "@/hooks/fleet/use-fleet";
-import { useOdometerHint } from "@/hooks/odometer/use-odometer-history";
 import { fleetVehicleSchema } from "@/schemas/job-notes-schema";
 
 interface OdometerRowProps {
@@ -49,7 +48,6 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
   const { vehicle, odometer, notes = "" } = fleetVehicle;
   const form = useSchemaForm(fleetVehicleSchema, { odometer: String(odometer ?? ""), notes });
   const saveVehicle = useSaveFleetVehicle({ jobId, vehicleId: vehicle.id });
-  const odometerHint = useOdometerHint(vehicle.id);
 
   return (
     <FormSheet
@@ -59,13 +57,11 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
       onSubmit={(input) => saveVehicle.mutateAsync(input).then(onClose)}
       onClose={onClose}
     >
-      <QuantityField
+      <OdometerField
         control={form.control}
         name="odometer"
-        label="Odometer"
-        suffix="mi"
-        hint={odometerHint}
-        integer
+        vehicleId={vehicle.id}
+
         autoFocus
       />
       <TextField

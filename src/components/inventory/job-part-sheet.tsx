@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import { PhotoField } from "@/components/media/photo-field";
 import { Button } from "@/components/shared/button";
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
@@ -29,10 +30,7 @@ import { requestConfirmation } from "@/stores/dialog-store";
 import { formatPerUnit, formatVehicleLabel } from "./part-labels";
 import { SupplierPickerField } from "./supplier-picker-field";
 
-const CONDITION_OPTIONS = PART_CONDITIONS.map((value) => ({
-  value,
-  label: PART_CONDITION_LABELS[value],
-}));
+const CONDITION_OPTIONS = toChoiceOptions(PART_CONDITIONS, PART_CONDITION_LABELS);
 
 /** The starting values of a job part. Without `partId`, the part is bought for the job. */
 export type JobPartDraft = Partial<JobPartData> & Pick<JobPartData, "jobId">;

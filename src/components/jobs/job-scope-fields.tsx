@@ -4,7 +4,7 @@ import { ServicePickerField } from "@/components/maintenance/service-picker-fiel
 import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import { ChoiceField } from "@/components/shared/form/choice-field";
-import type { SchemaForm } from "@/components/shared/form/use-schema-form";
+import { type SchemaForm, USER_EDIT_OPTIONS } from "@/components/shared/form/use-schema-form";
 import { BlueprintPickerField } from "@/components/templates/blueprint-picker-field";
 import { VehiclePickerField } from "@/components/vehicles/vehicle-picker-field";
 import { formatBlueprintSummary } from "@/domain/blueprints";
@@ -22,8 +22,6 @@ const TYPE_HINTS: Record<JobType, string> = {
   fleet_service: "One blueprint, tracked on each vehicle.",
   fleet_ops: "Other work for a fleet, with or without vehicles.",
 };
-
-const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface JobScopeFieldsProps {
   form: SchemaForm<JobFormValues, JobInput>;

@@ -5,11 +5,10 @@ import { FleetVehicleList } from "@/components/fleet/fleet-vehicle-list";
 import { JobInspectionsSection } from "@/components/inspections/job-inspections-section";
 import { IncludedServicesSection } from "@/components/maintenance/included-services-section";
 import { JobQuotesSection } from "@/components/quotes/job-quotes-section";
-import { Card } from "@/components/shared/card";
 import { ListGroup } from "@/components/shared/list-group";
 import { Section } from "@/components/shared/section";
 import { TaskChecklist } from "@/components/tasks/task-checklist";
-import { MarkdownNotes } from "@/components/templates/markdown-notes";
+import { ProcedureNotesSection } from "@/components/templates/procedure-notes-section";
 import { JobTimer } from "@/components/time/job-timer";
 import type { JobDetail } from "@/database/repositories/jobs";
 import { OPEN_JOB_STATUSES } from "@/domain/jobs";
@@ -55,13 +54,7 @@ export function JobTasksTab({ job, onOpenBudget }: JobTasksTabProps) {
       ) : (
         <TaskChecklist title={blueprint?.data.title ?? "Checklist"} checklist={checklist} />
       )}
-      {blueprint?.data.notesHtml ? (
-        <Section title="Procedure notes">
-          <Card>
-            <MarkdownNotes markdown={blueprint.data.notesHtml} />
-          </Card>
-        </Section>
-      ) : null}
+      <ProcedureNotesSection markdown={blueprint?.data.notesHtml} />
       <IncludedServicesSection
         templateIds={job.data.maintenanceTemplateIds}
         isRecorded={job.data.completedAt !== undefined}

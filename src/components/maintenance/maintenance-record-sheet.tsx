@@ -1,17 +1,16 @@
 import { useWatch } from "react-hook-form";
 
+import { OdometerField } from "@/components/odometer/odometer-field";
 import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { Column } from "@/components/shared/column";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { FormSheet } from "@/components/shared/form/form-sheet";
-import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
-import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { USER_EDIT_OPTIONS, useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { isSameService, type MaintenanceRecordInput } from "@/domain/service-intervals";
 import { useAllMaintenanceTemplates } from "@/hooks/maintenance/use-maintenance-templates";
-import { useOdometerHint } from "@/hooks/odometer/use-odometer-history";
 import { useToday } from "@/hooks/time/use-today";
 import {
   maintenanceRecordSchema,
@@ -42,7 +41,6 @@ export function MaintenanceRecordSheet({
   const form = useSchemaForm(maintenanceRecordSchema, toMaintenanceRecordFormValues(record, today));
   const { control } = form;
   const typedService = useWatch({ control, name: "service" }).trim();
-  const odometerHint = useOdometerHint(vehicleId);
   const { data: templates = [] } = useAllMaintenanceTemplates();
   const services = [...new Set(templates.map(({ data }) => data.service))];
 
@@ -65,23 +63,18 @@ export function MaintenanceRecordSheet({
               accessibilityLabel="Services with an interval"
               options={services.map((service) => ({ value: service, label: service }))}
               value={services.find((service) => isSameService(service, typedService))}
-              onChange={(service) =>
-                form.setValue("service", service, { shouldDirty: true, shouldValidate: true })
-              }
+              onChange={(service) => form.setValue("service", service, USER_EDIT_OPTIONS)}
             />
           )}
         </Column>
       )}
       <FieldRow>
         <DateField control={control} name="date" label="Date" />
-        <QuantityField
+        <OdometerField
           control={control}
           name="odometer"
-          label="Odometer"
+          vehicleId={vehicleId}
           placeholder="Optional"
-          suffix="mi"
-          hint={odometerHint}
-          integer
         />
       </FieldRow>
       <TextField

@@ -5,7 +5,7 @@ import type { TextInputProps } from "react-native";
 import { Button } from "@/components/shared/button";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { InputField } from "@/components/shared/form/input-field";
-import { useSchemaForm } from "@/components/shared/form/use-schema-form";
+import { USER_EDIT_OPTIONS, useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { MessageKind } from "@/domain/entities";
 import {
   formatPlaceholder,
@@ -33,7 +33,6 @@ interface FieldSelection {
 }
 
 const END_OF_BODY: FieldSelection = { name: "body", start: Infinity, end: Infinity };
-const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function MessageTemplateForm({ title, kind, template, onSubmit }: MessageTemplateFormProps) {
   const form = useSchemaForm(createMessageTemplateSchema(kind), template);
@@ -52,13 +51,13 @@ export function MessageTemplateForm({ title, kind, template, onSubmit }: Message
     const { name, start, end } = selection;
     const text = form.getValues(name);
     const textBeforeCaret = text.slice(0, start) + formatPlaceholder(placeholder);
-    form.setValue(name, textBeforeCaret + text.slice(end), EDIT_OPTIONS);
+    form.setValue(name, textBeforeCaret + text.slice(end), USER_EDIT_OPTIONS);
     setSelection({ name, start: textBeforeCaret.length, end: textBeforeCaret.length });
   }
 
   function replaceText(text: MessageText) {
-    form.setValue("subject", text.subject, EDIT_OPTIONS);
-    form.setValue("body", text.body, EDIT_OPTIONS);
+    form.setValue("subject", text.subject, USER_EDIT_OPTIONS);
+    form.setValue("body", text.body, USER_EDIT_OPTIONS);
     setSelection(END_OF_BODY);
   }
 

@@ -1,18 +1,18 @@
 import { Button } from "@/components/shared/button";
 import { DateField } from "@/components/shared/form/date-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
-import { QuantityField } from "@/components/shared/form/quantity-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { formatFullDate } from "@/domain/date-format";
 import { formatOdometerOrigin, hasEditableDate, type OdometerEntry } from "@/domain/odometer";
 import {
-  useOdometerHint,
   useRemoveOdometerEntry,
   useSaveOdometerEntry,
 } from "@/hooks/odometer/use-odometer-history";
 import { useToday } from "@/hooks/time/use-today";
 import { odometerReadingSchema } from "@/schemas/maintenance-schemas";
 import { joinDetails } from "@/utils/text";
+
+import { OdometerField } from "./odometer-field";
 
 interface OdometerEntrySheetProps {
   vehicleId: string;
@@ -27,7 +27,6 @@ export function OdometerEntrySheet({ vehicleId, entry, onClose }: OdometerEntryS
     odometer: String(entry?.odometer ?? ""),
     date: entry?.date ?? today,
   });
-  const odometerHint = useOdometerHint(vehicleId);
   const saveEntry = useSaveOdometerEntry(vehicleId, entry);
   const removeEntry = useRemoveOdometerEntry();
 
@@ -39,17 +38,13 @@ export function OdometerEntrySheet({ vehicleId, entry, onClose }: OdometerEntryS
       onSubmit={(reading) => saveEntry.mutateAsync(reading).then(onClose)}
       onClose={onClose}
     >
-      <QuantityField
+      <OdometerField
         control={form.control}
         name="odometer"
-        label="Odometer"
-        suffix="mi"
-        hint={
-          entry
-            ? joinDetails([formatFullDate(entry.date), formatOdometerOrigin(entry)])
-            : odometerHint
-        }
-        integer
+        vehicleId={vehicleId}
+
+        hint={entry && joinDetails([formatFullDate(entry.date), formatOdometerOrigin(entry)])}
+
         autoFocus
         last
       />

@@ -1,7 +1,4 @@
-import { Column } from "@/components/shared/column";
-import { ProgressBar } from "@/components/shared/progress-bar";
-import { SplitRow } from "@/components/shared/split-row";
-import { Text } from "@/components/shared/text";
+import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { usePullProgress } from "@/hooks/sync/use-pull-progress";
 import { formatCount } from "@/utils/text";
 
@@ -10,19 +7,9 @@ export function PullProgress() {
   if (!progress) return null;
 
   return (
-    <Column gap="sm">
-      <ProgressBar progress={progress.fraction} accessibilityLabel="Download progress" />
-      <SplitRow
-        trailing={
-          <Text variant="captionStrong" tabular>
-            {Math.floor(progress.fraction * 100)}%
-          </Text>
-        }
-      >
-        <Text variant="caption" color="muted">
-          {formatCount(progress.pulledCount, "record")} so far
-        </Text>
-      </SplitRow>
-    </Column>
+    <LabeledProgress
+      label={`${formatCount(progress.pulledCount, "record")} so far`}
+      progress={progress.fraction}
+    />
   );
 }

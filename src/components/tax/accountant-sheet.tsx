@@ -1,8 +1,8 @@
+import { ExportErrorBanner, ExportProgress } from "@/components/export/export-status";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
-import { LabeledProgress } from "@/components/shared/labeled-progress";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Sheet } from "@/components/shared/sheet";
@@ -36,14 +36,7 @@ export function AccountantSheet({ year, basis, onClose }: AccountantSheetProps) 
   }
 
   function renderFooter() {
-    if (progress !== undefined) {
-      return (
-        <>
-          <LabeledProgress label="Making the file" progress={progress} />
-          <Button label="Cancel" variant="neutral" onPress={onClose} />
-        </>
-      );
-    }
+    if (progress !== undefined) return <ExportProgress progress={progress} onCancel={onClose} />;
     if (result && missingReceipts.length > 0) {
       return (
         <ButtonRow>
@@ -68,12 +61,7 @@ export function AccountantSheet({ year, basis, onClose }: AccountantSheetProps) 
 
   return (
     <Sheet visible title={`Tax records ${year}`} onClose={onClose} footer={renderFooter()}>
-      {error && (
-        <Banner
-          tone="danger"
-          message="Couldn't make the file. Check that your phone has free storage, then try again."
-        />
-      )}
+      {error && <ExportErrorBanner />}
       {missingReceipts.length > 0 ? (
         <MissingReceipts expenses={missingReceipts} />
       ) : (

@@ -8,7 +8,7 @@ import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import type { BlueprintData } from "@/domain/entities";
 
-import { MarkdownNotes } from "./markdown-notes";
+import { ProcedureNotesSection } from "./procedure-notes-section";
 
 interface BlueprintContentProps {
   blueprint: BlueprintData;
@@ -35,13 +35,7 @@ export function BlueprintContent({ blueprint }: BlueprintContentProps) {
           ))}
         </ListGroup>
       </Section>
-      {notesHtml !== "" && (
-        <Section title="Procedure notes">
-          <Card>
-            <MarkdownNotes markdown={notesHtml} />
-          </Card>
-        </Section>
-      )}
+      <ProcedureNotesSection markdown={notesHtml} />
       {lineItems.length > 0 && (
         <Section title="Flat rate">
           <LineItemList lineItems={lineItems} showsMargin />

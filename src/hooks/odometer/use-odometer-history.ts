@@ -9,7 +9,6 @@ import {
   restoreOdometerEntry,
 } from "@/database/repositories/odometers";
 import type { DatedOdometer, OdometerEntry } from "@/domain/odometer";
-import { formatOdometer } from "@/domain/vehicles";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
@@ -20,12 +19,6 @@ export function useOdometerHistory(vehicleId: string): UseQueryResult<OdometerEn
     tables: odometerTables,
     queryFn: (reader) => listOdometerHistory(reader, vehicleId),
   });
-}
-
-/** "142,380 mi on file", as the hint of a field that takes a new reading. */
-export function useOdometerHint(vehicleId: string): string | undefined {
-  const reading = formatOdometer(useOdometerHistory(vehicleId).data?.at(0)?.odometer ?? 0);
-  return reading && `${reading} on file`;
 }
 
 /** Corrects `entry`, or adds a reading when it is undefined. */

@@ -4,6 +4,7 @@ import { ClientRow } from "@/components/clients/client-row";
 import { formatClientSummary } from "@/components/clients/client-summary";
 import { FirstClientPrompt } from "@/components/clients/first-client-prompt";
 import { ChipRow } from "@/components/shared/chip-row";
+import { toChoiceOptions } from "@/components/shared/choice-options";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
 import { NoMatchState } from "@/components/shared/no-match-state";
@@ -21,7 +22,7 @@ type FilterValue = "all" | ClientType | "archived";
 
 const FILTER_OPTIONS: { value: FilterValue; label: string }[] = [
   { value: "all", label: "All" },
-  ...CLIENT_TYPES.map((value) => ({ value, label: CLIENT_TYPE_LABELS[value] })),
+  ...toChoiceOptions(CLIENT_TYPES, CLIENT_TYPE_LABELS),
   { value: "archived", label: "Archived" },
 ];
 

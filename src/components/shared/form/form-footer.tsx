@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
-import { useFormState, type FieldValues } from "react-hook-form";
+import { type FieldValues, useFormState } from "react-hook-form";
 
 import { Button } from "@/components/shared/button";
 import { Text } from "@/components/shared/text";
+import { formatCount } from "@/utils/text";
 
 import type { FormSubmitHandler } from "./use-form-submit";
 import type { SchemaForm } from "./use-schema-form";
@@ -37,7 +38,7 @@ export function FormFooter<TValues extends FieldValues, TParsed>({
     <>
       {errorCount > 0 && (
         <Text variant="captionStrong" color="danger" align="center">
-          {errorCount === 1 ? "Fix 1 field to continue" : `Fix ${errorCount} fields to continue`}
+          {`Fix ${formatCount(errorCount, "field")} to continue`}
         </Text>
       )}
       <Button

@@ -1,14 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
-  useForm,
   type DefaultValues,
   type FieldValues,
   type Path,
+  useForm,
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
 
 import { useStoredValues } from "./use-stored-values";
+
+/** Makes `setValue` mark the form dirty and validate the field. */
+export const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** A form that holds the text as typed (`TValues`) and submits the schema's output (`TParsed`). */
 export type SchemaForm<TValues extends FieldValues, TParsed> = UseFormReturn<
