@@ -83,7 +83,6 @@ export const scenarios: Scenario[] = [
       await fillField(page, "VIN", "1HGCM82633A004325");
       await fillField(page, "Make", "Honda");
       await fillField(page, "Model", "Accord");
-      await pressButton(page, "Save vehicle");
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Tone } from "@/theme/colors";
 import { layout, radius, spacing } from "@/theme/metrics";
@@ -17,12 +17,22 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** In a shorter window, the full-size icon would push the actions out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+
 export function EmptyState({ icon, title, message, tone = "info", children }: EmptyStateProps) {
   const { tones } = useTheme();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
-        <Icon name={icon} size={44} tone={tone} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View
+        style={[
+          styles.circle,
+          isCompact && styles.compactCircle,
+          { backgroundColor: tones[tone].tint },
+        ]}
+      >
+        <Icon name={icon} size={isCompact ? 28 : 44} tone={tone} />
       </View>
       <Text accessibilityRole="header" variant="heading" align="center">
         {title}
@@ -46,5 +56,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radius.pill,
   },
+  compactContainer: { paddingVertical: spacing.sm },
+  compactCircle: { width: 56, height: 56, marginBottom: 0 },
   actions: { gap: layout.cardGap, marginTop: spacing.lg },
 });

@@ -48,7 +48,7 @@ export function PeriodStepper({
   if (label) {
     return (
       <Row gap="none" style={styles.compact}>
-        <Column grow>
+        <Column grow style={styles.label}>
           <Text accessibilityRole="header" variant="caption" color="muted">
             {label}
           </Text>
@@ -73,4 +73,5 @@ export function PeriodStepper({
 const styles = StyleSheet.create({
   // The arrows' touch targets extend past the line of text without adding to its height.
   compact: { marginVertical: -spacing.md, marginRight: -spacing.md, zIndex: 1 },
+  label: { paddingVertical: spacing.md },
 });

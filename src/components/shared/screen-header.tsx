@@ -44,7 +44,7 @@ export function ScreenHeader({
   return (
     <SurfaceView surface="header" style={{ paddingTop: insets.top }}>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={[styles.side, Boolean(leadingAction) && styles.wideSide]}>
           {button !== "none" && (
             <IconButton
               icon={button === "back" ? "arrow-back" : "close"}
@@ -59,7 +59,9 @@ export function ScreenHeader({
             {title}
           </Text>
         )}
-        <View style={[styles.side, styles.trailingSide]}>{actions}</View>
+        <View style={[styles.side, styles.trailingSide, Boolean(actions) && styles.wideSide]}>
+          {actions}
+        </View>
       </View>
       {children ? (
         <ScrollView
@@ -84,7 +86,8 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget,
     paddingHorizontal: spacing.xs,
   },
-  // Equal sides keep the title centered; each holds up to two buttons.
-  side: { flex: 1, flexDirection: "row", alignItems: "center", minWidth: 2 * layout.touchTarget },
+  // Equal sides keep the title centered until a long title needs the unused width.
+  side: { flex: 1, flexDirection: "row", alignItems: "center", minWidth: layout.touchTarget },
+  wideSide: { minWidth: 2 * layout.touchTarget },
   trailingSide: { justifyContent: "flex-end" },
 });

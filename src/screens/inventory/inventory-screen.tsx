@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { PartCard } from "@/components/inventory/part-card";
 import { Button } from "@/components/shared/button";
+import { Card } from "@/components/shared/card";
 import { ChipRow } from "@/components/shared/chip-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FloatingActionButton } from "@/components/shared/floating-action-button";
@@ -39,9 +40,11 @@ export function InventoryScreen({ navigation, route }: RootScreenProps<"Inventor
   const [filter, setFilter] = useState<StockFilter>(route.params?.filter ?? "all");
   const { data: totals } = useInventoryTotals();
   const partsQuery = useParts({ search, isLow: filter === "low" });
+  const isLargeText = useIsLargeText();
+  const figures = <StatRow stats={buildStats(totals)} />;
   const openSuppliers = () => navigation.navigate("Suppliers");
   // With large text, the label would overlap the title.
-  const suppliersButton = useIsLargeText() ? (
+  const suppliersButton = isLargeText ? (
     <IconButton icon="storefront" accessibilityLabel="Suppliers" onPress={openSuppliers} />
   ) : (
     <Button label="Suppliers" variant="link" size="small" onPress={openSuppliers} />
@@ -77,7 +80,7 @@ export function InventoryScreen({ navigation, route }: RootScreenProps<"Inventor
       actions={suppliersButton}
       headerContent={
         <>
-          <StatRow stats={buildStats(totals)} />
+          {!isLargeText && figures}
           <SearchBar
             value={search}
             onChangeText={setSearch}
@@ -99,6 +102,7 @@ export function InventoryScreen({ navigation, route }: RootScreenProps<"Inventor
       <PagedList
         query={partsQuery}
         renderItem={(part) => <PartCard part={part} />}
+        header={isLargeText && <Card>{figures}</Card>}
         empty={
           search ? (
             <NoMatchState

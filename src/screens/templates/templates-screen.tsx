@@ -30,20 +30,20 @@ export function TemplatesScreen({ navigation, route }: RootScreenProps<"Template
       title="Templates"
       scrollable={false}
       headerContent={
-        <SearchBar
-          value={search}
-          onChangeText={setSearch}
-          placeholder="Search by service"
-          accessibilityLabel="Search templates"
-        />
-      }
-      headerTabs={
-        <SegmentedControl
-          accessibilityLabel="Kind of template"
-          options={SEGMENT_OPTIONS}
-          value={segment}
-          onChange={setSegment}
-        />
+        <>
+          <SegmentedControl
+            accessibilityLabel="Kind of template"
+            options={SEGMENT_OPTIONS}
+            value={segment}
+            onChange={setSegment}
+          />
+          <SearchBar
+            value={search}
+            onChangeText={setSearch}
+            placeholder="Search by service"
+            accessibilityLabel="Search templates"
+          />
+        </>
       }
       floatingAction={
         <FloatingActionButton
