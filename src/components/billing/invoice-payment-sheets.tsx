@@ -11,7 +11,7 @@ interface InvoicePaymentSheetsProps {
   editor: PaymentEditor;
 }
 
-function explainRefund({ status, payments }: InvoiceDetail): string {
+function getRefundExplanation({ status, payments }: InvoiceDetail): string {
   if (status === "draft") return "What you give back no longer counts toward this draft.";
   return payments.some(({ data }) => isProviderPayment(data))
     ? "This sends no money. Refund an online payment with your payment provider, and it shows here by itself."
@@ -36,7 +36,7 @@ export function InvoicePaymentSheets({ invoice, editor }: InvoicePaymentSheetsPr
       paidCents={paidCents}
       defaultAmountCents={balanceCents < 0 ? Math.min(-balanceCents, paidCents) : paidCents}
       defaultMethod={getDefaultRefundMethod(invoice.payments)}
-      explanation={explainRefund(invoice)}
+      explanation={getRefundExplanation(invoice)}
       refund={editedPayment}
       onClose={closeSheet}
     />

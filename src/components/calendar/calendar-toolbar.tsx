@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    // Fits the widest month, so that "Next week" stays under the thumb.
+    // Fits the widest month, so that "Next week" keeps its position.
     minWidth: 108,
     minHeight: layout.touchTarget,
   },

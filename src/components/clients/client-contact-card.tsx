@@ -19,9 +19,9 @@ export function ClientContactCard({ client }: ClientContactCardProps) {
   const destination = address
     ? { address, purpose: `Client visit: ${client.data.name}` }
     : undefined;
-  const isReachable = Boolean(phone || email || address);
+  const hasContactDetails = Boolean(phone || email || address);
 
-  if (!isReachable && !taxId && !notes) {
+  if (!hasContactDetails && !taxId && !notes) {
     return (
       <ListGroup>
         <ListRow
@@ -37,7 +37,9 @@ export function ClientContactCard({ client }: ClientContactCardProps) {
   return (
     <Card
       footer={
-        isReachable && <ContactButtons phone={phone} email={email} destination={destination} />
+        hasContactDetails && (
+          <ContactButtons phone={phone} email={email} destination={destination} />
+        )
       }
     >
       <Column gap="sm">

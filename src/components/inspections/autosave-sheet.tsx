@@ -16,7 +16,7 @@ interface AutosaveSheetProps<TValues extends FieldValues, TParsed> {
   children: ReactNode;
 }
 
-/** A sheet whose fields save by themselves. Dismissing it asks only if one cannot be saved. */
+/** A sheet whose fields are saved automatically. Dismissing it asks only if one cannot be saved. */
 export function AutosaveSheet<TValues extends FieldValues, TParsed>({
   title,
   form,

@@ -21,7 +21,7 @@ interface RatingButtonsProps {
 
 const BUTTON_INSET = 3;
 
-/** A press saves the rating at once. Pressing the selected rating clears it. */
+/** A press saves the rating immediately. Pressing the selected rating clears it. */
 export function RatingButtons({ inspectionKey, item, labeled = false }: RatingButtonsProps) {
   const { haptics } = useAdapters();
   const { colors, tones } = useTheme();
@@ -38,7 +38,7 @@ export function RatingButtons({ inspectionKey, item, labeled = false }: RatingBu
         const { label, tone } = RATING_BADGES[rating];
         const isSelected = rating === item.rating;
         const contentTone = isSelected ? tone : undefined;
-        const faceColors = isSelected
+        const buttonColors = isSelected
           ? { backgroundColor: tones[tone].tint, borderColor: tones[tone].accent }
           : { backgroundColor: colors.fill, borderColor: colors.fill };
         return (
@@ -50,7 +50,7 @@ export function RatingButtons({ inspectionKey, item, labeled = false }: RatingBu
             onPress={() => toggleRating(rating)}
             style={[styles.button, labeled && styles.labeledButton]}
           >
-            <View style={[styles.face, faceColors]}>
+            <View style={[styles.face, buttonColors]}>
               <Icon name={RATING_ICONS[rating]} size={20} color="muted" tone={contentTone} />
               {labeled && (
                 <Text variant="captionStrong" align="center" tone={contentTone}>

@@ -42,7 +42,7 @@ interface JobPartSheetProps {
   onClose: () => void;
 }
 
-/** Resolves to true at once when stock covers the quantity; otherwise asks the user. */
+/** Resolves to true immediately when stock covers the quantity; otherwise asks the user. */
 async function confirmStockUse(
   part: StockedPart,
   qty: string,

@@ -15,12 +15,12 @@ interface SupplierContactCardProps {
 export function SupplierContactCard({ supplier }: SupplierContactCardProps) {
   const openWebPage = useOpenWebPage();
   const { phone, email, website, notes } = supplier;
-  const isReachable = Boolean(phone || email);
+  const hasContactDetails = Boolean(phone || email);
 
   return (
     <>
-      {isReachable || notes ? (
-        <Card footer={isReachable && <ContactButtons phone={phone} email={email} />}>
+      {hasContactDetails || notes ? (
+        <Card footer={hasContactDetails && <ContactButtons phone={phone} email={email} />}>
           <Column gap="sm">
             <DetailLine icon="call" label="Phone" value={phone} />
             <DetailLine icon="mail" label="E-mail" value={email} />

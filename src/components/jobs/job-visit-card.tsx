@@ -19,12 +19,14 @@ export function JobVisitCard({ job, today }: JobVisitCardProps) {
   const { type, poNumber, scheduledAt, completedAt, durationMinutes, address, notes } = job.data;
   const { phone, email } = job.client?.data ?? {};
   const destination = address ? { address, purpose: job.data.title, jobId: job.id } : undefined;
-  const isReachable = Boolean(phone || email || address);
+  const hasContactDetails = Boolean(phone || email || address);
 
   return (
     <Card
       footer={
-        isReachable && <ContactButtons phone={phone} email={email} destination={destination} />
+        hasContactDetails && (
+          <ContactButtons phone={phone} email={email} destination={destination} />
+        )
       }
     >
       <Column gap="sm">

@@ -6,7 +6,7 @@ import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
 import { useMaintenanceRecords } from "@/hooks/maintenance/use-maintenance-records";
 
-import { useRecordEditor } from "./use-record-editor";
+import { useMaintenanceRecordEditor } from "./use-maintenance-record-editor";
 
 const VISIBLE_RECORD_COUNT = 3;
 
@@ -17,7 +17,7 @@ interface MaintenanceRecordsSectionProps {
 export function MaintenanceRecordsSection({ vehicleId }: MaintenanceRecordsSectionProps) {
   const navigation = useNavigation();
   const recordsQuery = useMaintenanceRecords(vehicleId);
-  const editor = useRecordEditor(vehicleId, recordsQuery.data ?? []);
+  const editor = useMaintenanceRecordEditor(vehicleId, recordsQuery.data ?? []);
 
   return (
     <Section

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import { useVehicleDefaults } from "@/hooks/mileage/use-service-vehicles";
+import { useServiceVehicleDefaults } from "@/hooks/mileage/use-service-vehicles";
 
 interface MileageSetupButtonsProps {
   year: number;
@@ -10,7 +10,7 @@ interface MileageSetupButtonsProps {
 
 export function MileageSetupButtons({ year }: MileageSetupButtonsProps) {
   const navigation = useNavigation();
-  const { data: defaults } = useVehicleDefaults();
+  const { data: defaults } = useServiceVehicleDefaults();
 
   return (
     <ButtonRow>

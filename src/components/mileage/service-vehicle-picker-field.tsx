@@ -5,7 +5,7 @@ import { PickerField } from "@/components/shared/form/picker-field";
 import { getYear } from "@/domain/dates";
 import type { ServiceVehicle } from "@/domain/entities";
 import { useRecord } from "@/hooks/database/use-record";
-import { useActiveVehicles } from "@/hooks/mileage/use-service-vehicles";
+import { useActiveServiceVehicles } from "@/hooks/mileage/use-service-vehicles";
 import { useToday } from "@/hooks/time/use-today";
 
 import { ServiceVehicleSheet } from "./service-vehicle-sheet";
@@ -24,7 +24,7 @@ export function ServiceVehiclePickerField<TValues extends FieldValues, TParsed>(
       label="Service vehicle"
       placeholder="The vehicle you drove"
       selectionLabel={selectedVehicle?.data.name}
-      useOptions={useActiveVehicles}
+      useOptions={useActiveServiceVehicles}
       getOption={({ id, data }) => ({ id, title: data.name, subtitle: data.plate })}
       create={{
         label: "New service vehicle",

@@ -28,7 +28,7 @@ export function TripDetailsSheet({ trip, onClose }: TripDetailsSheetProps) {
     if (!form.getValues("purpose")) form.setValue("purpose", data.title, { shouldDirty: true });
   }
 
-  async function confirmDiscard() {
+  async function confirmDiscardTrip() {
     const isConfirmed = await requestConfirmation({
       title: "Discard this trip?",
       message: "Recording stops, and the miles so far aren't saved.",
@@ -57,7 +57,7 @@ export function TripDetailsSheet({ trip, onClose }: TripDetailsSheetProps) {
       />
       <JobPickerField control={control} name="jobId" onSelect={applyJobDefaults} />
       <ServiceVehiclePickerField control={control} name="serviceVehicleId" />
-      <Button label="Discard trip" variant="destructiveLink" onPress={confirmDiscard} />
+      <Button label="Discard trip" variant="destructiveLink" onPress={confirmDiscardTrip} />
     </FormSheet>
   );
 }

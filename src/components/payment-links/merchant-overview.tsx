@@ -18,12 +18,12 @@ interface MerchantOverviewProps {
 }
 
 export function MerchantOverview({ status }: MerchantOverviewProps) {
-  const connection = useConnectMerchant();
+  const connectMerchant = useConnectMerchant();
   const openWebPage = useOpenWebPage();
   const { badge, title, message, onboardingLabel } = MERCHANT_PRESENTATIONS[status];
 
   function openOnboarding() {
-    connection.mutate(undefined, { onError: showRequestErrorToast });
+    connectMerchant.mutate(undefined, { onError: showRequestErrorToast });
   }
 
   const header = (
@@ -37,7 +37,7 @@ export function MerchantOverview({ status }: MerchantOverviewProps) {
   );
 
   const footer = onboardingLabel ? (
-    <Button label={onboardingLabel} loading={connection.isPending} onPress={openOnboarding} />
+    <Button label={onboardingLabel} loading={connectMerchant.isPending} onPress={openOnboarding} />
   ) : (
     <Button
       label="Open Stripe dashboard"

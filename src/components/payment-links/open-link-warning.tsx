@@ -15,7 +15,7 @@ function formatWarning({ status, amountCents }: PaymentLinkData): string {
     : `A ${amount} payment link is active, so the client could pay twice. It turns off when a payment on its invoice syncs.`;
 }
 
-/** Warns, on a form that records a payment by hand, that a link can still bring in the same money. */
+/** Warns, on a form that records a manual payment, that a link for the same balance is still payable. */
 export function OpenLinkWarning({ invoiceIds }: OpenLinkWarningProps) {
   const { data: links = [] } = usePaymentLinks(invoiceIds);
 

@@ -51,7 +51,7 @@ function describeOutcome(
 /** Offers the ways to pay an active link, and shows the outcome as soon as it syncs. */
 export function PaymentLinkSheet({ link, onSendMessage, onClose }: PaymentLinkSheetProps) {
   const openWebPage = useOpenWebPage();
-  const deactivation = useDeactivatePaymentLink(link.invoiceId);
+  const deactivateLink = useDeactivatePaymentLink(link.invoiceId);
   const amount = formatMoney(link.amountCents);
 
   async function confirmDeactivation() {
@@ -62,7 +62,7 @@ export function PaymentLinkSheet({ link, onSendMessage, onClose }: PaymentLinkSh
       destructive: true,
     });
     if (!isConfirmed) return;
-    deactivation.mutate(undefined, { onError: showRequestErrorToast });
+    deactivateLink.mutate(undefined, { onError: showRequestErrorToast });
   }
 
   if (link.status !== "active") {
@@ -102,7 +102,7 @@ export function PaymentLinkSheet({ link, onSendMessage, onClose }: PaymentLinkSh
           label="Turn off link"
           variant="destructiveLink"
           size="small"
-          loading={deactivation.isPending}
+          loading={deactivateLink.isPending}
           onPress={confirmDeactivation}
         />
       </Column>

@@ -14,7 +14,7 @@ interface SignatureFieldProps {
   form: SchemaForm<SignatureFormValues, SignatureFormValues>;
 }
 
-/** Subscribes to the strokes by itself, so that drawing does not render the list of lines again. */
+/** Subscribes to the strokes directly, so that drawing does not render the list of lines again. */
 export function SignatureField({ form }: SignatureFieldProps) {
   const { control } = form;
   const {

@@ -32,7 +32,7 @@ interface RevenueChartProps {
   onPressRange: (range: DateRange) => void;
 }
 
-/** BarChart draws the bars. Each column is a button over it, for thumbs and screen readers. */
+/** BarChart draws the bars. Each column is a button over it, for touch and screen readers. */
 export function RevenueChart({ buckets, selectedDate, onPressRange }: RevenueChartProps) {
   const { colors, tones } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);

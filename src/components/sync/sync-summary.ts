@@ -8,9 +8,9 @@ import { formatCount } from "@/utils/text";
 
 interface SyncCounts extends UnsyncedCounts {
   /** Unreviewed conflicts. */
-  conflicts: number;
+  conflictCount: number;
   /** Media files that the server does not have yet. */
-  uploads: number;
+  uploadCount: number;
 }
 
 interface StatusText {
@@ -25,7 +25,7 @@ export interface SyncSummary extends StatusText {
   needsReview: boolean;
 }
 
-function describeCounts({ pending, rejected, conflicts, uploads }: SyncCounts): StatusText {
+function describeCounts({ pending, rejected, conflictCount, uploadCount }: SyncCounts): StatusText {
   if (rejected > 0) {
     return {
       icon: "sync-problem",
@@ -34,19 +34,19 @@ function describeCounts({ pending, rejected, conflicts, uploads }: SyncCounts): 
       message: "Everything else syncs as usual. The list below says what to fix.",
     };
   }
-  if (conflicts > 0) {
+  if (conflictCount > 0) {
     return {
       icon: "sync-problem",
       tone: "danger",
-      title: `${formatCount(conflicts, "conflict")} to review`,
+      title: `${formatCount(conflictCount, "conflict")} to review`,
       message: "Nothing is lost. Compare the versions and choose which to keep.",
     };
   }
-  if (pending > 0 || uploads > 0) {
+  if (pending > 0 || uploadCount > 0) {
     return {
       icon: "cloud-upload",
       tone: "info",
-      title: `${pending > 0 ? formatCount(pending, "change") : formatCount(uploads, "photo")} waiting`,
+      title: `${pending > 0 ? formatCount(pending, "change") : formatCount(uploadCount, "photo")} waiting`,
       message: "Your latest work will be backed up in a moment.",
     };
   }
@@ -113,5 +113,8 @@ function describeStatus({ phase, error }: SchedulerState, counts: SyncCounts): S
 }
 
 export function summarizeSync(state: SchedulerState, counts: SyncCounts): SyncSummary {
-  return { ...describeStatus(state, counts), needsReview: counts.rejected + counts.conflicts > 0 };
+  return {
+    ...describeStatus(state, counts),
+    needsReview: counts.rejected + counts.conflictCount > 0,
+  };
 }

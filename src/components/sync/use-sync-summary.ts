@@ -8,7 +8,7 @@ import { summarizeSync, type SyncSummary } from "./sync-summary";
 export function useSyncSummary(): SyncSummary {
   const status = useSyncStatus();
   const { data: recordCounts = { pending: 0, rejected: 0 } } = useUnsyncedCountsByState();
-  const conflicts = useConflictCounts().unreviewed;
-  const uploads = usePendingUploadCount();
-  return summarizeSync(status, { ...recordCounts, conflicts, uploads });
+  const conflictCount = useConflictCounts().unreviewed;
+  const uploadCount = usePendingUploadCount();
+  return summarizeSync(status, { ...recordCounts, conflictCount, uploadCount });
 }

@@ -9,7 +9,7 @@ import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/blueprint
 import { STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
 import { useAddStarterBlueprints, useBlueprints } from "@/hooks/templates/use-blueprints";
 
-import { StarterSetOffer } from "./starter-set-offer";
+import { StarterBlueprintsOffer } from "./starter-blueprints-offer";
 
 interface BlueprintListProps {
   search: string;
@@ -25,7 +25,7 @@ export function BlueprintList({ search, onClearSearch }: BlueprintListProps) {
     <PagedList
       grouped
       query={blueprintsQuery}
-      header={Boolean(blueprintsQuery.data?.length) && <StarterSetOffer />}
+      header={Boolean(blueprintsQuery.data?.length) && <StarterBlueprintsOffer />}
       renderItem={({ id, data, syncState }) => (
         <ListRow
           icon="checklist"

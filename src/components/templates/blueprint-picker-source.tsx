@@ -4,7 +4,7 @@ import type { Blueprint } from "@/domain/entities";
 import { useBlueprints } from "@/hooks/templates/use-blueprints";
 import { joinDetails } from "@/utils/text";
 
-import { StarterSetOffer } from "./starter-set-offer";
+import { StarterBlueprintsOffer } from "./starter-blueprints-offer";
 
 export const blueprintPickerSource: PickerSource<Blueprint> = {
   useOptions: useBlueprints,
@@ -13,5 +13,5 @@ export const blueprintPickerSource: PickerSource<Blueprint> = {
     title: data.title,
     subtitle: joinDetails([formatBlueprintSummary(data), formatBlueprintPrice(data)]),
   }),
-  listHeader: <StarterSetOffer />,
+  listHeader: <StarterBlueprintsOffer />,
 };

@@ -9,7 +9,7 @@ declare module "@tanstack/react-query" {
   }
 }
 
-/** Nothing waits for a network: local work needs none, and a server call fails at once without one. */
+/** Nothing waits for a network: local work needs none, and a server call fails immediately without one. */
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

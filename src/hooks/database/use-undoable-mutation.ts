@@ -12,7 +12,7 @@ interface UndoableMutationOptions<Input, Result> {
   getMessage: (input: Input, result: Result) => string;
 }
 
-/** Runs a reversible action at once, then offers Undo in a toast. */
+/** Runs a reversible action immediately, then offers Undo in a toast. */
 export function useUndoableMutation<Input = void, Result = void>({
   action,
   undoAction,

@@ -7,7 +7,7 @@ export const AUTOSAVE_INTERVAL_MS = 2000;
 
 /**
  * Saves `text`, if it has changed and is valid: at an interval, when the app leaves the foreground
- * and on unmount. The returned function saves at once, and resolves to false if `text` is invalid or
+ * and on unmount. The returned function saves immediately, and resolves to false if `text` is invalid or
  * `saveValue` rejects. `saveValue` must show its own error.
  */
 export function useAutosave<Value>(

@@ -24,7 +24,7 @@ import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 
-export function useActiveVehicles(search: string): UseInfiniteQueryResult<ServiceVehicle[]> {
+export function useActiveServiceVehicles(search: string): UseInfiniteQueryResult<ServiceVehicle[]> {
   return useLocalPagedQuery({
     queryKey: ["serviceVehicles", "active", search],
     tables: [serviceVehicles],
@@ -34,7 +34,7 @@ export function useActiveVehicles(search: string): UseInfiniteQueryResult<Servic
 }
 
 /** The vehicle that a new trip starts with. */
-export function useVehicleDefaults(): UseQueryResult<{ serviceVehicleId?: string }> {
+export function useServiceVehicleDefaults(): UseQueryResult<{ serviceVehicleId?: string }> {
   return useLocalQuery({
     queryKey: ["serviceVehicles", "default"],
     tables: [serviceVehicles, trips],

@@ -1,5 +1,5 @@
 import { SharePdfButton } from "@/components/documents/share-pdf-button";
-import { useRecordEditor } from "@/components/maintenance/use-record-editor";
+import { useMaintenanceRecordEditor } from "@/components/maintenance/use-maintenance-record-editor";
 import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
 import { HeaderHeading } from "@/components/shared/header-heading";
@@ -18,7 +18,7 @@ export function MaintenanceRecordsScreen({ route }: RootScreenProps<"Maintenance
   const { vehicleId } = route.params;
   const { data: vehicle } = useVehicle(vehicleId);
   const recordsQuery = useMaintenanceRecords(vehicleId);
-  const editor = useRecordEditor(vehicleId, recordsQuery.data ?? []);
+  const editor = useMaintenanceRecordEditor(vehicleId, recordsQuery.data ?? []);
   const loadDocument = useServiceHistoryLoader(vehicleId);
 
   return (

@@ -1,13 +1,13 @@
 import { TripForm } from "@/components/mileage/trip-form";
 import { QueryView } from "@/components/shared/query-view";
 import { useRecord } from "@/hooks/database/use-record";
-import { useVehicleDefaults } from "@/hooks/mileage/use-service-vehicles";
+import { useServiceVehicleDefaults } from "@/hooks/mileage/use-service-vehicles";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function TripFormScreen({ route }: RootScreenProps<"TripForm">) {
   const { tripId, defaults } = route.params;
   const tripQuery = useRecord("trip", tripId);
-  const vehicleQuery = useVehicleDefaults();
+  const vehicleQuery = useServiceVehicleDefaults();
 
   if (!tripId) {
     return (

@@ -28,14 +28,14 @@ export function OdometerHistoryScreen({ route }: RootScreenProps<"OdometerHistor
   const selectedEntry = history.find(({ id }) => id === selection?.entry?.id) ?? selection?.entry;
 
   function renderEntry(entry: OdometerEntry, index: number) {
-    const isSuspect = exceedsNextReading(history, index);
-    const note = isSuspect ? "Above the next reading" : formatOdometerOrigin(entry);
+    const isOutOfSequence = exceedsNextReading(history, index);
+    const note = isOutOfSequence ? "Above the next reading" : formatOdometerOrigin(entry);
     return (
       <ListRow
         key={entry.id}
         title={formatMiles(entry.odometer)}
         subtitle={joinDetails([formatFullDate(entry.date), note])}
-        trailing={isSuspect ? <Badge label="Check" tone="warning" /> : undefined}
+        trailing={isOutOfSequence ? <Badge label="Check" tone="warning" /> : undefined}
         onPress={() => setSelection({ entry })}
       />
     );

@@ -1,4 +1,4 @@
-import { useFormState, type FieldValues } from "react-hook-form";
+import { type FieldValues, useFormState } from "react-hook-form";
 
 import { Column } from "@/components/shared/column";
 import { Sheet } from "@/components/shared/sheet";
@@ -9,7 +9,7 @@ import { useFormSubmit } from "./use-form-submit";
 
 interface FormSheetProps<TValues extends FieldValues, TParsed> extends FormProps<TValues, TParsed> {
   title: string;
-  /** Omit it and mount the form's owner only while open, so that each opening starts afresh. */
+  /** Omit it and mount the form's owner only while open, so that each opening resets its state. */
   visible?: boolean;
   onClose: () => void;
 }

@@ -23,7 +23,7 @@ interface PickerFieldProps<TValues extends FieldValues, TParsed, TRow>
   clearable?: boolean;
   /** Called after the user selects a row from the list. */
   onSelect?: (row: TRow) => void;
-  /** Lets the user create a record in place. The sheet is mounted only while it is open. */
+  /** Lets the user create a record inline. The sheet is mounted only while it is open. */
   create?: { label: string; renderSheet: (props: CreateSheetProps) => ReactNode };
 }
 

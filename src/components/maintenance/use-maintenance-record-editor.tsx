@@ -19,12 +19,12 @@ interface RecordEditor {
 }
 
 /** Adds, edits and deletes a vehicle's maintenance records. `records` is the live list. */
-export function useRecordEditor(
+export function useMaintenanceRecordEditor(
   vehicleId: string,
   records: readonly MaintenanceRecord[],
 ): RecordEditor {
   const [selection, setSelection] = useState<{ record?: MaintenanceRecord }>();
-  // The selected copy stands in for a record that a pull removes from `records` meanwhile.
+  // The selected copy is the fallback for a record that a pull removes from `records` meanwhile.
   const record = records.find(({ id }) => id === selection?.record?.id) ?? selection?.record;
   const saveRecord = useSaveMaintenanceRecord(vehicleId, record?.id);
   const deleteRecord = useDeleteRecord("maintenanceRecord", "Record deleted");

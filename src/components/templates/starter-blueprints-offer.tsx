@@ -6,7 +6,7 @@ import {
 } from "@/hooks/templates/use-blueprints";
 
 /** Offers the starter set until it has been added once. */
-export function StarterSetOffer() {
+export function StarterBlueprintsOffer() {
   const { data: hasAddedStarters = true } = useHasAddedStarterBlueprints();
   const addStarters = useAddStarterBlueprints();
   if (hasAddedStarters) return null;
