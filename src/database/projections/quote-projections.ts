@@ -1,6 +1,6 @@
 import { isOneOf } from "@/database/conditions";
 import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quote-details";
-import { invoices } from "@/database/schema/billing";
+import { invoices, payments } from "@/database/schema/billing";
 import { invoiceQuotes } from "@/database/schema/billing-projections";
 import { declinedWorkEntries, quoteSummaries } from "@/database/schema/quote-projections";
 import { quoteApprovals, quotes } from "@/database/schema/quotes";
@@ -46,7 +46,7 @@ function buildDeclinedWorkEntries(quote: QuoteDetail): (typeof declinedWorkEntri
 
 /** Maintains `quoteSummaries` and `declinedWorkEntries`. Reads `invoiceQuotes`. */
 export const quoteProjection: Projection = {
-  keyColumns: [quotes.id, quoteApprovals.quoteId],
+  keyColumns: [quotes.id, quoteApprovals.quoteId, payments.quoteId],
   rebuildColumns: [quotes.id],
   async refreshRows(tx, keys) {
     const details = await findQuoteDetails(tx, keys);
@@ -64,7 +64,7 @@ export const quoteProjection: Projection = {
 
 /** Refreshes the quotes that a changed invoice bills now, or billed before the change. */
 export const invoicedQuoteProjection: Projection = {
-  keyColumns: [invoices.id],
+  keyColumns: [invoices.id, payments.invoiceId],
   rebuildColumns: [],
   async refreshRows(tx, invoiceIds) {
     const previouslyBilled = tx
