@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import type { Credentials, SessionTokens } from "@/api/api-types";
 import { createSession, registerAccount } from "@/api/auth-api";
-import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { createTokenClient } from "@/api/authenticated-client";
 
 /** An account that a test reaches through the API alone, without the app. */
 export interface ApiAccount {
@@ -23,7 +23,7 @@ async function connectAccount(
 ): Promise<ApiAccount> {
   const client = createApiClient({ baseUrl });
   const tokens = await requestTokens(client, credentials);
-  const apiClient = createAuthenticatedClient(client, createMemoryTokenStorage(tokens));
+  const apiClient = createTokenClient(client, tokens);
   return { credentials, tokens, apiClient };
 }
 

@@ -21,11 +21,11 @@ export const GENERATED_RANGE: DateRange = { startDate: "2026-12-01", endDate: "2
 /** Each is both the id and the name of a client. */
 export const GENERATED_CLIENTS = ["Dana", "Lee", "Harbor Plumbing"];
 
-const date = fc
+const dateArbitrary = fc
   .nat(countDaysBetween(GENERATED_RANGE.startDate, GENERATED_RANGE.endDate))
   .map((dayCount) => addDays(GENERATED_RANGE.startDate, dayCount));
 
-const lineItem = fc
+const lineItemArbitrary = fc
   .tuple(
     fc.record({
       kind: fc.constantFrom(...LINE_ITEM_KINDS),
@@ -41,30 +41,30 @@ const lineItem = fc
   .map(([fields, quantity]) => buildLineItem({ ...fields, ...quantity }));
 
 /** A share of the invoice's total; for a refund, of what was paid. Two payments can overpay. */
-const transfer = fc.record({
-  date,
+const transferArbitrary = fc.record({
+  date: dateArbitrary,
   percent: fc.oneof(fc.constant(100), fc.integer({ min: 1, max: 99 })),
 });
 
-const sale = fc.record({
+const saleArbitrary = fc.record({
   invoice: fc.record({
     clientId: fc.constantFrom(...GENERATED_CLIENTS),
-    issuedAt: date,
+    issuedAt: dateArbitrary,
     status: fc.constantFrom("sent", "sent", "sent", "draft", "void"),
-    lineItems: fc.array(lineItem, { maxLength: 4 }),
+    lineItems: fc.array(lineItemArbitrary, { maxLength: 4 }),
     discountCents: fc.constantFrom(0, 0, 333, 5000),
     taxRate: fc.constantFrom("0", "7.25", "8.25", "8.875"),
     taxExempt: fc.constantFrom(false, false, false, true),
   }),
   jobType: fc.option(fc.constantFrom(...JOB_TYPES)),
-  deposits: fc.array(transfer, { maxLength: 1 }),
-  payments: fc.array(transfer, { maxLength: 2 }),
-  refunds: fc.array(transfer, { maxLength: 2 }),
+  deposits: fc.array(transferArbitrary, { maxLength: 1 }),
+  payments: fc.array(transferArbitrary, { maxLength: 2 }),
+  refunds: fc.array(transferArbitrary, { maxLength: 2 }),
 });
 
-export type GeneratedSale = typeof sale extends fc.Arbitrary<infer Sale> ? Sale : never;
+export type GeneratedSale = typeof saleArbitrary extends fc.Arbitrary<infer Sale> ? Sale : never;
 
-export const businessArbitrary = fc.array(sale, { minLength: 1, maxLength: 8 });
+export const businessArbitrary = fc.array(saleArbitrary, { minLength: 1, maxLength: 8 });
 
 function calculateShareCents(cents: number, percent: number): number {
   return Math.max(Math.floor((cents * percent) / 100), 1);

@@ -1,8 +1,11 @@
 import fc from "fast-check";
 
-import { calculateDistanceMeters, type Coordinates } from "@/domain/coordinates";
+import {
+  calculateDistanceMeters,
+  calculatePathMeters,
+  type Coordinates,
+} from "@/domain/coordinates";
 import { orderStops } from "@/domain/route";
-import { sumBy } from "@/utils/collections";
 
 export interface SampleDay {
   origin: Coordinates;
@@ -54,9 +57,6 @@ function calculateShortestMeters({ origin, stops }: SampleDay): number {
 
 /** How much longer the path of `orderStops` is than the shortest, in percent. */
 export function calculateGapPercent(day: SampleDay): number {
-  const stops = orderStops(day.origin, day.stops);
-  const meters = sumBy([...stops.entries()], ([index, stop]) =>
-    calculateDistanceMeters(stops[index - 1] ?? day.origin, stop),
-  );
+  const meters = calculatePathMeters([day.origin, ...orderStops(day.origin, day.stops)]);
   return (meters / calculateShortestMeters(day) - 1) * 100;
 }

@@ -1,7 +1,7 @@
 import type { ServerAdapter } from "@/adapters/server/server-adapter";
 import { createApiClient } from "@/api/api-client";
 import { createSession } from "@/api/auth-api";
-import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { createTokenClient } from "@/api/authenticated-client";
 import type { Transaction } from "@/database/database";
 import { syncRecords } from "@/sync/sync-engine";
 
@@ -15,7 +15,7 @@ export async function writeOnSecondDevice(
 ): Promise<void> {
   const anonymousClient = createApiClient(server);
   const tokens = await createSession(anonymousClient, TEST_CREDENTIALS);
-  const apiClient = createAuthenticatedClient(anonymousClient, createMemoryTokenStorage(tokens));
+  const apiClient = createTokenClient(anonymousClient, tokens);
   const database = await openTestDatabase();
   await syncRecords({ apiClient, database });
   await database.write(action);

@@ -1,7 +1,7 @@
 import type { Adapters } from "@/adapters/adapters";
 import { createApiClient } from "@/api/api-client";
 import { registerAccount } from "@/api/auth-api";
-import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { createTokenClient } from "@/api/authenticated-client";
 import { reserveNumbers } from "@/api/numbers-api";
 import { initializeDatabase, type Transaction } from "@/database/database";
 import { updateSettings } from "@/database/repositories/settings";
@@ -31,7 +31,7 @@ export async function createSignedInAccount(
 ): Promise<void> {
   const anonymousClient = createApiClient(adapters.server);
   const tokens = await registerAccount(anonymousClient, TEST_CREDENTIALS);
-  const client = createAuthenticatedClient(anonymousClient, createMemoryTokenStorage(tokens));
+  const client = createTokenClient(anonymousClient, tokens);
   await saveStoredSession(adapters.secureStore, { email: TEST_CREDENTIALS.email, ...tokens });
 
   const connection = await adapters.openDatabase(tokens.accountId);

@@ -2,7 +2,7 @@ import { type ApiClient, createApiClient } from "@/api/api-client";
 import { hasErrorCode } from "@/api/api-error";
 import type { Credentials, SessionTokens, SetNextNumberRequest } from "@/api/api-types";
 import { createSession, registerAccount } from "@/api/auth-api";
-import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { createTokenClient } from "@/api/authenticated-client";
 import { getNextNumbers, setNextNumber } from "@/api/numbers-api";
 import { MAX_PUSH_RECORD_COUNT, pullRecords, pushRecords } from "@/api/sync-api";
 import type { SyncRecord } from "@/domain/records";
@@ -59,7 +59,7 @@ export async function seedAccount(
 ): Promise<SessionTokens> {
   const anonymousClient = createApiClient({ baseUrl: serverUrl });
   const tokens = await registerOrSignIn(anonymousClient, credentials);
-  const client = createAuthenticatedClient(anonymousClient, createMemoryTokenStorage(tokens));
+  const client = createTokenClient(anonymousClient, tokens);
 
   await raiseCounters(client, nextNumbers);
   await uploadDemoMedia(client, records);

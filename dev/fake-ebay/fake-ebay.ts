@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 
 import express, { type RequestHandler, type Response } from "express";
 import { z } from "zod";
 
+import { listenOnLoopback } from "@dev/stack/loopback-server";
+
 import { type CatalogItem, isKnownVehicle, searchCatalog } from "./catalog";
 
-const LOOPBACK_HOST = "127.0.0.1";
 const CLIENT_ID = "fake-client-id";
 const CLIENT_SECRET = "fake-client-secret";
 const SEARCH_PATH = "/buy/browse/v1/item_summary/search";
@@ -123,23 +122,18 @@ export async function startFakeEbay(): Promise<FakeEbay> {
     tokenRequestCount: 0,
     searchRequestCount: 0,
   };
-  const server = express()
+  const app = express()
     .post("/identity/v1/oauth2/token", express.urlencoded(), createTokenHandler(state))
-    .get(SEARCH_PATH, createAccessCheck(state), searchItems)
-    .listen(0, LOOPBACK_HOST);
-  await once(server, "listening");
+    .get(SEARCH_PATH, createAccessCheck(state), searchItems);
+  const { url, close } = await listenOnLoopback(app);
 
   return {
     state,
     serverVariables: {
-      EBAY_API_URL: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+      EBAY_API_URL: url,
       EBAY_CLIENT_ID: CLIENT_ID,
       EBAY_CLIENT_SECRET: CLIENT_SECRET,
     },
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, "close");
-    },
+    close,
   };
 }

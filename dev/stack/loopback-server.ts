@@ -1,15 +1,23 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
-import { type AddressInfo, createServer } from "node:net";
+import { createServer } from "node:net";
 
 import type { Express } from "express";
 
-const LOOPBACK_HOST = "127.0.0.1";
+export const LOOPBACK_HOST = "127.0.0.1";
 
 export interface LoopbackServer {
   server: Server;
   url: string;
   close(): Promise<void>;
+}
+
+export function getListeningPort(server: Pick<Server, "address">): number {
+  const address = server.address();
+  if (address === null || typeof address === "string") {
+    throw new Error("server is not listening on a TCP port");
+  }
+  return address.port;
 }
 
 /** Port 0 takes a free port. */
@@ -18,7 +26,7 @@ export async function listenOnLoopback(app: Express, port = 0): Promise<Loopback
   await once(server, "listening");
   return {
     server,
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${getListeningPort(server)}`,
     async close() {
       server.close();
       server.closeAllConnections();
@@ -31,7 +39,7 @@ export async function listenOnLoopback(app: Express, port = 0): Promise<Loopback
 export async function probePort(requestedPort: number): Promise<number> {
   const server = createServer().listen(requestedPort, LOOPBACK_HOST);
   await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
+  const port = getListeningPort(server);
   await once(server.close(), "close");
   return port;
 }

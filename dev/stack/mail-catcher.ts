@@ -1,10 +1,9 @@
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-const LOOPBACK_HOST = "127.0.0.1";
+import { getListeningPort, LOOPBACK_HOST } from "./loopback-server";
 
 export interface ReceivedMail {
   recipient: string;
@@ -38,7 +37,7 @@ export async function startMailCatcher(onMail: (mail: ReceivedMail) => void): Pr
 
   return {
     serverVariables: {
-      SMTP_URL: `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`,
+      SMTP_URL: `smtp://${LOOPBACK_HOST}:${getListeningPort(listener)}`,
       MAIL_FROM: "Jackstand <no-reply@jackstand.example>",
     },
     close: () => new Promise((resolve) => smtpServer.close(() => resolve())),

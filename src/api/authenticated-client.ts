@@ -56,3 +56,8 @@ export function createMemoryTokenStorage(initialTokens: SessionTokens): TokenSto
     },
   };
 }
+
+/** An authenticated client whose refreshed tokens are kept in memory only. */
+export function createTokenClient(client: ApiClient, tokens: SessionTokens): ApiClient {
+  return createAuthenticatedClient(client, createMemoryTokenStorage(tokens));
+}

@@ -1,4 +1,4 @@
-import { formatFullDate, formatTime } from "@/domain/date-format";
+import { formatFullDate, formatFullDateTime } from "@/domain/date-format";
 import { type Instant, type LocalDate, toLocalDate, toLocalTime } from "@/domain/dates";
 import { formatDecimal } from "@/domain/decimal";
 import { formatMoney, formatMoneyInput } from "@/domain/money";
@@ -47,7 +47,7 @@ const FORMATS: Record<ColumnKind, KindFormats> = {
   date: { plain: String, display: formatFullDate, json: String },
   instant: {
     plain: (instant) => `${toLocalDate(instant)} ${toLocalTime(instant)}`,
-    display: (instant) => `${formatFullDate(toLocalDate(instant))}, ${formatTime(instant)}`,
+    display: formatFullDateTime,
     json: String,
   },
 };

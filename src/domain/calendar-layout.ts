@@ -4,14 +4,13 @@ import {
   type DateRange,
   type Instant,
   type LocalDate,
+  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   toInstant,
   toInstantRange,
   toLocalDate,
 } from "./dates";
 
-export const HOURS_PER_DAY = 24;
-export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 export const WORKDAY_START_TIME = "08:00";
 
 /** A shorter visit is drawn this long, so that it can be read and pressed. */

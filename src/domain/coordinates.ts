@@ -18,3 +18,10 @@ export function calculateDistanceMeters(from: Coordinates, to: Coordinates): num
   const haversine = Math.min(1, latitudeTerm + longitudeScale * longitudeTerm);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }
+
+/** The length of the straight segments that join `points` in order. */
+export function calculatePathMeters(points: readonly Coordinates[]): number {
+  return points
+    .slice(1)
+    .reduce((meters, point, index) => meters + calculateDistanceMeters(points[index], point), 0);
+}

@@ -80,6 +80,11 @@ export function formatDateTime(instant: Instant, today: LocalDate): string {
   return `${formatDate(toLocalDate(instant), today)}, ${formatTime(instant)}`;
 }
 
+/** "Jan 8, 2027, 9:30 AM" */
+export function formatFullDateTime(instant: Instant): string {
+  return `${formatFullDate(toLocalDate(instant))}, ${formatTime(instant)}`;
+}
+
 /** "1h 5m", "2h" or "45m" */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);

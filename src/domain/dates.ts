@@ -24,6 +24,8 @@ export interface InstantRange {
 export type Period = "day" | "week" | "month" | "quarter" | "year";
 
 export const MINUTES_PER_HOUR = 60;
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
 const LOCAL_DATE_FORMAT = "YYYY-MM-DD";
 

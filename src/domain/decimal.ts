@@ -24,6 +24,10 @@ export function parseDecimal(text: string): string | null {
   return new Big(digits).times(isNegative ? -1 : 1).toFixed();
 }
 
+export function subtractDecimals(minuend: string, subtrahend: string): string {
+  return new Big(minuend).minus(subtrahend).toFixed();
+}
+
 /** Rounds half away from zero. Never returns negative zero. */
 export function roundToInteger(value: Big): number {
   const rounded = value.round(0, Big.roundHalfUp);

@@ -1,9 +1,14 @@
-import { formatCount, joinDetails } from "@/utils/text";
+import { joinDetails } from "@/utils/text";
 
 import type { DocumentTotals } from "./document-totals";
 import type { DocumentContent, VehicleSnapshot } from "./entities";
 import { buildSearchText } from "./search";
-import { formatOdometer, formatUnitNumber, formatVehicleName } from "./vehicles";
+import {
+  formatOdometer,
+  formatUnitNumber,
+  formatVehicleName,
+  formatVehicleSelection,
+} from "./vehicles";
 
 export type DocumentKind = "invoice" | "quote";
 
@@ -31,12 +36,14 @@ export function toDocumentInput(data: DocumentData): DocumentInput {
   return { clientId, jobId, vehicleIds, lineItems, discountCents, taxRate, poNumber, notes };
 }
 
+/** "Quote Q-00012", or "Quote" without a number. */
+export function formatDocumentName(label: string, number: string | undefined): string {
+  return number ? `${label} ${number}` : label;
+}
+
 /** "2019 Honda CR-V" or "4 vehicles" */
 export function formatDocumentVehicles(vehicles: readonly VehicleSnapshot[]): string | undefined {
-  if (vehicles.length === 0) return undefined;
-  return vehicles.length === 1
-    ? formatVehicleName(vehicles[0])
-    : formatCount(vehicles.length, "vehicle");
+  return formatVehicleSelection(vehicles.length, vehicles.at(0));
 }
 
 /** "Dana Ruiz · 2019 Honda CR-V · 61,204 mi" */

@@ -11,7 +11,6 @@ export type ClientData = Schemas["ClientData"];
 
 export type Vehicle = StoredRecord<"vehicle">;
 export type VehicleData = Schemas["VehicleData"];
-export type OdometerReading = StoredRecord<"odometerReading">;
 export type OdometerReadingData = Schemas["OdometerReadingData"];
 
 export type JobType = Schemas["JobType"];
@@ -26,7 +25,6 @@ export type PhotoData = Schemas["PhotoData"];
 export type TimelineEvent = StoredRecord<"timelineEvent">;
 export type TimelineEventData = Schemas["TimelineEventData"];
 export type VehicleProgressStatus = Schemas["VehicleProgressStatus"];
-export type VehicleProgress = StoredRecord<"vehicleProgress">;
 export type VehicleProgressData = Schemas["VehicleProgressData"];
 
 export type TimeEntry = StoredRecord<"timeEntry">;
@@ -61,7 +59,6 @@ export type PaymentMethod = Schemas["PaymentMethod"];
 export type Payment = StoredRecord<"payment">;
 export type PaymentData = Schemas["PaymentData"];
 export type PaymentLinkStatus = Schemas["PaymentLinkStatus"];
-export type PaymentLink = StoredRecord<"paymentLink">;
 export type PaymentLinkData = Schemas["PaymentLinkData"];
 
 export type StoredQuoteStatus = Schemas["StoredQuoteStatus"];
@@ -75,7 +72,6 @@ export type MessageKind = Schemas["MessageKind"];
 export type MessageChannel = Schemas["MessageChannel"];
 export type SentMessage = StoredRecord<"sentMessage">;
 export type SentMessageData = Schemas["SentMessageData"];
-export type MessageTemplate = StoredRecord<"messageTemplate">;
 export type MessageTemplateData = Schemas["MessageTemplateData"];
 
 export type Expense = StoredRecord<"expense">;
@@ -87,14 +83,11 @@ export type Trip = StoredRecord<"trip">;
 export type TripData = Schemas["TripData"];
 export type ServiceVehicle = StoredRecord<"serviceVehicle">;
 export type ServiceVehicleData = Schemas["ServiceVehicleData"];
-export type YearlyOdometer = StoredRecord<"yearlyOdometer">;
 export type YearlyOdometerData = Schemas["YearlyOdometerData"];
-export type MileageRate = StoredRecord<"mileageRate">;
 export type MileageRateData = Schemas["MileageRateData"];
 
 export type Appointment = StoredRecord<"appointment">;
 export type AppointmentData = Schemas["AppointmentData"];
-export type RoutePlan = StoredRecord<"routePlan">;
 export type RoutePlanData = Schemas["RoutePlanData"];
 
 export type MaintenanceTemplate = StoredRecord<"maintenanceTemplate">;
@@ -102,7 +95,6 @@ export type MaintenanceTemplateData = Schemas["MaintenanceTemplateData"];
 export type MaintenanceRecord = StoredRecord<"maintenanceRecord">;
 export type MaintenanceRecordData = Schemas["MaintenanceRecordData"];
 export type ReminderStatus = Schemas["ReminderStatus"];
-export type Reminder = StoredRecord<"reminder">;
 export type ReminderData = Schemas["ReminderData"];
 
 export type ReadinessMonitor = Schemas["ReadinessMonitor"];
@@ -119,18 +111,11 @@ export type ImportKind = Schemas["ImportKind"];
 export type ImportBatch = StoredRecord<"importBatch">;
 export type ImportBatchData = Schemas["ImportBatchData"];
 
-export type BusinessSettings = StoredRecord<"businessSettings">;
 export type BusinessSettingsData = Schemas["BusinessSettingsData"];
-export type TaxSettings = StoredRecord<"taxSettings">;
 export type TaxSettingsData = Schemas["TaxSettingsData"];
-export type PricingSettings = StoredRecord<"pricingSettings">;
 export type PricingSettingsData = Schemas["PricingSettingsData"];
-export type NumberingSettings = StoredRecord<"numberingSettings">;
 export type NumberingSettingsData = Schemas["NumberingSettingsData"];
-export type DocumentSettings = StoredRecord<"documentSettings">;
 export type DocumentSettingsData = Schemas["DocumentSettingsData"];
 
-export type SyncConflict = StoredRecord<"syncConflict">;
 export type ConflictOutcome = Schemas["ConflictOutcome"];
-export type ConflictResolution = StoredRecord<"conflictResolution">;
 export type ConflictResolutionData = Schemas["ConflictResolutionData"];

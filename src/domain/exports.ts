@@ -1,8 +1,6 @@
 import { addDays, type DateRange, getPeriodRange, type LocalDate, type Period } from "./dates";
 
-export const EXPORT_FORMATS = ["csv", "pdf", "html", "json"] as const;
-
-export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+export type ExportFormat = "csv" | "pdf" | "html" | "json";
 
 /** A PDF is laid out in memory by the system's web view. This is about 30 pages. */
 export const MAX_PDF_ROWS = 1000;

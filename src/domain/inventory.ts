@@ -1,6 +1,6 @@
 import Big from "big.js";
 
-import { formatDecimal } from "./decimal";
+import { formatDecimal, subtractDecimals } from "./decimal";
 import type { LineItem, Part, PartData, PurchaseData } from "./entities";
 import { multiplyCents } from "./money";
 import type { Settings } from "./settings";
@@ -35,12 +35,8 @@ export function getPurchaseKind({ qty }: PurchaseData): PurchaseKind {
   return Number(qty) < 0 ? "return" : "purchase";
 }
 
-export function subtractQuantity(minuend: string, subtrahend: string): string {
-  return new Big(minuend).minus(subtrahend).toFixed();
-}
-
 export function negateQuantity(qty: string): string {
-  return subtractQuantity("0", qty);
+  return subtractDecimals("0", qty);
 }
 
 /** "5.7 qt", or "3" for a part that is counted in pieces. */

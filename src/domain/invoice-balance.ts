@@ -19,7 +19,7 @@ export interface InvoiceBalance {
 type BalancePayment = Pick<PaymentData, "amountCents" | "creditCents" | "quoteId" | "providerRef">;
 
 /** The days late that divide the two overdue groups of the aging summary. */
-export const AGING_THRESHOLD_DAYS = 30;
+const AGING_THRESHOLD_DAYS = 30;
 
 export const AGING_GROUPS = [
   { field: "notDueCents", label: "Not due yet" },

@@ -1,7 +1,7 @@
 import { sumBy } from "@/utils/collections";
 
+import { subtractDecimals } from "./decimal";
 import type { JobPart, LineItem } from "./entities";
-import { subtractQuantity } from "./inventory";
 import { multiplyCents } from "./money";
 
 /** A job part with the fields that it takes from its inventory part, if it has one. */
@@ -48,7 +48,7 @@ export function findOverdrawnQuantity({
   previousQty?: string;
   qty: string;
 }): string | undefined {
-  const addedQty = subtractQuantity(qty, previousQty);
-  const remainingQty = subtractQuantity(stockQty, addedQty);
+  const addedQty = subtractDecimals(qty, previousQty);
+  const remainingQty = subtractDecimals(stockQty, addedQty);
   return Number(addedQty) > 0 && Number(remainingQty) < 0 ? remainingQty : undefined;
 }

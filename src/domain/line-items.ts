@@ -80,12 +80,16 @@ function formatUnitPricing({
   return kind === "fee" && qty === "1" ? undefined : `${formatDecimal(qty)} × ${unitPrice}`;
 }
 
+/** "Labor", "Fee" or "Rebuilt part" */
+export function formatLineKind({ kind, partCondition }: LineItem): string {
+  return partCondition
+    ? `${PART_CONDITION_LABELS[partCondition]} part`
+    : LINE_ITEM_KIND_LABELS[kind];
+}
+
 /** "Labor · 1.5 h × $120.00", "Labor · 50m at $95.00/h", "New part · BR-900 · 2 × $74.00" or "Fee" */
 export function formatLineItemDetail(line: LineItem): string {
-  const kindLabel = line.partCondition
-    ? `${PART_CONDITION_LABELS[line.partCondition]} part`
-    : LINE_ITEM_KIND_LABELS[line.kind];
-  return joinDetails([kindLabel, line.partNumber, formatUnitPricing(line)]);
+  return joinDetails([formatLineKind(line), line.partNumber, formatUnitPricing(line)]);
 }
 
 /**

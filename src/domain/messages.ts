@@ -1,4 +1,5 @@
 import { formatFullDate } from "./date-format";
+import { formatDocumentVehicles } from "./documents";
 import type {
   BusinessSettingsData,
   ClientData,
@@ -16,7 +17,6 @@ import {
   type MessageValues,
 } from "./message-templates";
 import { formatMoney } from "./money";
-import { formatVehicleSelection } from "./vehicles";
 
 export interface MessageRequest {
   kind: MessageKind;
@@ -50,7 +50,7 @@ export function formatHandoffSummary({ kind, channel }: SentMessageData): string
 }
 
 /** A person's first name. A company, or a name that starts with a title or initial, stays whole. */
-export function getGreetingName({ name, type, company }: ClientData): string {
+function getGreetingName({ name, type, company }: ClientData): string {
   const [firstWord] = name.split(/\s+/);
   const isCompanyName = type === "commercial" && (company ?? name) === name;
   return isCompanyName || /[.,]$/.test(firstWord) ? name : firstWord;
@@ -91,7 +91,7 @@ function getDocumentValues(content: DocumentContent & { number?: string }): Mess
   return {
     number,
     total: formatMoney(totalCents),
-    vehicle: formatVehicleSelection(vehicles.length, vehicles.at(0)),
+    vehicle: formatDocumentVehicles(vehicles),
   };
 }
 

@@ -3,10 +3,10 @@ import Big from "big.js";
 import { groupBy, sumBy } from "@/utils/collections";
 
 import { type LocalDate, toLocalDate } from "./dates";
-import { formatDecimal } from "./decimal";
+import { formatDecimal, subtractDecimals } from "./decimal";
 import type { Trip, TripCategory, YearlyOdometerData } from "./entities";
 import { calculateDeductionCents, type DatedRate, findRatePerMile } from "./mileage-rates";
-import { listMissingFields, subtractMiles } from "./trips";
+import { listMissingFields } from "./trips";
 
 export interface RatedTrip extends Trip {
   /** The local date of its start. */
@@ -134,15 +134,17 @@ export function calculateVehicleUsage(
   { startOdometer, endOdometer }: OdometerReadings,
 ): VehicleUsage {
   const odometerMiles =
-    startOdometer && endOdometer ? subtractMiles(endOdometer, startOdometer) : summary.totalMiles;
+    startOdometer && endOdometer
+      ? subtractDecimals(endOdometer, startOdometer)
+      : summary.totalMiles;
   const exceedsOdometer = new Big(summary.totalMiles).gt(odometerMiles);
   const totalMiles = exceedsOdometer ? summary.totalMiles : odometerMiles;
   const businessShare = Number(summary.businessMiles) / Number(totalMiles);
 
   return {
     totalMiles,
-    otherMiles: subtractMiles(
-      subtractMiles(totalMiles, summary.businessMiles),
+    otherMiles: subtractDecimals(
+      subtractDecimals(totalMiles, summary.businessMiles),
       summary.commutingMiles,
     ),
     businessPercent: Number(totalMiles) > 0 ? Math.round(businessShare * 100) : undefined,

@@ -42,8 +42,7 @@ export function isSetupComplete(settings: Settings): boolean {
 }
 
 export function formatPaymentTerms(dayCount: number): string {
-  if (dayCount === 0) return "Due on receipt";
-  return dayCount === 1 ? "Due in 1 day" : `Due in ${dayCount} days`;
+  return dayCount === 0 ? "Due on receipt" : `Due in ${formatCount(dayCount, "day")}`;
 }
 
 export function formatQuoteValidity(dayCount: number): string {

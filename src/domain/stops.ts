@@ -1,4 +1,4 @@
-import { calculateDistanceMeters, type Coordinates, METERS_PER_MILE } from "./coordinates";
+import { calculatePathMeters, type Coordinates, METERS_PER_MILE } from "./coordinates";
 import { type Instant, toLocalDate } from "./dates";
 import { formatDecimal } from "./decimal";
 import type { Job } from "./entities";
@@ -60,10 +60,7 @@ export function calculateRouteMiles(stops: readonly RouteStop[], origin?: Coordi
   const points = [origin, ...stops.map(({ coordinates }) => coordinates)].filter(
     (point) => point !== undefined,
   );
-  const meters = points
-    .slice(1)
-    .reduce((total, point, index) => total + calculateDistanceMeters(points[index], point), 0);
-  return meters / METERS_PER_MILE;
+  return calculatePathMeters(points) / METERS_PER_MILE;
 }
 
 /** "4.2 mi", or "27 mi" from 10 miles. */

@@ -1,9 +1,7 @@
 import { formatCount } from "@/utils/text";
 
 import { formatDuration } from "./date-format";
-import { countMinutesBetween, type Instant, MINUTES_PER_HOUR } from "./dates";
-
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { countMinutesBetween, type Instant, MINUTES_PER_DAY } from "./dates";
 
 /** Rewords the server's technical reason for rejecting a record as what the owner can do about it. */
 export function formatRejectionReason(serverError: string): string {

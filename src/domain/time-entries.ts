@@ -37,7 +37,7 @@ export interface DailyShare {
   laborCents: number;
 }
 
-export function isRunning({ data }: Pick<TimeEntry, "data">): boolean {
+export function isTimerRunning({ data }: Pick<TimeEntry, "data">): boolean {
   return data.end === undefined;
 }
 
@@ -57,7 +57,7 @@ export function createManualEntryInput(
 }
 
 export function toTimeEntryInput(entry: TimeEntry): TimeEntryInput {
-  return { ...entry.data, minutes: isRunning(entry) ? undefined : entry.data.minutes };
+  return { ...entry.data, minutes: isTimerRunning(entry) ? undefined : entry.data.minutes };
 }
 
 /** Never negative, although a device with a faster clock can put `start` after `now`. */

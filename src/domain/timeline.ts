@@ -4,6 +4,7 @@ import { formatCount, joinDetails } from "@/utils/text";
 import { formatDuration } from "./date-format";
 import { type Instant, toLocalDate } from "./dates";
 import { formatDecimal } from "./decimal";
+import { formatDocumentName } from "./documents";
 import type {
   Expense,
   Invoice,
@@ -22,7 +23,7 @@ import { formatMoney } from "./money";
 import { formatPaymentTitle, isRefund } from "./payments";
 import { formatRecordLabel } from "./record-labels";
 import type { SyncRecord } from "./records";
-import { isRunning } from "./time-entries";
+import { isTimerRunning } from "./time-entries";
 
 export const NOTE_EVENT_KIND = "note";
 
@@ -80,7 +81,7 @@ function describeEvent({ id, data }: TimelineEvent): TimelineItem {
 
 function describeTimeEntry(entry: TimeEntry): TimelineItem {
   const { start, end, minutes, description } = entry.data;
-  const title = isRunning(entry) ? "Timer started" : `Worked ${formatDuration(minutes)}`;
+  const title = isTimerRunning(entry) ? "Timer started" : `Worked ${formatDuration(minutes)}`;
   return { kind: "time", recordId: entry.id, at: end ?? start, title, detail: description };
 }
 
@@ -109,10 +110,6 @@ function describeExpense({ id, createdAt, data }: Expense): TimelineItem {
   const title = `Spent ${formatMoney(data.amountCents)}`;
   const detail = joinDetails([data.vendor, data.description]);
   return { kind: "expense", recordId: id, at: createdAt, title, detail };
-}
-
-function formatDocumentName(noun: string, number: string | undefined): string {
-  return number ? `${noun} ${number}` : noun;
 }
 
 function describeQuote(quote: TimelineSources["quotes"][number]): TimelineItem[] {

@@ -1,6 +1,11 @@
 import { sumBy } from "@/utils/collections";
 
-import { calculateDistanceMeters, type Coordinates, METERS_PER_MILE } from "./coordinates";
+import {
+  calculateDistanceMeters,
+  calculatePathMeters,
+  type Coordinates,
+  METERS_PER_MILE,
+} from "./coordinates";
 
 export interface LocationFix extends Coordinates {
   /** The radius that contains the true position about two times in three. */
@@ -96,13 +101,11 @@ function calculateCentroid(fixes: readonly LocationFix[]): Coordinates {
   };
 }
 
-function measurePathMeters(fixes: readonly LocationFix[]): number {
+function calculateTrackMeters(fixes: readonly LocationFix[]): number {
   const clusters = splitIntoClusters(fixes);
   if (clusters.length < 2) return 0;
   const points = [fixes[0], ...clusters.map(calculateCentroid), fixes[fixes.length - 1]];
-  return points
-    .slice(1)
-    .reduce((sum, point, index) => sum + calculateDistanceMeters(points[index], point), 0);
+  return calculatePathMeters(points);
 }
 
 export function summarizeTrack(fixes: readonly LocationFix[]): TrackSummary {
@@ -110,7 +113,7 @@ export function summarizeTrack(fixes: readonly LocationFix[]): TrackSummary {
     fixes.filter(isUsableFix).sort((fix, other) => fix.timestampMs - other.timestampMs),
   );
   return {
-    miles: Math.round((measurePathMeters(path) / METERS_PER_MILE) * 100) / 100,
+    miles: Math.round((calculateTrackMeters(path) / METERS_PER_MILE) * 100) / 100,
     startPosition: path.at(0),
     endPosition: path.at(-1),
   };

@@ -2,7 +2,7 @@ import Big from "big.js";
 
 import { formatDateTime, formatTime } from "./date-format";
 import { type Instant, type LocalDate, toInstant, toLocalDate, toLocalTime } from "./dates";
-import { formatDecimal } from "./decimal";
+import { formatDecimal, subtractDecimals } from "./decimal";
 import type { TripCategory, TripData } from "./entities";
 import { type LocationFix, summarizeTrack, type TrackSummary } from "./trip-distance";
 
@@ -84,14 +84,10 @@ export function applyTrack(trip: TripData, fixes: readonly LocationFix[], end: I
   };
 }
 
-export function subtractMiles(miles: string, subtrahend: string): string {
-  return new Big(miles).minus(subtrahend).toFixed();
-}
-
 export function getDistanceMiles(distance: TripDistance): string {
   return "miles" in distance
     ? distance.miles
-    : subtractMiles(distance.endOdometer, distance.startOdometer);
+    : subtractDecimals(distance.endOdometer, distance.startOdometer);
 }
 
 function toDistanceFields(

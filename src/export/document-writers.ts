@@ -1,4 +1,5 @@
 import type { Reader } from "@/database/database";
+import { readBusinessSnapshot } from "@/database/repositories/document-snapshots";
 import type { DataColumn } from "@/documents/columns";
 import {
   type ListDocument,
@@ -14,7 +15,6 @@ import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
 import type { ExportOutput } from "./csv-writer";
 import type { ProgressReporter } from "./export-progress";
 import { type ExportQuery, type ExportRow, readExportBatches } from "./export-table";
-import { getBusiness } from "./report-documents";
 
 export interface DocumentSource {
   reader: Reader;
@@ -30,7 +30,7 @@ async function getListDocument<Row extends ExportRow>(
   return {
     title: table.title,
     reference: range && formatDateRange(range),
-    business: await getBusiness(reader),
+    business: await readBusinessSnapshot(reader),
     columns,
   };
 }

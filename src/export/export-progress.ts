@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from "@/utils/event-loop";
+
 export class ExportCancelledError extends Error {
   constructor() {
     super("The export was cancelled through its abort signal");
@@ -21,8 +23,7 @@ export function createProgressReporter(
   return async (stepCount) => {
     completedStepCount += stepCount;
     onProgress(completedStepCount / Math.max(totalStepCount, completedStepCount, 1));
-    // Yields to the event loop, so that the screen can redraw and receive a press on Cancel.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (signal.aborted) throw new ExportCancelledError();
   };
 }

@@ -1,8 +1,8 @@
 import type { Reader } from "@/database/database";
 import { getBusinessReport, type ReportRequest } from "@/database/repositories/business-report";
 import { listClientValues } from "@/database/repositories/client-values";
+import { readBusinessSnapshot } from "@/database/repositories/document-snapshots";
 import type { SalesScope } from "@/database/repositories/sales";
-import { getSettings } from "@/database/repositories/settings";
 import {
   getProfitAndLoss,
   getSalesTaxReport,
@@ -14,18 +14,12 @@ import { renderBusinessReport } from "@/documents/reports/business-report-docume
 import { renderSalesTaxReport, type SalesTaxDocument } from "@/documents/tax/sales-tax-document";
 import { renderTaxSummary } from "@/documents/tax/tax-summary-document";
 import { getYearRange } from "@/domain/dates";
-import { createBusinessSnapshot } from "@/domain/document-snapshots";
-import type { BusinessSnapshot } from "@/domain/entities";
 
 const PRINTED_CLIENT_COUNT = 10;
 
-export async function getBusiness(reader: Reader): Promise<BusinessSnapshot> {
-  return createBusinessSnapshot((await getSettings(reader)).business);
-}
-
 async function getSalesTaxContent(reader: Reader, scope: SalesScope): Promise<SalesTaxDocument> {
   return {
-    business: await getBusiness(reader),
+    business: await readBusinessSnapshot(reader),
     report: await getSalesTaxReport(reader, scope),
     months: await listMonthlySalesTax(reader, scope),
   };
@@ -36,7 +30,7 @@ export async function loadBusinessReportDocument(
   request: ReportRequest,
 ): Promise<PrintableDocument> {
   return renderBusinessReport({
-    business: await getBusiness(reader),
+    business: await readBusinessSnapshot(reader),
     report: await getBusinessReport(reader, request),
     topClients: await listClientValues(reader, { limit: PRINTED_CLIENT_COUNT, offset: 0 }),
   });

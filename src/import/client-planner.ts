@@ -13,13 +13,9 @@ import {
   type IndexedRecord,
 } from "./duplicate-index";
 import { getNotes, type MappedRow } from "./mapped-rows";
-import type { PlanContext, RowPlanner } from "./row-planner";
+import { createImportedOutcome, type PlanContext, type RowPlanner } from "./row-planner";
 
 type IndexedClient = IndexedRecord<ClientData>;
-
-function createImportedOutcome(summary: string | undefined, messages: string[]): RowOutcome {
-  return { status: messages.length > 0 ? "warning" : "ready", summary, messages };
-}
 
 /** A client may span several rows, one per vehicle. A client in the database is never changed. */
 export async function createClientPlanner({ reader, createId }: PlanContext): Promise<RowPlanner> {
@@ -59,7 +55,7 @@ export async function createClientPlanner({ reader, createId }: PlanContext): Pr
 
   function planNewClient(row: MappedRow, data: ClientData, problems: string[]): RowOutcome {
     const messages = [...problems];
-    if (clientIndex.countNamesakes(data) > 0) {
+    if (clientIndex.countNameMatches(data) > 0) {
       messages.push("Another client has this name, with other contact details. Added separately.");
     }
     const client = { id: createId(), data, rowNumber: row.rowNumber };
@@ -76,7 +72,7 @@ export async function createClientPlanner({ reader, createId }: PlanContext): Pr
 
   function planKnownClient(row: MappedRow, client: IndexedClient, data: ClientData): RowOutcome {
     const { phone, email, address } = data;
-    if (!phone && !email && !address && clientIndex.countNamesakes(data) > 1) {
+    if (!phone && !email && !address && clientIndex.countNameMatches(data) > 1) {
       return {
         status: "invalid",
         messages: ["Several clients have this name. Add a phone or e-mail to say which one."],

@@ -23,7 +23,7 @@ export interface DuplicateIndex<Data> {
   addRecord(record: IndexedRecord<Data>): void;
   /** Matches on the unique key, then on name and one detail, then on name if nothing disagrees. */
   findDuplicate(data: Data): IndexedRecord<Data> | undefined;
-  countNamesakes(data: Data): number;
+  countNameMatches(data: Data): number;
 }
 
 /** Lowercase words without accents or punctuation. */
@@ -99,8 +99,8 @@ export function createDuplicateIndex<Data>(
     const keyMatch = listLookupKeys(identity)
       .map((key) => recordsByKey.get(key))
       .find(Boolean);
-    const [firstNamesake] = recordsByName.get(identity.name) ?? [];
-    const candidate = keyMatch ?? firstNamesake;
+    const [firstNameMatch] = recordsByName.get(identity.name) ?? [];
+    const candidate = keyMatch ?? firstNameMatch;
     if (!candidate) return undefined;
 
     const { uniqueKey, details } = getIdentity(candidate.data);
@@ -115,7 +115,7 @@ export function createDuplicateIndex<Data>(
   return {
     addRecord,
     findDuplicate,
-    countNamesakes: (data) => recordsByName.get(getIdentity(data).name)?.size ?? 0,
+    countNameMatches: (data) => recordsByName.get(getIdentity(data).name)?.size ?? 0,
   };
 }
 

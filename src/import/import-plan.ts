@@ -1,5 +1,6 @@
 import type { ImportKind } from "@/domain/entities";
 import type { ImportPlan, PlannedRow, RowOutcome } from "@/domain/imports";
+import { yieldToEventLoop } from "@/utils/event-loop";
 
 import { createClientPlanner } from "./client-planner";
 import type { ColumnMapping } from "./column-mapping";
@@ -33,8 +34,7 @@ export async function planImport(
     rows.push({ rowNumber: row.rowNumber, title: planner.getTitle(row), ...outcome });
     if (rows.length % ROWS_PER_YIELD === 0) {
       onProgress?.(rows.length / spreadsheet.rows.length);
-      // Yields to the event loop, so that the screen can redraw.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
   }
   return { kind, fileName: spreadsheet.fileName, rows, records: planner.records };

@@ -21,7 +21,7 @@ import {
   getText,
   type MappedRow,
 } from "./mapped-rows";
-import type { PlanContext, RowPlanner } from "./row-planner";
+import { createImportedOutcome, type PlanContext, type RowPlanner } from "./row-planner";
 
 const PIECE_UNIT_PATTERN = /^(ea|each|pcs?|pieces?)\.?$/;
 const EXPONENT_PATTERN = /^\d(\.\d+)?E\+\d+$/i;
@@ -119,15 +119,12 @@ export async function createPartPlanner({
         data: { partId: part.id, date: today, countedQty: openingQty, adjustmentQty: openingQty },
       });
     }
-    return {
-      status: messages.length > 0 ? "warning" : "ready",
-      summary: joinDetails([
-        `${formatQuantity(openingQty, data.unit)} in stock`,
-        `Cost ${formatMoney(data.unitCostCents)}`,
-        `Price ${formatMoney(data.unitPriceCents)}`,
-      ]),
-      messages,
-    };
+    const summary = joinDetails([
+      `${formatQuantity(openingQty, data.unit)} in stock`,
+      `Cost ${formatMoney(data.unitCostCents)}`,
+      `Price ${formatMoney(data.unitPriceCents)}`,
+    ]);
+    return createImportedOutcome(summary, messages);
   }
 
   return {

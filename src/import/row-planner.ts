@@ -17,3 +17,8 @@ export interface RowPlanner {
   planRow(row: MappedRow): RowOutcome;
   records: PlannedRecords;
 }
+
+/** The outcome of a row that is imported. Any message makes it a warning. */
+export function createImportedOutcome(summary: string | undefined, messages: string[]): RowOutcome {
+  return { status: messages.length > 0 ? "warning" : "ready", summary, messages };
+}

@@ -1,8 +1,14 @@
 import { z } from "zod";
 
 import type { AppointmentInput } from "@/domain/calendar";
-import { MINUTES_PER_DAY, type TimeInterval } from "@/domain/calendar-layout";
-import { countMinutesBetween, toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
+import type { TimeInterval } from "@/domain/calendar-layout";
+import {
+  countMinutesBetween,
+  MINUTES_PER_DAY,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from "@/domain/dates";
 import { calculateEnd } from "@/domain/time-entries";
 
 import {

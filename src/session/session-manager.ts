@@ -6,7 +6,7 @@ import { deleteAccount } from "@/api/account-api";
 import { createApiClient } from "@/api/api-client";
 import type { SessionTokens } from "@/api/api-types";
 import { createSession, registerAccount, resetPassword, revokeSession } from "@/api/auth-api";
-import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { createTokenClient } from "@/api/authenticated-client";
 import { type Database, initializeDatabase } from "@/database/database";
 import { toLocalDate } from "@/domain/dates";
 import { removeMirroredEvents } from "@/sync/calendar-mirror";
@@ -190,7 +190,7 @@ export class SessionManager {
   private async revokeTokens(tokens: SessionTokens): Promise<void> {
     const client = createApiClient(this.adapters.server);
     try {
-      await revokeSession(createAuthenticatedClient(client, createMemoryTokenStorage(tokens)));
+      await revokeSession(createTokenClient(client, tokens));
     } catch {
       // The device no longer holds the tokens, so nothing can use the session that stays open.
     }

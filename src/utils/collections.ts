@@ -26,6 +26,15 @@ export function indexById<T extends { id: string }>(items: readonly T[]): Map<st
   return new Map(items.map((item) => [item.id, item]));
 }
 
+/** Returns the items that `ids` name, in the order of `ids`. An id without an item is skipped. */
+export function selectByIds<T extends { id: string }>(
+  items: readonly T[],
+  ids: readonly string[],
+): T[] {
+  const itemsById = indexById(items);
+  return ids.flatMap((id) => itemsById.get(id) ?? []);
+}
+
 export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

@@ -15,7 +15,7 @@ export function buildDiagnosticScan(
   };
 }
 
-export function buildInspectionItem(overrides: Partial<InspectionItem> = {}): InspectionItem {
+function buildInspectionItem(overrides: Partial<InspectionItem> = {}): InspectionItem {
   return { section: "Brakes", name: "Front pads", photoIds: [], ...overrides };
 }
 

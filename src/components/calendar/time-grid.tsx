@@ -7,8 +7,14 @@ import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
 import type { VisitListItem } from "@/database/repositories/visits";
 import { listDates } from "@/domain/calendar";
-import { calculateDayLayout, getInitialMinute, HOURS_PER_DAY } from "@/domain/calendar-layout";
-import { type DateRange, type Instant, type LocalDate, toInstant } from "@/domain/dates";
+import { calculateDayLayout, getInitialMinute } from "@/domain/calendar-layout";
+import {
+  type DateRange,
+  HOURS_PER_DAY,
+  type Instant,
+  type LocalDate,
+  toInstant,
+} from "@/domain/dates";
 import { spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 

@@ -11,7 +11,7 @@ import { toLocalDate } from "@/domain/dates";
 import type { TimeEntry } from "@/domain/entities";
 import { calculateLaborCents } from "@/domain/labor";
 import { formatMoney } from "@/domain/money";
-import { isRunning } from "@/domain/time-entries";
+import { isTimerRunning } from "@/domain/time-entries";
 import { useJobTimeEntries } from "@/hooks/time/use-time-entries";
 import { useToday } from "@/hooks/time/use-today";
 import { sumBy } from "@/utils/collections";
@@ -35,7 +35,7 @@ export function JobTimeTab({ jobId }: JobTimeTabProps) {
         <QueryView query={entriesQuery}>
           {(entries) => (
             <LoggedTime
-              entries={entries.filter((entry) => !isRunning(entry)).reverse()}
+              entries={entries.filter((entry) => !isTimerRunning(entry)).reverse()}
               onEdit={(entryId) => setSheet({ entryId })}
             />
           )}

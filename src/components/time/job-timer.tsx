@@ -2,7 +2,7 @@ import { Banner } from "@/components/shared/banner";
 import { SubtitleLine } from "@/components/shared/subtitle-line";
 import type { TimeEntry } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { formatTimerOverlap, isRunning, sumLaborCents } from "@/domain/time-entries";
+import { formatTimerOverlap, isTimerRunning, sumLaborCents } from "@/domain/time-entries";
 import { useJobTimeEntries, useRunningTimers } from "@/hooks/time/use-time-entries";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 
@@ -37,7 +37,7 @@ interface LaborCaptionProps {
 }
 
 function LaborCaption({ entries }: LaborCaptionProps) {
-  const now = useTimerClock(entries.find(isRunning)?.data.start, "minute");
+  const now = useTimerClock(entries.find(isTimerRunning)?.data.start, "minute");
 
   return <SubtitleLine text={`${formatMoney(sumLaborCents(entries, now))} labor so far`} />;
 }

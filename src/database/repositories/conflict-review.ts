@@ -11,6 +11,7 @@ import {
 } from "@/database/records";
 import { syncConflicts } from "@/database/schema/conflicts";
 import { compareVersions, type FieldDifference } from "@/domain/conflicts/version-comparison";
+import type { ConflictOutcome } from "@/domain/entities";
 import { isLockedStage } from "@/domain/quotes";
 import { deriveRecordId } from "@/domain/record-ids";
 import { formatRecordName } from "@/domain/record-labels";
@@ -18,7 +19,7 @@ import { toSyncRecord } from "@/domain/record-versions";
 import type { EntityName, SyncRecord } from "@/domain/records";
 import { RuleError } from "@/domain/rule-error";
 
-import { type Conflict, type ConflictOutcome, findConflict, saveConflicts } from "./conflicts";
+import { type Conflict, findConflict, saveConflicts } from "./conflicts";
 import { findQuoteDetail } from "./quote-details";
 import { unionSyncedTables } from "./sync-queue";
 

@@ -6,11 +6,10 @@ import type { Page } from "@/database/page";
 import { storeVersions } from "@/database/record-storage";
 import { findRecords } from "@/database/records";
 import { conflictResolutions, syncConflicts } from "@/database/schema/conflicts";
+import type { ConflictOutcome } from "@/domain/entities";
 import { createConflictRecord } from "@/domain/record-versions";
-import type { EntityData, SyncRecord } from "@/domain/records";
+import type { SyncRecord } from "@/domain/records";
 import { indexById } from "@/utils/collections";
-
-export type ConflictOutcome = EntityData<"conflictResolution">["outcome"];
 
 export type ConflictFilter = "unreviewed" | "reviewed";
 

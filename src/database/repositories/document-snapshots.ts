@@ -5,9 +5,14 @@ import {
   createBusinessSnapshot,
   createVehicleSnapshot,
 } from "@/domain/document-snapshots";
-import type { DocumentContent, VehicleSnapshot } from "@/domain/entities";
+import type {
+  BillToSnapshot,
+  BusinessSnapshot,
+  DocumentContent,
+  VehicleSnapshot,
+} from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
-import { indexById } from "@/utils/collections";
+import { selectByIds } from "@/utils/collections";
 
 import { findJobOdometers } from "./job-odometers";
 import { findCurrentOdometers } from "./odometers";
@@ -18,21 +23,32 @@ export type DocumentSnapshots = Pick<
   "taxExempt" | "billTo" | "vehicles" | "business" | "terms" | "warranty"
 >;
 
+export async function readBusinessSnapshot(reader: Reader): Promise<BusinessSnapshot> {
+  return createBusinessSnapshot((await getSettings(reader)).business);
+}
+
+/** Undefined until the client has been pulled. */
+export async function findClientSnapshot(
+  reader: Reader,
+  clientId: string,
+): Promise<BillToSnapshot | undefined> {
+  const client = await findRecord(reader, "client", clientId);
+  return client && createBillToSnapshot(client.data);
+}
+
 /** In the order of `vehicleIds`, each with the reading taken on `jobId` or else its current odometer. */
 export async function readVehicleSnapshots(
   reader: Reader,
   vehicleIds: readonly string[],
   jobId?: string,
 ): Promise<VehicleSnapshot[]> {
-  const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
+  const vehicles = await findRecords(reader, "vehicle", vehicleIds);
   const jobOdometers = jobId ? await findJobOdometers(reader, jobId) : undefined;
   const currentOdometers = await findCurrentOdometers(reader, vehicleIds);
-  return vehicleIds
-    .flatMap((id) => vehiclesById.get(id) ?? [])
-    .map(({ id, data }) => {
-      const odometer = jobOdometers?.get(id) ?? currentOdometers.get(id) ?? 0;
-      return createVehicleSnapshot({ id, data: { ...data, odometer } });
-    });
+  return selectByIds(vehicles, vehicleIds).map(({ id, data }) => {
+    const odometer = jobOdometers?.get(id) ?? currentOdometers.get(id) ?? 0;
+    return createVehicleSnapshot({ id, data: { ...data, odometer } });
+  });
 }
 
 /**

@@ -11,7 +11,7 @@ import { isJobDone } from "@/domain/jobs";
 import { deriveRecordId } from "@/domain/record-ids";
 import { RuleError } from "@/domain/rule-error";
 import type { TaskCounts } from "@/domain/tasks";
-import { indexById, sumBy } from "@/utils/collections";
+import { selectByIds, sumBy } from "@/utils/collections";
 
 import { listServicedVehicleIds, reconcileJobMaintenance } from "./job-maintenance";
 import { findJobOdometers, saveJobOdometer } from "./job-odometers";
@@ -42,7 +42,7 @@ export async function listClientVehicleIds(reader: Reader, clientId: string): Pr
 /** Lists a job's vehicles in the job's order, except those that have not been pulled yet. */
 export async function listFleetVehicles(reader: Reader, jobId: string): Promise<FleetVehicle[]> {
   const { data: job } = await getRecord(reader, "job", jobId);
-  const vehiclesById = indexById(await findRecords(reader, "vehicle", job.vehicleIds));
+  const vehicles = await findRecords(reader, "vehicle", job.vehicleIds);
   const taskCountsByVehicleId = await countTasksByVehicle(reader, jobId);
   const progressRows = await reader
     .select({ data: vehicleProgress.data })
@@ -51,15 +51,13 @@ export async function listFleetVehicles(reader: Reader, jobId: string): Promise<
   const progressByVehicleId = new Map(progressRows.map(({ data }) => [data.vehicleId, data]));
   const odometersByVehicleId = await findJobOdometers(reader, jobId);
 
-  return job.vehicleIds
-    .flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? [])
-    .map((vehicle) => ({
-      vehicle,
-      status: deriveVehicleStatus(progressByVehicleId.get(vehicle.id)?.status, job.status),
-      notes: progressByVehicleId.get(vehicle.id)?.notes,
-      odometer: odometersByVehicleId.get(vehicle.id),
-      ...(taskCountsByVehicleId.get(vehicle.id) ?? { taskCount: 0, doneTaskCount: 0 }),
-    }));
+  return selectByIds(vehicles, job.vehicleIds).map((vehicle) => ({
+    vehicle,
+    status: deriveVehicleStatus(progressByVehicleId.get(vehicle.id)?.status, job.status),
+    notes: progressByVehicleId.get(vehicle.id)?.notes,
+    odometer: odometersByVehicleId.get(vehicle.id),
+    ...(taskCountsByVehicleId.get(vehicle.id) ?? { taskCount: 0, doneTaskCount: 0 }),
+  }));
 }
 
 /** Counts the tasks on all of a job's checklists, except those of skipped vehicles. */

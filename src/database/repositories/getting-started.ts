@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
 import { searchEntries } from "@/database/schema/search";
+import { isSetupComplete } from "@/domain/settings";
 
 import { hasInvoices } from "./invoice-queries";
 import { hasJobs } from "./jobs";
@@ -28,7 +29,7 @@ export async function findGettingStartedProgress(
     .limit(2);
   const vehicleRows = await selectEntries().where(eq(entity, "vehicle")).limit(1);
   return {
-    hasBusinessName: (await getSettings(reader)).business.name !== "",
+    hasBusinessName: isSetupComplete(await getSettings(reader)),
     clientIds: clientRows.map(({ id }) => id),
     hasVehicle: vehicleRows.length > 0,
     hasJob: await hasJobs(reader),

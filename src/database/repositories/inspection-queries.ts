@@ -6,11 +6,7 @@ import type { Page } from "@/database/page";
 import { findRecord, findRecords, getRecord, getRecordColumns } from "@/database/records";
 import { inspections } from "@/database/schema/diagnostics";
 import { jobs } from "@/database/schema/jobs";
-import {
-  createBillToSnapshot,
-  createBusinessSnapshot,
-  createVehicleSnapshot,
-} from "@/domain/document-snapshots";
+import { createVehicleSnapshot } from "@/domain/document-snapshots";
 import type { Inspection, InspectionItem, Job, Quote, Vehicle } from "@/domain/entities";
 import { createChecklistItems } from "@/domain/inspection-checklist";
 import {
@@ -20,11 +16,11 @@ import {
   type InspectionReport,
 } from "@/domain/inspections";
 import { RuleError } from "@/domain/rule-error";
-import { indexById } from "@/utils/collections";
+import { indexById, selectByIds } from "@/utils/collections";
 
+import { findClientSnapshot, readBusinessSnapshot } from "./document-snapshots";
 import { findInspection } from "./inspections";
 import { findJobOdometers } from "./job-odometers";
-import { getSettings } from "./settings";
 
 export interface VehicleInspection {
   vehicle: Vehicle;
@@ -81,15 +77,16 @@ export async function listJobInspections(
   jobId: string,
 ): Promise<VehicleInspection[]> {
   const { vehicleIds } = (await getRecord(reader, "job", jobId)).data;
-  const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
+  const vehicles = await findRecords(reader, "vehicle", vehicleIds);
   const records = await reader
     .select(getRecordColumns(inspections))
     .from(inspections)
     .where(and(eq(inspections.jobId, jobId), isNotDeleted(inspections)));
   const inspectionsByVehicleId = new Map(records.map((record) => [record.data.vehicleId, record]));
-  return vehicleIds
-    .flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? [])
-    .map((vehicle) => ({ vehicle, inspection: inspectionsByVehicleId.get(vehicle.id) }));
+  return selectByIds(vehicles, vehicleIds).map((vehicle) => ({
+    vehicle,
+    inspection: inspectionsByVehicleId.get(vehicle.id),
+  }));
 }
 
 /** Lists a vehicle's inspections, newest first, except those of deleted jobs. */
@@ -115,13 +112,11 @@ export async function getInspectionReport(
   const detail = await findInspectionDetail(reader, key);
   if (!detail?.inspection) throw new RuleError("This inspection was deleted.");
   const { job, vehicle, inspection, items } = detail;
-  const client = await findRecord(reader, "client", job.data.clientId);
-  const { business } = await getSettings(reader);
   const odometersByVehicleId = await findJobOdometers(reader, job.id);
   return {
     date: getInspectionDate(inspection),
-    business: createBusinessSnapshot(business),
-    client: client && createBillToSnapshot(client.data),
+    business: await readBusinessSnapshot(reader),
+    client: await findClientSnapshot(reader, job.data.clientId),
     vehicle: { ...createVehicleSnapshot(vehicle), odometer: odometersByVehicleId.get(vehicle.id) },
     items,
     notes: inspection.data.notes,

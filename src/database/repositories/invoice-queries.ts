@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, gte, lt, type SQL } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
@@ -8,8 +8,9 @@ import { invoiceSummaries } from "@/database/schema/billing-projections";
 import type { LocalDate } from "@/domain/dates";
 import type { Invoice } from "@/domain/entities";
 import { getAgingThresholdDate, type InvoiceStatus } from "@/domain/invoice-balance";
-import { parseSearchTerms } from "@/domain/search";
 import { indexById } from "@/utils/collections";
+
+import { matchEveryTerm } from "./search-conditions";
 
 export interface InvoiceFilter {
   search?: string;
@@ -48,9 +49,7 @@ function matchFilter({
     dueBefore ? lt(invoiceSummaries.dueAt, dueBefore) : undefined,
     clientId ? eq(invoiceSummaries.clientId, clientId) : undefined,
     jobId ? eq(invoiceSummaries.jobId, jobId) : undefined,
-    ...parseSearchTerms(search).map(
-      (term) => sql`instr(${invoiceSummaries.searchText}, ${term}) > 0`,
-    ),
+    matchEveryTerm(search, invoiceSummaries.searchText),
   );
 }
 

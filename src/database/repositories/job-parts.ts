@@ -14,7 +14,7 @@ import { jobParts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
 import type { JobPart, JobPartData, Vehicle } from "@/domain/entities";
 import type { JobPartDetail } from "@/domain/job-parts";
-import { indexById } from "@/utils/collections";
+import { indexById, selectByIds } from "@/utils/collections";
 
 import { stockTables } from "./parts";
 
@@ -52,8 +52,7 @@ export async function listJobParts(reader: Reader, jobId: string): Promise<JobPa
 export async function listJobPartVehicles(reader: Reader, jobId: string): Promise<Vehicle[]> {
   const job = await findRecord(reader, "job", jobId);
   const vehicleIds = job?.data.vehicleIds ?? [];
-  const vehiclesById = indexById(await findRecords(reader, "vehicle", vehicleIds));
-  return vehicleIds.flatMap((id) => vehiclesById.get(id) ?? []);
+  return selectByIds(await findRecords(reader, "vehicle", vehicleIds), vehicleIds);
 }
 
 /** Updates the job part `jobPartId`, or creates one when it is undefined. */

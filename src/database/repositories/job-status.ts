@@ -3,7 +3,7 @@ import { createRecord, deleteRecord, getRecord, updateRecord } from "@/database/
 import type { Job, TimeEntry } from "@/domain/entities";
 import { getJobStatusChanges, isJobDone, type ManualJobStatus } from "@/domain/jobs";
 import { RuleError } from "@/domain/rule-error";
-import { isRunning } from "@/domain/time-entries";
+import { isTimerRunning } from "@/domain/time-entries";
 
 import { attachJobStatuses } from "./invoiced-jobs";
 import { reconcileJobMaintenance } from "./job-maintenance";
@@ -24,7 +24,7 @@ const STATUS_EVENT_TEXTS = {
 
 async function stopJobTimers(tx: Transaction, jobId: string): Promise<void> {
   const entries = await listJobTimeEntries(tx, jobId);
-  for (const { id } of entries.filter(isRunning)) {
+  for (const { id } of entries.filter(isTimerRunning)) {
     await stopTimer(tx, id);
   }
 }

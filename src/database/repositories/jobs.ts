@@ -10,7 +10,7 @@ import { searchEntries } from "@/database/schema/search";
 import type { LocalDate } from "@/domain/dates";
 import type { Client, Job, JobStatus, JobType, Vehicle } from "@/domain/entities";
 import { type JobStatusFilter, OPEN_JOB_STATUSES } from "@/domain/jobs";
-import { indexById } from "@/utils/collections";
+import { indexById, selectByIds } from "@/utils/collections";
 
 import { attachJobStatuses } from "./invoiced-jobs";
 import { matchEveryTerm } from "./search-conditions";
@@ -108,7 +108,7 @@ export async function findJobDetail(
   const job = await findRecord(reader, "job", jobId);
   if (!job || job.deletedAt) return null;
   const [listItem] = await buildJobListItems(reader, [job]);
-  const vehiclesById = indexById(await findRecords(reader, "vehicle", job.data.vehicleIds));
-  const vehicles = job.data.vehicleIds.flatMap((vehicleId) => vehiclesById.get(vehicleId) ?? []);
+  const { vehicleIds } = job.data;
+  const vehicles = selectByIds(await findRecords(reader, "vehicle", vehicleIds), vehicleIds);
   return { ...listItem, vehicles: await attachHealthScores(reader, vehicles, today) };
 }

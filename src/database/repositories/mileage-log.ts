@@ -13,7 +13,6 @@ import {
   toInstantRange,
   toLocalDate,
 } from "@/domain/dates";
-import { createBusinessSnapshot } from "@/domain/document-snapshots";
 import type { BusinessSnapshot, ServiceVehicle } from "@/domain/entities";
 import {
   calculateVehicleUsage,
@@ -27,9 +26,9 @@ import {
 } from "@/domain/mileage-log";
 import { groupBy, indexById } from "@/utils/collections";
 
+import { readBusinessSnapshot } from "./document-snapshots";
 import { listOwnerRates } from "./mileage-rates";
 import { getOdometerReadings, listServiceVehicles } from "./service-vehicles";
-import { getSettings } from "./settings";
 import { isInLog, listTripGroups } from "./trip-groups";
 
 export interface TripFilter {
@@ -158,12 +157,11 @@ export async function listVehicleYears(reader: Reader, year: number): Promise<Ve
 }
 
 export async function getMileageLog(reader: Reader, year: number): Promise<MileageLog> {
-  const { business } = await getSettings(reader);
   const entries = await listLogEntries(reader, getYearRange(year));
   const vehicleYears = await listVehicleYears(reader, year);
   return {
     year,
-    business: createBusinessSnapshot(business),
+    business: await readBusinessSnapshot(reader),
     summary: summarizeTrips(entries),
     vehicleYears: vehicleYears.filter(
       ({ summary, readings }) => summary.tripCount > 0 || readings.endOdometer,

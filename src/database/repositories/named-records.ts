@@ -5,7 +5,7 @@ import type { Page } from "@/database/page";
 import { findRecords } from "@/database/records";
 import { type NamedEntity, nameEntries } from "@/database/schema/name-entries";
 import type { StoredRecord } from "@/domain/records";
-import { indexById } from "@/utils/collections";
+import { selectByIds } from "@/utils/collections";
 
 import { matchEveryTerm } from "./search-conditions";
 
@@ -24,6 +24,5 @@ export async function listRecordsByName<E extends NamedEntity>(
     .limit(page.limit)
     .offset(page.offset);
   const ids = entries.map(({ id }) => id);
-  const recordsById = indexById(await findRecords(reader, entity, ids));
-  return ids.flatMap((id) => recordsById.get(id) ?? []);
+  return selectByIds(await findRecords(reader, entity, ids), ids);
 }

@@ -5,7 +5,7 @@ import type { QuoteDocumentData } from "@/documents/billing/quote-document";
 import type { PhotoData } from "@/domain/entities";
 import { isLockedStage } from "@/domain/quotes";
 import { RuleError } from "@/domain/rule-error";
-import { indexById } from "@/utils/collections";
+import { selectByIds } from "@/utils/collections";
 
 import { readDraftDetails } from "./draft-details";
 import { findInvoiceDetail, getEditableInvoice } from "./invoice-details";
@@ -27,8 +27,9 @@ async function listPrintedPhotos(
   photoIds: readonly string[] = [],
 ): Promise<PhotoData[]> {
   const photos = await findRecords(reader, "photo", photoIds);
-  const photosById = indexById(photos.filter(({ deletedAt }) => !deletedAt));
-  return photoIds.flatMap((photoId) => photosById.get(photoId)?.data ?? []);
+  return selectByIds(photos, photoIds)
+    .filter(({ deletedAt }) => !deletedAt)
+    .map(({ data }) => data);
 }
 
 export async function readInvoiceDocumentData(

@@ -1,11 +1,10 @@
 import { eq } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
-import { findRecord, findRecords, getRecord } from "@/database/records";
+import { findRecords, getRecord } from "@/database/records";
 import { jobVehicles } from "@/database/schema/job-vehicles";
 import { jobs } from "@/database/schema/jobs";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
-import { createBillToSnapshot, createBusinessSnapshot } from "@/domain/document-snapshots";
 import type {
   BillToSnapshot,
   BusinessSnapshot,
@@ -16,9 +15,12 @@ import { deriveRecordId } from "@/domain/record-ids";
 import type { EntityData } from "@/domain/records";
 import type { MaintenanceRecordInput, ServiceSchedule } from "@/domain/service-intervals";
 
-import { readVehicleSnapshots } from "./document-snapshots";
+import {
+  findClientSnapshot,
+  readBusinessSnapshot,
+  readVehicleSnapshots,
+} from "./document-snapshots";
 import { listMaintenanceRecords } from "./maintenance-records";
-import { getSettings } from "./settings";
 import { listVehicleServices } from "./vehicle-services";
 
 /** A maintenance record, or a job in the same shape. */
@@ -78,14 +80,12 @@ export async function getServiceHistory(
   today: LocalDate,
 ): Promise<ServiceHistory> {
   const { clientId } = (await getRecord(reader, "vehicle", vehicleId)).data;
-  const client = await findRecord(reader, "client", clientId);
-  const { business } = await getSettings(reader);
   const [vehicle] = await readVehicleSnapshots(reader, [vehicleId]);
   const records = await listMaintenanceRecords(reader, [vehicleId]);
   return {
     date: today,
-    business: createBusinessSnapshot(business),
-    client: client && createBillToSnapshot(client.data),
+    business: await readBusinessSnapshot(reader),
+    client: await findClientSnapshot(reader, clientId),
     vehicle,
     services: await listVehicleServices(reader, vehicleId),
     records: records.map(({ data }) => data),

@@ -9,6 +9,7 @@ import {
   type SettingsChanges,
   type SettingsSection,
 } from "@/domain/settings";
+import { isDeepEqual } from "@/utils/equality";
 
 /** The tables that `getSettings` reads. */
 export const settingsTables = Object.values(SETTINGS_ENTITIES).map(
@@ -41,7 +42,7 @@ export async function updateSettings(tx: Transaction, changes: SettingsChanges):
     const entity = SETTINGS_ENTITIES[section];
     const currentData = await getSection(tx, section);
     const nextData = { ...currentData, ...changes[section] };
-    if (JSON.stringify(nextData) !== JSON.stringify(currentData)) {
+    if (!isDeepEqual(nextData, currentData)) {
       await saveRecord(tx, entity, deriveRecordId(entity), nextData);
     }
   }

@@ -6,14 +6,13 @@ import { payments } from "@/database/schema/billing";
 import { invoiceSummaries, revenueEntries } from "@/database/schema/billing-projections";
 import { quotes } from "@/database/schema/quotes";
 import { addDays, type LocalDate } from "@/domain/dates";
-import { createBusinessSnapshot } from "@/domain/document-snapshots";
 import type { BusinessSnapshot, Client, Payment } from "@/domain/entities";
 import { STATEMENT_PERIOD_DAYS } from "@/domain/payments";
-import { indexById, sumBy } from "@/utils/collections";
+import { selectByIds, sumBy } from "@/utils/collections";
 
+import { readBusinessSnapshot } from "./document-snapshots";
 import { findInvoiceDetails, type InvoiceDetail } from "./invoice-details";
 import { type AgingSummary, getAgingSummary } from "./invoice-queries";
-import { getSettings } from "./settings";
 
 export interface StatementPayment extends Payment {
   invoiceId: string | null;
@@ -48,8 +47,7 @@ async function listUnsettledInvoices(reader: Reader, clientId: string): Promise<
     )
     .orderBy(invoiceSummaries.sortKey);
   const invoiceIds = rows.map(({ id }) => id);
-  const invoicesById = indexById(await findInvoiceDetails(reader, invoiceIds));
-  return invoiceIds.flatMap((id) => invoicesById.get(id) ?? []);
+  return selectByIds(await findInvoiceDetails(reader, invoiceIds), invoiceIds);
 }
 
 function listClientPayments(
@@ -86,9 +84,8 @@ export async function findStatement(
   const client = await findRecord(reader, "client", clientId);
   if (!client) return null;
   const invoices = await listUnsettledInvoices(reader, clientId);
-  const { business } = await getSettings(reader);
   return {
-    business: createBusinessSnapshot(business),
+    business: await readBusinessSnapshot(reader),
     client,
     date: today,
     invoices,

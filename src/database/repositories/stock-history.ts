@@ -6,7 +6,7 @@ import type { Page } from "@/database/page";
 import { findRecords } from "@/database/records";
 import { jobParts, purchases, stockCounts } from "@/database/schema/inventory";
 import type { Job, JobPart, Purchase, StockCount, Supplier } from "@/domain/entities";
-import { indexById } from "@/utils/collections";
+import { indexById, selectByIds } from "@/utils/collections";
 
 export type StockMovement =
   | (Purchase & { kind: "purchase"; supplier?: Supplier })
@@ -64,10 +64,10 @@ export async function listStockMovements(
     .limit(page.limit)
     .offset(page.offset);
   const ids = keys.map(({ id }) => id);
-  const movementsById = indexById([
+  const movements = [
     ...(await findPurchaseMovements(reader, ids)),
     ...(await findCountMovements(reader, ids)),
     ...(await findUseMovements(reader, ids)),
-  ]);
-  return ids.flatMap((id) => movementsById.get(id) ?? []);
+  ];
+  return selectByIds(movements, ids);
 }

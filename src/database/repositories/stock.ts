@@ -7,8 +7,8 @@ import type { Reader, Transaction } from "@/database/database";
 import { createRecord, getRecord, updateRecord } from "@/database/records";
 import { jobParts, purchases, QUANTITY_SCALE, stockCounts } from "@/database/schema/inventory";
 import { toLocalDate } from "@/domain/dates";
+import { subtractDecimals } from "@/domain/decimal";
 import type { Purchase, PurchaseData, StockCount, StockCountData } from "@/domain/entities";
-import { subtractQuantity } from "@/domain/inventory";
 
 const STOCK_SOURCES = [
   { table: stockCounts, sign: 1 },
@@ -71,6 +71,6 @@ export async function recordStockCount(
   return createRecord(tx, "stockCount", {
     ...input,
     date: toLocalDate(tx.getNow()),
-    adjustmentQty: subtractQuantity(input.countedQty, quantities.get(input.partId) ?? "0"),
+    adjustmentQty: subtractDecimals(input.countedQty, quantities.get(input.partId) ?? "0"),
   });
 }

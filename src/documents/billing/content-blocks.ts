@@ -9,9 +9,9 @@ import {
 } from "@/documents/kit/blocks";
 import type { Html, HtmlValue } from "@/documents/kit/html";
 import { buildClientColumn, buildVehicleColumn } from "@/documents/kit/record-details";
-import { formatFullDate, formatTime } from "@/domain/date-format";
-import { toLocalDate } from "@/domain/dates";
+import { formatFullDateTime } from "@/domain/date-format";
 import { calculateSubtotalCents, getAppliedDiscountCents } from "@/domain/document-totals";
+import { formatDocumentName } from "@/domain/documents";
 import type {
   ApprovalMethod,
   DocumentContent,
@@ -87,10 +87,9 @@ export function renderApproval(approval: QuoteApprovalData): HtmlValue {
   const { method, signerName, signerContact, signedAt, signaturePng, amountCents, quote } =
     approval;
   const title = "Client approval";
-  const quoteName = quote.number ? `Quote ${quote.number}` : "Quote";
+  const quoteName = formatDocumentName("Quote", quote.number);
   const statement = `${quoteName} approved ${APPROVAL_PHRASES[method]} for ${formatMoney(amountCents)}.`;
-  const signedTime = `${formatFullDate(toLocalDate(signedAt))}, ${formatTime(signedAt)}`;
-  const caption = joinDetails([signerName, signerContact, signedTime]);
+  const caption = joinDetails([signerName, signerContact, formatFullDateTime(signedAt)]);
   return signaturePng
     ? renderSignature({ title, statement, signaturePng, caption })
     : renderNotes([{ title, text: `${statement}\n${caption}` }]);

@@ -30,7 +30,7 @@ export interface InvoiceDocumentData {
   photos: readonly PhotoData[];
 }
 
-function listDates({ issuedAt, dueAt }: InvoiceData): LabeledValue[] {
+function listDateValues({ issuedAt, dueAt }: InvoiceData): LabeledValue[] {
   return [
     { label: "Invoice date", value: formatFullDate(issuedAt) },
     { label: "Due", value: dueAt === issuedAt ? "On receipt" : formatFullDate(dueAt) },
@@ -73,7 +73,7 @@ export function renderInvoiceDocument(data: InvoiceDocumentData): PrintableDocum
       renderParties(invoice, "Bill to", {
         title: balanceLabel,
         heading: balanceText,
-        values: listDates(invoice),
+        values: listDateValues(invoice),
       }),
       renderLineItems(invoice),
       renderTotals(totalRows, [

@@ -11,12 +11,7 @@ import { formatDuration } from "@/domain/date-format";
 import { formatDecimal } from "@/domain/decimal";
 import { calculateLineTotalCents } from "@/domain/document-totals";
 import type { DocumentContent, LineItem, VehicleSnapshot } from "@/domain/entities";
-import {
-  groupLinesByVehicle,
-  LINE_ITEM_KIND_LABELS,
-  type LineGroup,
-  PART_CONDITION_LABELS,
-} from "@/domain/line-items";
+import { formatLineKind, groupLinesByVehicle, type LineGroup } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
 import { formatOdometer } from "@/domain/vehicles";
 
@@ -35,20 +30,17 @@ const VEHICLE_COLUMNS: TableColumn[] = [
   { heading: "Odometer", format: "numeric" },
 ];
 
-function formatQuantity({ kind, qty = "1", minutes }: LineItem): string {
+function formatLineQuantity({ kind, qty = "1", minutes }: LineItem): string {
   if (minutes !== undefined) return formatDuration(minutes);
   return kind === "labor" ? `${formatDecimal(qty)} h` : formatDecimal(qty);
 }
 
 function buildLineRow(line: LineItem): TableRow {
-  const { kind, description, partCondition, partNumber, unitPriceCents } = line;
-  const kindLabel = partCondition
-    ? `${PART_CONDITION_LABELS[partCondition]} part`
-    : LINE_ITEM_KIND_LABELS[kind];
+  const { kind, description, partNumber, unitPriceCents } = line;
   return [
     [description, partNumber && renderMutedText(` · ${partNumber}`)],
-    renderMutedText(kindLabel),
-    formatQuantity(line),
+    renderMutedText(formatLineKind(line)),
+    formatLineQuantity(line),
     `${formatMoney(unitPriceCents)}${kind === "labor" ? "/h" : ""}`,
     formatMoney(calculateLineTotalCents(line)),
   ];

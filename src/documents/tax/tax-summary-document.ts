@@ -39,7 +39,7 @@ function buildLineRow({ lineNumber, title, amountCents, items }: StatementLine):
   return [lineNumber, renderCaptionedText(title, joinDetails(details)), formatMoney(amountCents)];
 }
 
-function renderStatement(statement: ProfitAndLoss): Html[] {
+function renderProfitAndLoss(statement: ProfitAndLoss): Html[] {
   const { income, costOfGoods, expenses, netProfitCents } = statement;
   return [
     renderTable({
@@ -98,7 +98,7 @@ export function renderTaxSummary(document: TaxSummaryDocument): PrintableDocumen
           heading: formatMoney(statement.netProfitCents),
         },
       ]),
-      renderStatement(statement),
+      renderProfitAndLoss(statement),
       renderNotes([{ title: "To check", text: statement.warnings.join("\n") }]),
       statement.excludedItems.length > 0 && renderExcludedItems(statement),
       renderSalesTaxTables(document),

@@ -1,5 +1,5 @@
-import { formatDuration, formatFullDate, formatTime } from "@/domain/date-format";
-import { isLocalDate, toLocalDate } from "@/domain/dates";
+import { formatDuration, formatFullDate, formatFullDateTime } from "@/domain/date-format";
+import { isLocalDate } from "@/domain/dates";
 import { formatDecimal, formatPercent } from "@/domain/decimal";
 import type { LineItem } from "@/domain/entities";
 import { formatLineItemDetail } from "@/domain/line-items";
@@ -24,9 +24,7 @@ export type RecordNamesById = ReadonlyMap<string, string>;
 const INTERNAL_FIELD_PATTERN = /^(importBatchId|paymentGroupId|providerRef|lat|lng)$|(Lat|Lng)$/;
 
 function formatDateOrInstant(value: string): string {
-  return isLocalDate(value)
-    ? formatFullDate(value)
-    : `${formatFullDate(toLocalDate(value))}, ${formatTime(value)}`;
+  return isLocalDate(value) ? formatFullDate(value) : formatFullDateTime(value);
 }
 
 /** A field's name gives its type in every entity, so a new field needs no entry of its own. */

@@ -1,5 +1,3 @@
-import { isNotDeleted } from "@/database/conditions";
-import { findRecords } from "@/database/records";
 import { findStockedParts } from "@/database/repositories/parts";
 import { parts, purchases, stockCounts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
@@ -14,7 +12,7 @@ import {
   SUPPLIER_COLUMN,
 } from "@/export/related-records";
 
-import { defineNameOrder } from "./name-order";
+import { defineRowsByName, defineRowsByTime } from "./row-sources";
 
 const PART_COLUMNS: DataColumn<RelatedRecords>[] = [
   { header: "Part", kind: "text", getValue: ({ part }) => part?.name },
@@ -54,7 +52,7 @@ export const supplierExportTable: ExportTable<Supplier> = {
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
   ],
   pdfHeaders: ["Name", "Phone", "E-mail", "Website"],
-  ...defineNameOrder("supplier"),
+  ...defineRowsByName("supplier"),
 };
 
 export const purchaseExportTable: ExportTable<Purchase & RelatedRecords> = {
@@ -73,12 +71,7 @@ export const purchaseExportTable: ExportTable<Purchase & RelatedRecords> = {
     },
   ],
   pdfHeaders: ["Date", "Part", "Supplier", "Quantity", "Cost", "Total"],
-  idColumn: purchases.id,
-  sortColumn: purchases.date,
-  sortKind: "date",
-  condition: isNotDeleted(purchases),
-  findRows: async (reader, ids) =>
-    attachRelatedRecords(reader, await findRecords(reader, "purchase", ids)),
+  ...defineRowsByTime("purchase", purchases.date, "date"),
 };
 
 export const stockCountExportTable: ExportTable<StockCount & RelatedRecords> = {
@@ -90,10 +83,5 @@ export const stockCountExportTable: ExportTable<StockCount & RelatedRecords> = {
     { header: "Change", kind: "decimal", getValue: ({ data }) => data.adjustmentQty },
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
   ],
-  idColumn: stockCounts.id,
-  sortColumn: stockCounts.date,
-  sortKind: "date",
-  condition: isNotDeleted(stockCounts),
-  findRows: async (reader, ids) =>
-    attachRelatedRecords(reader, await findRecords(reader, "stockCount", ids)),
+  ...defineRowsByTime("stockCount", stockCounts.date, "date"),
 };

@@ -1,8 +1,7 @@
 import { and, eq, isNotNull, sql } from "drizzle-orm";
 
-import { isNotDeleted, isOneOf } from "@/database/conditions";
+import { isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { findRecords } from "@/database/records";
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { maintenanceRecords, maintenanceTemplates } from "@/database/schema/maintenance";
 import { type VehicleService, vehicleServices } from "@/database/schema/vehicle-services";
@@ -17,6 +16,8 @@ import {
   VIN_COLUMN,
 } from "@/export/related-records";
 
+import { defineRowsByTime } from "./row-sources";
+
 export const maintenanceRecordExportTable: ExportTable<MaintenanceRecord & RelatedRecords> = {
   title: "Service records",
   columns: [
@@ -30,12 +31,7 @@ export const maintenanceRecordExportTable: ExportTable<MaintenanceRecord & Relat
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
   ],
   pdfHeaders: ["Date", "Client", "Vehicle", "Service", "Odometer"],
-  idColumn: maintenanceRecords.id,
-  sortColumn: maintenanceRecords.date,
-  sortKind: "date",
-  condition: isNotDeleted(maintenanceRecords),
-  findRows: async (reader, ids) =>
-    attachRelatedRecords(reader, await findRecords(reader, "maintenanceRecord", ids)),
+  ...defineRowsByTime("maintenanceRecord", maintenanceRecords.date, "date"),
 };
 
 /** `id` is that of the maintenance record that started the interval. */
@@ -126,10 +122,5 @@ export const scanExportTable: ExportTable<DiagnosticScan & RelatedRecords> = {
     JOB_COLUMN,
   ],
   pdfHeaders: ["Time", "Client", "Vehicle", "Stored codes", "Odometer"],
-  idColumn: diagnosticScans.id,
-  sortColumn: diagnosticScans.at,
-  sortKind: "instant",
-  condition: isNotDeleted(diagnosticScans),
-  findRows: async (reader, ids) =>
-    attachRelatedRecords(reader, await findRecords(reader, "diagnosticScan", ids)),
+  ...defineRowsByTime("diagnosticScan", diagnosticScans.at, "instant"),
 };

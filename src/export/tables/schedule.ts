@@ -1,7 +1,6 @@
 import { and, not } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import { findRecords } from "@/database/records";
 import { findLogEntries, type LogEntry } from "@/database/repositories/mileage-log";
 import { isRunning, trips } from "@/database/schema/mileage";
 import { appointments } from "@/database/schema/schedule";
@@ -10,12 +9,9 @@ import { TRIP_COLUMNS } from "@/documents/mileage/trip-columns";
 import type { Appointment, TimeEntry } from "@/domain/entities";
 import { calculateLaborCents } from "@/domain/labor";
 import type { ExportTable } from "@/export/export-table";
-import {
-  attachRelatedRecords,
-  CLIENT_COLUMN,
-  JOB_COLUMN,
-  type RelatedRecords,
-} from "@/export/related-records";
+import { CLIENT_COLUMN, JOB_COLUMN, type RelatedRecords } from "@/export/related-records";
+
+import { defineRowsByTime } from "./row-sources";
 
 export const timeEntryExportTable: ExportTable<TimeEntry & RelatedRecords> = {
   title: "Time entries",
@@ -35,12 +31,7 @@ export const timeEntryExportTable: ExportTable<TimeEntry & RelatedRecords> = {
     },
   ],
   pdfHeaders: ["Started", "Job", "Client", "Billable", "Minutes", "Labor"],
-  idColumn: timeEntries.id,
-  sortColumn: timeEntries.start,
-  sortKind: "instant",
-  condition: isNotDeleted(timeEntries),
-  findRows: async (reader, ids) =>
-    attachRelatedRecords(reader, await findRecords(reader, "timeEntry", ids)),
+  ...defineRowsByTime("timeEntry", timeEntries.start, "instant"),
 };
 
 export const appointmentExportTable: ExportTable<Appointment & RelatedRecords> = {
@@ -55,12 +46,7 @@ export const appointmentExportTable: ExportTable<Appointment & RelatedRecords> =
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
   ],
   pdfHeaders: ["Start", "Title", "Client", "Address"],
-  idColumn: appointments.id,
-  sortColumn: appointments.start,
-  sortKind: "instant",
-  condition: isNotDeleted(appointments),
-  findRows: async (reader, ids) =>
-    attachRelatedRecords(reader, await findRecords(reader, "appointment", ids)),
+  ...defineRowsByTime("appointment", appointments.start, "instant"),
 };
 
 export const tripExportTable: ExportTable<LogEntry> = {

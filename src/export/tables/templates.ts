@@ -2,7 +2,7 @@ import { calculateSubtotalCents } from "@/domain/document-totals";
 import type { Blueprint, MaintenanceTemplate } from "@/domain/entities";
 import type { ExportTable } from "@/export/export-table";
 
-import { defineNameOrder } from "./name-order";
+import { defineRowsByName } from "./row-sources";
 
 export const maintenanceTemplateExportTable: ExportTable<MaintenanceTemplate> = {
   title: "Maintenance templates",
@@ -12,7 +12,7 @@ export const maintenanceTemplateExportTable: ExportTable<MaintenanceTemplate> = 
     { header: "Miles", kind: "decimal", getValue: ({ data }) => data.intervalMiles },
     { header: "Days", kind: "decimal", getValue: ({ data }) => data.intervalDays },
   ],
-  ...defineNameOrder("maintenanceTemplate"),
+  ...defineRowsByName("maintenanceTemplate"),
 };
 
 export const blueprintExportTable: ExportTable<Blueprint> = {
@@ -29,5 +29,5 @@ export const blueprintExportTable: ExportTable<Blueprint> = {
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notesHtml },
   ],
   pdfHeaders: ["Title", "Steps", "Minutes", "Flat rate"],
-  ...defineNameOrder("blueprint"),
+  ...defineRowsByName("blueprint"),
 };

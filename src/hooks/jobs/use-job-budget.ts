@@ -6,7 +6,7 @@ import { expenses } from "@/database/schema/expenses";
 import { timeEntries } from "@/database/schema/time";
 import type { Job } from "@/domain/entities";
 import { calculateJobBudget, type JobBudget } from "@/domain/job-budget";
-import { isRunning } from "@/domain/time-entries";
+import { isTimerRunning } from "@/domain/time-entries";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 
@@ -25,7 +25,7 @@ export function useJobBudget(job: Job): QueryState<JobBudget> {
       expensesCents: await sumJobExpenses(reader, job.id),
     }),
   });
-  const now = useTimerClock(costRecords?.timeEntries.find(isRunning)?.data.start, "minute");
+  const now = useTimerClock(costRecords?.timeEntries.find(isTimerRunning)?.data.start, "minute");
   const data = costRecords && calculateJobBudget(job.data.budgetCents, costRecords, now);
   return { data, isError, refetch };
 }

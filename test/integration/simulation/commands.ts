@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 export const DEVICE_COUNT = 3;
 /** Few records, so that devices often change the same one. */
-export const RECORD_COUNT = 3;
+const RECORD_COUNT = 3;
 
 /** What happens to a request. A `delayed` one fails for its sender and reaches the server later. */
 export type NetworkFault = "none" | "requestDropped" | "responseDropped" | "repeated" | "delayed";

@@ -4,13 +4,11 @@ import { STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
 import { blueprintSchema, toBlueprintFormValues } from "@/schemas/blueprint-schema";
 import { MISSING_RECORD_ID } from "@test/builders/defaults";
 import { buildBlueprint } from "@test/builders/templates";
-import { openTestDatabase } from "@test/test-database";
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 import { addStarterBlueprints, saveBlueprint } from "../blueprints";
 import { listRecordsByName } from "../named-records";
 import { updateSettings } from "../settings";
-
-const PAGE = { limit: 30, offset: 0 };
 
 let database: Database;
 
@@ -26,7 +24,7 @@ it("prices the starter set from the owner's rate and tax settings", async () => 
 
   await database.write(addStarterBlueprints);
 
-  const [brakes] = await listRecordsByName(database.reader, "blueprint", "front brake", PAGE);
+  const [brakes] = await listRecordsByName(database.reader, "blueprint", "front brake", FIRST_PAGE);
   expect(brakes.data.lineItems).toMatchObject([
     { kind: "labor", qty: "1.5", unitPriceCents: 11000, taxable: true },
   ]);

@@ -12,9 +12,7 @@ import { RuleError } from "@/domain/rule-error";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTestDatabase } from "@test/test-database";
-
-const FIRST_PAGE = { limit: 30, offset: 0 };
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 let database;
 

@@ -5,14 +5,12 @@ import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { buildInvoice } from "@test/builders/billing";
 import { buildJob } from "@test/builders/jobs";
 import { importCsv, planCsv } from "@test/import-actions";
-import { openTestDatabase } from "@test/test-database";
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 import { undoImport } from "../import-undo";
 import { listExistingRecords, saveImport } from "../imports";
 import { listParts } from "../parts";
 import { recordStockCount } from "../stock";
-
-const PAGE = { limit: 10, offset: 0 };
 
 let database: Database;
 
@@ -26,7 +24,7 @@ const undoBatch = ({ id }: { id: string }) => database.write((tx) => undoImport(
 it("gives imported parts their opening stock", async () => {
   await importCsv(database, "parts", DEMO_PARTS_CSV);
 
-  const parts = await listParts(database.reader, {}, PAGE);
+  const parts = await listParts(database.reader, {}, FIRST_PAGE);
   expect(parts.map(({ qty }) => qty)).toEqual(["7.5", "1", "3", "12"]);
 });
 
@@ -84,22 +82,24 @@ describe("undoImport", () => {
 
   it("keeps a part that is on an invoice, with its stock and supplier", async () => {
     const batch = await importCsv(database, "parts", DEMO_PARTS_CSV);
-    const [belt] = await listParts(database.reader, { search: "belt" }, PAGE);
+    const [belt] = await listParts(database.reader, { search: "belt" }, FIRST_PAGE);
     await database.write((tx) =>
       createRecord(tx, "invoice", buildInvoice({ lineItems: [createPartLineItem(belt)] })),
     );
 
     expect(await undoBatch(batch)).toEqual({ removedCount: 4, keptCount: 2 });
-    expect(await listParts(database.reader, {}, PAGE)).toMatchObject([{ id: belt.id, qty: "3" }]);
+    expect(await listParts(database.reader, {}, FIRST_PAGE)).toMatchObject([
+      { id: belt.id, qty: "3" },
+    ]);
   });
 
   it("keeps a part that was counted again", async () => {
     const batch = await importCsv(database, "parts", DEMO_PARTS_CSV);
-    const [{ id }] = await listParts(database.reader, {}, PAGE);
+    const [{ id }] = await listParts(database.reader, {}, FIRST_PAGE);
     await database.write((tx) => recordStockCount(tx, { partId: id, countedQty: "5" }));
 
     await undoBatch(batch);
 
-    expect(await listParts(database.reader, {}, PAGE)).toMatchObject([{ id, qty: "5" }]);
+    expect(await listParts(database.reader, {}, FIRST_PAGE)).toMatchObject([{ id, qty: "5" }]);
   });
 });

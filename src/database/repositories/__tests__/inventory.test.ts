@@ -4,7 +4,7 @@ import type { JobPartData } from "@/domain/entities";
 import type { PartInput } from "@/domain/inventory";
 import { MISSING_RECORD_ID } from "@test/builders/defaults";
 import { buildJobPart, buildPart, buildPurchase, buildSupplier } from "@test/builders/inventory";
-import { openTestDatabase } from "@test/test-database";
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 import { listJobParts, saveJobPart } from "../job-parts";
 import { listRecordsByName } from "../named-records";
@@ -18,8 +18,6 @@ import {
 import { type PurchaseInput, recordStockCount, savePurchase } from "../stock";
 import { listStockMovements } from "../stock-history";
 import { listPartSuppliers, saveSupplier } from "../suppliers";
-
-const PAGE = { limit: 30, offset: 0 };
 
 let database: Database;
 
@@ -49,7 +47,7 @@ async function getQuantity(partId: string) {
 }
 
 async function listPartNames(filter: PartFilter) {
-  return (await listParts(database.reader, filter, PAGE)).map(({ data }) => data.name);
+  return (await listParts(database.reader, filter, FIRST_PAGE)).map(({ data }) => data.name);
 }
 
 describe("stock", () => {
@@ -117,7 +115,7 @@ describe("stock", () => {
     await addJobPart({ partId, date: "2027-01-10" });
     await addPurchase({ partId, date: "2027-01-05" });
 
-    const movements = await listStockMovements(database.reader, partId, PAGE);
+    const movements = await listStockMovements(database.reader, partId, FIRST_PAGE);
 
     expect(movements.map(({ kind }) => kind)).toEqual(["use", "count", "purchase"]);
   });
@@ -202,8 +200,8 @@ describe("suppliers", () => {
     const id = await addSupplier("O'Brien Parts");
     await addSupplier("Depot");
 
-    expect(await listRecordsByName(database.reader, "supplier", "o’brien", PAGE)).toMatchObject([
-      { id },
-    ]);
+    expect(
+      await listRecordsByName(database.reader, "supplier", "o’brien", FIRST_PAGE),
+    ).toMatchObject([{ id }]);
   });
 });

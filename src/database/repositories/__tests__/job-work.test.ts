@@ -23,9 +23,7 @@ import { buildPhoto } from "@test/builders/jobs";
 import { buildQuote, buildQuoteApproval } from "@test/builders/quotes";
 import { buildBlueprint } from "@test/builders/templates";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTestDatabase } from "@test/test-database";
-
-const FIRST_PAGE = { limit: 30, offset: 0 };
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 let database;
 let now;

@@ -9,11 +9,10 @@ import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTestDatabase } from "@test/test-database";
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 const TODAY = "2027-01-08";
 const NOW = new Date(toInstant(TODAY, "10:20"));
-const FIRST_PAGE = { limit: 30, offset: 0 };
 
 let database;
 

@@ -4,10 +4,9 @@ import { addDays, toInstant } from "@/domain/dates";
 import { buildDiagnosticScan } from "@test/builders/diagnostics";
 import { buildMaintenanceRecord } from "@test/builders/maintenance";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTestDatabase } from "@test/test-database";
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 const TODAY = "2027-01-08";
-const FIRST_PAGE = { limit: 30, offset: 0 };
 const CLIENT_ID = "fleet-client";
 
 let database;

@@ -1,6 +1,6 @@
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import { ApiError, ConnectionError } from "@/api/api-error";
-import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
+import { createTokenClient } from "@/api/authenticated-client";
 import { findMissingMedia } from "@/api/media-api";
 import { countPendingUploads, setUploadState } from "@/database/repositories/media-files";
 import { updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
@@ -83,10 +83,10 @@ describe("media store", () => {
 
   it("refreshes an expired session token during a download", async () => {
     const remoteId = await storeUploadedImage();
-    const apiClient = createAuthenticatedClient(
-      createApiClient({ baseUrl: backend.url }),
-      createMemoryTokenStorage({ ...account.tokens, sessionToken: "expired" }),
-    );
+    const apiClient = createTokenClient(createApiClient({ baseUrl: backend.url }), {
+      ...account.tokens,
+      sessionToken: "expired",
+    });
     const secondDevice = await createMediaContext({ ...account, apiClient });
 
     expect(await readMediaDataUri(secondDevice, remoteId)).toBe(PICTURE_URI);
