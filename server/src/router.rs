@@ -9,6 +9,7 @@ use axum::response::Response;
 use axum::{Router, middleware};
 use tower_http::CompressionLevel;
 use tower_http::compression::CompressionLayer;
+use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove};
 use tower_http::timeout::RequestBodyTimeoutLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::Level;
@@ -29,6 +30,8 @@ const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 const REQUEST_TIMEOUT: Duration = Duration::from_mins(10);
 /// Sync pages are mostly UUIDs, which higher levels compress little better at several times the cost.
 const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
+/// A smaller body fits in one packet, and an encoder allocates over 300 KiB for any body.
+const MIN_GZIP_BODY_SIZE: SizeAbove = SizeAbove::new(1024);
 
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(build_base_document())
@@ -42,6 +45,9 @@ fn collect_routes() -> OpenApiRouter<AppState> {
 }
 
 pub fn build_router(state: AppState) -> Router {
+    let compression_layer = CompressionLayer::new()
+        .quality(GZIP_LEVEL)
+        .compress_when(DefaultPredicate::new().and(MIN_GZIP_BODY_SIZE));
     let trace_layer = TraceLayer::new_for_http()
         .make_span_with(create_request_span)
         .on_response(DefaultOnResponse::new().level(Level::INFO));
@@ -52,7 +58,7 @@ pub fn build_router(state: AppState) -> Router {
         .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
         .layer(middleware::from_fn(enforce_request_timeout))
         .layer(middleware::map_request(check_schema_version))
-        .layer(CompressionLayer::new().quality(GZIP_LEVEL))
+        .layer(compression_layer)
         .layer(build_cors_layer(&state.config.allowed_origins))
         .layer(trace_layer)
         .with_state(state)

@@ -10,8 +10,8 @@ use tokio::sync::Semaphore;
 const MEMORY_COST_KIB: u32 = 46 * 1024;
 const ITERATION_COUNT: u32 = 1;
 
-/// Bounds the memory of a burst of logins to two hashes.
-static HASH_PERMITS: Semaphore = Semaphore::const_new(2);
+/// Bounds the memory of a burst of logins to one hash.
+static HASH_PERMITS: Semaphore = Semaphore::const_new(1);
 
 /// Returns a salted hash in PHC string format.
 pub async fn hash_password(password: String) -> anyhow::Result<String> {

@@ -5,3 +5,4 @@ pub mod cors;
 pub mod extract;
 pub mod openapi;
 pub mod schema_version;
+pub mod streaming;
