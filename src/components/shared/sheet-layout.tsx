@@ -12,6 +12,7 @@ import { IconButton } from "./icon-button";
 import { Row } from "./row";
 import { SurfaceView } from "./surface-view";
 import { Text } from "./text";
+import { useFocusedInputScroll } from "./use-focused-input-scroll";
 
 interface SheetLayoutProps {
   sheetId: string;
@@ -42,6 +43,7 @@ export function SheetLayout({
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
+  const { scrollViewRef, contentRef, handleLayout } = useFocusedInputScroll();
   const contentHeight = headerHeight + bodyHeight + footerHeight;
   const isMeasured = bodyHeight > 0;
   const isBodyClipped = !scrollable || Math.floor(contentHeight) > Math.ceil(visibleHeight);
@@ -72,10 +74,18 @@ export function SheetLayout({
       </Row>
       {scrollable ? (
         <BottomSheetScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
+          onLayout={handleLayout}
           onContentSizeChange={(_width: number, height: number) => setBodyHeight(height)}
         >
-          <View style={[styles.body, { paddingBottom: bodyBottomInset }]}>{children}</View>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.body, { paddingBottom: bodyBottomInset }]}
+          >
+            {children}
+          </View>
         </BottomSheetScrollView>
       ) : (
         <View style={styles.fill}>
