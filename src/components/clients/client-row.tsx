@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { Avatar } from "@/components/shared/avatar";
 import { Badge } from "@/components/shared/badge";
@@ -11,7 +12,11 @@ interface ClientRowProps {
   plate?: string;
 }
 
-export function ClientRow({ client, subtitle = client.data.phone, plate }: ClientRowProps) {
+export const ClientRow = memo(function ClientRow({
+  client,
+  subtitle = client.data.phone,
+  plate,
+}: ClientRowProps) {
   const navigation = useNavigation();
   const { name, type, archivedAt } = client.data;
 
@@ -26,4 +31,4 @@ export function ClientRow({ client, subtitle = client.data.phone, plate }: Clien
       onPress={() => navigation.navigate("ClientDetail", { clientId: client.id })}
     />
   );
-}
+});

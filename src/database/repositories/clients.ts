@@ -64,6 +64,7 @@ async function attachVehicleSummaries(
   clientRecords: Client[],
   search = "",
 ): Promise<ClientListItem[]> {
+  if (clientRecords.length === 0) return [];
   const clientIds = clientRecords.map(({ id }) => id);
   const isMatch = matchAnyTerm(search);
   const summaries = await reader

@@ -11,6 +11,7 @@ export async function attachJobStatuses<T extends { id: string; data: { status: 
   reader: Reader,
   jobRecords: readonly T[],
 ): Promise<(T & { status: JobStatus })[]> {
+  if (jobRecords.length === 0) return [];
   const jobIds = jobRecords.map(({ id }) => id);
   const rows = await reader
     .select({ jobId: invoiceSummaries.jobId })

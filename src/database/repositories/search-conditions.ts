@@ -3,9 +3,12 @@ import { and, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { searchEntries } from "@/database/schema/search";
 import { parseSearchTerms } from "@/domain/search";
 
-// Unlike LIKE, `instr` gives `%` and `_` no special meaning.
+const GLOB_METACHARACTERS = /[*?[]/g;
+
+// GLOB scans faster than `instr`. Brackets make a metacharacter match only itself.
 function matchTerm(term: string, column: SQLWrapper): SQL {
-  return sql`instr(${column}, ${term}) > 0`;
+  const pattern = `*${term.replace(GLOB_METACHARACTERS, "[$&]")}*`;
+  return sql`${column} glob ${pattern}`;
 }
 
 /** Matches the rows whose `column` contains every term of `search`; all of them if it is blank. */

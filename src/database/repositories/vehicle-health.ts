@@ -41,6 +41,7 @@ export async function attachHealthScores(
   vehicles: Vehicle[],
   today: LocalDate,
 ): Promise<VehicleListItem[]> {
+  if (vehicles.length === 0) return [];
   const vehicleIds = vehicles.map(({ id }) => id);
   const scansByVehicleId = await getLatestScans(reader, vehicleIds);
   const odometersByVehicleId = await findCurrentOdometers(reader, vehicleIds);

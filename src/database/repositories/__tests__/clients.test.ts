@@ -99,6 +99,12 @@ describe("client search", () => {
     expect(await listNames({ search })).toEqual(["José O'Brien"]);
   });
 
+  it.each(["*", "?", "[aeiou]"])("does not treat %s as a wildcard", async (search) => {
+    await database.write((tx) => saveClient(tx, buildClient({ name: "Dana Ruiz" })));
+
+    expect(await listClients(database.reader, { search }, { limit: 1, offset: 0 })).toEqual([]);
+  });
+
   it("requires every term to match", async () => {
     expect(await listNames({ search: "jose park" })).toEqual([]);
   });
