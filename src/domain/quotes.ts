@@ -13,7 +13,7 @@ import { groupLinesByVehicle } from "./line-items";
 import type { Settings } from "./settings";
 
 /** The part of a quote's status that does not depend on the date. */
-export type QuoteStage = StoredQuoteStatus | "approved" | "converted";
+export type QuoteStage = StoredQuoteStatus | "approved" | "cancelled" | "converted";
 
 export type QuoteStatus = QuoteStage | "expired";
 
@@ -40,11 +40,12 @@ export const REMOTE_APPROVAL_METHODS = [
 
 /** An approval takes precedence over the stored status, which another device can overwrite. */
 export function getQuoteStage(
-  storedStatus: StoredQuoteStatus,
+  { status, cancelledAt }: Pick<QuoteData, "status" | "cancelledAt">,
   { isApproved, isInvoiced }: { isApproved: boolean; isInvoiced: boolean },
 ): QuoteStage {
   if (isInvoiced) return "converted";
-  return isApproved ? "approved" : storedStatus;
+  if (!isApproved) return status;
+  return cancelledAt ? "cancelled" : "approved";
 }
 
 /** Whether the client has not decided yet. Only such a quote expires. */
@@ -53,7 +54,12 @@ export function isPendingStage(stage: QuoteStage): boolean {
 }
 
 export function isLockedStage(stage: QuoteStage): boolean {
-  return stage === "approved" || stage === "converted";
+  return stage === "approved" || stage === "cancelled" || stage === "converted";
+}
+
+/** Whether the work may still go ahead and has no invoice yet. */
+export function isOpenStage(stage: QuoteStage): boolean {
+  return isPendingStage(stage) || stage === "approved";
 }
 
 /** A quote is valid through the whole of its last day. */

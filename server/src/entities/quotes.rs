@@ -41,6 +41,8 @@ pub struct QuoteData {
     pub expires_at: LocalDate,
     pub status: StoredQuoteStatus,
     pub declined_at: Option<Timestamp>,
+    /// When the client called off the approved work. It has no effect without an approval.
+    pub cancelled_at: Option<Timestamp>,
     #[serde(flatten)]
     pub content: DocumentContent,
 }

@@ -18,6 +18,8 @@ export type QuoteActionName =
   | "quoteAgain"
   | "decline"
   | "reopen"
+  | "cancel"
+  | "reinstate"
   | "delete";
 
 interface QuoteActionLayout {
@@ -52,8 +54,9 @@ const LAYOUTS: Record<QuoteStatus, QuoteActionLayout> = {
   approved: {
     header: "send",
     footer: ["openOrCreateJob", "convertToInvoice"],
-    menu: ["addSupplement", "copy"],
+    menu: ["addSupplement", "copy", "cancel"],
   },
+  cancelled: { header: "copy", footer: ["reinstate"], menu: ["copy"] },
   converted: { header: "send", footer: ["openInvoice"], menu: ["addSupplement", "copy"] },
 };
 

@@ -53,6 +53,13 @@ export function QuoteBanners({ quote, status, onExtend }: QuoteBannersProps) {
           message="Declined work stays on the vehicle until you quote it again."
         />
       )}
+      {status === "cancelled" && (
+        <Banner
+          tone="neutral"
+          icon="event-busy"
+          message="Cancelled, so it won't be billed. The approval is kept for your records."
+        />
+      )}
       {invoiceCount > 1 && (
         <Banner
           tone="danger"

@@ -18,7 +18,7 @@ import { Section } from "@/components/shared/section";
 import type { QuoteDetail } from "@/database/repositories/quote-details";
 import { formatDocumentCaption } from "@/domain/documents";
 import { formatMoney } from "@/domain/money";
-import { getQuoteStatus } from "@/domain/quotes";
+import { getQuoteStatus, isOpenStage } from "@/domain/quotes";
 import { getQuoteSendOptions } from "@/hooks/documents/billing-send-options";
 import { useToday } from "@/hooks/time/use-today";
 
@@ -121,7 +121,7 @@ export function QuoteDetailView({ quote }: QuoteDetailViewProps) {
       <DepositsSection
         quoteId={quote.id}
         totalCents={data.totalCents}
-        canRecord={data.totalCents > 0 && status !== "converted" && status !== "declined"}
+        canRecord={data.totalCents > 0 && isOpenStage(quote.stage)}
       />
       <LinkedQuotesSection
         quote={quote}

@@ -12,6 +12,7 @@ const STATUS_BADGES: Record<QuoteStatus, BadgeProps> = {
   expired: { label: "Expired", tone: "danger" },
   declined: { label: "Declined", tone: "neutral" },
   approved: { label: "Approved", tone: "success" },
+  cancelled: { label: "Cancelled", tone: "neutral" },
   converted: { label: "Converted", tone: "success" },
 };
 

@@ -5,11 +5,13 @@ import type { QuoteDetail } from "@/database/repositories/quote-details";
 import type { QuoteStatus } from "@/domain/quotes";
 import { useRecord } from "@/hooks/database/use-record";
 import {
+  useCancelQuote,
   useConvertQuoteToInvoice,
   useConvertQuoteToJob,
   useDeclineQuote,
   useDeleteQuote,
   useMarkQuoteSent,
+  useReinstateQuote,
   useRemoveRecordedApproval,
   useReopenQuote,
 } from "@/hooks/quotes/use-quote-mutations";
@@ -36,6 +38,8 @@ export function useQuoteActions(
   const markSent = useMarkQuoteSent();
   const declineQuote = useDeclineQuote();
   const reopenQuote = useReopenQuote();
+  const cancelQuote = useCancelQuote();
+  const reinstateQuote = useReinstateQuote();
   const deleteQuote = useDeleteQuote();
   const removeApproval = useRemoveRecordedApproval();
   const convertToJob = useConvertQuoteToJob(({ id }) => navigate("JobDetail", { jobId: id }));
@@ -135,6 +139,18 @@ export function useQuoteActions(
       onPress: () => declineQuote.mutate(quoteId),
     },
     reopen: { label: "Reopen quote", icon: "undo", onPress: () => reopenQuote.mutate(quoteId) },
+    cancel: {
+      label: "Cancel quote",
+      description: "If the client called the work off",
+      icon: "event-busy",
+      destructive: true,
+      onPress: () => cancelQuote.mutate(quoteId),
+    },
+    reinstate: {
+      label: "Reopen quote",
+      icon: "undo",
+      onPress: () => reinstateQuote.mutate(quoteId),
+    },
     delete: {
       label: "Delete quote",
       icon: "delete",

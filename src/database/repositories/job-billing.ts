@@ -14,7 +14,7 @@ import { createInvoice, saveInvoice } from "./invoices";
 import { listServicedVehicleIds } from "./job-maintenance";
 import { jobPartTables, listJobParts } from "./job-parts";
 import { completeJob } from "./job-status";
-import { listJobQuotes, type QuoteDetail, quoteTables } from "./quote-details";
+import { hasActiveApproval, listJobQuotes, type QuoteDetail, quoteTables } from "./quote-details";
 import { getSettings, settingsTables } from "./settings";
 import { listJobTimeEntries } from "./time-entries";
 
@@ -53,7 +53,7 @@ async function readBillingSources(reader: Reader, jobId: string): Promise<JobBil
       type === "fleet_service" ? await listServicedVehicleIds(reader, job) : vehicleIds,
     timeEntries: await listJobTimeEntries(reader, jobId),
     parts: await listJobParts(reader, jobId),
-    approvedQuotes: jobQuotes.filter(({ approval }) => approval !== undefined),
+    approvedQuotes: jobQuotes.filter(hasActiveApproval),
     invoices: jobInvoices.filter(({ data }) => data.status !== "void"),
     settings: await getSettings(reader),
   };

@@ -2,7 +2,7 @@ import type { Transaction } from "@/database/database";
 import { findRecord, updateRecord } from "@/database/records";
 import type { Invoice, Job } from "@/domain/entities";
 import { createDefaultJobData } from "@/domain/jobs";
-import { getQuoteTitle, mergeQuotes } from "@/domain/quotes";
+import { getQuoteTitle, isOpenStage, mergeQuotes } from "@/domain/quotes";
 import { RuleError } from "@/domain/rule-error";
 import { sumBy } from "@/utils/collections";
 
@@ -21,7 +21,9 @@ interface Conversion {
 async function prepareConversion(tx: Transaction, quoteId: string): Promise<Conversion> {
   const quote = await getQuoteDetail(tx, quoteId);
   if (quote.stage === "converted") throw new RuleError("This quote is already on an invoice.");
-  if (quote.stage === "declined") throw new RuleError("This quote was declined. Reopen it first.");
+  if (!isOpenStage(quote.stage)) {
+    throw new RuleError(`This quote was ${quote.stage}. Reopen it first.`);
+  }
   const linkedQuotes = await listLinkedQuotes(tx, quote.rootQuoteId);
   const includedQuotes = linkedQuotes.filter(
     ({ id, stage, data }) =>

@@ -26,6 +26,11 @@ export interface QuoteDetail extends Quote {
   invoiceIds: string[];
 }
 
+/** Whether the client approved `quote` and has not called the work off. */
+export function hasActiveApproval({ approval, stage }: QuoteDetail): boolean {
+  return approval !== undefined && stage !== "cancelled";
+}
+
 /** The source tables of every quote query and projection. */
 export const quoteTables = [quotes, quoteApprovals, invoices];
 
@@ -72,7 +77,7 @@ export async function findQuoteDetails(
     if (!quote) return [];
     const approval = approvalsByQuoteId.get(quoteId);
     const invoiceIds = invoiceLinksByQuoteId.get(quoteId)?.map(({ invoiceId }) => invoiceId) ?? [];
-    const stage = getQuoteStage(quote.data.status, {
+    const stage = getQuoteStage(quote.data, {
       isApproved: approval !== undefined,
       isInvoiced: invoiceIds.length > 0,
     });
@@ -123,7 +128,7 @@ export function listJobQuotes(reader: Reader, jobId: string): Promise<QuoteDetai
 /** Includes approved quotes that are already invoiced; their `stage` is "converted". */
 export async function listApprovedJobQuotes(reader: Reader, jobId: string): Promise<QuoteDetail[]> {
   const jobQuotes = await listJobQuotes(reader, jobId);
-  return jobQuotes.filter(({ approval }) => approval !== undefined);
+  return jobQuotes.filter(hasActiveApproval);
 }
 
 /** The sum that the client authorized for `quoteIds`, or null if none of them is approved. */

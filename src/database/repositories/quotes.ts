@@ -135,3 +135,16 @@ export async function removeRecordedApproval(tx: Transaction, quoteId: string): 
   }
   await deleteRecord(tx, "quoteApproval", approval.id);
 }
+
+/** Calls off approved work. The quote keeps its approval and stays locked, but is not billed. */
+export async function cancelQuote(tx: Transaction, quoteId: string): Promise<void> {
+  const { stage } = await getQuoteDetail(tx, quoteId);
+  if (stage !== "approved") {
+    throw new RuleError("Only an approved quote without an invoice can be cancelled.");
+  }
+  await updateRecord(tx, "quote", quoteId, { cancelledAt: tx.getNow().toISOString() });
+}
+
+export async function reinstateQuote(tx: Transaction, quoteId: string): Promise<void> {
+  await updateRecord(tx, "quote", quoteId, { cancelledAt: undefined });
+}

@@ -5,10 +5,12 @@ import { convertQuoteToInvoice, convertQuoteToJob } from "@/database/repositorie
 import type { QuoteSource } from "@/database/repositories/quote-editor-data";
 import {
   approveQuote,
+  cancelQuote,
   declineQuote,
   deleteQuote,
   extendQuote,
   markQuoteSent,
+  reinstateQuote,
   removeRecordedApproval,
   reopenQuote,
   saveQuote,
@@ -57,6 +59,18 @@ export function useDeclineQuote(): QuoteMutation<StoredQuoteStatus> {
 
 export function useReopenQuote(): QuoteMutation {
   return useLocalMutation(reopenQuote);
+}
+
+export function useCancelQuote(): QuoteMutation {
+  return useUndoableMutation({
+    action: cancelQuote,
+    undoAction: reinstateQuote,
+    getMessage: () => "Quote cancelled",
+  });
+}
+
+export function useReinstateQuote(): QuoteMutation {
+  return useLocalMutation(reinstateQuote);
 }
 
 export function useDeleteQuote(): QuoteMutation {

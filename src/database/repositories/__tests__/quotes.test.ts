@@ -10,16 +10,19 @@ import { openTestDatabase } from "@test/test-database";
 
 import { assignDocumentNumbers } from "../document-content";
 import { deleteDraftInvoice } from "../invoices";
+import { finishAndInvoiceJob } from "../job-billing";
 import { convertQuoteToInvoice, convertQuoteToJob } from "../quote-conversion";
 import { findQuoteDetail, getApprovedTotalCents, listApprovedJobQuotes } from "../quote-details";
 import { findQuoteEditorData } from "../quote-editor-data";
 import { getQuoteTotals, listDeclinedQuotes, listQuotes } from "../quote-queries";
 import {
   approveQuote,
+  cancelQuote,
   declineQuote,
   deleteQuote,
   extendQuote,
   markQuoteSent,
+  reinstateQuote,
   removeRecordedApproval,
   saveQuote,
 } from "../quotes";
@@ -195,6 +198,34 @@ describe("removeRecordedApproval", () => {
     const quote = await writeApprovedQuote();
 
     await expect(runWrite(removeRecordedApproval, quote.id)).rejects.toThrow("stays approved");
+  });
+});
+
+describe("cancelQuote", () => {
+  it("leaves a signed quote off its job's invoice", async () => {
+    const quote = await writeApprovedQuote();
+    const job = await runWrite(convertQuoteToJob, quote.id);
+
+    await runWrite(cancelQuote, quote.id);
+
+    expect(await runWrite(finishAndInvoiceJob, job.id)).toBeUndefined();
+  });
+
+  it("keeps the quote locked", async () => {
+    const quote = await writeApprovedQuote();
+
+    await runWrite(cancelQuote, quote.id);
+
+    await expect(writeQuote({}, quote.id)).rejects.toThrow("can't be changed");
+  });
+
+  it("is reversed by reinstateQuote", async () => {
+    const quote = await writeApprovedQuote();
+    await runWrite(cancelQuote, quote.id);
+
+    await runWrite(reinstateQuote, quote.id);
+
+    expect((await readQuote(quote.id)).stage).toBe("approved");
   });
 });
 
