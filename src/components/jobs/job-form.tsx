@@ -25,6 +25,7 @@ import { useSaveJob } from "@/hooks/jobs/use-jobs";
 import { visitTimeSchema } from "@/schemas/appointment-schema";
 import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
 
+import { CurrentAddressButton } from "./current-address-button";
 import { JobScopeFields } from "./job-scope-fields";
 
 interface JobFormProps {
@@ -87,6 +88,9 @@ export function JobForm({ jobId, appointmentId, draft, onSaved }: JobFormProps) 
         label="Address"
         preset="address"
         placeholder="Where the vehicle will be"
+      />
+      <CurrentAddressButton
+        onFound={(address) => form.setValue("address", address, { shouldDirty: true })}
       />
       <FieldRow>
         <QuantityField

@@ -29,6 +29,32 @@ describe("Today", () => {
   });
 });
 
+describe("Use my location", () => {
+  async function openNewJobForm() {
+    const app = await renderAppWithJob();
+    await pressButton(app.user, "New job");
+    return app;
+  }
+
+  it("fills in the coordinates without a connection", async () => {
+    const { user, standIns } = await openNewJobForm();
+    standIns.location.setPosition({ lat: 40, lng: -100 });
+
+    await pressButton(user, "Use my location");
+
+    expect(await screen.findByDisplayValue("40.00000, -100.00000")).toBeOnTheScreen();
+  });
+
+  it("links to the settings when permission is denied", async () => {
+    const { user, standIns } = await openNewJobForm();
+    standIns.location.setPermission("denied");
+
+    await pressButton(user, "Use my location");
+
+    expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+  });
+});
+
 describe("jobs list", () => {
   it("widens a search that no open job matches", async () => {
     const { user } = await renderAppWithJob({ status: "cancelled" });
