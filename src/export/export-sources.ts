@@ -19,6 +19,7 @@ import {
   inspectionExportTable,
   jobExportTable,
   jobPartExportTable,
+  photoExportTable,
   taskExportTable,
   timelineExportTable,
 } from "./tables/jobs";
@@ -100,6 +101,7 @@ export const EXPORT_SOURCE_GROUPS: { title: string; sources: ExportSource[] }[] 
       defineSource(taskExportTable, "job", JOB_DATE_HINT),
       defineSource(timelineExportTable, "job", JOB_DATE_HINT),
       defineSource(jobPartExportTable, "job", JOB_DATE_HINT),
+      defineSource(photoExportTable, "job", JOB_DATE_HINT),
       defineSource(inspectionExportTable, "job", JOB_DATE_HINT),
       defineSource(timeEntryExportTable, "record"),
       defineSource(appointmentExportTable, "appointment"),

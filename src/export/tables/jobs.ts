@@ -6,19 +6,21 @@ import { findRecords } from "@/database/records";
 import { attachJobStatuses } from "@/database/repositories/invoiced-jobs";
 import { inspections } from "@/database/schema/diagnostics";
 import { jobParts } from "@/database/schema/inventory";
-import { jobs, tasks, timelineEvents } from "@/database/schema/jobs";
+import { jobs, photos, tasks, timelineEvents } from "@/database/schema/jobs";
 import { calculateLineTotalCents } from "@/domain/document-totals";
 import type {
   InspectionItem,
   Job,
   JobPartData,
   JobStatus,
+  PhotoData,
   TaskData,
   TimelineEventData,
   VehicleData,
 } from "@/domain/entities";
 import { formatMeasurement, RATING_BADGES } from "@/domain/inspections";
 import { JOB_STATUS_LABELS, JOB_TYPE_LABELS } from "@/domain/jobs";
+import { PHOTO_KIND_LABELS } from "@/domain/photos";
 import { formatVehicleName } from "@/domain/vehicles";
 import type { ExportTable } from "@/export/export-table";
 import {
@@ -95,6 +97,27 @@ export const taskExportTable: ExportTable<JobChildRow<TaskData>> = {
       .from(tasks)
       .where(and(isOneOf(tasks.jobId, jobIds), isNotDeleted(tasks)))
       .orderBy(tasks.order);
+    return attachRelatedRecords(reader, rows);
+  },
+};
+
+/** The details of each photo, without the image. */
+export const photoExportTable: ExportTable<JobChildRow<PhotoData>> = {
+  title: "Photo log",
+  columns: [
+    JOB_COLUMN,
+    CLIENT_COLUMN,
+    { header: "Taken", kind: "instant", getValue: ({ data }) => data.takenAt },
+    { header: "Tag", kind: "text", getValue: ({ data }) => PHOTO_KIND_LABELS[data.kind] },
+    { header: "Caption", kind: "text", getValue: ({ data }) => data.caption },
+  ],
+  ...JOB_ORDER,
+  async findRows(reader, jobIds) {
+    const rows = await reader
+      .select({ id: photos.jobId, data: photos.data })
+      .from(photos)
+      .where(and(isOneOf(photos.jobId, jobIds), isNotDeleted(photos)))
+      .orderBy(photos.createdAt);
     return attachRelatedRecords(reader, rows);
   },
 };
