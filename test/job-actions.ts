@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
 import { toInstant, toLocalDate } from "@/domain/dates";
@@ -8,7 +6,7 @@ import type { Job, JobData } from "@/domain/entities";
 import { buildClient } from "./builders/clients";
 import { buildJob } from "./builders/jobs";
 import { buildVehicle } from "./builders/vehicles";
-import { renderApp, type RenderedApp, type User } from "./render-app";
+import { renderApp, type RenderedApp } from "./render-app";
 import { pressButton } from "./screen-actions";
 
 /** Renders the app offline, with one job today. `seedJobRecords` adds records that belong to it. */
@@ -51,9 +49,4 @@ export async function openJob(
   const app = await renderAppWithJob({ status: "in_progress", ...jobOverrides }, seedJobRecords);
   await pressButton(app.user, "Open job");
   return app;
-}
-
-/** Presses a tab, a chip or a row of a picker. */
-export async function selectOption(user: User, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole("radio", { name }));
 }
