@@ -20,6 +20,17 @@ const SQL = {
   message: "Screens and components reach the database through hooks.",
 };
 
+// Node and Chromium have these, so no test would notice that a phone does not.
+const MISSING_ON_PHONE = "React Native's runtime does not provide it.";
+const MISSING_GLOBALS = ["Buffer", "crypto", "document", "localStorage", "Worker"];
+const MISSING_PROPERTIES = [
+  ...["formatToParts", "throwIfAborted", "toSorted"].map((property) => ({ property })),
+  ...["ListFormat", "PluralRules", "RelativeTimeFormat", "Segmenter"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+];
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -69,6 +80,20 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/ban-ts-comment": "error",
       "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_ON_PHONE })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_PROPERTIES.map((entry) => ({ ...entry, message: MISSING_ON_PHONE })),
+      ],
     },
   },
   restrictImports(["index.ts", "src/**"], []),
