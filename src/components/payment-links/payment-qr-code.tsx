@@ -1,5 +1,7 @@
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import Svg, { Path } from "react-native-svg";
+import { toQR } from "toqr";
 
 import { surfaceColors } from "@/theme/colors";
 import { radius, spacing } from "@/theme/metrics";
@@ -12,7 +14,19 @@ interface PaymentQrCodeProps {
   url: string;
 }
 
+/** An SVG path with a unit square for each dark module of the code. */
+function encodeQrPath(text: string): { path: string; sideLength: number } {
+  const modules = toQR(text);
+  const sideLength = Math.sqrt(modules.length);
+  const squares = Array.from(modules, (isDark, index) =>
+    isDark ? `M${index % sideLength} ${Math.floor(index / sideLength)}h1v1h-1z` : "",
+  );
+  return { path: squares.join(""), sideLength };
+}
+
 export function PaymentQrCode({ url }: PaymentQrCodeProps) {
+  const { path, sideLength } = useMemo(() => encodeQrPath(url), [url]);
+
   return (
     <View
       accessible
@@ -20,12 +34,9 @@ export function PaymentQrCode({ url }: PaymentQrCodeProps) {
       accessibilityLabel="QR code for the payment link"
       style={styles.frame}
     >
-      <QRCode
-        value={url}
-        size={CODE_SIZE}
-        color={colors.text}
-        backgroundColor={colors.background}
-      />
+      <Svg width={CODE_SIZE} height={CODE_SIZE} viewBox={`0 0 ${sideLength} ${sideLength}`}>
+        <Path d={path} fill={colors.text} />
+      </Svg>
     </View>
   );
 }
