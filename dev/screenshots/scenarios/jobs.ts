@@ -64,7 +64,6 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Open job");
       await pressButton(page, "Finish and invoice");
       await waitForText(page, "Record payment");
-      await waitForText(page, "On the job, not billed");
     },
   },
   createJobScenario("job-time", "Time"),

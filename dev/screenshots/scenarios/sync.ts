@@ -57,6 +57,9 @@ function editRecord(record: SyncRecord): SyncRecord {
       data: { ...record.data, ...changes, scheduledAt: new Date().toISOString() },
     };
   }
+  if (record.entity === "client") {
+    return { ...record, data: { ...record.data, phone: "(512) 555-0190" } };
+  }
   return record;
 }
 
@@ -97,7 +100,7 @@ export const scenarios: Scenario[] = [
   createConflictScenario("sync-conflict-list", /^See all/),
   createConflictScenario("sync-conflict-invoice", /Invoice: /),
   createConflictScenario("sync-conflict-job", /Job: /),
-  createConflictScenario("sync-conflict-identical", /Client: /),
+  createConflictScenario("sync-conflict-client", /Client: /),
   {
     name: "sync-first",
     account: "signedOut",
