@@ -4,7 +4,7 @@ import type { VehicleInput } from "@/domain/vehicles";
 import { findVinError, normalizeVin, VIN_LENGTH, type VinError } from "@/domain/vin";
 
 import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
-import { MAX_ODOMETER_MILES, notesSchema } from "./record-fields";
+import { clientIdSchema, MAX_ODOMETER_MILES, notesSchema } from "./record-fields";
 
 const MIN_MODEL_YEAR = 1900;
 // A model year can go on sale more than a year before it begins.
@@ -62,3 +62,5 @@ export function toVehicleFormValues(vehicle: Partial<VehicleInput> = {}): Vehicl
     notes: vehicle.notes ?? "",
   };
 }
+
+export const vehicleOwnerSchema = z.object({ clientId: clientIdSchema });

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
 import { useServiceHistoryActions } from "@/components/maintenance/use-service-history-actions";
 import { useDeleteAction } from "@/components/records/use-delete-action";
@@ -6,12 +7,15 @@ import { RecordMenu } from "@/components/shared/record-menu";
 import type { Vehicle } from "@/domain/entities";
 import { formatVehicleName } from "@/domain/vehicles";
 
+import { VehicleOwnerSheet } from "./vehicle-owner-sheet";
+
 interface VehicleMenuProps {
   vehicle: Vehicle;
 }
 
 export function VehicleMenu({ vehicle }: VehicleMenuProps) {
   const navigation = useNavigation();
+  const [isOwnerSheetOpen, setIsOwnerSheetOpen] = useState(false);
   const deleteAction = useDeleteAction({
     entity: "vehicle",
     id: vehicle.id,
@@ -38,10 +42,14 @@ export function VehicleMenu({ vehicle }: VehicleMenuProps) {
             icon: "speed",
             onPress: () => navigation.navigate("OdometerHistory", { vehicleId: vehicle.id }),
           },
+          { label: "Change owner", icon: "swap-horiz", onPress: () => setIsOwnerSheetOpen(true) },
           deleteAction,
         ]}
       />
       {serviceHistory.sheet}
+      {isOwnerSheetOpen && (
+        <VehicleOwnerSheet vehicle={vehicle} onClose={() => setIsOwnerSheetOpen(false)} />
+      )}
     </>
   );
 }

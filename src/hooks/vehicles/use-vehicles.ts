@@ -4,7 +4,7 @@ import type {
   UseQueryResult,
 } from "@tanstack/react-query";
 
-import { restoreRecord } from "@/database/records";
+import { restoreRecord, updateRecord } from "@/database/records";
 import { vehicleHealthTables, type VehicleListItem } from "@/database/repositories/vehicle-health";
 import {
   findVehicleDetail,
@@ -47,6 +47,15 @@ export function useSaveVehicle(
 ): UseMutationResult<Vehicle, Error, VehicleInput> {
   return useLocalMutation((tx, input: VehicleInput) =>
     saveVehicle(tx, { ...input, clientId }, vehicleId),
+  );
+}
+
+/** The input is the new owner's client id. */
+export function useChangeVehicleOwner(
+  vehicleId: string,
+): UseMutationResult<Vehicle, Error, string> {
+  return useLocalMutation((tx, clientId: string) =>
+    updateRecord(tx, "vehicle", vehicleId, { clientId }),
   );
 }
 

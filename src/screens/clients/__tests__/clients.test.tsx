@@ -5,7 +5,7 @@ import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
 import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 async function seedClients(tx) {
   await createRecord(tx, "client", buildClient({ name: "Harbor Plumbing", type: "commercial" }));
@@ -185,6 +185,21 @@ describe("vehicles", () => {
     await pressButton(user, "Save vehicle");
 
     expect(await screen.findByText("VIN 1HGCM82633A004325")).toBeOnTheScreen();
+  });
+
+  it("moves a vehicle to another client", async () => {
+    const { user } = await openClientDetail();
+    await pressButton(user, /CR-V/);
+    await screen.findByText("Owner");
+    await pressButton(user, "More actions");
+    await pressButton(user, "Change owner");
+
+    await pressButton(user, "Client");
+    await selectOption(user, /Harbor Plumbing/);
+    await pressButton(user, "Save owner");
+
+    await screen.findByText("Owner saved");
+    expect(await screen.findByRole("button", { name: /Harbor Plumbing/ })).toBeOnTheScreen();
   });
 
   it("removes a deleted vehicle from its client", async () => {
