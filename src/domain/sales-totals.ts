@@ -1,6 +1,6 @@
-import { sumBy } from "@/utils/collections";
-
 import Big from "big.js";
+
+import { sumBy } from "@/utils/collections";
 
 import { formatPercent, roundToInteger } from "./decimal";
 import type { JobType } from "./entities";
