@@ -8,9 +8,7 @@ import { addPartLine } from "@test/billing-actions";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
 import { renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
-
-import { pickOption } from "../screen-actions";
+import { fillField, pickOption, pressButton } from "@test/screen-actions";
 
 async function createWorkOffline() {
   const app = await renderApp({

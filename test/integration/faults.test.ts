@@ -75,7 +75,12 @@ describe("an open app", () => {
   it("says that the phone is full when a pull has no room", async () => {
     const { failure } = await failPullOnFullPhone();
 
-    const summary = summarizeSync(failure, { pending: 0, rejected: 0, conflicts: 0, uploads: 0 });
+    const summary = summarizeSync(failure, {
+      pending: 0,
+      rejected: 0,
+      conflictCount: 0,
+      uploadCount: 0,
+    });
 
     expect(summary.title).toBe("This phone is full");
   });
