@@ -8,18 +8,29 @@ import { invoiceQuotes } from "@/database/schema/billing-projections";
 import type { Payment } from "@/domain/entities";
 import { groupBy } from "@/utils/collections";
 
-/** Maps each invoiced quote among `quoteIds` to its earliest invoice that is not void. */
-export async function findQuoteInvoiceIds(
+/** Maps each invoiced quote among `quoteIds` to its invoices that are not void, earliest first. */
+export async function findInvoiceIdsByQuoteId(
   reader: Reader,
   quoteIds: readonly string[],
-): Promise<Map<string, string>> {
+): Promise<Map<string, string[]>> {
   const links = await reader
     .select()
     .from(invoiceQuotes)
     .where(isOneOf(invoiceQuotes.quoteId, quoteIds))
     .orderBy(invoiceQuotes.invoiceCreatedAt, invoiceQuotes.invoiceId);
-  const linksByQuoteId = groupBy(links, ({ quoteId }) => quoteId);
-  return new Map([...linksByQuoteId].map(([quoteId, [earliest]]) => [quoteId, earliest.invoiceId]));
+  const groups = [...groupBy(links, ({ quoteId }) => quoteId)];
+  return new Map(
+    groups.map(([quoteId, group]) => [quoteId, group.map(({ invoiceId }) => invoiceId)]),
+  );
+}
+
+/** Maps each invoiced quote among `quoteIds` to its earliest invoice that is not void. */
+export async function findQuoteInvoiceIds(
+  reader: Reader,
+  quoteIds: readonly string[],
+): Promise<Map<string, string>> {
+  const groups = [...(await findInvoiceIdsByQuoteId(reader, quoteIds))];
+  return new Map(groups.map(([quoteId, [earliestId]]) => [quoteId, earliestId]));
 }
 
 /** Lists the deposits on `quoteIds` and their refunds, earliest first. */

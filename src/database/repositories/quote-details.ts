@@ -3,8 +3,7 @@ import { and, eq, type SQL } from "drizzle-orm";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import { findRecords, getRecordColumns } from "@/database/records";
-import { invoices } from "@/database/schema/billing";
-import { invoiceQuotes } from "@/database/schema/billing-projections";
+import { invoices, payments } from "@/database/schema/billing";
 import { quoteSummaries } from "@/database/schema/quote-projections";
 import { quoteApprovals, quotes } from "@/database/schema/quotes";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
@@ -12,6 +11,8 @@ import type { Quote, QuoteApproval, QuoteData } from "@/domain/entities";
 import { getQuoteStage, isLockedStage, type QuoteStage } from "@/domain/quotes";
 import { RuleError } from "@/domain/rule-error";
 import { groupBy, indexById, sumBy } from "@/utils/collections";
+
+import { findInvoiceIdsByQuoteId, listDeposits } from "./invoice-quotes";
 
 /** The `data` of an approved quote is the content that the client approved. */
 export interface QuoteDetail extends Quote {
@@ -32,7 +33,7 @@ export function hasActiveApproval({ approval, stage }: QuoteDetail): boolean {
 }
 
 /** The source tables of every quote query and projection. */
-export const quoteTables = [quotes, quoteApprovals, invoices];
+export const quoteTables = [quotes, quoteApprovals, invoices, payments];
 
 /** If two devices each approved a quote, the earliest approval applies on every device. */
 async function findApprovalsByQuoteId(
@@ -55,8 +56,8 @@ function getApprovedData({ data }: Quote, approval: QuoteApproval): QuoteData {
 }
 
 /**
- * Reads quotes in the order of `quoteIds`. A deleted quote is omitted unless it is locked, which
- * happens when one device deletes it while another approves or invoices it.
+ * Reads quotes in the order of `quoteIds`. A deleted quote is omitted unless it is locked or has a
+ * deposit, which happens when one device deletes it while another approves, invoices or takes money.
  */
 export async function findQuoteDetails(
   reader: Reader,
@@ -65,23 +66,21 @@ export async function findQuoteDetails(
   if (quoteIds.length === 0) return [];
   const quotesById = indexById(await findRecords(reader, "quote", quoteIds));
   const approvalsByQuoteId = await findApprovalsByQuoteId(reader, quoteIds);
-  const invoiceLinks = await reader
-    .select()
-    .from(invoiceQuotes)
-    .where(isOneOf(invoiceQuotes.quoteId, quoteIds))
-    .orderBy(invoiceQuotes.invoiceCreatedAt, invoiceQuotes.invoiceId);
-  const invoiceLinksByQuoteId = groupBy(invoiceLinks, ({ quoteId }) => quoteId);
+  const invoiceIdsByQuoteId = await findInvoiceIdsByQuoteId(reader, quoteIds);
+  const deletedIds = quoteIds.filter((quoteId) => quotesById.get(quoteId)?.deletedAt);
+  const deposits = deletedIds.length > 0 ? await listDeposits(reader, deletedIds) : [];
+  const depositQuoteIds = new Set(deposits.map(({ data }) => data.quoteId));
 
   return quoteIds.flatMap((quoteId) => {
     const quote = quotesById.get(quoteId);
     if (!quote) return [];
     const approval = approvalsByQuoteId.get(quoteId);
-    const invoiceIds = invoiceLinksByQuoteId.get(quoteId)?.map(({ invoiceId }) => invoiceId) ?? [];
+    const invoiceIds = invoiceIdsByQuoteId.get(quoteId) ?? [];
     const stage = getQuoteStage(quote.data, {
       isApproved: approval !== undefined,
       isInvoiced: invoiceIds.length > 0,
     });
-    if (quote.deletedAt && !isLockedStage(stage)) return [];
+    if (quote.deletedAt && !isLockedStage(stage) && !depositQuoteIds.has(quoteId)) return [];
 
     const data = approval ? getApprovedData(quote, approval) : quote.data;
     const issuedAt = data.issuedAt ?? toLocalDate(quote.createdAt);

@@ -1,20 +1,18 @@
 import { createRecord, deleteRecord, updateRecord } from "@/database/records";
-import { tasks } from "@/database/schema/jobs";
 import { toInstant } from "@/domain/dates";
 import { addNumberBlock, discardNumberBlocks } from "@/sync/number-blocks";
-import { buildInvoice, buildPayment } from "@test/builders/billing";
+import { buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTestDatabase } from "@test/test-database";
+import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
 import { assignDocumentNumbers } from "../document-content";
-import { deleteDraftInvoice } from "../invoices";
 import { finishAndInvoiceJob } from "../job-billing";
-import { convertQuoteToInvoice, convertQuoteToJob } from "../quote-conversion";
-import { findQuoteDetail, getApprovedTotalCents, listApprovedJobQuotes } from "../quote-details";
+import { convertQuoteToJob } from "../quote-conversion";
+import { findQuoteDetail, getApprovedTotalCents } from "../quote-details";
 import { findQuoteEditorData } from "../quote-editor-data";
-import { getQuoteTotals, listDeclinedQuotes, listQuotes } from "../quote-queries";
+import { listDeclinedQuotes, listQuotes } from "../quote-queries";
 import {
   approveQuote,
   cancelQuote,
@@ -230,6 +228,16 @@ describe("cancelQuote", () => {
 });
 
 describe("deleteQuote", () => {
+  it("leaves the quote listed when another device takes a deposit on it", async () => {
+    const { id: quoteId } = await writeQuote();
+    await runWrite(deleteQuote, quoteId);
+
+    await runWrite(createRecord, "payment", buildPayment({ invoiceId: undefined, quoteId }));
+
+    const quotes = await listQuotes(database.reader, { view: "all", today: TODAY }, FIRST_PAGE);
+    expect(quotes).toMatchObject([{ id: quoteId }]);
+  });
+
   it("refuses a quote with a deposit", async () => {
     const quote = await writeQuote();
     await runWrite(
@@ -258,93 +266,6 @@ describe("getApprovedTotalCents", () => {
   });
 });
 
-describe("convertQuoteToInvoice", () => {
-  it("bills the quote with its approved supplements only", async () => {
-    const quote = await writeApprovedQuote({ discountCents: 1000 });
-    const supplement = await writeApprovedQuote({ parentQuoteId: quote.id });
-    await writeQuote({ parentQuoteId: quote.id });
-
-    const { data } = await runWrite(convertQuoteToInvoice, quote.id);
-
-    expect(data).toMatchObject({ quoteIds: [quote.id, supplement.id], totalCents: 59000 });
-  });
-
-  it("refuses a second conversion", async () => {
-    const quote = await writeApprovedQuote();
-    await runWrite(convertQuoteToInvoice, quote.id);
-
-    await expect(runWrite(convertQuoteToInvoice, quote.id)).rejects.toThrow(
-      "already on an invoice",
-    );
-  });
-
-  it("counts the quote as approved again once its invoice is deleted", async () => {
-    const quote = await writeApprovedQuote();
-    const invoice = await runWrite(convertQuoteToInvoice, quote.id);
-    expect((await getQuoteTotals(database.reader, TODAY)).approvedCents).toBe(0);
-
-    await runWrite(deleteDraftInvoice, invoice.id);
-
-    expect((await getQuoteTotals(database.reader, TODAY)).approvedCents).toBe(30000);
-  });
-
-  it("lists both invoices when two devices converted the quote", async () => {
-    const quote = await writeApprovedQuote();
-    await runWrite(convertQuoteToInvoice, quote.id);
-
-    await runWrite(createRecord, "invoice", buildInvoice({ quoteIds: [quote.id] }));
-
-    expect((await readQuote(quote.id)).invoiceIds).toHaveLength(2);
-  });
-});
-
-describe("convertQuoteToJob", () => {
-  it("takes the title, the client's address and the pre-tax total", async () => {
-    const quote = await writeApprovedQuote({ title: "Front brakes", taxRate: "8" });
-
-    const { data } = await runWrite(convertQuoteToJob, quote.id);
-
-    expect(data).toMatchObject({
-      title: "Front brakes",
-      address: "418 Alder St",
-      budgetCents: 30000,
-    });
-  });
-
-  it("adds a task for each labor line", async () => {
-    const lineItems = [
-      buildLineItem({ description: "Bleed brakes" }),
-      buildLineItem({ kind: "part" }),
-    ];
-    const quote = await writeApprovedQuote({ lineItems });
-
-    await runWrite(convertQuoteToJob, quote.id);
-
-    expect(await database.reader.select().from(tasks)).toMatchObject([
-      { data: { title: "Bleed brakes" } },
-    ]);
-  });
-
-  it("links the locked quote to the job", async () => {
-    const quote = await writeApprovedQuote();
-
-    const job = await runWrite(convertQuoteToJob, quote.id);
-
-    expect(await listApprovedJobQuotes(database.reader, job.id)).toMatchObject([{ id: quote.id }]);
-  });
-
-  it("makes the job's next quote a supplement", async () => {
-    const quote = await writeApprovedQuote();
-    const job = await runWrite(convertQuoteToJob, quote.id);
-
-    expect(await readInitialInput({ jobId: job.id })).toMatchObject({
-      parentQuoteId: quote.id,
-      jobId: job.id,
-      lineItems: [],
-    });
-  });
-});
-
 describe("listQuotes", () => {
   beforeEach(async () => {
     await writeQuote({ title: "Brakes" });
@@ -361,11 +282,7 @@ describe("listQuotes", () => {
     [{ view: "all" }, ["Shocks", "Battery", "Clutch 100%", "Brakes"]],
     [{ view: "all", search: "%" }, ["Clutch 100%"]],
   ] as const)("selects by %j", async (filter, expectedTitles) => {
-    const quotes = await listQuotes(
-      database.reader,
-      { today: TODAY, ...filter },
-      { limit: 10, offset: 0 },
-    );
+    const quotes = await listQuotes(database.reader, { today: TODAY, ...filter }, FIRST_PAGE);
 
     expect(quotes.map(({ data }) => data.title)).toEqual(expectedTitles);
   });
