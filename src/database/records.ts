@@ -166,10 +166,28 @@ export async function updateRecord<E extends EntityName>(
   return record;
 }
 
-/** Soft-deletes one record. Deletes never cascade. */
+/** Merges `data` into the record `id`, or creates a record when `id` is undefined. */
+export function createOrUpdateRecord<E extends EntityName>(
+  tx: Transaction,
+  entity: E,
+  data: EntityData<E>,
+  id?: string,
+): Promise<StoredRecord<E>> {
+  return id ? updateRecord(tx, entity, id, data) : createRecord(tx, entity, data);
+}
+
+/** Soft-deletes `records` in one write. Deletes never cascade. */
+export async function deleteRecords<E extends EntityName>(
+  tx: Transaction,
+  entity: E,
+  records: readonly StoredRecord<E>[],
+): Promise<void> {
+  const writes = records.map(({ id, data }) => ({ id, data, isDeleted: true }));
+  await writeRecords(tx, entity, writes);
+}
+
 export async function deleteRecord(tx: Transaction, entity: EntityName, id: string): Promise<void> {
-  const { data } = await getRecord(tx, entity, id);
-  await writeRecords(tx, entity, [{ id, data, isDeleted: true }]);
+  await deleteRecords(tx, entity, [await getRecord(tx, entity, id)]);
 }
 
 export async function restoreRecord(

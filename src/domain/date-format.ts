@@ -2,7 +2,6 @@ import dayjs from "dayjs";
 
 import {
   countDaysBetween,
-  countMinutesBetween,
   type DateRange,
   type Instant,
   type LocalDate,
@@ -91,12 +90,4 @@ export function formatDuration(totalMinutes: number): string {
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   if (hours === 0) return `${minutes}m`;
   return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
-}
-
-/** "Just now" or "5 min ago" within the hour before `now`; otherwise as `formatDateTime`. */
-export function formatRelativeTime(instant: Instant, now: Instant): string {
-  const elapsedMinutes = countMinutesBetween(instant, now);
-  if (elapsedMinutes < 1) return "Just now";
-  if (elapsedMinutes < MINUTES_PER_HOUR) return `${elapsedMinutes} min ago`;
-  return formatDateTime(instant, toLocalDate(now));
 }

@@ -3,12 +3,7 @@ import { joinDetails } from "@/utils/text";
 import type { DocumentTotals } from "./document-totals";
 import type { DocumentContent, VehicleSnapshot } from "./entities";
 import { buildSearchText } from "./search";
-import {
-  formatOdometer,
-  formatUnitNumber,
-  formatVehicleName,
-  formatVehicleSelection,
-} from "./vehicles";
+import { formatOdometer, formatVehicleSelection } from "./vehicles";
 
 export type DocumentKind = "invoice" | "quote";
 
@@ -53,11 +48,6 @@ export function formatDocumentCaption({ billTo, vehicles }: DocumentContent): st
     formatDocumentVehicles(vehicles),
     vehicles.length === 1 && formatOdometer(vehicles[0].odometer ?? 0),
   ]);
-}
-
-/** The shortest text that distinguishes a vehicle from the others in its fleet. */
-export function formatFleetLabel(vehicle: VehicleSnapshot): string {
-  return formatUnitNumber(vehicle.unitNumber) ?? vehicle.plate ?? formatVehicleName(vehicle);
 }
 
 export function buildDocumentSearchText(data: DocumentData & { title?: string }): string {

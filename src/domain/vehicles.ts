@@ -56,3 +56,10 @@ export function formatOdometer(odometer: number): string | undefined {
 export function formatUnitNumber(unitNumber: string | undefined): string | undefined {
   return unitNumber && /^\d/.test(unitNumber) ? `Unit ${unitNumber}` : unitNumber;
 }
+
+/** The shortest text that distinguishes a vehicle from the others of its job or document. */
+export function formatVehicleLabel(
+  vehicle: Pick<VehicleData, "year" | "make" | "model" | "plate" | "unitNumber">,
+): string {
+  return formatUnitNumber(vehicle.unitNumber) ?? vehicle.plate ?? formatVehicleName(vehicle);
+}

@@ -1,5 +1,5 @@
+import { createOrUpdateRecord } from "@/database/records";
 import { addStarterBlueprints } from "@/database/repositories/blueprints";
-import { saveJobPart } from "@/database/repositories/job-parts";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import { findStockedPart, savePart } from "@/database/repositories/parts";
 import type { SyncContext } from "@/sync/sync-context";
@@ -28,8 +28,12 @@ describeBackends((getUrl) => {
       savePart(tx, { ...buildPart(), openingQty: "10" }),
     );
     await syncPhones();
-    await phones[0].database.write((tx) => saveJobPart(tx, buildJobPart({ partId, qty: "2" })));
-    await phones[1].database.write((tx) => saveJobPart(tx, buildJobPart({ partId, qty: "3" })));
+    await phones[0].database.write((tx) =>
+      createOrUpdateRecord(tx, "jobPart", buildJobPart({ partId, qty: "2" })),
+    );
+    await phones[1].database.write((tx) =>
+      createOrUpdateRecord(tx, "jobPart", buildJobPart({ partId, qty: "3" })),
+    );
 
     await syncPhones();
 

@@ -4,9 +4,8 @@ import type { Vehicle } from "@/domain/entities";
 import { formatQuantity } from "@/domain/inventory";
 import type { JobPartDetail } from "@/domain/job-parts";
 import { formatMoney } from "@/domain/money";
+import { formatVehicleLabel } from "@/domain/vehicles";
 import { joinDetails } from "@/utils/text";
-
-import { formatVehicleLabel } from "./part-labels";
 
 interface JobPartRowProps {
   jobPart: JobPartDetail;

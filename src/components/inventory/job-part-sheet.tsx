@@ -17,6 +17,7 @@ import type { JobPart, JobPartData } from "@/domain/entities";
 import { formatQuantity, type StockedPart } from "@/domain/inventory";
 import { findOverdrawnQuantity } from "@/domain/job-parts";
 import { PART_CONDITION_LABELS, PART_CONDITIONS } from "@/domain/line-items";
+import { formatVehicleLabel } from "@/domain/vehicles";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
 import { useSaveJobParts } from "@/hooks/inventory/use-job-parts";
@@ -27,7 +28,7 @@ import { jobPartSchema, toJobPartFormValues } from "@/schemas/inventory-schemas"
 import { EACH_VEHICLE } from "@/schemas/line-item-schema";
 import { requestConfirmation } from "@/stores/dialog-store";
 
-import { formatPerUnit, formatVehicleLabel } from "./part-labels";
+import { formatPerUnit } from "./part-labels";
 import { SupplierPickerField } from "./supplier-picker-field";
 
 const CONDITION_OPTIONS = toChoiceOptions(PART_CONDITIONS, PART_CONDITION_LABELS);

@@ -1,9 +1,8 @@
 import type { BadgeProps } from "@/components/shared/badge";
 import { formatPercent } from "@/domain/decimal";
-import type { PartData, VehicleData } from "@/domain/entities";
+import type { PartData } from "@/domain/entities";
 import { getStockStatus, type StockedPart, type StockStatus } from "@/domain/inventory";
 import { calculateLineMarginPercent } from "@/domain/line-items";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
 
 const STATUS_BADGES: Record<StockStatus, BadgeProps> = {
   in_stock: { label: "In stock", tone: "success" },
@@ -25,9 +24,4 @@ export function formatPerUnit(subject: string, unit: string | undefined): string
 export function formatPartMargin(part: PartData): string | undefined {
   const marginPercent = calculateLineMarginPercent(part);
   return marginPercent === null ? undefined : formatPercent(marginPercent);
-}
-
-/** Tells the vehicles of one job apart: by unit number, else by plate, else by name. */
-export function formatVehicleLabel(vehicle: VehicleData): string {
-  return formatUnitNumber(vehicle.unitNumber) ?? vehicle.plate ?? formatVehicleName(vehicle);
 }

@@ -10,7 +10,6 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { formatFleetLabel } from "@/domain/documents";
 import type { LineItem, LineItemKind, VehicleSnapshot } from "@/domain/entities";
 import {
   LINE_ITEM_KIND_LABELS,
@@ -18,6 +17,7 @@ import {
   PART_CONDITION_LABELS,
   PART_CONDITIONS,
 } from "@/domain/line-items";
+import { formatVehicleLabel } from "@/domain/vehicles";
 import { useSuggestedPrice } from "@/hooks/inventory/use-suggested-price";
 import {
   EACH_VEHICLE,
@@ -53,7 +53,10 @@ function getVehicleOptions(vehicles: readonly VehicleSnapshot[], isNewLine: bool
   return [
     { value: "", label: "General" },
     ...(isNewLine ? [{ value: EACH_VEHICLE, label: "Each vehicle" }] : []),
-    ...vehicles.map((vehicle) => ({ value: vehicle.vehicleId, label: formatFleetLabel(vehicle) })),
+    ...vehicles.map((vehicle) => ({
+      value: vehicle.vehicleId,
+      label: formatVehicleLabel(vehicle),
+    })),
   ];
 }
 

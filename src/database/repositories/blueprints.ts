@@ -7,11 +7,10 @@ import {
   findRecords,
   getRecord,
   getRecordColumns,
-  updateRecord,
   writeRecords,
 } from "@/database/records";
 import { blueprints } from "@/database/schema/templates";
-import type { Blueprint, BlueprintData } from "@/domain/entities";
+import type { Blueprint } from "@/domain/entities";
 import { buildStarterBlueprints, STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
 
 import {
@@ -20,17 +19,6 @@ import {
   resolveStarterTemplateIds,
 } from "./maintenance-templates";
 import { getSettings } from "./settings";
-
-/** Updates the blueprint `blueprintId`, or creates one when it is undefined. */
-export function saveBlueprint(
-  tx: Transaction,
-  input: BlueprintData,
-  blueprintId?: string,
-): Promise<Blueprint> {
-  return blueprintId
-    ? updateRecord(tx, "blueprint", blueprintId, input)
-    : createRecord(tx, "blueprint", input);
-}
 
 export async function duplicateBlueprint(tx: Transaction, blueprintId: string): Promise<Blueprint> {
   const { data } = await getRecord(tx, "blueprint", blueprintId);

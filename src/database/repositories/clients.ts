@@ -4,7 +4,6 @@ import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
 import {
-  createRecord,
   deleteRecord,
   findRecord,
   findRecords,
@@ -16,12 +15,7 @@ import {
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { isEntryOf, searchEntries } from "@/database/schema/search";
-import {
-  type ClientInput,
-  type ClientStatus,
-  getClientStatus,
-  type VehicleSummary,
-} from "@/domain/clients";
+import { type ClientStatus, getClientStatus, type VehicleSummary } from "@/domain/clients";
 import type { Client, ClientType } from "@/domain/entities";
 import { RuleError } from "@/domain/rule-error";
 import { indexById } from "@/utils/collections";
@@ -141,15 +135,6 @@ export async function findClientDetail(
   const [listItem] = await attachVehicleSummaries(reader, [client]);
   const hasInvoices = await hasClientInvoices(reader, clientId);
   return { ...listItem, hasInvoices, status: getClientStatus(client, { hasInvoices }) };
-}
-
-/** Updates the client `clientId`, or creates one when it is undefined. */
-export function saveClient(
-  tx: Transaction,
-  input: ClientInput,
-  clientId?: string,
-): Promise<Client> {
-  return clientId ? updateRecord(tx, "client", clientId, input) : createRecord(tx, "client", input);
 }
 
 export async function deleteClient(tx: Transaction, clientId: string): Promise<void> {

@@ -2,18 +2,16 @@ import { and, between, count, desc, eq, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
-import type { Reader, Transaction } from "@/database/database";
+import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
 import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
-import { createRecord, updateRecord } from "@/database/records";
 import { expenseEntries } from "@/database/schema/expense-entries";
 import { expenses } from "@/database/schema/expenses";
 import { jobParts, parts, purchases, suppliers } from "@/database/schema/inventory";
 import { jobs } from "@/database/schema/jobs";
 import type { DateRange } from "@/domain/dates";
-import type { Expense } from "@/domain/entities";
 import type { ExpenseCategory } from "@/domain/expense-categories";
-import type { ExpenseEntry, ExpenseInput } from "@/domain/expenses";
+import type { ExpenseEntry } from "@/domain/expenses";
 import type { SyncState } from "@/domain/records";
 
 export interface ExpenseFilter {
@@ -142,15 +140,4 @@ const selectJobExpenseTotal = definePreparedQuery((reader) =>
 export async function sumJobExpenses(reader: Reader, jobId: string): Promise<number> {
   const [{ totalCents }] = await selectJobExpenseTotal(reader, { jobId });
   return totalCents;
-}
-
-/** Updates the expense `expenseId`, or creates one when it is undefined. */
-export function saveExpense(
-  tx: Transaction,
-  input: ExpenseInput,
-  expenseId?: string,
-): Promise<Expense> {
-  return expenseId
-    ? updateRecord(tx, "expense", expenseId, input)
-    : createRecord(tx, "expense", input);
 }

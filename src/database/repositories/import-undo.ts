@@ -2,7 +2,7 @@ import { and, not, or, type SQL, sql } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
-import { findRecords, updateRecord, writeRecords } from "@/database/records";
+import { deleteRecords, findRecords, updateRecord } from "@/database/records";
 import { stockCounts } from "@/database/schema/inventory";
 import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
 import type { ImportKind } from "@/domain/entities";
@@ -82,18 +82,13 @@ async function listIds(
   return rows.map(({ id }) => id);
 }
 
-async function deleteRecords(
+async function deleteInChunks(
   tx: Transaction,
   entity: ImportedEntity,
   ids: string[],
 ): Promise<void> {
   for (const chunk of splitIntoChunks(ids, RECORDS_PER_WRITE)) {
-    const records = await findRecords(tx, entity, chunk);
-    await writeRecords(
-      tx,
-      entity,
-      records.map(({ id, data }) => ({ id, data, isDeleted: true })),
-    );
+    await deleteRecords(tx, entity, await findRecords(tx, entity, chunk));
   }
 }
 
@@ -111,10 +106,10 @@ export async function undoImport(tx: Transaction, batchId: string): Promise<Undo
       entity,
       sql`${isUneditedImport(table, batchId)} and not ${isUsed}`,
     );
-    await deleteRecords(tx, entity, unusedIds);
+    await deleteInChunks(tx, entity, unusedIds);
     if (entity === "part") {
       const countIds = await listIds(tx, "stockCount", isOneOf(stockCounts.partId, unusedIds));
-      await deleteRecords(tx, "stockCount", countIds);
+      await deleteInChunks(tx, "stockCount", countIds);
     }
     result.removedCount += unusedIds.length;
     result.keptCount += (await listIds(tx, entity, isFromBatch(table, batchId))).length;

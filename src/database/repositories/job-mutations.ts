@@ -1,10 +1,10 @@
 import type { Reader, Transaction } from "@/database/database";
 import {
   createRecord,
+  deleteRecords,
   findRecord,
   getRecord,
   updateRecord,
-  writeRecords,
 } from "@/database/records";
 import type { BlueprintData, Job, JobData } from "@/domain/entities";
 import { estimateDurationMinutes, type JobInput } from "@/domain/jobs";
@@ -59,17 +59,15 @@ async function updateStepTasks(tx: Transaction, previous: Job, input: JobInput):
   const existingTasks = await listJobTasks(tx, previous.id);
   const existingKeys = new Set(existingTasks.map(({ data }) => getTaskKey(data)));
 
-  const deletions = existingTasks
-    .filter(({ data }) => {
-      const key = getTaskKey(data);
-      return !data.done && previousKeys.has(key) && !stepKeys.has(key);
-    })
-    .map(({ id, data }) => ({ id, data, isDeleted: true }));
+  const obsoleteTasks = existingTasks.filter(({ data }) => {
+    const key = getTaskKey(data);
+    return !data.done && previousKeys.has(key) && !stepKeys.has(key);
+  });
   const newTasks = stepTasks.filter((task) => {
     const key = getTaskKey(task);
     return !previousKeys.has(key) && !existingKeys.has(key);
   });
-  await writeRecords(tx, "task", deletions);
+  await deleteRecords(tx, "task", obsoleteTasks);
   await addTasks(tx, previous.id, newTasks);
 }
 

@@ -1,18 +1,12 @@
 import { and, eq, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import type { Reader, Transaction } from "@/database/database";
+import type { Reader } from "@/database/database";
 import { definePreparedQuery } from "@/database/prepared-query";
-import {
-  createRecord,
-  findRecord,
-  findRecords,
-  getRecordColumns,
-  updateRecord,
-} from "@/database/records";
+import { findRecord, findRecords, getRecordColumns } from "@/database/records";
 import { jobParts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
-import type { JobPart, JobPartData, Vehicle } from "@/domain/entities";
+import type { Vehicle } from "@/domain/entities";
 import type { JobPartDetail } from "@/domain/job-parts";
 import { indexById, selectByIds } from "@/utils/collections";
 
@@ -53,15 +47,4 @@ export async function listJobPartVehicles(reader: Reader, jobId: string): Promis
   const job = await findRecord(reader, "job", jobId);
   const vehicleIds = job?.data.vehicleIds ?? [];
   return selectByIds(await findRecords(reader, "vehicle", vehicleIds), vehicleIds);
-}
-
-/** Updates the job part `jobPartId`, or creates one when it is undefined. */
-export function saveJobPart(
-  tx: Transaction,
-  data: JobPartData,
-  jobPartId?: string,
-): Promise<JobPart> {
-  return jobPartId
-    ? updateRecord(tx, "jobPart", jobPartId, data)
-    : createRecord(tx, "jobPart", data);
 }

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import type { Transaction } from "@/database/database";
-import { getRecord, saveRecord, updateRecord, writeRecords } from "@/database/records";
+import { deleteRecords, getRecord, saveRecord, updateRecord } from "@/database/records";
 import { tasks } from "@/database/schema/jobs";
 import type { DiagnosticScanData, Job } from "@/domain/entities";
 import { createDefaultJobData } from "@/domain/jobs";
@@ -51,10 +51,10 @@ async function deleteObsoleteTasks(
     previous,
     jobScans.map(({ data }) => data),
   );
-  const deletions = (await listJobTasks(tx, jobId, eq(tasks.vehicleId, vehicleId)))
-    .filter(({ data }) => !data.done && obsoleteCodes.some((code) => code === data.troubleCode))
-    .map(({ id, data }) => ({ id, data, isDeleted: true }));
-  await writeRecords(tx, "task", deletions);
+  const obsoleteTasks = (await listJobTasks(tx, jobId, eq(tasks.vehicleId, vehicleId))).filter(
+    ({ data }) => !data.done && obsoleteCodes.some((code) => code === data.troubleCode),
+  );
+  await deleteRecords(tx, "task", obsoleteTasks);
 }
 
 /** Corrects a saved scan. The tasks on its job follow the codes that were added or removed. */

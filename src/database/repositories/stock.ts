@@ -4,7 +4,7 @@ import { and, sql } from "drizzle-orm";
 import { sumColumn } from "@/database/aggregates";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
-import { createRecord, getRecord, updateRecord } from "@/database/records";
+import { createOrUpdateRecord, createRecord, getRecord, updateRecord } from "@/database/records";
 import { jobParts, purchases, QUANTITY_SCALE, stockCounts } from "@/database/schema/inventory";
 import { toLocalDate } from "@/domain/dates";
 import { subtractDecimals } from "@/domain/decimal";
@@ -57,9 +57,7 @@ export async function savePurchase(
   if (updatesPartCost && part.data.unitCostCents !== unitCostCents) {
     await updateRecord(tx, "part", partId, { unitCostCents });
   }
-  return purchaseId
-    ? updateRecord(tx, "purchase", purchaseId, data)
-    : createRecord(tx, "purchase", data);
+  return createOrUpdateRecord(tx, "purchase", data, purchaseId);
 }
 
 /** Stores the difference from the derived stock, so that a use on another device still applies. */

@@ -1,17 +1,11 @@
 import { and, desc, eq, gt, sql } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import type { Reader, Transaction } from "@/database/database";
+import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import {
-  createRecord,
-  findRecord,
-  findRecords,
-  getRecordColumns,
-  updateRecord,
-} from "@/database/records";
+import { findRecord, findRecords, getRecordColumns } from "@/database/records";
 import { purchases } from "@/database/schema/inventory";
-import type { Part, Purchase, PurchaseData, Supplier, SupplierData } from "@/domain/entities";
+import type { Part, Purchase, PurchaseData, Supplier } from "@/domain/entities";
 import { indexById } from "@/utils/collections";
 
 export interface PartSupplier extends Supplier {
@@ -63,15 +57,4 @@ export async function listSupplierPurchases(
   const partIds = records.map(({ data }) => data.partId);
   const partsById = indexById(await findRecords(reader, "part", partIds));
   return records.map((record) => ({ ...record, part: partsById.get(record.data.partId) }));
-}
-
-/** Updates the supplier `supplierId`, or creates one when it is undefined. */
-export function saveSupplier(
-  tx: Transaction,
-  data: SupplierData,
-  supplierId?: string,
-): Promise<Supplier> {
-  return supplierId
-    ? updateRecord(tx, "supplier", supplierId, data)
-    : createRecord(tx, "supplier", data);
 }

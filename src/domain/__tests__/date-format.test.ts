@@ -2,7 +2,6 @@ import {
   formatDate,
   formatDateRange,
   formatDuration,
-  formatRelativeTime,
   formatShortDate,
   formatTime,
 } from "../date-format";
@@ -45,18 +44,6 @@ describe("formatDuration", () => {
     [120, "2h"],
   ])("formats %d minutes as %s", (minutes, expectedText) => {
     expect(formatDuration(minutes)).toBe(expectedText);
-  });
-});
-
-describe("formatRelativeTime", () => {
-  it.each([
-    ["12:00", "Just now"],
-    ["11:55", "5 min ago"],
-    ["09:30", "Today, 9:30 AM"],
-  ])("at noon formats %s as %s", (time, expectedText) => {
-    expect(formatRelativeTime(toInstant(TODAY, time), toInstant(TODAY, "12:00"))).toBe(
-      expectedText,
-    );
   });
 });
 

@@ -4,7 +4,7 @@ import type {
   UseQueryResult,
 } from "@tanstack/react-query";
 
-import { restoreRecord } from "@/database/records";
+import { createOrUpdateRecord, restoreRecord } from "@/database/records";
 import {
   archiveClient,
   type ClientDetail,
@@ -15,7 +15,6 @@ import {
   hasClients,
   listClients,
   restoreClient,
-  saveClient,
 } from "@/database/repositories/clients";
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
@@ -49,7 +48,9 @@ export function useClient(clientId: string): UseQueryResult<ClientDetail | null>
 }
 
 export function useSaveClient(clientId?: string): UseMutationResult<Client, Error, ClientInput> {
-  return useLocalMutation((tx, input: ClientInput) => saveClient(tx, input, clientId));
+  return useLocalMutation((tx, input: ClientInput) =>
+    createOrUpdateRecord(tx, "client", input, clientId),
+  );
 }
 
 export function useDeleteClient(): UseMutationResult<void, Error, string> {

@@ -4,6 +4,7 @@ import type {
   UseQueryResult,
 } from "@tanstack/react-query";
 
+import { createOrUpdateRecord } from "@/database/records";
 import {
   type CategoryTotal,
   type ExpenseFilter,
@@ -12,7 +13,6 @@ import {
   listCategoryTotals,
   listExpenseEntries,
   listJobExpenses,
-  saveExpense,
 } from "@/database/repositories/expenses";
 import { expenseEntries } from "@/database/schema/expense-entries";
 import type { DateRange } from "@/domain/dates";
@@ -51,5 +51,7 @@ export function useJobExpenses(jobId: string): UseQueryResult<ExpenseListItem[]>
 export function useSaveExpense(
   expenseId?: string,
 ): UseMutationResult<Expense, Error, ExpenseInput> {
-  return useLocalMutation((tx, input: ExpenseInput) => saveExpense(tx, input, expenseId));
+  return useLocalMutation((tx, input: ExpenseInput) =>
+    createOrUpdateRecord(tx, "expense", input, expenseId),
+  );
 }

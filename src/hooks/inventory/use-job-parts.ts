@@ -1,10 +1,10 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
+import { createOrUpdateRecord } from "@/database/records";
 import {
   jobPartTables,
   listJobParts,
   listJobPartVehicles,
-  saveJobPart,
 } from "@/database/repositories/job-parts";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
@@ -32,6 +32,6 @@ export function useJobPartVehicles(jobId: string): UseQueryResult<Vehicle[]> {
 /** Creates each of the parts, or updates `jobPartId` from the only one. */
 export function useSaveJobParts(jobPartId?: string): UseMutationResult<void, Error, JobPartData[]> {
   return useLocalMutation(async (tx, jobParts: JobPartData[]) => {
-    for (const data of jobParts) await saveJobPart(tx, data, jobPartId);
+    for (const data of jobParts) await createOrUpdateRecord(tx, "jobPart", data, jobPartId);
   });
 }

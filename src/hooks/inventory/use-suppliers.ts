@@ -4,12 +4,12 @@ import type {
   UseQueryResult,
 } from "@tanstack/react-query";
 
+import { createOrUpdateRecord } from "@/database/records";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import {
   listPartSuppliers,
   listSupplierPurchases,
   type PartSupplier,
-  saveSupplier,
   type SupplierPurchase,
 } from "@/database/repositories/suppliers";
 import { parts, purchases, suppliers } from "@/database/schema/inventory";
@@ -46,5 +46,7 @@ export function useSupplierPurchases(
 export function useSaveSupplier(
   supplierId?: string,
 ): UseMutationResult<Supplier, Error, SupplierData> {
-  return useLocalMutation((tx, data: SupplierData) => saveSupplier(tx, data, supplierId));
+  return useLocalMutation((tx, data: SupplierData) =>
+    createOrUpdateRecord(tx, "supplier", data, supplierId),
+  );
 }

@@ -4,11 +4,11 @@ import type {
   UseQueryResult,
 } from "@tanstack/react-query";
 
+import { createOrUpdateRecord } from "@/database/records";
 import {
   addStarterBlueprints,
   duplicateBlueprint,
   hasAddedStarterBlueprints,
-  saveBlueprint,
 } from "@/database/repositories/blueprints";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import { blueprints } from "@/database/schema/templates";
@@ -39,7 +39,9 @@ export function useAddStarterBlueprints(): UseMutationResult<void, Error, void> 
 export function useSaveBlueprint(
   blueprintId?: string,
 ): UseMutationResult<Blueprint, Error, BlueprintData> {
-  return useLocalMutation((tx, input: BlueprintData) => saveBlueprint(tx, input, blueprintId));
+  return useLocalMutation((tx, input: BlueprintData) =>
+    createOrUpdateRecord(tx, "blueprint", input, blueprintId),
+  );
 }
 
 export function useDuplicateBlueprint(): UseMutationResult<Blueprint, Error, string> {

@@ -1,12 +1,12 @@
 import type { Database } from "@/database/database";
-import { createRecord, getRecord, updateRecord } from "@/database/records";
+import { createOrUpdateRecord, createRecord, getRecord, updateRecord } from "@/database/records";
 import { STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
 import { blueprintSchema, toBlueprintFormValues } from "@/schemas/blueprint-schema";
 import { MISSING_RECORD_ID } from "@test/builders/defaults";
 import { buildBlueprint } from "@test/builders/templates";
 import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
-import { addStarterBlueprints, saveBlueprint } from "../blueprints";
+import { addStarterBlueprints } from "../blueprints";
 import { listRecordsByName } from "../named-records";
 import { updateSettings } from "../settings";
 
@@ -45,7 +45,7 @@ it("keeps the fields that the form does not show", async () => {
   const { id } = await database.write((tx) => createRecord(tx, "blueprint", data));
   const input = blueprintSchema.parse(toBlueprintFormValues(data));
 
-  const saved = await database.write((tx) => saveBlueprint(tx, input, id));
+  const saved = await database.write((tx) => createOrUpdateRecord(tx, "blueprint", input, id));
 
   expect(saved.data).toEqual(data);
 });

@@ -1,4 +1,4 @@
-import { createRecord, deleteRecord, updateRecord } from "@/database/records";
+import { createOrUpdateRecord, createRecord, deleteRecord, updateRecord } from "@/database/records";
 import {
   archiveClient,
   deleteClient,
@@ -6,7 +6,6 @@ import {
   hasClients,
   listClients,
   restoreClient,
-  saveClient,
 } from "@/database/repositories/clients";
 import { RuleError } from "@/domain/rule-error";
 import { buildInvoice } from "@test/builders/billing";
@@ -100,7 +99,9 @@ describe("client search", () => {
   });
 
   it.each(["*", "?", "[aeiou]"])("does not treat %s as a wildcard", async (search) => {
-    await database.write((tx) => saveClient(tx, buildClient({ name: "Dana Ruiz" })));
+    await database.write((tx) =>
+      createOrUpdateRecord(tx, "client", buildClient({ name: "Dana Ruiz" })),
+    );
 
     expect(await listClients(database.reader, { search }, { limit: 1, offset: 0 })).toEqual([]);
   });
@@ -139,12 +140,12 @@ describe("client search", () => {
   });
 });
 
-describe("saveClient", () => {
+describe("editing a client", () => {
   it("keeps the fields that the form does not edit", async () => {
     const { id } = await createClient({ poNumber: "7731" });
 
     const saved = await database.write((tx) =>
-      saveClient(tx, buildClient({ name: "Dana Kim" }), id),
+      createOrUpdateRecord(tx, "client", buildClient({ name: "Dana Kim" }), id),
     );
 
     expect(saved.data).toMatchObject({ name: "Dana Kim", poNumber: "7731" });

@@ -1,5 +1,11 @@
 import type { Database } from "@/database/database";
-import { createRecord, deleteRecord, getRecord, updateRecord } from "@/database/records";
+import {
+  createOrUpdateRecord,
+  createRecord,
+  deleteRecord,
+  getRecord,
+  updateRecord,
+} from "@/database/records";
 import type { ExpenseCategory } from "@/domain/expense-categories";
 import type { EntityData, EntityName } from "@/domain/records";
 import { MISSING_RECORD_ID } from "@test/builders/defaults";
@@ -12,7 +18,6 @@ import {
   listCategoryTotals,
   listExpenseEntries,
   listJobExpenses,
-  saveExpense,
   sumJobExpenses,
 } from "../expenses";
 
@@ -131,14 +136,16 @@ describe("job expenses", () => {
   });
 });
 
-describe("saveExpense", () => {
+describe("editing an expense", () => {
   it("keeps a field that the form does not edit", async () => {
     const { id } = await addRecord(
       "expense",
       buildExpense({ serviceVehicleId: MISSING_RECORD_ID }),
     );
 
-    await database.write((tx) => saveExpense(tx, buildExpense({ amountCents: 900 }), id));
+    await database.write((tx) =>
+      createOrUpdateRecord(tx, "expense", buildExpense({ amountCents: 900 }), id),
+    );
 
     const { data } = await getRecord(database.reader, "expense", id);
     expect(data).toMatchObject({ amountCents: 900, serviceVehicleId: MISSING_RECORD_ID });

@@ -1,12 +1,12 @@
 import type { Database } from "@/database/database";
-import { createRecord, deleteRecord } from "@/database/records";
+import { createOrUpdateRecord, createRecord, deleteRecord } from "@/database/records";
 import type { JobPartData } from "@/domain/entities";
 import type { PartInput } from "@/domain/inventory";
 import { MISSING_RECORD_ID } from "@test/builders/defaults";
 import { buildJobPart, buildPart, buildPurchase, buildSupplier } from "@test/builders/inventory";
 import { FIRST_PAGE, openTestDatabase } from "@test/test-database";
 
-import { listJobParts, saveJobPart } from "../job-parts";
+import { listJobParts } from "../job-parts";
 import { listRecordsByName } from "../named-records";
 import {
   findStockedPart,
@@ -17,7 +17,7 @@ import {
 } from "../parts";
 import { type PurchaseInput, recordStockCount, savePurchase } from "../stock";
 import { listStockMovements } from "../stock-history";
-import { listPartSuppliers, saveSupplier } from "../suppliers";
+import { listPartSuppliers } from "../suppliers";
 
 let database: Database;
 
@@ -31,7 +31,9 @@ async function addPart(overrides: Partial<PartInput> = {}) {
 }
 
 async function addSupplier(name: string) {
-  return (await database.write((tx) => saveSupplier(tx, buildSupplier({ name })))).id;
+  return (
+    await database.write((tx) => createOrUpdateRecord(tx, "supplier", buildSupplier({ name })))
+  ).id;
 }
 
 function addPurchase(overrides: Partial<PurchaseInput>) {
@@ -39,7 +41,7 @@ function addPurchase(overrides: Partial<PurchaseInput>) {
 }
 
 function addJobPart(overrides: Partial<JobPartData>) {
-  return database.write((tx) => saveJobPart(tx, buildJobPart(overrides)));
+  return database.write((tx) => createOrUpdateRecord(tx, "jobPart", buildJobPart(overrides)));
 }
 
 async function getQuantity(partId: string) {

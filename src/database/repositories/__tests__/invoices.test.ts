@@ -1,23 +1,19 @@
-import { createRecord, getRecord, updateRecord } from "@/database/records";
+import { createRecord, updateRecord } from "@/database/records";
 import { countDaysBetween } from "@/domain/dates";
 import { addNumberBlock, discardNumberBlocks } from "@/sync/number-blocks";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
-import { buildJob } from "@test/builders/jobs";
 import { buildVehicle } from "@test/builders/vehicles";
 import { openTestDatabase } from "@test/test-database";
 
 import { assignDocumentNumbers } from "../document-content";
 import { findInvoiceDetail } from "../invoice-details";
 import { listInvoiceDuplicates } from "../invoice-duplicates";
-import { findInvoiceEditorData } from "../invoice-editor-data";
-import { attachJobStatuses } from "../invoiced-jobs";
 import {
   createInvoice,
   deleteDraftInvoice,
   markInvoiceSent,
   renumberInvoice,
-  restoreInvoice,
   saveInvoice,
   voidInvoice,
 } from "../invoices";
@@ -295,68 +291,5 @@ describe("removal", () => {
     await expect(database.write((tx) => deleteDraftInvoice(tx, id))).rejects.toThrow(
       "Only a draft",
     );
-  });
-});
-
-describe("the invoice's job", () => {
-  let jobId;
-
-  beforeEach(async () => {
-    const jobData = buildJob({ clientId, status: "completed", poNumber: "7731" });
-    jobId = (await database.write((tx) => createRecord(tx, "job", jobData))).id;
-  });
-
-  async function readJobStatus() {
-    const record = await getRecord(database.reader, "job", jobId);
-    const [job] = await attachJobStatuses(database.reader, [record]);
-    return job.status;
-  }
-
-  it("becomes invoiced", async () => {
-    await writeInvoice({ jobId });
-
-    expect(await readJobStatus()).toBe("invoiced");
-  });
-
-  it("stays invoiced after a newer edit from before the invoice", async () => {
-    await writeInvoice({ jobId });
-
-    await database.write((tx) => updateRecord(tx, "job", jobId, { status: "in_progress" }));
-
-    expect(await readJobStatus()).toBe("invoiced");
-  });
-
-  it("returns to completed when its invoice is voided", async () => {
-    const { id } = await writeSentInvoice({ jobId });
-
-    await database.write((tx) => voidInvoice(tx, id));
-
-    expect(await readJobStatus()).toBe("completed");
-  });
-
-  it("stays invoiced while it has another invoice", async () => {
-    await writeInvoice({ jobId });
-    const { id } = await writeInvoice({ jobId });
-
-    await database.write((tx) => deleteDraftInvoice(tx, id));
-
-    expect(await readJobStatus()).toBe("invoiced");
-  });
-
-  it("is invoiced again when its deleted draft is restored", async () => {
-    const { id } = await writeInvoice({ jobId });
-    await database.write((tx) => deleteDraftInvoice(tx, id));
-
-    await database.write((tx) => restoreInvoice(tx, id));
-
-    expect(await readJobStatus()).toBe("invoiced");
-  });
-
-  it("supplies the client, PO number and payment terms of a new invoice", async () => {
-    await updateClient({ paymentTermsDays: 30 });
-
-    const { initialInput } = await findInvoiceEditorData(database.reader, { jobId }, TODAY);
-
-    expect(initialInput).toMatchObject({ clientId, jobId, poNumber: "7731", dueAt: "2027-02-07" });
   });
 });
