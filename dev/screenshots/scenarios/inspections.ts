@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
       ]) {
         await page.getByRole("radio", { name }).click();
       }
-      await waitForText(page, "Findings 2");
+      await waitForText(page, "Findings · 2");
     },
   },
   { name: "inspection-findings", prepare: openFindings },

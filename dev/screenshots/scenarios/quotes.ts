@@ -92,7 +92,9 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await openQuote(page, "Q-00209");
       await pressButton(page, /Ford F-150/);
-      await waitForText(page, "Declined work");
+      await page
+        .getByText("Declined work", { exact: true })
+        .evaluate((label) => label.scrollIntoView());
     },
   },
 ];

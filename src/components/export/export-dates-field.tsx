@@ -38,7 +38,7 @@ export function ExportDatesField({ value, hint, onChange }: ExportDatesFieldProp
         hint={hint}
         valueText={value.label}
         placeholder="Choose dates"
-        icon="calendar-today"
+        icon="calendar-month"
         isOpen={openSheet !== undefined}
         onOpen={() => setOpenSheet("presets")}
       />

@@ -37,7 +37,7 @@ function buildFilters(plan: ImportPlan): { value: RowFilter; label: string; rows
   const statusFilters = STATUS_ORDER.flatMap((value) => {
     const rows = rowsByStatus.get(value);
     return rows
-      ? { value, label: `${ROW_STATUS_BADGES[value].label} (${formatDecimal(rows.length)})`, rows }
+      ? { value, label: `${ROW_STATUS_BADGES[value].label} · ${formatDecimal(rows.length)}`, rows }
       : [];
   });
   return [

@@ -35,7 +35,7 @@ export function InspectionView({ detail }: InspectionViewProps) {
   const loadDocument = createInspectionReportLoader(key);
   const filterOptions = INSPECTION_FILTER_NAMES.map((value) => {
     const { label, selectItems } = INSPECTION_FILTERS[value];
-    return { value, label: `${label} ${selectItems(items).length}` };
+    return { value, label: `${label} · ${selectItems(items).length}` };
   });
 
   return (

@@ -64,7 +64,7 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
   const defaultDate = jobPart ? toLocalDate(jobPart.createdAt) : today;
   const form = useSchemaForm(jobPartSchema, toJobPartFormValues({ date: defaultDate, ...draft }));
   const { control } = form;
-  const { data: part } = usePart(draft.partId);
+  const { data: part, refetch: refetchPart } = usePart(draft.partId);
   const { data: fleet = [] } = useFleetVehicles(draft.jobId);
   const saveJobParts = useSaveJobParts(jobPart?.id);
   const deleteJobPart = useDeleteRecord("jobPart", "Part removed");
@@ -83,7 +83,9 @@ export function JobPartSheet({ draft, jobPart, onClose }: JobPartSheetProps) {
         ? fleet.filter(({ status }) => status !== "skipped").map(({ vehicle }) => vehicle.id)
         : [fields.vehicleId];
     const totalQty = new Big(fields.qty).times(vehicleIds.length).toFixed();
-    if (part && !(await confirmStockUse(part, totalQty, jobPart?.data.qty))) return;
+    // The form can be submitted before `part` has loaded.
+    const stockedPart = isFromStock && (part ?? (await refetchPart()).data);
+    if (stockedPart && !(await confirmStockUse(stockedPart, totalQty, jobPart?.data.qty))) return;
     const { jobId, partId } = draft;
     await saveJobParts.mutateAsync(
       vehicleIds.map((vehicleId) => ({ ...fields, jobId, partId, vehicleId })),

@@ -1,13 +1,12 @@
 import type { MerchantStatus } from "@/api/payments-api";
 import { Badge } from "@/components/shared/badge";
 import { Button } from "@/components/shared/button";
-import { Column } from "@/components/shared/column";
+import { HeaderHeading } from "@/components/shared/header-heading";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { showRequestErrorToast } from "@/components/shared/request-error-message";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import { Text } from "@/components/shared/text";
 import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { useConnectMerchant } from "@/hooks/payment-links/use-merchant";
 
@@ -26,15 +25,7 @@ export function MerchantOverview({ status }: MerchantOverviewProps) {
     connectMerchant.mutate(undefined, { onError: showRequestErrorToast });
   }
 
-  const header = (
-    <Column gap="sm" align="flex-start">
-      <Badge {...badge} />
-      <Text variant="heading" accessibilityRole="header">
-        {title}
-      </Text>
-      <Text color="muted">{message}</Text>
-    </Column>
-  );
+  const header = <HeaderHeading title={title} subtitle={message} badge={<Badge {...badge} />} />;
 
   const footer = onboardingLabel ? (
     <Button label={onboardingLabel} loading={connectMerchant.isPending} onPress={openOnboarding} />

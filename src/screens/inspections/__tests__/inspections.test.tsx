@@ -15,7 +15,7 @@ async function openFindings(user) {
   await openJob(user);
   await user.press(await screen.findByLabelText(/^Inspection · /));
   // A role query is slow while the whole checklist is mounted.
-  await user.press(await screen.findByLabelText("Findings 1"));
+  await user.press(await screen.findByLabelText("Findings · 1"));
 }
 
 async function renderFindings() {
@@ -35,7 +35,7 @@ describe("inspection", () => {
 
     await user.press(await screen.findByLabelText("Brakes: All good"));
 
-    expect(await screen.findByText("To check 34")).toBeOnTheScreen();
+    expect(await screen.findByText("To check · 34")).toBeOnTheScreen();
   });
 
   it("keeps a note that was being typed when the app restarted", async () => {
