@@ -68,7 +68,7 @@ describe("offline work", () => {
         photo: "synced",
         invoice: "synced",
       });
-      expect([...serverAccount.mediaFiles.keys()]).toEqual([photo.remoteId]);
+      expect([...serverAccount.mediaFiles.keys()]).toEqual([photo.data.remoteId]);
     });
   });
 });

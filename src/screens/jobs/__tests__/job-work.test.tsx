@@ -10,7 +10,6 @@ import { buildTimeEntry } from "@test/builders/time";
 import { buildVehicle } from "@test/builders/vehicles";
 import { setClock } from "@test/clock";
 import { openJob, renderAppWithJob } from "@test/job-actions";
-import { openTab } from "@test/render-app";
 import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 const IN_PROGRESS = { status: "in_progress" };
