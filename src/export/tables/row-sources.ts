@@ -6,10 +6,8 @@ import { findRecords } from "@/database/records";
 import { type NamedEntity, nameEntries } from "@/database/schema/name-entries";
 import { syncedTables } from "@/database/schema/synced-tables";
 import type { StoredRecord } from "@/domain/records";
-import type { ExportTable } from "@/export/export-table";
-
-import type { ExportRow } from "../export-table";
-import { attachRelatedRecords, type RelatedRecords } from "../related-records";
+import type { ExportRow, ExportTable } from "@/export/export-table";
+import { attachRelatedRecords, type RelatedRecords } from "@/export/related-records";
 
 type RowSource<Row extends ExportRow> = Omit<ExportTable<Row>, "title" | "columns">;
 
