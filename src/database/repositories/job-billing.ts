@@ -1,12 +1,14 @@
-import { and, eq, or } from "drizzle-orm";
+import { eq, or } from "drizzle-orm";
 
-import { isNotDeleted, isOneOf } from "@/database/conditions";
+import { isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import { getRecord, getRecordColumns } from "@/database/records";
 import { invoices } from "@/database/schema/billing";
+import { invoiceSummaries } from "@/database/schema/billing-projections";
 import { jobs, vehicleProgress } from "@/database/schema/jobs";
 import { timeEntries } from "@/database/schema/time";
 import type { Invoice, LineItem } from "@/domain/entities";
+import type { InvoiceStatus } from "@/domain/invoice-balance";
 import type { NewInvoiceInput } from "@/domain/invoices";
 import { calculateJobBill, getOfferKey, type JobBillingSources } from "@/domain/job-billing";
 
@@ -27,18 +29,21 @@ export const jobBillingTables = [
   ...settingsTables,
 ];
 
-/** Lists the invoices for a job or for one of its `jobQuotes`, earliest first, void ones included. */
+/**
+ * Lists the invoices for a job or for one of its `jobQuotes`, earliest first, void ones included.
+ * `status` is the derived one: a payment keeps a voided or deleted invoice in force.
+ */
 export function listJobInvoices(
   reader: Reader,
   jobId: string,
   jobQuotes: readonly QuoteDetail[],
-): Promise<Invoice[]> {
+): Promise<(Invoice & { status: InvoiceStatus })[]> {
   const quoteInvoiceIds = jobQuotes.flatMap(({ invoiceIds }) => invoiceIds);
-  const isForJob = or(eq(invoices.jobId, jobId), isOneOf(invoices.id, quoteInvoiceIds));
   return reader
-    .select(getRecordColumns(invoices))
+    .select({ ...getRecordColumns(invoices), status: invoiceSummaries.status })
     .from(invoices)
-    .where(and(isForJob, isNotDeleted(invoices)))
+    .innerJoin(invoiceSummaries, eq(invoiceSummaries.invoiceId, invoices.id))
+    .where(or(eq(invoices.jobId, jobId), isOneOf(invoices.id, quoteInvoiceIds)))
     .orderBy(invoices.createdAt);
 }
 
@@ -54,7 +59,7 @@ async function readBillingSources(reader: Reader, jobId: string): Promise<JobBil
     timeEntries: await listJobTimeEntries(reader, jobId),
     parts: await listJobParts(reader, jobId),
     approvedQuotes: jobQuotes.filter(hasActiveApproval),
-    invoices: jobInvoices.filter(({ data }) => data.status !== "void"),
+    invoices: jobInvoices.filter(({ status }) => status !== "void"),
     settings: await getSettings(reader),
   };
 }

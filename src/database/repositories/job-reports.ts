@@ -26,7 +26,7 @@ export async function getJobReport(reader: Reader, jobId: string): Promise<JobRe
     parts: await listJobParts(reader, jobId),
     approvedCents: (await getApprovedTotalCents(reader, quoteIds)) ?? undefined,
     invoiceNumbers: invoices
-      .filter(({ data }) => data.status !== "void")
+      .filter(({ status }) => status !== "void")
       .flatMap(({ data }) => data.number ?? []),
   };
 }
