@@ -83,6 +83,7 @@ CREATE TABLE `payment_links` (
 );
 
 CREATE INDEX `payment_links_unsynced` ON `payment_links` (`updated_at`) WHERE "payment_links"."sync_state" <> 'synced';
+CREATE INDEX `payment_links_by_creation` ON `payment_links` (`created_at`);
 CREATE INDEX `payment_links_by_invoice` ON `payment_links` (`invoice_id`);
 CREATE TABLE `payments` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -347,7 +348,6 @@ CREATE TABLE `jobs` (
 	`sync_state` text NOT NULL,
 	`sync_error` text,
 	`data` text NOT NULL,
-	`client_id` text GENERATED ALWAYS AS (json_extract(data, '$.clientId')) VIRTUAL NOT NULL,
 	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) VIRTUAL NOT NULL,
 	`type` text GENERATED ALWAYS AS (json_extract(data, '$.type')) VIRTUAL NOT NULL,
 	`scheduled_at` text GENERATED ALWAYS AS (json_extract(data, '$.scheduledAt')) VIRTUAL,
@@ -515,6 +515,7 @@ CREATE TABLE `sent_messages` (
 
 CREATE INDEX `sent_messages_unsynced` ON `sent_messages` (`updated_at`) WHERE "sent_messages"."sync_state" <> 'synced';
 CREATE INDEX `sent_messages_by_client` ON `sent_messages` (`client_id`,`at`);
+CREATE INDEX `sent_messages_by_time` ON `sent_messages` (`at`);
 CREATE INDEX `sent_messages_by_record` ON `sent_messages` (`record_id`);
 CREATE TABLE `device_trips` (
 	`trip_id` text PRIMARY KEY NOT NULL
@@ -851,6 +852,7 @@ CREATE TABLE `odometer_readings` (
 
 CREATE INDEX `odometer_readings_unsynced` ON `odometer_readings` (`updated_at`) WHERE "odometer_readings"."sync_state" <> 'synced';
 CREATE INDEX `odometer_readings_by_vehicle` ON `odometer_readings` (`vehicle_id`,`date`);
+CREATE INDEX `odometer_readings_by_date` ON `odometer_readings` (`date`);
 CREATE INDEX `odometer_readings_by_job` ON `odometer_readings` (`job_id`);
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
