@@ -38,6 +38,12 @@ export type OutgoingMessage = MessageText &
 
 export const MESSAGE_CHANNELS = ["sms", "email", "share"] as const satisfies MessageChannel[];
 
+export const MESSAGE_CHANNEL_LABELS: Record<MessageChannel, string> = {
+  sms: "Text",
+  email: "E-mail",
+  share: "Share",
+};
+
 const CHANNEL_TARGETS: Record<MessageChannel, string> = {
   sms: "your messaging app",
   email: "your mail app",

@@ -26,9 +26,17 @@ import {
 import { invoiceLineExportTable, quoteLineExportTable } from "./tables/line-items";
 import {
   maintenanceRecordExportTable,
+  odometerReadingExportTable,
   reminderExportTable,
   scanExportTable,
 } from "./tables/maintenance";
+import { sentMessageExportTable } from "./tables/messages";
+import {
+  mileageRateExportTable,
+  serviceVehicleExportTable,
+  yearlyOdometerExportTable,
+} from "./tables/mileage";
+import { paymentLinkExportTable } from "./tables/payment-links";
 import { paymentExportTable } from "./tables/payments";
 import { quoteExportTable } from "./tables/quotes";
 import { appointmentExportTable, timeEntryExportTable, tripExportTable } from "./tables/schedule";
@@ -45,6 +53,7 @@ export interface ExportSource {
   createFile(context: ExportContext, format: ExportFormat, range?: DateRange): Promise<SharedFile>;
 }
 
+const CREATION_DATE_HINT = "By the date added";
 const JOB_DATE_HINT = "By the date of the job";
 
 function defineSource<Row extends ExportRow>(
@@ -55,7 +64,7 @@ function defineSource<Row extends ExportRow>(
   return {
     title: table.title,
     noun,
-    dateHint: table.recordTable ? "By the date added" : dateHint,
+    dateHint: table.recordTable ? CREATION_DATE_HINT : dateHint,
     countRecords: (reader, range) => countExportRows(reader, { table, range }),
     createFile: (context, format, range) => exportTable(context, { table, range }, format),
   };
@@ -78,10 +87,19 @@ export const EXPORT_SOURCE_GROUPS: { title: string; sources: ExportSource[] }[] 
       INVOICE_SOURCE,
       defineSource(invoiceLineExportTable, "invoice"),
       defineSource(paymentExportTable, "payment"),
+      defineSource(paymentLinkExportTable, "link"),
       defineSource(quoteExportTable, "quote"),
       defineSource(quoteLineExportTable, "quote"),
       defineSource(expenseExportTable, "expense"),
+    ],
+  },
+  {
+    title: "Mileage",
+    sources: [
       defineSource(tripExportTable, "trip"),
+      defineSource(serviceVehicleExportTable, "vehicle", CREATION_DATE_HINT),
+      defineSource(yearlyOdometerExportTable, "record", CREATION_DATE_HINT),
+      defineSource(mileageRateExportTable, "rate", CREATION_DATE_HINT),
     ],
   },
   {
@@ -92,6 +110,8 @@ export const EXPORT_SOURCE_GROUPS: { title: string; sources: ExportSource[] }[] 
       defineSource(maintenanceRecordExportTable, "service"),
       defineSource(reminderExportTable, "reminder", "By the date of the last service"),
       defineSource(scanExportTable, "scan"),
+      defineSource(odometerReadingExportTable, "reading"),
+      defineSource(sentMessageExportTable, "message"),
     ],
   },
   {

@@ -1,5 +1,6 @@
 import type { IconName } from "@/components/shared/icon";
 import type { MessageChannel } from "@/domain/entities";
+import { MESSAGE_CHANNEL_LABELS } from "@/domain/messages";
 
 interface ChannelPresentation {
   label: string;
@@ -10,20 +11,20 @@ interface ChannelPresentation {
 
 export const CHANNEL_PRESENTATIONS: Record<MessageChannel, ChannelPresentation> = {
   sms: {
-    label: "Text",
+    label: MESSAGE_CHANNEL_LABELS.sms,
     icon: "sms",
     submitLabel: "Send by text",
     unavailableMessage: "This device can't send texts. Choose E-mail or Share.",
   },
   email: {
-    label: "E-mail",
+    label: MESSAGE_CHANNEL_LABELS.email,
     icon: "mail",
     submitLabel: "Send by e-mail",
     unavailableMessage:
       "This phone's mail app isn't set up. Choose Share to send with another app.",
   },
   share: {
-    label: "Share",
+    label: MESSAGE_CHANNEL_LABELS.share,
     icon: "ios-share",
     submitLabel: "Choose an app",
     unavailableMessage: "This device can't share. Choose Text or E-mail.",

@@ -43,6 +43,7 @@ export const paymentLinks = sqliteTable(
   },
   (table) => [
     defineUnsyncedIndex("payment_links", table),
+    index("payment_links_by_creation").on(table.createdAt),
     index("payment_links_by_invoice").on(table.invoiceId),
   ],
 );

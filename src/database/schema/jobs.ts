@@ -15,7 +15,6 @@ export const jobs = sqliteTable(
   "jobs",
   {
     ...defineRecordColumns<"job">(),
-    clientId: defineTextField("client_id", "clientId").notNull(),
     status: defineTextField<JobStatus>("status", "status").notNull(),
     type: defineTextField<JobType>("type", "type").notNull(),
     scheduledAt: defineTextField("scheduled_at", "scheduledAt"),

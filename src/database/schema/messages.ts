@@ -13,6 +13,7 @@ export const sentMessages = sqliteTable(
   (table) => [
     defineUnsyncedIndex("sent_messages", table),
     index("sent_messages_by_client").on(table.clientId, table.at),
+    index("sent_messages_by_time").on(table.at),
     index("sent_messages_by_record").on(table.recordId),
   ],
 );

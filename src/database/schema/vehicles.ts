@@ -25,6 +25,7 @@ export const odometerReadings = sqliteTable(
   (table) => [
     defineUnsyncedIndex("odometer_readings", table),
     index("odometer_readings_by_vehicle").on(table.vehicleId, table.date),
+    index("odometer_readings_by_date").on(table.date),
     index("odometer_readings_by_job").on(table.jobId),
   ],
 );

@@ -6,9 +6,9 @@ import { buildDemoBusiness } from "@dev/demo/demo-business";
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { createStandInPrint } from "@dev/stand-ins/stand-in-print";
-import { buildInvoice } from "@test/builders/billing";
+import { buildInvoice, buildPaymentLink } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
-import { buildVehicle } from "@test/builders/vehicles";
+import { buildOdometerReading, buildVehicle } from "@test/builders/vehicles";
 import { exportCsvRows, parseCsvRows } from "@test/exported-csv";
 import { readExportedText } from "@test/exported-files";
 import { importCsv } from "@test/import-actions";
@@ -73,6 +73,8 @@ it.each(EXPORT_SOURCE_GROUPS.flatMap(({ sources }) => sources))(
       )) {
         await writeRecords(tx, entity, records);
       }
+      await createRecord(tx, "odometerReading", buildOdometerReading());
+      await createRecord(tx, "paymentLink", buildPaymentLink());
     });
     const context = createContext();
     const exportText = async (format: "csv" | "html" | "json") =>

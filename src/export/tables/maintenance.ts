@@ -5,7 +5,13 @@ import type { Reader } from "@/database/database";
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { maintenanceRecords, maintenanceTemplates } from "@/database/schema/maintenance";
 import { type VehicleService, vehicleServices } from "@/database/schema/vehicle-services";
-import type { DiagnosticScan, MaintenanceRecord, MaintenanceTemplateData } from "@/domain/entities";
+import { odometerReadings } from "@/database/schema/vehicles";
+import type {
+  DiagnosticScan,
+  MaintenanceRecord,
+  MaintenanceTemplateData,
+  OdometerReading,
+} from "@/domain/entities";
 import type { ExportTable } from "@/export/export-table";
 import {
   attachRelatedRecords,
@@ -32,6 +38,19 @@ export const maintenanceRecordExportTable: ExportTable<MaintenanceRecord & Relat
   ],
   pdfHeaders: ["Date", "Client", "Vehicle", "Service", "Odometer"],
   ...defineRowsByTime("maintenanceRecord", maintenanceRecords.date, "date"),
+};
+
+export const odometerReadingExportTable: ExportTable<OdometerReading & RelatedRecords> = {
+  title: "Odometer readings",
+  columns: [
+    { header: "Date", kind: "date", getValue: ({ data }) => data.date },
+    CLIENT_COLUMN,
+    VEHICLE_COLUMN,
+    VIN_COLUMN,
+    { header: "Odometer", kind: "decimal", getValue: ({ data }) => data.odometer },
+    JOB_COLUMN,
+  ],
+  ...defineRowsByTime("odometerReading", odometerReadings.date, "date"),
 };
 
 /** `id` is that of the maintenance record that started the interval. */
