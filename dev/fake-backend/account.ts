@@ -4,10 +4,12 @@ import { Router } from "express";
 import { z } from "zod";
 
 import {
+  assertEmailAvailable,
   authenticateRequest,
   credentialsSchema,
   revokeSession,
   startSession,
+  validateEmail,
   validateNewPassword,
   verifyCredentials,
 } from "./auth";
@@ -19,7 +21,11 @@ const MAX_RESET_ATTEMPT_COUNT = 5;
 
 const resetCodeRequestSchema = credentialsSchema.pick({ email: true });
 const resetRequestSchema = credentialsSchema.extend({ code: z.string() });
-const changeRequestSchema = z.object({ currentPassword: z.string(), newPassword: z.string() });
+const emailChangeSchema = z.object({
+  currentPassword: z.string(),
+  newEmail: credentialsSchema.shape.email,
+});
+const passwordChangeSchema = z.object({ currentPassword: z.string(), newPassword: z.string() });
 const deleteRequestSchema = credentialsSchema.pick({ password: true });
 
 function listActiveSessions({ account }: Session): Session[] {
@@ -61,9 +67,24 @@ export function createAccountRouter(state: BackendState): Router {
     response.json(startSession(state, account, deviceName));
   });
 
+  router.put("/auth/email", (request, response) => {
+    const { account } = authenticateRequest(state, request);
+    const { currentPassword, newEmail } = emailChangeSchema.parse(request.body);
+    validateEmail(newEmail);
+    verifyCredentials(state, account.email, currentPassword);
+    if (newEmail !== account.email) {
+      assertEmailAvailable(state, newEmail);
+    }
+    state.accountsByEmail.delete(account.email);
+    state.accountsByEmail.set(newEmail, account);
+    account.email = newEmail;
+    account.passwordReset = undefined;
+    response.status(204).end();
+  });
+
   router.put("/auth/password", (request, response) => {
     const session = authenticateRequest(state, request);
-    const { currentPassword, newPassword } = changeRequestSchema.parse(request.body);
+    const { currentPassword, newPassword } = passwordChangeSchema.parse(request.body);
     validateNewPassword(newPassword);
     const account = verifyCredentials(state, session.account.email, currentPassword);
     account.password = newPassword;

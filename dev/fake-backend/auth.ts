@@ -81,14 +81,22 @@ export function validateNewPassword(password: string): void {
   }
 }
 
-function createAccount(state: BackendState, email: string, password: string): Account {
+export function validateEmail(email: string): void {
   if (!z.email().safeParse(email).success) {
     throw new HttpError(400, "invalid_email", "email is not a valid address");
   }
-  validateNewPassword(password);
+}
+
+export function assertEmailAvailable(state: BackendState, email: string): void {
   if (state.accountsByEmail.has(email)) {
     throw new HttpError(409, "email_taken", "email is already registered");
   }
+}
+
+function createAccount(state: BackendState, email: string, password: string): Account {
+  validateEmail(email);
+  validateNewPassword(password);
+  assertEmailAvailable(state, email);
   const account: Account = {
     id: randomUUID(),
     email,

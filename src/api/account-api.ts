@@ -1,5 +1,14 @@
 import type { ApiClient } from "./api-client";
-import type { ChangePasswordRequest, DeviceSession, DeviceSessionList } from "./api-types";
+import type {
+  ChangeEmailRequest,
+  ChangePasswordRequest,
+  DeviceSession,
+  DeviceSessionList,
+} from "./api-types";
+
+export async function changeEmail(client: ApiClient, request: ChangeEmailRequest): Promise<void> {
+  await client.sendRequest({ method: "PUT", url: "/auth/email", data: request });
+}
 
 export async function changePassword(
   client: ApiClient,

@@ -5,6 +5,7 @@ type Schemas = components["schemas"];
 export type Credentials = Schemas["Credentials"];
 export type SessionTokens = Schemas["SessionTokens"];
 export type ResetPasswordRequest = Schemas["ResetPasswordRequest"];
+export type ChangeEmailRequest = Schemas["ChangeEmailRequest"];
 export type ChangePasswordRequest = Schemas["ChangePasswordRequest"];
 export type DeviceSession = Schemas["DeviceSession"];
 export type DeviceSessionList = Schemas["DeviceSessionList"];

@@ -7,6 +7,7 @@ const MIN_PASSWORD_LENGTH = 8;
 const RESET_CODE_LENGTH = 8;
 
 export const NEW_PASSWORD_HINT = `${MIN_PASSWORD_LENGTH} characters or more.`;
+export const INVALID_EMAIL_MESSAGE = "Check this e-mail address for typos.";
 
 const currentPasswordSchema = z.string().min(1, "Enter your password.");
 const newPasswordSchema = z
@@ -33,6 +34,11 @@ export const resetPasswordSchema = z.object({
       `Enter the ${RESET_CODE_LENGTH} digits from the e-mail.`,
     ),
   password: newPasswordSchema,
+});
+
+export const changeEmailSchema = z.object({
+  newEmail: emailSchema,
+  currentPassword: currentPasswordSchema,
 });
 
 export const changePasswordSchema = z.object({

@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 import type { Adapters } from "@/adapters/adapters";
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import type { SessionTokens } from "@/api/api-types";
@@ -35,28 +37,34 @@ export interface ActiveSession {
   mediaContext: MediaContext;
   uploadScheduler: SyncScheduler;
   getTokens(): SessionTokens;
+  /** Replaces the e-mail address in the stored session. */
+  saveEmail(email: string): Promise<void>;
   /** Aborts running requests and resolves once sync has stopped. The database stays open. */
   disconnect(): Promise<void>;
 }
 
 export function activateSession(
   adapters: SessionAdapters,
-  { email, ...initialTokens }: StoredSession,
+  { email: initialEmail, ...initialTokens }: StoredSession,
   database: Database,
 ): ActiveSession {
+  let email = initialEmail;
   let tokens: SessionTokens = initialTokens;
   const getTokens = () => tokens;
+  // `email` and `tokens` share one stored item, so concurrent saves would overwrite each other.
+  const storageMutex = new Mutex();
   const abortController = new AbortController();
 
   const apiClient = createAuthenticatedClient(
     createApiClient({ ...adapters.server, signal: abortController.signal }),
     {
       getTokens,
-      async saveTokens(refreshedTokens) {
-        // Stored before use: using a refresh token invalidates its predecessor.
-        await saveStoredSession(adapters.secureStore, { email, ...refreshedTokens });
-        tokens = refreshedTokens;
-      },
+      saveTokens: (refreshedTokens) =>
+        storageMutex.runExclusive(async () => {
+          // Stored before use: using a refresh token invalidates its predecessor.
+          await saveStoredSession(adapters.secureStore, { email, ...refreshedTokens });
+          tokens = refreshedTokens;
+        }),
     },
   );
   const sync = startSync({ database, apiClient }, adapters.network);
@@ -72,6 +80,11 @@ export function activateSession(
     mediaContext,
     uploadScheduler: uploads.scheduler,
     getTokens,
+    saveEmail: (newEmail) =>
+      storageMutex.runExclusive(async () => {
+        await saveStoredSession(adapters.secureStore, { email: newEmail, ...tokens });
+        email = newEmail;
+      }),
     async disconnect() {
       abortController.abort();
       await Promise.all([sync.stop(), uploads.stop()]);

@@ -2,9 +2,9 @@ import type { QueryClient } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { deleteAccount } from "@/api/account-api";
+import { changeEmail, deleteAccount } from "@/api/account-api";
 import { createApiClient } from "@/api/api-client";
-import type { SessionTokens } from "@/api/api-types";
+import type { ChangeEmailRequest, SessionTokens } from "@/api/api-types";
 import { createSession, registerAccount, resetPassword, revokeSession } from "@/api/auth-api";
 import { createTokenClient } from "@/api/authenticated-client";
 import { type Database, initializeDatabase } from "@/database/database";
@@ -88,13 +88,19 @@ export class SessionManager {
     );
   }
 
+  changeEmail(request: ChangeEmailRequest): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.requireActiveSession();
+      await changeEmail(session.apiClient, request);
+      await session.saveEmail(request.newEmail);
+      this.store.setState({ ...session, status: "signedIn", email: request.newEmail }, true);
+    });
+  }
+
   /** Removes the account's database, media and calendar events once the server has deleted it. */
   deleteAccount(password: string): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
-      const session = this.getActiveSession();
-      if (!session) {
-        throw new Error('deleteAccount requires status "signedIn"');
-      }
+      const session = this.requireActiveSession();
       await deleteAccount(session.apiClient, password);
       await this.stopRecording(session);
       await deleteStoredSession(this.adapters.secureStore);
@@ -180,6 +186,14 @@ export class SessionManager {
   private getActiveSession(): ActiveSession | undefined {
     const state = this.store.getState();
     return state.status === "signedIn" ? state : undefined;
+  }
+
+  private requireActiveSession(): ActiveSession {
+    const session = this.getActiveSession();
+    if (!session) {
+      throw new Error(`Expected session status "signedIn", got "${this.store.getState().status}"`);
+    }
+    return session;
   }
 
   private async openDatabase(accountId: string): Promise<Database> {

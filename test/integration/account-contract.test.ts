@@ -1,4 +1,5 @@
 import {
+  changeEmail,
   changePassword,
   deleteAccount,
   listDeviceSessions,
@@ -76,6 +77,58 @@ describeBackends((getUrl, getSentMail) => {
 
     it("answers a request for an unknown e-mail like any other", async () => {
       await expect(requestResetCode(client, buildCredentials().email)).resolves.toBeUndefined();
+    });
+  });
+
+  describe("e-mail change", () => {
+    function submitChange(newEmail: string, currentPassword = account.credentials.password) {
+      return changeEmail(account.apiClient, { currentPassword, newEmail });
+    }
+
+    it("replaces the e-mail", async () => {
+      const { email } = buildCredentials();
+
+      await submitChange(email);
+
+      await expect(signIn()).rejects.toMatchObject(INVALID_CREDENTIALS);
+      expect((await signIn({ email })).accountId).toBe(account.tokens.accountId);
+    });
+
+    it("requires the current password", async () => {
+      await expect(submitChange(buildCredentials().email, "incorrect")).rejects.toMatchObject(
+        INVALID_CREDENTIALS,
+      );
+    });
+
+    it("rejects a malformed e-mail", async () => {
+      await expect(submitChange("not an address")).rejects.toMatchObject({
+        status: 400,
+        code: "invalid_email",
+      });
+    });
+
+    it("rejects the e-mail of another account", async () => {
+      const { credentials } = await registerApiAccount(getUrl());
+
+      await expect(submitChange(credentials.email)).rejects.toMatchObject({
+        status: 409,
+        code: "email_taken",
+      });
+    });
+
+    it("accepts a repeated request", async () => {
+      const { email } = buildCredentials();
+      await submitChange(email);
+
+      await expect(submitChange(email)).resolves.toBeUndefined();
+    });
+
+    it("keeps the other sessions", async () => {
+      await signIn();
+
+      await submitChange(buildCredentials().email);
+
+      expect(await listDeviceSessions(account.apiClient)).toHaveLength(2);
     });
   });
 

@@ -54,6 +54,11 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "account-change-email",
+    account: "empty",
+    prepare: (page) => pressSettingsRow(page, "Change e-mail"),
+  },
+  {
     name: "account-change-password",
     account: "empty",
     prepare: (page) => pressSettingsRow(page, "Change password"),

@@ -1,4 +1,4 @@
-//! Changing the password and deleting the account.
+//! Changing the e-mail address or the password, and deleting the account.
 
 use axum::extract::State;
 use axum::http::StatusCode;
@@ -7,14 +7,22 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::credentials::validate_new_password;
+use super::credentials::{parse_email, validate_new_password};
 use super::password::hash_password;
 use super::sessions::Session;
 use super::verification::verify_session_password;
-use crate::error::{ApiResult, ErrorBody};
+use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::http::extract::Json;
 use crate::media::{delete_queued_media, enqueue_media_deletion};
 use crate::state::AppState;
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ChangeEmailRequest {
+    current_password: String,
+    /// Case and surrounding whitespace are ignored.
+    new_email: String,
+}
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -27,6 +35,45 @@ pub struct ChangePasswordRequest {
 #[derive(Deserialize, ToSchema)]
 pub struct DeleteAccountRequest {
     password: String,
+}
+
+/// Change the e-mail address, and invalidate the account's reset code. Sessions stay valid.
+#[utoipa::path(
+    put,
+    path = "/auth/email",
+    tag = "auth",
+    request_body = ChangeEmailRequest,
+    responses(
+        (status = NO_CONTENT, description = "The e-mail address is changed."),
+        (status = BAD_REQUEST, description = "`invalid_email`", body = ErrorBody),
+        (status = UNAUTHORIZED, description = "`invalid_credentials`", body = ErrorBody),
+        (status = CONFLICT, description = "`email_taken`", body = ErrorBody),
+        (status = TOO_MANY_REQUESTS, description = "`rate_limited`", body = ErrorBody),
+    )
+)]
+pub async fn change_email(
+    State(pool): State<PgPool>,
+    session: Session,
+    Json(request): Json<ChangeEmailRequest>,
+) -> ApiResult<StatusCode> {
+    let email = parse_email(&request.new_email).ok_or(ApiError::InvalidEmail)?;
+    let account = verify_session_password(&pool, session, request.current_password).await?;
+
+    let mut transaction = account.begin_transaction(&pool).await?;
+    sqlx::query!(
+        "UPDATE accounts SET email = $2 WHERE id = $1",
+        account.id,
+        email
+    )
+    .execute(&mut *transaction)
+    .await
+    .map_err(|error| match error {
+        sqlx::Error::Database(cause) if cause.is_unique_violation() => ApiError::EmailTaken,
+        error => error.into(),
+    })?;
+    delete_reset_code(&mut transaction, account.id).await?;
+    transaction.commit().await?;
+    Ok(StatusCode::NO_CONTENT)
 }
 
 /// Change the password, and revoke every session but the calling one.
@@ -111,16 +158,21 @@ pub async fn replace_password(
     )
     .execute(&mut *connection)
     .await?;
-    sqlx::query!(
-        "DELETE FROM password_resets WHERE account_id = $1",
-        account_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    delete_reset_code(connection, account_id).await?;
     sqlx::query!(
         "DELETE FROM sessions WHERE account_id = $1 AND id IS DISTINCT FROM $2",
         account_id,
         retained_session_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn delete_reset_code(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM password_resets WHERE account_id = $1",
+        account_id
     )
     .execute(connection)
     .await?;

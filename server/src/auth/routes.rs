@@ -32,6 +32,7 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(end_session))
         .routes(routes!(password_reset::request_reset_code))
         .routes(routes!(password_reset::reset_password))
+        .routes(routes!(account::change_email))
         .routes(routes!(account::change_password))
         .routes(routes!(account::delete_account))
         .routes(routes!(devices::list_device_sessions))

@@ -4,6 +4,7 @@
 mod auth;
 mod config;
 mod conflicts;
+mod email_change;
 mod events;
 mod health;
 mod http;

@@ -10,6 +10,7 @@ import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { getRequestErrorMessage } from "@/components/shared/request-error-message";
 import {
   type CredentialValues,
+  INVALID_EMAIL_MESSAGE,
   NEW_PASSWORD_HINT,
   registrationSchema,
   signInSchema,
@@ -37,7 +38,7 @@ const FIELD_ERRORS = [
     name: "password",
     message: "That e-mail and password don't match.",
   },
-  { code: "invalid_email", name: "email", message: "Check this e-mail address for typos." },
+  { code: "invalid_email", name: "email", message: INVALID_EMAIL_MESSAGE },
   {
     code: "email_taken",
     name: "email",
@@ -47,14 +48,13 @@ const FIELD_ERRORS = [
 
 interface CredentialsFormProps {
   mode: keyof typeof MODES;
-  /** When given, the form asks only for this account's password. */
-  accountEmail?: string;
+  defaultEmail?: string;
   onSubmit: (credentials: CredentialValues) => Promise<void>;
 }
 
-export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFormProps) {
+export function CredentialsForm({ mode, defaultEmail = "", onSubmit }: CredentialsFormProps) {
   const { schema, submitLabel, passwordProps } = MODES[mode];
-  const form = useSchemaForm(schema, { email: accountEmail ?? "", password: "" });
+  const form = useSchemaForm(schema, { email: defaultEmail, password: "" });
   const navigation = useNavigation();
 
   function showRequestError(error: unknown) {
@@ -72,9 +72,7 @@ export function CredentialsForm({ mode, accountEmail, onSubmit }: CredentialsFor
 
   return (
     <Column gap="lg">
-      {accountEmail === undefined && (
-        <TextField control={form.control} name="email" label="E-mail" preset="username" />
-      )}
+      <TextField control={form.control} name="email" label="E-mail" preset="username" />
       <PasswordField
         control={form.control}
         name="password"

@@ -7,7 +7,7 @@ import {
 } from "@tanstack/react-query";
 
 import { changePassword, listDeviceSessions, revokeDeviceSession } from "@/api/account-api";
-import type { ChangePasswordRequest, DeviceSession } from "@/api/api-types";
+import type { ChangeEmailRequest, ChangePasswordRequest, DeviceSession } from "@/api/api-types";
 import { useApiClient, useSessionManager } from "@/session/session-provider";
 
 const DEVICE_SESSIONS_KEY = ["account", "deviceSessions"];
@@ -32,6 +32,11 @@ export function useRevokeDeviceSession(): UseMutationResult<void, Error, string>
         sessions?.filter(({ id }) => id !== sessionId),
       ),
   });
+}
+
+export function useChangeEmail(): UseMutationResult<void, Error, ChangeEmailRequest> {
+  const manager = useSessionManager();
+  return useMutation({ mutationFn: (request) => manager.changeEmail(request) });
 }
 
 export function useChangePassword(): UseMutationResult<void, Error, ChangePasswordRequest> {

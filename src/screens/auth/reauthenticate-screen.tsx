@@ -6,6 +6,7 @@ import type { CredentialValues } from "@/schemas/auth-schemas";
 import { useActiveSession } from "@/session/session-provider";
 import { showToast } from "@/stores/toast-store";
 
+/** The e-mail is editable, because another device may have changed it since it was stored. */
 export function ReauthenticateScreen({ navigation }: RootScreenProps<"Reauthenticate">) {
   const { email } = useActiveSession();
   const signIn = useSignIn();
@@ -19,10 +20,10 @@ export function ReauthenticateScreen({ navigation }: RootScreenProps<"Reauthenti
   return (
     <AuthLayout
       headline="Sign in again."
-      message={`Your work is safe on this phone. Enter the password for ${email} to keep it syncing.`}
+      message="Your work is safe on this phone. Sign in to keep it syncing. If you changed your e-mail, use the new one."
       navigationButton="close"
     >
-      <CredentialsForm mode="signIn" accountEmail={email} onSubmit={renewSession} />
+      <CredentialsForm mode="signIn" defaultEmail={email} onSubmit={renewSession} />
     </AuthLayout>
   );
 }

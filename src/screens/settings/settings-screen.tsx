@@ -61,6 +61,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
         <ListGroup>
           <ListRow icon="person" iconTone="neutral" title="Signed in as" subtitle={email} />
           <ListRow
+            icon="mail"
+            title="Change e-mail"
+            onPress={() => navigation.navigate("ChangeEmail")}
+          />
+          <ListRow
             icon="lock"
             title="Change password"
             onPress={() => navigation.navigate("ChangePassword")}

@@ -1,11 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { changeEmail } from "@/api/account-api";
 import { createApiClient } from "@/api/api-client";
 import { createSession, registerAccount } from "@/api/auth-api";
+import { createTokenClient } from "@/api/authenticated-client";
+import { createRecord } from "@/database/records";
+import { buildClient } from "@test/builders/clients";
 import { renderApp } from "@test/render-app";
 import { fillField, openFromMore, pressButton } from "@test/screen-actions";
 import { TEST_CREDENTIALS } from "@test/test-account";
 
+const NEW_EMAIL = "corrected@example.com";
 const NEW_PASSWORD = "a-new-password";
 
 describe("Forgot password", () => {
@@ -68,6 +73,96 @@ it("explains a rate-limited sign-in", async () => {
   await pressButton(user, "Sign in");
 
   expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
+});
+
+describe("Change e-mail", () => {
+  async function submitChange(user, currentPassword = TEST_CREDENTIALS.password) {
+    await openFromMore(user, "Settings", "Change e-mail");
+    await fillField(user, "New e-mail", NEW_EMAIL);
+    await fillField(user, "Current password", currentPassword);
+    await pressButton(user, "Save e-mail");
+  }
+
+  it("shows the new e-mail in Settings", async () => {
+    const { user } = await renderApp();
+
+    await submitChange(user);
+
+    expect(await screen.findByText(NEW_EMAIL)).toBeOnTheScreen();
+  });
+
+  it("keeps the new e-mail after a token refresh and a restart", async () => {
+    const { user, backend, runSync, restartApp } = await renderApp();
+    await submitChange(user);
+    await screen.findByText("E-mail changed");
+    backend.state.sessionsBySessionToken.clear();
+    await runSync();
+
+    await restartApp();
+
+    await openFromMore(user, "Settings");
+    expect(await screen.findByText(NEW_EMAIL)).toBeOnTheScreen();
+  });
+
+  it("explains an e-mail that is taken", async () => {
+    const { user, standIns } = await renderApp();
+    await registerAccount(createApiClient(standIns.server), {
+      ...TEST_CREDENTIALS,
+      email: NEW_EMAIL,
+    });
+
+    await submitChange(user);
+
+    expect(await screen.findByText("Another account already uses that e-mail.")).toBeOnTheScreen();
+  });
+
+  it("explains an incorrect password", async () => {
+    const { user } = await renderApp();
+
+    await submitChange(user, "incorrect");
+
+    expect(await screen.findByText("That isn't your current password.")).toBeOnTheScreen();
+  });
+
+  it("syncs the pending work of an expired session that holds the previous e-mail", async () => {
+    const { user, standIns, backend, database, runSync } = await renderApp();
+    const apiClient = createApiClient(standIns.server);
+    const otherDeviceTokens = await createSession(apiClient, TEST_CREDENTIALS);
+    await changeEmail(createTokenClient(apiClient, otherDeviceTokens), {
+      currentPassword: TEST_CREDENTIALS.password,
+      newEmail: NEW_EMAIL,
+    });
+    backend.switches.isUnauthorized = true;
+    const client = await act(() =>
+      database.write((tx) => createRecord(tx, "client", buildClient())),
+    );
+    await runSync();
+    backend.switches.isUnauthorized = false;
+
+    await pressButton(user, /^Sign in/);
+    await fillField(user, "E-mail", NEW_EMAIL);
+    await fillField(user, "Password", TEST_CREDENTIALS.password);
+    await pressButton(user, "Sign in");
+
+    await screen.findByLabelText("Sync status: Up to date");
+    expect(backend.state.accountsByEmail.get(NEW_EMAIL)?.records.has(client.id)).toBe(true);
+  });
+});
+
+it("opens another account whose credentials are entered for an expired session", async () => {
+  const { user, standIns, backend, runSync } = await renderApp();
+  const credentials = { ...TEST_CREDENTIALS, email: "other@example.com" };
+  await registerAccount(createApiClient(standIns.server), credentials);
+  backend.switches.isUnauthorized = true;
+  await runSync();
+  backend.switches.isUnauthorized = false;
+
+  await pressButton(user, /^Sign in/);
+  await fillField(user, "E-mail", credentials.email);
+  await fillField(user, "Password", credentials.password);
+  await pressButton(user, "Sign in");
+
+  expect(await screen.findByText("Your business")).toBeOnTheScreen();
 });
 
 describe("Change password", () => {
