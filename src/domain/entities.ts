@@ -11,6 +11,7 @@ export type ClientData = Schemas["ClientData"];
 
 export type Vehicle = StoredRecord<"vehicle">;
 export type VehicleData = Schemas["VehicleData"];
+export type OdometerReading = StoredRecord<"odometerReading">;
 export type OdometerReadingData = Schemas["OdometerReadingData"];
 
 export type JobType = Schemas["JobType"];
@@ -59,6 +60,7 @@ export type PaymentMethod = Schemas["PaymentMethod"];
 export type Payment = StoredRecord<"payment">;
 export type PaymentData = Schemas["PaymentData"];
 export type PaymentLinkStatus = Schemas["PaymentLinkStatus"];
+export type PaymentLink = StoredRecord<"paymentLink">;
 export type PaymentLinkData = Schemas["PaymentLinkData"];
 
 export type StoredQuoteStatus = Schemas["StoredQuoteStatus"];
@@ -83,7 +85,9 @@ export type Trip = StoredRecord<"trip">;
 export type TripData = Schemas["TripData"];
 export type ServiceVehicle = StoredRecord<"serviceVehicle">;
 export type ServiceVehicleData = Schemas["ServiceVehicleData"];
+export type YearlyOdometer = StoredRecord<"yearlyOdometer">;
 export type YearlyOdometerData = Schemas["YearlyOdometerData"];
+export type MileageRate = StoredRecord<"mileageRate">;
 export type MileageRateData = Schemas["MileageRateData"];
 
 export type Appointment = StoredRecord<"appointment">;
