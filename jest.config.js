@@ -54,9 +54,10 @@ function createPlatformProject(platform) {
 const dateTestPatterns = [
   "<rootDir>/src/**/mileage*.test.ts",
   "<rootDir>/src/domain/__tests__/date*.test.ts",
-  "<rootDir>/src/domain/__tests__/calendar-layout.test.ts",
-  "<rootDir>/src/domain/__tests__/service-intervals.test.ts",
-  "<rootDir>/src/database/repositories/__tests__/(time-entries|visits).test.ts",
+  "<rootDir>/src/domain/schedule/__tests__/calendar-layout.test.ts",
+  "<rootDir>/src/domain/maintenance/__tests__/service-intervals.test.ts",
+  "<rootDir>/src/database/repositories/schedule/__tests__/time-entries.test.ts",
+  "<rootDir>/src/database/repositories/schedule/__tests__/visits.test.ts",
   "<rootDir>/test/acceptance/dates-and-time.test.ts",
 ];
 

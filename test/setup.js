@@ -20,7 +20,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 
 jest.mock("@/hooks/database/query-client", () => {
   const { createQueryClient } = jest.requireActual("@/hooks/database/query-client");
-  return { createQueryClient: () => require("./query-log").logFetches(createQueryClient()) };
+  return {
+    createQueryClient: () => require("@test/app/query-log").logFetches(createQueryClient()),
+  };
 });
 
 // The first query for a screen also waits for that screen's lazy imports to be transformed.

@@ -1,5 +1,5 @@
-import { createVisitInterval } from "@/domain/calendar";
 import type { AppointmentData } from "@/domain/entities";
+import { createVisitInterval } from "@/domain/schedule/calendar";
 
 import { DEMO_CLIENTS, type DemoClientKey } from "./clients";
 import { createDemoRecord, type DemoRecord, getDemoId, getDemoTimestamp } from "./demo-record";

@@ -2,9 +2,9 @@ import {
   createBillToSnapshot,
   createBusinessSnapshot,
   createVehicleSnapshot,
-} from "@/domain/document-snapshots";
+} from "@/domain/billing/document-snapshots";
+import type { DocumentData } from "@/domain/billing/documents";
 import { calculateDocumentTotals } from "@/domain/document-totals";
-import type { DocumentData } from "@/domain/documents";
 import type { ClientData, LineItem } from "@/domain/entities";
 
 import { DEMO_CLIENTS } from "./clients";

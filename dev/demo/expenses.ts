@@ -1,5 +1,5 @@
 import type { ExpenseData } from "@/domain/entities";
-import type { ExpenseCategory } from "@/domain/expense-categories";
+import type { ExpenseCategory } from "@/domain/expenses/expense-categories";
 
 import { createDemoRecord, type DemoRecord, getDemoDate, getDemoId } from "./demo-record";
 import { getDemoMediaId } from "./media";

@@ -1,6 +1,6 @@
 import type { InspectionItem } from "@/domain/entities";
-import { createChecklistItems } from "@/domain/inspection-checklist";
-import { deriveInspectionId } from "@/domain/inspections";
+import { createChecklistItems } from "@/domain/inspections/inspection-checklist";
+import { deriveInspectionId } from "@/domain/inspections/inspections";
 
 import { type DemoRecord, getDemoId } from "./demo-record";
 import { buildJobData, DEMO_JOBS, type DemoJobKey } from "./jobs";

@@ -1,7 +1,7 @@
 import type { TimeEntryData } from "@/domain/entities";
-import { createStepTasks } from "@/domain/tasks";
-import { calculateEnd } from "@/domain/time-entries";
-import { NOTE_EVENT_KIND } from "@/domain/timeline";
+import { createStepTasks } from "@/domain/jobs/tasks";
+import { NOTE_EVENT_KIND } from "@/domain/jobs/timeline";
+import { calculateEnd } from "@/domain/schedule/time-entries";
 
 import { createDemoRecord, type DemoRecord, getDemoId, getDemoTimestamp } from "./demo-record";
 import { buildJobData, DEMO_JOBS, type DemoJobKey, findDemoBlueprint } from "./jobs";

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 
 import type { BlueprintData, JobData } from "@/domain/entities";
-import { isJobDone } from "@/domain/jobs";
+import { isJobDone } from "@/domain/jobs/jobs";
 import { deriveRecordId } from "@/domain/record-ids";
 
 import { DEMO_CLIENTS } from "./clients";

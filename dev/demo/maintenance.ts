@@ -1,9 +1,9 @@
 import type { MaintenanceTemplateData } from "@/domain/entities";
-import { deriveRecordId } from "@/domain/record-ids";
 import {
   deriveStarterTemplateId,
   STARTER_MAINTENANCE_TEMPLATES,
-} from "@/domain/starter-maintenance-templates";
+} from "@/domain/maintenance/starter-maintenance-templates";
+import { deriveRecordId } from "@/domain/record-ids";
 
 import {
   createDemoRecord,

@@ -1,5 +1,5 @@
+import { buildStarterBlueprints } from "@/domain/jobs/starter-blueprints";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
-import { buildStarterBlueprints } from "@/domain/starter-blueprints";
 
 import type { DemoRecord } from "./demo-record";
 

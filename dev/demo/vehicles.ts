@@ -1,4 +1,4 @@
-import type { VehicleInput } from "@/domain/vehicles";
+import type { VehicleInput } from "@/domain/vehicles/vehicles";
 
 import type { DemoClientKey } from "./clients";
 import {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import { calculateInvoiceBalance } from "@/domain/billing/invoice-balance";
 import { toLocalDate } from "@/domain/dates";
 import type { PaymentLinkData, PaymentLinkStatus } from "@/domain/entities";
-import { calculateInvoiceBalance } from "@/domain/invoice-balance";
 import type { SyncRecord } from "@/domain/records";
 
 import { appendRecord, commitWrites } from "./record-store";

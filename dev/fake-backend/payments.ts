@@ -4,7 +4,7 @@ import { type Request, Router } from "express";
 import { z } from "zod";
 
 import type { MerchantResponse, OnboardingResponse, PaymentLinkResponse } from "@/api/payments-api";
-import { MAX_LINK_AMOUNT_CENTS, MIN_LINK_AMOUNT_CENTS } from "@/domain/payment-links";
+import { MAX_LINK_AMOUNT_CENTS, MIN_LINK_AMOUNT_CENTS } from "@/domain/payments/payment-links";
 
 import { authenticateRequest } from "./auth";
 import { HttpError } from "./http-error";

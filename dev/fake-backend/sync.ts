@@ -3,8 +3,8 @@ import { z } from "zod";
 
 import type { PullResponse, PushResponse, RejectedRecord } from "@/api/api-types";
 import { MAX_PUSH_RECORD_COUNT } from "@/api/sync-api";
-import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/record-versions";
 import type { SyncRecord } from "@/domain/records";
+import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/sync/record-versions";
 
 import { authenticateRequest } from "./auth";
 import { HttpError } from "./http-error";

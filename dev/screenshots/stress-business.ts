@@ -1,5 +1,5 @@
+import type { DocumentData } from "@/domain/billing/documents";
 import { calculateDocumentTotals } from "@/domain/document-totals";
-import type { DocumentData } from "@/domain/documents";
 import type { EntityData, EntityName } from "@/domain/records";
 import type { AccountContent } from "@dev/demo/demo-account";
 import { buildDemoBusiness } from "@dev/demo/demo-business";

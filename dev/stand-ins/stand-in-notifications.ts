@@ -2,7 +2,10 @@ import type {
   NotificationPermission,
   NotificationsAdapter,
 } from "@/adapters/notifications/notifications-adapter";
-import type { LocalNotification, NotificationTarget } from "@/domain/reminder-notifications";
+import type {
+  LocalNotification,
+  NotificationTarget,
+} from "@/domain/maintenance/reminder-notifications";
 
 export interface StandInNotifications extends NotificationsAdapter {
   getScheduled(): readonly LocalNotification[];

@@ -1,5 +1,5 @@
 import type { Reader } from "@/database/database";
-import { readBusinessSnapshot } from "@/database/repositories/document-snapshots";
+import { readBusinessSnapshot } from "@/database/repositories/billing/document-snapshots";
 import type { DataColumn } from "@/documents/columns";
 import {
   type ListDocument,
@@ -10,7 +10,7 @@ import { renderDataRows } from "@/documents/kit/data-table";
 import { html } from "@/documents/kit/html";
 import { embedImages, type ImageReader } from "@/documents/kit/images";
 import { formatDateRange } from "@/domain/date-format";
-import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
+import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/transfer/exports";
 
 import type { ExportOutput } from "./csv-writer";
 import type { ProgressReporter } from "./export-progress";

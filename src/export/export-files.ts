@@ -3,7 +3,7 @@ import type { PrintAdapter } from "@/adapters/print/print-adapter";
 import type { SharedFile } from "@/adapters/share/share-adapter";
 import { CSV_MIME_TYPE } from "@/documents/csv";
 import type { LocalDate } from "@/domain/dates";
-import { type ExportFormat, formatExportFileName } from "@/domain/exports";
+import { type ExportFormat, formatExportFileName } from "@/domain/transfer/exports";
 
 import { type ExportOutput, writeCsv } from "./csv-writer";
 import { type DocumentSource, renderPdfMarkup, writeHtml } from "./document-writers";

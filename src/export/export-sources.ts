@@ -1,7 +1,7 @@
 import type { SharedFile } from "@/adapters/share/share-adapter";
 import type { Reader } from "@/database/database";
 import { type DateRange, toLocalDate } from "@/domain/dates";
-import type { ExportFormat } from "@/domain/exports";
+import type { ExportFormat } from "@/domain/transfer/exports";
 
 import { exportAllRecords, type ExportContext, exportTable } from "./export-files";
 import { countExportRows, type ExportRow, type ExportTable } from "./export-table";

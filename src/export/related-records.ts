@@ -3,7 +3,7 @@ import { findRecords } from "@/database/records";
 import type { DataColumn } from "@/documents/columns";
 import type { ClientData, JobData, PartData, SupplierData, VehicleData } from "@/domain/entities";
 import type { EntityData, EntityName } from "@/domain/records";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 
 interface References {
   clientId?: string;

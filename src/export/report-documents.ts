@@ -1,14 +1,17 @@
 import type { Reader } from "@/database/database";
-import { getBusinessReport, type ReportRequest } from "@/database/repositories/business-report";
-import { listClientValues } from "@/database/repositories/client-values";
-import { readBusinessSnapshot } from "@/database/repositories/document-snapshots";
-import type { SalesScope } from "@/database/repositories/sales";
+import { readBusinessSnapshot } from "@/database/repositories/billing/document-snapshots";
+import {
+  getBusinessReport,
+  type ReportRequest,
+} from "@/database/repositories/reports/business-report";
+import { listClientValues } from "@/database/repositories/reports/client-values";
+import type { SalesScope } from "@/database/repositories/reports/sales";
 import {
   getProfitAndLoss,
   getSalesTaxReport,
   listMonthlySalesTax,
   type TaxYear,
-} from "@/database/repositories/tax-reports";
+} from "@/database/repositories/reports/tax-reports";
 import type { PrintableDocument } from "@/documents/kit/layout";
 import { renderBusinessReport } from "@/documents/reports/business-report-document";
 import { renderSalesTaxReport, type SalesTaxDocument } from "@/documents/tax/sales-tax-document";

@@ -1,7 +1,10 @@
-import { listExistingRecords, listExistingVehicles } from "@/database/repositories/imports";
+import {
+  listExistingRecords,
+  listExistingVehicles,
+} from "@/database/repositories/transfer/imports";
 import type { ClientData, VehicleData } from "@/domain/entities";
-import type { RowOutcome } from "@/domain/imports";
-import { formatVehicleName } from "@/domain/vehicles";
+import type { RowOutcome } from "@/domain/transfer/imports";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 import { getClientName, isVehicleCell, parseClient, parseVehicle } from "./client-rows";

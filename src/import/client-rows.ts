@@ -1,6 +1,6 @@
-import type { ClientInput } from "@/domain/clients";
+import type { ClientInput } from "@/domain/clients/clients";
 import type { ClientType } from "@/domain/entities";
-import type { VehicleInput } from "@/domain/vehicles";
+import type { VehicleInput } from "@/domain/vehicles/vehicles";
 import { type ClientFormValues, clientSchema } from "@/schemas/client-schema";
 import { vehicleSchema } from "@/schemas/vehicle-schema";
 

@@ -1,5 +1,5 @@
 import type { ClientData, PartData, VehicleData } from "@/domain/entities";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 
 const NATIONAL_PHONE_PATTERN = /^1?(\d{10}).*/;
 

@@ -1,5 +1,5 @@
 import type { ImportKind } from "@/domain/entities";
-import type { ImportPlan, PlannedRow, RowOutcome } from "@/domain/imports";
+import type { ImportPlan, PlannedRow, RowOutcome } from "@/domain/transfer/imports";
 import { yieldToEventLoop } from "@/utils/event-loop";
 
 import { createClientPlanner } from "./client-planner";

@@ -1,8 +1,8 @@
-import { listExistingRecords } from "@/database/repositories/imports";
 import { getSettings } from "@/database/repositories/settings";
-import type { PlannedRecord, RowOutcome } from "@/domain/imports";
-import { formatQuantity, suggestPriceCents } from "@/domain/inventory";
+import { listExistingRecords } from "@/database/repositories/transfer/imports";
+import { formatQuantity, suggestPriceCents } from "@/domain/inventory/inventory";
 import { formatMoney } from "@/domain/money";
+import type { PlannedRecord, RowOutcome } from "@/domain/transfer/imports";
 import { makeOptional } from "@/schemas/fields";
 import { type PartFormValues, partSchema, supplierSchema } from "@/schemas/inventory-schemas";
 import { joinDetails } from "@/utils/text";

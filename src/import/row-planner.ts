@@ -1,6 +1,6 @@
 import type { Reader } from "@/database/database";
 import type { LocalDate } from "@/domain/dates";
-import type { PlannedRecords, RowOutcome } from "@/domain/imports";
+import type { PlannedRecords, RowOutcome } from "@/domain/transfer/imports";
 
 import type { MappedRow } from "./mapped-rows";
 

@@ -5,7 +5,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
-import type { JobStatusFilter } from "@/domain/jobs";
+import type { JobStatusFilter } from "@/domain/jobs/jobs";
 
 import type { AccountParamList } from "./routes/account-routes";
 import type { AuthParamList } from "./routes/auth-routes";

@@ -1,7 +1,5 @@
 import { z } from "zod";
 
-import type { AppointmentInput } from "@/domain/calendar";
-import type { TimeInterval } from "@/domain/calendar-layout";
 import {
   countMinutesBetween,
   MINUTES_PER_DAY,
@@ -9,7 +7,9 @@ import {
   toLocalDate,
   toLocalTime,
 } from "@/domain/dates";
-import { calculateEnd } from "@/domain/time-entries";
+import type { AppointmentInput } from "@/domain/schedule/calendar";
+import type { TimeInterval } from "@/domain/schedule/calendar-layout";
+import { calculateEnd } from "@/domain/schedule/time-entries";
 
 import {
   createIntegerSchema,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { CLIENT_TYPES, type ClientInput } from "@/domain/clients";
+import { CLIENT_TYPES, type ClientInput } from "@/domain/clients/clients";
 
 import {
   createIntegerSchema,

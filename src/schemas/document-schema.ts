@@ -1,7 +1,7 @@
 import { z } from "zod";
 
+import type { DocumentInput } from "@/domain/billing/documents";
 import { calculateSubtotalCents } from "@/domain/document-totals";
-import type { DocumentInput } from "@/domain/documents";
 import type { LineItem } from "@/domain/entities";
 import { formatOptionalMoneyInput } from "@/domain/money";
 

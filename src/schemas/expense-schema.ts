@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { ExpenseInput } from "@/domain/expenses";
+import type { ExpenseInput } from "@/domain/expenses/expenses";
 import { formatOptionalMoneyInput } from "@/domain/money";
 
 import { createMoneySchema, createTextSchema, dateSchema, makeOptional } from "./fields";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { CustomItemInput } from "@/domain/inspections";
+import type { CustomItemInput } from "@/domain/inspections/inspections";
 
 import { createDecimalSchema, createTextSchema, makeOptional } from "./fields";
 

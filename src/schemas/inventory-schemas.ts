@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { PART_CONDITIONS } from "@/domain/billing/line-items";
 import type { JobPartData, PartData, PurchaseData, SupplierData } from "@/domain/entities";
-import type { PartInput } from "@/domain/inventory";
-import { PART_CONDITIONS } from "@/domain/line-items";
+import type { PartInput } from "@/domain/inventory/inventory";
 import { formatMoneyInput } from "@/domain/money";
 
 import {

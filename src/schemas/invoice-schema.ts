@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import type { InvoiceInput } from "@/domain/invoices";
+import type { InvoiceInput } from "@/domain/billing/invoices";
 
 import { documentSchema, toDocumentFormValues } from "./document-schema";
 import { dateSchema } from "./fields";

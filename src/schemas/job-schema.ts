@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
-import { isFleetType, JOB_TYPES, type JobInput, usesBlueprint } from "@/domain/jobs";
+import { isFleetType, JOB_TYPES, type JobInput, usesBlueprint } from "@/domain/jobs/jobs";
 import { formatOptionalMoneyInput } from "@/domain/money";
 
 import {

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { LINE_ITEM_KINDS, PART_CONDITIONS } from "@/domain/billing/line-items";
 import type { LineQuantity } from "@/domain/document-totals";
 import type { LineItem } from "@/domain/entities";
-import { LINE_ITEM_KINDS, PART_CONDITIONS } from "@/domain/line-items";
 import { formatMoneyInput, formatOptionalMoneyInput } from "@/domain/money";
 
 import {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { MaintenanceTemplateData } from "@/domain/entities";
-import type { MaintenanceRecordInput } from "@/domain/service-intervals";
+import type { MaintenanceRecordInput } from "@/domain/maintenance/service-intervals";
 
 import { createIntegerSchema, createTextSchema, dateSchema, makeOptional } from "./fields";
 import { MAX_ODOMETER_MILES, notesSchema } from "./record-fields";

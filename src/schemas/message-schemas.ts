@@ -1,13 +1,17 @@
 import { z } from "zod";
 
-import type { MessageKind } from "@/domain/entities";
 import {
   findUnknownPlaceholder,
   formatPlaceholder,
   listPlaceholders,
   type MessageText,
-} from "@/domain/message-templates";
-import { MESSAGE_CHANNELS, type MessageDraft, type OutgoingMessage } from "@/domain/messages";
+} from "@/domain/clients/message-templates";
+import {
+  MESSAGE_CHANNELS,
+  type MessageDraft,
+  type OutgoingMessage,
+} from "@/domain/clients/messages";
+import type { MessageKind } from "@/domain/entities";
 
 import { createTextSchema, emailSchema, type FieldSchema, phoneSchema } from "./fields";
 

@@ -3,10 +3,10 @@ import { z } from "zod";
 import { getYear, toLocalDate, toLocalTime } from "@/domain/dates";
 import { formatDecimal } from "@/domain/decimal";
 import type { ServiceVehicleData, TripData } from "@/domain/entities";
-import type { OdometerReadings } from "@/domain/mileage-log";
-import { formatRateInput, type RatePeriod } from "@/domain/mileage-rates";
+import type { OdometerReadings } from "@/domain/expenses/mileage-log";
+import { formatRateInput, type RatePeriod } from "@/domain/expenses/mileage-rates";
+import type { TripDetails, TripDistance } from "@/domain/expenses/trips";
 import { formatOptionalMoneyInput } from "@/domain/money";
-import type { TripDetails, TripDistance } from "@/domain/trips";
 
 import {
   createDecimalSchema,

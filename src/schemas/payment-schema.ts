@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { PAYMENT_METHODS, type PaymentInput } from "@/domain/invoices";
+import { PAYMENT_METHODS, type PaymentInput } from "@/domain/billing/invoices";
 import { formatMoney, formatOptionalMoneyInput } from "@/domain/money";
-import { sumPayments } from "@/domain/payments";
+import { sumPayments } from "@/domain/payments/payments";
 
 import { createMoneySchema, createTextSchema, dateSchema, makeOptional } from "./fields";
 import { amountOrZeroSchema } from "./record-fields";

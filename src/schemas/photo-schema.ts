@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { PHOTO_KINDS } from "@/domain/photos";
+import { PHOTO_KINDS } from "@/domain/media/photos";
 
 import { createTextSchema, makeOptional } from "./fields";
 

@@ -7,8 +7,8 @@ import {
   isExpiredOn,
   type QuoteInput,
   REMOTE_APPROVAL_METHODS,
-} from "@/domain/quotes";
-import { isSignatureDrawn, type Stroke } from "@/domain/signature";
+} from "@/domain/quotes/quotes";
+import { isSignatureDrawn, type Stroke } from "@/domain/quotes/signature";
 
 import { documentSchema, toDocumentFormValues } from "./document-schema";
 import {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { MINUTES_PER_HOUR, toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
 import { formatMoneyInput } from "@/domain/money";
-import type { TimeEntryInput } from "@/domain/time-entries";
+import type { TimeEntryInput } from "@/domain/schedule/time-entries";
 
 import {
   createIntegerSchema,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import type { VehicleInput } from "@/domain/vehicles";
-import { findVinError, normalizeVin, VIN_LENGTH, type VinError } from "@/domain/vin";
+import type { VehicleInput } from "@/domain/vehicles/vehicles";
+import { findVinError, normalizeVin, VIN_LENGTH, type VinError } from "@/domain/vehicles/vin";
 
 import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
 import { clientIdSchema, MAX_ODOMETER_MILES, notesSchema } from "./record-fields";

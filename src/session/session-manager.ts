@@ -8,10 +8,10 @@ import type { ChangeEmailRequest, SessionTokens } from "@/api/api-types";
 import { createSession, registerAccount, resetPassword, revokeSession } from "@/api/auth-api";
 import { createTokenClient } from "@/api/authenticated-client";
 import { type Database, initializeDatabase } from "@/database/database";
+import { discardNumberBlocks } from "@/database/repositories/sync/number-blocks";
 import { toLocalDate } from "@/domain/dates";
 import { removeMirroredEvents } from "@/sync/calendar-mirror";
 import { deleteAccountMedia } from "@/sync/media/media-paths";
-import { discardNumberBlocks } from "@/sync/number-blocks";
 
 import { activateSession, type ActiveSession, type SessionAdapters } from "./active-session";
 import {

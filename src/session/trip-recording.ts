@@ -8,9 +8,9 @@ import {
   listDeviceTrips,
   releaseDeviceTrip,
   startTrip,
-} from "@/database/repositories/trips";
-import type { RatedTrip } from "@/domain/mileage-log";
-import { isTripRunning, type TripDetails } from "@/domain/trips";
+} from "@/database/repositories/expenses/trips";
+import type { RatedTrip } from "@/domain/expenses/mileage-log";
+import { isTripRunning, type TripDetails } from "@/domain/expenses/trips";
 
 export interface RecordingContext {
   adapters: Pick<Adapters, "createId" | "location">;

@@ -11,14 +11,14 @@ import {
   findVisitUpdateTimes,
   getMirrorState,
   markEventsRemoved,
-} from "@/database/repositories/calendar-mirror";
-import { listVisits, type VisitListItem } from "@/database/repositories/visits";
+} from "@/database/repositories/schedule/calendar-mirror";
+import { listVisits, type VisitListItem } from "@/database/repositories/schedule/visits";
+import { addDays, type InstantRange, type LocalDate, toInstantRange } from "@/domain/dates";
 import {
   type EventMarker,
   formatEventMarker,
   parseEventMarker,
-} from "@/domain/calendar-event-marker";
-import { addDays, type InstantRange, type LocalDate, toInstantRange } from "@/domain/dates";
+} from "@/domain/schedule/calendar-event-marker";
 import { groupBy, indexById } from "@/utils/collections";
 import { isDeepEqual } from "@/utils/equality";
 import { joinDetails } from "@/utils/text";

@@ -1,7 +1,7 @@
 import type { Database, Reader } from "@/database/database";
 import { findRecords } from "@/database/records";
-import { reviewConflict } from "@/database/repositories/conflict-review";
-import { type Conflict, listUnreviewedConflicts } from "@/database/repositories/conflicts";
+import { reviewConflict } from "@/database/repositories/sync/conflict-review";
+import { type Conflict, listUnreviewedConflicts } from "@/database/repositories/sync/conflicts";
 import type { StoredRecord, SyncRecord } from "@/domain/records";
 import { groupBy, indexById } from "@/utils/collections";
 import { isDeepEqual } from "@/utils/equality";

@@ -1,9 +1,14 @@
 import type { NumberKind, SetNextNumberRequest } from "@/api/api-types";
 import { reserveNumbers, setNextNumber } from "@/api/numbers-api";
 import { getSettings } from "@/database/repositories/settings";
+import {
+  addNumberBlock,
+  getReservedNumbers,
+  NUMBER_KINDS,
+  saveStartNumber,
+} from "@/database/repositories/sync/number-blocks";
 import { isSetupComplete } from "@/domain/settings";
 
-import { addNumberBlock, getReservedNumbers, NUMBER_KINDS, saveStartNumber } from "./number-blocks";
 import type { SyncContext } from "./sync-context";
 
 /** The size of one block, so a single reservation always restores it. */

@@ -5,18 +5,21 @@ import type { Database, Transaction } from "@/database/database";
 import { deferIndexes, restoreIndexes } from "@/database/deferred-indexes";
 import { rebuildProjections } from "@/database/projections/projection-refresh";
 import { storeVersions, upsertVersions } from "@/database/record-storage";
-import { saveConflicts } from "@/database/repositories/conflicts";
-import { getSyncCheckpoint, updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { saveConflicts } from "@/database/repositories/sync/conflicts";
+import { discardOutdatedNumberBlocks } from "@/database/repositories/sync/number-blocks";
+import {
+  getSyncCheckpoint,
+  updateSyncCheckpoint,
+} from "@/database/repositories/sync/sync-checkpoint";
 import {
   countUnsyncedRecords,
   findUnsyncedRecords,
   requeueAllRecords,
-} from "@/database/repositories/sync-queue";
-import { isConflicting, isNewerVersion } from "@/domain/record-versions";
+} from "@/database/repositories/sync/sync-queue";
 import type { EntityName, SyncRecord } from "@/domain/records";
+import { isConflicting, isNewerVersion } from "@/domain/sync/record-versions";
 import { groupBy, indexById } from "@/utils/collections";
 
-import { discardOutdatedNumberBlocks } from "./number-blocks";
 import type { SyncContext } from "./sync-context";
 
 type RecordsByEntity = Map<EntityName, SyncRecord[]>;

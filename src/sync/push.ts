@@ -4,9 +4,9 @@ import type { RejectedRecord } from "@/api/api-types";
 import { MAX_PUSH_RECORD_COUNT, pushRecords } from "@/api/sync-api";
 import type { Reader, Transaction } from "@/database/database";
 import { getRecord, updateRecord } from "@/database/records";
-import { listQueuedRecords, markRecordRejected } from "@/database/repositories/sync-queue";
-import { sanitizeRecordText } from "@/domain/record-text";
+import { listQueuedRecords, markRecordRejected } from "@/database/repositories/sync/sync-queue";
 import type { SyncRecord } from "@/domain/records";
+import { sanitizeRecordText } from "@/domain/sync/record-text";
 import { isDeepEqual } from "@/utils/equality";
 
 import type { SyncContext } from "./sync-context";

@@ -1,5 +1,5 @@
 import type { NetworkAdapter } from "@/adapters/network/network-adapter";
-import { hasPendingRecords, requeueRejectedRecords } from "@/database/repositories/sync-queue";
+import { hasPendingRecords, requeueRejectedRecords } from "@/database/repositories/sync/sync-queue";
 
 import { refillNumberBlocks } from "./number-reservation";
 import { type RunningScheduler, startScheduler } from "./running-scheduler";

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { updateSettings } from "@/database/repositories/settings";
-import { addPartLine, startInvoice } from "@test/billing-actions";
+import { addPartLine, startInvoice } from "@test/actions/billing-actions";
+import { pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
-import { renderApp } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
 
 it("charges no tax on 2 × $50 at a rate of 8%", async () => {
   const { user } = await renderApp({

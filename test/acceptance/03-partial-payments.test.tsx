@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { openInvoice, submitPayment } from "@test/billing-actions";
+import { openInvoice, submitPayment } from "@test/actions/billing-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
-import { renderApp } from "@test/render-app";
 
 it("takes a $300 invoice to partial with $100, then to paid with $200", async () => {
   const { user } = await renderApp({

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { addDays, toLocalDate } from "@/domain/dates";
+import { openQuote } from "@test/actions/quote-actions";
+import { pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildQuote } from "@test/builders/quotes";
-import { openQuote } from "@test/quote-actions";
-import { renderApp } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
 
 async function openExpiredQuote() {
   const expiresAt = addDays(toLocalDate(new Date()), -1);

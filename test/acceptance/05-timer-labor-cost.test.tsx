@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { setClock } from "@test/clock";
-import { openJob } from "@test/job-actions";
-import { openTab } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
+import { openJob } from "@test/actions/job-actions";
+import { pressButton } from "@test/actions/screen-actions";
+import { setClock } from "@test/app/clock";
+import { openTab } from "@test/app/render-app";
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { logTrip, openMileage } from "@test/mileage-actions";
-import { renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { logTrip, openMileage } from "@test/actions/mileage-actions";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 it("deducts $8.75 for a 12.5-mile trip at a rate of 0.70", async () => {
   const { user } = await renderApp({ online: false });

@@ -4,11 +4,11 @@ import type { Database } from "@/database/database";
 import { createRecord } from "@/database/records";
 import { invoices } from "@/database/schema/billing";
 import { jobs, photos } from "@/database/schema/jobs";
-import { addPartLine } from "@test/billing-actions";
+import { addPartLine } from "@test/actions/billing-actions";
+import { fillField, pickOption, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
-import { renderApp } from "@test/render-app";
-import { fillField, pickOption, pressButton } from "@test/screen-actions";
 
 async function createWorkOffline() {
   const app = await renderApp({

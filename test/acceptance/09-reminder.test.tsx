@@ -2,11 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { addDays, toLocalDate } from "@/domain/dates";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildMaintenanceRecord } from "@test/builders/maintenance";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
 
 async function seedOldService(tx) {
   const client = await createRecord(tx, "client", buildClient());

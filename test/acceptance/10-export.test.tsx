@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import { pressButton } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
-import { readExportedText } from "@test/exported-files";
-import { openTab, renderApp } from "@test/render-app";
-import { pressButton } from "@test/screen-actions";
+import { readExportedText } from "@test/documents/exported-files";
 
 const INVOICE_NUMBERS = ["INV-00001", "INV-00002", "INV-00003"];
 

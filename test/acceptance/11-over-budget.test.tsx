@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openJob } from "@test/job-actions";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
+import { openJob } from "@test/actions/job-actions";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
 
 it("flags a budget of 100.00 after a part that costs 120.00", async () => {
   const { user } = await openJob({ budgetCents: 10000 });

@@ -2,15 +2,19 @@ import { randomUUID } from "node:crypto";
 
 import { initializeDatabase } from "@/database/database";
 import { createRecord, getRecord, updateRecord } from "@/database/records";
-import { getRevenueTotals } from "@/database/repositories/revenue";
-import { listRunningTimers, startTimer, stopTimer } from "@/database/repositories/time-entries";
-import { listDailyTimeTotals } from "@/database/repositories/time-totals";
+import { getRevenueTotals } from "@/database/repositories/reports/revenue";
+import {
+  listRunningTimers,
+  startTimer,
+  stopTimer,
+} from "@/database/repositories/schedule/time-entries";
+import { listDailyTimeTotals } from "@/database/repositories/schedule/time-totals";
 import { getPeriodRange, parseLocalDate, toInstant, toLocalDate } from "@/domain/dates";
-import { isExpiredOn } from "@/domain/quotes";
-import { countWorkedMinutes } from "@/domain/time-entries";
+import { isExpiredOn } from "@/domain/quotes/quotes";
+import { countWorkedMinutes } from "@/domain/schedule/time-entries";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
-import { createMemoryDatabases } from "@test/memory-databases";
-import { getTimeZoneFixture } from "@test/time-zone-fixtures";
+import { getTimeZoneFixture } from "@test/fixtures/time-zone-fixtures";
+import { createMemoryDatabases } from "@test/storage/memory-databases";
 
 let databases;
 let database;

@@ -1,29 +1,32 @@
 import fc from "fast-check";
 
 import { createRecord } from "@/database/records";
-import { getBusinessReport } from "@/database/repositories/business-report";
-import { listClientValues } from "@/database/repositories/client-values";
-import { getAgingSummary, getClientBalanceCents } from "@/database/repositories/invoice-queries";
-import { getClientLifetimeValueCents } from "@/database/repositories/revenue";
-import { listSalesEntries } from "@/database/repositories/sales";
-import { getProfitAndLoss, getSalesTaxReport } from "@/database/repositories/tax-reports";
+import {
+  getAgingSummary,
+  getClientBalanceCents,
+} from "@/database/repositories/billing/invoice-queries";
+import { getBusinessReport } from "@/database/repositories/reports/business-report";
+import { listClientValues } from "@/database/repositories/reports/client-values";
+import { getClientLifetimeValueCents } from "@/database/repositories/reports/revenue";
+import { listSalesEntries } from "@/database/repositories/reports/sales";
+import { getProfitAndLoss, getSalesTaxReport } from "@/database/repositories/reports/tax-reports";
 import { parseMoney } from "@/domain/money";
-import { splitRange } from "@/domain/report-periods";
-import { SALES_TAX_MEASURES } from "@/domain/sales-totals";
+import { splitRange } from "@/domain/reports/report-periods";
+import { SALES_TAX_MEASURES } from "@/domain/reports/sales-totals";
 import { invoiceExportTable } from "@/export/tables/invoices";
 import { paymentExportTable } from "@/export/tables/payments";
 import { sumBy } from "@/utils/collections";
 import { buildLineItem } from "@test/builders/documents";
 import { buildTimeEntry } from "@test/builders/time";
-import { type CsvRow, exportCsvRows } from "@test/exported-csv";
+import { type CsvRow, exportCsvRows } from "@test/documents/exported-csv";
 import {
   businessArbitrary,
   GENERATED_CLIENTS,
   GENERATED_RANGE,
   openGeneratedBusiness,
-} from "@test/generated-business";
-import { createPaidInvoice } from "@test/sales-actions";
-import { openTestDatabase } from "@test/test-database";
+} from "@test/fixtures/generated-business";
+import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { openTestDatabase } from "@test/storage/test-database";
 
 const SEED = 20270108;
 const RUN_COUNT = 25;

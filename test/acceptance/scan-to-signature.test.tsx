@@ -2,11 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { quoteApprovals, quotes } from "@/database/schema/quotes";
-import { addPartLine } from "@test/billing-actions";
-import { loadCanvasKit } from "@test/canvas-kit";
-import { drawSignature } from "@test/quote-actions";
-import { openPickupOffline, pairAndScan } from "@test/scan-actions";
-import { pressButton } from "@test/screen-actions";
+import { addPartLine } from "@test/actions/billing-actions";
+import { drawSignature } from "@test/actions/quote-actions";
+import { openPickupOffline, pairAndScan } from "@test/actions/scan-actions";
+import { pressButton } from "@test/actions/screen-actions";
+import { loadCanvasKit } from "@test/app/canvas-kit";
 
 beforeAll(loadCanvasKit);
 

@@ -13,7 +13,7 @@ import {
   requestResetCode,
   resetPassword,
 } from "@/api/auth-api";
-import { type ApiAccount, buildCredentials, registerApiAccount } from "@test/api-account";
+import { type ApiAccount, buildCredentials, registerApiAccount } from "@test/sync/api-account";
 import { waitUntil } from "@test/wait-until";
 
 import { describeBackends } from "./describe-backends";

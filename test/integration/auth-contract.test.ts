@@ -1,7 +1,7 @@
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import { createSession, refreshSession, registerAccount, revokeSession } from "@/api/auth-api";
 import { pullRecords } from "@/api/sync-api";
-import { buildCredentials, registerApiAccount } from "@test/api-account";
+import { buildCredentials, registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -1,8 +1,8 @@
 import { pullRecords, pushRecords } from "@/api/sync-api";
-import { registerApiAccount } from "@test/api-account";
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildSyncRecord } from "@test/builders/sync-records";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -4,8 +4,8 @@ import { WebSocket } from "ws";
 
 import { revokeSession } from "@/api/auth-api";
 import { pushRecords } from "@/api/sync-api";
-import { type ApiAccount, registerApiAccount } from "@test/api-account";
 import { buildSyncRecord } from "@test/builders/sync-records";
+import { type ApiAccount, registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -9,11 +9,11 @@ import { storeImage } from "@/sync/media/media-store";
 import { uploadPendingMedia } from "@/sync/media/media-upload";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { getPictureUri } from "@dev/stand-ins/stand-in-photo-picker";
-import { type ApiAccount, registerApiAccount } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";
-import { type LiveDevice, startLiveDevice } from "@test/live-device";
-import { createMediaContext } from "@test/media-context";
+import { type ApiAccount, registerApiAccount } from "@test/sync/api-account";
+import { type LiveDevice, startLiveDevice } from "@test/sync/live-device";
+import { createMediaContext } from "@test/sync/media-context";
 import { waitUntil } from "@test/wait-until";
 
 import { type RealServer, startRealServer } from "./real-server";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { ApiClient } from "@/api/api-client";
 import { downloadMedia, findMissingMedia, uploadMedia } from "@/api/media-api";
-import { registerApiAccount } from "@test/api-account";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -3,14 +3,14 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { findMissingMedia } from "@/api/media-api";
-import { findMediaFile } from "@/database/repositories/media-files";
+import { findMediaFile } from "@/database/repositories/media/media-files";
 import { loadImage, readMediaDataUri, storeImage } from "@/sync/media/media-store";
 import { uploadPendingMedia } from "@/sync/media/media-upload";
 import { getPicture } from "@dev/pictures/pictures";
 import { getPictureUri } from "@dev/stand-ins/stand-in-photo-picker";
-import { registerApiAccount } from "@test/api-account";
-import { createMediaContext } from "@test/media-context";
-import { createNodeFiles } from "@test/node-files";
+import { createNodeFiles } from "@test/storage/node-files";
+import { registerApiAccount } from "@test/sync/api-account";
+import { createMediaContext } from "@test/sync/media-context";
 
 import { describeBackends } from "./describe-backends";
 

@@ -1,6 +1,6 @@
 import type { ApiClient } from "@/api/api-client";
 import { getNextNumbers, reserveNumbers, setNextNumber } from "@/api/numbers-api";
-import { registerApiAccount } from "@test/api-account";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -2,7 +2,7 @@ import { type ApiClient, createApiClient } from "@/api/api-client";
 import { searchParts } from "@/api/parts-api";
 import { startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { type FakeEbay, startFakeEbay } from "@dev/fake-ebay/fake-ebay";
-import { registerApiAccount } from "@test/api-account";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { startRealServer } from "./real-server";
 

@@ -6,9 +6,9 @@ import { pullRecords, pushRecords } from "@/api/sync-api";
 import type { InvoiceData } from "@/domain/entities";
 import type { EntityData, EntityName, SyncRecord } from "@/domain/records";
 import { type FakeStripe, startFakeStripe } from "@dev/fake-stripe/fake-stripe";
-import { type ApiAccount, registerApiAccount } from "@test/api-account";
 import { buildInvoice } from "@test/builders/billing";
 import { buildSyncRecord } from "@test/builders/sync-records";
+import { type ApiAccount, registerApiAccount } from "@test/sync/api-account";
 
 import { type RealServer, startRealServer } from "./real-server";
 

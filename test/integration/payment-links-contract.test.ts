@@ -6,7 +6,7 @@ import {
   startOnboarding,
 } from "@/api/payments-api";
 import { startFakeBackend } from "@dev/fake-backend/fake-backend";
-import { registerApiAccount } from "@test/api-account";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import {
   pullData,

@@ -1,6 +1,6 @@
 import { createPaymentLink } from "@/api/payments-api";
 import { pullRecords } from "@/api/sync-api";
-import { calculateInvoiceBalance } from "@/domain/invoice-balance";
+import { calculateInvoiceBalance } from "@/domain/billing/invoice-balance";
 import { payLink, refundPayment, settleDebit } from "@dev/fake-stripe/payments";
 import { type FakeStripeState, getObject } from "@dev/fake-stripe/state";
 import { deliverEvent } from "@dev/fake-stripe/webhooks";

@@ -1,12 +1,12 @@
 import { createRecord } from "@/database/records";
-import { findQuoteDetail } from "@/database/repositories/quote-details";
-import { approveQuote, saveQuote } from "@/database/repositories/quotes";
-import { toDocumentInput } from "@/domain/documents";
+import { findQuoteDetail } from "@/database/repositories/quotes/quote-details";
+import { approveQuote, saveQuote } from "@/database/repositories/quotes/quotes";
+import { toDocumentInput } from "@/domain/billing/documents";
 import { syncRecords } from "@/sync/sync-engine";
-import { registerApiAccount } from "@test/api-account";
 import { DEFAULT_DATE, DEFAULT_TIMESTAMP } from "@test/builders/defaults";
 import { buildQuote } from "@test/builders/quotes";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -5,7 +5,7 @@ import path from "node:path";
 
 import { type ReceivedMail, startMailCatcher } from "@dev/stack/mail-catcher";
 import { DATABASE_URL, dropDatabase, replaceDatabaseName } from "@dev/stack/postgres";
-import { type BuildProfile, startServerProcess } from "@test/server-process";
+import { type BuildProfile, startServerProcess } from "@test/sync/server-process";
 
 export interface RunningBackend {
   url: string;

@@ -3,16 +3,16 @@ import { SessionExpiredError } from "@/api/api-error";
 import { createSession, revokeSession } from "@/api/auth-api";
 import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
 import { createRecord, deleteRecord, findRecord, updateRecord } from "@/database/records";
-import { countConflicts } from "@/database/repositories/conflicts";
-import { listQueuedRecords } from "@/database/repositories/sync-queue";
+import { countConflicts } from "@/database/repositories/sync/conflicts";
+import { listQueuedRecords } from "@/database/repositories/sync/sync-queue";
 import { toInstant } from "@/domain/dates";
-import { formatRejectionReason } from "@/domain/sync-queue-labels";
+import { formatRejectionReason } from "@/domain/sync/sync-queue-labels";
 import { syncRecords } from "@/sync/sync-engine";
-import { type ApiAccount, registerApiAccount } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
 import { buildExpense } from "@test/builders/expenses";
 import { buildJob } from "@test/builders/jobs";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
+import { type ApiAccount, registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

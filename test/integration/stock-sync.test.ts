@@ -1,12 +1,12 @@
 import { createOrUpdateRecord } from "@/database/records";
-import { addStarterBlueprints } from "@/database/repositories/blueprints";
+import { findStockedPart, savePart } from "@/database/repositories/inventory/parts";
+import { addStarterBlueprints } from "@/database/repositories/jobs/blueprints";
 import { listRecordsByName } from "@/database/repositories/named-records";
-import { findStockedPart, savePart } from "@/database/repositories/parts";
 import type { SyncContext } from "@/sync/sync-context";
 import { syncRecords } from "@/sync/sync-engine";
-import { registerApiAccount } from "@test/api-account";
 import { buildJobPart, buildPart } from "@test/builders/inventory";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

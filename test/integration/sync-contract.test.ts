@@ -1,11 +1,11 @@
 import type { ApiClient } from "@/api/api-client";
 import type { PullResponse } from "@/api/api-types";
 import { MAX_PUSH_RECORD_COUNT, pullRecords, pushRecords } from "@/api/sync-api";
-import { registerApiAccount } from "@test/api-account";
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildNextVersion, buildSyncRecord } from "@test/builders/sync-records";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -2,9 +2,9 @@ import { eq } from "drizzle-orm";
 import fc from "fast-check";
 
 import * as recordStorage from "@/database/record-storage";
-import * as syncQueue from "@/database/repositories/sync-queue";
+import * as syncQueue from "@/database/repositories/sync/sync-queue";
 import { syncedTables } from "@/database/schema/synced-tables";
-import * as recordVersions from "@/domain/record-versions";
+import * as recordVersions from "@/domain/sync/record-versions";
 import * as push from "@/sync/push";
 
 import { commandSequence } from "./simulation/commands";

@@ -7,18 +7,18 @@ import {
   saveRecord,
   updateRecord,
 } from "@/database/records";
+import { takeDocumentNumber } from "@/database/repositories/sync/number-blocks";
 import { syncConflicts } from "@/database/schema/conflicts";
 import { deriveRecordId } from "@/domain/record-ids";
-import { takeDocumentNumber } from "@/sync/number-blocks";
 import { changeNextNumber, refillNumberBlocks } from "@/sync/number-reservation";
 import { pullChanges } from "@/sync/pull";
 import type { SyncContext } from "@/sync/sync-context";
 import { syncRecords } from "@/sync/sync-engine";
-import { registerApiAccount } from "@test/api-account";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildBusinessSettings, buildNumberingSettings } from "@test/builders/settings";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 

@@ -3,6 +3,7 @@ import {
   renderInvoiceDocument,
 } from "@/documents/billing/invoice-document";
 import { renderQuoteDocument } from "@/documents/billing/quote-document";
+import { calculateInvoiceBalance } from "@/domain/billing/invoice-balance";
 import { calculateDocumentTotals } from "@/domain/document-totals";
 import type {
   DocumentContent,
@@ -14,7 +15,6 @@ import type {
   QuoteData,
   VehicleSnapshot,
 } from "@/domain/entities";
-import { calculateInvoiceBalance } from "@/domain/invoice-balance";
 import { DEMO_TERMS } from "@dev/demo/settings";
 
 import { type DocumentSample, SAMPLE_BUSINESS } from "../sample";

@@ -1,10 +1,10 @@
 import { renderFleetSummary } from "@/documents/jobs/fleet-summary-document";
 import { renderWorkOrder } from "@/documents/jobs/work-order-document";
 import type { JobPartData } from "@/domain/entities";
-import type { FleetVehicle } from "@/domain/fleet";
-import type { JobPartDetail } from "@/domain/job-parts";
-import type { JobReport } from "@/domain/job-report";
-import { createStepTasks } from "@/domain/tasks";
+import type { FleetVehicle } from "@/domain/jobs/fleet";
+import type { JobPartDetail } from "@/domain/jobs/job-parts";
+import type { JobReport } from "@/domain/jobs/job-report";
+import { createStepTasks } from "@/domain/jobs/tasks";
 import { DEMO_CLIENTS } from "@dev/demo/clients";
 import { buildJobData, DEMO_JOBS, type DemoJobKey, findDemoBlueprint } from "@dev/demo/jobs";
 import { DEMO_VEHICLES, type DemoVehicleKey } from "@dev/demo/vehicles";

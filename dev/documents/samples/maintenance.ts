@@ -1,7 +1,7 @@
-import type { ServiceHistory } from "@/database/repositories/service-history";
+import type { ServiceHistory } from "@/database/repositories/maintenance/service-history";
 import { renderServiceHistory } from "@/documents/maintenance/service-history-document";
-import { calculateServiceSchedule } from "@/domain/service-intervals";
-import { STARTER_MAINTENANCE_TEMPLATES } from "@/domain/starter-maintenance-templates";
+import { calculateServiceSchedule } from "@/domain/maintenance/service-intervals";
+import { STARTER_MAINTENANCE_TEMPLATES } from "@/domain/maintenance/starter-maintenance-templates";
 import { DEMO_VEHICLES } from "@dev/demo/vehicles";
 
 import { type DocumentSample, SAMPLE_BUSINESS } from "../sample";

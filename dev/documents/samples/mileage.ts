@@ -1,8 +1,8 @@
-import type { MileageLog } from "@/database/repositories/mileage-log";
+import type { MileageLog } from "@/database/repositories/expenses/mileage-log";
 import { renderMileageLog } from "@/documents/mileage/mileage-log-document";
 import { addDays, toInstant } from "@/domain/dates";
 import type { TripData } from "@/domain/entities";
-import { calculateVehicleUsage, rateTrip, summarizeTrips } from "@/domain/mileage-log";
+import { calculateVehicleUsage, rateTrip, summarizeTrips } from "@/domain/expenses/mileage-log";
 import { buildTrip } from "@test/builders/mileage";
 import { buildSyncRecord } from "@test/builders/sync-records";
 

@@ -1,12 +1,16 @@
-import type { BusinessReport } from "@/database/repositories/business-report";
+import type { BusinessReport } from "@/database/repositories/reports/business-report";
 import { renderBusinessReport } from "@/documents/reports/business-report-document";
 import { renderSalesTaxReport, type SalesTaxDocument } from "@/documents/tax/sales-tax-document";
 import { renderTaxSummary } from "@/documents/tax/tax-summary-document";
 import { getYearRange } from "@/domain/dates";
-import { summarizeTrips } from "@/domain/mileage-log";
-import { buildProfitAndLoss } from "@/domain/profit-and-loss";
-import { buildRevenueBuckets, splitRange } from "@/domain/report-periods";
-import { getBusinessMargin, listKindMargins, type SalesTaxTotals } from "@/domain/sales-totals";
+import { summarizeTrips } from "@/domain/expenses/mileage-log";
+import { buildProfitAndLoss } from "@/domain/reports/profit-and-loss";
+import { buildRevenueBuckets, splitRange } from "@/domain/reports/report-periods";
+import {
+  getBusinessMargin,
+  listKindMargins,
+  type SalesTaxTotals,
+} from "@/domain/reports/sales-totals";
 
 import { type DocumentSample, SAMPLE_BUSINESS } from "../sample";
 

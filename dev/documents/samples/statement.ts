@@ -1,8 +1,8 @@
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import type { Statement } from "@/database/repositories/statements";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import type { Statement } from "@/database/repositories/billing/statements";
 import { renderStatement } from "@/documents/billing/statement-document";
+import { calculateInvoiceBalance } from "@/domain/billing/invoice-balance";
 import type { InvoiceData, PaymentData } from "@/domain/entities";
-import { calculateInvoiceBalance } from "@/domain/invoice-balance";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
 
-import type { LocalNotification } from "@/domain/reminder-notifications";
+import type { LocalNotification } from "@/domain/maintenance/reminder-notifications";
 
 import type { NotificationPermission, NotificationsAdapter } from "./notifications-adapter";
 

@@ -1,4 +1,7 @@
-import type { LocalNotification, NotificationTarget } from "@/domain/reminder-notifications";
+import type {
+  LocalNotification,
+  NotificationTarget,
+} from "@/domain/maintenance/reminder-notifications";
 
 /** "undetermined" means that the system will still show its prompt. */
 export type NotificationPermission = "granted" | "denied" | "undetermined";

@@ -1,7 +1,7 @@
 import { AmountBreakdown } from "@/components/shared/amount-breakdown";
-import type { AgingSummary } from "@/database/repositories/invoice-queries";
+import type { AgingSummary } from "@/database/repositories/billing/invoice-queries";
+import { AGING_GROUPS } from "@/domain/billing/invoice-balance";
 import type { LocalDate } from "@/domain/dates";
-import { AGING_GROUPS } from "@/domain/invoice-balance";
 import { useAgingSummary } from "@/hooks/billing/use-invoices";
 
 interface AgingHeaderProps {

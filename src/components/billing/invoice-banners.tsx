@@ -1,7 +1,7 @@
 import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { ApprovedTotalBanner } from "@/components/quotes/approved-total-banner";
 import { Banner } from "@/components/shared/banner";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 import { formatMoney } from "@/domain/money";
 
 import { DuplicateInvoiceBanner } from "./duplicate-banners";

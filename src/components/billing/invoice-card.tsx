@@ -3,12 +3,12 @@ import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { RecordCard } from "@/components/shared/record-card";
-import type { InvoiceListItem } from "@/database/repositories/invoice-queries";
+import type { InvoiceListItem } from "@/database/repositories/billing/invoice-queries";
+import { isOpenStatus } from "@/domain/billing/invoice-balance";
 import { formatShortDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import { isOpenStatus } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
-import { formatVehicleSelection } from "@/domain/vehicles";
+import { formatVehicleSelection } from "@/domain/vehicles/vehicles";
 
 import { formatDueDate, getInvoiceBadge } from "./invoice-presentation";
 

@@ -2,7 +2,7 @@ import { PaymentLinkButton } from "@/components/payment-links/payment-link-butto
 import type { PaymentLinkFlow } from "@/components/payment-links/use-payment-link-flow";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 import { useRestoreInvoice } from "@/hooks/billing/use-invoice-mutations";
 
 interface InvoiceFooterProps {

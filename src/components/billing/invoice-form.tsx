@@ -5,8 +5,8 @@ import { ApprovedTotalBanner } from "@/components/quotes/approved-total-banner";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { InvoiceEditorData } from "@/database/repositories/invoice-editor-data";
-import { calculateDueDate, findIssuedData, type InvoiceInput } from "@/domain/invoices";
+import type { InvoiceEditorData } from "@/database/repositories/billing/invoice-editor-data";
+import { calculateDueDate, findIssuedData, type InvoiceInput } from "@/domain/billing/invoices";
 import { useRecord } from "@/hooks/database/use-record";
 import { invoiceSchema, toInvoiceFormValues } from "@/schemas/invoice-schema";
 

@@ -1,8 +1,8 @@
 import { Badge } from "@/components/shared/badge";
 import { HeaderFigure } from "@/components/shared/header-figure";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import { formatDocumentCaption } from "@/domain/billing/documents";
 import type { LocalDate } from "@/domain/dates";
-import { formatDocumentCaption } from "@/domain/documents";
 import { formatMoney } from "@/domain/money";
 
 import { formatDueDate, getInvoiceBadge } from "./invoice-presentation";

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/shared/icon";
-import type { InvoiceFilter } from "@/database/repositories/invoice-queries";
+import type { InvoiceFilter } from "@/database/repositories/billing/invoice-queries";
 import type { LocalDate } from "@/domain/dates";
 
 export type InvoiceView = "open" | "overdue" | "draft" | "paid" | "all";

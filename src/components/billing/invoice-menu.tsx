@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { SheetAction } from "@/components/shared/action-sheet";
 import { MenuButton } from "@/components/shared/menu-button";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { getDirectPayments, sumPayments } from "@/domain/payments";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import { getDirectPayments, sumPayments } from "@/domain/payments/payments";
 import {
   useDeleteDraftInvoice,
   useMarkInvoiceSent,

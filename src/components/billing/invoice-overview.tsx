@@ -13,8 +13,8 @@ import { usePaymentLinkFlow } from "@/components/payment-links/use-payment-link-
 import { IconButton } from "@/components/shared/icon-button";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { isOpenStatus } from "@/domain/invoice-balance";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import { isOpenStatus } from "@/domain/billing/invoice-balance";
 import { getInvoiceSendOptions } from "@/hooks/documents/billing-send-options";
 import { useToday } from "@/hooks/time/use-today";
 import { requestConfirmation } from "@/stores/dialog-store";

@@ -1,6 +1,6 @@
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { isProviderPayment } from "@/domain/payments";
-import { getDefaultRefundMethod } from "@/domain/refunds";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import { isProviderPayment } from "@/domain/payments/payments";
+import { getDefaultRefundMethod } from "@/domain/payments/refunds";
 
 import { PaymentSheet } from "./payment-sheet";
 import { RefundSheet } from "./refund-sheet";

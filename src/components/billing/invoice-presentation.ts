@@ -1,9 +1,9 @@
 import type { IconName } from "@/components/shared/icon";
+import { countDaysLate, type InvoiceStatus } from "@/domain/billing/invoice-balance";
+import { INVOICE_STATUS_LABELS } from "@/domain/billing/invoices";
 import { formatShortDate } from "@/domain/date-format";
 import { countDaysBetween, type LocalDate } from "@/domain/dates";
 import type { InvoiceData, PaymentMethod } from "@/domain/entities";
-import { countDaysLate, type InvoiceStatus } from "@/domain/invoice-balance";
-import { INVOICE_STATUS_LABELS } from "@/domain/invoices";
 import { formatMoney } from "@/domain/money";
 import type { Tone } from "@/theme/colors";
 import { formatCount } from "@/utils/text";

@@ -5,7 +5,11 @@ import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { MoneyField } from "@/components/shared/form/money-field";
 import { TextField } from "@/components/shared/form/text-field";
-import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS, type PaymentInput } from "@/domain/invoices";
+import {
+  PAYMENT_METHOD_LABELS,
+  PAYMENT_METHODS,
+  type PaymentInput,
+} from "@/domain/billing/invoices";
 import type { PaymentFormValues } from "@/schemas/payment-schema";
 
 import { PAYMENT_METHOD_ICONS } from "./invoice-presentation";

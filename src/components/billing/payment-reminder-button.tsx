@@ -1,6 +1,6 @@
 import { Button } from "@/components/shared/button";
-import type { InvoiceListItem } from "@/database/repositories/invoice-queries";
-import { buildInvoiceMessage } from "@/domain/messages";
+import type { InvoiceListItem } from "@/database/repositories/billing/invoice-queries";
+import { buildInvoiceMessage } from "@/domain/clients/messages";
 import { useSendMessage } from "@/hooks/messages/use-send-message";
 
 interface PaymentReminderButtonProps {

@@ -3,7 +3,7 @@ import { formatDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
 import type { Payment } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { formatPaymentTitle, isProviderPayment, isRefund } from "@/domain/payments";
+import { formatPaymentTitle, isProviderPayment, isRefund } from "@/domain/payments/payments";
 import { joinDetails } from "@/utils/text";
 
 import { PAYMENT_METHOD_ICONS } from "./invoice-presentation";

@@ -2,10 +2,10 @@ import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { ListGroup } from "@/components/shared/list-group";
 import { Section } from "@/components/shared/section";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 import type { LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import { isProviderPayment } from "@/domain/payments";
+import { isProviderPayment } from "@/domain/payments/payments";
 
 import { PaymentRow } from "./payment-row";
 import type { PaymentEditor } from "./use-payment-editor";

@@ -9,10 +9,10 @@ import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { Section } from "@/components/shared/section";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 import type { LocalDate } from "@/domain/dates";
 import { formatMoney, formatOptionalMoneyInput } from "@/domain/money";
-import { allocateAmount, type SplitPaymentInput } from "@/domain/payments";
+import { allocateAmount, type SplitPaymentInput } from "@/domain/payments/payments";
 import {
   paymentAmountSchema,
   type SplitPaymentFormValues,

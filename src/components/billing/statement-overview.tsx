@@ -9,10 +9,10 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import type { Statement, StatementPayment } from "@/database/repositories/statements";
+import type { Statement, StatementPayment } from "@/database/repositories/billing/statements";
 import { renderStatement } from "@/documents/billing/statement-document";
 import { formatMoney } from "@/domain/money";
-import { STATEMENT_PERIOD_DAYS } from "@/domain/payments";
+import { STATEMENT_PERIOD_DAYS } from "@/domain/payments/payments";
 import { useDocumentActions } from "@/hooks/documents/use-document-actions";
 
 import { AgingBreakdown } from "./aging-header";

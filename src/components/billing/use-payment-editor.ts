@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import type { Payment } from "@/domain/entities";
-import { isRefund } from "@/domain/payments";
+import { isRefund } from "@/domain/payments/payments";
 
 type SheetKind = "payment" | "refund";
 

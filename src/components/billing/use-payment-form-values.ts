@@ -1,7 +1,7 @@
 import { useState } from "react";
 
+import type { PaymentInput } from "@/domain/billing/invoices";
 import type { Payment, PaymentMethod } from "@/domain/entities";
-import type { PaymentInput } from "@/domain/invoices";
 import { useToday } from "@/hooks/time/use-today";
 import { type PaymentFormValues, toPaymentFormValues } from "@/schemas/payment-schema";
 

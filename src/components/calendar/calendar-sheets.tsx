@@ -1,6 +1,6 @@
-import type { VisitListItem } from "@/database/repositories/visits";
-import type { TimeInterval } from "@/domain/calendar-layout";
+import type { VisitListItem } from "@/database/repositories/schedule/visits";
 import { type Instant, type LocalDate, toLocalDate } from "@/domain/dates";
+import type { TimeInterval } from "@/domain/schedule/calendar-layout";
 
 import { BookingSheet } from "./booking-sheet";
 import { MirrorSheet } from "./mirror-sheet";

@@ -9,8 +9,8 @@ import { Row } from "@/components/shared/row";
 import { SegmentedControl } from "@/components/shared/segmented-control";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import { type CalendarPeriod, shiftDate } from "@/domain/calendar";
 import { type LocalDate, parseLocalDate, toLocalDate } from "@/domain/dates";
+import { type CalendarPeriod, shiftDate } from "@/domain/schedule/calendar";
 import { layout, spacing } from "@/theme/metrics";
 
 import { GRID_MAX_FONT_SCALE } from "./grid-metrics";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { getMinuteOfDay } from "@/domain/calendar-layout";
 import { type LocalDate, toInstant } from "@/domain/dates";
+import { getMinuteOfDay } from "@/domain/schedule/calendar-layout";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";

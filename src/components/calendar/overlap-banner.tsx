@@ -1,8 +1,8 @@
 import { Banner } from "@/components/shared/banner";
-import { formatOverlapWarning } from "@/domain/calendar";
-import { filterOverlapping, type TimeInterval } from "@/domain/calendar-layout";
 import { toLocalDate } from "@/domain/dates";
-import { isJobDone } from "@/domain/jobs";
+import { isJobDone } from "@/domain/jobs/jobs";
+import { formatOverlapWarning } from "@/domain/schedule/calendar";
+import { filterOverlapping, type TimeInterval } from "@/domain/schedule/calendar-layout";
 import { useVisits } from "@/hooks/schedule/use-visits";
 
 interface OverlapBannerProps {

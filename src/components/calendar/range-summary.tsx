@@ -5,11 +5,11 @@ import { Column } from "@/components/shared/column";
 import { SplitRow } from "@/components/shared/split-row";
 import { SurfaceView } from "@/components/shared/surface-view";
 import { Text } from "@/components/shared/text";
-import { formatBookedTotal } from "@/domain/calendar";
-import { filterOverlapping } from "@/domain/calendar-layout";
 import { formatDateRange, formatLongDate } from "@/domain/date-format";
 import type { DateRange, LocalDate } from "@/domain/dates";
-import type { Visit } from "@/domain/visits";
+import { formatBookedTotal } from "@/domain/schedule/calendar";
+import { filterOverlapping } from "@/domain/schedule/calendar-layout";
+import type { Visit } from "@/domain/schedule/visits";
 import { layout, spacing } from "@/theme/metrics";
 
 import { MirrorProblemBanner } from "./mirror-problem-banner";

@@ -2,8 +2,8 @@ import { FormProvider } from "react-hook-form";
 
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { VisitTime } from "@/domain/calendar";
-import type { TimeInterval } from "@/domain/calendar-layout";
+import type { VisitTime } from "@/domain/schedule/calendar";
+import type { TimeInterval } from "@/domain/schedule/calendar-layout";
 import { useRescheduleVisit } from "@/hooks/calendar/use-scheduling";
 import { toVisitTimeFormValues, visitTimeSchema } from "@/schemas/appointment-schema";
 

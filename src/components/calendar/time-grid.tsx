@@ -5,9 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { BottomInsetContext } from "@/components/shared/bottom-inset-context";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import type { VisitListItem } from "@/database/repositories/visits";
-import { listDates } from "@/domain/calendar";
-import { calculateDayLayout, getInitialMinute } from "@/domain/calendar-layout";
+import type { VisitListItem } from "@/database/repositories/schedule/visits";
 import {
   type DateRange,
   HOURS_PER_DAY,
@@ -15,6 +13,8 @@ import {
   type LocalDate,
   toInstant,
 } from "@/domain/dates";
+import { listDates } from "@/domain/schedule/calendar";
+import { calculateDayLayout, getInitialMinute } from "@/domain/schedule/calendar-layout";
 import { spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 

@@ -5,10 +5,10 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { ListRow } from "@/components/shared/list-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { Sheet } from "@/components/shared/sheet";
-import type { JobListItem } from "@/database/repositories/jobs";
-import { createVisitInterval } from "@/domain/calendar";
-import type { TimeInterval } from "@/domain/calendar-layout";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import type { Instant } from "@/domain/dates";
+import { createVisitInterval } from "@/domain/schedule/calendar";
+import type { TimeInterval } from "@/domain/schedule/calendar-layout";
 import { useUnscheduledJobs } from "@/hooks/calendar/use-scheduling";
 
 import { RescheduleSheet } from "./reschedule-sheet";

@@ -9,8 +9,8 @@ import { DetailLine } from "@/components/shared/detail-line";
 import { Row } from "@/components/shared/row";
 import { Sheet } from "@/components/shared/sheet";
 import { UnsyncedMark } from "@/components/shared/unsynced-mark";
-import type { VisitListItem } from "@/database/repositories/visits";
-import { formatDateTimeInterval } from "@/domain/calendar";
+import type { VisitListItem } from "@/database/repositories/schedule/visits";
+import { formatDateTimeInterval } from "@/domain/schedule/calendar";
 import { useToday } from "@/hooks/time/use-today";
 
 import { OverlapBanner } from "./overlap-banner";

@@ -4,7 +4,7 @@ import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TimeField } from "@/components/shared/form/time-field";
-import { formatDateTimeInterval } from "@/domain/calendar";
+import { formatDateTimeInterval } from "@/domain/schedule/calendar";
 import { useToday } from "@/hooks/time/use-today";
 import { type VisitTimeFormValues, visitTimeSchema } from "@/schemas/appointment-schema";
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import { listDates } from "@/domain/calendar";
-import { calculateDayLayout } from "@/domain/calendar-layout";
 import { formatLongDate } from "@/domain/date-format";
 import type { DateRange, LocalDate } from "@/domain/dates";
-import type { Visit } from "@/domain/visits";
+import { listDates } from "@/domain/schedule/calendar";
+import { calculateDayLayout } from "@/domain/schedule/calendar-layout";
+import type { Visit } from "@/domain/schedule/visits";
 import { radius, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 import { formatCount, joinDetails } from "@/utils/text";

@@ -6,7 +6,7 @@ import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
-import { CLIENT_TYPE_LABELS, CLIENT_TYPES, type ClientInput } from "@/domain/clients";
+import { CLIENT_TYPE_LABELS, CLIENT_TYPES, type ClientInput } from "@/domain/clients/clients";
 import type { ClientFormValues } from "@/schemas/client-schema";
 
 const TYPE_OPTIONS = toChoiceOptions(CLIENT_TYPES, CLIENT_TYPE_LABELS);

@@ -1,8 +1,8 @@
 import { Badge } from "@/components/shared/badge";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { StatRow } from "@/components/shared/stat-row";
-import type { ClientDetail } from "@/database/repositories/clients";
-import { CLIENT_TYPE_LABELS } from "@/domain/clients";
+import type { ClientDetail } from "@/database/repositories/clients/clients";
+import { CLIENT_TYPE_LABELS } from "@/domain/clients/clients";
 import { formatDecimal } from "@/domain/decimal";
 import { formatMoney } from "@/domain/money";
 import { useClientBalance, useClientLifetimeValue } from "@/hooks/billing/use-invoices";

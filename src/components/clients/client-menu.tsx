@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { SheetAction } from "@/components/shared/action-sheet";
 import { RecordMenu } from "@/components/shared/record-menu";
-import type { ClientDetail } from "@/database/repositories/clients";
+import type { ClientDetail } from "@/database/repositories/clients/clients";
 import { useArchiveClient, useDeleteClient, useRestoreClient } from "@/hooks/clients/use-clients";
 
 interface ClientMenuProps {

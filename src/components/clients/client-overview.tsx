@@ -9,7 +9,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { Section } from "@/components/shared/section";
 import { VehicleRow } from "@/components/vehicles/vehicle-row";
-import type { ClientDetail } from "@/database/repositories/clients";
+import type { ClientDetail } from "@/database/repositories/clients/clients";
 import { useJobs } from "@/hooks/jobs/use-jobs";
 import { useToday } from "@/hooks/time/use-today";
 import { useVehicles } from "@/hooks/vehicles/use-vehicles";

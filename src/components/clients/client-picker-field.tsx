@@ -2,7 +2,7 @@ import { type FieldValues, useWatch } from "react-hook-form";
 
 import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
-import type { ClientListItem } from "@/database/repositories/clients";
+import type { ClientListItem } from "@/database/repositories/clients/clients";
 import { useClients } from "@/hooks/clients/use-clients";
 import { useRecord } from "@/hooks/database/use-record";
 

@@ -1,5 +1,5 @@
-import type { ClientListItem } from "@/database/repositories/clients";
-import { formatVehicleName } from "@/domain/vehicles";
+import type { ClientListItem } from "@/database/repositories/clients/clients";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { formatCount, joinDetails } from "@/utils/text";
 
 /** The line under a client's name in a list: company and vehicles, or else the phone number. */

@@ -9,7 +9,7 @@ import { PagedList } from "@/components/shared/paged-list";
 import { SearchBar } from "@/components/shared/search-bar";
 import { Section } from "@/components/shared/section";
 import { VehicleRow } from "@/components/vehicles/vehicle-row";
-import type { ClientDetail } from "@/database/repositories/clients";
+import type { ClientDetail } from "@/database/repositories/clients/clients";
 import { useVehicles } from "@/hooks/vehicles/use-vehicles";
 import { formatCount } from "@/utils/text";
 

@@ -1,5 +1,5 @@
 import { Badge } from "@/components/shared/badge";
-import type { Conflict } from "@/database/repositories/conflicts";
+import type { Conflict } from "@/database/repositories/sync/conflicts";
 
 export function ConflictBadge({ outcome }: Pick<Conflict, "outcome">) {
   if (outcome === null) return <Badge label="To review" tone="danger" />;

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ListRow } from "@/components/shared/list-row";
-import type { Conflict } from "@/database/repositories/conflicts";
+import type { Conflict } from "@/database/repositories/sync/conflicts";
 import { formatDateTime } from "@/domain/date-format";
-import { formatRecordLabel } from "@/domain/record-labels";
+import { formatRecordLabel } from "@/domain/sync/record-labels";
 import { useToday } from "@/hooks/time/use-today";
 
 import { ConflictBadge } from "./conflict-badge";

@@ -6,7 +6,7 @@ import { ProgressBar } from "@/components/shared/progress-bar";
 import { Screen } from "@/components/shared/screen";
 import { SkeletonList } from "@/components/shared/skeleton-list";
 import type { Vehicle } from "@/domain/entities";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import type { ScanController } from "@/obd/scan-controller";
 import type { CompleteState, ScanState } from "@/obd/scan-state";
 import { joinDetails } from "@/utils/text";

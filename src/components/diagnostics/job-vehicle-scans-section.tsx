@@ -5,7 +5,7 @@ import { IconButton } from "@/components/shared/icon-button";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import type { Vehicle } from "@/domain/entities";
-import { formatFleetVehicleName } from "@/domain/fleet";
+import { formatFleetVehicleName } from "@/domain/jobs/fleet";
 import { listScanCodes } from "@/domain/obd/scans";
 import { useLatestScan } from "@/hooks/diagnostics/use-scans";
 

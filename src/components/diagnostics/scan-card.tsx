@@ -5,7 +5,7 @@ import { formatDateTime } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
 import type { DiagnosticScan } from "@/domain/entities";
 import { listScanCodes } from "@/domain/obd/scans";
-import { formatOdometer } from "@/domain/vehicles";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 import { getScanOriginLabel, getScanTone } from "./scan-presentation";

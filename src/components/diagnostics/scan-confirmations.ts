@@ -1,5 +1,5 @@
 import type { Vehicle } from "@/domain/entities";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { requestConfirmation } from "@/stores/dialog-store";
 
 export function confirmClearCodes(): Promise<boolean> {

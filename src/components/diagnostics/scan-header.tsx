@@ -3,7 +3,7 @@ import { HeaderHeading } from "@/components/shared/header-heading";
 import { StatRow } from "@/components/shared/stat-row";
 import type { DiagnosticScanData, Vehicle } from "@/domain/entities";
 import { compareVins } from "@/domain/obd/scans";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 import { formatScanTitle, getScanStats } from "./scan-presentation";

@@ -4,7 +4,7 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Text } from "@/components/shared/text";
 import type { DiagnosticScanData, Vehicle } from "@/domain/entities";
-import { formatOdometer } from "@/domain/vehicles";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 
 import { CodeSections } from "./code-sections";
 import { ReadinessRow } from "./readiness-row";

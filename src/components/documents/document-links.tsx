@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/components/shared/avatar";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
-import type { DocumentData } from "@/domain/documents";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import type { DocumentData } from "@/domain/billing/documents";
+import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useRecord } from "@/hooks/database/use-record";
 
 interface DocumentLinksProps {

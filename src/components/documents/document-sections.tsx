@@ -1,5 +1,5 @@
 import { SentMessagesSection } from "@/components/messages/sent-messages-section";
-import type { DocumentKey } from "@/database/repositories/printed-documents";
+import type { DocumentKey } from "@/database/repositories/billing/printed-documents";
 import type { Invoice, Quote } from "@/domain/entities";
 
 import { DocumentPhotosSection } from "./document-photos-section";

@@ -1,7 +1,7 @@
 import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
-import type { DocumentPricing } from "@/domain/documents";
-import { formatTaxLabel } from "@/domain/line-items";
+import type { DocumentPricing } from "@/domain/billing/documents";
+import { formatTaxLabel } from "@/domain/billing/line-items";
 import { formatMoney } from "@/domain/money";
 
 interface TotalsCardProps {

@@ -1,5 +1,5 @@
 import { Banner } from "@/components/shared/banner";
-import type { DocumentKind } from "@/domain/documents";
+import type { DocumentKind } from "@/domain/billing/documents";
 import { useAssignDocumentNumbers } from "@/hooks/documents/use-document-content";
 import { useReservedNumbers } from "@/hooks/numbers/use-numbers";
 

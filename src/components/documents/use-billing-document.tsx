@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
-import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
+import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
 import type { BillingSendOptions } from "@/hooks/documents/billing-send-options";
 import { useDocumentActions } from "@/hooks/documents/use-document-actions";
 import { showToast } from "@/stores/toast-store";

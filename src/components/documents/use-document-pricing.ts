@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from "react-hook-form";
 
+import type { DocumentData, DocumentPricing } from "@/domain/billing/documents";
 import { calculateDocumentTotals } from "@/domain/document-totals";
-import type { DocumentData, DocumentPricing } from "@/domain/documents";
 import { useRecord } from "@/hooks/database/use-record";
 import type { DocumentFormValues } from "@/schemas/document-schema";
 import { percentSchema } from "@/schemas/fields";

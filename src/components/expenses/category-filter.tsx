@@ -1,6 +1,6 @@
 import { ChipRow } from "@/components/shared/chip-row";
-import type { CategoryTotal } from "@/database/repositories/expenses";
-import { EXPENSE_CATEGORY_RULES, type ExpenseCategory } from "@/domain/expense-categories";
+import type { CategoryTotal } from "@/database/repositories/expenses/expenses";
+import { EXPENSE_CATEGORY_RULES, type ExpenseCategory } from "@/domain/expenses/expense-categories";
 
 interface CategoryFilterProps {
   totals: CategoryTotal[];

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/shared/icon";
-import type { ExpenseCategory } from "@/domain/expense-categories";
+import type { ExpenseCategory } from "@/domain/expenses/expense-categories";
 
 export const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   parts: "inventory-2",

@@ -9,7 +9,7 @@ import {
   formatTaxTreatment,
   SELECTABLE_EXPENSE_CATEGORIES,
   toExpenseCategory,
-} from "@/domain/expense-categories";
+} from "@/domain/expenses/expense-categories";
 
 function searchCategories(search: string): PagedQueryState<ExpenseCategory> {
   return toLoadedQuery(

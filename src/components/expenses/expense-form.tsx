@@ -12,7 +12,7 @@ import { MoneyField } from "@/components/shared/form/money-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { Expense } from "@/domain/entities";
-import type { ExpenseInput } from "@/domain/expenses";
+import type { ExpenseInput } from "@/domain/expenses/expenses";
 import { useSaveExpense } from "@/hooks/expenses/use-expenses";
 import { useToday } from "@/hooks/time/use-today";
 import { expenseSchema, toExpenseFormValues } from "@/schemas/expense-schema";

@@ -4,10 +4,10 @@ import { Icon } from "@/components/shared/icon";
 import { ListRow } from "@/components/shared/list-row";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
-import type { ExpenseListItem } from "@/database/repositories/expenses";
+import type { ExpenseListItem } from "@/database/repositories/expenses/expenses";
 import { formatShortDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import { EXPENSE_CATEGORY_RULES } from "@/domain/expense-categories";
+import { EXPENSE_CATEGORY_RULES } from "@/domain/expenses/expense-categories";
 import { formatMoney } from "@/domain/money";
 import { joinDetails } from "@/utils/text";
 

@@ -1,6 +1,6 @@
 import { HeaderFigure } from "@/components/shared/header-figure";
-import type { CategoryTotal } from "@/database/repositories/expenses";
-import { EXPENSE_CATEGORY_RULES, type ExpenseCategory } from "@/domain/expense-categories";
+import type { CategoryTotal } from "@/database/repositories/expenses/expenses";
+import { EXPENSE_CATEGORY_RULES, type ExpenseCategory } from "@/domain/expenses/expense-categories";
 import { formatMoney } from "@/domain/money";
 import { sumBy } from "@/utils/collections";
 import { formatCount, joinDetails } from "@/utils/text";

@@ -5,7 +5,7 @@ import { SelectBox } from "@/components/shared/form/select-box";
 import { Sheet } from "@/components/shared/sheet";
 import { formatDateRange } from "@/domain/date-format";
 import { getPeriodRange } from "@/domain/dates";
-import { type ExportDates, listDatePresets } from "@/domain/exports";
+import { type ExportDates, listDatePresets } from "@/domain/transfer/exports";
 import { useToday } from "@/hooks/time/use-today";
 
 import { DateRangeSheet } from "./date-range-sheet";

@@ -1,6 +1,6 @@
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
-import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
+import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/transfer/exports";
 import { useShareFile } from "@/hooks/device/use-share-file";
 import { type ExportSelection, useFileExport } from "@/hooks/export/use-export";
 import { formatCount } from "@/utils/text";

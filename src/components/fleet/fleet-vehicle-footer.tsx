@@ -2,7 +2,7 @@ import { useAdapters } from "@/adapters/adapters-context";
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import type { VehicleProgressStatus } from "@/domain/entities";
-import { type FleetVehicle, formatFleetVehicleName } from "@/domain/fleet";
+import { type FleetVehicle, formatFleetVehicleName } from "@/domain/jobs/fleet";
 import { useSetVehicleStatus } from "@/hooks/fleet/use-fleet";
 
 interface FleetVehicleFooterProps {

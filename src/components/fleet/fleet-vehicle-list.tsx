@@ -13,9 +13,9 @@ import {
   formatFleetProgress,
   formatFleetVehicleName,
   searchFleet,
-} from "@/domain/fleet";
-import { formatTaskCounts } from "@/domain/tasks";
-import { formatOdometer } from "@/domain/vehicles";
+} from "@/domain/jobs/fleet";
+import { formatTaskCounts } from "@/domain/jobs/tasks";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
 import { joinDetails } from "@/utils/text";
 

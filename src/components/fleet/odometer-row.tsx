@@ -5,8 +5,8 @@ import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { ListRow } from "@/components/shared/list-row";
-import { type FleetVehicle, formatFleetVehicleName } from "@/domain/fleet";
-import { formatOdometer } from "@/domain/vehicles";
+import { type FleetVehicle, formatFleetVehicleName } from "@/domain/jobs/fleet";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 import { useSaveFleetVehicle } from "@/hooks/fleet/use-fleet";
 import { fleetVehicleSchema } from "@/schemas/job-notes-schema";
 

@@ -11,7 +11,7 @@ import { Section } from "@/components/shared/section";
 import { SegmentedControl } from "@/components/shared/segmented-control";
 import { Text } from "@/components/shared/text";
 import type { ImportKind } from "@/domain/entities";
-import type { ImportPlan } from "@/domain/imports";
+import type { ImportPlan } from "@/domain/transfer/imports";
 import { usePlanImport } from "@/hooks/import/use-imports";
 import { assignField, hasNameColumn, suggestMapping } from "@/import/column-mapping";
 import type { ImportRequest } from "@/import/import-plan";

@@ -14,7 +14,7 @@ import {
   type ImportPlan,
   type PlannedRow,
   type RowStatus,
-} from "@/domain/imports";
+} from "@/domain/transfer/imports";
 import { groupBy } from "@/utils/collections";
 import { formatCount, joinDetails } from "@/utils/text";
 

@@ -2,7 +2,7 @@ import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
 import { Screen } from "@/components/shared/screen";
 import type { ImportBatch } from "@/domain/entities";
-import { formatPlannedRecords, type ImportPlan } from "@/domain/imports";
+import { formatPlannedRecords, type ImportPlan } from "@/domain/transfer/imports";
 import { useUndoImport } from "@/hooks/import/use-imports";
 
 interface ImportResultStepProps {

@@ -2,7 +2,7 @@ import { Badge, type BadgeProps } from "@/components/shared/badge";
 import { Card } from "@/components/shared/card";
 import { SplitRow } from "@/components/shared/split-row";
 import { Text } from "@/components/shared/text";
-import type { PlannedRow, RowStatus } from "@/domain/imports";
+import type { PlannedRow, RowStatus } from "@/domain/transfer/imports";
 import { joinDetails } from "@/utils/text";
 
 export const ROW_STATUS_BADGES: Record<RowStatus, BadgeProps> = {

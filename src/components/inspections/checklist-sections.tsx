@@ -5,7 +5,7 @@ import {
   countRatedItems,
   type InspectionItemDetail,
   type InspectionKey,
-} from "@/domain/inspections";
+} from "@/domain/inspections/inspections";
 import { useRateSectionGood } from "@/hooks/inspections/use-inspection-mutations";
 import { groupBy } from "@/utils/collections";
 

@@ -2,14 +2,14 @@ import { ChoiceField } from "@/components/shared/form/choice-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { InspectionDetail } from "@/database/repositories/inspection-queries";
+import type { InspectionDetail } from "@/database/repositories/inspections/inspection-queries";
 import type { InspectionItem } from "@/domain/entities";
 import {
   CHECKLIST_SECTIONS,
   CUSTOM_SECTION,
   MEASUREMENT_UNITS,
-} from "@/domain/inspection-checklist";
-import type { CustomItemInput } from "@/domain/inspections";
+} from "@/domain/inspections/inspection-checklist";
+import type { CustomItemInput } from "@/domain/inspections/inspections";
 import { useSaveCustomItem } from "@/hooks/inspections/use-inspection-mutations";
 import { createCustomItemSchema } from "@/schemas/inspection-schemas";
 

@@ -4,7 +4,7 @@ import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { SentMessagesSection } from "@/components/messages/sent-messages-section";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
-import type { InspectionDetail } from "@/database/repositories/inspection-queries";
+import type { InspectionDetail } from "@/database/repositories/inspections/inspection-queries";
 
 import { ChecklistSections } from "./checklist-sections";
 import { CustomItemSheet } from "./custom-item-sheet";

@@ -8,7 +8,11 @@ import { Text } from "@/components/shared/text";
 import { UnsyncedMark } from "@/components/shared/unsynced-mark";
 import { formatShortDate } from "@/domain/date-format";
 import type { Inspection } from "@/domain/entities";
-import { formatInspectionProgress, getInspectionDate, listFindings } from "@/domain/inspections";
+import {
+  formatInspectionProgress,
+  getInspectionDate,
+  listFindings,
+} from "@/domain/inspections/inspections";
 import { useToday } from "@/hooks/time/use-today";
 import { joinDetails } from "@/utils/text";
 

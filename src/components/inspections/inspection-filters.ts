@@ -1,4 +1,4 @@
-import { filterByRating, type InspectionItemDetail } from "@/domain/inspections";
+import { filterByRating, type InspectionItemDetail } from "@/domain/inspections/inspections";
 
 export const INSPECTION_FILTER_NAMES = ["all", "unchecked", "findings"] as const;
 

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
-import type { InspectionDetail } from "@/database/repositories/inspection-queries";
-import { countRatedItems, listFindings } from "@/domain/inspections";
+import type { InspectionDetail } from "@/database/repositories/inspections/inspection-queries";
+import { countRatedItems, listFindings } from "@/domain/inspections/inspections";
 import { useFinishInspection } from "@/hooks/inspections/use-inspection-mutations";
 import { useQuoteFindings } from "@/hooks/inspections/use-quote-findings";
 

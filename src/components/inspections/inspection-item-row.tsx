@@ -8,7 +8,7 @@ import {
   type InspectionItemDetail,
   type InspectionKey,
   RATING_BADGES,
-} from "@/domain/inspections";
+} from "@/domain/inspections/inspections";
 import { layout, spacing } from "@/theme/metrics";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 import { formatCount, joinDetails } from "@/utils/text";

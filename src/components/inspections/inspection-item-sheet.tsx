@@ -6,8 +6,8 @@ import { ButtonRow } from "@/components/shared/button-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { findChecklistItem } from "@/domain/inspection-checklist";
-import type { InspectionItemDetail, InspectionKey } from "@/domain/inspections";
+import { findChecklistItem } from "@/domain/inspections/inspection-checklist";
+import type { InspectionItemDetail, InspectionKey } from "@/domain/inspections/inspections";
 import { useAutosave } from "@/hooks/inspections/use-autosave";
 import {
   useRemoveInspectionItem,

@@ -1,7 +1,7 @@
 import type { BadgeProps } from "@/components/shared/badge";
 import type { IconName } from "@/components/shared/icon";
 import type { Inspection, InspectionRating } from "@/domain/entities";
-import { listFindings, RATING_BADGES } from "@/domain/inspections";
+import { listFindings, RATING_BADGES } from "@/domain/inspections/inspections";
 
 export const RATING_ICONS: Record<InspectionRating, IconName> = {
   good: "check",

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { InspectionDetail } from "@/database/repositories/inspection-queries";
+import type { InspectionDetail } from "@/database/repositories/inspections/inspection-queries";
 import { useAutosave } from "@/hooks/inspections/use-autosave";
 import { useUpdateInspection } from "@/hooks/inspections/use-inspection-mutations";
 import { inspectionNotesSchema } from "@/schemas/inspection-schemas";

@@ -5,10 +5,10 @@ import { Badge } from "@/components/shared/badge";
 import { ChipRow } from "@/components/shared/chip-row";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { Screen } from "@/components/shared/screen";
-import type { InspectionDetail } from "@/database/repositories/inspection-queries";
-import { formatFleetVehicleName } from "@/domain/fleet";
-import { listFindings } from "@/domain/inspections";
-import { formatVehicleName } from "@/domain/vehicles";
+import type { InspectionDetail } from "@/database/repositories/inspections/inspection-queries";
+import { listFindings } from "@/domain/inspections/inspections";
+import { formatFleetVehicleName } from "@/domain/jobs/fleet";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { createInspectionReportLoader } from "@/hooks/inspections/inspection-report-loader";
 
 import { InspectionBody } from "./inspection-body";

@@ -8,7 +8,7 @@ import { Column } from "@/components/shared/column";
 import { FieldFrame } from "@/components/shared/form/field-frame";
 import { Row } from "@/components/shared/row";
 import { Touchable } from "@/components/shared/touchable";
-import type { InspectionItemDetail, InspectionKey } from "@/domain/inspections";
+import type { InspectionItemDetail, InspectionKey } from "@/domain/inspections/inspections";
 import { useInspectionPhotoCapture } from "@/hooks/inspections/use-inspection-photos";
 import { radius } from "@/theme/metrics";
 

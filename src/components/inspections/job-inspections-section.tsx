@@ -4,8 +4,8 @@ import { Badge } from "@/components/shared/badge";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import { formatFleetVehicleName } from "@/domain/fleet";
-import { formatInspectionProgress } from "@/domain/inspections";
+import { formatInspectionProgress } from "@/domain/inspections/inspections";
+import { formatFleetVehicleName } from "@/domain/jobs/fleet";
 import { useJobInspections } from "@/hooks/inspections/use-inspections";
 
 import { InspectionCard } from "./inspection-card";

@@ -5,7 +5,11 @@ import { Icon } from "@/components/shared/icon";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
 import type { InspectionItem, InspectionRating } from "@/domain/entities";
-import { INSPECTION_RATINGS, type InspectionKey, RATING_BADGES } from "@/domain/inspections";
+import {
+  INSPECTION_RATINGS,
+  type InspectionKey,
+  RATING_BADGES,
+} from "@/domain/inspections/inspections";
 import { useUpdateInspectionItem } from "@/hooks/inspections/use-inspection-mutations";
 import { layout, radius, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";

@@ -4,7 +4,11 @@ import { Row } from "@/components/shared/row";
 import { StackedBar } from "@/components/shared/stacked-bar";
 import { Text } from "@/components/shared/text";
 import type { InspectionItem, InspectionRating } from "@/domain/entities";
-import { filterByRating, INSPECTION_RATINGS, RATING_BADGES } from "@/domain/inspections";
+import {
+  filterByRating,
+  INSPECTION_RATINGS,
+  RATING_BADGES,
+} from "@/domain/inspections/inspections";
 import type { TextColor } from "@/theme/colors";
 
 import { RATING_ICONS } from "./inspection-presentation";

@@ -1,10 +1,10 @@
 import { ListRow } from "@/components/shared/list-row";
 import { calculateLineTotalCents } from "@/domain/document-totals";
 import type { Vehicle } from "@/domain/entities";
-import { formatQuantity } from "@/domain/inventory";
-import type { JobPartDetail } from "@/domain/job-parts";
+import { formatQuantity } from "@/domain/inventory/inventory";
+import type { JobPartDetail } from "@/domain/jobs/job-parts";
 import { formatMoney } from "@/domain/money";
-import { formatVehicleLabel } from "@/domain/vehicles";
+import { formatVehicleLabel } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 interface JobPartRowProps {

@@ -8,9 +8,9 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
-import type { StockedPart } from "@/domain/inventory";
-import type { JobPartDetail } from "@/domain/job-parts";
-import { formatVehicleName } from "@/domain/vehicles";
+import type { StockedPart } from "@/domain/inventory/inventory";
+import type { JobPartDetail } from "@/domain/jobs/job-parts";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useJobParts, useJobPartVehicles } from "@/hooks/inventory/use-job-parts";
 
 import { JobPartRow } from "./job-part-row";

@@ -1,6 +1,6 @@
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { StockedPart } from "@/domain/inventory";
+import type { StockedPart } from "@/domain/inventory/inventory";
 import { useSavePart } from "@/hooks/inventory/use-parts";
 import { partSchema, toPartFormValues } from "@/schemas/inventory-schemas";
 

@@ -3,7 +3,7 @@ import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { RecordCard } from "@/components/shared/record-card";
-import { formatQuantity, type StockedPart } from "@/domain/inventory";
+import { formatQuantity, type StockedPart } from "@/domain/inventory/inventory";
 import { formatMoney } from "@/domain/money";
 import { joinDetails } from "@/utils/text";
 

@@ -6,7 +6,7 @@ import { MoneyField } from "@/components/shared/form/money-field";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import type { SchemaForm } from "@/components/shared/form/use-schema-form";
-import type { PartInput } from "@/domain/inventory";
+import type { PartInput } from "@/domain/inventory/inventory";
 import { useSuggestedPrice } from "@/hooks/inventory/use-suggested-price";
 import type { PartFormValues } from "@/schemas/inventory-schemas";
 

@@ -1,9 +1,9 @@
 import { Badge } from "@/components/shared/badge";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { StatRow } from "@/components/shared/stat-row";
+import { calculateLineMarginPercent } from "@/domain/billing/line-items";
 import { formatPercent } from "@/domain/decimal";
-import { formatQuantity, type StockedPart } from "@/domain/inventory";
-import { calculateLineMarginPercent } from "@/domain/line-items";
+import { formatQuantity, type StockedPart } from "@/domain/inventory/inventory";
 import { formatMoney } from "@/domain/money";
 import { formatFigure, joinDetails } from "@/utils/text";
 

@@ -1,8 +1,8 @@
 import type { BadgeProps } from "@/components/shared/badge";
+import { calculateLineMarginPercent } from "@/domain/billing/line-items";
 import { formatPercent } from "@/domain/decimal";
 import type { PartData } from "@/domain/entities";
-import { getStockStatus, type StockedPart, type StockStatus } from "@/domain/inventory";
-import { calculateLineMarginPercent } from "@/domain/line-items";
+import { getStockStatus, type StockedPart, type StockStatus } from "@/domain/inventory/inventory";
 
 const STATUS_BADGES: Record<StockStatus, BadgeProps> = {
   in_stock: { label: "In stock", tone: "success" },

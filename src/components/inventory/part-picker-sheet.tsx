@@ -3,7 +3,7 @@ import { useState } from "react";
 import { PickerList } from "@/components/shared/form/picker-list";
 import type { PickerOption } from "@/components/shared/form/picker-row";
 import { Sheet } from "@/components/shared/sheet";
-import { formatQuantity, type StockedPart } from "@/domain/inventory";
+import { formatQuantity, type StockedPart } from "@/domain/inventory/inventory";
 import { formatMoney } from "@/domain/money";
 import { useParts } from "@/hooks/inventory/use-parts";
 import { joinDetails } from "@/utils/text";

@@ -11,7 +11,7 @@ import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { Part, Purchase } from "@/domain/entities";
-import { negateQuantity, type PurchaseKind } from "@/domain/inventory";
+import { negateQuantity, type PurchaseKind } from "@/domain/inventory/inventory";
 import { formatMoney, parseMoney } from "@/domain/money";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useSavePurchase } from "@/hooks/inventory/use-parts";

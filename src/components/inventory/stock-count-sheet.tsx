@@ -2,7 +2,7 @@ import { FormSheet } from "@/components/shared/form/form-sheet";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { formatQuantity, type StockedPart } from "@/domain/inventory";
+import { formatQuantity, type StockedPart } from "@/domain/inventory/inventory";
 import { useRecordStockCount } from "@/hooks/inventory/use-parts";
 import { stockCountSchema } from "@/schemas/inventory-schemas";
 

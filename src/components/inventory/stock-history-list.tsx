@@ -5,7 +5,7 @@ import { Card } from "@/components/shared/card";
 import { PagedList } from "@/components/shared/paged-list";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
-import type { StockMovement } from "@/database/repositories/stock-history";
+import type { StockMovement } from "@/database/repositories/inventory/stock-history";
 import type { Part } from "@/domain/entities";
 import { useStockMovements } from "@/hooks/inventory/use-parts";
 

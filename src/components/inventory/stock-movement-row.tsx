@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/shared/icon";
 import { ListRow } from "@/components/shared/list-row";
-import type { StockMovement } from "@/database/repositories/stock-history";
+import type { StockMovement } from "@/database/repositories/inventory/stock-history";
 import { formatShortDate } from "@/domain/date-format";
 import { toLocalDate } from "@/domain/dates";
 import {
@@ -8,7 +8,7 @@ import {
   formatQuantityChange,
   getPurchaseKind,
   negateQuantity,
-} from "@/domain/inventory";
+} from "@/domain/inventory/inventory";
 import { formatMoney } from "@/domain/money";
 import { useToday } from "@/hooks/time/use-today";
 import type { Tone } from "@/theme/colors";

@@ -1,7 +1,11 @@
 import { ActionSheet } from "@/components/shared/action-sheet";
-import type { StockMovement } from "@/database/repositories/stock-history";
+import type { StockMovement } from "@/database/repositories/inventory/stock-history";
 import type { Part } from "@/domain/entities";
-import { formatQuantity, formatQuantityChange, getPurchaseKind } from "@/domain/inventory";
+import {
+  formatQuantity,
+  formatQuantityChange,
+  getPurchaseKind,
+} from "@/domain/inventory/inventory";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 
 import { JobPartSheet } from "./job-part-sheet";

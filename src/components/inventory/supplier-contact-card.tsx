@@ -5,7 +5,7 @@ import { DetailLine } from "@/components/shared/detail-line";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import type { SupplierData } from "@/domain/entities";
-import { formatWebHost } from "@/domain/web-address";
+import { formatWebHost } from "@/domain/inventory/web-address";
 import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 
 interface SupplierContactCardProps {

@@ -6,7 +6,7 @@ import { PagedList } from "@/components/shared/paged-list";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import { formatShortDate } from "@/domain/date-format";
-import { formatQuantity, getPurchaseKind } from "@/domain/inventory";
+import { formatQuantity, getPurchaseKind } from "@/domain/inventory/inventory";
 import { formatMoney, multiplyCents } from "@/domain/money";
 import { useSupplierPurchases } from "@/hooks/inventory/use-suppliers";
 import { useToday } from "@/hooks/time/use-today";

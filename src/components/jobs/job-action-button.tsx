@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/shared/button";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import type { Invoice } from "@/domain/entities";
-import { countVehicles } from "@/domain/fleet";
+import { countVehicles } from "@/domain/jobs/fleet";
 import { useInvoices } from "@/hooks/billing/use-invoices";
 import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
 import { useFinishAndInvoiceJob } from "@/hooks/jobs/use-job-billing";

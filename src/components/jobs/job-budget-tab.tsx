@@ -13,7 +13,7 @@ import { SubtitleLine } from "@/components/shared/subtitle-line";
 import { Text } from "@/components/shared/text";
 import { TextAction } from "@/components/shared/text-action";
 import type { Job } from "@/domain/entities";
-import type { JobBudget } from "@/domain/job-budget";
+import type { JobBudget } from "@/domain/jobs/job-budget";
 import { formatMoney } from "@/domain/money";
 import { useJobBudget } from "@/hooks/jobs/use-job-budget";
 import { joinDetails } from "@/utils/text";

@@ -4,7 +4,7 @@ import { memo } from "react";
 import { Badge } from "@/components/shared/badge";
 import { Column } from "@/components/shared/column";
 import { RecordCard } from "@/components/shared/record-card";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import { formatDate, formatTime } from "@/domain/date-format";
 import { type Instant, type LocalDate, toLocalDate } from "@/domain/dates";
 import { useJobBudget } from "@/hooks/jobs/use-job-budget";

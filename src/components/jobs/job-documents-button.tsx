@@ -3,9 +3,9 @@ import { useState } from "react";
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
 import type { SheetAction } from "@/components/shared/action-sheet";
 import { MenuButton } from "@/components/shared/menu-button";
-import type { JobListItem } from "@/database/repositories/jobs";
-import { isFleetType } from "@/domain/jobs";
-import { formatVehicleSelection } from "@/domain/vehicles";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
+import { isFleetType } from "@/domain/jobs/jobs";
+import { formatVehicleSelection } from "@/domain/vehicles/vehicles";
 import { type JobDocumentKind, useJobDocuments } from "@/hooks/jobs/use-job-documents";
 
 const DOCUMENT_NAMES: Record<JobDocumentKind, string> = {

@@ -10,7 +10,7 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { TimeField } from "@/components/shared/form/time-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { ClientListItem } from "@/database/repositories/clients";
+import type { ClientListItem } from "@/database/repositories/clients/clients";
 import type { Job } from "@/domain/entities";
 import {
   estimateDurationMinutes,
@@ -18,8 +18,8 @@ import {
   isFleetType,
   type JobInput,
   usesBlueprint,
-} from "@/domain/jobs";
-import { DEFAULT_VISIT_MINUTES } from "@/domain/visits";
+} from "@/domain/jobs/jobs";
+import { DEFAULT_VISIT_MINUTES } from "@/domain/schedule/visits";
 import { useRecord } from "@/hooks/database/use-record";
 import { useSaveJob } from "@/hooks/jobs/use-jobs";
 import { visitTimeSchema } from "@/schemas/appointment-schema";

@@ -1,6 +1,6 @@
 import { InvoiceCard } from "@/components/billing/invoice-card";
 import { Section } from "@/components/shared/section";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import { useInvoices } from "@/hooks/billing/use-invoices";
 import { useToday } from "@/hooks/time/use-today";
 

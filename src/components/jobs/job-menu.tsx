@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useDeleteAction } from "@/components/records/use-delete-action";
 import type { IconName } from "@/components/shared/icon";
 import { MenuButton } from "@/components/shared/menu-button";
-import type { JobListItem } from "@/database/repositories/jobs";
-import { JOB_STATUS_TRANSITIONS, type ManualJobStatus } from "@/domain/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
+import { JOB_STATUS_TRANSITIONS, type ManualJobStatus } from "@/domain/jobs/jobs";
 import { useSetJobStatus } from "@/hooks/jobs/use-jobs";
 
 const STATUS_ACTIONS: Record<ManualJobStatus, { label: string; icon: IconName }> = {

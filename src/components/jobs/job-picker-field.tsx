@@ -2,7 +2,7 @@ import { type FieldValues, useWatch } from "react-hook-form";
 
 import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import { formatShortDate } from "@/domain/date-format";
 import { toLocalDate } from "@/domain/dates";
 import { useRecord } from "@/hooks/database/use-record";

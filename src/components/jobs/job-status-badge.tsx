@@ -1,7 +1,7 @@
 import { Badge } from "@/components/shared/badge";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import type { JobStatus } from "@/domain/entities";
-import { JOB_STATUS_LABELS } from "@/domain/jobs";
+import { JOB_STATUS_LABELS } from "@/domain/jobs/jobs";
 import type { Tone } from "@/theme/colors";
 
 export const JOB_STATUS_TONES: Record<JobStatus, Tone> = {

@@ -1,6 +1,6 @@
-import type { JobListItem } from "@/database/repositories/jobs";
-import { JOB_TYPE_LABELS } from "@/domain/jobs";
-import { formatVehicleSelection } from "@/domain/vehicles";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
+import { JOB_TYPE_LABELS } from "@/domain/jobs/jobs";
+import { formatVehicleSelection } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 /** The record whose screen lists the job. A summary does not repeat it. */

@@ -2,7 +2,7 @@ import { JobPartsTab } from "@/components/inventory/job-parts-tab";
 import { JobPhotosTab } from "@/components/photos/job-photos-tab";
 import { JobTimeTab } from "@/components/time/job-time-tab";
 import { JobTimelineTab } from "@/components/timeline/job-timeline-tab";
-import type { JobDetail } from "@/database/repositories/jobs";
+import type { JobDetail } from "@/database/repositories/jobs/jobs";
 
 import { JobBudgetTab } from "./job-budget-tab";
 import { JobTasksTab } from "./job-tasks-tab";

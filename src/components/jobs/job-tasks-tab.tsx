@@ -10,8 +10,8 @@ import { Section } from "@/components/shared/section";
 import { TaskChecklist } from "@/components/tasks/task-checklist";
 import { ProcedureNotesSection } from "@/components/templates/procedure-notes-section";
 import { JobTimer } from "@/components/time/job-timer";
-import type { JobDetail } from "@/database/repositories/jobs";
-import { OPEN_JOB_STATUSES } from "@/domain/jobs";
+import type { JobDetail } from "@/database/repositories/jobs/jobs";
+import { OPEN_JOB_STATUSES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/hooks/database/use-record";
 import { useToday } from "@/hooks/time/use-today";
 

@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/shared/icon";
 import type { JobType } from "@/domain/entities";
-import { JOB_TYPE_LABELS, JOB_TYPES } from "@/domain/jobs";
+import { JOB_TYPE_LABELS, JOB_TYPES } from "@/domain/jobs/jobs";
 
 export const JOB_TYPE_ICONS: Record<JobType, IconName> = {
   standard: "build",

@@ -5,8 +5,8 @@ import { Divider } from "@/components/shared/divider";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
 import { Section } from "@/components/shared/section";
 import { VehicleRow } from "@/components/vehicles/vehicle-row";
-import type { JobDetail } from "@/database/repositories/jobs";
-import type { VehicleListItem } from "@/database/repositories/vehicle-health";
+import type { JobDetail } from "@/database/repositories/jobs/jobs";
+import type { VehicleListItem } from "@/database/repositories/vehicles/vehicle-health";
 import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
 import { formatCount } from "@/utils/text";
 

@@ -3,11 +3,11 @@ import { Card } from "@/components/shared/card";
 import { Column } from "@/components/shared/column";
 import { DetailLine } from "@/components/shared/detail-line";
 import { Text } from "@/components/shared/text";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
+import { formatPoNumber } from "@/domain/billing/po-number";
 import { formatDateTime, formatDuration } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import { formatFlatRate, JOB_TYPE_LABELS } from "@/domain/jobs";
-import { formatPoNumber } from "@/domain/po-number";
+import { formatFlatRate, JOB_TYPE_LABELS } from "@/domain/jobs/jobs";
 import { joinDetails } from "@/utils/text";
 
 interface JobVisitCardProps {

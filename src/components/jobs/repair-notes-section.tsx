@@ -8,7 +8,7 @@ import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import type { Job } from "@/domain/entities";
-import { REPAIR_NOTE_FIELDS } from "@/domain/jobs";
+import { REPAIR_NOTE_FIELDS } from "@/domain/jobs/jobs";
 import { useSaveRepairNotes } from "@/hooks/jobs/use-jobs";
 import { repairNotesSchema } from "@/schemas/job-notes-schema";
 

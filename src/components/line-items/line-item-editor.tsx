@@ -5,10 +5,14 @@ import { Button } from "@/components/shared/button";
 import { ButtonRow } from "@/components/shared/button-row";
 import { Column } from "@/components/shared/column";
 import { BlueprintPickerSheet } from "@/components/templates/blueprint-picker-sheet";
-import { createBlueprintLineItems } from "@/domain/blueprints";
+import {
+  createLineItem,
+  LINE_ITEM_KIND_LABELS,
+  LINE_ITEM_KINDS,
+} from "@/domain/billing/line-items";
 import type { Blueprint, LineItem, VehicleSnapshot } from "@/domain/entities";
-import { createPartLineItem } from "@/domain/inventory";
-import { createLineItem, LINE_ITEM_KIND_LABELS, LINE_ITEM_KINDS } from "@/domain/line-items";
+import { createPartLineItem } from "@/domain/inventory/inventory";
+import { createBlueprintLineItems } from "@/domain/jobs/blueprints";
 import type { Settings } from "@/domain/settings";
 import { showToast } from "@/stores/toast-store";
 import { formatCount } from "@/utils/text";

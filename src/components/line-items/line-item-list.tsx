@@ -7,17 +7,17 @@ import { ListRow } from "@/components/shared/list-row";
 import { Row } from "@/components/shared/row";
 import { SplitRow } from "@/components/shared/split-row";
 import { Text } from "@/components/shared/text";
-import { formatPercent } from "@/domain/decimal";
-import { calculateLineTotalCents } from "@/domain/document-totals";
-import type { LineItem, VehicleSnapshot } from "@/domain/entities";
 import {
   calculateLineMarginPercent,
   formatLineItemDetail,
   groupLinesByVehicle,
   type LineGroup,
-} from "@/domain/line-items";
+} from "@/domain/billing/line-items";
+import { formatPercent } from "@/domain/decimal";
+import { calculateLineTotalCents } from "@/domain/document-totals";
+import type { LineItem, VehicleSnapshot } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { layout } from "@/theme/metrics";
 import { joinDetails } from "@/utils/text";
 

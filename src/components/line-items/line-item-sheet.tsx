@@ -10,14 +10,14 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { LineItem, LineItemKind, VehicleSnapshot } from "@/domain/entities";
 import {
   LINE_ITEM_KIND_LABELS,
   LINE_ITEM_KINDS,
   PART_CONDITION_LABELS,
   PART_CONDITIONS,
-} from "@/domain/line-items";
-import { formatVehicleLabel } from "@/domain/vehicles";
+} from "@/domain/billing/line-items";
+import type { LineItem, LineItemKind, VehicleSnapshot } from "@/domain/entities";
+import { formatVehicleLabel } from "@/domain/vehicles/vehicles";
 import { useSuggestedPrice } from "@/hooks/inventory/use-suggested-price";
 import {
   EACH_VEHICLE,

@@ -1,6 +1,6 @@
 import { StatRow } from "@/components/shared/stat-row";
+import { calculateDocumentMargin, type CostedLine } from "@/domain/billing/margin";
 import { formatPercent } from "@/domain/decimal";
-import { calculateDocumentMargin, type CostedLine } from "@/domain/margin";
 import { formatMoney } from "@/domain/money";
 import { formatFigure } from "@/utils/text";
 

@@ -9,7 +9,7 @@ import { FieldRow } from "@/components/shared/form/field-row";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { USER_EDIT_OPTIONS, useSchemaForm } from "@/components/shared/form/use-schema-form";
-import { isSameService, type MaintenanceRecordInput } from "@/domain/service-intervals";
+import { isSameService, type MaintenanceRecordInput } from "@/domain/maintenance/service-intervals";
 import { useAllMaintenanceTemplates } from "@/hooks/maintenance/use-maintenance-templates";
 import { useToday } from "@/hooks/time/use-today";
 import {

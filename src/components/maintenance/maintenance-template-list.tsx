@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { ListRow } from "@/components/shared/list-row";
 import { NoMatchState } from "@/components/shared/no-match-state";
 import { PagedList } from "@/components/shared/paged-list";
-import { formatIntervals } from "@/domain/service-format";
+import { formatIntervals } from "@/domain/maintenance/service-format";
 import { useRecord } from "@/hooks/database/use-record";
 import {
   useAddStarterTemplates,

@@ -3,7 +3,7 @@ import { type FieldValues, useWatch } from "react-hook-form";
 import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
 import type { MaintenanceTemplate } from "@/domain/entities";
-import { formatIntervals } from "@/domain/service-format";
+import { formatIntervals } from "@/domain/maintenance/service-format";
 import {
   useMaintenanceTemplates,
   useServiceNames,

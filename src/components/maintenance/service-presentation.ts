@@ -1,9 +1,9 @@
 import type { BadgeProps } from "@/components/shared/badge";
 import type { IconName } from "@/components/shared/icon";
-import type { ServiceDetail } from "@/database/repositories/vehicle-services";
+import type { ServiceDetail } from "@/database/repositories/maintenance/vehicle-services";
 import { formatShortDate } from "@/domain/date-format";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
-import { describeService } from "@/domain/service-format";
+import { describeService } from "@/domain/maintenance/service-format";
 import { joinDetails } from "@/utils/text";
 
 /** The first pattern that matches a service's name selects its icon. */

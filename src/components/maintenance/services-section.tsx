@@ -6,7 +6,7 @@ import { ErrorState } from "@/components/shared/error-state";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import type { ServiceDetail } from "@/database/repositories/vehicle-services";
+import type { ServiceDetail } from "@/database/repositories/maintenance/vehicle-services";
 import type { LocalDate } from "@/domain/dates";
 import { useVehicleServices } from "@/hooks/maintenance/use-maintenance-records";
 import { useAllMaintenanceTemplates } from "@/hooks/maintenance/use-maintenance-templates";

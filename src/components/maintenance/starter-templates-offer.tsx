@@ -1,5 +1,5 @@
 import { Banner } from "@/components/shared/banner";
-import { STARTER_MAINTENANCE_TEMPLATES } from "@/domain/starter-maintenance-templates";
+import { STARTER_MAINTENANCE_TEMPLATES } from "@/domain/maintenance/starter-maintenance-templates";
 import {
   useAddStarterTemplates,
   useHasAddedStarterTemplates,

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { ListRow } from "@/components/shared/list-row";
 import { formatFullDate } from "@/domain/date-format";
 import type { MaintenanceRecord } from "@/domain/entities";
-import { formatOdometer } from "@/domain/vehicles";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useSaveMaintenanceRecord } from "@/hooks/maintenance/use-maintenance-records";
 import { joinDetails } from "@/utils/text";

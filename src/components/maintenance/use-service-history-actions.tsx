@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
 import type { SheetAction } from "@/components/shared/action-sheet";
 import type { Vehicle } from "@/domain/entities";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useDocumentActions } from "@/hooks/documents/use-document-actions";
 import { useServiceHistoryLoader } from "@/hooks/maintenance/use-maintenance-records";
 

@@ -11,7 +11,7 @@ import { IconButton } from "@/components/shared/icon-button";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import type { CaptureTarget, ImageProfile } from "@/domain/media";
+import type { CaptureTarget, ImageProfile } from "@/domain/media/media";
 import { usePhotoCapture } from "@/hooks/media/use-photo-capture";
 import { radius, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";

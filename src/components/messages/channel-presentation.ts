@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/shared/icon";
+import { MESSAGE_CHANNEL_LABELS } from "@/domain/clients/messages";
 import type { MessageChannel } from "@/domain/entities";
-import { MESSAGE_CHANNEL_LABELS } from "@/domain/messages";
 
 interface ChannelPresentation {
   label: string;

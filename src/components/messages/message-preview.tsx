@@ -2,14 +2,18 @@ import { Card } from "@/components/shared/card";
 import { Divider } from "@/components/shared/divider";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
+import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
+import {
+  fillMessageText,
+  type MessageText,
+  type MessageValues,
+} from "@/domain/clients/message-templates";
+import { getBusinessValues } from "@/domain/clients/messages";
 import { formatFullDate } from "@/domain/date-format";
 import type { MessageKind } from "@/domain/entities";
-import { fillMessageText, type MessageText, type MessageValues } from "@/domain/message-templates";
-import { getBusinessValues } from "@/domain/messages";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { useSettings } from "@/hooks/settings/use-settings";
 import { useToday } from "@/hooks/time/use-today";
-import { formatDocumentNumber } from "@/sync/number-blocks";
 
 const EXAMPLE_NUMBER = 1043;
 const EXAMPLE_VALUES: MessageValues = {

@@ -6,13 +6,13 @@ import { Button } from "@/components/shared/button";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { InputField } from "@/components/shared/form/input-field";
 import { USER_EDIT_OPTIONS, useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { MessageKind } from "@/domain/entities";
 import {
   formatPlaceholder,
   MESSAGE_DEFINITIONS,
   type MessageText,
   type Placeholder,
-} from "@/domain/message-templates";
+} from "@/domain/clients/message-templates";
+import type { MessageKind } from "@/domain/entities";
 import { createMessageTemplateSchema } from "@/schemas/message-schemas";
 import { showToast } from "@/stores/toast-store";
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { FieldFrame } from "@/components/shared/form/field-frame";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
+import { listPlaceholders, type Placeholder } from "@/domain/clients/message-templates";
 import type { MessageKind } from "@/domain/entities";
-import { listPlaceholders, type Placeholder } from "@/domain/message-templates";
 import { getVerticalHitSlop, layout, radius, spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 

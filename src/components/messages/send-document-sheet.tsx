@@ -7,8 +7,12 @@ import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { QueryView } from "@/components/shared/query-view";
 import { Sheet } from "@/components/shared/sheet";
 import { Text } from "@/components/shared/text";
-import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
-import { MESSAGE_CHANNELS, type MessageDraft, type OutgoingMessage } from "@/domain/messages";
+import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
+import {
+  MESSAGE_CHANNELS,
+  type MessageDraft,
+  type OutgoingMessage,
+} from "@/domain/clients/messages";
 import { useMessageDraft } from "@/hooks/messages/use-messages";
 import { type SendDocumentOptions, useSendDocument } from "@/hooks/messages/use-send-document";
 import { sendMessageSchema, toSendMessageFormValues } from "@/schemas/message-schemas";

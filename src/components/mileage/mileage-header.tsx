@@ -1,10 +1,10 @@
 import { Column } from "@/components/shared/column";
 import { HeaderFigure } from "@/components/shared/header-figure";
 import { Row } from "@/components/shared/row";
-import type { MileageSummary } from "@/domain/mileage-log";
-import { formatRate } from "@/domain/mileage-rates";
+import type { MileageSummary } from "@/domain/expenses/mileage-log";
+import { formatRate } from "@/domain/expenses/mileage-rates";
+import { formatMileCount } from "@/domain/expenses/trips";
 import { formatMoney } from "@/domain/money";
-import { formatMileCount } from "@/domain/trips";
 import { formatFigure } from "@/utils/text";
 
 import { YearButton } from "./year-button";

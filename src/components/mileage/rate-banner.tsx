@@ -1,6 +1,6 @@
 import { Banner } from "@/components/shared/banner";
 import type { LocalDate } from "@/domain/dates";
-import { formatRate, formatRatePeriod } from "@/domain/mileage-rates";
+import { formatRate, formatRatePeriod } from "@/domain/expenses/mileage-rates";
 import { useRatePeriod } from "@/hooks/mileage/use-mileage-rates";
 
 interface RateBannerProps {

@@ -6,7 +6,7 @@ import {
   getRateSource,
   type RatePeriod,
   type RateSource,
-} from "@/domain/mileage-rates";
+} from "@/domain/expenses/mileage-rates";
 
 const SOURCE_LABELS: Record<RateSource, { subtitle: string; badge?: string }> = {
   owner: { subtitle: "Your rate" },

@@ -6,7 +6,7 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { Text } from "@/components/shared/text";
 import { getYear } from "@/domain/dates";
-import { getRateSource, type RatePeriod, type RateSource } from "@/domain/mileage-rates";
+import { getRateSource, type RatePeriod, type RateSource } from "@/domain/expenses/mileage-rates";
 import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { useDeleteRate, useSaveRate } from "@/hooks/mileage/use-mileage-rates";
 import { mileageRateSchema, toRateFormValues } from "@/schemas/mileage-schemas";

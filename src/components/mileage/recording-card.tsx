@@ -12,7 +12,7 @@ import {
   formatTripStart,
   roundTrackMiles,
   TRIP_CATEGORY_LABELS,
-} from "@/domain/trips";
+} from "@/domain/expenses/trips";
 import { useEndTrip } from "@/hooks/mileage/use-trip-recording";
 import { useAddressAt, useTripTrack } from "@/hooks/mileage/use-trip-track";
 import { useToday } from "@/hooks/time/use-today";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Banner } from "@/components/shared/banner";
 import type { Trip } from "@/domain/entities";
-import { formatTripStart, formatTripTitle } from "@/domain/trips";
+import { formatTripStart, formatTripTitle } from "@/domain/expenses/trips";
 import { useToday } from "@/hooks/time/use-today";
 
 interface RemoteTripBannerProps {

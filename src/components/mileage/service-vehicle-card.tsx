@@ -9,13 +9,13 @@ import { ProgressBar } from "@/components/shared/progress-bar";
 import { Row } from "@/components/shared/row";
 import { SubtitleLine } from "@/components/shared/subtitle-line";
 import { Text } from "@/components/shared/text";
-import type { VehicleYear } from "@/database/repositories/mileage-log";
+import type { VehicleYear } from "@/database/repositories/expenses/mileage-log";
 import { formatFullDate } from "@/domain/date-format";
 import { getYear } from "@/domain/dates";
 import { formatPercent } from "@/domain/decimal";
 import type { ServiceVehicle } from "@/domain/entities";
-import { formatOdometerReadings } from "@/domain/mileage-log";
-import { formatTripMiles } from "@/domain/trips";
+import { formatOdometerReadings } from "@/domain/expenses/mileage-log";
+import { formatTripMiles } from "@/domain/expenses/trips";
 import { useToday } from "@/hooks/time/use-today";
 
 import { ServiceVehicleSheet } from "./service-vehicle-sheet";

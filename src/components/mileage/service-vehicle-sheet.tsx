@@ -7,7 +7,7 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { ServiceVehicle } from "@/domain/entities";
-import type { OdometerReadings } from "@/domain/mileage-log";
+import type { OdometerReadings } from "@/domain/expenses/mileage-log";
 import {
   useArchiveServiceVehicle,
   useDeleteServiceVehicle,

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ActivityBar } from "@/components/shared/activity-bar";
 import { Text } from "@/components/shared/text";
 import type { Trip } from "@/domain/entities";
-import { formatTripMiles, formatTripTitle, roundTrackMiles } from "@/domain/trips";
+import { formatTripMiles, formatTripTitle, roundTrackMiles } from "@/domain/expenses/trips";
 import { useEndTrip } from "@/hooks/mileage/use-trip-recording";
 import { useTripTrack } from "@/hooks/mileage/use-trip-track";
 import { useActiveTrip } from "@/hooks/mileage/use-trips";

@@ -3,7 +3,7 @@ import { type Control, useWatch } from "react-hook-form";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
-import { formatTripMiles, getDistanceMiles, type TripInput } from "@/domain/trips";
+import { formatTripMiles, getDistanceMiles, type TripInput } from "@/domain/expenses/trips";
 import { distanceSchema, type TripFormValues } from "@/schemas/mileage-schemas";
 
 const MODE_OPTIONS = [

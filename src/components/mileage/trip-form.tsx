@@ -14,11 +14,11 @@ import { MoneyField } from "@/components/shared/form/money-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { TimeField } from "@/components/shared/form/time-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import { getYear } from "@/domain/dates";
 import type { Trip, TripCategory, TripData } from "@/domain/entities";
-import { isUnrated } from "@/domain/mileage-log";
-import { isTripRunning, type TripInput } from "@/domain/trips";
+import { isUnrated } from "@/domain/expenses/mileage-log";
+import { isTripRunning, type TripInput } from "@/domain/expenses/trips";
 import { useSaveTrip } from "@/hooks/mileage/use-trips";
 import { toTripFormValues, type TripFormValues, tripSchema } from "@/schemas/mileage-schemas";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ListGroup } from "@/components/shared/list-group";
 import { PagedList } from "@/components/shared/paged-list";
 import { Section } from "@/components/shared/section";
-import type { TripFilter } from "@/database/repositories/mileage-log";
+import type { TripFilter } from "@/database/repositories/expenses/mileage-log";
 import { formatDate } from "@/domain/date-format";
 import { useTrips } from "@/hooks/mileage/use-trips";
 import { useToday } from "@/hooks/time/use-today";

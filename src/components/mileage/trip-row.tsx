@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Badge } from "@/components/shared/badge";
 import { ListRow } from "@/components/shared/list-row";
-import { getTripDeductionCents, isUnrated, type RatedTrip } from "@/domain/mileage-log";
-import { formatMoney } from "@/domain/money";
+import { getTripDeductionCents, isUnrated, type RatedTrip } from "@/domain/expenses/mileage-log";
 import {
   formatTripMiles,
   formatTripRoute,
   formatTripTitle,
   listMissingFields,
   TRIP_CATEGORY_LABELS,
-} from "@/domain/trips";
+} from "@/domain/expenses/trips";
+import { formatMoney } from "@/domain/money";
 
 interface TripRowProps {
   trip: RatedTrip;

@@ -3,7 +3,11 @@ import { DateField } from "@/components/shared/form/date-field";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { formatFullDate } from "@/domain/date-format";
-import { formatOdometerOrigin, hasEditableDate, type OdometerEntry } from "@/domain/odometer";
+import {
+  formatOdometerOrigin,
+  hasEditableDate,
+  type OdometerEntry,
+} from "@/domain/vehicles/odometer";
 import {
   useRemoveOdometerEntry,
   useSaveOdometerEntry,

@@ -2,7 +2,7 @@ import type { FieldValues } from "react-hook-form";
 
 import type { KeyboardFieldProps } from "@/components/shared/form/input-field";
 import { QuantityField } from "@/components/shared/form/quantity-field";
-import { formatOdometer } from "@/domain/vehicles";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 import { useOdometerHistory } from "@/hooks/odometer/use-odometer-history";
 
 interface OdometerFieldProps<TValues extends FieldValues, TParsed> extends Omit<

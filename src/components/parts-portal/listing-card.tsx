@@ -9,7 +9,11 @@ import { Column } from "@/components/shared/column";
 import { Icon } from "@/components/shared/icon";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
-import { createPartDraft, formatListingPrice, type PartListing } from "@/domain/part-listings";
+import {
+  createPartDraft,
+  formatListingPrice,
+  type PartListing,
+} from "@/domain/inventory/part-listings";
 import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";

@@ -3,7 +3,7 @@ import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Section } from "@/components/shared/section";
-import { buildEbaySearchUrl, type Fitment } from "@/domain/part-listings";
+import { buildEbaySearchUrl, type Fitment } from "@/domain/inventory/part-listings";
 import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useOpenWebPage } from "@/hooks/device/use-open-web-page";
 import { usePartListings } from "@/hooks/parts-portal/use-part-listings";

@@ -1,7 +1,7 @@
 import { Banner } from "@/components/shared/banner";
 import type { PaymentLinkData } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { isLinkOpen } from "@/domain/payment-links";
+import { isLinkOpen } from "@/domain/payments/payment-links";
 import { usePaymentLinks } from "@/hooks/payment-links/use-payment-links";
 
 interface OpenLinkWarningProps {

@@ -1,10 +1,10 @@
 import { Banner } from "@/components/shared/banner";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 import type { PaymentLinkData } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { getLinkStage } from "@/domain/payment-links";
+import { getLinkStage } from "@/domain/payments/payment-links";
 import { usePaymentLinks } from "@/hooks/payment-links/use-payment-links";
 
 interface OpenPaymentLinksProps {

@@ -1,5 +1,5 @@
 import { Button } from "@/components/shared/button";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 
 import type { PaymentLinkFlow } from "./use-payment-link-flow";
 

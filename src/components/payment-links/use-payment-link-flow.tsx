@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import { buildInvoiceMessage } from "@/domain/clients/messages";
 import type { PaymentLinkData } from "@/domain/entities";
-import { buildInvoiceMessage } from "@/domain/messages";
 import { usePaymentLinks, useRequestPaymentLink } from "@/hooks/payment-links/use-payment-links";
 
 import { PaymentLinkErrorSheet } from "./payment-link-error-sheet";

@@ -6,7 +6,7 @@ import type { IconName } from "@/components/shared/icon";
 import { MenuButton } from "@/components/shared/menu-button";
 import { Sheet } from "@/components/shared/sheet";
 import type { PhotoKind } from "@/domain/entities";
-import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/photos";
+import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/media/photos";
 import { useJobPhotoCapture } from "@/hooks/photos/use-job-photos";
 
 interface JobCameraButtonProps {

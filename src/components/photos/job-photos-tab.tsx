@@ -7,7 +7,7 @@ import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import type { PhotoKind } from "@/domain/entities";
-import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/photos";
+import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/media/photos";
 import { useJobPhotoCapture, useJobPhotos } from "@/hooks/photos/use-job-photos";
 import { groupBy } from "@/utils/collections";
 

@@ -4,7 +4,7 @@ import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import type { Photo } from "@/domain/entities";
-import { PHOTO_KIND_LABELS, PHOTO_KINDS, type PhotoInput } from "@/domain/photos";
+import { PHOTO_KIND_LABELS, PHOTO_KINDS, type PhotoInput } from "@/domain/media/photos";
 import { useUpdatePhoto } from "@/hooks/photos/use-job-photos";
 import { photoSchema } from "@/schemas/photo-schema";
 

@@ -6,8 +6,8 @@ import { SurfaceView } from "@/components/shared/surface-view";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
 import { UnsyncedMark } from "@/components/shared/unsynced-mark";
-import type { JobPhoto } from "@/database/repositories/photos";
-import { formatPhotoLabel } from "@/domain/photos";
+import type { JobPhoto } from "@/database/repositories/media/photos";
+import { formatPhotoLabel } from "@/domain/media/photos";
 import { radius, spacing } from "@/theme/metrics";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 

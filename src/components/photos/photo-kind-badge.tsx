@@ -1,6 +1,6 @@
 import { Badge } from "@/components/shared/badge";
 import type { PhotoKind } from "@/domain/entities";
-import { PHOTO_KIND_LABELS } from "@/domain/photos";
+import { PHOTO_KIND_LABELS } from "@/domain/media/photos";
 import type { Tone } from "@/theme/colors";
 
 interface PhotoKindBadgeProps {

@@ -10,7 +10,7 @@ import {
 import { MediaImage } from "@/components/media/media-image";
 import { ZoomableView } from "@/components/media/zoomable-view";
 import type { Photo } from "@/domain/entities";
-import { formatPhotoLabel } from "@/domain/photos";
+import { formatPhotoLabel } from "@/domain/media/photos";
 
 interface PhotoPagerProps {
   photos: Photo[];

@@ -7,7 +7,7 @@ import { formatShortDate } from "@/domain/date-format";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import { calculateSubtotalCents } from "@/domain/document-totals";
 import { formatMoney } from "@/domain/money";
-import { filterVehicleLines, getQuoteTitle } from "@/domain/quotes";
+import { filterVehicleLines, getQuoteTitle } from "@/domain/quotes/quotes";
 import { useDeclinedQuotes } from "@/hooks/quotes/use-quotes";
 import { joinDetails } from "@/utils/text";
 

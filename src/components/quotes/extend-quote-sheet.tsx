@@ -5,7 +5,7 @@ import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { formatShortDate } from "@/domain/date-format";
 import { addDays, type LocalDate } from "@/domain/dates";
 import type { Quote } from "@/domain/entities";
-import { isExpiredOn } from "@/domain/quotes";
+import { isExpiredOn } from "@/domain/quotes/quotes";
 import { useExtendQuote } from "@/hooks/quotes/use-quote-mutations";
 import { createExtensionSchema } from "@/schemas/quote-schema";
 import { showToast } from "@/stores/toast-store";

@@ -1,7 +1,7 @@
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import type { LocalDate } from "@/domain/dates";
 import { useLinkedQuotes } from "@/hooks/quotes/use-quotes";
 

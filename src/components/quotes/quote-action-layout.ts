@@ -1,5 +1,5 @@
-import type { QuoteDetail } from "@/database/repositories/quote-details";
-import { isLockedStage, type QuoteStatus } from "@/domain/quotes";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
+import { isLockedStage, type QuoteStatus } from "@/domain/quotes/quotes";
 
 export type QuoteActionName =
   | "edit"

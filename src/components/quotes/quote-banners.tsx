@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { ConflictBanner } from "@/components/conflicts/conflict-banner";
 import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { Banner } from "@/components/shared/banner";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { formatMoney } from "@/domain/money";
-import type { QuoteStatus } from "@/domain/quotes";
+import type { QuoteStatus } from "@/domain/quotes/quotes";
 
 interface QuoteBannersProps {
   quote: QuoteDetail;

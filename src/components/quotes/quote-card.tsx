@@ -3,10 +3,10 @@ import { memo } from "react";
 
 import { Badge } from "@/components/shared/badge";
 import { RecordCard } from "@/components/shared/record-card";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import type { LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import { getQuoteTitle } from "@/domain/quotes";
+import { getQuoteTitle } from "@/domain/quotes/quotes";
 import type { RootNavigation } from "@/navigation/types";
 
 import { formatQuoteDate, getQuoteBadge } from "./quote-presentation";

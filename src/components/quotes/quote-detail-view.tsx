@@ -15,10 +15,10 @@ import { IconButton } from "@/components/shared/icon-button";
 import { MenuButton } from "@/components/shared/menu-button";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
-import { formatDocumentCaption } from "@/domain/documents";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
+import { formatDocumentCaption } from "@/domain/billing/documents";
 import { formatMoney } from "@/domain/money";
-import { getQuoteStatus, isOpenStage } from "@/domain/quotes";
+import { getQuoteStatus, isOpenStage } from "@/domain/quotes/quotes";
 import { getQuoteSendOptions } from "@/hooks/documents/billing-send-options";
 import { useToday } from "@/hooks/time/use-today";
 

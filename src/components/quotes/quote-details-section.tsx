@@ -5,7 +5,7 @@ import { Card } from "@/components/shared/card";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { formatFullDate } from "@/domain/date-format";
 import { useRecord } from "@/hooks/database/use-record";
 

@@ -3,7 +3,7 @@ import type { ComponentProps } from "react";
 
 import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
-import type { QuoteView } from "@/database/repositories/quote-queries";
+import type { QuoteView } from "@/database/repositories/quotes/quote-queries";
 
 type EmptyReason = QuoteView | "search";
 

@@ -4,7 +4,7 @@ import { UnnumberedBanner } from "@/components/documents/unnumbered-banner";
 import { ChipRow } from "@/components/shared/chip-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import type { QuoteView } from "@/database/repositories/quote-queries";
+import type { QuoteView } from "@/database/repositories/quotes/quote-queries";
 import { useHasQuotes, useQuotes, useUnnumberedQuoteIds } from "@/hooks/quotes/use-quotes";
 import { useToday } from "@/hooks/time/use-today";
 import { formatCount } from "@/utils/text";

@@ -1,10 +1,15 @@
 import type { BadgeProps } from "@/components/shared/badge";
 import type { IconName } from "@/components/shared/icon";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { formatShortDate } from "@/domain/date-format";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { ApprovalMethod } from "@/domain/entities";
-import { getQuoteStatus, isExpiredOn, isPendingStage, type QuoteStatus } from "@/domain/quotes";
+import {
+  getQuoteStatus,
+  isExpiredOn,
+  isPendingStage,
+  type QuoteStatus,
+} from "@/domain/quotes/quotes";
 
 const STATUS_BADGES: Record<QuoteStatus, BadgeProps> = {
   draft: { label: "Draft", tone: "neutral" },

@@ -12,7 +12,7 @@ import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { type LocalDate, toLocalDate, toLocalTime } from "@/domain/dates";
 import type { Quote } from "@/domain/entities";
 import { formatMoney, formatMoneyInput } from "@/domain/money";
-import { type ApprovalInput, REMOTE_APPROVAL_METHODS } from "@/domain/quotes";
+import { type ApprovalInput, REMOTE_APPROVAL_METHODS } from "@/domain/quotes/quotes";
 import { useApproveQuote } from "@/hooks/quotes/use-quote-mutations";
 import { createRemoteApprovalSchema } from "@/schemas/quote-schema";
 import { showToast } from "@/stores/toast-store";

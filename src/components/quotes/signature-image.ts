@@ -1,6 +1,10 @@
 import { ImageFormat, PaintStyle, Skia, StrokeCap, StrokeJoin } from "@shopify/react-native-skia";
 
-import { buildSignaturePath, calculateSignatureLayout, type Stroke } from "@/domain/signature";
+import {
+  buildSignaturePath,
+  calculateSignatureLayout,
+  type Stroke,
+} from "@/domain/quotes/signature";
 import { surfaceColors } from "@/theme/colors";
 
 const STROKE_WIDTH_PIXELS = 4.5;

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { buildSignaturePath, type Point, type Stroke } from "@/domain/signature";
+import { buildSignaturePath, type Point, type Stroke } from "@/domain/quotes/signature";
 import { useTheme } from "@/theme/use-theme";
 
 interface SignaturePadProps {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import type { SheetAction } from "@/components/shared/action-sheet";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
-import type { QuoteStatus } from "@/domain/quotes";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
+import type { QuoteStatus } from "@/domain/quotes/quotes";
 import { useRecord } from "@/hooks/database/use-record";
 import {
   useCancelQuote,

@@ -11,9 +11,9 @@ import { Row } from "@/components/shared/row";
 import { SplitRow } from "@/components/shared/split-row";
 import { SubtitleLine } from "@/components/shared/subtitle-line";
 import { Text } from "@/components/shared/text";
-import type { ServiceDetail } from "@/database/repositories/vehicle-services";
+import type { ServiceDetail } from "@/database/repositories/maintenance/vehicle-services";
 import type { LocalDate } from "@/domain/dates";
-import { formatOwnedVehicle } from "@/domain/vehicles";
+import { formatOwnedVehicle } from "@/domain/vehicles/vehicles";
 
 import type { ServiceActions } from "./use-service-actions";
 

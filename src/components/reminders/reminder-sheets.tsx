@@ -1,6 +1,6 @@
 import { MaintenanceRecordSheet } from "@/components/maintenance/maintenance-record-sheet";
 import { SendDocumentSheet } from "@/components/messages/send-document-sheet";
-import type { ServiceDetail } from "@/database/repositories/vehicle-services";
+import type { ServiceDetail } from "@/database/repositories/maintenance/vehicle-services";
 import { getReminderSendOptions } from "@/hooks/reminders/reminder-send-options";
 import { useCompleteReminder } from "@/hooks/reminders/use-reminders";
 

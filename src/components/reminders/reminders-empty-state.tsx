@@ -3,8 +3,8 @@ import type { ComponentProps } from "react";
 
 import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
-import type { ReminderFilter } from "@/domain/reminders";
-import { DUE_WITHIN_DAYS, DUE_WITHIN_MILES } from "@/domain/service-intervals";
+import type { ReminderFilter } from "@/domain/maintenance/reminders";
+import { DUE_WITHIN_DAYS, DUE_WITHIN_MILES } from "@/domain/maintenance/service-intervals";
 import { useAllMaintenanceTemplates } from "@/hooks/maintenance/use-maintenance-templates";
 
 type EmptyStateProps = ComponentProps<typeof EmptyState>;

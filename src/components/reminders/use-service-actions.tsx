@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { ActionSheet, type SheetAction } from "@/components/shared/action-sheet";
-import type { ServiceDetail } from "@/database/repositories/vehicle-services";
+import type { ServiceDetail } from "@/database/repositories/maintenance/vehicle-services";
 import { useDismissReminder, useReopenReminder } from "@/hooks/reminders/use-reminders";
 
 import { CompleteReminderSheet, SendReminderSheet } from "./reminder-sheets";

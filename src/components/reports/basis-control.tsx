@@ -3,7 +3,7 @@ import { toChoiceOptions } from "@/components/shared/choice-options";
 import { Section } from "@/components/shared/section";
 import { SegmentedControl } from "@/components/shared/segmented-control";
 import { Text } from "@/components/shared/text";
-import { REVENUE_BASIS_LABELS, type RevenueBasis } from "@/domain/revenue";
+import { REVENUE_BASIS_LABELS, type RevenueBasis } from "@/domain/reports/revenue";
 
 const BASES: RevenueBasis[] = ["payment", "invoice"];
 const OPTIONS = toChoiceOptions(BASES, REVENUE_BASIS_LABELS);

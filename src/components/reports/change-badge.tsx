@@ -1,5 +1,5 @@
 import { Badge } from "@/components/shared/badge";
-import { formatChange } from "@/domain/report-periods";
+import { formatChange } from "@/domain/reports/report-periods";
 
 interface ChangeBadgeProps {
   /** Null when there is nothing to compare with. */

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ListRow } from "@/components/shared/list-row";
-import type { ClientValue } from "@/database/repositories/client-values";
+import type { ClientValue } from "@/database/repositories/reports/client-values";
 import { formatCount } from "@/utils/text";
 
 interface ClientValueRowProps {

@@ -1,11 +1,15 @@
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import type { BusinessReport } from "@/database/repositories/business-report";
+import type { BusinessReport } from "@/database/repositories/reports/business-report";
 import { formatDateRange } from "@/domain/date-format";
 import { getPeriodRange } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import { calculateJobAverageCents, formatJobType, formatMargin } from "@/domain/sales-totals";
+import {
+  calculateJobAverageCents,
+  formatJobType,
+  formatMargin,
+} from "@/domain/reports/sales-totals";
 import { formatCount, joinDetails } from "@/utils/text";
 
 import { useOpenSalesEntries } from "./use-open-sales-entries";

@@ -6,10 +6,10 @@ import { Row } from "@/components/shared/row";
 import { SplitRow } from "@/components/shared/split-row";
 import { StatCard } from "@/components/shared/stat-card";
 import { Text } from "@/components/shared/text";
-import type { BusinessReport } from "@/database/repositories/business-report";
+import type { BusinessReport } from "@/database/repositories/reports/business-report";
 import { formatWholeDollars } from "@/domain/money";
-import { calculateJobAverageCents, formatMargin } from "@/domain/sales-totals";
-import { formatHours } from "@/domain/time-entries";
+import { calculateJobAverageCents, formatMargin } from "@/domain/reports/sales-totals";
+import { formatHours } from "@/domain/schedule/time-entries";
 import { formatCount } from "@/utils/text";
 
 import { RevenueChart } from "./revenue-chart";

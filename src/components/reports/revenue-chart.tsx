@@ -4,11 +4,11 @@ import { BarChart } from "react-native-gifted-charts";
 
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import { calculateAxisStepCents, formatAxisAmount } from "@/domain/chart-axis";
 import { formatDateRange } from "@/domain/date-format";
 import type { DateRange, LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import type { RevenueBucket } from "@/domain/report-periods";
+import { calculateAxisStepCents, formatAxisAmount } from "@/domain/reports/chart-axis";
+import type { RevenueBucket } from "@/domain/reports/report-periods";
 import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 

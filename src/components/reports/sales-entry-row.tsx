@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ListRow } from "@/components/shared/list-row";
-import type { SalesEntry } from "@/database/repositories/sales";
+import type { SalesEntry } from "@/database/repositories/reports/sales";
 import { formatShortDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import { formatPaymentTitle } from "@/domain/payments";
+import { formatPaymentTitle } from "@/domain/payments/payments";
 import { joinDetails } from "@/utils/text";
 
 interface SalesEntryRowProps {

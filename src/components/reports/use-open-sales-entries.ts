@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import type { SalesFilter, SalesScope } from "@/database/repositories/sales";
-import type { SalesMeasure } from "@/domain/sales-totals";
+import type { SalesFilter, SalesScope } from "@/database/repositories/reports/sales";
+import type { SalesMeasure } from "@/domain/reports/sales-totals";
 
 type OpenSalesEntries = (
   title: string,

@@ -1,6 +1,6 @@
 import type { Stat } from "@/components/shared/stat-row";
-import type { Stop } from "@/database/repositories/route-plans";
-import { calculateRouteMiles, formatRouteMiles } from "@/domain/stops";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
+import { calculateRouteMiles, formatRouteMiles } from "@/domain/schedule/stops";
 
 /** Undefined unless two of `stops` have different coordinates. */
 export function getDistanceStat(stops: readonly Stop[]): Stat | undefined {

@@ -7,8 +7,8 @@ import { Icon } from "@/components/shared/icon";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import type { Stop } from "@/database/repositories/route-plans";
-import { filterOpenStops } from "@/domain/stops";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
+import { filterOpenStops } from "@/domain/schedule/stops";
 import { layout } from "@/theme/metrics";
 import { formatCount } from "@/utils/text";
 

@@ -2,9 +2,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { Text } from "@/components/shared/text";
-import type { Stop } from "@/database/repositories/route-plans";
-import { isJobDone } from "@/domain/jobs";
-import { findCurrentStop } from "@/domain/stops";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
+import { isJobDone } from "@/domain/jobs/jobs";
+import { findCurrentStop } from "@/domain/schedule/stops";
 import { toneColors } from "@/theme/colors";
 import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";

@@ -1,6 +1,6 @@
 import { Banner } from "@/components/shared/banner";
 import { PermissionBanner } from "@/components/shared/permission-banner";
-import { formatRouteMiles } from "@/domain/stops";
+import { formatRouteMiles } from "@/domain/schedule/stops";
 import type { RouteBuildResult } from "@/hooks/route/use-build-route";
 
 interface RouteResultBannersProps {

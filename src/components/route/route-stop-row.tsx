@@ -9,9 +9,9 @@ import { NumberMarker } from "@/components/shared/number-marker";
 import { Row } from "@/components/shared/row";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import type { Stop } from "@/database/repositories/route-plans";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
 import { formatTime } from "@/domain/date-format";
-import { isJobDone } from "@/domain/jobs";
+import { isJobDone } from "@/domain/jobs/jobs";
 import { layout, spacing } from "@/theme/metrics";
 import { joinDetails } from "@/utils/text";
 

@@ -1,7 +1,7 @@
 import { Banner } from "@/components/shared/banner";
-import type { Stop } from "@/database/repositories/route-plans";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
 import { formatTime } from "@/domain/date-format";
-import { findTimeConflict } from "@/domain/stops";
+import { findTimeConflict } from "@/domain/schedule/stops";
 
 interface TimeConflictBannerProps {
   stops: readonly Stop[];

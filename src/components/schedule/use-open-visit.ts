@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import type { Visit } from "@/domain/visits";
+import type { Visit } from "@/domain/schedule/visits";
 
 /** Opens a visit's job, or its appointment if it belongs to no job. */
 export function useOpenVisit(): (visit: Visit) => void {

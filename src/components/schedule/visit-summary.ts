@@ -1,5 +1,5 @@
 import { getJobSummary } from "@/components/jobs/job-summary";
-import type { VisitListItem } from "@/database/repositories/visits";
+import type { VisitListItem } from "@/database/repositories/schedule/visits";
 
 /** The line under a visit's title: that of its job, or the client's name if it has none. */
 export function getVisitSummary({ job, client }: VisitListItem): {

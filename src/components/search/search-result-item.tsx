@@ -8,7 +8,7 @@ import { QuoteCard } from "@/components/quotes/quote-card";
 import { ListRow } from "@/components/shared/list-row";
 import type { SearchResult } from "@/database/repositories/search";
 import type { LocalDate } from "@/domain/dates";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 interface SearchResultItemProps {

@@ -4,10 +4,10 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
+import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
 import { formatPaymentTerms, formatQuoteValidity } from "@/domain/settings";
 import { useReservedNumbers } from "@/hooks/numbers/use-numbers";
 import { useSettings } from "@/hooks/settings/use-settings";
-import { formatDocumentNumber } from "@/sync/number-blocks";
 import { joinDetails } from "@/utils/text";
 
 function formatNextNumber(prefix: string, nextNumber: number | undefined): string | undefined {

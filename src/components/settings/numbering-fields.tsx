@@ -7,13 +7,13 @@ import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { Text } from "@/components/shared/text";
+import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
 import { formatPaymentTerms, formatQuoteValidity } from "@/domain/settings";
 import {
   type NumberingFormValues,
   numberingSchema,
   type ParsedNumbering,
 } from "@/schemas/numbering-schema";
-import { formatDocumentNumber } from "@/sync/number-blocks";
 
 const KIND_TEXTS = {
   invoice: {

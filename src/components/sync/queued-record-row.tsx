@@ -1,7 +1,7 @@
 import { ListRow } from "@/components/shared/list-row";
-import type { QueuedRecord } from "@/database/repositories/sync-queue";
-import { formatRecordLabel } from "@/domain/record-labels";
-import { formatRejectionReason, formatWaitingTime } from "@/domain/sync-queue-labels";
+import type { QueuedRecord } from "@/database/repositories/sync/sync-queue";
+import { formatRecordLabel } from "@/domain/sync/record-labels";
+import { formatRejectionReason, formatWaitingTime } from "@/domain/sync/sync-queue-labels";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 import { joinDetails } from "@/utils/text";
 

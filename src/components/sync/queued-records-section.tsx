@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ListGroup } from "@/components/shared/list-group";
 import { Section } from "@/components/shared/section";
-import type { UnsyncedState } from "@/database/repositories/sync-queue";
+import type { UnsyncedState } from "@/database/repositories/sync/sync-queue";
 import { useQueuedRecords } from "@/hooks/sync/use-queued-records";
 
 import { QueuedRecordRow } from "./queued-record-row";

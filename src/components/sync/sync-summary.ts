@@ -1,6 +1,6 @@
 import { isConnectionError } from "@/api/api-error";
 import type { IconName } from "@/components/shared/icon";
-import type { UnsyncedCounts } from "@/database/repositories/sync-queue";
+import type { UnsyncedCounts } from "@/database/repositories/sync/sync-queue";
 import type { SchedulerState } from "@/sync/sync-scheduler";
 import type { Tone } from "@/theme/colors";
 import { isStorageFullError } from "@/utils/storage-error";

@@ -6,7 +6,7 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
-import type { ChecklistKey } from "@/database/repositories/tasks";
+import type { ChecklistKey } from "@/database/repositories/jobs/tasks";
 import type { Task } from "@/domain/entities";
 import { useChecklistTasks, useMoveTask } from "@/hooks/tasks/use-tasks";
 

@@ -2,7 +2,7 @@ import { Button } from "@/components/shared/button";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { ChecklistKey } from "@/database/repositories/tasks";
+import type { ChecklistKey } from "@/database/repositories/jobs/tasks";
 import type { Task } from "@/domain/entities";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useAddTasks, useUpdateTask } from "@/hooks/tasks/use-tasks";

@@ -12,7 +12,7 @@ import { SplitRow } from "@/components/shared/split-row";
 import { SubtitleLine } from "@/components/shared/subtitle-line";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
-import type { TaxYear } from "@/database/repositories/tax-reports";
+import type { TaxYear } from "@/database/repositories/reports/tax-reports";
 import { getYearRange } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import {
@@ -21,7 +21,7 @@ import {
   type ProfitAndLoss,
   type StatementItem,
   type StatementLine,
-} from "@/domain/profit-and-loss";
+} from "@/domain/reports/profit-and-loss";
 import { layout, spacing } from "@/theme/metrics";
 import { joinDetails } from "@/utils/text";
 

@@ -3,10 +3,10 @@ import { Banner } from "@/components/shared/banner";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import type { SalesTaxReport } from "@/database/repositories/tax-reports";
+import type { SalesTaxReport } from "@/database/repositories/reports/tax-reports";
 import { formatPercent } from "@/domain/decimal";
 import { formatMoney } from "@/domain/money";
-import { formatUninvoicedNote, SALES_TAX_LINES } from "@/domain/sales-totals";
+import { formatUninvoicedNote, SALES_TAX_LINES } from "@/domain/reports/sales-totals";
 
 interface SalesTaxFiguresProps {
   report: SalesTaxReport;

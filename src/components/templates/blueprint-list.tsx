@@ -5,8 +5,8 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { ListRow } from "@/components/shared/list-row";
 import { NoMatchState } from "@/components/shared/no-match-state";
 import { PagedList } from "@/components/shared/paged-list";
-import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/blueprints";
-import { STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
+import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/jobs/blueprints";
+import { STARTER_BLUEPRINT_IDS } from "@/domain/jobs/starter-blueprints";
 import { useAddStarterBlueprints, useBlueprints } from "@/hooks/templates/use-blueprints";
 
 import { StarterBlueprintsOffer } from "./starter-blueprints-offer";

@@ -1,6 +1,6 @@
 import type { PickerSource } from "@/components/shared/form/picker-list";
-import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/blueprints";
 import type { Blueprint } from "@/domain/entities";
+import { formatBlueprintPrice, formatBlueprintSummary } from "@/domain/jobs/blueprints";
 import { useBlueprints } from "@/hooks/templates/use-blueprints";
 import { joinDetails } from "@/utils/text";
 

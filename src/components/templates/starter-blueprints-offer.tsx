@@ -1,5 +1,5 @@
 import { Banner } from "@/components/shared/banner";
-import { STARTER_BLUEPRINT_IDS } from "@/domain/starter-blueprints";
+import { STARTER_BLUEPRINT_IDS } from "@/domain/jobs/starter-blueprints";
 import {
   useAddStarterBlueprints,
   useHasAddedStarterBlueprints,

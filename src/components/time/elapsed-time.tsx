@@ -1,6 +1,6 @@
 import { Text, type TextProps } from "@/components/shared/text";
 import type { Instant } from "@/domain/dates";
-import { formatElapsedTime } from "@/domain/time-entries";
+import { formatElapsedTime } from "@/domain/schedule/time-entries";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 
 interface ElapsedTimeProps extends Omit<TextProps, "children"> {

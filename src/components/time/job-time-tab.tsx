@@ -11,7 +11,7 @@ import { toLocalDate } from "@/domain/dates";
 import type { TimeEntry } from "@/domain/entities";
 import { calculateLaborCents } from "@/domain/labor";
 import { formatMoney } from "@/domain/money";
-import { isTimerRunning } from "@/domain/time-entries";
+import { isTimerRunning } from "@/domain/schedule/time-entries";
 import { useJobTimeEntries } from "@/hooks/time/use-time-entries";
 import { useToday } from "@/hooks/time/use-today";
 import { sumBy } from "@/utils/collections";

@@ -2,7 +2,7 @@ import { Banner } from "@/components/shared/banner";
 import { SubtitleLine } from "@/components/shared/subtitle-line";
 import type { TimeEntry } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { formatTimerOverlap, isTimerRunning, sumLaborCents } from "@/domain/time-entries";
+import { formatTimerOverlap, isTimerRunning, sumLaborCents } from "@/domain/schedule/time-entries";
 import { useJobTimeEntries, useRunningTimers } from "@/hooks/time/use-time-entries";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 

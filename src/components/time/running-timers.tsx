@@ -1,7 +1,7 @@
 import { Banner } from "@/components/shared/banner";
 import { SubtitleLine } from "@/components/shared/subtitle-line";
 import type { TimeEntry } from "@/domain/entities";
-import { formatTimeEntryTitle, formatTimerOverlap } from "@/domain/time-entries";
+import { formatTimeEntryTitle, formatTimerOverlap } from "@/domain/schedule/time-entries";
 import { useRecord } from "@/hooks/database/use-record";
 
 import { RunningTimerCard } from "./timer-card";

@@ -2,7 +2,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { formatDuration, formatTime } from "@/domain/date-format";
 import type { TimeEntry } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { formatHourlyRate } from "@/domain/time-entries";
+import { formatHourlyRate } from "@/domain/schedule/time-entries";
 import { joinDetails } from "@/utils/text";
 
 interface TimeEntryRowProps {

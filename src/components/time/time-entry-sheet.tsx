@@ -15,7 +15,7 @@ import {
   createManualEntryInput,
   type TimeEntryInput,
   toTimeEntryInput,
-} from "@/domain/time-entries";
+} from "@/domain/schedule/time-entries";
 import { useDeleteRecord, useRecord } from "@/hooks/database/use-record";
 import { useSettings } from "@/hooks/settings/use-settings";
 import { useSaveTimeEntry } from "@/hooks/time/use-time-entries";

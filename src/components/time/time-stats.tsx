@@ -1,6 +1,6 @@
 import { StatRow } from "@/components/shared/stat-row";
 import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
-import { formatHours } from "@/domain/time-entries";
+import { formatHours } from "@/domain/schedule/time-entries";
 import { useTimeTotals } from "@/hooks/time/use-time-entries";
 import { formatFigure } from "@/utils/text";
 

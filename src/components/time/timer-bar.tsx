@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ActivityBar } from "@/components/shared/activity-bar";
 import { Text } from "@/components/shared/text";
 import type { TimeEntry } from "@/domain/entities";
-import { formatTimeEntryTitle, formatTimerOverlap } from "@/domain/time-entries";
+import { formatTimeEntryTitle, formatTimerOverlap } from "@/domain/schedule/time-entries";
 import { useRecord } from "@/hooks/database/use-record";
 import { useRunningTimers, useStopTimer } from "@/hooks/time/use-time-entries";
 import { layout, spacing } from "@/theme/metrics";

@@ -9,7 +9,7 @@ import { SubtitleLine } from "@/components/shared/subtitle-line";
 import { Text } from "@/components/shared/text";
 import { Touchable } from "@/components/shared/touchable";
 import type { TimeEntry } from "@/domain/entities";
-import { formatTimeTerms, getDefaultTimeTerms } from "@/domain/time-entries";
+import { formatTimeTerms, getDefaultTimeTerms } from "@/domain/schedule/time-entries";
 import { useSettings } from "@/hooks/settings/use-settings";
 import { useStartTimer, useStopTimer } from "@/hooks/time/use-time-entries";
 

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
 import { formatDateTime } from "@/domain/date-format";
-import type { TimelineItem, TimelineItemKind } from "@/domain/timeline";
+import type { TimelineItem, TimelineItemKind } from "@/domain/jobs/timeline";
 import { useToday } from "@/hooks/time/use-today";
 import { useTimeline } from "@/hooks/timeline/use-timeline";
 import type { Tone } from "@/theme/colors";

@@ -2,7 +2,7 @@ import { Button } from "@/components/shared/button";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
-import type { TimelineItem } from "@/domain/timeline";
+import type { TimelineItem } from "@/domain/jobs/timeline";
 import { useDeleteRecord } from "@/hooks/database/use-record";
 import { useSaveTimelineNote } from "@/hooks/timeline/use-timeline";
 import { timelineNoteSchema } from "@/schemas/job-notes-schema";

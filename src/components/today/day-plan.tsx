@@ -1,5 +1,5 @@
 import { RouteCard } from "@/components/route/route-card";
-import type { Stop } from "@/database/repositories/route-plans";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
 import { usePullProgress } from "@/hooks/sync/use-pull-progress";
 import { useGettingStarted } from "@/hooks/today/use-getting-started";
 

@@ -4,8 +4,8 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { NumberMarker } from "@/components/shared/number-marker";
 import { Section } from "@/components/shared/section";
-import type { Stop } from "@/database/repositories/route-plans";
-import { isJobDone } from "@/domain/jobs";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
+import { isJobDone } from "@/domain/jobs/jobs";
 
 interface DoneStopsSectionProps {
   stops: readonly Stop[];

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import { formatShortDate } from "@/domain/date-format";
 import { countDaysBetween, type LocalDate, toLocalDate } from "@/domain/dates";
 import { useJobs } from "@/hooks/jobs/use-jobs";

@@ -7,7 +7,7 @@ import { ButtonRow } from "@/components/shared/button-row";
 import { MenuButton } from "@/components/shared/menu-button";
 import { NumberMarker } from "@/components/shared/number-marker";
 import { RecordCard } from "@/components/shared/record-card";
-import type { Stop } from "@/database/repositories/route-plans";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
 import { formatTime } from "@/domain/date-format";
 
 import { useStopActions } from "./use-stop-actions";

@@ -1,5 +1,5 @@
-import type { Stop } from "@/database/repositories/route-plans";
-import { filterOpenStops, findCurrentStop, findTimeConflict } from "@/domain/stops";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
+import { filterOpenStops, findCurrentStop, findTimeConflict } from "@/domain/schedule/stops";
 
 import { StopCard } from "./stop-card";
 

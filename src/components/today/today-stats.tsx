@@ -2,11 +2,11 @@ import dayjs from "dayjs";
 
 import { getDistanceStat } from "@/components/route/distance-stat";
 import { type Stat, StatRow } from "@/components/shared/stat-row";
-import type { Stop } from "@/database/repositories/route-plans";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
 import { formatTime } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
 import { formatWholeDollars } from "@/domain/money";
-import { filterOpenStops } from "@/domain/stops";
+import { filterOpenStops } from "@/domain/schedule/stops";
 import { useCollectedCents } from "@/hooks/billing/use-invoices";
 import { formatCount, formatFigure } from "@/utils/text";
 

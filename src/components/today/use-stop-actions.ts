@@ -1,6 +1,6 @@
 import type { SheetAction } from "@/components/shared/action-sheet";
-import type { Stop } from "@/database/repositories/route-plans";
-import { formatVehicleSelection } from "@/domain/vehicles";
+import type { Stop } from "@/database/repositories/schedule/route-plans";
+import { formatVehicleSelection } from "@/domain/vehicles/vehicles";
 import { useContactActions } from "@/hooks/device/use-contact-actions";
 import { useSendMessage } from "@/hooks/messages/use-send-message";
 import { useNavigateToStop } from "@/hooks/mileage/use-navigate-to-stop";

@@ -4,15 +4,15 @@ import { getServiceIcon } from "@/components/maintenance/service-presentation";
 import { Column } from "@/components/shared/column";
 import { ListRow } from "@/components/shared/list-row";
 import { Text } from "@/components/shared/text";
-import type { VehicleListItem } from "@/database/repositories/vehicle-health";
+import type { VehicleListItem } from "@/database/repositories/vehicles/vehicle-health";
+import { describeService } from "@/domain/maintenance/service-format";
+import { getServiceStatus } from "@/domain/maintenance/service-intervals";
+import { describeTroubleCode } from "@/domain/obd/code-descriptions";
 import {
   ACTIVE_CODE_PENALTY,
   MAX_HEALTH_SCORE,
   OVERDUE_SERVICE_PENALTY,
-} from "@/domain/health-score";
-import { describeTroubleCode } from "@/domain/obd/code-descriptions";
-import { describeService } from "@/domain/service-format";
-import { getServiceStatus } from "@/domain/service-intervals";
+} from "@/domain/vehicles/health-score";
 import { useVehicleServices } from "@/hooks/maintenance/use-maintenance-records";
 import { useToday } from "@/hooks/time/use-today";
 import { layout } from "@/theme/metrics";

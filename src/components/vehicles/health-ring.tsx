@@ -3,8 +3,8 @@ import { useState } from "react";
 import { ProgressRing } from "@/components/shared/progress-ring";
 import { Sheet } from "@/components/shared/sheet";
 import { Touchable } from "@/components/shared/touchable";
-import type { VehicleListItem } from "@/database/repositories/vehicle-health";
-import { MAX_HEALTH_SCORE } from "@/domain/health-score";
+import type { VehicleListItem } from "@/database/repositories/vehicles/vehicle-health";
+import { MAX_HEALTH_SCORE } from "@/domain/vehicles/health-score";
 
 import { HealthBreakdown } from "./health-breakdown";
 import { getHealthTone } from "./health-tone";

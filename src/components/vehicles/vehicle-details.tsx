@@ -9,10 +9,10 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
-import type { VehicleDetail } from "@/database/repositories/vehicles";
+import type { VehicleDetail } from "@/database/repositories/vehicles/vehicles";
 import { formatDate } from "@/domain/date-format";
 import type { LocalDate } from "@/domain/dates";
-import { formatMiles } from "@/domain/vehicles";
+import { formatMiles } from "@/domain/vehicles/vehicles";
 import { useOdometerHistory } from "@/hooks/odometer/use-odometer-history";
 import { joinDetails } from "@/utils/text";
 

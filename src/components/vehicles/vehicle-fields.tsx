@@ -3,7 +3,7 @@ import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import type { SchemaForm } from "@/components/shared/form/use-schema-form";
 import { VinField } from "@/components/vin/vin-field";
-import type { VehicleInput } from "@/domain/vehicles";
+import type { VehicleInput } from "@/domain/vehicles/vehicles";
 import type { VehicleFormValues } from "@/schemas/vehicle-schema";
 
 interface VehicleFieldsProps {

@@ -1,6 +1,6 @@
 import { HeaderHeading } from "@/components/shared/header-heading";
-import type { VehicleDetail } from "@/database/repositories/vehicles";
-import { formatOdometer, formatVehicleName } from "@/domain/vehicles";
+import type { VehicleDetail } from "@/database/repositories/vehicles/vehicles";
+import { formatOdometer, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 import { HealthRing } from "./health-ring";

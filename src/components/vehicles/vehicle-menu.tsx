@@ -5,7 +5,7 @@ import { useServiceHistoryActions } from "@/components/maintenance/use-service-h
 import { useDeleteAction } from "@/components/records/use-delete-action";
 import { RecordMenu } from "@/components/shared/record-menu";
 import type { Vehicle } from "@/domain/entities";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 
 import { VehicleOwnerSheet } from "./vehicle-owner-sheet";
 

@@ -7,7 +7,7 @@ import {
   formatUnitNumber,
   formatVehicleName,
   formatVehicleSelection,
-} from "@/domain/vehicles";
+} from "@/domain/vehicles/vehicles";
 import { useRecord } from "@/hooks/database/use-record";
 import { useVehicles } from "@/hooks/vehicles/use-vehicles";
 import { joinDetails } from "@/utils/text";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Badge } from "@/components/shared/badge";
 import { ListRow } from "@/components/shared/list-row";
-import type { VehicleListItem } from "@/database/repositories/vehicle-health";
-import { formatOdometer, formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import type { VehicleListItem } from "@/database/repositories/vehicles/vehicle-health";
+import { formatOdometer, formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 import { getHealthTone } from "./health-tone";

@@ -6,9 +6,9 @@ import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { InputField } from "@/components/shared/form/input-field";
 import type { SchemaForm } from "@/components/shared/form/use-schema-form";
-import { formatVehicleName, type VehicleInput } from "@/domain/vehicles";
-import { hasCheckDigitMismatch, normalizeVin } from "@/domain/vin";
-import { decodeVin } from "@/domain/vin-decoding";
+import { formatVehicleName, type VehicleInput } from "@/domain/vehicles/vehicles";
+import { hasCheckDigitMismatch, normalizeVin } from "@/domain/vehicles/vin";
+import { decodeVin } from "@/domain/vehicles/vin-decoding";
 import { useVinDuplicate } from "@/hooks/vin/use-vin-duplicate";
 import type { VehicleFormValues } from "@/schemas/vehicle-schema";
 

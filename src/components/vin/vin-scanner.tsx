@@ -8,7 +8,7 @@ import { ButtonRow } from "@/components/shared/button-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { ScreenHeader } from "@/components/shared/screen-header";
 import { SurfaceView } from "@/components/shared/surface-view";
-import { extractVin } from "@/domain/vin-decoding";
+import { extractVin } from "@/domain/vehicles/vin-decoding";
 import { useCameraPermission } from "@/hooks/vin/use-camera-permission";
 import { layout, spacing } from "@/theme/metrics";
 

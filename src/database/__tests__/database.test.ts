@@ -1,5 +1,5 @@
 import { buildClient } from "@test/builders/clients";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { createRecord } from "../records";
 import { clients } from "../schema/clients";

@@ -4,7 +4,7 @@ import { createRecord, findRecord } from "@/database/records";
 import { isUnsynced } from "@/database/schema/record-columns";
 import { syncedTables } from "@/database/schema/synced-tables";
 import { buildDataByEntity } from "@test/builders/all-entities";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 const dataByEntity = buildDataByEntity();
 let database;

@@ -1,8 +1,11 @@
 import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
 import { findRecords } from "@/database/records";
-import { findInvoiceDetails, type InvoiceDetail } from "@/database/repositories/invoice-details";
-import { findQuoteInvoiceIds, listDeposits } from "@/database/repositories/invoice-quotes";
+import {
+  findInvoiceDetails,
+  type InvoiceDetail,
+} from "@/database/repositories/billing/invoice-details";
+import { findQuoteInvoiceIds, listDeposits } from "@/database/repositories/billing/invoice-quotes";
 import { invoices, payments } from "@/database/schema/billing";
 import {
   invoiceQuotes,
@@ -10,9 +13,9 @@ import {
   revenueEntries,
 } from "@/database/schema/billing-projections";
 import { quotes } from "@/database/schema/quotes";
-import { buildDocumentSearchText } from "@/domain/documents";
-import { isOpenStatus } from "@/domain/invoice-balance";
-import { createDepositAmounts } from "@/domain/revenue";
+import { buildDocumentSearchText } from "@/domain/billing/documents";
+import { isOpenStatus } from "@/domain/billing/invoice-balance";
+import { createDepositAmounts } from "@/domain/reports/revenue";
 import { indexById } from "@/utils/collections";
 
 import type { Projection } from "./projection";

@@ -2,7 +2,7 @@ import { and } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import { dailyTime, timeEntries } from "@/database/schema/time";
-import { splitTimeEntry } from "@/domain/time-entries";
+import { splitTimeEntry } from "@/domain/schedule/time-entries";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";

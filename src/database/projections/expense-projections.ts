@@ -6,7 +6,7 @@ import {
   convertPartToEntry,
   type ExpenseEntry,
   type ExpenseSource,
-} from "@/domain/expenses";
+} from "@/domain/expenses/expenses";
 import type { StoredRecord } from "@/domain/records";
 
 import type { Projection } from "./projection";

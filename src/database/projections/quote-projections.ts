@@ -1,11 +1,11 @@
 import { isOneOf } from "@/database/conditions";
-import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quote-details";
+import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { invoices, payments } from "@/database/schema/billing";
 import { invoiceQuotes } from "@/database/schema/billing-projections";
 import { declinedWorkEntries, quoteSummaries } from "@/database/schema/quote-projections";
 import { quoteApprovals, quotes } from "@/database/schema/quotes";
-import { buildDocumentSearchText } from "@/domain/documents";
-import { isPendingStage } from "@/domain/quotes";
+import { buildDocumentSearchText } from "@/domain/billing/documents";
+import { isPendingStage } from "@/domain/quotes/quotes";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";

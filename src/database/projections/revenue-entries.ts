@@ -1,13 +1,13 @@
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
 import type { revenueEntries } from "@/database/schema/billing-projections";
-import { listAppliedCredits } from "@/domain/invoice-balance";
+import { listAppliedCredits } from "@/domain/billing/invoice-balance";
 import {
   calculateCreditShares,
   calculatePaymentShares,
   calculateSaleAmounts,
   createDepositAmounts,
   type SaleAmounts,
-} from "@/domain/revenue";
+} from "@/domain/reports/revenue";
 
 export type RevenueEntry = typeof revenueEntries.$inferInsert;
 

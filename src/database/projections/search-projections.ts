@@ -3,14 +3,14 @@ import { and, inArray, ne, type SQL, sql } from "drizzle-orm";
 import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
 import { findRecords } from "@/database/records";
-import { attachJobStatuses } from "@/database/repositories/invoiced-jobs";
+import { attachJobStatuses } from "@/database/repositories/jobs/invoiced-jobs";
 import { jobVehicles } from "@/database/schema/job-vehicles";
 import { isEntryOf, searchEntries } from "@/database/schema/search";
 import { syncedTables } from "@/database/schema/synced-tables";
-import { getClientStatus } from "@/domain/clients";
+import { getClientStatus } from "@/domain/clients/clients";
 import type { Client, Job, JobStatus, Vehicle } from "@/domain/entities";
 import { buildSearchText, buildSortKey, getSearchablePhone } from "@/domain/search";
-import { formatUnitNumber } from "@/domain/vehicles";
+import { formatUnitNumber } from "@/domain/vehicles/vehicles";
 import { groupBy } from "@/utils/collections";
 
 import type { Projection } from "./projection";

@@ -4,9 +4,9 @@ import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import { findRecords } from "@/database/records";
-import { listMaintenanceRecords } from "@/database/repositories/maintenance-records";
-import { listMaintenanceTemplates } from "@/database/repositories/maintenance-templates";
-import { findOdometerHistories } from "@/database/repositories/odometers";
+import { listMaintenanceRecords } from "@/database/repositories/maintenance/maintenance-records";
+import { listMaintenanceTemplates } from "@/database/repositories/maintenance/maintenance-templates";
+import { findOdometerHistories } from "@/database/repositories/vehicles/odometers";
 import { clients } from "@/database/schema/clients";
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { jobVehicles } from "@/database/schema/job-vehicles";
@@ -15,9 +15,9 @@ import { maintenanceRecords, maintenanceTemplates, reminders } from "@/database/
 import { vehicleServices } from "@/database/schema/vehicle-services";
 import { odometerReadings, vehicles } from "@/database/schema/vehicles";
 import type { ReminderData } from "@/domain/entities";
-import { OPEN_JOB_STATUSES } from "@/domain/jobs";
-import { getReminderList } from "@/domain/reminders";
-import { calculateServiceSchedule, isMatchingRecord } from "@/domain/service-intervals";
+import { OPEN_JOB_STATUSES } from "@/domain/jobs/jobs";
+import { getReminderList } from "@/domain/maintenance/reminders";
+import { calculateServiceSchedule, isMatchingRecord } from "@/domain/maintenance/service-intervals";
 import { groupBy } from "@/utils/collections";
 
 import type { Projection } from "./projection";

@@ -1,9 +1,9 @@
 import { findRecords } from "@/database/records";
-import { calculateStockQuantities } from "@/database/repositories/stock";
+import { calculateStockQuantities } from "@/database/repositories/inventory/stock";
 import { jobParts, parts, purchases, stockCounts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
 import type { Part } from "@/domain/entities";
-import { needsReorder } from "@/domain/inventory";
+import { needsReorder } from "@/domain/inventory/inventory";
 import { multiplyCents } from "@/domain/money";
 import { buildSearchText, buildSortKey } from "@/domain/search";
 

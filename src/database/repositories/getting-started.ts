@@ -1,11 +1,11 @@
 import { and, eq } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
+import { hasInvoices } from "@/database/repositories/billing/invoice-queries";
+import { hasJobs } from "@/database/repositories/jobs/jobs";
 import { searchEntries } from "@/database/schema/search";
 import { isSetupComplete } from "@/domain/settings";
 
-import { hasInvoices } from "./invoice-queries";
-import { hasJobs } from "./jobs";
 import { getSettings } from "./settings";
 
 export interface GettingStartedProgress {

@@ -1,16 +1,18 @@
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
 import { findRecords } from "@/database/records";
+import {
+  type InvoiceListItem,
+  listInvoices,
+} from "@/database/repositories/billing/invoice-queries";
+import { type ClientListItem, listClients } from "@/database/repositories/clients/clients";
+import { type JobListItem, listJobs } from "@/database/repositories/jobs/jobs";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
+import { listQuotes } from "@/database/repositories/quotes/quote-queries";
+import { listVehicles, type VehicleDetail } from "@/database/repositories/vehicles/vehicles";
 import type { LocalDate } from "@/domain/dates";
 import { SEARCH_KINDS, type SearchKind } from "@/domain/search";
 import { indexById } from "@/utils/collections";
-
-import { type ClientListItem, listClients } from "./clients";
-import { type InvoiceListItem, listInvoices } from "./invoice-queries";
-import { type JobListItem, listJobs } from "./jobs";
-import type { QuoteDetail } from "./quote-details";
-import { listQuotes } from "./quote-queries";
-import { listVehicles, type VehicleDetail } from "./vehicles";
 
 const GROUP_SIZE = 3;
 

@@ -1,8 +1,8 @@
 import { isNotNull } from "drizzle-orm";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { InvoiceStatus } from "@/domain/invoice-balance";
-import type { RevenueBasis } from "@/domain/revenue";
+import type { InvoiceStatus } from "@/domain/billing/invoice-balance";
+import type { RevenueBasis } from "@/domain/reports/revenue";
 
 /** One short row per invoice, with its derived status and balance. */
 export const invoiceSummaries = sqliteTable(

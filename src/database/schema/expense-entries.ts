@@ -1,7 +1,7 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { ExpenseCategory } from "@/domain/expense-categories";
-import type { ExpenseSource } from "@/domain/expenses";
+import type { ExpenseCategory } from "@/domain/expenses/expense-categories";
+import type { ExpenseSource } from "@/domain/expenses/expenses";
 
 /** All money spent: one row per expense, purchase, return and job-only part that is not deleted. */
 export const expenseEntries = sqliteTable(

@@ -2,7 +2,7 @@ import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { FilePath } from "@/adapters/files/files-adapter";
 import type { ImageMimeType } from "@/adapters/photo-picker/photo-picker-adapter";
-import type { CaptureTarget } from "@/domain/media";
+import type { CaptureTarget } from "@/domain/media/media";
 
 /** The images that this device holds. The rows that are not uploaded are the upload queue. */
 export const mediaFiles = sqliteTable(

@@ -1,7 +1,7 @@
 import { isNotNull } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { QuoteStage } from "@/domain/quotes";
+import type { QuoteStage } from "@/domain/quotes/quotes";
 
 /** One short row per quote, with its derived stage. */
 export const quoteSummaries = sqliteTable(

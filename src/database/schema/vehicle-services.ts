@@ -1,7 +1,7 @@
 import { isNotNull } from "drizzle-orm";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { ReminderList } from "@/domain/reminders";
+import type { ReminderList } from "@/domain/maintenance/reminders";
 
 /** One row per vehicle and template with a matching record: its `ServiceSchedule` and reminder. */
 export const vehicleServices = sqliteTable(

@@ -1,18 +1,18 @@
 import { createRecord, deleteRecord, updateRecord } from "@/database/records";
-import { markInvoiceSent } from "@/database/repositories/invoices";
+import { markInvoiceSent } from "@/database/repositories/billing/invoices";
 import {
   readInvoiceDocumentData,
   readQuoteDocumentData,
   setPhotosIncluded,
-} from "@/database/repositories/printed-documents";
+} from "@/database/repositories/billing/printed-documents";
 import { updateSettings } from "@/database/repositories/settings";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
 import { buildPhoto } from "@test/builders/jobs";
 import { buildQuote, buildQuoteApproval } from "@test/builders/quotes";
-import { getDocumentText } from "@test/document-text";
-import { openTestDatabase } from "@test/test-database";
+import { getDocumentText } from "@test/documents/document-text";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { renderInvoiceDocument } from "../billing/invoice-document";
 import { renderQuoteDocument } from "../billing/quote-document";

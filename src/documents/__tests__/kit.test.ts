@@ -1,4 +1,4 @@
-import { getDocumentText } from "@test/document-text";
+import { getDocumentText } from "@test/documents/document-text";
 
 import { renderNotes, renderPhotos } from "../kit/blocks";
 import { html } from "../kit/html";

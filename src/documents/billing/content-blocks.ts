@@ -9,9 +9,10 @@ import {
 } from "@/documents/kit/blocks";
 import type { Html, HtmlValue } from "@/documents/kit/html";
 import { buildClientColumn, buildVehicleColumn } from "@/documents/kit/record-details";
+import { formatDocumentName } from "@/domain/billing/documents";
+import { formatTaxLabel, LINE_ITEM_KINDS } from "@/domain/billing/line-items";
 import { formatFullDateTime } from "@/domain/date-format";
 import { calculateSubtotalCents, getAppliedDiscountCents } from "@/domain/document-totals";
-import { formatDocumentName } from "@/domain/documents";
 import type {
   ApprovalMethod,
   DocumentContent,
@@ -19,9 +20,8 @@ import type {
   PhotoData,
   QuoteApprovalData,
 } from "@/domain/entities";
-import { formatTaxLabel, LINE_ITEM_KINDS } from "@/domain/line-items";
+import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/media/photos";
 import { formatMoney } from "@/domain/money";
-import { PHOTO_KIND_LABELS, PHOTO_KINDS } from "@/domain/photos";
 import { formatCount, joinDetails } from "@/utils/text";
 
 const SUBTOTAL_LABELS: Record<LineItemKind, string> = {

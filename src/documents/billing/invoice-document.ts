@@ -5,11 +5,11 @@ import {
   renderTotals,
 } from "@/documents/kit/blocks";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
+import type { InvoiceBalance, InvoiceStatus } from "@/domain/billing/invoice-balance";
 import { formatFullDate, formatShortDate } from "@/domain/date-format";
 import type { InvoiceData, PaymentData, PhotoData, QuoteApprovalData } from "@/domain/entities";
-import type { InvoiceBalance, InvoiceStatus } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
-import { formatPaymentTitle } from "@/domain/payments";
+import { formatPaymentTitle } from "@/domain/payments/payments";
 import { joinDetails } from "@/utils/text";
 
 import { listSubtotalRows, renderAppendix, renderApproval, renderParties } from "./content-blocks";

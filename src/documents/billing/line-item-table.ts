@@ -7,13 +7,13 @@ import {
   type TableGroup,
   type TableRow,
 } from "@/documents/kit/table";
+import { formatLineKind, groupLinesByVehicle, type LineGroup } from "@/domain/billing/line-items";
 import { formatDuration } from "@/domain/date-format";
 import { formatDecimal } from "@/domain/decimal";
 import { calculateLineTotalCents } from "@/domain/document-totals";
 import type { DocumentContent, LineItem, VehicleSnapshot } from "@/domain/entities";
-import { formatLineKind, groupLinesByVehicle, type LineGroup } from "@/domain/line-items";
 import { formatMoney } from "@/domain/money";
-import { formatOdometer } from "@/domain/vehicles";
+import { formatOdometer } from "@/domain/vehicles/vehicles";
 
 const LINE_COLUMNS: TableColumn[] = [
   { heading: "Description" },

@@ -1,16 +1,16 @@
-import type { Statement } from "@/database/repositories/statements";
+import type { Statement } from "@/database/repositories/billing/statements";
 import { renderCaptionedText, renderDetailsGrid, renderTotals } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
 import { buildClientColumn } from "@/documents/kit/record-details";
 import { renderTable } from "@/documents/kit/table";
+import { createBillToSnapshot } from "@/domain/billing/document-snapshots";
+import { formatDocumentVehicles } from "@/domain/billing/documents";
+import { AGING_GROUPS, countDaysLate } from "@/domain/billing/invoice-balance";
+import { formatPoNumber } from "@/domain/billing/po-number";
 import { formatFullDate } from "@/domain/date-format";
-import { createBillToSnapshot } from "@/domain/document-snapshots";
-import { formatDocumentVehicles } from "@/domain/documents";
-import { AGING_GROUPS, countDaysLate } from "@/domain/invoice-balance";
 import { formatMoney } from "@/domain/money";
-import { formatPaymentTitle, STATEMENT_PERIOD_DAYS } from "@/domain/payments";
-import { formatPoNumber } from "@/domain/po-number";
+import { formatPaymentTitle, STATEMENT_PERIOD_DAYS } from "@/domain/payments/payments";
 import { formatCount, joinDetails } from "@/utils/text";
 
 function renderInvoices({ invoices, date }: Statement): Html {

@@ -19,7 +19,7 @@ import {
   type InspectionItemDetail,
   type InspectionReport,
   RATING_BADGES,
-} from "@/domain/inspections";
+} from "@/domain/inspections/inspections";
 import { groupBy } from "@/utils/collections";
 import { joinDetails } from "@/utils/text";
 

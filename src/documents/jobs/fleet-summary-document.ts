@@ -16,10 +16,10 @@ import { renderTable, type TableGroup } from "@/documents/kit/table";
 import { formatFullDate } from "@/domain/date-format";
 import { formatDecimal } from "@/domain/decimal";
 import type { TaskData, VehicleProgressStatus } from "@/domain/entities";
-import { countVehicles } from "@/domain/fleet";
-import { formatQuantity } from "@/domain/inventory";
-import type { JobPartDetail } from "@/domain/job-parts";
-import type { JobReport } from "@/domain/job-report";
+import { formatQuantity } from "@/domain/inventory/inventory";
+import { countVehicles } from "@/domain/jobs/fleet";
+import type { JobPartDetail } from "@/domain/jobs/job-parts";
+import type { JobReport } from "@/domain/jobs/job-report";
 import { groupBy } from "@/utils/collections";
 import { formatCount } from "@/utils/text";
 

@@ -1,10 +1,10 @@
 import { type DetailsColumn, renderNotes } from "@/documents/kit/blocks";
 import type { HtmlValue } from "@/documents/kit/html";
-import { createVehicleSnapshot } from "@/domain/document-snapshots";
+import { createVehicleSnapshot } from "@/domain/billing/document-snapshots";
 import type { JobData, VehicleSnapshot } from "@/domain/entities";
-import type { FleetVehicle } from "@/domain/fleet";
-import type { JobReport } from "@/domain/job-report";
-import { REPAIR_NOTE_FIELDS } from "@/domain/jobs";
+import type { FleetVehicle } from "@/domain/jobs/fleet";
+import type { JobReport } from "@/domain/jobs/job-report";
+import { REPAIR_NOTE_FIELDS } from "@/domain/jobs/jobs";
 import { formatMoney } from "@/domain/money";
 
 /** Only a reading taken on the job is printed, since an older one would pass for that day's. */

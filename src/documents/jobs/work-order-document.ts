@@ -13,13 +13,13 @@ import {
   formatVehicleIdentifiers,
 } from "@/documents/kit/record-details";
 import { renderTable, type TableGroup, type TableRow } from "@/documents/kit/table";
+import { PART_CONDITION_LABELS } from "@/domain/billing/line-items";
 import { formatFullDate } from "@/domain/date-format";
 import type { TaskData } from "@/domain/entities";
-import { formatFleetVehicleName } from "@/domain/fleet";
-import { formatQuantity } from "@/domain/inventory";
-import type { JobReport } from "@/domain/job-report";
-import { isJobDone } from "@/domain/jobs";
-import { PART_CONDITION_LABELS } from "@/domain/line-items";
+import { formatQuantity } from "@/domain/inventory/inventory";
+import { formatFleetVehicleName } from "@/domain/jobs/fleet";
+import type { JobReport } from "@/domain/jobs/job-report";
+import { isJobDone } from "@/domain/jobs/jobs";
 import { groupBy, indexById } from "@/utils/collections";
 import { joinDetails } from "@/utils/text";
 

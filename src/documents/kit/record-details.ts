@@ -1,5 +1,5 @@
 import type { BillToSnapshot, VehicleSnapshot } from "@/domain/entities";
-import { formatOdometer, formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import { formatOdometer, formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { joinDetails } from "@/utils/text";
 
 import type { DetailsColumn } from "./blocks";

@@ -1,12 +1,15 @@
-import type { ServiceHistory, ServiceHistoryEntry } from "@/database/repositories/service-history";
+import type {
+  ServiceHistory,
+  ServiceHistoryEntry,
+} from "@/database/repositories/maintenance/service-history";
 import { renderBadge, renderCaptionedText, renderDetailsGrid } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
 import { buildClientColumn, buildVehicleColumn } from "@/documents/kit/record-details";
 import { renderTable } from "@/documents/kit/table";
 import { formatFullDate } from "@/domain/date-format";
-import { describeService, formatIntervals } from "@/domain/service-format";
-import { formatOdometer, formatVehicleName } from "@/domain/vehicles";
+import { describeService, formatIntervals } from "@/domain/maintenance/service-format";
+import { formatOdometer, formatVehicleName } from "@/domain/vehicles/vehicles";
 
 function renderNextServices({ services, date }: ServiceHistory): Html {
   const rows = services.map((service) => {

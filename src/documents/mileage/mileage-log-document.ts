@@ -1,6 +1,10 @@
 import dayjs from "dayjs";
 
-import type { LogEntry, MileageLog, VehicleYear } from "@/database/repositories/mileage-log";
+import type {
+  LogEntry,
+  MileageLog,
+  VehicleYear,
+} from "@/database/repositories/expenses/mileage-log";
 import {
   renderCaptionedText,
   renderLines,
@@ -16,15 +20,15 @@ import {
   formatOdometerReadings,
   getTripDeductionCents,
   summarizeTrips,
-} from "@/domain/mileage-log";
-import { formatRate } from "@/domain/mileage-rates";
-import { formatMoney } from "@/domain/money";
+} from "@/domain/expenses/mileage-log";
+import { formatRate } from "@/domain/expenses/mileage-rates";
 import {
   formatMileCount,
   formatTripMiles,
   listMissingFields,
   TRIP_CATEGORY_LABELS,
-} from "@/domain/trips";
+} from "@/domain/expenses/trips";
+import { formatMoney } from "@/domain/money";
 import { groupBy } from "@/utils/collections";
 import { formatCount, joinDetails } from "@/utils/text";
 

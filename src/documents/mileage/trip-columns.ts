@@ -1,8 +1,8 @@
-import type { LogEntry } from "@/database/repositories/mileage-log";
+import type { LogEntry } from "@/database/repositories/expenses/mileage-log";
 import type { DataColumn } from "@/documents/columns";
 import type { DistanceSource } from "@/domain/entities";
-import { getTripDeductionCents } from "@/domain/mileage-log";
-import { listMissingFields, TRIP_CATEGORY_LABELS } from "@/domain/trips";
+import { getTripDeductionCents } from "@/domain/expenses/mileage-log";
+import { listMissingFields, TRIP_CATEGORY_LABELS } from "@/domain/expenses/trips";
 
 export const DISTANCE_SOURCE_LABELS: Record<DistanceSource, string> = {
   gps: "GPS",

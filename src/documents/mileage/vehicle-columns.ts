@@ -1,4 +1,4 @@
-import type { VehicleYear } from "@/database/repositories/mileage-log";
+import type { VehicleYear } from "@/database/repositories/expenses/mileage-log";
 import type { DataColumn } from "@/documents/columns";
 
 export const NO_VEHICLE_LABEL = "No vehicle";

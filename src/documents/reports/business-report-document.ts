@@ -1,5 +1,5 @@
-import type { BusinessReport } from "@/database/repositories/business-report";
-import type { ClientValue } from "@/database/repositories/client-values";
+import type { BusinessReport } from "@/database/repositories/reports/business-report";
+import type { ClientValue } from "@/database/repositories/reports/client-values";
 import { renderDetailsGrid } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
@@ -7,14 +7,14 @@ import { renderTable, type TableRow } from "@/documents/kit/table";
 import { formatDateRange } from "@/domain/date-format";
 import type { BusinessSnapshot } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
-import { formatChange } from "@/domain/report-periods";
+import { formatChange } from "@/domain/reports/report-periods";
 import {
   calculateJobAverageCents,
   formatJobType,
   formatMargin,
   type MarginFigure,
-} from "@/domain/sales-totals";
-import { formatHours } from "@/domain/time-entries";
+} from "@/domain/reports/sales-totals";
+import { formatHours } from "@/domain/schedule/time-entries";
 
 import { buildFigureColumns, buildScopeColumn } from "./report-layout";
 

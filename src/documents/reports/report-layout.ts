@@ -1,8 +1,8 @@
-import type { SalesScope } from "@/database/repositories/sales";
+import type { SalesScope } from "@/database/repositories/reports/sales";
 import type { DetailsColumn } from "@/documents/kit/blocks";
 import type { TableColumn } from "@/documents/kit/table";
 import { formatDateRange } from "@/domain/date-format";
-import type { RevenueBasis } from "@/domain/revenue";
+import type { RevenueBasis } from "@/domain/reports/revenue";
 
 const BASIS_DESCRIPTIONS: Record<RevenueBasis, string> = {
   payment: "Sales by payment date (cash)",

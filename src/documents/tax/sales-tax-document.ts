@@ -1,4 +1,4 @@
-import type { MonthlySalesTax, SalesTaxReport } from "@/database/repositories/tax-reports";
+import type { MonthlySalesTax, SalesTaxReport } from "@/database/repositories/reports/tax-reports";
 import { renderDetailsGrid, renderNotes } from "@/documents/kit/blocks";
 import type { HtmlValue } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
@@ -13,7 +13,7 @@ import {
   SALES_TAX_LINES,
   type SalesTaxTotals,
   TAX_LABELS,
-} from "@/domain/sales-totals";
+} from "@/domain/reports/sales-totals";
 
 export interface SalesTaxDocument {
   business: BusinessSnapshot;

@@ -16,7 +16,7 @@ import {
   NET_PROFIT_NOTE,
   type ProfitAndLoss,
   type StatementLine,
-} from "@/domain/profit-and-loss";
+} from "@/domain/reports/profit-and-loss";
 import { joinDetails } from "@/utils/text";
 
 import { renderSalesTaxTables, type SalesTaxDocument } from "./sales-tax-document";

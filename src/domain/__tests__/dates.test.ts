@@ -1,4 +1,4 @@
-import { getTimeZoneFixture } from "@test/time-zone-fixtures";
+import { getTimeZoneFixture } from "@test/fixtures/time-zone-fixtures";
 
 import {
   addDays,

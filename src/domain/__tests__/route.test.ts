@@ -1,5 +1,9 @@
 import { sumBy } from "@/utils/collections";
-import { calculateGapPercent, generateDays, generateTypicalDays } from "@test/route-samples";
+import {
+  calculateGapPercent,
+  generateDays,
+  generateTypicalDays,
+} from "@test/fixtures/route-samples";
 
 import { orderStops } from "../route";
 

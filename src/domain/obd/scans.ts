@@ -1,5 +1,5 @@
 import type { DiagnosticScanData, Job } from "@/domain/entities";
-import type { NewTask } from "@/domain/tasks";
+import type { NewTask } from "@/domain/jobs/tasks";
 
 import { describeTroubleCode } from "./code-descriptions";
 

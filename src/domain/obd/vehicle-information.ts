@@ -1,5 +1,5 @@
 import { METERS_PER_MILE } from "@/domain/coordinates";
-import { findVinError } from "@/domain/vin";
+import { findVinError } from "@/domain/vehicles/vin";
 
 import { decodeUnsigned, formatHexByte, isBitSet } from "./bytes";
 import type { ResponseFormat } from "./frames";

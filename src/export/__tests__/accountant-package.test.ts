@@ -6,11 +6,11 @@ import { uploadPendingMedia } from "@/sync/media/media-upload";
 import { startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { createStandInPrint } from "@dev/stand-ins/stand-in-print";
-import { registerApiAccount } from "@test/api-account";
 import { buildExpense } from "@test/builders/expenses";
-import { parseCsvRows } from "@test/exported-csv";
-import { createMediaContext } from "@test/media-context";
-import { createPaidInvoice } from "@test/sales-actions";
+import { parseCsvRows } from "@test/documents/exported-csv";
+import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { registerApiAccount } from "@test/sync/api-account";
+import { createMediaContext } from "@test/sync/media-context";
 
 import { createAccountantPackage } from "../accountant-package";
 import { ExportCancelledError } from "../export-progress";

@@ -1,16 +1,16 @@
 import { randomUUID } from "node:crypto";
 
 import { createRecord, writeRecords } from "@/database/records";
-import { voidInvoice } from "@/database/repositories/invoices";
-import { saveRefund } from "@/database/repositories/payments";
+import { voidInvoice } from "@/database/repositories/billing/invoices";
+import { saveRefund } from "@/database/repositories/payments/payments";
 import { getYearRange } from "@/domain/dates";
 import { buildInvoice } from "@test/builders/billing";
 import { buildLineItem } from "@test/builders/documents";
 import { buildExpense } from "@test/builders/expenses";
 import { buildQuote } from "@test/builders/quotes";
-import { exportCsvRows } from "@test/exported-csv";
-import { createPaidInvoice } from "@test/sales-actions";
-import { openTestDatabase } from "@test/test-database";
+import { exportCsvRows } from "@test/documents/exported-csv";
+import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { expenseExportTable } from "../tables/expenses";
 import { invoiceExportTable } from "../tables/invoices";

@@ -1,18 +1,18 @@
 import type { Database } from "@/database/database";
 import { createRecord, deleteRecord, writeRecords } from "@/database/records";
-import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/exports";
+import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/transfer/exports";
 import { groupBy } from "@/utils/collections";
 import { buildDemoBusiness } from "@dev/demo/demo-business";
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { createStandInPrint } from "@dev/stand-ins/stand-in-print";
+import { importCsv } from "@test/actions/import-actions";
 import { buildInvoice, buildPaymentLink } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildOdometerReading, buildVehicle } from "@test/builders/vehicles";
-import { exportCsvRows, parseCsvRows } from "@test/exported-csv";
-import { readExportedText } from "@test/exported-files";
-import { importCsv } from "@test/import-actions";
-import { openTestDatabase } from "@test/test-database";
+import { exportCsvRows, parseCsvRows } from "@test/documents/exported-csv";
+import { readExportedText } from "@test/documents/exported-files";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { exportAllRecords, exportTable } from "../export-files";
 import { ExportCancelledError } from "../export-progress";

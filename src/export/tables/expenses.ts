@@ -1,8 +1,11 @@
-import { type ExpenseListItem, findExpenseEntries } from "@/database/repositories/expenses";
+import {
+  type ExpenseListItem,
+  findExpenseEntries,
+} from "@/database/repositories/expenses/expenses";
 import { expenseEntries } from "@/database/schema/expense-entries";
 import { formatBaseName } from "@/documents/kit/layout";
-import { EXPENSE_CATEGORY_RULES } from "@/domain/expense-categories";
-import type { ExpenseSource } from "@/domain/expenses";
+import { EXPENSE_CATEGORY_RULES } from "@/domain/expenses/expense-categories";
+import type { ExpenseSource } from "@/domain/expenses/expenses";
 import type { ExportTable } from "@/export/export-table";
 
 const ID_SUFFIX_LENGTH = 8;

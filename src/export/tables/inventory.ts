@@ -1,9 +1,9 @@
-import { findStockedParts } from "@/database/repositories/parts";
+import { findStockedParts } from "@/database/repositories/inventory/parts";
 import { parts, purchases, stockCounts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
 import type { DataColumn } from "@/documents/columns";
 import type { Purchase, StockCount, Supplier } from "@/domain/entities";
-import type { StockedPart } from "@/domain/inventory";
+import type { StockedPart } from "@/domain/inventory/inventory";
 import { multiplyCents } from "@/domain/money";
 import type { ExportTable } from "@/export/export-table";
 import {

@@ -1,9 +1,12 @@
-import { findInvoiceDetails, type InvoiceDetail } from "@/database/repositories/invoice-details";
+import {
+  findInvoiceDetails,
+  type InvoiceDetail,
+} from "@/database/repositories/billing/invoice-details";
 import { invoiceSummaries } from "@/database/schema/billing-projections";
+import { formatDocumentVehicles } from "@/domain/billing/documents";
+import { INVOICE_STATUS_LABELS } from "@/domain/billing/invoices";
 import { getAppliedDiscountCents } from "@/domain/document-totals";
-import { formatDocumentVehicles } from "@/domain/documents";
-import { INVOICE_STATUS_LABELS } from "@/domain/invoices";
-import { calculateSaleAmounts, type SaleAmounts, sumLineItems } from "@/domain/revenue";
+import { calculateSaleAmounts, type SaleAmounts, sumLineItems } from "@/domain/reports/revenue";
 import type { ExportTable } from "@/export/export-table";
 
 export interface InvoiceExportRow extends InvoiceDetail {

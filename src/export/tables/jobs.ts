@@ -3,7 +3,7 @@ import { and } from "drizzle-orm";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import { findRecords } from "@/database/records";
-import { attachJobStatuses } from "@/database/repositories/invoiced-jobs";
+import { attachJobStatuses } from "@/database/repositories/jobs/invoiced-jobs";
 import { inspections } from "@/database/schema/diagnostics";
 import { jobParts } from "@/database/schema/inventory";
 import { jobs, photos, tasks, timelineEvents } from "@/database/schema/jobs";
@@ -18,10 +18,10 @@ import type {
   TimelineEventData,
   VehicleData,
 } from "@/domain/entities";
-import { formatMeasurement, RATING_BADGES } from "@/domain/inspections";
-import { JOB_STATUS_LABELS, JOB_TYPE_LABELS } from "@/domain/jobs";
-import { PHOTO_KIND_LABELS } from "@/domain/photos";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatMeasurement, RATING_BADGES } from "@/domain/inspections/inspections";
+import { JOB_STATUS_LABELS, JOB_TYPE_LABELS } from "@/domain/jobs/jobs";
+import { PHOTO_KIND_LABELS } from "@/domain/media/photos";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import type { ExportTable } from "@/export/export-table";
 import {
   attachRelatedRecords,

@@ -1,7 +1,7 @@
 import type { DataColumn } from "@/documents/columns";
+import { LINE_ITEM_KIND_LABELS } from "@/domain/billing/line-items";
 import { calculateExtendedCents, calculateLineTotalCents } from "@/domain/document-totals";
 import type { LineItem } from "@/domain/entities";
-import { LINE_ITEM_KIND_LABELS } from "@/domain/line-items";
 import type { ExportRow, ExportTable } from "@/export/export-table";
 
 import { invoiceExportTable } from "./invoices";

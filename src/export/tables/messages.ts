@@ -1,7 +1,7 @@
 import { sentMessages } from "@/database/schema/messages";
+import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
+import { MESSAGE_CHANNEL_LABELS } from "@/domain/clients/messages";
 import type { SentMessage } from "@/domain/entities";
-import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
-import { MESSAGE_CHANNEL_LABELS } from "@/domain/messages";
 import type { ExportTable } from "@/export/export-table";
 import { CLIENT_COLUMN, type RelatedRecords } from "@/export/related-records";
 

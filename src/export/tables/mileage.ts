@@ -1,7 +1,7 @@
 import type { Reader } from "@/database/database";
 import { findRecords } from "@/database/records";
 import type { MileageRate, ServiceVehicle, YearlyOdometer } from "@/domain/entities";
-import { toDatedRate } from "@/domain/mileage-rates";
+import { toDatedRate } from "@/domain/expenses/mileage-rates";
 import type { ExportTable } from "@/export/export-table";
 import { findDataById } from "@/export/related-records";
 

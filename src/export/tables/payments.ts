@@ -1,8 +1,11 @@
 import { isNotDeleted } from "@/database/conditions";
-import { findLedgerPayments, type LedgerPayment } from "@/database/repositories/payment-ledger";
+import {
+  findLedgerPayments,
+  type LedgerPayment,
+} from "@/database/repositories/payments/payment-ledger";
 import { payments } from "@/database/schema/billing";
-import { PAYMENT_METHOD_LABELS } from "@/domain/invoices";
-import { isDeposit, isRefund } from "@/domain/payments";
+import { PAYMENT_METHOD_LABELS } from "@/domain/billing/invoices";
+import { isDeposit, isRefund } from "@/domain/payments/payments";
 import type { ExportTable } from "@/export/export-table";
 
 function formatPaymentType({ data }: LedgerPayment): string {

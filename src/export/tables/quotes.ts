@@ -1,10 +1,10 @@
-import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quote-details";
+import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { quoteSummaries } from "@/database/schema/quote-projections";
+import { formatDocumentVehicles } from "@/domain/billing/documents";
 import { toLocalDate } from "@/domain/dates";
 import { getAppliedDiscountCents } from "@/domain/document-totals";
-import { formatDocumentVehicles } from "@/domain/documents";
-import { getQuoteStatus, getQuoteTitle } from "@/domain/quotes";
-import { formatIdentifier } from "@/domain/record-labels";
+import { getQuoteStatus, getQuoteTitle } from "@/domain/quotes/quotes";
+import { formatIdentifier } from "@/domain/sync/record-labels";
 import type { ExportTable } from "@/export/export-table";
 
 export const quoteExportTable: ExportTable<QuoteDetail> = {

@@ -1,7 +1,7 @@
 import { and, not } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
-import { findLogEntries, type LogEntry } from "@/database/repositories/mileage-log";
+import { findLogEntries, type LogEntry } from "@/database/repositories/expenses/mileage-log";
 import { isRunning, trips } from "@/database/schema/mileage";
 import { appointments } from "@/database/schema/schedule";
 import { timeEntries } from "@/database/schema/time";

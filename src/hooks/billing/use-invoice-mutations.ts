@@ -8,9 +8,9 @@ import {
   revertInvoiceToDraft,
   saveInvoice,
   voidInvoice,
-} from "@/database/repositories/invoices";
+} from "@/database/repositories/billing/invoices";
+import type { InvoiceInput } from "@/domain/billing/invoices";
 import type { Invoice } from "@/domain/entities";
-import type { InvoiceInput } from "@/domain/invoices";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 

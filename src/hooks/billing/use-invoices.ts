@@ -1,16 +1,19 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 
-import { listUnnumberedDocumentIds } from "@/database/repositories/document-content";
-import { findInvoiceDetail, type InvoiceDetail } from "@/database/repositories/invoice-details";
+import { listUnnumberedDocumentIds } from "@/database/repositories/billing/document-content";
+import {
+  findInvoiceDetail,
+  type InvoiceDetail,
+} from "@/database/repositories/billing/invoice-details";
 import {
   type InvoiceDuplicate,
   listInvoiceDuplicates,
-} from "@/database/repositories/invoice-duplicates";
+} from "@/database/repositories/billing/invoice-duplicates";
 import {
   findInvoiceEditorData,
   type InvoiceEditorData,
   type InvoiceSource,
-} from "@/database/repositories/invoice-editor-data";
+} from "@/database/repositories/billing/invoice-editor-data";
 import {
   type AgingSummary,
   countInvoices,
@@ -20,10 +23,13 @@ import {
   type InvoiceFilter,
   type InvoiceListItem,
   listInvoices,
-} from "@/database/repositories/invoice-queries";
-import { getClientLifetimeValueCents, getRevenueTotals } from "@/database/repositories/revenue";
+} from "@/database/repositories/billing/invoice-queries";
+import { findStatement, type Statement } from "@/database/repositories/billing/statements";
+import {
+  getClientLifetimeValueCents,
+  getRevenueTotals,
+} from "@/database/repositories/reports/revenue";
 import { settingsTables } from "@/database/repositories/settings";
-import { findStatement, type Statement } from "@/database/repositories/statements";
 import { invoices, payments } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";

@@ -1,7 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import { restoreRecord } from "@/database/records";
-import { findQuoteInvoiceIds, listDeposits } from "@/database/repositories/invoice-quotes";
+import { findQuoteInvoiceIds, listDeposits } from "@/database/repositories/billing/invoice-quotes";
 import {
   correctPayment,
   deletePayment,
@@ -9,11 +9,11 @@ import {
   recordPayment,
   recordSplitPayment,
   saveRefund,
-} from "@/database/repositories/payments";
+} from "@/database/repositories/payments/payments";
 import { invoices, payments } from "@/database/schema/billing";
+import type { PaymentInput } from "@/domain/billing/invoices";
 import type { Payment } from "@/domain/entities";
-import type { PaymentInput } from "@/domain/invoices";
-import type { PaymentTarget, SplitPaymentInput } from "@/domain/payments";
+import type { PaymentTarget, SplitPaymentInput } from "@/domain/payments/payments";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { getMirrorState, setMirrorEnabled } from "@/database/repositories/calendar-mirror";
+import { getMirrorState, setMirrorEnabled } from "@/database/repositories/schedule/calendar-mirror";
 import { calendarMirror } from "@/database/schema/calendar-mirror";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { showWriteError } from "@/hooks/database/use-local-mutation";

@@ -2,7 +2,7 @@ import { getTableName } from "drizzle-orm";
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { visitTables } from "@/database/repositories/visits";
+import { visitTables } from "@/database/repositories/schedule/visits";
 import { calendarMirror } from "@/database/schema/calendar-mirror";
 import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useToday } from "@/hooks/time/use-today";

@@ -1,17 +1,17 @@
 import type { UseInfiniteQueryResult, UseMutationResult } from "@tanstack/react-query";
 
-import { saveAppointment } from "@/database/repositories/appointments";
-import type { JobListItem } from "@/database/repositories/jobs";
+import type { JobListItem } from "@/database/repositories/jobs/jobs";
+import { saveAppointment } from "@/database/repositories/schedule/appointments";
 import {
   listUnscheduledJobs,
   rescheduleVisit,
   restoreVisitTime,
   type StoredVisitTime,
-} from "@/database/repositories/scheduling";
-import { visitTables } from "@/database/repositories/visits";
-import type { AppointmentInput, VisitTime } from "@/domain/calendar";
+} from "@/database/repositories/schedule/scheduling";
+import { visitTables } from "@/database/repositories/schedule/visits";
 import { formatDateTime } from "@/domain/date-format";
 import type { Appointment } from "@/domain/entities";
+import type { AppointmentInput, VisitTime } from "@/domain/schedule/calendar";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

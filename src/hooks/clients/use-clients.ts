@@ -15,11 +15,11 @@ import {
   hasClients,
   listClients,
   restoreClient,
-} from "@/database/repositories/clients";
+} from "@/database/repositories/clients/clients";
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { vehicles } from "@/database/schema/vehicles";
-import type { ClientInput } from "@/domain/clients";
+import type { ClientInput } from "@/domain/clients/clients";
 import type { Client } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";

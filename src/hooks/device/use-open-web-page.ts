@@ -1,5 +1,5 @@
 import { useAdapters } from "@/adapters/adapters-context";
-import { toWebUrl } from "@/domain/web-address";
+import { toWebUrl } from "@/domain/inventory/web-address";
 import { showToast } from "@/stores/toast-store";
 
 /** Returns a function that opens a web address in the in-app browser, or shows a toast. */

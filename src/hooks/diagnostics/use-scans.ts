@@ -5,7 +5,11 @@ import type {
 } from "@tanstack/react-query";
 
 import { updateRecord } from "@/database/records";
-import { createJobFromScan, saveScan, updateScan } from "@/database/repositories/scan-mutations";
+import {
+  createJobFromScan,
+  saveScan,
+  updateScan,
+} from "@/database/repositories/vehicles/scan-mutations";
 import {
   findLatestScan,
   findScanDetail,
@@ -13,7 +17,7 @@ import {
   listScans,
   type ScanDetail,
   type ScanFilter,
-} from "@/database/repositories/scans";
+} from "@/database/repositories/vehicles/scans";
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";

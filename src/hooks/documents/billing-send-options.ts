@@ -1,14 +1,14 @@
-import type { InvoiceDetail } from "@/database/repositories/invoice-details";
-import { markInvoiceSent } from "@/database/repositories/invoices";
+import type { InvoiceDetail } from "@/database/repositories/billing/invoice-details";
+import { markInvoiceSent } from "@/database/repositories/billing/invoices";
 import {
   readInvoiceDocumentData,
   readQuoteDocumentData,
-} from "@/database/repositories/printed-documents";
-import type { QuoteDetail } from "@/database/repositories/quote-details";
-import { markQuoteSent } from "@/database/repositories/quotes";
+} from "@/database/repositories/billing/printed-documents";
+import type { QuoteDetail } from "@/database/repositories/quotes/quote-details";
+import { markQuoteSent } from "@/database/repositories/quotes/quotes";
 import { renderInvoiceDocument } from "@/documents/billing/invoice-document";
 import { renderQuoteDocument } from "@/documents/billing/quote-document";
-import { buildInvoiceMessage, buildQuoteMessage } from "@/domain/messages";
+import { buildInvoiceMessage, buildQuoteMessage } from "@/domain/clients/messages";
 import type { SendDocumentOptions } from "@/hooks/messages/use-send-document";
 
 import type { DocumentLoader } from "./use-prepare-document";

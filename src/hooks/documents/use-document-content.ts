@@ -1,9 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
-import { assignDocumentNumbers } from "@/database/repositories/document-content";
-import { readVehicleSnapshots } from "@/database/repositories/document-snapshots";
-import { odometerTables } from "@/database/repositories/odometers";
-import type { DocumentKind } from "@/domain/documents";
+import { assignDocumentNumbers } from "@/database/repositories/billing/document-content";
+import { readVehicleSnapshots } from "@/database/repositories/billing/document-snapshots";
+import { odometerTables } from "@/database/repositories/vehicles/odometers";
+import type { DocumentKind } from "@/domain/billing/documents";
 import type { VehicleSnapshot } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";

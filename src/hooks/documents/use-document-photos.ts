@@ -4,7 +4,7 @@ import {
   type DocumentKey,
   type PhotoInclusion,
   setPhotosIncluded,
-} from "@/database/repositories/printed-documents";
+} from "@/database/repositories/billing/printed-documents";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 
 export function useSetPhotosIncluded(

@@ -13,11 +13,11 @@ import {
   listCategoryTotals,
   listExpenseEntries,
   listJobExpenses,
-} from "@/database/repositories/expenses";
+} from "@/database/repositories/expenses/expenses";
 import { expenseEntries } from "@/database/schema/expense-entries";
 import type { DateRange } from "@/domain/dates";
 import type { Expense } from "@/domain/entities";
-import type { ExpenseInput } from "@/domain/expenses";
+import type { ExpenseInput } from "@/domain/expenses/expenses";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 

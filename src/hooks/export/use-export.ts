@@ -4,7 +4,7 @@ import { useAdapters } from "@/adapters/adapters-context";
 import type { SharedFile } from "@/adapters/share/share-adapter";
 import { syncedTables } from "@/database/schema/synced-tables";
 import type { DateRange } from "@/domain/dates";
-import type { ExportFormat } from "@/domain/exports";
+import type { ExportFormat } from "@/domain/transfer/exports";
 import type { ExportSource } from "@/export/export-sources";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useMediaContext } from "@/hooks/media/use-media-context";

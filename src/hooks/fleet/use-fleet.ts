@@ -8,11 +8,11 @@ import {
   saveFleetVehicle,
   setVehicleStatus,
   type VehicleStatusChange,
-} from "@/database/repositories/fleet";
+} from "@/database/repositories/jobs/fleet";
 import { jobs, tasks, vehicleProgress } from "@/database/schema/jobs";
 import { odometerReadings, vehicles } from "@/database/schema/vehicles";
 import type { VehicleProgressStatus } from "@/domain/entities";
-import type { FleetVehicle, FleetVehicleInput } from "@/domain/fleet";
+import type { FleetVehicle, FleetVehicleInput } from "@/domain/jobs/fleet";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

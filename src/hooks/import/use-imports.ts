@@ -6,11 +6,11 @@ import {
 import { useState } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { undoImport } from "@/database/repositories/import-undo";
-import { listImportBatches, saveImport } from "@/database/repositories/imports";
+import { undoImport } from "@/database/repositories/transfer/import-undo";
+import { listImportBatches, saveImport } from "@/database/repositories/transfer/imports";
 import { importBatches } from "@/database/schema/imports";
 import type { ImportBatch } from "@/domain/entities";
-import { formatUndoResult, type ImportPlan, type UndoResult } from "@/domain/imports";
+import { formatUndoResult, type ImportPlan, type UndoResult } from "@/domain/transfer/imports";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery } from "@/hooks/database/use-local-query";

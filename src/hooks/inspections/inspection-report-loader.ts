@@ -1,6 +1,6 @@
-import { getInspectionReport } from "@/database/repositories/inspection-queries";
+import { getInspectionReport } from "@/database/repositories/inspections/inspection-queries";
 import { renderInspectionReport } from "@/documents/inspections/inspection-document";
-import type { InspectionKey } from "@/domain/inspections";
+import type { InspectionKey } from "@/domain/inspections/inspections";
 import type { DocumentLoader } from "@/hooks/documents/use-prepare-document";
 
 export function createInspectionReportLoader(key: InspectionKey): DocumentLoader {

@@ -9,9 +9,9 @@ import {
   saveCustomItem,
   updateInspection,
   updateInspectionItems,
-} from "@/database/repositories/inspections";
+} from "@/database/repositories/inspections/inspections";
 import type { InspectionData, InspectionItem } from "@/domain/entities";
-import type { CustomItemInput, InspectionKey } from "@/domain/inspections";
+import type { CustomItemInput, InspectionKey } from "@/domain/inspections/inspections";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 import { formatCount } from "@/utils/text";

@@ -1,6 +1,6 @@
 import type { Database } from "@/database/database";
-import { addInspectionPhoto } from "@/database/repositories/inspections";
-import type { InspectionKey } from "@/domain/inspections";
+import { addInspectionPhoto } from "@/database/repositories/inspections/inspections";
+import type { InspectionKey } from "@/domain/inspections/inspections";
 import { useDatabase } from "@/hooks/database/database-provider";
 import {
   type PhotoCapture,

@@ -6,13 +6,13 @@ import {
   listJobInspections,
   listVehicleInspections,
   type VehicleInspection,
-} from "@/database/repositories/inspection-queries";
+} from "@/database/repositories/inspections/inspection-queries";
 import { inspections } from "@/database/schema/diagnostics";
 import { jobs, photos } from "@/database/schema/jobs";
 import { quotes } from "@/database/schema/quotes";
 import { vehicles } from "@/database/schema/vehicles";
 import type { Inspection } from "@/domain/entities";
-import type { InspectionKey } from "@/domain/inspections";
+import type { InspectionKey } from "@/domain/inspections/inspections";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 
 export function useInspection(key: InspectionKey): UseQueryResult<InspectionDetail | null> {

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import type { InspectionDetail } from "@/database/repositories/inspection-queries";
-import { buildFindingsQuoteSource } from "@/database/repositories/inspection-quotes";
-import type { QuoteSource } from "@/database/repositories/quote-editor-data";
+import type { InspectionDetail } from "@/database/repositories/inspections/inspection-queries";
+import { buildFindingsQuoteSource } from "@/database/repositories/inspections/inspection-quotes";
+import type { QuoteSource } from "@/database/repositories/quotes/quote-editor-data";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { showToast } from "@/stores/toast-store";
 import { formatCount } from "@/utils/text";

@@ -5,11 +5,11 @@ import {
   jobPartTables,
   listJobParts,
   listJobPartVehicles,
-} from "@/database/repositories/job-parts";
+} from "@/database/repositories/jobs/job-parts";
 import { jobs } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
 import type { JobPartData, Vehicle } from "@/domain/entities";
-import type { JobPartDetail } from "@/domain/job-parts";
+import type { JobPartDetail } from "@/domain/jobs/job-parts";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 

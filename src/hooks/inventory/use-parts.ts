@@ -12,18 +12,21 @@ import {
   type PartFilter,
   savePart,
   stockTables,
-} from "@/database/repositories/parts";
+} from "@/database/repositories/inventory/parts";
 import {
   type PurchaseInput,
   recordStockCount,
   savePurchase,
   type StockCountInput,
-} from "@/database/repositories/stock";
-import { listStockMovements, type StockMovement } from "@/database/repositories/stock-history";
+} from "@/database/repositories/inventory/stock";
+import {
+  listStockMovements,
+  type StockMovement,
+} from "@/database/repositories/inventory/stock-history";
 import { suppliers } from "@/database/schema/inventory";
 import { jobs } from "@/database/schema/jobs";
 import type { Purchase, StockCount } from "@/domain/entities";
-import type { PartInput, StockedPart } from "@/domain/inventory";
+import type { PartInput, StockedPart } from "@/domain/inventory/inventory";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 

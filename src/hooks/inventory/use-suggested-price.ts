@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { calculateLineMarginPercent } from "@/domain/billing/line-items";
 import { formatPercent } from "@/domain/decimal";
-import { suggestPriceCents } from "@/domain/inventory";
-import { calculateLineMarginPercent } from "@/domain/line-items";
+import { suggestPriceCents } from "@/domain/inventory/inventory";
 import { formatOptionalMoneyInput, parseMoney } from "@/domain/money";
 import { useSettings } from "@/hooks/settings/use-settings";
 

@@ -5,13 +5,13 @@ import type {
 } from "@tanstack/react-query";
 
 import { createOrUpdateRecord } from "@/database/records";
-import { listRecordsByName } from "@/database/repositories/named-records";
 import {
   listPartSuppliers,
   listSupplierPurchases,
   type PartSupplier,
   type SupplierPurchase,
-} from "@/database/repositories/suppliers";
+} from "@/database/repositories/inventory/suppliers";
+import { listRecordsByName } from "@/database/repositories/named-records";
 import { parts, purchases, suppliers } from "@/database/schema/inventory";
 import type { Supplier, SupplierData } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";

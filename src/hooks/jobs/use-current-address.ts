@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { saveGeocode } from "@/database/repositories/geocodes";
+import { saveGeocode } from "@/database/repositories/schedule/geocodes";
 import { useDatabase } from "@/hooks/database/database-provider";
 
 /** About one meter. */

@@ -6,7 +6,7 @@ import {
   finishAndInvoiceJob,
   jobBillingTables,
   listOfferedLineItems,
-} from "@/database/repositories/job-billing";
+} from "@/database/repositories/jobs/job-billing";
 import type { Invoice, LineItem } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";

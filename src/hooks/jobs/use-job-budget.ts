@@ -1,12 +1,12 @@
 import type { QueryState } from "@/components/shared/query-view";
-import { sumJobExpenses } from "@/database/repositories/expenses";
-import { jobPartTables, listJobParts } from "@/database/repositories/job-parts";
-import { listJobTimeEntries } from "@/database/repositories/time-entries";
+import { sumJobExpenses } from "@/database/repositories/expenses/expenses";
+import { jobPartTables, listJobParts } from "@/database/repositories/jobs/job-parts";
+import { listJobTimeEntries } from "@/database/repositories/schedule/time-entries";
 import { expenses } from "@/database/schema/expenses";
 import { timeEntries } from "@/database/schema/time";
 import type { Job } from "@/domain/entities";
-import { calculateJobBudget, type JobBudget } from "@/domain/job-budget";
-import { isTimerRunning } from "@/domain/time-entries";
+import { calculateJobBudget, type JobBudget } from "@/domain/jobs/job-budget";
+import { isTimerRunning } from "@/domain/schedule/time-entries";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useTimerClock } from "@/hooks/time/use-timer-clock";
 

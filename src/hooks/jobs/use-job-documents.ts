@@ -1,4 +1,4 @@
-import { getJobReport } from "@/database/repositories/job-reports";
+import { getJobReport } from "@/database/repositories/jobs/job-reports";
 import { renderFleetSummary } from "@/documents/jobs/fleet-summary-document";
 import { renderWorkOrder } from "@/documents/jobs/work-order-document";
 import { useDocumentActions } from "@/hooks/documents/use-document-actions";

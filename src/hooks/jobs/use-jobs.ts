@@ -6,14 +6,13 @@ import type {
 import { useState } from "react";
 
 import { updateRecord } from "@/database/records";
-import { convertAppointmentToJob } from "@/database/repositories/appointments";
-import { findJobDraft, type JobDraftSource } from "@/database/repositories/job-drafts";
-import { saveJob } from "@/database/repositories/job-mutations";
+import { findJobDraft, type JobDraftSource } from "@/database/repositories/jobs/job-drafts";
+import { saveJob } from "@/database/repositories/jobs/job-mutations";
 import {
   type JobStatusChange,
   revertJobStatus,
   setJobStatus,
-} from "@/database/repositories/job-status";
+} from "@/database/repositories/jobs/job-status";
 import {
   findJobDetail,
   hasJobs,
@@ -22,8 +21,9 @@ import {
   type JobListItem,
   listJobs,
   listVehicleJobs,
-} from "@/database/repositories/jobs";
-import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
+} from "@/database/repositories/jobs/jobs";
+import { convertAppointmentToJob } from "@/database/repositories/schedule/appointments";
+import { vehicleHealthTables } from "@/database/repositories/vehicles/vehicle-health";
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
@@ -37,7 +37,7 @@ import {
   type JobInput,
   type ManualJobStatus,
   type RepairNotes,
-} from "@/domain/jobs";
+} from "@/domain/jobs/jobs";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

@@ -8,17 +8,17 @@ import {
   createMaintenanceRecord,
   listMaintenanceRecords,
   updateMaintenanceRecord,
-} from "@/database/repositories/maintenance-records";
-import { getServiceHistory } from "@/database/repositories/service-history";
+} from "@/database/repositories/maintenance/maintenance-records";
+import { getServiceHistory } from "@/database/repositories/maintenance/service-history";
 import {
   listVehicleServices,
   type ServiceDetail,
   serviceDetailTables,
-} from "@/database/repositories/vehicle-services";
+} from "@/database/repositories/maintenance/vehicle-services";
 import { maintenanceRecords } from "@/database/schema/maintenance";
 import { renderServiceHistory } from "@/documents/maintenance/service-history-document";
 import type { MaintenanceRecord } from "@/domain/entities";
-import type { MaintenanceRecordInput } from "@/domain/service-intervals";
+import type { MaintenanceRecordInput } from "@/domain/maintenance/service-intervals";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import type { DocumentLoader } from "@/hooks/documents/use-prepare-document";

@@ -9,7 +9,7 @@ import {
   addStarterTemplates,
   hasAddedStarterTemplates,
   listMaintenanceTemplates,
-} from "@/database/repositories/maintenance-templates";
+} from "@/database/repositories/maintenance/maintenance-templates";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import { maintenanceTemplates } from "@/database/schema/maintenance";
 import type { MaintenanceTemplate, MaintenanceTemplateData } from "@/domain/entities";

@@ -5,7 +5,7 @@ import {
   countMediaFiles,
   countPendingUploads,
   requeueRejectedMedia,
-} from "@/database/repositories/media-files";
+} from "@/database/repositories/media/media-files";
 import { mediaFiles } from "@/database/schema/media";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";

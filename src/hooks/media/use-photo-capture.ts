@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
-import { setCaptureTarget } from "@/database/repositories/media-files";
-import type { CaptureTarget, ImageProfile } from "@/domain/media";
+import { setCaptureTarget } from "@/database/repositories/media/media-files";
+import type { CaptureTarget, ImageProfile } from "@/domain/media/media";
 import { showToast } from "@/stores/toast-store";
 import type { MediaContext } from "@/sync/media/media-context";
 import { storeImage } from "@/sync/media/media-store";

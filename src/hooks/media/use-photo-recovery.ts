@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
-import { findCaptureTarget } from "@/database/repositories/media-files";
+import { findCaptureTarget } from "@/database/repositories/media/media-files";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
 import { createInspectionPhotoOptions } from "@/hooks/inspections/use-inspection-photos";
 import { createJobPhotoOptions } from "@/hooks/photos/use-job-photos";

@@ -11,13 +11,13 @@ import {
   type ResolvedTemplate,
   saveMessageTemplate,
   type SentMessageFilter,
-} from "@/database/repositories/messages";
+} from "@/database/repositories/clients/messages";
 import { settingsTables } from "@/database/repositories/settings";
 import { clients } from "@/database/schema/clients";
 import { messageTemplates, sentMessages } from "@/database/schema/messages";
+import type { MessageText } from "@/domain/clients/message-templates";
+import type { MessageDraft, MessageRequest } from "@/domain/clients/messages";
 import type { MessageKind, SentMessage } from "@/domain/entities";
-import type { MessageText } from "@/domain/message-templates";
-import type { MessageDraft, MessageRequest } from "@/domain/messages";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 

@@ -1,7 +1,7 @@
 import { useAdapters } from "@/adapters/adapters-context";
 import type { ComposeResult } from "@/adapters/messaging/messaging-adapter";
 import type { SharedFile } from "@/adapters/share/share-adapter";
-import type { OutgoingMessage } from "@/domain/messages";
+import type { OutgoingMessage } from "@/domain/clients/messages";
 
 type OpenComposer = (message: OutgoingMessage, attachment?: SharedFile) => Promise<ComposeResult>;
 

@@ -1,8 +1,12 @@
 import { useAdapters } from "@/adapters/adapters-context";
 import type { SharedFile } from "@/adapters/share/share-adapter";
 import type { Transaction } from "@/database/database";
-import { logSentMessage } from "@/database/repositories/messages";
-import { formatHandoffSummary, type MessageRequest, type OutgoingMessage } from "@/domain/messages";
+import { logSentMessage } from "@/database/repositories/clients/messages";
+import {
+  formatHandoffSummary,
+  type MessageRequest,
+  type OutgoingMessage,
+} from "@/domain/clients/messages";
 import { useDatabase } from "@/hooks/database/database-provider";
 import {
   type DocumentLoader,

@@ -1,7 +1,11 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { findMessageDraft, logSentMessage } from "@/database/repositories/messages";
-import { formatHandoffSummary, listOutgoingMessages, type MessageRequest } from "@/domain/messages";
+import { findMessageDraft, logSentMessage } from "@/database/repositories/clients/messages";
+import {
+  formatHandoffSummary,
+  listOutgoingMessages,
+  type MessageRequest,
+} from "@/domain/clients/messages";
 import { RuleError } from "@/domain/rule-error";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { showWriteError } from "@/hooks/database/use-local-mutation";

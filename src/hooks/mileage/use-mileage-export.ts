@@ -1,4 +1,4 @@
-import { getMileageLog, listLogEntries } from "@/database/repositories/mileage-log";
+import { getMileageLog, listLogEntries } from "@/database/repositories/expenses/mileage-log";
 import { formatCsv } from "@/documents/csv";
 import { renderMileageLog } from "@/documents/mileage/mileage-log-document";
 import { TRIP_COLUMNS } from "@/documents/mileage/trip-columns";

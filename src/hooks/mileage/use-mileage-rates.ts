@@ -5,10 +5,10 @@ import {
   listOwnerRates,
   restoreOwnerRate,
   saveOwnerRate,
-} from "@/database/repositories/mileage-rates";
+} from "@/database/repositories/expenses/mileage-rates";
 import { mileageRates } from "@/database/schema/mileage";
 import { getYear, isDateInRange, type LocalDate } from "@/domain/dates";
-import { type DatedRate, listRatePeriods, type RatePeriod } from "@/domain/mileage-rates";
+import { type DatedRate, listRatePeriods, type RatePeriod } from "@/domain/expenses/mileage-rates";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

@@ -1,6 +1,6 @@
 import { useAdapters } from "@/adapters/adapters-context";
-import { findActiveTrip } from "@/database/repositories/trips";
-import { formatTripTitle } from "@/domain/trips";
+import { findActiveTrip } from "@/database/repositories/expenses/trips";
+import { formatTripTitle } from "@/domain/expenses/trips";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { useContactActions } from "@/hooks/device/use-contact-actions";
 import { endRecording } from "@/session/trip-recording";

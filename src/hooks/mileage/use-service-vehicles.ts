@@ -9,7 +9,7 @@ import {
   listVehicleYears,
   mileageTables,
   type VehicleYear,
-} from "@/database/repositories/mileage-log";
+} from "@/database/repositories/expenses/mileage-log";
 import {
   deleteServiceVehicle,
   findDefaultVehicleId,
@@ -17,7 +17,7 @@ import {
   saveServiceVehicle,
   type ServiceVehicleInput,
   setServiceVehicleArchived,
-} from "@/database/repositories/service-vehicles";
+} from "@/database/repositories/expenses/service-vehicles";
 import { serviceVehicles, trips, yearlyOdometers } from "@/database/schema/mileage";
 import type { ServiceVehicle } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";

@@ -3,8 +3,8 @@ import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/r
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { getYear } from "@/domain/dates";
-import { isUnrated, type RatedTrip } from "@/domain/mileage-log";
-import { formatTripMiles, type TripDefaults } from "@/domain/trips";
+import { isUnrated, type RatedTrip } from "@/domain/expenses/mileage-log";
+import { formatTripMiles, type TripDefaults } from "@/domain/expenses/trips";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
 import { endRecording, startRecording } from "@/session/trip-recording";

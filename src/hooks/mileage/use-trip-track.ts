@@ -4,8 +4,8 @@ import { useEffect } from "react";
 import { useAdapters } from "@/adapters/adapters-context";
 import type { Coordinates } from "@/domain/coordinates";
 import type { Trip } from "@/domain/entities";
+import { summarizeTripTrack } from "@/domain/expenses/trips";
 import type { TrackSummary } from "@/domain/trip-distance";
-import { summarizeTripTrack } from "@/domain/trips";
 import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useIsOnline } from "@/hooks/device/use-is-online";
 

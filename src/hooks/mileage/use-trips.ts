@@ -11,12 +11,16 @@ import {
   listTrips,
   mileageTables,
   type TripFilter,
-} from "@/database/repositories/mileage-log";
-import { listRunningTrips, type RunningTrip, saveTrip } from "@/database/repositories/trips";
+} from "@/database/repositories/expenses/mileage-log";
+import {
+  listRunningTrips,
+  type RunningTrip,
+  saveTrip,
+} from "@/database/repositories/expenses/trips";
 import { deviceTrips, trips } from "@/database/schema/mileage";
 import type { Trip } from "@/domain/entities";
-import type { MileageSummary, RatedTrip } from "@/domain/mileage-log";
-import type { TripDetails, TripInput } from "@/domain/trips";
+import type { MileageSummary, RatedTrip } from "@/domain/expenses/mileage-log";
+import type { TripDetails, TripInput } from "@/domain/expenses/trips";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 

@@ -8,10 +8,13 @@ import {
 
 import type { NextNumbers, NumberKind, SetNextNumberRequest } from "@/api/api-types";
 import { getNextNumbers } from "@/api/numbers-api";
+import {
+  getReservedNumbers,
+  type ReservedNumbers,
+} from "@/database/repositories/sync/number-blocks";
 import { numberBlocks } from "@/database/schema/sync";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useActiveSession, useApiClient } from "@/session/session-provider";
-import { getReservedNumbers, type ReservedNumbers } from "@/sync/number-blocks";
 import { changeNextNumber } from "@/sync/number-reservation";
 
 const NEXT_NUMBERS_KEY = ["numbers", "next"];

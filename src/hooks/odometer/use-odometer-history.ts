@@ -7,8 +7,8 @@ import {
   odometerTables,
   removeOdometerEntry,
   restoreOdometerEntry,
-} from "@/database/repositories/odometers";
-import type { DatedOdometer, OdometerEntry } from "@/domain/odometer";
+} from "@/database/repositories/vehicles/odometers";
+import type { DatedOdometer, OdometerEntry } from "@/domain/vehicles/odometer";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

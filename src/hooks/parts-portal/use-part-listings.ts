@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query";
 
 import { type PartListingPage, searchParts } from "@/api/parts-api";
-import type { Fitment, PartListing } from "@/domain/part-listings";
+import type { Fitment, PartListing } from "@/domain/inventory/part-listings";
 import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useApiClient } from "@/session/session-provider";
 

@@ -2,12 +2,12 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanst
 
 import { ConnectionError } from "@/api/api-error";
 import { createPaymentLink, deactivatePaymentLink } from "@/api/payments-api";
-import { getEditableInvoice } from "@/database/repositories/invoice-details";
-import { markInvoiceSent } from "@/database/repositories/invoices";
-import { listPaymentLinks } from "@/database/repositories/payment-links";
+import { getEditableInvoice } from "@/database/repositories/billing/invoice-details";
+import { markInvoiceSent } from "@/database/repositories/billing/invoices";
+import { listPaymentLinks } from "@/database/repositories/payments/payment-links";
 import { paymentLinks } from "@/database/schema/billing";
 import type { PaymentLinkData } from "@/domain/entities";
-import { validateLinkRequest } from "@/domain/payment-links";
+import { validateLinkRequest } from "@/domain/payments/payment-links";
 import { RuleError } from "@/domain/rule-error";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import type { ActiveSession } from "@/session/active-session";

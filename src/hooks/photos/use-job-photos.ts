@@ -2,11 +2,11 @@ import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import type { Database } from "@/database/database";
 import { updateRecord } from "@/database/records";
-import { addJobPhoto, type JobPhoto, listJobPhotos } from "@/database/repositories/photos";
+import { addJobPhoto, type JobPhoto, listJobPhotos } from "@/database/repositories/media/photos";
 import { photos } from "@/database/schema/jobs";
 import { mediaFiles } from "@/database/schema/media";
 import type { Photo, PhotoKind } from "@/domain/entities";
-import type { PhotoInput } from "@/domain/photos";
+import type { PhotoInput } from "@/domain/media/photos";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";

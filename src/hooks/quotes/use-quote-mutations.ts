@@ -1,8 +1,11 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
 import { restoreRecord, updateRecord } from "@/database/records";
-import { convertQuoteToInvoice, convertQuoteToJob } from "@/database/repositories/quote-conversion";
-import type { QuoteSource } from "@/database/repositories/quote-editor-data";
+import {
+  convertQuoteToInvoice,
+  convertQuoteToJob,
+} from "@/database/repositories/quotes/quote-conversion";
+import type { QuoteSource } from "@/database/repositories/quotes/quote-editor-data";
 import {
   approveQuote,
   cancelQuote,
@@ -14,10 +17,10 @@ import {
   removeRecordedApproval,
   reopenQuote,
   saveQuote,
-} from "@/database/repositories/quotes";
+} from "@/database/repositories/quotes/quotes";
 import type { LocalDate } from "@/domain/dates";
 import type { Invoice, Job, Quote, QuoteApproval, StoredQuoteStatus } from "@/domain/entities";
-import type { ApprovalInput, QuoteInput } from "@/domain/quotes";
+import type { ApprovalInput, QuoteInput } from "@/domain/quotes/quotes";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 
-import { listUnnumberedDocumentIds } from "@/database/repositories/document-content";
+import { listUnnumberedDocumentIds } from "@/database/repositories/billing/document-content";
 import {
   findQuoteDetail,
   getApprovedTotalCents,
@@ -8,12 +8,12 @@ import {
   listLinkedQuotes,
   type QuoteDetail,
   quoteTables as tables,
-} from "@/database/repositories/quote-details";
+} from "@/database/repositories/quotes/quote-details";
 import {
   findQuoteEditorData,
   type QuoteEditorData,
   type QuoteSource,
-} from "@/database/repositories/quote-editor-data";
+} from "@/database/repositories/quotes/quote-editor-data";
 import {
   getQuoteTotals,
   hasQuotes,
@@ -21,7 +21,7 @@ import {
   listQuotes,
   type QuoteFilter,
   type QuoteTotals,
-} from "@/database/repositories/quote-queries";
+} from "@/database/repositories/quotes/quote-queries";
 import { settingsTables } from "@/database/repositories/settings";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";

@@ -1,6 +1,6 @@
-import { markReminderSent } from "@/database/repositories/reminders";
-import type { ServiceDetail } from "@/database/repositories/vehicle-services";
-import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles";
+import { markReminderSent } from "@/database/repositories/maintenance/reminders";
+import type { ServiceDetail } from "@/database/repositories/maintenance/vehicle-services";
+import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
 import type { SendDocumentOptions } from "@/hooks/messages/use-send-document";
 
 export function getReminderSendOptions(service: ServiceDetail): SendDocumentOptions {

@@ -3,9 +3,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { listReminderNotifications } from "@/database/repositories/reminder-notifications";
-import { serviceDetailTables } from "@/database/repositories/vehicle-services";
-import type { NotificationTarget } from "@/domain/reminder-notifications";
+import { listReminderNotifications } from "@/database/repositories/maintenance/reminder-notifications";
+import { serviceDetailTables } from "@/database/repositories/maintenance/vehicle-services";
+import type { NotificationTarget } from "@/domain/maintenance/reminder-notifications";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useIsInForeground } from "@/hooks/device/use-is-in-foreground";
 import { useToday } from "@/hooks/time/use-today";

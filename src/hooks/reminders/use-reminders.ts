@@ -11,12 +11,15 @@ import {
   listReminders,
   reopenReminder,
   revertReminderCompletion,
-} from "@/database/repositories/reminders";
-import { type ServiceDetail, serviceDetailTables } from "@/database/repositories/vehicle-services";
+} from "@/database/repositories/maintenance/reminders";
+import {
+  type ServiceDetail,
+  serviceDetailTables,
+} from "@/database/repositories/maintenance/vehicle-services";
 import { type VehicleService, vehicleServices } from "@/database/schema/vehicle-services";
 import type { MaintenanceRecord } from "@/domain/entities";
-import type { ReminderFilter } from "@/domain/reminders";
-import type { MaintenanceRecordInput } from "@/domain/service-intervals";
+import type { ReminderFilter } from "@/domain/maintenance/reminders";
+import type { MaintenanceRecordInput } from "@/domain/maintenance/service-intervals";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";
 import { useToday } from "@/hooks/time/use-today";

@@ -5,8 +5,8 @@ import {
   businessReportTables,
   getBusinessReport,
   type ReportRequest,
-} from "@/database/repositories/business-report";
-import { type ClientValue, listClientValues } from "@/database/repositories/client-values";
+} from "@/database/repositories/reports/business-report";
+import { type ClientValue, listClientValues } from "@/database/repositories/reports/client-values";
 import {
   getSalesEntryTotal,
   listSalesEntries,
@@ -14,7 +14,7 @@ import {
   salesEntryTables,
   type SalesEntryTotal,
   type SalesFilter,
-} from "@/database/repositories/sales";
+} from "@/database/repositories/reports/sales";
 import { revenueEntries } from "@/database/schema/billing-projections";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";

@@ -2,9 +2,9 @@ import { Mutex } from "async-mutex";
 
 import type { LocationAdapter } from "@/adapters/location/location-adapter";
 import type { Database } from "@/database/database";
-import { filterUncachedAddresses, saveGeocode } from "@/database/repositories/geocodes";
+import { filterUncachedAddresses, saveGeocode } from "@/database/repositories/schedule/geocodes";
 import type { LocalDate } from "@/domain/dates";
-import type { Visit } from "@/domain/visits";
+import type { Visit } from "@/domain/schedule/visits";
 
 // The system geocoders throttle concurrent requests.
 const geocoderMutex = new Mutex();

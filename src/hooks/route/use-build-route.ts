@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { buildRoute, type BuiltRoute } from "@/database/repositories/route-plans";
-import { listVisits } from "@/database/repositories/visits";
+import { buildRoute, type BuiltRoute } from "@/database/repositories/schedule/route-plans";
+import { listVisits } from "@/database/repositories/schedule/visits";
 import { getPeriodRange, type LocalDate } from "@/domain/dates";
 import { useDatabase } from "@/hooks/database/database-provider";
 import { showWriteError } from "@/hooks/database/use-local-mutation";

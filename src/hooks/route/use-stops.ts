@@ -7,7 +7,7 @@ import {
   saveRoutePlan,
   type Stop,
   stopTables,
-} from "@/database/repositories/route-plans";
+} from "@/database/repositories/schedule/route-plans";
 import type { LocalDate } from "@/domain/dates";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";

@@ -1,6 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { listVisits, type VisitListItem, visitTables } from "@/database/repositories/visits";
+import {
+  listVisits,
+  type VisitListItem,
+  visitTables,
+} from "@/database/repositories/schedule/visits";
 import type { DateRange } from "@/domain/dates";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 
-import { quoteTables } from "@/database/repositories/quote-details";
+import { quoteTables } from "@/database/repositories/quotes/quote-details";
 import {
   listSearchGroups,
   listSearchResults,
@@ -8,7 +8,7 @@ import {
   type SearchGroup,
   type SearchResult,
 } from "@/database/repositories/search";
-import { vehicleHealthTables } from "@/database/repositories/vehicle-health";
+import { vehicleHealthTables } from "@/database/repositories/vehicles/vehicle-health";
 import { invoices, payments } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";

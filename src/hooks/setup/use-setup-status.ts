@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import type { Reader } from "@/database/database";
 import { getSettings, settingsTables } from "@/database/repositories/settings";
-import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { getSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
 import { syncCheckpoint } from "@/database/schema/sync";
 import { isSetupComplete } from "@/domain/settings";
 import { useLocalQuery } from "@/hooks/database/use-local-query";

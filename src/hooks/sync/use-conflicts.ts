@@ -10,7 +10,7 @@ import {
   findConflictDetail,
   reviewConflict,
   undoConflictReview,
-} from "@/database/repositories/conflict-review";
+} from "@/database/repositories/sync/conflict-review";
 import {
   type Conflict,
   type ConflictFilter,
@@ -18,7 +18,7 @@ import {
   countConflicts,
   findUnreviewedConflict,
   listConflicts,
-} from "@/database/repositories/conflicts";
+} from "@/database/repositories/sync/conflicts";
 import { syncedTables } from "@/database/schema/synced-tables";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useUndoableMutation } from "@/hooks/database/use-undoable-mutation";

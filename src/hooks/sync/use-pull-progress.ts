@@ -1,4 +1,4 @@
-import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { getSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
 import { syncCheckpoint } from "@/database/schema/sync";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 

@@ -4,7 +4,7 @@ import {
   listOldestQueuedRecords,
   type QueuedRecord,
   type UnsyncedState,
-} from "@/database/repositories/sync-queue";
+} from "@/database/repositories/sync/sync-queue";
 import { syncedTables } from "@/database/schema/synced-tables";
 import { useLocalPagedQuery } from "@/hooks/database/use-local-query";
 

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { getSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
 import { syncCheckpoint } from "@/database/schema/sync";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { useActiveSession } from "@/session/session-provider";

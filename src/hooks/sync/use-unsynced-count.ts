@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { countUnsyncedRecords, type UnsyncedCounts } from "@/database/repositories/sync-queue";
+import { countUnsyncedRecords, type UnsyncedCounts } from "@/database/repositories/sync/sync-queue";
 import { syncedTables } from "@/database/schema/synced-tables";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 

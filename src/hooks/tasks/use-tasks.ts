@@ -1,18 +1,18 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import { updateRecord } from "@/database/records";
-import { countJobTasks } from "@/database/repositories/fleet";
+import { countJobTasks } from "@/database/repositories/jobs/fleet";
 import {
   addTasks,
   type ChecklistKey,
   listChecklistTasks,
   moveTask,
   type TaskMove,
-} from "@/database/repositories/tasks";
+} from "@/database/repositories/jobs/tasks";
 import { jobs, tasks, vehicleProgress } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
 import type { Task, TaskData } from "@/domain/entities";
-import type { TaskCounts } from "@/domain/tasks";
+import type { TaskCounts } from "@/domain/jobs/tasks";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 

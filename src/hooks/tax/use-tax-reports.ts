@@ -1,16 +1,16 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import type { SalesScope } from "@/database/repositories/sales";
+import type { SalesScope } from "@/database/repositories/reports/sales";
 import {
   getProfitAndLoss,
   getSalesTaxReport,
   profitAndLossTables,
   type SalesTaxReport,
   type TaxYear,
-} from "@/database/repositories/tax-reports";
+} from "@/database/repositories/reports/tax-reports";
 import { revenueEntries } from "@/database/schema/billing-projections";
-import type { ProfitAndLoss } from "@/domain/profit-and-loss";
+import type { ProfitAndLoss } from "@/domain/reports/profit-and-loss";
 import { type AccountantPackage, createAccountantPackage } from "@/export/accountant-package";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 import { type ExportTask, useExportTask } from "@/hooks/export/use-export-task";

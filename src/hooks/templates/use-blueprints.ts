@@ -9,7 +9,7 @@ import {
   addStarterBlueprints,
   duplicateBlueprint,
   hasAddedStarterBlueprints,
-} from "@/database/repositories/blueprints";
+} from "@/database/repositories/jobs/blueprints";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import { blueprints } from "@/database/schema/templates";
 import type { Blueprint, BlueprintData } from "@/domain/entities";

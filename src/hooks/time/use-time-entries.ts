@@ -5,13 +5,13 @@ import type {
 } from "@tanstack/react-query";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { startWork } from "@/database/repositories/job-status";
+import { startWork } from "@/database/repositories/jobs/job-status";
 import {
   listJobTimeEntries,
   listRunningTimers,
   saveTimeEntry,
   stopTimer,
-} from "@/database/repositories/time-entries";
+} from "@/database/repositories/schedule/time-entries";
 import {
   type DailyTimeTotals,
   getTimeTotals,
@@ -19,12 +19,12 @@ import {
   listTimesheetRows,
   type TimesheetRow,
   type TimeTotals,
-} from "@/database/repositories/time-totals";
+} from "@/database/repositories/schedule/time-totals";
 import { jobs } from "@/database/schema/jobs";
 import { timeEntries } from "@/database/schema/time";
 import type { DateRange } from "@/domain/dates";
 import type { TimeEntry } from "@/domain/entities";
-import type { TimeEntryInput } from "@/domain/time-entries";
+import type { TimeEntryInput } from "@/domain/schedule/time-entries";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 

@@ -4,9 +4,9 @@ import {
   listTimelineItems,
   saveTimelineNote,
   timelineTables,
-} from "@/database/repositories/timeline";
+} from "@/database/repositories/jobs/timeline";
 import type { TimelineEvent } from "@/domain/entities";
-import type { TimelineItem } from "@/domain/timeline";
+import type { TimelineItem } from "@/domain/jobs/timeline";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 

@@ -5,18 +5,21 @@ import type {
 } from "@tanstack/react-query";
 
 import { restoreRecord, updateRecord } from "@/database/records";
-import { vehicleHealthTables, type VehicleListItem } from "@/database/repositories/vehicle-health";
+import {
+  vehicleHealthTables,
+  type VehicleListItem,
+} from "@/database/repositories/vehicles/vehicle-health";
 import {
   findVehicleDetail,
   listVehicles,
   saveVehicle,
   type VehicleDetail,
   type VehicleFilter,
-} from "@/database/repositories/vehicles";
+} from "@/database/repositories/vehicles/vehicles";
 import { clients } from "@/database/schema/clients";
 import { vehicles } from "@/database/schema/vehicles";
 import type { Vehicle } from "@/domain/entities";
-import type { VehicleInput } from "@/domain/vehicles";
+import type { VehicleInput } from "@/domain/vehicles/vehicles";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
 import { useToday } from "@/hooks/time/use-today";

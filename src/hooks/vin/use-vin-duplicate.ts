@@ -1,9 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { findVinDuplicate, type VinDuplicate } from "@/database/repositories/vin-duplicates";
+import {
+  findVinDuplicate,
+  type VinDuplicate,
+} from "@/database/repositories/vehicles/vin-duplicates";
 import { clients } from "@/database/schema/clients";
 import { vehicles } from "@/database/schema/vehicles";
-import { findVinError } from "@/domain/vin";
+import { findVinError } from "@/domain/vehicles/vin";
 import { useLocalQuery } from "@/hooks/database/use-local-query";
 
 /** Runs only once the normalized `vin` is complete. */

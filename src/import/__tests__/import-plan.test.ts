@@ -1,7 +1,7 @@
 import type { Database } from "@/database/database";
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
-import { importCsv, planCsv } from "@test/import-actions";
-import { openTestDatabase } from "@test/test-database";
+import { importCsv, planCsv } from "@test/actions/import-actions";
+import { openTestDatabase } from "@test/storage/test-database";
 
 let database: Database;
 

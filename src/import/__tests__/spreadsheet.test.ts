@@ -1,4 +1,4 @@
-import { buildDocument } from "@test/import-actions";
+import { buildDocument } from "@test/actions/import-actions";
 
 import { MAX_IMPORT_ROWS, readSpreadsheet } from "../spreadsheet";
 

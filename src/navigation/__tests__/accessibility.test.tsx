@@ -9,8 +9,8 @@ import { writeRecords } from "@/database/records";
 import { groupBy } from "@/utils/collections";
 import { buildDemoBusiness } from "@dev/demo/demo-business";
 import { getDemoDate } from "@dev/demo/demo-record";
-import { listAccessibilityViolations } from "@test/accessibility-audit";
-import { renderApp } from "@test/render-app";
+import { listAccessibilityViolations } from "@test/app/accessibility-audit";
+import { renderApp } from "@test/app/render-app";
 
 import { TabNavigator } from "../tab-navigator";
 

@@ -4,13 +4,13 @@ import { Image } from "expo-image";
 import type { TextProps } from "@/components/shared/text";
 import { createRecord } from "@/database/records";
 import { mediaFiles } from "@/database/schema/media";
+import { openJob, renderAppWithJob } from "@test/actions/job-actions";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { setClock } from "@test/app/clock";
+import { takeRefetchedQueryKeys } from "@test/app/query-log";
+import { openTab } from "@test/app/render-app";
 import { buildExpense } from "@test/builders/expenses";
 import { buildTask } from "@test/builders/jobs";
-import { setClock } from "@test/clock";
-import { openJob, renderAppWithJob } from "@test/job-actions";
-import { takeRefetchedQueryKeys } from "@test/query-log";
-import { openTab } from "@test/render-app";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 const mockRenderedTexts: string[] = [];
 

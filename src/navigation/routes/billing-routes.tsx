@@ -1,6 +1,6 @@
 import type { InvoiceView } from "@/components/billing/invoice-list-views";
-import type { InvoiceSource } from "@/database/repositories/invoice-editor-data";
-import type { DocumentKind } from "@/domain/documents";
+import type { InvoiceSource } from "@/database/repositories/billing/invoice-editor-data";
+import type { DocumentKind } from "@/domain/billing/documents";
 import { Stack } from "@/navigation/stack";
 import { ClientPaymentScreen } from "@/screens/billing/client-payment-screen";
 import { InvoiceDetailScreen } from "@/screens/billing/invoice-detail-screen";

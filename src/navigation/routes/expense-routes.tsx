@@ -1,5 +1,5 @@
 import type { LocalDate, Period } from "@/domain/dates";
-import type { ExpenseCategory } from "@/domain/expense-categories";
+import type { ExpenseCategory } from "@/domain/expenses/expense-categories";
 import { Stack } from "@/navigation/stack";
 import { ExpenseFormScreen } from "@/screens/expenses/expense-form-screen";
 import { ExpensesScreen } from "@/screens/expenses/expenses-screen";

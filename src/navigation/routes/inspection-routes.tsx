@@ -1,4 +1,4 @@
-import type { InspectionKey } from "@/domain/inspections";
+import type { InspectionKey } from "@/domain/inspections/inspections";
 import { Stack } from "@/navigation/stack";
 import { InspectionScreen } from "@/screens/inspections/inspection-screen";
 import { VehicleInspectionsScreen } from "@/screens/inspections/vehicle-inspections-screen";

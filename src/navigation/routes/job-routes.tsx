@@ -1,5 +1,5 @@
 import type { JobTab } from "@/components/jobs/job-tabs";
-import type { JobDraftSource } from "@/database/repositories/job-drafts";
+import type { JobDraftSource } from "@/database/repositories/jobs/job-drafts";
 import { Stack } from "@/navigation/stack";
 import { FleetVehicleScreen } from "@/screens/fleet/fleet-vehicle-screen";
 import { JobDetailScreen } from "@/screens/jobs/job-detail-screen";

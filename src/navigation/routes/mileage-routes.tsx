@@ -1,5 +1,5 @@
 import type { LocalDate } from "@/domain/dates";
-import type { TripDefaults } from "@/domain/trips";
+import type { TripDefaults } from "@/domain/expenses/trips";
 import { Stack } from "@/navigation/stack";
 import { MileageRatesScreen } from "@/screens/mileage/mileage-rates-screen";
 import { MileageScreen } from "@/screens/mileage/mileage-screen";

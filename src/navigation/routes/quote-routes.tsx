@@ -1,4 +1,4 @@
-import type { QuoteSource } from "@/database/repositories/quote-editor-data";
+import type { QuoteSource } from "@/database/repositories/quotes/quote-editor-data";
 import { Stack } from "@/navigation/stack";
 import { QuoteDetailScreen } from "@/screens/quotes/quote-detail-screen";
 import { QuoteEditorScreen } from "@/screens/quotes/quote-editor-screen";

@@ -1,4 +1,4 @@
-import type { SalesFilter } from "@/database/repositories/sales";
+import type { SalesFilter } from "@/database/repositories/reports/sales";
 import { Stack } from "@/navigation/stack";
 import { ClientValuesScreen } from "@/screens/reports/client-values-screen";
 import { ReportsScreen } from "@/screens/reports/reports-screen";

@@ -1,5 +1,5 @@
-import type { ConflictFilter } from "@/database/repositories/conflicts";
-import type { UnsyncedState } from "@/database/repositories/sync-queue";
+import type { ConflictFilter } from "@/database/repositories/sync/conflicts";
+import type { UnsyncedState } from "@/database/repositories/sync/sync-queue";
 import { Stack } from "@/navigation/stack";
 import { ConflictDetailScreen } from "@/screens/sync/conflict-detail-screen";
 import { ConflictsScreen } from "@/screens/sync/conflicts-screen";

@@ -1,5 +1,5 @@
+import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
 import type { MessageKind } from "@/domain/entities";
-import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
 
 import {
   createMessageTemplateSchema,

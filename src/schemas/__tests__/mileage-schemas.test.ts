@@ -1,5 +1,5 @@
 import { countMinutesBetween } from "@/domain/dates";
-import { applyTripInput, isTripRunning } from "@/domain/trips";
+import { applyTripInput, isTripRunning } from "@/domain/expenses/trips";
 import { buildTrip } from "@test/builders/mileage";
 
 import {

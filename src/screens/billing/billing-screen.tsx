@@ -11,7 +11,7 @@ import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
 import { SegmentedControl } from "@/components/shared/segmented-control";
 import { SyncStatusButton } from "@/components/sync/sync-status-button";
-import type { DocumentKind } from "@/domain/documents";
+import type { DocumentKind } from "@/domain/billing/documents";
 import { useHasInvoices } from "@/hooks/billing/use-invoices";
 import { useHasQuotes } from "@/hooks/quotes/use-quotes";
 import { useToday } from "@/hooks/time/use-today";

@@ -1,7 +1,7 @@
 import { SplitPaymentForm } from "@/components/billing/split-payment-form";
 import { QueryView } from "@/components/shared/query-view";
-import { isOpenStatus } from "@/domain/invoice-balance";
-import type { SplitPaymentInput } from "@/domain/payments";
+import { isOpenStatus } from "@/domain/billing/invoice-balance";
+import type { SplitPaymentInput } from "@/domain/payments/payments";
 import { useStatement } from "@/hooks/billing/use-invoices";
 import { useRecordSplitPayment } from "@/hooks/billing/use-payments";
 import { useToday } from "@/hooks/time/use-today";

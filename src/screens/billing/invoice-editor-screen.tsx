@@ -1,6 +1,6 @@
 import { InvoiceForm } from "@/components/billing/invoice-form";
 import { QueryView } from "@/components/shared/query-view";
-import type { InvoiceInput } from "@/domain/invoices";
+import type { InvoiceInput } from "@/domain/billing/invoices";
 import { useSaveInvoice } from "@/hooks/billing/use-invoice-mutations";
 import { useInvoiceEditorData } from "@/hooks/billing/use-invoices";
 import { useToday } from "@/hooks/time/use-today";

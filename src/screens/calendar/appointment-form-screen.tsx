@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { AppointmentForm } from "@/components/calendar/appointment-form";
 import { QueryView } from "@/components/shared/query-view";
-import { createVisitInterval } from "@/domain/calendar";
 import type { Appointment } from "@/domain/entities";
-import { getDefaultScheduledAt } from "@/domain/jobs";
+import { getDefaultScheduledAt } from "@/domain/jobs/jobs";
+import { createVisitInterval } from "@/domain/schedule/calendar";
 import { useRecord } from "@/hooks/database/use-record";
 import type { RootScreenProps } from "@/navigation/types";
 

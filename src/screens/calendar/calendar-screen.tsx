@@ -12,9 +12,9 @@ import { FloatingActionButton } from "@/components/shared/floating-action-button
 import { IconButton } from "@/components/shared/icon-button";
 import { Screen } from "@/components/shared/screen";
 import { SurfaceView } from "@/components/shared/surface-view";
-import { type CalendarPeriod, shiftDate, suggestStart } from "@/domain/calendar";
-import { filterByDateRange } from "@/domain/calendar-layout";
 import { getPeriodRange, type LocalDate } from "@/domain/dates";
+import { type CalendarPeriod, shiftDate, suggestStart } from "@/domain/schedule/calendar";
+import { filterByDateRange } from "@/domain/schedule/calendar-layout";
 import { useVisits } from "@/hooks/schedule/use-visits";
 import { useToday } from "@/hooks/time/use-today";
 

@@ -13,7 +13,7 @@ import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { SyncStatusButton } from "@/components/sync/sync-status-button";
-import { CLIENT_TYPE_LABELS, CLIENT_TYPES } from "@/domain/clients";
+import { CLIENT_TYPE_LABELS, CLIENT_TYPES } from "@/domain/clients/clients";
 import type { ClientType } from "@/domain/entities";
 import { useClients, useHasClients } from "@/hooks/clients/use-clients";
 import type { TabScreenProps } from "@/navigation/types";

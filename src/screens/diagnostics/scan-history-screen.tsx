@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useRecord } from "@/hooks/database/use-record";
 import { useScans } from "@/hooks/diagnostics/use-scans";
 import { useToday } from "@/hooks/time/use-today";

@@ -11,7 +11,7 @@ import { ListRow } from "@/components/shared/list-row";
 import { Screen } from "@/components/shared/screen";
 import { TileGroup, type TileOption } from "@/components/shared/tile-group";
 import { formatDateRange } from "@/domain/date-format";
-import { ALL_DATES, type ExportFormat, formatExportFileName } from "@/domain/exports";
+import { ALL_DATES, type ExportFormat, formatExportFileName } from "@/domain/transfer/exports";
 import { ALL_RECORDS_SOURCE, INVOICE_SOURCE } from "@/export/export-sources";
 import { type ExportSelection, useExportRecordCount } from "@/hooks/export/use-export";
 import { formatCount, joinDetails } from "@/utils/text";

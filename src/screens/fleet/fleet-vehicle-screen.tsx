@@ -17,9 +17,9 @@ import {
   findNextPendingVehicle,
   formatFleetProgress,
   formatFleetVehicleName,
-} from "@/domain/fleet";
-import { formatTaskCounts } from "@/domain/tasks";
-import { formatVehicleName } from "@/domain/vehicles";
+} from "@/domain/jobs/fleet";
+import { formatTaskCounts } from "@/domain/jobs/tasks";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useFleetVehicles } from "@/hooks/fleet/use-fleet";
 import type { RootScreenProps } from "@/navigation/types";
 

@@ -6,7 +6,7 @@ import { ImportFileStep } from "@/components/import/import-file-step";
 import { ImportPreviewStep } from "@/components/import/import-preview-step";
 import { ImportResultStep } from "@/components/import/import-result-step";
 import type { ImportKind } from "@/domain/entities";
-import type { ImportPlan } from "@/domain/imports";
+import type { ImportPlan } from "@/domain/transfer/imports";
 import { useSaveImport } from "@/hooks/import/use-imports";
 import { suggestKind, suggestMapping } from "@/import/column-mapping";
 import type { ImportRequest } from "@/import/import-plan";

@@ -12,7 +12,7 @@ import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
 import { type Stat, StatRow } from "@/components/shared/stat-row";
-import type { InventoryTotals } from "@/database/repositories/parts";
+import type { InventoryTotals } from "@/database/repositories/inventory/parts";
 import { formatDecimal } from "@/domain/decimal";
 import { formatMoney } from "@/domain/money";
 import { useInventoryTotals, useParts } from "@/hooks/inventory/use-parts";

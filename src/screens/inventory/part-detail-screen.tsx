@@ -15,7 +15,7 @@ import { DetailLine } from "@/components/shared/detail-line";
 import { QueryView } from "@/components/shared/query-view";
 import { RecordMenu } from "@/components/shared/record-menu";
 import { Screen } from "@/components/shared/screen";
-import type { PurchaseKind } from "@/domain/inventory";
+import type { PurchaseKind } from "@/domain/inventory/inventory";
 import { usePart } from "@/hooks/inventory/use-parts";
 import type { RootScreenProps } from "@/navigation/types";
 

@@ -20,7 +20,7 @@ import {
   JOB_STATUSES,
   JOB_TYPE_LABELS,
   type JobStatusFilter,
-} from "@/domain/jobs";
+} from "@/domain/jobs/jobs";
 import { useHasJobs, useJobs } from "@/hooks/jobs/use-jobs";
 import { useToday } from "@/hooks/time/use-today";
 import type { TabScreenProps } from "@/navigation/types";

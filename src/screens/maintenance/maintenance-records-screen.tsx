@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
-import { formatOdometer, formatVehicleName } from "@/domain/vehicles";
+import { formatOdometer, formatVehicleName } from "@/domain/vehicles/vehicles";
 import {
   useMaintenanceRecords,
   useServiceHistoryLoader,

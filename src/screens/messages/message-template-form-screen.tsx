@@ -1,6 +1,6 @@
 import { MessageTemplateForm } from "@/components/messages/message-template-form";
 import { QueryView } from "@/components/shared/query-view";
-import { MESSAGE_DEFINITIONS, type MessageText } from "@/domain/message-templates";
+import { MESSAGE_DEFINITIONS, type MessageText } from "@/domain/clients/message-templates";
 import { useMessageTemplate, useSaveMessageTemplate } from "@/hooks/messages/use-messages";
 import type { RootScreenProps } from "@/navigation/types";
 import { showToast } from "@/stores/toast-store";

@@ -6,8 +6,8 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
+import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
 import type { MessageKind } from "@/domain/entities";
-import { MESSAGE_DEFINITIONS } from "@/domain/message-templates";
 import { useMessageTemplate } from "@/hooks/messages/use-messages";
 
 interface TemplateEntry {

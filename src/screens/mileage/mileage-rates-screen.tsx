@@ -8,7 +8,7 @@ import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
 import { getYear, type LocalDate } from "@/domain/dates";
-import { listRateHistory } from "@/domain/mileage-rates";
+import { listRateHistory } from "@/domain/expenses/mileage-rates";
 import { useOwnerRates, useRatePeriod } from "@/hooks/mileage/use-mileage-rates";
 import { useToday } from "@/hooks/time/use-today";
 

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { PeriodStepper } from "@/components/shared/period-stepper";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
-import type { VehicleYear } from "@/database/repositories/mileage-log";
+import type { VehicleYear } from "@/database/repositories/expenses/mileage-log";
 import { getYear, getYearRange } from "@/domain/dates";
 import { useVehicleYears } from "@/hooks/mileage/use-service-vehicles";
 import { useToday } from "@/hooks/time/use-today";

@@ -11,8 +11,12 @@ import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { formatFullDate } from "@/domain/date-format";
-import { exceedsNextReading, formatOdometerOrigin, type OdometerEntry } from "@/domain/odometer";
-import { formatMiles, formatVehicleName } from "@/domain/vehicles";
+import {
+  exceedsNextReading,
+  formatOdometerOrigin,
+  type OdometerEntry,
+} from "@/domain/vehicles/odometer";
+import { formatMiles, formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useRecord } from "@/hooks/database/use-record";
 import { useOdometerHistory } from "@/hooks/odometer/use-odometer-history";
 import type { RootScreenProps } from "@/navigation/types";

@@ -5,7 +5,7 @@ import { ChipRow } from "@/components/shared/chip-row";
 import { EmptyState } from "@/components/shared/empty-state";
 import { Screen } from "@/components/shared/screen";
 import { SearchBar } from "@/components/shared/search-bar";
-import { formatVehicleName } from "@/domain/vehicles";
+import { formatVehicleName } from "@/domain/vehicles/vehicles";
 import { useRecord } from "@/hooks/database/use-record";
 import type { RootScreenProps } from "@/navigation/types";
 

@@ -1,6 +1,6 @@
 import { QuoteForm } from "@/components/quotes/quote-form";
 import { QueryView } from "@/components/shared/query-view";
-import type { QuoteInput } from "@/domain/quotes";
+import type { QuoteInput } from "@/domain/quotes/quotes";
 import { useSaveQuote } from "@/hooks/quotes/use-quote-mutations";
 import { useQuoteEditorData } from "@/hooks/quotes/use-quotes";
 import { useToday } from "@/hooks/time/use-today";

@@ -5,7 +5,7 @@ import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { formatDateRange } from "@/domain/date-format";
 import { formatMoney } from "@/domain/money";
-import { REVENUE_BASIS_LABELS } from "@/domain/revenue";
+import { REVENUE_BASIS_LABELS } from "@/domain/reports/revenue";
 import { useSalesEntries, useSalesEntryTotal } from "@/hooks/reports/use-reports";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";

@@ -14,7 +14,12 @@ import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
 import { StatRow } from "@/components/shared/stat-row";
 import { NoStopsState } from "@/components/today/no-stops-state";
-import { filterOpenStops, findTimeConflict, isInTimeOrder, moveStop } from "@/domain/stops";
+import {
+  filterOpenStops,
+  findTimeConflict,
+  isInTimeOrder,
+  moveStop,
+} from "@/domain/schedule/stops";
 import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useBuildRoute } from "@/hooks/route/use-build-route";
 import { useSaveRoutePlan, useStops } from "@/hooks/route/use-stops";

@@ -6,6 +6,7 @@ import { FormScreen } from "@/components/shared/form/form-screen";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { QueryView } from "@/components/shared/query-view";
 import { getRequestErrorMessage } from "@/components/shared/request-error-message";
+import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
 import type { Settings } from "@/domain/settings";
 import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useNextNumbers, useReservedNumbers, useSetNextNumber } from "@/hooks/numbers/use-numbers";
@@ -19,7 +20,6 @@ import {
   toNumberingFormValues,
 } from "@/schemas/numbering-schema";
 import { requestConfirmation } from "@/stores/dialog-store";
-import { formatDocumentNumber } from "@/sync/number-blocks";
 
 const TITLES: Record<NumberKind, string> = { invoice: "Invoice settings", quote: "Quote settings" };
 const COUNTER_FIELDS = { invoice: "nextInvoiceNumber", quote: "nextQuoteNumber" } as const;

@@ -3,7 +3,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { SegmentedControl } from "@/components/shared/segmented-control";
-import type { ConflictFilter } from "@/database/repositories/conflicts";
+import type { ConflictFilter } from "@/database/repositories/sync/conflicts";
 import { useConflicts } from "@/hooks/sync/use-conflicts";
 import type { RootScreenProps } from "@/navigation/types";
 

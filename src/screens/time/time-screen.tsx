@@ -14,10 +14,10 @@ import { TimeEntryRow } from "@/components/time/time-entry-row";
 import { TimeEntrySheet } from "@/components/time/time-entry-sheet";
 import { TimeStats } from "@/components/time/time-stats";
 import { TimeSummaryCard } from "@/components/time/time-summary-card";
-import type { TimesheetRow } from "@/database/repositories/time-totals";
+import type { TimesheetRow } from "@/database/repositories/schedule/time-totals";
 import { formatDate, formatDuration } from "@/domain/date-format";
 import { getPeriodRange, type LocalDate } from "@/domain/dates";
-import { formatTimeEntryTitle } from "@/domain/time-entries";
+import { formatTimeEntryTitle } from "@/domain/schedule/time-entries";
 import {
   useDailyTimeTotals,
   useRunningTimers,

@@ -7,10 +7,10 @@ import { QueryClient } from "@tanstack/react-query";
 
 import { revokeSession } from "@/api/auth-api";
 import { createRecord, findRecord } from "@/database/records";
-import { getMileageSummary } from "@/database/repositories/mileage-log";
-import { markRecordRejected } from "@/database/repositories/sync-queue";
+import { getMileageSummary } from "@/database/repositories/expenses/mileage-log";
+import { addNumberBlock, getReservedNumbers } from "@/database/repositories/sync/number-blocks";
+import { markRecordRejected } from "@/database/repositories/sync/sync-queue";
 import { getMediaPath } from "@/sync/media/media-paths";
-import { addNumberBlock, getReservedNumbers } from "@/sync/number-blocks";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { createStandInCalendar } from "@dev/stand-ins/stand-in-calendar";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
@@ -18,9 +18,9 @@ import { createStandInLocation, type StandInLocation } from "@dev/stand-ins/stan
 import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
 import { createStandInPhotoPicker } from "@dev/stand-ins/stand-in-photo-picker";
 import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
-import { buildCredentials } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
-import { openNodeSqlite } from "@test/node-sqlite";
+import { openNodeSqlite } from "@test/storage/node-sqlite";
+import { buildCredentials } from "@test/sync/api-account";
 
 import type { SessionAdapters } from "../active-session";
 import { SessionManager } from "../session-manager";

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { deleteRecord, getRecord, updateRecord } from "@/database/records";
-import { listRunningTrips } from "@/database/repositories/trips";
-import { summarizeTripTrack } from "@/domain/trips";
+import { listRunningTrips } from "@/database/repositories/expenses/trips";
+import { summarizeTripTrack } from "@/domain/expenses/trips";
 import { createStandInLocation, STREET_POSITIONS } from "@dev/stand-ins/stand-in-location";
 import { createStandInNetwork } from "@dev/stand-ins/stand-in-network";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import {
   endRecording,

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { createRecord, deleteRecord, updateRecord } from "@/database/records";
-import { setMirrorEnabled } from "@/database/repositories/calendar-mirror";
+import { setMirrorEnabled } from "@/database/repositories/schedule/calendar-mirror";
 import { addDays, toInstant } from "@/domain/dates";
 import { createStandInCalendar } from "@dev/stand-ins/stand-in-calendar";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import {
   MIRRORED_FUTURE_DAYS,

@@ -6,14 +6,14 @@ import { type Database, initializeDatabase } from "@/database/database";
 import migrationScripts from "@/database/migrations/bundle.json";
 import { stockProjection } from "@/database/projections/stock-projection";
 import { createRecord, getRecord } from "@/database/records";
-import { getSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { getSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
 import type { SyncRecord } from "@/domain/records";
 import { buildDemoBusiness } from "@dev/demo/demo-business";
 import { buildDemoVersions } from "@dev/demo/demo-versions";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";
-import { openNodeSqlite } from "@test/node-sqlite";
-import { openTestDatabase } from "@test/test-database";
+import { openNodeSqlite } from "@test/storage/node-sqlite";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { applyPulledPage } from "../pull";
 

@@ -1,11 +1,11 @@
 import { getNextNumbers } from "@/api/numbers-api";
 import { updateSettings } from "@/database/repositories/settings";
+import { addNumberBlock, getReservedNumbers } from "@/database/repositories/sync/number-blocks";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
-import { registerApiAccount } from "@test/api-account";
 import { buildBusinessSettings } from "@test/builders/settings";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
+import { registerApiAccount } from "@test/sync/api-account";
 
-import { addNumberBlock, getReservedNumbers } from "../number-blocks";
 import { changeNextNumber, refillNumberBlocks } from "../number-reservation";
 import type { SyncContext } from "../sync-context";
 import { syncRecords } from "../sync-engine";

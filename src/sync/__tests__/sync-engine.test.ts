@@ -2,14 +2,17 @@ import type { ApiRequest } from "@/api/api-client";
 import { ApiError, ConnectionError } from "@/api/api-error";
 import { MAX_PUSH_RECORD_COUNT, pullRecords, pushRecords } from "@/api/sync-api";
 import { createRecord, getRecord, updateRecord, writeRecords } from "@/database/records";
-import { getSyncCheckpoint, updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
-import { countUnsyncedRecords, listQueuedRecords } from "@/database/repositories/sync-queue";
+import {
+  getSyncCheckpoint,
+  updateSyncCheckpoint,
+} from "@/database/repositories/sync/sync-checkpoint";
+import { countUnsyncedRecords, listQueuedRecords } from "@/database/repositories/sync/sync-queue";
 import { clients } from "@/database/schema/clients";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
-import { registerApiAccount } from "@test/api-account";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { pullChanges } from "../pull";
 import { MAX_BATCH_JSON_LENGTH, pushBatch, readPendingBatch } from "../push";

@@ -1,5 +1,5 @@
 import { ApiError, isConnectionError } from "@/api/api-error";
-import type { MediaLocation } from "@/database/repositories/media-files";
+import type { MediaLocation } from "@/database/repositories/media/media-files";
 
 import type { MediaContext } from "./media-context";
 import { findLocalImage, loadImage } from "./media-store";

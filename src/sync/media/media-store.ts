@@ -9,8 +9,8 @@ import {
   type MediaLocation,
   saveMediaFile,
   type UploadState,
-} from "@/database/repositories/media-files";
-import { IMAGE_PROFILES, type ImageProfile, THUMBNAIL_EDGE_PIXELS } from "@/domain/media";
+} from "@/database/repositories/media/media-files";
+import { IMAGE_PROFILES, type ImageProfile, THUMBNAIL_EDGE_PIXELS } from "@/domain/media/media";
 
 import type { MediaContext } from "./media-context";
 import { getMediaPath } from "./media-paths";

@@ -6,8 +6,11 @@ import {
   type MediaFile,
   recordUploadFailure,
   setUploadState,
-} from "@/database/repositories/media-files";
-import { getSyncCheckpoint, updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+} from "@/database/repositories/media/media-files";
+import {
+  getSyncCheckpoint,
+  updateSyncCheckpoint,
+} from "@/database/repositories/sync/sync-checkpoint";
 
 import type { MediaContext } from "./media-context";
 import { discardImage } from "./media-store";

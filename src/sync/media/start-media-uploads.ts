@@ -1,7 +1,7 @@
 import { getTableName } from "drizzle-orm";
 
 import type { NetworkAdapter } from "@/adapters/network/network-adapter";
-import { requeueRejectedMedia } from "@/database/repositories/media-files";
+import { requeueRejectedMedia } from "@/database/repositories/media/media-files";
 import { mediaFiles } from "@/database/schema/media";
 import { syncCheckpoint } from "@/database/schema/sync";
 

@@ -2,7 +2,7 @@ import type { ApiClient } from "@/api/api-client";
 import { startFakeBackend } from "@dev/fake-backend/fake-backend";
 import type { Account } from "@dev/fake-backend/state";
 import { connectToDatabase } from "@dev/stack/postgres";
-import { registerApiAccount } from "@test/api-account";
+import { registerApiAccount } from "@test/sync/api-account";
 
 import { startRealServer } from "../real-server";
 

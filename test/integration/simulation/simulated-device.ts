@@ -6,7 +6,7 @@ import type { ApiClient, ApiRequest } from "@/api/api-client";
 import { hasErrorCode, isConnectionError } from "@/api/api-error";
 import { type Database, initializeDatabase } from "@/database/database";
 import { syncRecords, UnconfirmedPushError } from "@/sync/sync-engine";
-import { createSqliteConnection } from "@test/node-sqlite";
+import { createSqliteConnection } from "@test/storage/node-sqlite";
 
 import type { NetworkFault } from "./commands";
 

@@ -6,11 +6,11 @@ import {
   getRecordColumns,
   saveRecord,
 } from "@/database/records";
-import { countUnsyncedRecords } from "@/database/repositories/sync-queue";
+import { countUnsyncedRecords } from "@/database/repositories/sync/sync-queue";
 import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
 import { deriveRecordId } from "@/domain/record-ids";
-import { toSyncRecord } from "@/domain/record-versions";
 import type { SyncRecord } from "@/domain/records";
+import { toSyncRecord } from "@/domain/sync/record-versions";
 import { indexById } from "@/utils/collections";
 import { buildClient } from "@test/builders/clients";
 import { DEFAULT_TIMESTAMP } from "@test/builders/defaults";

@@ -1,4 +1,4 @@
-import { openNodeSqlite } from "@test/node-sqlite";
+import { openNodeSqlite } from "@test/storage/node-sqlite";
 
 import type { LocationAdapter } from "../location-adapter";
 

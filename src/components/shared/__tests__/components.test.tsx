@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 
-import { renderComponent } from "@test/render-component";
+import { renderComponent } from "@test/app/render-component";
 
 import { Avatar } from "../avatar";
 import { Button } from "../button";

@@ -6,7 +6,7 @@ import { BackHandler, Platform } from "react-native";
 
 import { requestConfirmation } from "@/stores/dialog-store";
 import { showToast } from "@/stores/toast-store";
-import { renderComponent } from "@test/render-component";
+import { renderComponent } from "@test/app/render-component";
 
 import { ActionSheet } from "../action-sheet";
 import { Button } from "../button";

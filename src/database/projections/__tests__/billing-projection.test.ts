@@ -4,13 +4,13 @@ import { writeRecords } from "@/database/records";
 import { invoices, payments } from "@/database/schema/billing";
 import { invoiceSummaries, revenueEntries } from "@/database/schema/billing-projections";
 import { quotes } from "@/database/schema/quotes";
-import { calculateInvoiceBalance } from "@/domain/invoice-balance";
-import { calculatePaymentShares, calculateSaleAmounts } from "@/domain/revenue";
+import { calculateInvoiceBalance } from "@/domain/billing/invoice-balance";
+import { calculatePaymentShares, calculateSaleAmounts } from "@/domain/reports/revenue";
 import { sumBy } from "@/utils/collections";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildLineItem } from "@test/builders/documents";
 import { buildQuote } from "@test/builders/quotes";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 const SEED = 20270108;
 const RUN_COUNT = 60;

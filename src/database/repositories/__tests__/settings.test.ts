@@ -1,7 +1,7 @@
 import { findRecord } from "@/database/records";
 import { deriveRecordId } from "@/domain/record-ids";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { getSettings, updateSettings } from "../settings";
 

@@ -1,8 +1,8 @@
 import { createRecord, getRecord } from "@/database/records";
-import { listVisits } from "@/database/repositories/visits";
+import { listVisits } from "@/database/repositories/schedule/visits";
 import { getPeriodRange, toInstant } from "@/domain/dates";
 import { buildJob } from "@test/builders/jobs";
-import { openTestDatabase } from "@test/test-database";
+import { openTestDatabase } from "@test/storage/test-database";
 
 import { geocodeVisits } from "../geocode-visits";
 

@@ -5,10 +5,10 @@ import { createApiClient } from "@/api/api-client";
 import { createSession, registerAccount } from "@/api/auth-api";
 import { createTokenClient } from "@/api/authenticated-client";
 import { createRecord } from "@/database/records";
+import { fillField, openFromMore, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
+import { TEST_CREDENTIALS } from "@test/app/test-account";
 import { buildClient } from "@test/builders/clients";
-import { renderApp } from "@test/render-app";
-import { fillField, openFromMore, pressButton } from "@test/screen-actions";
-import { TEST_CREDENTIALS } from "@test/test-account";
 
 const NEW_EMAIL = "corrected@example.com";
 const NEW_PASSWORD = "a-new-password";

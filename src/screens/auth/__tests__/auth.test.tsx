@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
-import { fillField, openFromMore, pressButton } from "@test/screen-actions";
-import { TEST_CREDENTIALS } from "@test/test-account";
+import { fillField, openFromMore, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
+import { TEST_CREDENTIALS } from "@test/app/test-account";
 
 async function submitCredentials(user, buttonName, overrides = {}) {
   const { email, password } = { ...TEST_CREDENTIALS, ...overrides };

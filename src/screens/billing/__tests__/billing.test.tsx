@@ -2,10 +2,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { addDays, toLocalDate } from "@/domain/dates";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
 
 function getDate(dayOffset) {
   return addDays(toLocalDate(new Date()), dayOffset);

@@ -2,14 +2,19 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { updateSettings } from "@/database/repositories/settings";
+import { discardNumberBlocks } from "@/database/repositories/sync/number-blocks";
 import { addDays, toLocalDate } from "@/domain/dates";
-import { discardNumberBlocks } from "@/sync/number-blocks";
-import { addPartLine, openInvoice, startInvoice, submitPayment } from "@test/billing-actions";
+import {
+  addPartLine,
+  openInvoice,
+  startInvoice,
+  submitPayment,
+} from "@test/actions/billing-actions";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildQuote, buildQuoteApproval } from "@test/builders/quotes";
-import { renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
 
 async function renderNewInvoice(clientOverrides = {}) {
   const app = await renderApp({

@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { createVisitInterval } from "@/domain/calendar";
 import { toInstant, toLocalDate } from "@/domain/dates";
+import { createVisitInterval } from "@/domain/schedule/calendar";
+import { fillField, pickOption, pressButton } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
+import { TEST_CREDENTIALS } from "@test/app/test-account";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildAppointment } from "@test/builders/schedule";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pickOption, pressButton } from "@test/screen-actions";
-import { TEST_CREDENTIALS } from "@test/test-account";
 
 const today = toLocalDate(new Date());
 

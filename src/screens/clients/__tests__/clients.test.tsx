@@ -1,11 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 async function seedClients(tx) {
   await createRecord(tx, "client", buildClient({ name: "Harbor Plumbing", type: "commercial" }));

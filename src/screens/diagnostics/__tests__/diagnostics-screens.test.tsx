@@ -3,11 +3,11 @@ import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import { renderAppWithJob } from "@test/actions/job-actions";
+import { openPickupOffline, pairAndScan } from "@test/actions/scan-actions";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { openTab } from "@test/app/render-app";
 import { buildVehicle } from "@test/builders/vehicles";
-import { renderAppWithJob } from "@test/job-actions";
-import { openTab } from "@test/render-app";
-import { openPickupOffline, pairAndScan } from "@test/scan-actions";
-import { fillField, pressButton } from "@test/screen-actions";
 
 const SAVED_SCAN = { at: "2025-09-14T17:00:00.000Z", codes: ["P0420"] };
 

@@ -4,11 +4,11 @@ import { Mutex } from "async-mutex";
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
 import { addDays, getPeriodRange, toLocalDate } from "@/domain/dates";
+import { fillField, pickOption, pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab, renderApp, type RenderAppOptions, type User } from "@test/app/render-app";
 import { buildExpense } from "@test/builders/expenses";
 import { buildPart, buildPurchase } from "@test/builders/inventory";
 import { buildJob } from "@test/builders/jobs";
-import { openTab, renderApp, type RenderAppOptions, type User } from "@test/render-app";
-import { fillField, pickOption, pressButton, selectOption } from "@test/screen-actions";
 
 const today = toLocalDate(new Date());
 

@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { writeRecords } from "@/database/records";
-import { MAX_PDF_ROWS } from "@/domain/exports";
+import { MAX_PDF_ROWS } from "@/domain/transfer/exports";
+import { pickOption, pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildSupplier } from "@test/builders/inventory";
-import { openTab, renderApp } from "@test/render-app";
-import { pickOption, pressButton, selectOption } from "@test/screen-actions";
 
 async function openSupplierExport(supplierCount: number) {
   const app = await renderApp({

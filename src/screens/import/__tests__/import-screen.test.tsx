@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
-import { openTab, renderApp } from "@test/render-app";
-import { pressButton, selectOption } from "@test/screen-actions";
+import { pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 
 async function chooseFile(text: string, fileName = "List.csv") {
   const { user, standIns } = await renderApp({ online: false });

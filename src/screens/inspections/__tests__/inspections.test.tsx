@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { updateInspectionItems } from "@/database/repositories/inspections";
-import { getDocumentText } from "@test/document-text";
-import { renderAppWithJob } from "@test/job-actions";
-import { openTab } from "@test/render-app";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
+import { updateInspectionItems } from "@/database/repositories/inspections/inspections";
+import { renderAppWithJob } from "@test/actions/job-actions";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab } from "@test/app/render-app";
+import { getDocumentText } from "@test/documents/document-text";
 
 async function openJob(user) {
   await openTab(user, "Jobs");

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { addOilFilters, openJobParts, seedJobAndStock } from "@test/inventory-actions";
-import { openTab, renderApp, type User } from "@test/render-app";
-import { fillField, pressButton, pressMenuAction } from "@test/screen-actions";
+import { addOilFilters, openJobParts, seedJobAndStock } from "@test/actions/inventory-actions";
+import { fillField, pressButton, pressMenuAction } from "@test/actions/screen-actions";
+import { openTab, renderApp, type User } from "@test/app/render-app";
 
 async function renderMenuEntry(name: RegExp) {
   const app = await renderApp({ seed: seedJobAndStock });

@@ -4,13 +4,13 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { toInstant } from "@/domain/dates";
+import { openJob, renderAppWithJob } from "@test/actions/job-actions";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { setClock } from "@test/app/clock";
 import { buildLineItem } from "@test/builders/documents";
 import { buildJobPart } from "@test/builders/inventory";
 import { buildTimeEntry } from "@test/builders/time";
 import { buildVehicle } from "@test/builders/vehicles";
-import { setClock } from "@test/clock";
-import { openJob, renderAppWithJob } from "@test/job-actions";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 const IN_PROGRESS = { status: "in_progress" };
 

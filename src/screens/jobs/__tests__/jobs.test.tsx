@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { buildBlueprint } from "@test/builders/templates";
-import { buildVehicle } from "@test/builders/vehicles";
-import { renderAppWithJob } from "@test/job-actions";
-import { openTab, renderApp } from "@test/render-app";
+import { renderAppWithJob } from "@test/actions/job-actions";
 import {
   fillField,
   pickOption,
   pressButton,
   pressMenuAction,
   selectOption,
-} from "@test/screen-actions";
+} from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
+import { buildBlueprint } from "@test/builders/templates";
+import { buildVehicle } from "@test/builders/vehicles";
 
 describe("Today", () => {
   it("counts the stops that are done", async () => {

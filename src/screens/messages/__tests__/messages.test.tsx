@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord, getRecord } from "@/database/records";
-import { openInvoice } from "@test/billing-actions";
+import { openInvoice } from "@test/actions/billing-actions";
+import { fillField, openFromMore, pressButton, selectOption } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildJob, buildPhoto } from "@test/builders/jobs";
-import { renderApp } from "@test/render-app";
-import { fillField, openFromMore, pressButton, selectOption } from "@test/screen-actions";
 
 const CONTACT = { phone: "(512) 555-0142", email: "dana@example.com" };
 

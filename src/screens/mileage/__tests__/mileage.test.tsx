@@ -2,16 +2,16 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
-import { saveOwnerRate } from "@/database/repositories/mileage-rates";
-import { listRunningTrips } from "@/database/repositories/trips";
+import { saveOwnerRate } from "@/database/repositories/expenses/mileage-rates";
+import { listRunningTrips } from "@/database/repositories/expenses/trips";
 import { getYearRange, toInstant } from "@/domain/dates";
 import type { TripData } from "@/domain/entities";
+import { logTrip, openMileage } from "@test/actions/mileage-actions";
+import { fillField, pressButton, waitForTextRemoval } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildTrip } from "@test/builders/mileage";
-import { logTrip, openMileage } from "@test/mileage-actions";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton, waitForTextRemoval } from "@test/screen-actions";
 
 const YEAR = new Date().getFullYear();
 

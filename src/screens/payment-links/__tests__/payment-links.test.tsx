@@ -2,12 +2,12 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { listActiveLinks, payLink, updateLinkStatus } from "@dev/fake-backend/payment-links";
-import { openInvoice, submitPayment } from "@test/billing-actions";
+import { openInvoice, submitPayment } from "@test/actions/billing-actions";
+import { openFromMore, pressButton, pressText } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
-import { renderApp } from "@test/render-app";
-import { openFromMore, pressButton, pressText } from "@test/screen-actions";
 
 const QR_CODE_LABEL = "QR code for the payment link";
 

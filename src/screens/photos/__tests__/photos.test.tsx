@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { countPendingUploads } from "@/database/repositories/media-files";
+import { countPendingUploads } from "@/database/repositories/media/media-files";
 import { mediaFiles } from "@/database/schema/media";
 import type { PhotoData } from "@/domain/entities";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildJob, buildPhoto } from "@test/builders/jobs";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
 
 async function renderPhotosTab(photos: Partial<PhotoData>[] = [], { online = true } = {}) {
   const app = await renderApp({

@@ -2,17 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { quoteApprovals } from "@/database/schema/quotes";
-import { createVehicleSnapshot } from "@/domain/document-snapshots";
-import { addPartLine } from "@test/billing-actions";
-import { buildClient } from "@test/builders/clients";
-import { buildLineItem } from "@test/builders/documents";
-import { buildPart } from "@test/builders/inventory";
-import { buildQuote } from "@test/builders/quotes";
-import { buildBlueprint } from "@test/builders/templates";
-import { buildVehicle } from "@test/builders/vehicles";
-import { decodePngPixels, loadCanvasKit } from "@test/canvas-kit";
-import { drawSignature, openQuote, openQuoteList } from "@test/quote-actions";
-import { renderApp } from "@test/render-app";
+import { createVehicleSnapshot } from "@/domain/billing/document-snapshots";
+import { addPartLine } from "@test/actions/billing-actions";
+import { drawSignature, openQuote, openQuoteList } from "@test/actions/quote-actions";
 import {
   fillField,
   pickOption,
@@ -20,7 +12,15 @@ import {
   pressMenuAction,
   pressText,
   selectOption,
-} from "@test/screen-actions";
+} from "@test/actions/screen-actions";
+import { decodePngPixels, loadCanvasKit } from "@test/app/canvas-kit";
+import { renderApp } from "@test/app/render-app";
+import { buildClient } from "@test/builders/clients";
+import { buildLineItem } from "@test/builders/documents";
+import { buildPart } from "@test/builders/inventory";
+import { buildQuote } from "@test/builders/quotes";
+import { buildBlueprint } from "@test/builders/templates";
+import { buildVehicle } from "@test/builders/vehicles";
 
 const PAD_SET = buildLineItem({
   kind: "part",

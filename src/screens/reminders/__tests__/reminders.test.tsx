@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { seedServicedVehicle } from "@test/maintenance-records";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton, selectOption } from "@test/screen-actions";
+import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
+import { seedServicedVehicle } from "@test/fixtures/maintenance-records";
 
 async function renderServicedVehicle(daysAgo) {
   let vehicleId;

@@ -4,15 +4,15 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { addDays, getYear, toLocalDate } from "@/domain/dates";
-import { getDefaultTaxDate } from "@/domain/report-periods";
+import { getDefaultTaxDate } from "@/domain/reports/report-periods";
+import { openFromMore, pressButton, selectOption } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
 import { buildExpense } from "@test/builders/expenses";
-import { getDocumentText } from "@test/document-text";
-import { renderApp } from "@test/render-app";
-import { createPaidInvoice } from "@test/sales-actions";
-import { openFromMore, pressButton, selectOption } from "@test/screen-actions";
+import { getDocumentText } from "@test/documents/document-text";
+import { createPaidInvoice } from "@test/fixtures/sales-actions";
 
 const TODAY = toLocalDate(new Date());
 const TAX_DATE = getDefaultTaxDate(TODAY);

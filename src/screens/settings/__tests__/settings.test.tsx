@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
-import { fillField, openFromMore, pressButton, pressText } from "@test/screen-actions";
+import { fillField, openFromMore, pressButton, pressText } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 async function openSettingsRow(title, options = {}) {
   const app = await renderApp(options);

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { getSettings } from "@/database/repositories/settings";
-import { getReservedNumbers } from "@/sync/number-blocks";
-import { renderApp } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
+import { getReservedNumbers } from "@/database/repositories/sync/number-blocks";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 async function advanceToRatesStep(user) {
   await fillField(user, "Business name", "Ortega Mobile Auto");

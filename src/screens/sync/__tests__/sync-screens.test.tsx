@@ -1,14 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord, getRecord, updateRecord } from "@/database/records";
-import { saveConflicts } from "@/database/repositories/conflicts";
-import { updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
-import { clearAppStateListeners, setAppState } from "@test/app-state";
+import { saveConflicts } from "@/database/repositories/sync/conflicts";
+import { updateSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
+import { fillField, pressButton } from "@test/actions/screen-actions";
+import { clearAppStateListeners, setAppState } from "@test/app/app-state";
+import { openTab, renderApp, type RenderAppOptions } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncRecord } from "@test/builders/sync-records";
-import { openTab, renderApp, type RenderAppOptions } from "@test/render-app";
-import { fillField, pressButton } from "@test/screen-actions";
-import { writeOnSecondDevice } from "@test/second-device";
+import { writeOnSecondDevice } from "@test/sync/second-device";
 
 const CLIENT_ID = "5b1f0c52-7a0e-4a53-9d0c-3f6f1f8f2a11";
 

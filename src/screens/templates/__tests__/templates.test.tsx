@@ -1,9 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import {
+  fillField,
+  pressButton,
+  pressMenuAction,
+  selectOption,
+} from "@test/actions/screen-actions";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildBlueprint } from "@test/builders/templates";
-import { openTab, renderApp } from "@test/render-app";
-import { fillField, pressButton, pressMenuAction, selectOption } from "@test/screen-actions";
 
 async function renderTemplates(options?: Parameters<typeof renderApp>[0]) {
   const { user } = await renderApp(options);

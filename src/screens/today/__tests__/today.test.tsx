@@ -2,14 +2,14 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { getPeriodRange, toInstant, toInstantRange, toLocalDate } from "@/domain/dates";
+import { fillField, pressButton, pressText } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildQuote } from "@test/builders/quotes";
 import { buildAppointment } from "@test/builders/schedule";
 import { buildVehicle } from "@test/builders/vehicles";
-import { renderApp } from "@test/render-app";
-import { fillField, pressButton, pressText } from "@test/screen-actions";
 
 /** In time order. From the stand-in's position, the shortest order is the reverse. */
 const STOPS = [

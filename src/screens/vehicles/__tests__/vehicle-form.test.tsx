@@ -2,13 +2,13 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { toInstant } from "@/domain/dates";
-import { clearAppStateListeners, setAppState } from "@test/app-state";
+import { openPickupOffline } from "@test/actions/scan-actions";
+import { fillField, pressButton, pressText } from "@test/actions/screen-actions";
+import { clearAppStateListeners, setAppState } from "@test/app/app-state";
+import { setClock } from "@test/app/clock";
+import { openTab, renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
-import { setClock } from "@test/clock";
-import { openTab, renderApp } from "@test/render-app";
-import { openPickupOffline } from "@test/scan-actions";
-import { fillField, pressButton, pressText } from "@test/screen-actions";
 
 const FORD = { vin: "1FTFW1ETXEFA00142", year: 2014, make: "Ford", model: "F-150" };
 

@@ -2,13 +2,13 @@ import { type ApiClient, createApiClient } from "@/api/api-client";
 import { ApiError, ConnectionError } from "@/api/api-error";
 import { createTokenClient } from "@/api/authenticated-client";
 import { findMissingMedia } from "@/api/media-api";
-import { countPendingUploads, setUploadState } from "@/database/repositories/media-files";
-import { updateSyncCheckpoint } from "@/database/repositories/sync-checkpoint";
+import { countPendingUploads, setUploadState } from "@/database/repositories/media/media-files";
+import { updateSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { createStandInFiles, type StandInFiles } from "@dev/stand-ins/stand-in-files";
 import { getPictureUri } from "@dev/stand-ins/stand-in-photo-picker";
-import { type ApiAccount, registerApiAccount } from "@test/api-account";
-import { createMediaContext } from "@test/media-context";
+import { type ApiAccount, registerApiAccount } from "@test/sync/api-account";
+import { createMediaContext } from "@test/sync/media-context";
 
 import type { MediaContext } from "../media-context";
 import { deleteAccountMedia } from "../media-paths";

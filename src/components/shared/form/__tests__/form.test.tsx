@@ -7,7 +7,7 @@ import { z } from "zod";
 import { Button } from "@/components/shared/button";
 import { createMoneySchema, createTextSchema } from "@/schemas/fields";
 import { resetOverlayStores } from "@dev/preview/overlay-stores";
-import { renderComponent } from "@test/render-component";
+import { renderComponent } from "@test/app/render-component";
 
 import { ChoiceField } from "../choice-field";
 import { DateField } from "../date-field";

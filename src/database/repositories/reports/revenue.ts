@@ -1,0 +1,58 @@
+import { and, between, eq, type SQL, sql } from "drizzle-orm";
+
+import { sumColumn } from "@/database/aggregates";
+import type { Reader } from "@/database/database";
+import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
+import { revenueEntries } from "@/database/schema/billing-projections";
+import type { DateRange } from "@/domain/dates";
+import type { RevenueBasis } from "@/domain/reports/revenue";
+
+export interface RevenueTotals {
+  /** Sales less refunds, without tax. */
+  revenueCents: number;
+  taxCents: number;
+}
+
+export function matchRevenueRange(basis: RevenueBasis, range: DateRange): SQL | undefined {
+  return and(
+    eq(revenueEntries.basis, basis),
+    between(revenueEntries.date, range.startDate, range.endDate),
+  );
+}
+
+/** `matchRevenueRange` for a prepared query, with the placeholders `basis`, `startDate` and `endDate`. */
+export const isInRevenueRange = and(
+  eq(revenueEntries.basis, sql.placeholder("basis")),
+  isInDateRange(revenueEntries.date),
+);
+
+const selectRevenueTotals = definePreparedQuery((reader) =>
+  reader
+    .select({
+      revenueCents: sumColumn(revenueEntries.revenueCents),
+      taxCents: sumColumn(revenueEntries.taxCents),
+    })
+    .from(revenueEntries)
+    .where(isInRevenueRange),
+);
+
+export async function getRevenueTotals(
+  reader: Reader,
+  range: DateRange,
+  basis: RevenueBasis = "payment",
+): Promise<RevenueTotals> {
+  const [totals] = await selectRevenueTotals(reader, { basis, ...range });
+  return totals;
+}
+
+/** The client's revenue to date. */
+export async function getClientLifetimeValueCents(
+  reader: Reader,
+  clientId: string,
+): Promise<number> {
+  const [{ revenueCents }] = await reader
+    .select({ revenueCents: sumColumn(revenueEntries.revenueCents) })
+    .from(revenueEntries)
+    .where(and(eq(revenueEntries.basis, "payment"), eq(revenueEntries.clientId, clientId)));
+  return revenueCents;
+}

@@ -1,0 +1,64 @@
+import { addDays } from "@/domain/dates";
+import { buildMaintenanceTemplate } from "@test/builders/maintenance";
+
+import { describeService, formatIntervals } from "../service-format";
+import { calculateServiceSchedule, getServiceStatus } from "../service-intervals";
+
+const TODAY = "2027-01-08";
+const TEMPLATE = buildMaintenanceTemplate({ intervalDays: 90, intervalMiles: 5000 });
+
+function calculateSchedule({ elapsedDays, drivenMiles }) {
+  const lastService = { date: addDays(TODAY, -elapsedDays), odometer: 50000 };
+  const currentReading = { date: TODAY, odometer: 50000 + drivenMiles };
+  return calculateServiceSchedule(TEMPLATE, lastService, [currentReading, lastService]);
+}
+
+describe.each([
+  [75, 4499, "good", "Good", "Due Jan 23 or at 55,000 mi"],
+  [76, 0, "due", "In 14 days", "Due Jan 22"],
+  [90, 0, "due", "Due today", "Due Jan 8"],
+  [91, 4900, "overdue", "1 day over", "Was due Jan 7"],
+  [1, 4500, "due", "In 500 mi", "Due at 55,000 mi"],
+  [1, 5000, "due", "Due now", "Due at 55,000 mi"],
+  [80, 5001, "overdue", "1 mi over", "Was due at 55,000 mi"],
+])("after %i days and %i miles", (elapsedDays, drivenMiles, expectedStatus, summary, detail) => {
+  const schedule = calculateSchedule({ elapsedDays, drivenMiles });
+
+  it(`is ${expectedStatus}`, () => {
+    expect(getServiceStatus(schedule, TODAY)).toBe(expectedStatus);
+  });
+
+  it(`reads "${summary}"`, () => {
+    expect(describeService(schedule, TODAY)).toMatchObject({ summary, detail });
+  });
+});
+
+describe("a service recorded without a reading", () => {
+  const template = { ...TEMPLATE, intervalDays: undefined };
+  const lastService = { date: "2026-12-01", odometer: 0 };
+  const earlierReading = { date: "2026-01-01", odometer: 40000 };
+
+  it("counts miles from the first reading after it", () => {
+    const history = [
+      { date: TODAY, odometer: 53000 },
+      { date: "2026-12-10", odometer: 51000 },
+      earlierReading,
+    ];
+
+    expect(calculateServiceSchedule(template, lastService, history).dueOdometer).toBe(56000);
+  });
+
+  it("asks for a reading while there are only earlier ones", () => {
+    const schedule = calculateServiceSchedule(template, lastService, [earlierReading]);
+
+    expect(describeService(schedule, TODAY).detail).toBe("Needs an odometer reading");
+  });
+});
+
+it("formats whole years as years", () => {
+  expect(formatIntervals(buildMaintenanceTemplate({ intervalDays: 730 }))).toBe("Every 2 years");
+});
+
+it("formats both intervals of a template", () => {
+  expect(formatIntervals(TEMPLATE)).toBe("Every 5,000 mi or 90 days");
+});

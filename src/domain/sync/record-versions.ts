@@ -1,0 +1,37 @@
+import type { EntityName, StoredRecord, SyncRecord } from "@/domain/records";
+
+type Version = Pick<SyncRecord, "revision" | "ancestorRevisions" | "updatedAt">;
+
+export function toSyncRecord(
+  entity: EntityName,
+  { syncState, ...version }: StoredRecord,
+): SyncRecord {
+  // TypeScript cannot relate `entity` to the type of `data`.
+  return { entity, ...version } as SyncRecord;
+}
+
+/** Versions of a record are ordered by `(updatedAt, revision)`, on every device and the server. */
+export function isNewerVersion(version: Version, other: Version): boolean {
+  return version.updatedAt === other.updatedAt
+    ? version.revision > other.revision
+    : version.updatedAt > other.updatedAt;
+}
+
+/** Whether `newer` was written without knowledge of `older`, so that replacing it loses a change. */
+export function isConflicting(older: Version, newer: Version): boolean {
+  return older.revision !== newer.revision && !newer.ancestorRevisions.includes(older.revision);
+}
+
+/** Depends only on `older`, so a device and the server that see one conflict create one record. */
+export function createConflictRecord(older: SyncRecord): SyncRecord {
+  return {
+    entity: "syncConflict",
+    id: older.revision,
+    revision: older.revision,
+    ancestorRevisions: [],
+    createdAt: older.updatedAt,
+    updatedAt: older.updatedAt,
+    deletedAt: null,
+    data: older,
+  };
+}
