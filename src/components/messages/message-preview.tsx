@@ -2,7 +2,7 @@ import { Card } from "@/components/shared/card";
 import { Divider } from "@/components/shared/divider";
 import { Section } from "@/components/shared/section";
 import { Text } from "@/components/shared/text";
-import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
+import { formatDocumentNumber } from "@/domain/billing/document-number";
 import {
   fillMessageText,
   type MessageText,

@@ -4,7 +4,7 @@ import { ListGroup } from "@/components/shared/list-group";
 import { ListRow } from "@/components/shared/list-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Section } from "@/components/shared/section";
-import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
+import { formatDocumentNumber } from "@/domain/billing/document-number";
 import { formatPaymentTerms, formatQuoteValidity } from "@/domain/settings";
 import { useReservedNumbers } from "@/hooks/numbers/use-numbers";
 import { useSettings } from "@/hooks/settings/use-settings";

@@ -7,7 +7,7 @@ import { FieldRow } from "@/components/shared/form/field-row";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
 import { Text } from "@/components/shared/text";
-import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
+import { formatDocumentNumber } from "@/domain/billing/document-number";
 import { formatPaymentTerms, formatQuoteValidity } from "@/domain/settings";
 import {
   type NumberingFormValues,

@@ -6,7 +6,7 @@ import { FormScreen } from "@/components/shared/form/form-screen";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { QueryView } from "@/components/shared/query-view";
 import { getRequestErrorMessage } from "@/components/shared/request-error-message";
-import { formatDocumentNumber } from "@/database/repositories/sync/number-blocks";
+import { formatDocumentNumber } from "@/domain/billing/document-number";
 import type { Settings } from "@/domain/settings";
 import { useIsOnline } from "@/hooks/device/use-is-online";
 import { useNextNumbers, useReservedNumbers, useSetNextNumber } from "@/hooks/numbers/use-numbers";

@@ -5,20 +5,15 @@ import type { Reader, Transaction } from "@/database/database";
 import { getSettings, updateSettings } from "@/database/repositories/settings";
 import { numberBlocks } from "@/database/schema/sync";
 import { syncedTables } from "@/database/schema/synced-tables";
+import { formatDocumentNumber } from "@/domain/billing/document-number";
 import { sumBy } from "@/utils/collections";
 
 export const NUMBER_KINDS = numberBlocks.kind.enumValues;
-
-const COUNTER_DIGIT_COUNT = 5;
 
 export interface ReservedNumbers {
   remainingCount: number;
   /** The counter that this device takes next; undefined when none is left. */
   nextNumber: number | undefined;
-}
-
-export function formatDocumentNumber(prefix: string, counter: number): string {
-  return prefix + String(counter).padStart(COUNTER_DIGIT_COUNT, "0");
 }
 
 function listNumberBlocks(reader: Reader, kind: NumberKind) {
