@@ -78,8 +78,8 @@ async function recomputeRows(reader) {
   const listDirectPayments = (invoice) =>
     livePayments.filter((payment) => payment.invoiceId === invoice.id);
   const isVoid = (invoice) =>
-    invoice.status === "void" &&
-    sumBy(listDirectPayments(invoice), ({ amountCents }) => amountCents) === 0;
+    invoice.data.status === "void" &&
+    sumBy(listDirectPayments(invoice), ({ data }) => data.amountCents) === 0;
   const liveInvoices = allInvoices.filter(
     (invoice) => !invoice.deletedAt || listDirectPayments(invoice).length > 0,
   );
@@ -103,21 +103,21 @@ async function recomputeRows(reader) {
     if (status === "void") continue;
     const taxShares = calculatePaymentShares(
       calculateSaleAmounts(data),
-      invoicePayments.map((payment) => payment.amountCents),
+      invoicePayments.map((payment) => payment.data.amountCents),
     ).map(({ taxCents }) => (status === "draft" ? 0 : taxCents));
     invoicePayments.forEach((payment, index) =>
       entries.push([
         payment.id,
         id,
         data.clientId,
-        payment.amountCents - taxShares[index],
+        payment.data.amountCents - taxShares[index],
         taxShares[index],
       ]),
     );
   }
   for (const deposit of livePayments.filter((payment) => !findInvoiceId(payment))) {
     const quote = allQuotes.find(({ id }) => id === deposit.quoteId);
-    entries.push([deposit.id, null, quote?.clientId ?? null, deposit.amountCents, 0]);
+    entries.push([deposit.id, null, quote?.data.clientId ?? null, deposit.data.amountCents, 0]);
   }
   return { summaries: summaries.sort(), entries: entries.sort() };
 }

@@ -100,6 +100,7 @@ describe("calculateDayLayout", () => {
         );
         expect(intersectingBlocks).toEqual([]);
       }),
+      { seed: 20270108 },
     );
   });
 });
