@@ -6,7 +6,8 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 
-const TARGET_DIRECTORY = process.env.CARGO_TARGET_DIR ?? path.join(__dirname, "../server/target");
+const TARGET_DIRECTORY =
+  process.env.CARGO_TARGET_DIR ?? path.join(__dirname, "../../server/target");
 
 /** Shared by all servers of this process, so that a token outlives a restart. */
 const JWT_SECRET = randomBytes(32).toString("hex");
