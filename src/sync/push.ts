@@ -14,6 +14,12 @@ import type { SyncContext } from "./sync-context";
 /** In UTF-16 code units: at most 3 MB of UTF-8, well under the server's body limit of 16 MiB. */
 export const MAX_BATCH_JSON_LENGTH = 1_000_000;
 
+/**
+ * A longer record could exceed that body limit, and is far above the record limit of 1 MiB. It is
+ * rejected unsent, because the server may close the connection before its 413 can be read.
+ */
+const MAX_SENDABLE_JSON_LENGTH = 5_000_000;
+
 const PAYLOAD_TOO_LARGE_STATUS = 413;
 
 /** A record that exceeds the length limit by itself forms a batch of one. */
@@ -30,8 +36,15 @@ export async function readPendingBatch(reader: Reader): Promise<SyncRecord[]> {
   return batch;
 }
 
+function rejectAsTooLarge({ id, revision }: SyncRecord, detail: string): RejectedRecord {
+  return { id, revision, error: `The record is too large: ${detail}` };
+}
+
 /** Halves a batch that the server or a proxy finds too large, so one record never blocks the rest. */
 async function sendBatch(apiClient: ApiClient, batch: SyncRecord[]): Promise<RejectedRecord[]> {
+  if (batch.length === 1 && JSON.stringify(batch).length > MAX_SENDABLE_JSON_LENGTH) {
+    return [rejectAsTooLarge(batch[0], `its JSON length exceeds ${MAX_SENDABLE_JSON_LENGTH}`)];
+  }
   try {
     const { rejectedRecords } = await pushRecords(apiClient, batch);
     return rejectedRecords;
@@ -40,8 +53,7 @@ async function sendBatch(apiClient: ApiClient, batch: SyncRecord[]): Promise<Rej
       throw error;
     }
     if (batch.length === 1) {
-      const [{ id, revision }] = batch;
-      return [{ id, revision, error: `The record is too large: ${error.message}` }];
+      return [rejectAsTooLarge(batch[0], error.message)];
     }
     const middleIndex = Math.floor(batch.length / 2);
     return [
