@@ -4,7 +4,7 @@ import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/br
 
 import type { Scenario } from "../scenario";
 
-async function openClient(page: Page, name: string): Promise<void> {
+export async function openClient(page: Page, name: string): Promise<void> {
   await openTab(page, "Clients");
   await fillField(page, "Search clients", name);
   await pressText(page, name);

@@ -2,16 +2,11 @@ import type { Page } from "@playwright/test";
 
 import { fillField, openTab, pressButton, pressText } from "@dev/browser/page-actions";
 
+import { openInvoice } from "./billing";
 import type { Scenario } from "../scenario";
 
-async function openInvoice(page: Page): Promise<void> {
-  await openTab(page, "Billing");
-  await pressText(page, "All");
-  await pressText(page, /INV-01043/);
-}
-
 async function openSendSheet(page: Page, channel: string): Promise<void> {
-  await openInvoice(page);
+  await openInvoice(page, "INV-01043");
   await pressButton(page, "Send or share");
   await page.getByRole("radio", { name: channel }).click();
 }
@@ -35,7 +30,7 @@ export const scenarios: Scenario[] = [
   {
     name: "document-send-log",
     prepare: async (page) => {
-      await openInvoice(page);
+      await openInvoice(page, "INV-01043");
       await page
         .getByText(/dana\.ruiz@example\.com/)
         .last()

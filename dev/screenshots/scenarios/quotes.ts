@@ -10,6 +10,7 @@ import {
 } from "@dev/browser/page-actions";
 import { drawSignature } from "@dev/browser/signature-drawing";
 
+import { openClient } from "./clients";
 import type { Scenario } from "../scenario";
 
 const SENT_QUOTE = "Q-00218";
@@ -42,12 +43,6 @@ async function approveQuote(page: Page): Promise<void> {
   await signQuote(page);
   await pressButton(page, /^Approve \$/);
   await waitForText(page, "Please hand the phone back");
-}
-
-async function openClient(page: Page, name: string): Promise<void> {
-  await openTab(page, "Clients");
-  await fillField(page, /^Search/, name);
-  await pressText(page, new RegExp(`^${name} `));
 }
 
 export const scenarios: Scenario[] = [
@@ -83,7 +78,7 @@ export const scenarios: Scenario[] = [
   {
     name: "quote-client-list",
     prepare: async (page) => {
-      await openClient(page, "Tom");
+      await openClient(page, "Tom Kowalski");
       await pressText(page, "Quotes");
     },
   },

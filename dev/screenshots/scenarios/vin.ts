@@ -1,20 +1,14 @@
-import type { Page } from "@playwright/test";
-
-import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
+import { fillField, pressButton, waitForText } from "@dev/browser/page-actions";
 import { DEMO_VEHICLES } from "@dev/demo/vehicles";
 
+import { openClient } from "./clients";
 import type { Scenario } from "../scenario";
-
-async function openClient(page: Page): Promise<void> {
-  await openTab(page, "Clients");
-  await pressText(page, "Dana Ruiz");
-}
 
 export const scenarios: Scenario[] = [
   {
     name: "vin-scanner",
     prepare: async (page) => {
-      await openClient(page);
+      await openClient(page, "Dana Ruiz");
       await pressButton(page, "Add vehicle");
       await pressButton(page, "Scan VIN barcode");
       await pressButton(page, "Light on");
@@ -23,7 +17,7 @@ export const scenarios: Scenario[] = [
   {
     name: "vin-camera-denied",
     prepare: async (page) => {
-      await openClient(page);
+      await openClient(page, "Dana Ruiz");
       await pressButton(page, "Add vehicle");
       await page.evaluate(() => preview.standIns.barcodeScanner.setCameraState("denied"));
       await pressButton(page, "Scan VIN barcode");
@@ -33,7 +27,7 @@ export const scenarios: Scenario[] = [
   {
     name: "vin-duplicate",
     prepare: async (page) => {
-      await openClient(page);
+      await openClient(page, "Dana Ruiz");
       await pressButton(page, "Add vehicle");
       await fillField(page, "VIN", DEMO_VEHICLES.leeF150.vin);
       await waitForText(page, /already on file/);
@@ -42,7 +36,7 @@ export const scenarios: Scenario[] = [
   {
     name: "vin-scanned-in-sheet",
     prepare: async (page) => {
-      await openClient(page);
+      await openClient(page, "Dana Ruiz");
       await pressButton(page, "New job");
       await pressButton(page, /^Vehicle/);
       await pressButton(page, "New vehicle");
