@@ -26,11 +26,15 @@ let database: Database;
 
 beforeEach(async () => {
   connection = openNodeSqlite(":memory:");
-  await launchApp();
+  await openDatabase();
 });
-afterEach(() => jest.restoreAllMocks());
 
-async function launchApp() {
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await database.close();
+});
+
+async function openDatabase() {
   database = await initializeDatabase(connection, { createId: randomUUID });
 }
 
@@ -61,19 +65,23 @@ async function readAllRows({ reader }: Database) {
   return lines.sort();
 }
 
-it("drops a lookup index until the last page, but not the queue's index", async () => {
+it("drops a lookup index until the last page", async () => {
   await applyFirstPage();
 
-  const indexes = await readIndexes(database);
-  expect(indexes).not.toHaveProperty("tasks_by_job");
-  expect(indexes).toHaveProperty("tasks_unsynced");
+  expect(await readIndexes(database)).not.toHaveProperty("tasks_by_job");
+});
+
+it("keeps the sync queue's index between pages", async () => {
+  await applyFirstPage();
+
+  expect(await readIndexes(database)).toHaveProperty("tasks_unsynced");
 });
 
 it("ends with every index after the app is killed midway", async () => {
   const expectedIndexes = await readIndexes(database);
   await applyFirstPage();
 
-  await launchApp();
+  await openDatabase();
   await applyLastPage();
 
   expect(await readIndexes(database)).toEqual(expectedIndexes);
@@ -122,7 +130,7 @@ describe("when the app is updated midway", () => {
   afterEach(() => void migrationScripts.pop());
 
   it("applies a migration that names a deferred index", async () => {
-    await launchApp();
+    await openDatabase();
     await applyLastPage();
 
     expect(await readIndexes(database)).not.toHaveProperty("tasks_by_job");

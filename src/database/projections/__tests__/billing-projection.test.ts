@@ -14,7 +14,6 @@ import { openTestDatabase } from "@test/storage/test-database";
 
 const SEED = 20270108;
 const RUN_COUNT = 60;
-const TIMEOUT_MS = 120_000;
 
 // Few ids, so that writes often edit an existing record or refer to one that has not arrived.
 const invoiceId = fc.constantFrom("invoice1", "invoice2", "invoice3");
@@ -51,18 +50,18 @@ function createWriteArbitrary(entity, id, data) {
 }
 
 /** Writes bypass the repositories' rules, as the records of a pull do. */
-const write = fc.oneof(
+const recordWrite = fc.oneof(
   { weight: 3, arbitrary: createWriteArbitrary("invoice", invoiceId, invoiceData) },
   { weight: 3, arbitrary: createWriteArbitrary("payment", paymentId, paymentData) },
   { weight: 1, arbitrary: createWriteArbitrary("quote", quoteId, quoteData) },
 );
-const transactions = fc.array(fc.array(write, { minLength: 1, maxLength: 3 }), {
+const transactions = fc.array(fc.array(recordWrite, { minLength: 1, maxLength: 3 }), {
   minLength: 15,
   maxLength: 25,
 });
 
 async function applyWrites(tx, writes) {
-  for (const { entity, ...recordWrite } of writes) await writeRecords(tx, entity, [recordWrite]);
+  for (const { entity, ...write } of writes) await writeRecords(tx, entity, [write]);
 }
 
 /** Computes the expected rows from all source records, without reading any projection. */
@@ -136,25 +135,20 @@ async function readProjectedRows(reader) {
   };
 }
 
-describe("billingProjection", () => {
-  it(
-    "equals a full recomputation after every random transaction",
-    async () => {
-      const property = fc.asyncProperty(transactions, async (writeGroups) => {
-        const database = await openTestDatabase();
-        try {
-          for (const writes of writeGroups) {
-            await database.write((tx) => applyWrites(tx, writes));
-            expect(await readProjectedRows(database.reader)).toEqual(
-              await recomputeRows(database.reader),
-            );
-          }
-        } finally {
-          await database.close();
-        }
-      });
-      await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
-    },
-    TIMEOUT_MS,
-  );
+it("equals a full recomputation after every random transaction", async () => {
+  const property = fc.asyncProperty(transactions, async (writeGroups) => {
+    const database = await openTestDatabase();
+    try {
+      for (const writes of writeGroups) {
+        await database.write((tx) => applyWrites(tx, writes));
+        expect(await readProjectedRows(database.reader)).toEqual(
+          await recomputeRows(database.reader),
+        );
+      }
+    } finally {
+      await database.close();
+    }
+  });
+
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 });
