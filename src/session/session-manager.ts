@@ -14,6 +14,7 @@ import { removeMirroredEvents } from "@/sync/calendar-mirror";
 import { deleteAccountMedia } from "@/sync/media/media-paths";
 
 import { activateSession, type ActiveSession, type SessionAdapters } from "./active-session";
+import { confirmAccountSwitch } from "./confirm-account-switch";
 import {
   deleteStoredSession,
   loadStoredSession,
@@ -72,17 +73,18 @@ export class SessionManager {
     return this.transitionMutex.runExclusive(() => this.replaceState({ status: "loading" }));
   }
 
-  signIn(input: SignInInput): Promise<void> {
+  /** Resolves to false if the owner chooses to stay in the account that is open. */
+  signIn(input: SignInInput): Promise<boolean> {
     return this.startSession(createSession, input);
   }
 
-  register(input: SignInInput): Promise<void> {
-    return this.startSession(registerAccount, input);
+  async register(input: SignInInput): Promise<void> {
+    await this.startSession(registerAccount, input);
   }
 
   /** Sets `input.password` as the new password and signs in with it. */
-  resetPassword({ code, ...input }: PasswordResetInput): Promise<void> {
-    return this.startSession(
+  async resetPassword({ code, ...input }: PasswordResetInput): Promise<void> {
+    await this.startSession(
       (client, credentials) => resetPassword(client, { ...credentials, code }),
       input,
     );
@@ -133,19 +135,33 @@ export class SessionManager {
   private async startSession(
     requestTokens: typeof createSession,
     { email, password }: SignInInput,
-  ): Promise<void> {
-    const { deviceName, secureStore, server } = this.adapters;
+  ): Promise<boolean> {
+    const { deviceName, server } = this.adapters;
     const tokens = await requestTokens(createApiClient(server), { email, password, deviceName });
-    const storedSession = { email, ...tokens };
 
-    await this.transitionMutex.runExclusive(async () => {
+    const session = this.getActiveSession();
+    if (session && session.accountId !== tokens.accountId) {
+      if (!(await confirmAccountSwitch(session))) {
+        void this.revokeTokens(tokens);
+        return false;
+      }
+      await this.stopRecording(session);
+    }
+    await this.storeSession({ email, ...tokens });
+    return true;
+  }
+
+  /** Saves `storedSession` for the next launch, and makes it the active one. */
+  private storeSession(storedSession: StoredSession): Promise<void> {
+    const { accountId } = storedSession;
+    return this.transitionMutex.runExclusive(async () => {
       const session = this.getActiveSession();
-      const isSameAccount = session?.accountId === tokens.accountId;
-      const database = isSameAccount ? session.database : await this.openDatabase(tokens.accountId);
+      const isSameAccount = session?.accountId === accountId;
+      const database = isSameAccount ? session.database : await this.openDatabase(accountId);
       try {
         // The file may come from a backup, whose numbers have been used since.
         await database.write(discardNumberBlocks);
-        await saveStoredSession(secureStore, storedSession);
+        await saveStoredSession(this.adapters.secureStore, storedSession);
       } catch (error) {
         if (!isSameAccount) {
           await database.close();

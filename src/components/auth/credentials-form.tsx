@@ -49,7 +49,7 @@ const FIELD_ERRORS = [
 interface CredentialsFormProps {
   mode: keyof typeof MODES;
   defaultEmail?: string;
-  onSubmit: (credentials: CredentialValues) => Promise<void>;
+  onSubmit: (credentials: CredentialValues) => Promise<unknown>;
 }
 
 export function CredentialsForm({ mode, defaultEmail = "", onSubmit }: CredentialsFormProps) {

@@ -14,7 +14,7 @@ export function useRegister(): UseMutationResult<void, Error, SignInInput> {
   });
 }
 
-export function useSignIn(): UseMutationResult<void, Error, SignInInput> {
+export function useSignIn(): UseMutationResult<boolean, Error, SignInInput> {
   const manager = useSessionManager();
   return useMutation({
     mutationFn: (input) => manager.signIn(input),

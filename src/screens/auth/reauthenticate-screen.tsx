@@ -12,7 +12,8 @@ export function ReauthenticateScreen({ navigation }: RootScreenProps<"Reauthenti
   const signIn = useSignIn();
 
   async function renewSession(credentials: CredentialValues) {
-    await signIn.mutateAsync(credentials);
+    const isSignedIn = await signIn.mutateAsync(credentials);
+    if (!isSignedIn) return;
     showToast({ message: "Signed in. Syncing your work.", tone: "success" });
     navigation.goBack();
   }

@@ -10,6 +10,7 @@ import { createRecord, findRecord } from "@/database/records";
 import { getMileageSummary } from "@/database/repositories/expenses/mileage-log";
 import { addNumberBlock, getReservedNumbers } from "@/database/repositories/sync/number-blocks";
 import { markRecordRejected } from "@/database/repositories/sync/sync-queue";
+import { resolveConfirmation, useDialogStore } from "@/stores/dialog-store";
 import { getMediaPath } from "@/sync/media/media-paths";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { createStandInCalendar } from "@dev/stand-ins/stand-in-calendar";
@@ -21,6 +22,7 @@ import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
 import { buildClient } from "@test/builders/clients";
 import { openNodeSqlite } from "@test/storage/node-sqlite";
 import { buildCredentials } from "@test/sync/api-account";
+import { waitUntil } from "@test/wait-until";
 
 import type { SessionAdapters } from "../active-session";
 import { SessionManager } from "../session-manager";
@@ -190,10 +192,45 @@ describe("sign-in", () => {
     const client = await addClient();
     queryClient.setQueryData(["clients"], [client]);
 
+    await manager.signOut();
     await manager.register(buildCredentials());
 
     expect(await findClient(client.id)).toBeUndefined();
     expect(queryClient.getQueryData(["clients"])).toBeUndefined();
+  });
+});
+
+describe("account switch with unsynced work", () => {
+  const otherCredentials = buildCredentials();
+
+  async function switchAccount({ isConfirmed }: { isConfirmed: boolean }) {
+    await addClient();
+    const registration = manager.register(otherCredentials);
+    await waitUntil(() => useDialogStore.getState().request);
+    resolveConfirmation(isConfirmed);
+    await registration;
+  }
+
+  it("opens the other account once confirmed", async () => {
+    await switchAccount({ isConfirmed: true });
+
+    expect(getSession().email).toBe(otherCredentials.email);
+  });
+
+  it("stops location tracking once confirmed", async () => {
+    await startRecording({ adapters, database: getSession().database }, {});
+
+    await switchAccount({ isConfirmed: true });
+
+    expect(location.isTracking).toBe(false);
+  });
+
+  it("keeps the stored session when declined", async () => {
+    await switchAccount({ isConfirmed: false });
+
+    await relaunchApp();
+
+    expect(getSession().email).toBe(credentials.email);
   });
 });
 

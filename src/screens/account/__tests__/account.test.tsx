@@ -149,20 +149,41 @@ describe("Change e-mail", () => {
   });
 });
 
-it("opens another account whose credentials are entered for an expired session", async () => {
-  const { user, standIns, backend, runSync } = await renderApp();
-  const credentials = { ...TEST_CREDENTIALS, email: "other@example.com" };
-  await registerAccount(createApiClient(standIns.server), credentials);
-  backend.switches.isUnauthorized = true;
-  await runSync();
-  backend.switches.isUnauthorized = false;
+describe("another account's credentials for an expired session", () => {
+  async function renderExpiredSession() {
+    const app = await renderApp();
+    await app.runSync();
+    app.backend.switches.isUnauthorized = true;
+    await app.runSync();
+    app.backend.switches.isUnauthorized = false;
+    return app;
+  }
 
-  await pressButton(user, /^Sign in/);
-  await fillField(user, "E-mail", credentials.email);
-  await fillField(user, "Password", credentials.password);
-  await pressButton(user, "Sign in");
+  async function signInToOtherAccount({ user, standIns }) {
+    const credentials = { ...TEST_CREDENTIALS, email: "other@example.com" };
+    await registerAccount(createApiClient(standIns.server), credentials);
+    await pressButton(user, /^Sign in/);
+    await fillField(user, "E-mail", credentials.email);
+    await fillField(user, "Password", credentials.password);
+    await pressButton(user, "Sign in");
+  }
 
-  expect(await screen.findByText("Your business")).toBeOnTheScreen();
+  it("open that account when everything has synced", async () => {
+    const app = await renderExpiredSession();
+
+    await signInToOtherAccount(app);
+
+    expect(await screen.findByText("Your business")).toBeOnTheScreen();
+  });
+
+  it("warn about unsynced work", async () => {
+    const app = await renderExpiredSession();
+    await act(() => app.database.write((tx) => createRecord(tx, "client", buildClient())));
+
+    await signInToOtherAccount(app);
+
+    expect(await screen.findByText(/1 change hasn't synced yet/)).toBeOnTheScreen();
+  });
 });
 
 describe("Change password", () => {
