@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { SqliteConnection } from "@/adapters/sqlite/sqlite-adapter";
+import type { SyncRecord } from "@/domain/records";
 
 import { restoreIndexes } from "./deferred-indexes";
 import { applyMigrations, isSchemaOutdated } from "./migrate";
@@ -25,6 +26,8 @@ export interface Transaction
     Pick<SqliteRemoteDatabase, "insert" | "update" | "delete" | "run">,
     Required<DatabaseOptions> {
   staleKeys: StaleKeys;
+  /** While set, receives each version that a local write replaces. */
+  onReplaceVersion?: (version: SyncRecord) => void;
 }
 
 export type ChangeListener = (changedTableNames: ReadonlySet<string>) => void;

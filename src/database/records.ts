@@ -1,6 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { EntityData, EntityName, StoredRecord, SyncState } from "@/domain/records";
+import { toSyncRecord } from "@/domain/sync/record-versions";
 import { indexById } from "@/utils/collections";
 
 import { isOneOf } from "./conditions";
@@ -127,6 +128,7 @@ export async function writeRecords<E extends EntityName>(
 ): Promise<StoredRecord<E>[]> {
   const ids = writes.map(({ id }) => id);
   const previousById = indexById(await findRecords(tx, entity, ids));
+  previousById.forEach((previous) => tx.onReplaceVersion?.(toSyncRecord(entity, previous)));
   const versions = writes.map((write) => createNextVersion(tx, write, previousById.get(write.id)));
   await storeVersions(tx, entity, versions, "pending");
   return versions;

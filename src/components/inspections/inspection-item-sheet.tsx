@@ -44,10 +44,13 @@ export function InspectionItemSheet({
   const [measurementText, notesText] = useWatch({ control, name: ["measurement", "notes"] });
   const updateItem = useUpdateInspectionItem(inspectionKey, item.name);
   const removeItem = useRemoveInspectionItem(inspectionKey);
-  const saveMeasurement = useAutosave(measurementText, shape.measurement, (measurement) =>
-    updateItem.mutateAsync({ measurement }),
+  const saveMeasurement = useAutosave(
+    measurementText,
+    shape.measurement,
+    item.measurement,
+    (measurement) => updateItem.mutateAsync({ measurement }),
   );
-  const saveNotes = useAutosave(notesText, shape.notes, (notes) =>
+  const saveNotes = useAutosave(notesText, shape.notes, item.notes, (notes) =>
     updateItem.mutateAsync({ notes }),
   );
   const checklistItem = findChecklistItem(item.name);

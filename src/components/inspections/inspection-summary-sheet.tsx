@@ -16,12 +16,16 @@ interface InspectionSummarySheetProps {
 }
 
 export function InspectionSummarySheet({ detail, onClose }: InspectionSummarySheetProps) {
-  const [initialValues] = useState({ notes: detail.inspection?.data.notes ?? "" });
+  const storedNotes = detail.inspection?.data.notes;
+  const [initialValues] = useState({ notes: storedNotes ?? "" });
   const form = useSchemaForm(inspectionNotesSchema, initialValues);
   const notesText = useWatch({ control: form.control, name: "notes" });
   const updateInspection = useUpdateInspection(detail.key);
-  const saveNotes = useAutosave(notesText, inspectionNotesSchema.shape.notes, (notes) =>
-    updateInspection.mutateAsync({ notes }),
+  const saveNotes = useAutosave(
+    notesText,
+    inspectionNotesSchema.shape.notes,
+    storedNotes,
+    (notes) => updateInspection.mutateAsync({ notes }),
   );
 
   return (

@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import type { Transaction } from "@/database/database";
+import { keepReplacedVersions } from "@/database/repositories/sync/conflicts";
 import { RuleError } from "@/domain/rule-error";
+import { isOverwriteActive } from "@/stores/overwrite-store";
 import { showToast } from "@/stores/toast-store";
 
 import { useDatabase } from "./database-provider";
@@ -27,7 +29,10 @@ export function useLocalMutation<Input = void, Result = void>(
 ): UseMutationResult<Result, Error, Input> {
   const database = useDatabase();
   return useMutation<Result, Error, Input>({
-    mutationFn: (input: Input) => database.write((tx) => action(tx, input)),
+    mutationFn: (input: Input) =>
+      database.write((tx) =>
+        isOverwriteActive() ? keepReplacedVersions(tx, () => action(tx, input)) : action(tx, input),
+      ),
     onSuccess,
     onError: showWriteError,
   });

@@ -4,6 +4,7 @@ import { useFormState, type FieldValues, type Path } from "react-hook-form";
 import { useAdapters } from "@/adapters/adapters-context";
 import { showWriteError } from "@/hooks/database/use-local-mutation";
 import { requestConfirmation } from "@/stores/dialog-store";
+import { runAsOverwrite } from "@/stores/overwrite-store";
 
 import { waitForPendingValues } from "./pending-values";
 import type { SchemaForm } from "./use-schema-form";
@@ -23,7 +24,7 @@ function confirmOverwrite(): Promise<boolean> {
   return requestConfirmation({
     title: "Changed on another device",
     message:
-      "Something you edited here was also changed on another device while this was open. Saving replaces that change with yours.",
+      "Something you edited here was also changed on another device while this was open. If you save yours, you can still compare the two and restore the other.",
     confirmLabel: "Save mine",
   });
 }
@@ -37,12 +38,14 @@ export function useFormSubmit<TValues extends FieldValues, TParsed>(
   const isSubmittingRef = useRef(false);
 
   async function submitValidValues(parsedValues: TParsed, conflictingFields: Path<TValues>[]) {
-    if (conflictingFields.length === 0 || (await confirmOverwrite())) {
+    if (conflictingFields.length === 0) {
       await onSubmit(parsedValues);
-      return;
-    }
-    for (const name of conflictingFields) {
-      form.setError(name, { message: "This was also changed on another device." });
+    } else if (await confirmOverwrite()) {
+      await runAsOverwrite(() => onSubmit(parsedValues));
+    } else {
+      for (const name of conflictingFields) {
+        form.setError(name, { message: "This was also changed on another device." });
+      }
     }
   }
 

@@ -95,3 +95,21 @@ export async function saveConflicts(tx: Transaction, olderRecords: SyncRecord[])
   const newConflicts = conflicts.filter(({ id }) => !existingById.has(id));
   await storeVersions(tx, "syncConflict", newConflicts, "pending");
 }
+
+/** Runs `action`, and saves as a conflict the prior version of each record that it changes. */
+export async function keepReplacedVersions<T>(
+  tx: Transaction,
+  action: () => Promise<T>,
+): Promise<T> {
+  const priorVersionsById = new Map<string, SyncRecord>();
+  tx.onReplaceVersion = (version) => {
+    if (!priorVersionsById.has(version.id)) priorVersionsById.set(version.id, version);
+  };
+  try {
+    const result = await action();
+    await saveConflicts(tx, [...priorVersionsById.values()]);
+    return result;
+  } finally {
+    tx.onReplaceVersion = undefined;
+  }
+}

@@ -2,6 +2,8 @@ import { renderHook } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { z } from "zod";
 
+import { isOverwriteActive } from "@/stores/overwrite-store";
+
 import { AUTOSAVE_INTERVAL_MS, useAutosave } from "../use-autosave";
 
 beforeEach(() => jest.useFakeTimers());
@@ -9,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 
 function renderAutosave() {
   const saveValue = jest.fn();
-  const hook = renderHook((text) => useAutosave(text, z.string().max(5), saveValue), {
+  const hook = renderHook((text) => useAutosave(text, z.string().max(5), "", saveValue), {
     initialProps: "",
   });
   return { ...hook, saveValue };
@@ -43,6 +45,24 @@ describe("useAutosave", () => {
     unmount();
 
     expect(saveValue).toHaveBeenCalledWith("Worn");
+  });
+
+  it.each([
+    ["saves over another device's value as an overwrite", "Torn", true],
+    ["saves over its own value as an ordinary edit", "Wo", false],
+  ])("%s", async (_name, storedValue, expectedIsOverwrite) => {
+    const saveValue = jest.fn(async () => isOverwriteActive());
+    const { rerender, result } = renderHook(
+      (props) => useAutosave(props.text, z.string(), props.storedValue, saveValue),
+      { initialProps: { text: "", storedValue: "" } },
+    );
+    rerender({ text: "Wo", storedValue: "" });
+    await result.current();
+    rerender({ text: "Worn", storedValue });
+
+    await result.current();
+
+    expect(await saveValue.mock.results[1].value).toBe(expectedIsOverwrite);
   });
 
   it("does not save invalid text", async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord, getRecord, updateRecord } from "@/database/records";
-import { saveConflicts } from "@/database/repositories/sync/conflicts";
+import { listUnreviewedConflicts, saveConflicts } from "@/database/repositories/sync/conflicts";
 import { updateSyncCheckpoint } from "@/database/repositories/sync/sync-checkpoint";
 import { fillField, pressButton } from "@test/actions/screen-actions";
 import { clearAppStateListeners, setAppState } from "@test/app/app-state";
@@ -263,5 +263,28 @@ describe("a form that is open during a pull", () => {
     await pressButton(app.user, "Save mine");
 
     await waitForClientData(app, { notes: "Dog in the yard" });
+  });
+
+  it("keeps the replaced value as a conflict", async () => {
+    const app = await renderEditedForm();
+    await pullClientChanges(app, { notes: "Gate code 4321" });
+
+    await pressButton(app.user, "Save client");
+    await pressButton(app.user, "Save mine");
+
+    await waitForClientData(app, { notes: "Dog in the yard" });
+    expect(await listUnreviewedConflicts(app.database.reader)).toMatchObject([
+      { olderVersion: { id: CLIENT_ID, data: { notes: "Gate code 4321" } } },
+    ]);
+  });
+
+  it("leaves no conflict when the devices changed different fields", async () => {
+    const app = await renderEditedForm();
+    await pullClientChanges(app, { address: "9 Depot Rd" });
+
+    await pressButton(app.user, "Save client");
+
+    await waitForClientData(app, { notes: "Dog in the yard" });
+    expect(await listUnreviewedConflicts(app.database.reader)).toEqual([]);
   });
 });

@@ -1,5 +1,11 @@
 import type { Database } from "@/database/database";
-import { createRecord, deleteRecord, getRecord, saveRecord } from "@/database/records";
+import {
+  createRecord,
+  deleteRecord,
+  getRecord,
+  saveRecord,
+  updateRecord,
+} from "@/database/records";
 import { RuleError } from "@/domain/rule-error";
 import { createConflictRecord, toSyncRecord } from "@/domain/sync/record-versions";
 import { buildInvoice } from "@test/builders/billing";
@@ -10,7 +16,13 @@ import { buildQuote, buildQuoteApproval } from "@test/builders/quotes";
 import { openTestDatabase } from "@test/storage/test-database";
 
 import { findConflictDetail, reviewConflict, undoConflictReview } from "../conflict-review";
-import { countConflicts, listJobConflicts, saveConflicts } from "../conflicts";
+import {
+  countConflicts,
+  keepReplacedVersions,
+  listJobConflicts,
+  listUnreviewedConflicts,
+  saveConflicts,
+} from "../conflicts";
 import { countUnsyncedRecords, markRecordRejected } from "../sync-queue";
 
 let database: Database;
@@ -132,4 +144,21 @@ it("removes a reviewed conflict from the queue if the server rejected it", async
   await submitReview(conflictId, "kept_current");
 
   expect((await countUnsyncedRecords(database.reader)).rejected).toBe(0);
+});
+
+describe("keepReplacedVersions", () => {
+  it("keeps only the prior version of a record that is written twice", async () => {
+    const { id, revision } = await database.write((tx) =>
+      createRecord(tx, "client", buildClient()),
+    );
+
+    await database.write((tx) =>
+      keepReplacedVersions(tx, async () => {
+        await updateRecord(tx, "client", id, { notes: "First" });
+        await updateRecord(tx, "client", id, { notes: "Second" });
+      }),
+    );
+
+    expect(await listUnreviewedConflicts(database.reader)).toMatchObject([{ id: revision }]);
+  });
 });
