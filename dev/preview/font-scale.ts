@@ -1,10 +1,10 @@
-import { Dimensions, Platform } from "react-native";
+import { Dimensions, Platform, StyleSheet, type TextProps } from "react-native";
 
-import { getMaxFontScale, type TextVariant, typography } from "@/theme/typography";
+import { findTextProps } from "./text-props";
 
-const TEXT_VARIANTS = Object.keys(typography) as TextVariant[];
-const UNTAGGED_TEXT_SELECTOR =
-  ":is([dir=auto], input, textarea):not([data-variant], [role=tab] *, [aria-hidden=true] *)";
+const TEXT_SELECTOR = "[dir=auto], [dir=auto] span, input, textarea";
+const MIN_FIT_SCALE = 0.25;
+const FIT_SCALE_STEP = 0.025;
 
 let currentFontScale = 1;
 let textObserver: MutationObserver | undefined;
@@ -16,46 +16,48 @@ if (Platform.OS === "web") {
   });
 }
 
-function findVariant({ fontFamily, fontSize }: CSSStyleDeclaration): TextVariant | undefined {
-  return TEXT_VARIANTS.find(
-    (variant) =>
-      fontFamily.includes(typography[variant].fontFamily) &&
-      fontSize === `${typography[variant].fontSize}px`,
-  );
+function getTextScale({ allowFontScaling = true, maxFontSizeMultiplier }: TextProps): number {
+  return allowFontScaling ? Math.min(currentFontScale, maxFontSizeMultiplier || Infinity) : 1;
 }
 
-function tagTextElements(): void {
-  document.querySelectorAll<HTMLElement>(UNTAGGED_TEXT_SELECTOR).forEach((element) => {
-    element.dataset.variant = findVariant(getComputedStyle(element)) ?? "none";
-  });
+function applyTextScale(element: HTMLElement, props: TextProps, scale: number): void {
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
+  if (fontSize) element.style.fontSize = `${fontSize * scale}px`;
+  if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
 }
 
-function buildStyleSheet(fontScale: number): CSSStyleSheet {
-  const styleSheet = new CSSStyleSheet();
-  for (const variant of TEXT_VARIANTS) {
-    const style = typography[variant];
-    const scale = Math.min(fontScale, getMaxFontScale(variant));
-    styleSheet.insertRule(`[data-variant=${variant}] {
-      font-size: ${style.fontSize * scale}px !important;
-      line-height: ${"lineHeight" in style ? `${style.lineHeight * scale}px` : "normal"} !important;
-    }`);
+function shrinkTextToFit(element: HTMLElement, props: TextProps): void {
+  let scale = getTextScale(props);
+  while (element.scrollWidth > element.clientWidth && scale > MIN_FIT_SCALE) {
+    scale -= FIT_SCALE_STEP;
+    applyTextScale(element, props, scale);
   }
-  return styleSheet;
+}
+
+function updateTextSizes(): void {
+  const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].flatMap((element) => {
+    const props = findTextProps(element);
+    return props ? [{ element, props }] : [];
+  });
+  for (const { element, props } of texts) {
+    applyTextScale(element, props, getTextScale(props));
+  }
+  // The width available to a text depends on the scaled sizes of its siblings.
+  for (const { element, props } of texts) {
+    if (props.adjustsFontSizeToFit) shrinkTextToFit(element, props);
+  }
 }
 
 /**
- * Imitates the phone's text size setting in a browser. Tab labels keep their size, and
- * `adjustsFontSizeToFit` and a component's own `maxFontSizeMultiplier` have no effect.
+ * Imitates the phone's text size setting in a browser, with `allowFontScaling`,
+ * `maxFontSizeMultiplier` and, for single-line text, `adjustsFontSizeToFit`.
  */
 export function setFontScale(fontScale: number): void {
   currentFontScale = fontScale;
-  textObserver?.disconnect();
-  document.adoptedStyleSheets = [];
-  if (fontScale !== 1) {
-    tagTextElements();
-    textObserver = new MutationObserver(tagTextElements);
-    textObserver.observe(document.body, { childList: true, subtree: true });
-    document.adoptedStyleSheets = [buildStyleSheet(fontScale)];
+  if (!textObserver) {
+    textObserver = new MutationObserver(updateTextSizes);
+    textObserver.observe(document.body, { characterData: true, childList: true, subtree: true });
+    window.visualViewport?.addEventListener("resize", updateTextSizes);
   }
   window.visualViewport?.dispatchEvent(new Event("resize"));
 }

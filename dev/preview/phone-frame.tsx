@@ -15,7 +15,7 @@ export function PhoneFrame({ children }: PropsWithChildren) {
       <View style={[styles.phone, { backgroundColor: colors.header }]}>
         {children}
         <View aria-hidden style={styles.statusBar}>
-          <Text variant="bodyStrong" color="onPrimary">
+          <Text variant="bodyStrong" color="onPrimary" allowFontScaling={false}>
             9:41
           </Text>
           <View style={styles.statusIcons}>
