@@ -67,12 +67,13 @@ function convertError(error: unknown): unknown {
 }
 
 function readErrorBody({ config, data }: AxiosResponse): Partial<ErrorBody> | null {
-  if (config.responseType !== "arraybuffer") {
+  if (!config.responseType) {
     return data;
   }
-  // A request for bytes also receives its error as bytes. A proxy's error page is not JSON.
+  // A request for text or bytes receives its error in that form. A proxy's error page is not JSON.
+  const isText = config.responseType === "text";
   try {
-    return JSON.parse(new TextDecoder().decode(new Uint8Array(data)));
+    return JSON.parse(isText ? data : new TextDecoder().decode(new Uint8Array(data)));
   } catch {
     return null;
   }

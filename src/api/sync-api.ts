@@ -8,6 +8,11 @@ export const MAX_PUSH_RECORD_COUNT = 1000;
 /** Long enough to transfer a full page or batch on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 90_000;
 
+/** A `PullResponse` whose records are left as text, for SQLite to parse. */
+export interface PulledPage extends Omit<PullResponse, "records"> {
+  recordsJson: string;
+}
+
 export function pushRecords(client: ApiClient, records: SyncRecord[]): Promise<PushResponse> {
   return client.sendRequest({
     method: "POST",
@@ -17,11 +22,27 @@ export function pushRecords(client: ApiClient, records: SyncRecord[]): Promise<P
   });
 }
 
-export function pullRecords(client: ApiClient, cursor?: string): Promise<PullResponse> {
-  return client.sendRequest({
+export async function pullPage(client: ApiClient, cursor?: string): Promise<PulledPage> {
+  const body = await client.sendRequest<string>({
     method: "GET",
     url: "/sync/pull",
     params: { since: cursor },
+    responseType: "text",
     timeout: TRANSFER_TIMEOUT_MS,
   });
+  // `records` is the only field of a `PullResponse` that has a bracket in it.
+  const recordsStart = body.indexOf("[");
+  const recordsEnd = body.lastIndexOf("]") + 1;
+  const { records, ...position }: PullResponse = JSON.parse(
+    `${body.slice(0, recordsStart)}[]${body.slice(recordsEnd)}`,
+  );
+  if (!position.cursor) {
+    throw new Error(`The pull response of ${body.length} characters has no cursor`);
+  }
+  return { ...position, recordsJson: body.slice(recordsStart, recordsEnd) };
+}
+
+export async function pullRecords(client: ApiClient, cursor?: string): Promise<PullResponse> {
+  const { recordsJson, ...position } = await pullPage(client, cursor);
+  return { ...position, records: JSON.parse(recordsJson) };
 }

@@ -10,7 +10,8 @@ import migrationScripts from "./migrations/bundle.json";
 import type { StaleKeys } from "./projections/projection";
 import { refreshProjections } from "./projections/projection-refresh";
 import { projections } from "./projections/projection-registry";
-import { runInTransaction } from "./transaction";
+import { CREATE_STAGING_TABLE } from "./staged-records";
+import { FLUSHED_WRITE_PRAGMAS, runInTransaction, runInUnflushedTransaction } from "./transaction";
 
 export type Reader = Pick<SqliteRemoteDatabase, "select" | "selectDistinct" | "values" | "$count">;
 
@@ -39,16 +40,22 @@ export interface Database {
    * `reader` and `write` wait for the transaction to end.
    */
   write<T>(action: (tx: Transaction) => Promise<T>): Promise<T>;
+  /**
+   * Like `write`, but does not wait for the disk: a power loss can undo the transaction, whole, until
+   * the next `write`. Use it only for data that can be downloaded again.
+   */
+  writeUnflushed<T>(action: (tx: Transaction) => Promise<T>): Promise<T>;
   /** Calls `listener` after each commit that wrote to a table. Returns the unsubscribe function. */
   subscribe(listener: ChangeListener): () => void;
   close(): Promise<void>;
 }
 
-// With synchronous = FULL, a commit survives a power loss. A negative cache_size is in KiB.
+// A negative cache_size is in KiB. journal_size_limit shrinks the log after a large pull.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL;
+  ${FLUSHED_WRITE_PRAGMAS}
   PRAGMA cache_size = -16384;
+  PRAGMA journal_size_limit = ${32 * 1024 * 1024};
   PRAGMA temp_store = MEMORY;
 `;
 
@@ -68,7 +75,7 @@ export async function initializeDatabase(
   connection: SqliteConnection,
   { createId, getNow = () => new Date() }: DatabaseOptions,
 ): Promise<Database> {
-  await connection.executeScript(CONNECTION_PRAGMAS);
+  await connection.executeScript(CONNECTION_PRAGMAS + CREATE_STAGING_TABLE);
   if (await isSchemaOutdated(connection, migrationScripts)) {
     // A migration may name an index that an unfinished first sync has dropped.
     const queryBuilder = createDrizzle(connection.executeStatement);
@@ -93,25 +100,31 @@ export async function initializeDatabase(
     { createId, getNow, staleKeys },
   );
 
+  async function runWrite<T>(
+    action: (tx: Transaction) => Promise<T>,
+    runTransaction: typeof runInTransaction,
+  ): Promise<T> {
+    const { result, changedTableNames } = await mutex.runExclusive(() =>
+      runTransaction(connection, async () => {
+        writtenTableNames.clear();
+        staleKeys.forEach((keys) => keys.clear());
+        const actionResult = await action(tx);
+        await refreshProjections(tx);
+        return { result: actionResult, changedTableNames: new Set(writtenTableNames) };
+      }),
+    );
+    if (changedTableNames.size > 0) {
+      listeners.forEach((listener) => listener(changedTableNames));
+    }
+    return result;
+  }
+
   return {
     reader: createDrizzle((statement, parameters) =>
       mutex.runExclusive(() => connection.executeStatement(statement, parameters)),
     ),
-    async write(action) {
-      const { result, changedTableNames } = await mutex.runExclusive(() =>
-        runInTransaction(connection, async () => {
-          writtenTableNames.clear();
-          staleKeys.forEach((keys) => keys.clear());
-          const actionResult = await action(tx);
-          await refreshProjections(tx);
-          return { result: actionResult, changedTableNames: new Set(writtenTableNames) };
-        }),
-      );
-      if (changedTableNames.size > 0) {
-        listeners.forEach((listener) => listener(changedTableNames));
-      }
-      return result;
-    },
+    write: (action) => runWrite(action, runInTransaction),
+    writeUnflushed: (action) => runWrite(action, runInUnflushedTransaction),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { EntityName, StoredRecord, SyncState } from "@/domain/records";
 
@@ -11,11 +11,14 @@ export type RecordVersion = Omit<StoredRecord<EntityName>, "syncState" | "data">
   data: unknown;
 };
 
-/** Inserts or overwrites `versions` as they are, in one statement. Projections are not updated. */
-export async function upsertVersions(
+/**
+ * Inserts or overwrites versions as they are, in one statement. Projections are not updated.
+ * `versionRows` is a subquery with a `RecordVersion` as JSONB in the column `value`.
+ */
+export async function upsertVersionRows(
   tx: Transaction,
   entity: EntityName,
-  versions: readonly RecordVersion[],
+  versionRows: SQL,
   syncState: SyncState,
 ): Promise<void> {
   // SQLite's grammar needs a WHERE clause between a SELECT and ON CONFLICT.
@@ -25,7 +28,7 @@ export async function upsertVersions(
     select value ->> '$.id', value ->> '$.revision', value -> '$.ancestorRevisions',
       value ->> '$.createdAt', value ->> '$.updatedAt', value ->> '$.deletedAt', ${syncState},
       value -> '$.data'
-    from ${selectJsonRows(versions)} where true
+    from ${versionRows} where true
     on conflict (id) do update set
       revision = excluded.revision, ancestor_revisions = excluded.ancestor_revisions,
       created_at = excluded.created_at, updated_at = excluded.updated_at,
@@ -35,21 +38,31 @@ export async function upsertVersions(
 }
 
 /**
- * Upserts `versions` and marks the projection rows that they affect. It is the last step of both a
- * local write and a pull.
+ * Upserts the versions of the records `ids`, and marks the projection rows that they affect. It is
+ * the last step of both a local write and a pull.
  */
-export async function storeVersions(
+export async function storeVersionRows(
+  tx: Transaction,
+  entity: EntityName,
+  { ids, versionRows }: { ids: string[]; versionRows: SQL },
+  syncState: SyncState,
+): Promise<void> {
+  if (ids.length === 0) {
+    return;
+  }
+  const table = syncedTables[entity];
+  await markStaleKeys(tx, table, ids);
+  await upsertVersionRows(tx, entity, versionRows, syncState);
+  await markStaleKeys(tx, table, ids);
+}
+
+export function storeVersions(
   tx: Transaction,
   entity: EntityName,
   versions: readonly RecordVersion[],
   syncState: SyncState,
 ): Promise<void> {
-  if (versions.length === 0) {
-    return;
-  }
-  const table = syncedTables[entity];
   const ids = versions.map(({ id }) => id);
-  await markStaleKeys(tx, table, ids);
-  await upsertVersions(tx, entity, versions, syncState);
-  await markStaleKeys(tx, table, ids);
+  const versionRows = selectJsonRows(versions);
+  return storeVersionRows(tx, entity, { ids, versionRows }, syncState);
 }

@@ -1,10 +1,9 @@
 import { hasErrorCode } from "@/api/api-error";
-import type { PullResponse } from "@/api/api-types";
-import { pullRecords } from "@/api/sync-api";
+import { type PulledPage, pullPage } from "@/api/sync-api";
 import type { Database, Transaction } from "@/database/database";
 import { deferIndexes, restoreIndexes } from "@/database/deferred-indexes";
 import { rebuildProjections } from "@/database/projections/projection-refresh";
-import { storeVersions, upsertVersions } from "@/database/record-storage";
+import { storeVersionRows, upsertVersionRows } from "@/database/record-storage";
 import { saveConflicts } from "@/database/repositories/sync/conflicts";
 import { discardOutdatedNumberBlocks } from "@/database/repositories/sync/number-blocks";
 import {
@@ -16,26 +15,22 @@ import {
   findUnsyncedRecords,
   requeueAllRecords,
 } from "@/database/repositories/sync/sync-queue";
+import { listStagedEnvelopes, selectStagedRecords, stageRecords } from "@/database/staged-records";
 import type { EntityName, SyncRecord } from "@/domain/records";
 import { isConflicting, isNewerVersion } from "@/domain/sync/record-versions";
-import { groupBy, indexById } from "@/utils/collections";
+import { indexById, sumBy } from "@/utils/collections";
 
 import type { SyncContext } from "./sync-context";
 
-type RecordsByEntity = Map<EntityName, SyncRecord[]>;
-
-/** Stores the pulled versions of one entity. Returns the local changes that they overwrote. */
-async function mergePulledRecords(
-  tx: Transaction,
-  entity: EntityName,
-  pulledRecords: SyncRecord[],
-): Promise<SyncRecord[]> {
-  const ids = pulledRecords.map(({ id }) => id);
-  const unsyncedById = indexById(await findUnsyncedRecords(tx, entity, ids));
-  const acceptedRecords: SyncRecord[] = [];
+/** Stores the staged versions of one entity. Returns the local changes that they overwrote. */
+async function mergeStagedRecords(tx: Transaction, entity: EntityName): Promise<SyncRecord[]> {
+  const pulledVersions = await listStagedEnvelopes(tx, entity);
+  const pulledIds = pulledVersions.map(({ id }) => id);
+  const unsyncedById = indexById(await findUnsyncedRecords(tx, entity, pulledIds));
+  const acceptedIds: string[] = [];
   const overwrittenRecords: SyncRecord[] = [];
 
-  for (const pulled of pulledRecords) {
+  for (const pulled of pulledVersions) {
     const local = unsyncedById.get(pulled.id);
     if (local && isNewerVersion(local, pulled)) {
       continue;
@@ -43,16 +38,17 @@ async function mergePulledRecords(
     if (local && isConflicting(local, pulled)) {
       overwrittenRecords.push(local);
     }
-    acceptedRecords.push(pulled);
+    acceptedIds.push(pulled.id);
   }
-  await storeVersions(tx, entity, acceptedRecords, "synced");
+  const versionRows = selectStagedRecords(entity, acceptedIds);
+  await storeVersionRows(tx, entity, { ids: acceptedIds, versionRows }, "synced");
   return overwrittenRecords;
 }
 
-async function mergePage(tx: Transaction, recordsByEntity: RecordsByEntity): Promise<void> {
+async function mergePage(tx: Transaction, entities: EntityName[]): Promise<void> {
   const overwrittenRecords: SyncRecord[] = [];
-  for (const [entity, pulledRecords] of recordsByEntity) {
-    overwrittenRecords.push(...(await mergePulledRecords(tx, entity, pulledRecords)));
+  for (const entity of entities) {
+    overwrittenRecords.push(...(await mergeStagedRecords(tx, entity)));
   }
   if (overwrittenRecords.length > 0) {
     await saveConflicts(tx, overwrittenRecords);
@@ -65,18 +61,18 @@ async function mergePage(tx: Transaction, recordsByEntity: RecordsByEntity): Pro
  */
 async function storeFirstSyncPage(
   tx: Transaction,
-  recordsByEntity: RecordsByEntity,
-  { hasMore }: Pick<PullResponse, "hasMore">,
+  entities: EntityName[],
+  { hasMore }: Pick<PulledPage, "hasMore">,
 ): Promise<void> {
   if (hasMore) {
     await deferIndexes(tx);
   }
   const { pending, rejected } = await countUnsyncedRecords(tx);
   if (pending + rejected > 0) {
-    await mergePage(tx, recordsByEntity);
+    await mergePage(tx, entities);
   } else {
-    for (const [entity, pulledRecords] of recordsByEntity) {
-      await upsertVersions(tx, entity, pulledRecords, "synced");
+    for (const entity of entities) {
+      await upsertVersionRows(tx, entity, selectStagedRecords(entity), "synced");
     }
   }
   if (!hasMore) {
@@ -85,22 +81,27 @@ async function storeFirstSyncPage(
   }
 }
 
-/** A page and its cursor commit together, so a killed app resumes without skipping a record. */
-export function applyPulledPage(database: Database, page: PullResponse): Promise<void> {
-  const { records, cursor, hasMore, remainingCount } = page;
-  return database.write(async (tx) => {
+/**
+ * A page and its cursor commit together, so a killed app resumes without skipping a record. Only
+ * the last page waits for the disk: after a power loss, the others are pulled again.
+ */
+export function applyPulledPage(database: Database, page: PulledPage): Promise<void> {
+  const { recordsJson, cursor, hasMore, remainingCount } = page;
+  const write = hasMore ? database.writeUnflushed : database.write;
+  return write(async (tx) => {
     const { lastSyncedAt, pulledCount } = await getSyncCheckpoint(tx);
-    const recordsByEntity = groupBy(records, ({ entity }) => entity);
+    const recordCountByEntity = await stageRecords(tx, recordsJson);
+    const entities = [...recordCountByEntity.keys()];
     if (lastSyncedAt === null) {
-      await storeFirstSyncPage(tx, recordsByEntity, { hasMore });
+      await storeFirstSyncPage(tx, entities, { hasMore });
     } else {
-      await mergePage(tx, recordsByEntity);
+      await mergePage(tx, entities);
     }
-    if (recordsByEntity.has("numberingSettings")) {
+    if (entities.includes("numberingSettings")) {
       await discardOutdatedNumberBlocks(tx);
     }
     const progress = hasMore
-      ? { pulledCount: pulledCount + records.length }
+      ? { pulledCount: pulledCount + sumBy([...recordCountByEntity], ([, count]) => count) }
       : { pulledCount: 0, lastSyncedAt: tx.getNow().toISOString() };
     await updateSyncCheckpoint(tx, { cursor, remainingCount, ...progress });
   });
@@ -108,13 +109,10 @@ export function applyPulledPage(database: Database, page: PullResponse): Promise
 
 async function pullPages({ database, apiClient }: SyncContext): Promise<void> {
   const { cursor } = await getSyncCheckpoint(database.reader);
-  let page = await pullRecords(apiClient, cursor ?? undefined);
+  let page = await pullPage(apiClient, cursor ?? undefined);
   while (page.hasMore) {
     // The next page downloads while this one is applied.
-    [page] = await Promise.all([
-      pullRecords(apiClient, page.cursor),
-      applyPulledPage(database, page),
-    ]);
+    [page] = await Promise.all([pullPage(apiClient, page.cursor), applyPulledPage(database, page)]);
   }
   await applyPulledPage(database, page);
 }

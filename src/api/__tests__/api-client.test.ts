@@ -20,6 +20,15 @@ it("reports an error response with its status and code", async () => {
   });
 });
 
+it("reads the error code of a request for text", async () => {
+  backend.switches.isUnavailable = true;
+  const client = createApiClient({ baseUrl: backend.url });
+
+  const response = client.sendRequest({ url: "/health", responseType: "text" });
+
+  await expect(response).rejects.toMatchObject({ code: "service_unavailable" });
+});
+
 it("reports a timeout as a connection error", async () => {
   backend.switches.delayMs = 60_000;
   const client = createApiClient({ baseUrl: backend.url });

@@ -9,7 +9,7 @@ import type { Projection } from "./projection";
 
 type SourceTable = SQLiteTable & { id: SQLiteColumn };
 
-const KEYS_PER_REFRESH = 500;
+const KEYS_PER_REFRESH = 1000;
 
 /** Returns one row per record, with its value of each of `keyColumns`. */
 async function readKeys(

@@ -65,5 +65,6 @@ export function buildRevenueEntries(invoice: InvoiceDetail): RevenueEntry[] {
     invoice.status === "draft"
       ? buildPaymentEntries(invoice, amountsCents.map(createDepositAmounts))
       : buildIssuedEntries(invoice, amountsCents);
-  return entries.map((entry) => ({ ...entry, invoiceId: invoice.id, clientId, jobId, taxRate }));
+  const invoiceFields = { invoiceId: invoice.id, clientId, jobId, taxRate };
+  return entries.map((entry) => Object.assign(entry, invoiceFields));
 }

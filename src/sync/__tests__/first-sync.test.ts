@@ -39,7 +39,12 @@ async function openDatabase() {
 }
 
 function applyPage(target: Database, pageRecords: SyncRecord[], { hasMore }) {
-  return applyPulledPage(target, { records: pageRecords, cursor: "1", hasMore, remainingCount: 0 });
+  return applyPulledPage(target, {
+    recordsJson: JSON.stringify(pageRecords),
+    cursor: "1",
+    hasMore,
+    remainingCount: 0,
+  });
 }
 
 const applyFirstPage = () => applyPage(database, firstPageRecords, { hasMore: true });
