@@ -1,5 +1,6 @@
 //! Extractors and middleware that every resource shares.
 
+pub mod ascii_json;
 pub mod client_address;
 pub mod cors;
 pub mod extract;
