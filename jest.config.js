@@ -54,10 +54,10 @@ function createPlatformProject(platform) {
 const dateTestPatterns = [
   "<rootDir>/src/**/mileage*.test.ts",
   "<rootDir>/src/domain/__tests__/date*.test.ts",
-  "<rootDir>/src/domain/schedule/__tests__/calendar-layout.test.ts",
-  "<rootDir>/src/domain/maintenance/__tests__/service-intervals.test.ts",
-  "<rootDir>/src/database/repositories/schedule/__tests__/time-entries.test.ts",
-  "<rootDir>/src/database/repositories/schedule/__tests__/visits.test.ts",
+  "<rootDir>/src/domain/schedule/__tests__/calendar*.test.ts",
+  "<rootDir>/src/domain/maintenance/__tests__/service-*.test.ts",
+  "<rootDir>/src/database/repositories/expenses/__tests__/service-vehicles.test.ts",
+  "<rootDir>/src/database/repositories/schedule/__tests__/*.test.ts",
   "<rootDir>/test/acceptance/dates-and-time.test.ts",
 ];
 

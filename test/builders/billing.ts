@@ -1,3 +1,4 @@
+import type { PaymentInput } from "@/domain/billing/invoices";
 import type { InvoiceData, PaymentData, PaymentLinkData } from "@/domain/entities";
 
 import { DEFAULT_DATE, MISSING_RECORD_ID } from "./defaults";
@@ -16,12 +17,14 @@ export function buildInvoice(overrides: Partial<InvoiceData> = {}): InvoiceData 
   };
 }
 
+export function buildPaymentInput(overrides: Partial<PaymentInput> = {}): PaymentInput {
+  return { amountCents: 10000, method: "cash", date: DEFAULT_DATE, ...overrides };
+}
+
 export function buildPayment(overrides: Partial<PaymentData> = {}): PaymentData {
   return {
     ...(overrides.quoteId === undefined && { invoiceId: MISSING_RECORD_ID }),
-    amountCents: 10000,
-    method: "cash",
-    date: DEFAULT_DATE,
+    ...buildPaymentInput(),
     ...overrides,
   };
 }

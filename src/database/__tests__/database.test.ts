@@ -1,16 +1,10 @@
 import { buildClient } from "@test/builders/clients";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { createRecord } from "../records";
 import { clients } from "../schema/clients";
 
-let database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 async function createClientThenFail(tx) {
   await createRecord(tx, "client", buildClient());
@@ -38,7 +32,7 @@ it("hides uncommitted rows from a concurrent read", async () => {
 });
 
 it("runs concurrent transactions one after another", async () => {
-  const createClient = () => database.write((tx) => createRecord(tx, "client", buildClient()));
+  const createClient = () => database.createRecord("client", buildClient());
 
   await Promise.all([createClient(), createClient(), createClient()]);
 
@@ -49,7 +43,7 @@ it("reports only the tables that a commit changed", async () => {
   const listener = jest.fn();
   database.subscribe(listener);
 
-  await database.write((tx) => createRecord(tx, "client", buildClient()));
+  await database.createRecord("client", buildClient());
 
   const [[changedTableNames]] = listener.mock.calls;
   expect(changedTableNames).toContain("clients");

@@ -1,28 +1,20 @@
 import { buildClient } from "@test/builders/clients";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
-import { createRecord, deleteRecord, findRecord, restoreRecord, updateRecord } from "../records";
+import { createOrUpdateRecord, findRecord, restoreRecord } from "../records";
 
 const NOON = "2026-05-04T12:00:00.000Z";
 
-let now;
-let database;
+const database = setUpDatabase({ now: NOON });
 let client;
 
 beforeEach(async () => {
-  now = new Date(NOON);
-  database = await openTestDatabase({ getNow: () => now });
-  client = await database.write((tx) =>
-    createRecord(tx, "client", buildClient({ phone: "555-0100" })),
-  );
+  client = await database.createRecord("client", buildClient({ phone: "555-0100" }));
 });
 
-afterEach(() => database.close());
-
 const readClient = () => findRecord(database.reader, "client", client.id);
-const updateClient = (changes) =>
-  database.write((tx) => updateRecord(tx, "client", client.id, changes));
-const deleteClient = () => database.write((tx) => deleteRecord(tx, "client", client.id));
+const updateClient = (changes) => database.updateRecord("client", client.id, changes);
+const deleteClient = () => database.deleteRecord("client", client.id);
 
 it("stores a new record as pending", async () => {
   expect(await readClient()).toMatchObject({
@@ -49,7 +41,7 @@ it("keeps the last 100 ancestors", async () => {
 });
 
 it("advances updatedAt when the clock has gone back", async () => {
-  now = new Date("2026-05-03T12:00:00.000Z");
+  database.setNow("2026-05-03T12:00:00.000Z");
 
   await updateClient({ name: "Lee" });
 
@@ -60,6 +52,14 @@ it("removes a field that is changed to undefined", async () => {
   await updateClient({ phone: undefined });
 
   expect((await readClient()).data).not.toHaveProperty("phone");
+});
+
+it("keeps the fields that createOrUpdateRecord's data omits", async () => {
+  const data = buildClient({ name: "Dana Kim" });
+
+  await database.write((tx) => createOrUpdateRecord(tx, "client", data, client.id));
+
+  expect((await readClient()).data).toMatchObject({ name: "Dana Kim", phone: "555-0100" });
 });
 
 it("stores text exactly as typed", async () => {
@@ -93,7 +93,7 @@ it("restores a deleted record", async () => {
 });
 
 it("refuses to update an unknown id", async () => {
-  const update = database.write((tx) => updateRecord(tx, "client", "unknown-id", { name: "Lee" }));
+  const update = database.updateRecord("client", "unknown-id", { name: "Lee" });
 
   await expect(update).rejects.toThrow("No client record has id unknown-id");
 });

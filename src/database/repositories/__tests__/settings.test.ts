@@ -1,15 +1,11 @@
 import { findRecord } from "@/database/records";
 import { deriveRecordId } from "@/domain/record-ids";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { getSettings, updateSettings } from "../settings";
 
-let database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
+const database = setUpDatabase();
 
 function applyChanges(changes) {
   return database.write((tx) => updateSettings(tx, changes));

@@ -1,44 +1,26 @@
 import { randomUUID } from "node:crypto";
 
-import { createRecord, deleteRecord, updateRecord } from "@/database/records";
-import {
-  getClientLifetimeValueCents,
-  getRevenueTotals,
-} from "@/database/repositories/reports/revenue";
-import { addDays, getPeriodRange } from "@/domain/dates";
+import { addDays } from "@/domain/dates";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
-import { buildLineItem } from "@test/builders/documents";
-import { openTestDatabase } from "@test/storage/test-database";
+import { CLIENT_ID } from "@test/builders/defaults";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
 import { getAgingSummary, getClientBalanceCents, listInvoices } from "../invoice-queries";
 
 const TODAY = "2027-01-08";
-const CLIENT_ID = randomUUID();
-const TAXED_INVOICE = {
-  clientId: CLIENT_ID,
-  lineItems: [buildLineItem({ unitPriceCents: 20000 })],
-  taxRate: "8",
-};
 
-let database;
+const database = setUpDatabase();
 
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-
-afterEach(() => database.close());
-
-function createInvoice(overrides, id = undefined) {
-  return database.write((tx) => createRecord(tx, "invoice", buildInvoice(overrides), id));
+function createInvoice(overrides, id?: string) {
+  return database.createRecord("invoice", buildInvoice(overrides), id);
 }
 
-function createPayment(invoiceId, amountCents, date = TODAY) {
-  return database.write((tx) =>
-    createRecord(tx, "payment", buildPayment({ invoiceId, amountCents, date })),
-  );
+function createPayment(invoiceId, amountCents) {
+  return database.createRecord("payment", buildPayment({ invoiceId, amountCents }));
 }
 
-async function listNumbers(filter, page = { limit: 30, offset: 0 }) {
+async function listNumbers(filter, page = FIRST_PAGE) {
   const invoices = await listInvoices(database.reader, filter, page);
   return invoices.map(({ data }) => data.number);
 }
@@ -87,14 +69,14 @@ describe("listInvoices", () => {
     const { id } = await createInvoice({ number: "reopened", totalCents: 10000 });
     const payment = await createPayment(id, 10000);
 
-    await database.write((tx) => deleteRecord(tx, "payment", payment.id));
+    await database.deleteRecord("payment", payment.id);
 
     expect(await listNumbers({ status: "open" })).toEqual(["reopened"]);
   });
 
   it("lists a deleted draft that another device recorded a payment on", async () => {
     const { id } = await createInvoice({ number: "deleted", status: "draft" });
-    await database.write((tx) => deleteRecord(tx, "invoice", id));
+    await database.deleteRecord("invoice", id);
 
     await createPayment(id, 100);
 
@@ -132,43 +114,5 @@ describe("getClientBalanceCents", () => {
     await createInvoice({ clientId: randomUUID() });
 
     expect(await getClientBalanceCents(database.reader, CLIENT_ID)).toBe(4000);
-  });
-});
-
-describe("revenue", () => {
-  function getYearTotals(date) {
-    return getRevenueTotals(database.reader, getPeriodRange(date, "year"));
-  }
-
-  it("splits three equal payments into the exact subtotal and tax", async () => {
-    const { id } = await createInvoice(TAXED_INVOICE);
-    await createPayment(id, 7200);
-    await createPayment(id, 7200);
-    await createPayment(id, 7200);
-
-    expect(await getYearTotals(TODAY)).toEqual({ revenueCents: 20000, taxCents: 1600 });
-  });
-
-  it("counts each payment in the year of its date", async () => {
-    const { id } = await createInvoice(TAXED_INVOICE);
-    await createPayment(id, 5400, "2026-12-31");
-    await createPayment(id, 16200, "2027-01-01");
-
-    expect(await getYearTotals("2026-06-01")).toEqual({ revenueCents: 5000, taxCents: 400 });
-  });
-
-  it("gives a lifetime value without tax or unpaid amounts", async () => {
-    await createPayment((await createInvoice(TAXED_INVOICE)).id, 10800);
-
-    expect(await getClientLifetimeValueCents(database.reader, CLIENT_ID)).toBe(10000);
-  });
-
-  it("removes the lifetime value when the invoice moves to another client", async () => {
-    const { id } = await createInvoice(TAXED_INVOICE);
-    await createPayment(id, 21600);
-
-    await database.write((tx) => updateRecord(tx, "invoice", id, { clientId: randomUUID() }));
-
-    expect(await getClientLifetimeValueCents(database.reader, CLIENT_ID)).toBe(0);
   });
 });

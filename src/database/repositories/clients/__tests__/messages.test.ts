@@ -2,7 +2,8 @@ import { createRecord } from "@/database/records";
 import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
 import { buildClient } from "@test/builders/clients";
 import { buildSentMessage } from "@test/builders/messages";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
 import {
   findMessageDraft,
@@ -11,20 +12,14 @@ import {
   saveMessageTemplate,
 } from "../messages";
 
-let database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 function saveTemplate({ subject = "Subject", body }) {
   return database.write((tx) => saveMessageTemplate(tx, "on_my_way", { subject, body }));
 }
 
-async function draftBody({ client = {}, values = {} } = {}) {
-  const { id } = await database.write((tx) => createRecord(tx, "client", buildClient(client)));
+async function readDraftBody({ client = {}, values = {} } = {}) {
+  const { id } = await database.createRecord("client", buildClient(client));
   const draft = await findMessageDraft(database.reader, {
     kind: "on_my_way",
     clientId: id,
@@ -40,17 +35,17 @@ describe("findMessageDraft", () => {
     [{ name: "Harbor Plumbing", type: "commercial" }, "Hi Harbor Plumbing,"],
     [{ name: "Pat Nguyen", type: "commercial", company: "Harbor Plumbing" }, "Hi Pat,"],
   ])("greets %j with %s", async (client, expected) => {
-    expect(await draftBody({ client })).toContain(expected);
+    expect(await readDraftBody({ client })).toContain(expected);
   });
 
   it("stays grammatical without a vehicle", async () => {
-    expect(await draftBody()).toContain("your vehicle.");
+    expect(await readDraftBody()).toContain("your vehicle.");
   });
 
   it("inserts a value literally into the owner's template", async () => {
     await saveTemplate({ body: "For {job}" });
 
-    expect(await draftBody({ values: { job: "$& {client}" } })).toBe("For $& {client}");
+    expect(await readDraftBody({ values: { job: "$& {client}" } })).toBe("For $& {client}");
   });
 });
 
@@ -69,7 +64,7 @@ describe("saveMessageTemplate", () => {
 
     await saveTemplate({ body: "Second" });
 
-    expect(await draftBody()).toBe("Second");
+    expect(await readDraftBody()).toBe("Second");
   });
 });
 
@@ -83,11 +78,7 @@ it("lists one record's messages, newest first", async () => {
     for (const entry of entries) await createRecord(tx, "sentMessage", buildSentMessage(entry));
   });
 
-  const messages = await listSentMessages(
-    database.reader,
-    { recordId: "invoice" },
-    { limit: 10, offset: 0 },
-  );
+  const messages = await listSentMessages(database.reader, { recordId: "invoice" }, FIRST_PAGE);
 
   expect(messages.map(({ data }) => data.at)).toEqual([entries[1].at, entries[0].at]);
 });

@@ -1,21 +1,15 @@
-import type { Database } from "@/database/database";
-import { createOrUpdateRecord, createRecord, getRecord, updateRecord } from "@/database/records";
+import { getRecord } from "@/database/records";
+import { listMaintenanceTemplates } from "@/database/repositories/maintenance/maintenance-templates";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import { updateSettings } from "@/database/repositories/settings";
 import { STARTER_BLUEPRINT_IDS } from "@/domain/jobs/starter-blueprints";
-import { blueprintSchema, toBlueprintFormValues } from "@/schemas/blueprint-schema";
-import { MISSING_RECORD_ID } from "@test/builders/defaults";
-import { buildBlueprint } from "@test/builders/templates";
-import { FIRST_PAGE, openTestDatabase } from "@test/storage/test-database";
+import { buildMaintenanceTemplate } from "@test/builders/maintenance";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
 import { addStarterBlueprints } from "../blueprints";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 it("prices the starter set from the owner's rate and tax settings", async () => {
   await database.write((tx) =>
@@ -33,19 +27,21 @@ it("prices the starter set from the owner's rate and tax settings", async () => 
 it("keeps an edited starter blueprint when the set is added again", async () => {
   const [id] = STARTER_BLUEPRINT_IDS;
   await database.write(addStarterBlueprints);
-  await database.write((tx) => updateRecord(tx, "blueprint", id, { title: "Express lube" }));
+  await database.updateRecord("blueprint", id, { title: "Express lube" });
 
   await database.write(addStarterBlueprints);
 
   expect((await getRecord(database.reader, "blueprint", id)).data.title).toBe("Express lube");
 });
 
-it("keeps the fields that the form does not show", async () => {
-  const data = buildBlueprint({ maintenanceTemplateIds: [MISSING_RECORD_ID] });
-  const { id } = await database.write((tx) => createRecord(tx, "blueprint", data));
-  const input = blueprintSchema.parse(toBlueprintFormValues(data));
+it("adds no second maintenance template for a service that the owner already has", async () => {
+  await database.createRecord(
+    "maintenanceTemplate",
+    buildMaintenanceTemplate({ service: "Oil and filter" }),
+  );
 
-  const saved = await database.write((tx) => createOrUpdateRecord(tx, "blueprint", input, id));
+  await database.write(addStarterBlueprints);
 
-  expect(saved.data).toEqual(data);
+  const templates = await listMaintenanceTemplates(database.reader);
+  expect(templates.filter(({ data }) => data.service === "Oil and filter")).toHaveLength(1);
 });

@@ -1,42 +1,23 @@
-import { createRecord, getRecord, updateRecord } from "@/database/records";
-import { findInvoiceEditorData } from "@/database/repositories/billing/invoice-editor-data";
+import { getRecord } from "@/database/records";
 import {
-  createInvoice,
   deleteDraftInvoice,
   markInvoiceSent,
   restoreInvoice,
   voidInvoice,
 } from "@/database/repositories/billing/invoices";
-import { addNumberBlock } from "@/database/repositories/sync/number-blocks";
-import { buildClient } from "@test/builders/clients";
-import { buildLineItem } from "@test/builders/documents";
+import { CLIENT_ID } from "@test/builders/defaults";
 import { buildJob } from "@test/builders/jobs";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpBillingFixture } from "@test/fixtures/billing-fixture";
 
 import { attachJobStatuses } from "../invoiced-jobs";
 
-const TODAY = "2027-01-08";
-
-let database;
-let clientId;
+const { database, submitInvoice } = setUpBillingFixture();
 let jobId;
 
 beforeEach(async () => {
-  database = await openTestDatabase();
-  await database.write(async (tx) => {
-    await addNumberBlock(tx, "invoice", { firstNumber: 1, lastNumber: 20 });
-    clientId = (await createRecord(tx, "client", buildClient())).id;
-    const jobData = buildJob({ clientId, status: "completed", poNumber: "7731" });
-    jobId = (await createRecord(tx, "job", jobData)).id;
-  });
+  const job = buildJob({ clientId: CLIENT_ID, status: "completed" });
+  jobId = (await database.createRecord("job", job)).id;
 });
-
-afterEach(() => database.close());
-
-function createJobInvoice() {
-  const input = { clientId, jobId, quoteIds: [], vehicleIds: [], lineItems: [buildLineItem()] };
-  return database.write((tx) => createInvoice(tx, input));
-}
 
 async function readJobStatus() {
   const record = await getRecord(database.reader, "job", jobId);
@@ -44,51 +25,45 @@ async function readJobStatus() {
   return job.status;
 }
 
-it("becomes invoiced", async () => {
-  await createJobInvoice();
+describe("a job with an invoice", () => {
+  it("becomes invoiced", async () => {
+    await submitInvoice({ jobId });
 
-  expect(await readJobStatus()).toBe("invoiced");
-});
+    expect(await readJobStatus()).toBe("invoiced");
+  });
 
-it("stays invoiced after a newer edit from before the invoice", async () => {
-  await createJobInvoice();
+  it("stays invoiced after a newer edit from before the invoice", async () => {
+    await submitInvoice({ jobId });
 
-  await database.write((tx) => updateRecord(tx, "job", jobId, { status: "in_progress" }));
+    await database.updateRecord("job", jobId, { status: "in_progress" });
 
-  expect(await readJobStatus()).toBe("invoiced");
-});
+    expect(await readJobStatus()).toBe("invoiced");
+  });
 
-it("returns to completed when its invoice is voided", async () => {
-  const { id } = await createJobInvoice();
-  await database.write((tx) => markInvoiceSent(tx, id));
+  it("returns to completed when its invoice is voided", async () => {
+    const { id } = await submitInvoice({ jobId });
+    await database.write((tx) => markInvoiceSent(tx, id));
 
-  await database.write((tx) => voidInvoice(tx, id));
+    await database.write((tx) => voidInvoice(tx, id));
 
-  expect(await readJobStatus()).toBe("completed");
-});
+    expect(await readJobStatus()).toBe("completed");
+  });
 
-it("stays invoiced while it has another invoice", async () => {
-  await createJobInvoice();
-  const { id } = await createJobInvoice();
+  it("stays invoiced while it has another invoice", async () => {
+    await submitInvoice({ jobId });
+    const { id } = await submitInvoice({ jobId });
 
-  await database.write((tx) => deleteDraftInvoice(tx, id));
+    await database.write((tx) => deleteDraftInvoice(tx, id));
 
-  expect(await readJobStatus()).toBe("invoiced");
-});
+    expect(await readJobStatus()).toBe("invoiced");
+  });
 
-it("is invoiced again when its deleted draft is restored", async () => {
-  const { id } = await createJobInvoice();
-  await database.write((tx) => deleteDraftInvoice(tx, id));
+  it("is invoiced again when its deleted draft is restored", async () => {
+    const { id } = await submitInvoice({ jobId });
+    await database.write((tx) => deleteDraftInvoice(tx, id));
 
-  await database.write((tx) => restoreInvoice(tx, id));
+    await database.write((tx) => restoreInvoice(tx, id));
 
-  expect(await readJobStatus()).toBe("invoiced");
-});
-
-it("supplies the client, PO number and payment terms of a new invoice", async () => {
-  await database.write((tx) => updateRecord(tx, "client", clientId, { paymentTermsDays: 30 }));
-
-  const { initialInput } = await findInvoiceEditorData(database.reader, { jobId }, TODAY);
-
-  expect(initialInput).toMatchObject({ clientId, jobId, poNumber: "7731", dueAt: "2027-02-07" });
+    expect(await readJobStatus()).toBe("invoiced");
+  });
 });

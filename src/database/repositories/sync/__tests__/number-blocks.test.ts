@@ -1,14 +1,9 @@
-import type { Database } from "@/database/database";
-import { createRecord } from "@/database/records";
 import { buildInvoice } from "@test/builders/billing";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { addNumberBlock, takeDocumentNumber } from "../number-blocks";
 
-let database: Database;
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
+const database = setUpDatabase();
 
 function addInvoiceBlock(firstNumber: number, lastNumber: number) {
   return database.write((tx) => addNumberBlock(tx, "invoice", { firstNumber, lastNumber }));
@@ -42,7 +37,7 @@ it("takes no quote number from an invoice block", async () => {
 
 it("skips a number that an invoice already has", async () => {
   await addInvoiceBlock(1, 20);
-  await database.write((tx) => createRecord(tx, "invoice", buildInvoice({ number: "INV-00001" })));
+  await database.createRecord("invoice", buildInvoice({ number: "INV-00001" }));
 
   expect(await takeInvoiceNumber()).toBe("INV-00002");
 });

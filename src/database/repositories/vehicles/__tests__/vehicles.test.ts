@@ -1,29 +1,20 @@
-import { createRecord, updateRecord } from "@/database/records";
-import { addDays, toInstant } from "@/domain/dates";
-import { buildDiagnosticScan } from "@test/builders/diagnostics";
-import { buildMaintenanceRecord } from "@test/builders/maintenance";
+import { getRecord } from "@/database/records";
+import { toInstant } from "@/domain/dates";
+import { CLIENT_ID } from "@test/builders/defaults";
 import { buildVehicle } from "@test/builders/vehicles";
-import { FIRST_PAGE, openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { seedServicedVehicle } from "@test/fixtures/maintenance-records";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
-import { findVehicleDetail, listVehicles } from "../vehicles";
+import { listOdometerHistory } from "../odometers";
+import { listVehicles, saveVehicle } from "../vehicles";
 
 const TODAY = "2027-01-08";
-const CLIENT_ID = "fleet-client";
 
-let database;
-
-beforeEach(async () => {
-  database = await openTestDatabase({ getNow: () => new Date(toInstant(TODAY, "12:00")) });
-});
-
-afterEach(() => database.close());
-
-function insertRecord(entity, data) {
-  return database.write((tx) => createRecord(tx, entity, data));
-}
+const database = setUpDatabase({ now: toInstant(TODAY, "12:00") });
 
 function createVehicle(overrides = {}) {
-  return insertRecord("vehicle", buildVehicle({ clientId: CLIENT_ID, ...overrides }));
+  return database.createRecord("vehicle", buildVehicle({ clientId: CLIENT_ID, ...overrides }));
 }
 
 describe("listVehicles", () => {
@@ -52,83 +43,31 @@ describe("listVehicles", () => {
   });
 });
 
-describe("health score", () => {
+describe("saveVehicle", () => {
   let vehicleId;
 
   beforeEach(async () => {
-    ({ id: vehicleId } = await createVehicle({ odometer: 52000, odometerDate: TODAY }));
-    await insertRecord("maintenanceTemplate", {
-      name: "Oil",
-      service: "Oil change",
-      intervalDays: 90,
-      intervalMiles: 5000,
-    });
+    ({ vehicleId } = await database.write((tx) => seedServicedVehicle(tx, { daysAgo: 30 })));
   });
 
-  async function getHealthScore() {
-    const vehicle = await findVehicleDetail(database.reader, vehicleId, TODAY);
-    return vehicle.healthScore;
+  async function saveChanges(changes) {
+    const { data } = await getRecord(database.reader, "vehicle", vehicleId);
+    await database.write((tx) => saveVehicle(tx, { ...data, ...changes }, vehicleId));
   }
 
-  function recordOilChange({ daysAgo, odometer }) {
-    const date = addDays(TODAY, -daysAgo);
-    return insertRecord(
-      "maintenanceRecord",
-      buildMaintenanceRecord({ vehicleId, service: "oil change", date, odometer }),
-    );
-  }
+  it("adds a changed odometer as today's reading", async () => {
+    await saveChanges({ odometer: 53000 });
 
-  function recordScan(time, codes) {
-    return insertRecord(
-      "diagnosticScan",
-      buildDiagnosticScan({ vehicleId, at: toInstant(TODAY, time), codes }),
-    );
-  }
-
-  it("is 100 for a vehicle without history", async () => {
-    expect(await getHealthScore()).toBe(100);
+    expect(await listOdometerHistory(database.reader, vehicleId)).toMatchObject([
+      { date: TODAY, odometer: 53000 },
+      { odometer: 52000 },
+      { odometer: 50000 },
+    ]);
   });
 
-  it.each([
-    { daysAgo: 90, odometer: 47000, expectedScore: 100 },
-    { daysAgo: 91, odometer: 47000, expectedScore: 90 },
-    { daysAgo: 90, odometer: 46999, expectedScore: 90 },
-    { daysAgo: 90, odometer: 0, expectedScore: 100 },
-  ])(
-    "is $expectedScore after a service $daysAgo days ago at $odometer miles",
-    async ({ expectedScore, ...service }) => {
-      await recordOilChange(service);
+  it("adds no reading for an unchanged odometer", async () => {
+    await saveChanges({ plate: "NEW123" });
 
-      expect(await getHealthScore()).toBe(expectedScore);
-    },
-  );
-
-  it("measures the interval from the latest service", async () => {
-    await recordOilChange({ daysAgo: 10, odometer: 51000 });
-    await recordOilChange({ daysAgo: 200, odometer: 40000 });
-
-    expect(await getHealthScore()).toBe(100);
-  });
-
-  it("uses the latest odometer reading rather than the highest", async () => {
-    const mistypedReading = { odometer: 520000, odometerDate: addDays(TODAY, -30) };
-    await database.write((tx) => updateRecord(tx, "vehicle", vehicleId, mistypedReading));
-    await recordOilChange({ daysAgo: 10, odometer: 52000 });
-
-    expect(await getHealthScore()).toBe(100);
-  });
-
-  it("ignores pending and permanent codes", async () => {
-    const codes = { pendingCodes: ["P0171"], permanentCodes: ["P0420"] };
-    await insertRecord("diagnosticScan", buildDiagnosticScan({ vehicleId, ...codes }));
-
-    expect(await getHealthScore()).toBe(100);
-  });
-
-  it("counts the codes of the latest scan only", async () => {
-    await recordScan("10:00", ["P0301"]);
-    await recordScan("09:00", ["P0301", "P0171", "P0420"]);
-
-    expect(await getHealthScore()).toBe(85);
+    expect(await listOdometerHistory(database.reader, vehicleId)).toHaveLength(2);
   });
 });

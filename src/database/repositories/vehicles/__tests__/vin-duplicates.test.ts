@@ -1,24 +1,19 @@
-import { createRecord, deleteRecord } from "@/database/records";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { findVinDuplicate } from "../vin-duplicates";
 
 const VIN = "1HGCM82633A004352";
 const VEHICLE_ID = "vehicle-1";
 
-let database;
+const database = setUpDatabase();
 
 beforeEach(async () => {
-  database = await openTestDatabase();
-  await database.write(async (tx) => {
-    const client = await createRecord(tx, "client", buildClient({ name: "Lee Okafor" }));
-    await createRecord(tx, "vehicle", buildVehicle({ clientId: client.id, vin: VIN }), VEHICLE_ID);
-  });
+  const client = await database.createRecord("client", buildClient({ name: "Lee Okafor" }));
+  const vehicle = buildVehicle({ clientId: client.id, vin: VIN });
+  await database.createRecord("vehicle", vehicle, VEHICLE_ID);
 });
-
-afterEach(() => database.close());
 
 describe("findVinDuplicate", () => {
   it("returns the owner of the vehicle that has the VIN", async () => {
@@ -34,7 +29,7 @@ describe("findVinDuplicate", () => {
   });
 
   it("ignores a deleted vehicle", async () => {
-    await database.write((tx) => deleteRecord(tx, "vehicle", VEHICLE_ID));
+    await database.deleteRecord("vehicle", VEHICLE_ID);
 
     expect(await findVinDuplicate(database.reader, VIN)).toBeNull();
   });
