@@ -4,7 +4,11 @@ import {
   findClientSnapshot,
   readBusinessSnapshot,
 } from "@/database/repositories/billing/document-snapshots";
-import { getApprovedTotalCents, listJobQuotes } from "@/database/repositories/quotes/quote-details";
+import {
+  getApprovedTotalCents,
+  hasActiveApproval,
+  listJobQuotes,
+} from "@/database/repositories/quotes/quote-details";
 import { toLocalDate } from "@/domain/dates";
 import type { JobReport } from "@/domain/jobs/job-report";
 
@@ -17,7 +21,7 @@ export async function getJobReport(reader: Reader, jobId: string): Promise<JobRe
   const { data: job, createdAt } = await getRecord(reader, "job", jobId);
   const tasks = await listJobTasks(reader, jobId);
   const quotes = await listJobQuotes(reader, jobId);
-  const quoteIds = quotes.map(({ id }) => id);
+  const approvedQuoteIds = quotes.filter(hasActiveApproval).map(({ id }) => id);
   const invoices = await listJobInvoices(reader, jobId, quotes);
   return {
     job,
@@ -27,7 +31,7 @@ export async function getJobReport(reader: Reader, jobId: string): Promise<JobRe
     fleet: await listFleetVehicles(reader, jobId),
     tasks: tasks.map(({ data }) => data),
     parts: await listJobParts(reader, jobId),
-    approvedCents: (await getApprovedTotalCents(reader, quoteIds)) ?? undefined,
+    approvedCents: (await getApprovedTotalCents(reader, approvedQuoteIds)) ?? undefined,
     invoiceNumbers: invoices
       .filter(({ status }) => status !== "void")
       .flatMap(({ data }) => data.number ?? []),

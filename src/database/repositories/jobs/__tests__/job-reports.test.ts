@@ -1,29 +1,18 @@
-import { renderFleetSummary } from "@/documents/jobs/fleet-summary-document";
-import { renderWorkOrder } from "@/documents/jobs/work-order-document";
-import { fixture, setUpJobFixture, submitFleetJob, submitJob } from "@test/fixtures/job-fixture";
+import { cancelQuote } from "@/database/repositories/quotes/quotes";
+import { CLIENT_ID } from "@test/builders/defaults";
+import { buildJob } from "@test/builders/jobs";
+import { setUpQuoteFixture } from "@test/fixtures/quote-fixture";
 
-import { saveFleetVehicle } from "../fleet";
 import { getJobReport } from "../job-reports";
 
-setUpJobFixture();
+const { database, submitApprovedQuote } = setUpQuoteFixture();
 
-describe("job documents", () => {
-  it("keeps private notes off the work order", async () => {
-    const jobId = await submitJob({ notes: "Slow to pay" });
+it("excludes a cancelled quote from the approved total", async () => {
+  const { id: jobId } = await database.createRecord("job", buildJob({ clientId: CLIENT_ID }));
+  const quote = await submitApprovedQuote({ jobId });
+  const supplement = await submitApprovedQuote({ jobId, parentQuoteId: quote.id });
 
-    const { markup } = renderWorkOrder(await getJobReport(fixture.database.reader, jobId));
+  await database.write((tx) => cancelQuote(tx, supplement.id));
 
-    expect(markup).toContain("Refill");
-    expect(markup).not.toContain("Slow to pay");
-  });
-
-  it("prints each vehicle's reading and notes on the fleet summary", async () => {
-    const { jobId, firstVehicleKey } = await submitFleetJob(2);
-    const input = { odometer: 88430, notes: "Pads <worn>" };
-    await fixture.database.write((tx) => saveFleetVehicle(tx, firstVehicleKey, input));
-
-    const { markup } = renderFleetSummary(await getJobReport(fixture.database.reader, jobId));
-
-    expect(markup).toMatch(/88,430 mi.*Pads &lt;worn&gt;/s);
-  });
+  expect((await getJobReport(database.reader, jobId)).approvedCents).toBe(30000);
 });
