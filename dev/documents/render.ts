@@ -35,7 +35,8 @@ async function loadSamples(): Promise<DocumentSample[]> {
 }
 
 async function writePdf(browser: Browser, sample: DocumentSample): Promise<void> {
-  const { markup } = await embedImages(sample.render().markup, readSampleImage);
+  const document = await sample.render();
+  const { markup } = await embedImages(document.markup, readSampleImage);
   const page = await browser.newPage();
   await page.setContent(options.ios ? addIosPagination(markup) : markup);
   if (options.ios) await page.addStyleTag({ content: IOS_STYLES });

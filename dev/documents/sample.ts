@@ -5,7 +5,7 @@ import { DEMO_BUSINESS } from "@dev/demo/settings";
 /** Each file in `samples/` exports `samples: DocumentSample[]`. */
 export interface DocumentSample {
   name: string;
-  render: () => PrintableDocument;
+  render: () => PrintableDocument | Promise<PrintableDocument>;
 }
 
 export const SAMPLE_BUSINESS: BusinessSnapshot = { ...DEMO_BUSINESS, logoRemoteId: "logo" };

@@ -18,23 +18,29 @@ const YEAR = 2026;
 const SCOPE = { basis: "payment", range: getYearRange(YEAR) } as const;
 const MONTHS = splitRange(SCOPE.range, "month");
 
-function buildTaxTotals(monthCount: number): SalesTaxTotals {
+/** Each month's sales, as a percentage of those of an average month. */
+const MONTHLY_SALES_PERCENTS = [72, 78, 95, 104, 112, 126, 131, 118, 103, 98, 85, 78];
+
+function buildTaxTotals(salesPercent: number): SalesTaxTotals {
   return {
-    revenueCents: 1000000 * monthCount,
-    exemptCents: 50000 * monthCount,
-    untaxedCents: 550000 * monthCount,
-    taxableCents: 400000 * monthCount,
-    taxCents: 33000 * monthCount,
+    revenueCents: 10000 * salesPercent,
+    exemptCents: 500 * salesPercent,
+    untaxedCents: 5500 * salesPercent,
+    taxableCents: 4000 * salesPercent,
+    taxCents: 330 * salesPercent,
     uninvoicedCents: 0,
   };
 }
 
-const YEAR_TOTALS = buildTaxTotals(MONTHS.length);
+const YEAR_TOTALS = buildTaxTotals(100 * MONTHS.length);
 
 const SALES_TAX: SalesTaxDocument = {
   business: SAMPLE_BUSINESS,
   report: { ...SCOPE, totals: YEAR_TOTALS, rateTotals: [{ taxRate: "8.25", ...YEAR_TOTALS }] },
-  months: MONTHS.map((range) => ({ range, ...buildTaxTotals(1) })),
+  months: MONTHS.map((range, index) => ({
+    range,
+    ...buildTaxTotals(MONTHLY_SALES_PERCENTS[index]),
+  })),
 };
 
 const STATEMENT = buildProfitAndLoss({
@@ -74,7 +80,7 @@ const REPORT: BusinessReport = {
   revenueCents: YEAR_TOTALS.revenueCents,
   comparison: { range: getYearRange(YEAR - 1), revenueCents: 10000000, changePercent: 20 },
   buckets: buildRevenueBuckets(
-    MONTHS.map(({ startDate }) => ({ date: startDate, ...buildTaxTotals(1) })),
+    SALES_TAX.months.map(({ range, revenueCents }) => ({ date: range.startDate, revenueCents })),
     SCOPE.range.startDate,
     "year",
   ),

@@ -43,6 +43,37 @@ const STATEMENT: Statement = {
   payments: [{ ...ENVELOPE, data: CHECK, invoiceId: ENVELOPE.id, documentNumber: "INV-01031" }],
 };
 
+const LARGE_INVOICE_CENTS = 123_456_789;
+const LARGE_INVOICE_COUNT = 24;
+const LARGE_BALANCE_CENTS = LARGE_INVOICE_CENTS * LARGE_INVOICE_COUNT;
+
+const LONG_STATEMENT: Statement = {
+  ...STATEMENT,
+  client: {
+    ...ENVELOPE,
+    data: buildClient({ name: "Hill Country Consolidated Plumbing, Heating & Air Conditioning" }),
+  },
+  invoices: Array.from({ length: LARGE_INVOICE_COUNT }, (_, index) =>
+    buildInvoiceDetail(
+      {
+        number: `INV-0${1100 + index}`,
+        issuedAt: "2026-12-03",
+        dueAt: "2027-01-02",
+        totalCents: LARGE_INVOICE_CENTS,
+      },
+      [],
+    ),
+  ),
+  balanceCents: LARGE_BALANCE_CENTS,
+  aging: {
+    owedCents: LARGE_BALANCE_CENTS,
+    notDueCents: 0,
+    overdueCents: LARGE_BALANCE_CENTS,
+    longOverdueCents: 0,
+  },
+};
+
 export const samples: DocumentSample[] = [
   { name: "statement", render: () => renderStatement(STATEMENT) },
+  { name: "statement-long-values", render: () => renderStatement(LONG_STATEMENT) },
 ];

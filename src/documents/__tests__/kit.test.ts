@@ -1,6 +1,7 @@
 import { getDocumentText } from "@test/documents/document-text";
 
-import { renderNotes, renderPhotos } from "../kit/blocks";
+import { renderBar, renderNotes, renderPhotos } from "../kit/blocks";
+import { renderDataTable } from "../kit/data-table";
 import { html } from "../kit/html";
 import { embedImages, renderMediaImage } from "../kit/images";
 import { renderDocument } from "../kit/layout";
@@ -53,6 +54,32 @@ describe("renderDocument", () => {
     const body = renderTable({ columns: [{ heading: "Date" }], groups: [], emptyText: "No trips" });
 
     expect(getDocumentText(renderPage({ body }))).toContain("Date No trips");
+  });
+});
+
+describe("renderDataTable", () => {
+  const columns = [{ header: "Value", kind: "text" as const, getValue: (value: string) => value }];
+
+  it("keeps a column of short values from wrapping", () => {
+    const { markup } = renderDataTable({ columns, rows: ["INV-01043", "(512) 555-0142"] });
+
+    expect(markup).toContain('<td class="compact">INV-01043</td>');
+  });
+
+  it("lets a column wrap when one of its values is long", () => {
+    const { markup } = renderDataTable({ columns, rows: ["Dana Ruiz", "Northside Couriers"] });
+
+    expect(markup).not.toContain("compact");
+  });
+});
+
+describe("renderBar", () => {
+  it("draws a value in proportion to the largest", () => {
+    expect(html`${renderBar(50, 200)}`.markup).toContain("width: 25%");
+  });
+
+  it.each([0, -50])("draws nothing for %d", (value) => {
+    expect(renderBar(value, 0)).toBeUndefined();
   });
 });
 

@@ -72,7 +72,7 @@ export function renderInvoiceDocument(data: InvoiceDocumentData): PrintableDocum
     body: [
       renderParties(invoice, "Bill to", {
         title: balanceLabel,
-        heading: balanceText,
+        figure: balanceText,
         values: listDateValues(invoice),
       }),
       renderLineItems(invoice),

@@ -54,7 +54,7 @@ export function renderQuoteDocument(data: QuoteDocumentData): PrintableDocument 
     body: [
       renderParties(quote, "Prepared for", {
         title: totalLabel,
-        heading: totalText,
+        figure: totalText,
         values: [
           { label: "Quote date", value: quote.issuedAt && formatFullDate(quote.issuedAt) },
           { label: "Valid until", value: formatFullDate(quote.expiresAt) },

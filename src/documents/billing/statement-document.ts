@@ -67,24 +67,29 @@ function renderPayments({ payments }: Statement): Html {
 }
 
 export function renderStatement(statement: Statement): PrintableDocument {
-  const { business, client, date, aging, balanceCents, payments } = statement;
+  const { business, client, date, aging, balanceCents, invoices, payments } = statement;
   const overpaidCents = aging.owedCents - balanceCents;
+  const balanceLabel = balanceCents < 0 ? "In your favor" : "Balance due";
+  const balanceText = formatMoney(Math.abs(balanceCents));
 
   return renderDocument({
     title: "Statement",
     reference: formatFullDate(date),
     business,
     body: [
-      renderDetailsGrid([buildClientColumn("Account", createBillToSnapshot(client.data))]),
+      renderDetailsGrid([
+        buildClientColumn("Account", createBillToSnapshot(client.data)),
+        {
+          title: balanceLabel,
+          figure: balanceText,
+          lines: [invoices.length > 0 && formatCount(invoices.length, "open invoice")],
+        },
+      ]),
       renderInvoices(statement),
       renderTotals([
         ...AGING_GROUPS.map(({ field, label }) => ({ label, value: formatMoney(aging[field]) })),
         { label: "Overpayments", value: overpaidCents > 0 && formatMoney(-overpaidCents) },
-        {
-          label: balanceCents < 0 ? "In your favor" : "Balance due",
-          value: formatMoney(Math.abs(balanceCents)),
-          emphasis: "highlight",
-        },
+        { label: balanceLabel, value: balanceText, emphasis: "highlight" },
       ]),
       payments.length > 0 && renderPayments(statement),
     ],

@@ -1,6 +1,6 @@
 import type { DataColumn } from "@/documents/columns";
 import { renderDataTable } from "@/documents/kit/data-table";
-import { html, Html } from "@/documents/kit/html";
+import { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
 import type { BusinessSnapshot } from "@/domain/entities";
 import { formatCount } from "@/utils/text";
@@ -34,10 +34,10 @@ export function renderListPdf<Row>(
   { columns, ...layout }: ListDocument<Row>,
   rows: readonly Row[],
 ): PrintableDocument {
-  const rowCount = html`<section><small>${formatCount(rows.length, "row")}</small></section>`;
   return renderDocument({
     ...layout,
-    body: [PRINT_STYLES, renderDataTable({ columns, rows }), rowCount],
+    badge: { label: formatCount(rows.length, "row"), tone: "neutral" },
+    body: [PRINT_STYLES, renderDataTable({ columns, rows })],
   });
 }
 

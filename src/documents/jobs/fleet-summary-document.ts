@@ -36,8 +36,8 @@ const STATUS_BADGES: Record<VehicleProgressStatus, BadgeContent> = {
 function formatDoneTasks(tasks: readonly TaskData[] = []): string {
   return tasks
     .filter(({ done }) => done)
-    .map(({ title }) => title)
-    .join("; ");
+    .map(({ title }) => `✓ ${title}`)
+    .join("\n");
 }
 
 function formatParts(parts: readonly JobPartDetail[] = []): string {

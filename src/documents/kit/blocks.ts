@@ -24,6 +24,8 @@ export interface LabeledValue {
 export interface DetailsColumn {
   title: string;
   heading?: string;
+  /** An amount, printed larger than a heading. */
+  figure?: string;
   lines?: readonly OptionalText[];
   values?: readonly LabeledValue[];
 }
@@ -54,6 +56,12 @@ export function renderMutedText(text: string): Html {
   return html`<span class="muted">${text}</span>`;
 }
 
+/** One bar of a chart, for a table cell. It fills the cell when `value` equals `maxValue`. */
+export function renderBar(value: number, maxValue: number): HtmlValue {
+  if (value <= 0) return undefined;
+  return html`<div class="bar" style="width: ${Math.ceil((value / maxValue) * 100)}%"></div>`;
+}
+
 /** Text above a smaller, muted caption, typically for a table cell. */
 export function renderCaptionedText(text: string, caption: OptionalText): Html {
   return html`${renderLines([text])}${caption && html`<small>${caption}</small>`}`;
@@ -69,9 +77,11 @@ function renderLabeledValue({ label, value, emphasis }: LabeledValue): HtmlValue
   );
 }
 
-function renderDetailsColumn({ title, heading, lines = [], values = [] }: DetailsColumn): Html {
+function renderDetailsColumn(column: DetailsColumn): Html {
+  const { title, heading, figure, lines = [], values = [] } = column;
   return html`<div>
     <h2>${title}</h2>
+    ${figure && html`<strong class="figure">${figure}</strong>`}
     ${heading && html`<strong>${heading}</strong>`} ${renderLines(lines)}
     <dl>${values.map(renderLabeledValue)}</dl>
   </div>`;

@@ -10,6 +10,9 @@ interface DataTable<Row> {
   emptyText?: string;
 }
 
+/** A column of such values, such as document or phone numbers, never wraps. */
+const MAX_SHORT_TEXT_LENGTH = 14;
+
 const COLUMN_FORMATS: Record<ColumnKind, TableColumn["format"]> = {
   text: undefined,
   boolean: "compact",
@@ -27,11 +30,18 @@ function toTableRows<Row>({ columns, rows }: DataTable<Row>): TableRow[] {
   return rows.map((row) => columns.map((column) => formatCell(column, row, "display")));
 }
 
+function hasOnlyShortText<Row>(column: DataColumn<Row>, rows: readonly Row[]): boolean {
+  if (column.kind !== "text" || rows.length === 0) return false;
+  return rows.every((row) => formatCell(column, row, "display").length <= MAX_SHORT_TEXT_LENGTH);
+}
+
 /** Prints the columns of a CSV export as a table. */
 export function renderDataTable<Row>({ columns, rows, ...labels }: DataTable<Row>): Html {
   return renderTable({
     ...labels,
-    columns: toTableColumns(columns),
+    columns: toTableColumns(columns).map((column, index) =>
+      hasOnlyShortText(columns[index], rows) ? { ...column, format: "compact" } : column,
+    ),
     groups: [{ rows: toTableRows({ columns, rows }) }],
   });
 }

@@ -36,7 +36,7 @@ h2, thead th {
   text-transform: uppercase;
 }
 h2 { margin-bottom: 5px; break-after: avoid; }
-small { display: block; color: ${colors.muted}; font-size: 11px; font-weight: 400; }
+small { display: block; white-space: pre-line; color: ${colors.muted}; font-size: 11px; font-weight: 400; }
 
 .letterhead {
   display: flex; align-items: flex-start; gap: 16px;
@@ -59,7 +59,10 @@ ${TONE_RULES}
 
 .columns { display: flex; gap: 28px; }
 .columns > * { flex: 1; min-width: 0; }
+.details { justify-content: space-between; }
+.details > :last-child:nth-child(2) { flex: 0 0 216px; }
 .details strong { display: block; font-size: 14px; }
+.details .figure { margin-bottom: 3px; font-size: 22px; font-weight: 800; letter-spacing: -0.02em; line-height: 1.1; }
 .details dt { flex: none; max-width: 60%; }
 .details p, .notes p { color: ${colors.label}; }
 .notes p { font-size: 11px; }
@@ -75,13 +78,14 @@ th, td { padding: 5px 10px; text-align: left; vertical-align: top; }
 td { border-bottom: 1px solid ${colors.border}; }
 thead th { border-bottom: 1.5px solid ${colors.header}; color: ${colors.text}; white-space: nowrap; }
 .numeric, .compact { width: 1%; white-space: nowrap; }
-.numeric p, .compact p { white-space: pre; }
+.numeric p, .numeric small, .compact p, .compact small { white-space: pre; }
 .numeric { padding-left: 20px; text-align: right; }
 .keep-with-previous { break-before: avoid; }
 .group-heading th { border-top: 8px solid ${colors.background}; background: ${colors.fill}; }
 .group-footer { font-weight: 700; }
 .group-footer td { border-bottom: 0; }
 .muted { color: ${colors.muted}; }
+.bar { height: 10px; margin-top: 4px; border-radius: 3px; background: ${colors.link}; }
 
 .summary { display: flex; align-items: flex-start; gap: 28px; margin-top: 14px; }
 .summary + .notes { padding-top: 16px; border-top: 1px solid ${colors.border}; }
@@ -99,7 +103,7 @@ thead th { border-bottom: 1.5px solid ${colors.header}; color: ${colors.text}; w
 
 .photos { display: flex; gap: 16px; }
 .photos figure { width: calc(50% - 8px); }
-.photo-frame { height: 253px; border-radius: 6px; background: ${colors.fill}; overflow: hidden; }
+.photo-frame { height: 258px; border-radius: 6px; background: ${colors.fill}; overflow: hidden; }
 .photo-frame img { width: 100%; height: 100%; object-fit: contain; }
 figcaption { margin-top: 5px; color: ${colors.label}; font-size: 11px; }
 

@@ -7,11 +7,11 @@ import type {
 } from "@/database/repositories/expenses/mileage-log";
 import {
   renderCaptionedText,
-  renderLines,
   renderMutedText,
+  renderNotes,
   renderTotals,
 } from "@/documents/kit/blocks";
-import { html, type Html } from "@/documents/kit/html";
+import type { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
 import { renderTable, type TableRow } from "@/documents/kit/table";
 import { formatFullDate, formatShortDate, formatTime } from "@/domain/date-format";
@@ -69,7 +69,7 @@ function renderVehicles({ vehicleYears }: MileageLog): Html {
 function renderDeduction({ summary, vehicleYears }: MileageLog): Html {
   const { rateTotals, deductionCents, parkingAndTollsCents, unratedTripCount } = summary;
   const incompleteCount = summary.incompleteTripIds.length;
-  const notes = renderLines([
+  const notes = [
     unratedTripCount > 0 && `Not included: ${formatCount(unratedTripCount, "trip")} with no rate.`,
     incompleteCount > 0 && `Details are missing from ${formatCount(incompleteCount, "trip")}.`,
     vehicleYears.some(({ usage }) => usage.exceedsOdometer) &&
@@ -77,7 +77,7 @@ function renderDeduction({ summary, vehicleYears }: MileageLog): Html {
     vehicleYears.some(({ readings }) => !readings.startOdometer || !readings.endOdometer) &&
       "Without both odometer readings, a total counts logged trips only.",
     "The deduction is rounded once per rate, not per trip.",
-  ]);
+  ];
 
   return renderTotals(
     [
@@ -92,7 +92,7 @@ function renderDeduction({ summary, vehicleYears }: MileageLog): Html {
         emphasis: "highlight",
       },
     ],
-    notes,
+    renderNotes([{ title: "Notes", text: notes.filter(Boolean).join("\n") }]),
   );
 }
 
@@ -106,8 +106,7 @@ function renderTripDeduction(entry: LogEntry): Html {
   ];
   const deductionCents = getTripDeductionCents(entry);
   const deduction = deductionCents === undefined ? "No rate" : formatMoney(deductionCents);
-  const captions = extraCosts.map((cost) => cost && html`<div><small>${cost}</small></div>`);
-  return html`${renderLines([deduction])}${captions}`;
+  return renderCaptionedText(deduction, extraCosts.filter(Boolean).join("\n"));
 }
 
 function buildTripRow(entry: LogEntry, showsVehicle: boolean): TableRow {

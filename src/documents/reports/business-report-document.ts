@@ -1,6 +1,6 @@
 import type { BusinessReport } from "@/database/repositories/reports/business-report";
 import type { ClientValue } from "@/database/repositories/reports/client-values";
-import { renderDetailsGrid } from "@/documents/kit/blocks";
+import { renderBar, renderDetailsGrid } from "@/documents/kit/blocks";
 import type { Html } from "@/documents/kit/html";
 import { type PrintableDocument, renderDocument } from "@/documents/kit/layout";
 import { renderTable, type TableRow } from "@/documents/kit/table";
@@ -24,17 +24,26 @@ interface BusinessReportDocument {
   topClients: readonly ClientValue[];
 }
 
+function listComparisonLines({
+  changePercent,
+  revenueCents,
+  range,
+}: BusinessReport["comparison"]): string[] {
+  if (changePercent === null) return [];
+  return [
+    `${formatChange(changePercent)} from ${formatMoney(revenueCents)}`,
+    `(${formatDateRange(range)})`,
+  ];
+}
+
 function renderOverview(report: BusinessReport): Html {
   const { revenueCents, comparison, time } = report;
   return renderDetailsGrid([
     buildScopeColumn(report),
     {
       title: "Revenue",
-      heading: formatMoney(revenueCents),
-      lines: [
-        comparison.changePercent !== null &&
-          `${formatChange(comparison.changePercent)} from ${formatMoney(comparison.revenueCents)} (${formatDateRange(comparison.range)})`,
-      ],
+      figure: formatMoney(revenueCents),
+      lines: listComparisonLines(comparison),
     },
     {
       title: "Time",
@@ -48,13 +57,18 @@ function renderOverview(report: BusinessReport): Html {
 }
 
 function renderRevenue({ buckets, range, revenueCents }: BusinessReport): Html {
+  const maxRevenueCents = Math.max(...buckets.map((bucket) => bucket.revenueCents));
   const rows = buckets
     .filter((bucket) => bucket.range.startDate <= range.endDate)
-    .map((bucket) => [formatDateRange(bucket.range), formatMoney(bucket.revenueCents)]);
+    .map((bucket) => [
+      formatDateRange(bucket.range),
+      renderBar(bucket.revenueCents, maxRevenueCents),
+      formatMoney(bucket.revenueCents),
+    ]);
   return renderTable({
     title: "Revenue",
-    columns: buildFigureColumns("Dates", "Revenue"),
-    groups: [{ rows, footer: ["Total", formatMoney(revenueCents)] }],
+    columns: [{ heading: "Dates", format: "compact" }, ...buildFigureColumns("", "Revenue")],
+    groups: [{ rows, footer: ["Total", "", formatMoney(revenueCents)] }],
   });
 }
 

@@ -68,8 +68,8 @@ export function renderSalesTaxReport(document: SalesTaxDocument): PrintableDocum
     body: [
       renderDetailsGrid([
         buildScopeColumn(report),
-        { title: "Taxable sales", heading: formatMoney(report.totals.taxableCents) },
-        { title: TAX_LABELS[report.basis], heading: formatMoney(report.totals.taxCents) },
+        { title: "Taxable sales", figure: formatMoney(report.totals.taxableCents) },
+        { title: TAX_LABELS[report.basis], figure: formatMoney(report.totals.taxCents) },
       ]),
       renderSalesTaxTables(document),
     ],

@@ -1,7 +1,6 @@
 import {
   renderCaptionedText,
   renderDetailsGrid,
-  renderLines,
   renderNotes,
   renderTotals,
 } from "@/documents/kit/blocks";
@@ -17,7 +16,6 @@ import {
   type ProfitAndLoss,
   type StatementLine,
 } from "@/domain/reports/profit-and-loss";
-import { joinDetails } from "@/utils/text";
 
 import { renderSalesTaxTables, type SalesTaxDocument } from "./sales-tax-document";
 
@@ -36,7 +34,7 @@ function buildLineRow({ lineNumber, title, amountCents, items }: StatementLine):
       .filter(Boolean)
       .join(" "),
   );
-  return [lineNumber, renderCaptionedText(title, joinDetails(details)), formatMoney(amountCents)];
+  return [lineNumber, renderCaptionedText(title, details.join("\n")), formatMoney(amountCents)];
 }
 
 function renderProfitAndLoss(statement: ProfitAndLoss): Html[] {
@@ -65,7 +63,7 @@ function renderProfitAndLoss(statement: ProfitAndLoss): Html[] {
           emphasis: "highlight",
         },
       ],
-      renderLines([NET_PROFIT_NOTE]),
+      renderNotes([{ title: "Notes", text: NET_PROFIT_NOTE }]),
     ),
   ];
 }
@@ -92,10 +90,10 @@ export function renderTaxSummary(document: TaxSummaryDocument): PrintableDocumen
     body: [
       renderDetailsGrid([
         buildScopeColumn(report),
-        { title: statement.income.title, heading: formatMoney(statement.income.totalCents) },
+        { title: statement.income.title, figure: formatMoney(statement.income.totalCents) },
         {
           title: formatNetLabel(statement.netProfitCents),
-          heading: formatMoney(statement.netProfitCents),
+          figure: formatMoney(statement.netProfitCents),
         },
       ]),
       renderProfitAndLoss(statement),
