@@ -29,6 +29,7 @@ declare global {
 function resetStandIns(standIns: StandIns): void {
   standIns.barcodeScanner.setCameraState("ready");
   standIns.calendar.setPermitted(true);
+  standIns.files.setStorageFull(false);
   standIns.location.resetState();
   standIns.messaging.setResult("sent");
   standIns.network.setOnline(true);

@@ -74,6 +74,7 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 
 async function captureScenario(page: Page, scenario: Scenario, serverUrl: string): Promise<void> {
   const session = await createScenarioSession(serverUrl, scenario.account ?? "demo");
+  await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.emulateMedia({ colorScheme: themes[0] });
   await page.setViewportSize(initialSize.viewport);
   await page.evaluate((storedSession) => preview.restartApp(storedSession), session);

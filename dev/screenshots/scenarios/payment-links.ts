@@ -1,10 +1,13 @@
 import type { Page } from "@playwright/test";
 
+import type { MerchantStatus } from "@/api/payments-api";
 import { connectStripe, openCardPayments, submitHostedPage } from "@dev/browser/hosted-pages";
 import { pressButton, waitForText } from "@dev/browser/page-actions";
 
 import type { Scenario } from "../scenario";
 import { openInvoice } from "./billing";
+
+const MERCHANT_URL = /\/payments\/merchant$/;
 
 async function requestLink(page: Page, expectedText: string): Promise<void> {
   await openInvoice(page, "INV-01043");
@@ -23,6 +26,17 @@ async function openLinkedInvoice(page: Page): Promise<void> {
   await waitForText(page, "Payment link is active");
 }
 
+function createMerchantScenario(status: MerchantStatus): Scenario {
+  return {
+    name: `card-payments-${status}`,
+    account: "empty",
+    prepare: async (page) => {
+      await page.route(MERCHANT_URL, (route) => route.fulfill({ json: { status } }));
+      await openCardPayments(page);
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   {
     name: "card-payments",
@@ -39,6 +53,32 @@ export const scenarios: Scenario[] = [
       await connectStripe(page);
       await openCardPayments(page);
       await waitForText(page, "You can take cards");
+    },
+  },
+  createMerchantScenario("incomplete"),
+  createMerchantScenario("pending"),
+  createMerchantScenario("rejected"),
+  {
+    name: "card-payments-loading",
+    account: "empty",
+    prepare: async (page) => {
+      // A handler that neither fulfills nor aborts leaves the request pending.
+      await page.route(MERCHANT_URL, () => {});
+      await openCardPayments(page);
+    },
+  },
+  {
+    name: "card-payments-error",
+    account: "empty",
+    prepare: async (page) => {
+      await page.route(MERCHANT_URL, (route) =>
+        route.fulfill({
+          status: 500,
+          json: { code: "internal_error", message: "Provider failure" },
+        }),
+      );
+      await openCardPayments(page);
+      await waitForText(page, "Try again");
     },
   },
   { name: "card-payments-offline", account: "empty", offline: true, prepare: openCardPayments },

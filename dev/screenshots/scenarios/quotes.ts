@@ -13,6 +13,7 @@ import { drawSignature } from "@dev/browser/signature-drawing";
 import { openClient } from "./clients";
 import type { Scenario } from "../scenario";
 
+const DRAFT_QUOTE = "Q-00221";
 const SENT_QUOTE = "Q-00218";
 const FLEET_QUOTE = "Q-00219";
 const EXPIRED_QUOTE = "Q-00214";
@@ -22,11 +23,19 @@ async function openQuoteList(page: Page): Promise<void> {
   await pressText(page, "Quotes");
 }
 
-/** Opens the quote `number`, then presses `buttonNames` in order. */
-async function openQuote(page: Page, number: string, ...buttonNames: string[]): Promise<void> {
+async function searchQuotes(page: Page, search: string): Promise<void> {
   await openQuoteList(page);
   await pressButton(page, "Search");
-  await fillField(page, "Search quotes", number);
+  await fillField(page, "Search quotes", search);
+}
+
+/** Opens the quote `number`, then presses `buttonNames` in order. */
+async function openQuote(
+  page: Page,
+  number: string,
+  ...buttonNames: (string | RegExp)[]
+): Promise<void> {
+  await searchQuotes(page, number);
   await pressText(page, new RegExp(`^${number} ·`));
   await waitForText(page, "Preview PDF");
   for (const name of buttonNames) {
@@ -48,13 +57,33 @@ async function approveQuote(page: Page): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: "quotes", prepare: openQuoteList },
   { name: "quotes-empty", account: "empty", prepare: openQuoteList },
+  { name: "quotes-offline", offline: true, prepare: openQuoteList },
+  {
+    name: "quotes-no-match",
+    prepare: async (page) => {
+      await searchQuotes(page, "zamboni");
+      await waitForText(page, "No quotes match");
+    },
+  },
+  {
+    name: "quote-new",
+    prepare: async (page) => {
+      await openQuoteList(page);
+      await pressButton(page, "New quote");
+    },
+  },
+  { name: "quote-draft", prepare: (page) => openQuote(page, DRAFT_QUOTE) },
   { name: "quote", prepare: (page) => openQuote(page, SENT_QUOTE) },
   { name: "quote-menu", prepare: (page) => openQuote(page, SENT_QUOTE, "More actions") },
   { name: "quote-approved", prepare: (page) => openQuote(page, "Q-00215") },
   { name: "quote-declined", prepare: (page) => openQuote(page, "Q-00209") },
   { name: "quote-supplement", prepare: (page) => openQuote(page, "Q-00220") },
   { name: "quote-fleet", prepare: (page) => openQuote(page, FLEET_QUOTE) },
-  { name: "quote-editor", prepare: (page) => openQuote(page, "Q-00221", "Edit quote") },
+  { name: "quote-editor", prepare: (page) => openQuote(page, DRAFT_QUOTE, "Edit quote") },
+  {
+    name: "quote-blueprint-picker",
+    prepare: (page) => openQuote(page, DRAFT_QUOTE, "Edit quote", "Add from a blueprint"),
+  },
   {
     name: "quote-fleet-line",
     prepare: (page) => openQuote(page, FLEET_QUOTE, "Edit quote", "Add part"),
@@ -64,6 +93,10 @@ export const scenarios: Scenario[] = [
   {
     name: "quote-remote-approval",
     prepare: (page) => openQuote(page, SENT_QUOTE, "Record approval"),
+  },
+  {
+    name: "quote-signature-missing",
+    prepare: (page) => openQuote(page, SENT_QUOTE, "Capture signature", /^Approve \$/),
   },
   { name: "quote-signature", prepare: signQuote },
   { name: "quote-signature-done", prepare: approveQuote },

@@ -37,6 +37,7 @@ const scrollToEnd: Step = (page) =>
 
 export const scenarios: Scenario[] = [
   { name: "reports", prepare: openReport("Reports") },
+  { name: "reports-day", prepare: openReport("Reports", selectOption("Day")) },
   {
     name: "reports-month",
     prepare: openReport("Reports", selectOption("Month"), clickButton("Previous month")),
@@ -50,6 +51,7 @@ export const scenarios: Scenario[] = [
   { name: "reports-clients", prepare: openReport("Reports", clickButton("All clients")) },
   { name: "reports-empty", account: "empty", prepare: openReport("Reports") },
   { name: "tax-sales", prepare: openReport("Sales tax") },
+  { name: "tax-sales-empty", account: "empty", prepare: openReport("Sales tax") },
   { name: "tax-profit", prepare: openReport("Profit and loss", waitForStatement) },
   {
     name: "tax-profit-end",

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openTab, pressText } from "@dev/browser/page-actions";
+import { openTab, pressText, waitForText } from "@dev/browser/page-actions";
 import type { DatabaseFault } from "@dev/preview/database-instrumentation";
 
 import type { Scenario } from "../scenario";
@@ -10,6 +10,7 @@ type ScreenPath = [tabName: string, ...texts: (string | RegExp)[]];
 
 const MAIN_SCREENS: Record<string, ScreenPath> = {
   today: ["Today"],
+  route: ["Today", "Build route"],
   jobs: ["Jobs"],
   job: ["Today", /^Front brakes/],
   clients: ["Clients"],
@@ -17,17 +18,40 @@ const MAIN_SCREENS: Record<string, ScreenPath> = {
   vehicle: ["Clients", /^Dana Ruiz/, /^2019 Honda CR-V/],
   billing: ["Billing"],
   invoice: ["Billing", /^INV-/],
+  quotes: ["Billing", "Quotes"],
   quote: ["Billing", "Quotes", /^Q-00218 ·/],
+  signature: ["Billing", "Quotes", /^Q-00218 ·/, "Capture signature"],
   calendar: ["More", "Calendar"],
   reminders: ["More", "Reminders"],
   inventory: ["More", "Inventory"],
   mileage: ["More", "Mileage"],
   expenses: ["More", "Expenses"],
   reports: ["More", "Reports"],
+  "report-records": ["More", "Reports", "Profit margin"],
+  "lifetime-value": ["More", "Reports", "All clients"],
   "sales-tax": ["More", "Sales tax"],
+  profit: ["More", "Profit and loss"],
+  templates: ["More", "Templates"],
+  blueprint: ["More", "Templates", /^Brake fluid flush/],
+  export: ["More", "Export"],
+  sync: ["More", "Sync"],
 };
 
-const FAULT_SCREEN_NAMES = ["job", "clients", "billing", "calendar", "mileage", "reports"];
+const FAULT_SCREEN_NAMES = [
+  "job",
+  "clients",
+  "billing",
+  "calendar",
+  "mileage",
+  "reports",
+  "quotes",
+  "quote",
+  "lifetime-value",
+  "sales-tax",
+  "profit",
+  "templates",
+  "export",
+];
 
 /** `fault` starts just before the last step, so that only the destination's queries meet it. */
 async function openScreen(
@@ -38,6 +62,7 @@ async function openScreen(
   const steps = [() => openTab(page, tabName), ...texts.map((text) => () => pressText(page, text))];
   for (const step of steps) {
     if (step === steps.at(-1)) {
+      await waitForText(page, texts.at(-1) ?? tabName);
       await page.evaluate((value) => preview.setDatabaseFault(value), fault);
     }
     await step();

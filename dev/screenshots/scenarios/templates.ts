@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
+import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
 
 import type { Scenario } from "../scenario";
 
@@ -18,12 +18,28 @@ async function openBlueprint(page: Page): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: "templates", prepare: openTemplates },
   { name: "templates-empty", account: "empty", prepare: openTemplates },
+  {
+    name: "templates-no-match",
+    prepare: async (page) => {
+      await openTemplates(page);
+      await fillField(page, "Search templates", "zamboni");
+      await waitForText(page, "No blueprints match");
+    },
+  },
   { name: "templates-blueprint", prepare: openBlueprint },
   {
     name: "templates-new",
     prepare: async (page) => {
       await openTemplates(page);
       await pressButton(page, "New blueprint");
+    },
+  },
+  {
+    name: "templates-step",
+    prepare: async (page) => {
+      await openBlueprint(page);
+      await pressButton(page, "Edit blueprint");
+      await pressText(page, /^Check the fluid type/);
     },
   },
   {

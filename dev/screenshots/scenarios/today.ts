@@ -55,6 +55,8 @@ export const scenarios: Scenario[] = [
       await waitForText(page, "On my way");
     },
   },
+  { name: "route", prepare: (page) => pressButton(page, /^View route/) },
+  { name: "route-offline", offline: true, prepare: (page) => pressButton(page, "Build route") },
   {
     name: "route-built",
     prepare: async (page) => {

@@ -62,6 +62,23 @@ export const scenarios: Scenario[] = [
       await waitForText(page, /\d records/);
     },
   },
+  {
+    name: "export-error",
+    prepare: async (page) => {
+      await page.evaluate(() => preview.standIns.files.setStorageFull(true));
+      await openScreen(page, "Export", "Export CSV");
+      await waitForText(page, "Couldn't make the file");
+    },
+  },
+  {
+    name: "export-progress",
+    prepare: async (page) => {
+      await openScreen(page, "Export");
+      await waitForText(page, /\d invoices/);
+      await page.evaluate(() => preview.setDatabaseFault("stall"));
+      await pressButton(page, "Export CSV");
+    },
+  },
   { name: "import", prepare: (page) => openScreen(page, "Import") },
   { name: "import-columns", prepare: (page) => chooseFile(page, CLIENTS_FILE) },
   { name: "import-field", prepare: (page) => chooseFile(page, CLIENTS_FILE, "Mobile: Phone") },

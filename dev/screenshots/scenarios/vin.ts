@@ -25,6 +25,16 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "vin-camera-error",
+    prepare: async (page) => {
+      await openClient(page, "Dana Ruiz");
+      await pressButton(page, "Add vehicle");
+      await page.evaluate(() => preview.standIns.barcodeScanner.setCameraState("broken"));
+      await pressButton(page, "Scan VIN barcode");
+      await waitForText(page, "The camera didn't start");
+    },
+  },
+  {
     name: "vin-duplicate",
     prepare: async (page) => {
       await openClient(page, "Dana Ruiz");
