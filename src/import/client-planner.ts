@@ -1,109 +1,115 @@
-import {
-  listExistingRecords,
-  listExistingVehicles,
-} from "@/database/repositories/transfer/imports";
-import type { ClientData, VehicleData } from "@/domain/entities";
-import type { RowOutcome } from "@/domain/transfer/imports";
-import { formatVehicleName } from "@/domain/vehicles/vehicles";
+import type { Transaction } from "@/database/database";
+import type { ClientData } from "@/domain/entities";
+import type { KnownRecord, RowOutcome } from "@/domain/transfer/imports";
 import { joinDetails } from "@/utils/text";
 
-import { getClientName, isVehicleCell, parseClient, parseVehicle } from "./client-rows";
+import { getClientName, hasOnlyVehicle, hasVehicle, parseClient } from "./client-rows";
 import {
-  createDuplicateIndex,
   describeDuplicate,
-  getClientIdentity,
-  getVehicleIdentity,
-  type IndexedRecord,
+  type DuplicateIndex,
+  indexExistingRecords,
+  loadDuplicateIndex,
 } from "./duplicate-index";
-import { getNotes, type MappedRow } from "./mapped-rows";
-import { createImportedOutcome, type PlanContext, type RowPlanner } from "./row-planner";
+import type { MappedRow, ParsedRow } from "./mapped-rows";
+import { createImportedOutcome, type RowPlanner } from "./row-planner";
+import { planVehicles } from "./vehicle-planner";
 
-type IndexedClient = IndexedRecord<ClientData>;
+type ClientIndex = DuplicateIndex<"client">;
 
-/** A client may span several rows, one per vehicle. A client in the database is never changed. */
-export async function createClientPlanner({ reader, createId }: PlanContext): Promise<RowPlanner> {
-  const clientIndex = createDuplicateIndex(
-    getClientIdentity,
-    await listExistingRecords(reader, "client"),
-  );
-  const vehicleIndex = createDuplicateIndex(getVehicleIdentity, await listExistingVehicles(reader));
-  const clients: IndexedClient[] = [];
-  const vehicles: IndexedRecord<VehicleData>[] = [];
-  let previousRow: { rowNumber: number; client: IndexedClient } | undefined;
+interface ClientMatch {
+  row: MappedRow;
+  /** Absent if the row is invalid. */
+  client?: KnownRecord<"client">;
+  /** The outcome of the row without its vehicle. */
+  outcome: RowOutcome;
+}
 
-  /** The outcome of the row if `client` is not new. */
-  function planVehicle(row: MappedRow, client: IndexedClient, warnings: string[] = []): RowOutcome {
-    previousRow = { rowNumber: row.rowNumber, client };
-    if (!row.cells.some(isVehicleCell)) {
-      return { status: "duplicate", messages: [describeDuplicate(client, "client")] };
-    }
-    const { data: input, problems } = parseVehicle(row);
-    if (!input) return { status: "invalid", messages: problems };
+function createInvalidMatch(row: MappedRow, messages: string[]): ClientMatch {
+  return { row, outcome: { status: "invalid", messages } };
+}
 
-    const data = { ...input, clientId: client.id };
-    const summary = formatVehicleName(data);
-    const duplicate = vehicleIndex.findDuplicate(data);
-    if (duplicate)
-      return { status: "duplicate", summary, messages: [describeDuplicate(duplicate, "vehicle")] };
+function createDuplicateMatch(row: MappedRow, client: KnownRecord<"client">): ClientMatch {
+  const messages = [describeDuplicate("client", client)];
+  return { row, client, outcome: { status: "duplicate", messages } };
+}
 
-    // The client holds the notes of its first row only.
-    const rowNotes = getNotes(row, "notes");
-    if (!client.data.notes.includes(rowNotes))
-      data.notes = `${rowNotes}\n${data.notes ?? ""}`.trim();
-    const vehicle = { id: createId(), data, rowNumber: row.rowNumber };
-    vehicles.push(vehicle);
-    vehicleIndex.addRecord(vehicle);
-    return createImportedOutcome(summary, [...warnings, ...problems]);
+function planKnownClient(
+  index: ClientIndex,
+  row: MappedRow,
+  data: ClientData,
+  client: KnownRecord<"client">,
+): ClientMatch {
+  if (!data.phone && !data.email && !data.address && index.countNameMatches(data) > 1) {
+    return createInvalidMatch(row, [
+      "Several clients have this name. Add a phone or e-mail to say which one.",
+    ]);
   }
-
-  function planNewClient(row: MappedRow, data: ClientData, problems: string[]): RowOutcome {
-    const messages = [...problems];
-    if (clientIndex.countNameMatches(data) > 0) {
-      messages.push("Another client has this name, with other contact details. Added separately.");
-    }
-    const client = { id: createId(), data, rowNumber: row.rowNumber };
-    clients.push(client);
-    clientIndex.addRecord(client);
-
-    const vehicleOutcome = planVehicle(row, client);
-    if (row.cells.some(isVehicleCell)) messages.push(...vehicleOutcome.messages);
-    return createImportedOutcome(
-      joinDetails([data.phone ?? data.email, vehicleOutcome.summary]),
-      messages,
-    );
+  if (client.rowNumber) {
+    index.updateRecord(client, {
+      ...client.data,
+      phone: client.data.phone ?? data.phone,
+      email: client.data.email ?? data.email,
+      address: client.data.address ?? data.address,
+    });
   }
+  return createDuplicateMatch(row, client);
+}
 
-  function planKnownClient(row: MappedRow, client: IndexedClient, data: ClientData): RowOutcome {
-    const { phone, email, address } = data;
-    if (!phone && !email && !address && clientIndex.countNameMatches(data) > 1) {
-      return {
-        status: "invalid",
-        messages: ["Several clients have this name. Add a phone or e-mail to say which one."],
-      };
-    }
-    if (client.rowNumber) {
-      client.data.phone ??= phone;
-      client.data.email ??= email;
-      client.data.address ??= address;
-      clientIndex.addRecord(client);
-    }
-    return planVehicle(row, client);
+function planClient(
+  tx: Transaction,
+  index: ClientIndex,
+  { row, data, problems }: ParsedRow<ClientData>,
+): ClientMatch {
+  if (!data) return createInvalidMatch(row, problems);
+  const knownClient = index.findDuplicate(data);
+  if (knownClient) return planKnownClient(index, row, data, knownClient);
+
+  const messages = [...problems];
+  if (index.countNameMatches(data) > 0) {
+    messages.push("Another client has this name, with other contact details. Added separately.");
   }
+  const client = { id: tx.createId(), data, rowNumber: row.rowNumber };
+  index.addRecord(client);
+  return { row, client, outcome: createImportedOutcome(data.phone ?? data.email, messages) };
+}
 
-  function planRow(row: MappedRow): RowOutcome {
+function combineOutcomes(clientOutcome: RowOutcome, vehicleOutcome?: RowOutcome): RowOutcome {
+  if (!vehicleOutcome) return clientOutcome;
+  if (clientOutcome.status === "duplicate") return vehicleOutcome;
+  const summary = joinDetails([clientOutcome.summary, vehicleOutcome.summary]);
+  return createImportedOutcome(summary, [...clientOutcome.messages, ...vehicleOutcome.messages]);
+}
+
+/** A client may span several rows, one per vehicle. A client that is already saved is never changed. */
+export async function createClientPlanner(tx: Transaction): Promise<RowPlanner> {
+  await indexExistingRecords(tx, "client");
+  await indexExistingRecords(tx, "vehicle");
+  let previousMatch: ClientMatch | undefined;
+
+  function matchClient(index: ClientIndex, parsedRow: ParsedRow<ClientData>): ClientMatch {
+    const { row } = parsedRow;
+    const clientAbove = previousMatch?.row.rowNumber === row.rowNumber - 1 && previousMatch.client;
     // Grouped reports name a client once, above the rest of their vehicles.
-    const hasOnlyVehicle = row.cells.length > 0 && row.cells.every(isVehicleCell);
-    if (hasOnlyVehicle && previousRow?.rowNumber === row.rowNumber - 1) {
-      const { client } = previousRow;
-      return planVehicle(row, client, [`Added to ${client.data.name}, from the row above.`]);
-    }
-    const { data, problems } = parseClient(row);
-    if (!data) return { status: "invalid", messages: problems };
-    const knownClient = clientIndex.findDuplicate(data);
-    return knownClient
-      ? planKnownClient(row, knownClient, data)
-      : planNewClient(row, data, problems);
+    previousMatch =
+      clientAbove && hasOnlyVehicle(row)
+        ? createDuplicateMatch(row, clientAbove)
+        : planClient(tx, index, parsedRow);
+    return previousMatch;
   }
 
-  return { getTitle: getClientName, planRow, records: { client: clients, vehicle: vehicles } };
+  async function planRows(rows: MappedRow[]): Promise<RowOutcome[]> {
+    const parsedRows = rows.map(parseClient);
+    const candidates = parsedRows.flatMap(({ data }) => data ?? []);
+    const index = await loadDuplicateIndex(tx, "client", candidates);
+    const matches = parsedRows.map((parsedRow) => matchClient(index, parsedRow));
+    await index.storeChanges();
+
+    const vehicleOutcomes = await planVehicles(
+      tx,
+      matches.flatMap(({ row, client }) => (client && hasVehicle(row) ? { row, client } : [])),
+    );
+    return matches.map(({ row, outcome }) => combineOutcomes(outcome, vehicleOutcomes.get(row)));
+  }
+
+  return { getTitle: getClientName, planRows };
 }

@@ -15,8 +15,9 @@ import {
   listCells,
   type MappedCell,
   type MappedRow,
+  type ParsedRow,
 } from "./mapped-rows";
-import { type ParsedRow, parseWithNotesFallback } from "./notes-fallback";
+import { parseWithNotesFallback } from "./notes-fallback";
 
 const VEHICLE_FIELDS: ImportField[] = [
   "vehicle",
@@ -35,8 +36,16 @@ const VEHICLE_NAME_PATTERN =
 /** Google Contacts joins values with ":::", and QuickBooks writes "Phone: … Mobile: …". */
 const CONTACT_SEPARATOR_PATTERN = /:::|\n|[;,]\s+(?!ext|x\d)|\s\/\s|\b(?:phone|mobile|fax):/i;
 
-export function isVehicleCell({ field }: MappedCell): boolean {
+function isVehicleCell({ field }: MappedCell): boolean {
   return VEHICLE_FIELDS.includes(field);
+}
+
+export function hasVehicle({ cells }: MappedRow): boolean {
+  return cells.some(isVehicleCell);
+}
+
+export function hasOnlyVehicle({ cells }: MappedRow): boolean {
+  return cells.length > 0 && cells.every(isVehicleCell);
 }
 
 function joinFilled(texts: string[], separator: string): string {
@@ -117,7 +126,11 @@ export function parseClient(row: MappedRow): ParsedRow<ClientInput> {
     "paymentTermsDays",
     "poNumber",
   ]);
-  return { data, problems: data && exemptionProblem ? [...problems, exemptionProblem] : problems };
+  return {
+    row,
+    data,
+    problems: data && exemptionProblem ? [...problems, exemptionProblem] : problems,
+  };
 }
 
 /** Validates a row as the vehicle form would. */
@@ -142,5 +155,5 @@ export function parseVehicle(row: MappedRow): ParsedRow<VehicleInput> {
     "unitNumber",
     "odometer",
   ]);
-  return { data, problems: data ? problems : ["The vehicle is left out.", ...problems] };
+  return { row, data, problems: data ? problems : ["The vehicle is left out.", ...problems] };
 }

@@ -1,125 +1,128 @@
-import type { ClientData, PartData, VehicleData } from "@/domain/entities";
-import { formatVehicleName } from "@/domain/vehicles/vehicles";
+import type { Transaction } from "@/database/database";
+import {
+  findRecordsByKey,
+  scanExistingRecords,
+  storeDuplicateKeys,
+} from "@/database/repositories/transfer/import-duplicates";
+import { storePlannedRecords } from "@/database/repositories/transfer/import-plan";
+import type { EntityData } from "@/domain/records";
+import type { KnownRecord } from "@/domain/transfer/imports";
 
-const NATIONAL_PHONE_PATTERN = /^1?(\d{10}).*/;
+import { getIdentity, type Identity, type MatchedEntity } from "./record-identity";
 
-/** Normalized values that identify a record. An unknown value is "". */
-interface Identity {
-  name: string;
-  /** Identifies the record whatever its name. */
-  uniqueKey: string;
-  /** Tell apart the records that share a name. */
-  details: string[];
-}
-
-export interface IndexedRecord<Data> {
-  id: string;
-  data: Data;
-  /** The row that created the record. Absent on a record from the database. */
-  rowNumber?: number;
-}
-
-export interface DuplicateIndex<Data> {
-  addRecord(record: IndexedRecord<Data>): void;
+/** The known records that one chunk of rows can match. The others stay in the database. */
+export interface DuplicateIndex<E extends MatchedEntity> {
   /** Matches on the unique key, then on name and one detail, then on name if nothing disagrees. */
-  findDuplicate(data: Data): IndexedRecord<Data> | undefined;
-  countNameMatches(data: Data): number;
+  findDuplicate(data: EntityData<E>): KnownRecord<E> | undefined;
+  /** Counts no further than 2. */
+  countNameMatches(data: EntityData<E>): number;
+  addRecord(record: KnownRecord<E>): void;
+  /** Replaces the data of a planned record. The name must stay the same. */
+  updateRecord(record: KnownRecord<E>, data: EntityData<E>): void;
+  /** Stores the new keys, and the planned records that were added or updated. */
+  storeChanges(): Promise<void>;
 }
 
-/** Lowercase words without accents or punctuation. */
-function splitWords(text: string): string[] {
-  return text
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’.]/g, "")
-    .split(/[\s,-]+/)
-    .filter(Boolean);
+interface KeyedIdentity {
+  identity: Identity;
+  /** Each maps to the latest record with that unique key, or with that name and detail. */
+  lookupKeys: string[];
+  /** Map to the first and the second record with the name, however many share it. */
+  nameKeys: string[];
 }
 
-export function toMatchKey(text = ""): string {
-  return splitWords(text).join("");
-}
-
-export function getClientIdentity({ name, phone = "", email = "", address }: ClientData): Identity {
+function buildKeys(identity: Identity): KeyedIdentity {
+  const { name, uniqueKey, details } = identity;
+  const detailKeys = details.map((detail, index) => detail && `${name}|${index}|${detail}`);
   return {
-    // Sorted, so that "Ruiz, Dana" matches "Dana Ruiz".
-    name: splitWords(name).sort().join(" "),
-    uniqueKey: "",
-    details: [
-      phone.replace(/\D/g, "").replace(NATIONAL_PHONE_PATTERN, "$1"),
-      email.toLowerCase(),
-      toMatchKey(address),
-    ],
+    identity,
+    lookupKeys: [uniqueKey, ...detailKeys].filter(Boolean),
+    nameKeys: [`${name}|first`, `${name}|second`],
   };
-}
-
-export function getVehicleIdentity(vehicle: VehicleData): Identity {
-  return {
-    name: vehicle.clientId + toMatchKey(formatVehicleName(vehicle)),
-    uniqueKey: vehicle.vin ?? "",
-    details: [toMatchKey(vehicle.plate), toMatchKey(vehicle.unitNumber)],
-  };
-}
-
-export function getPartIdentity({ name, partNumber }: PartData): Identity {
-  // Punctuation is significant in a part's name: "1.5 in hose" is not "15 in hose".
-  return { name: name.toLowerCase(), uniqueKey: toMatchKey(partNumber), details: [] };
 }
 
 function isContradiction(first: string, second: string): boolean {
   return first !== "" && second !== "" && first !== second;
 }
 
-function listLookupKeys({ name, uniqueKey, details }: Identity): string[] {
-  return [
-    uniqueKey,
-    ...details.map((detail, index) => detail && `${name}|${index}|${detail}`),
-  ].filter(Boolean);
-}
-
-/** Each lookup takes constant time, however many records share a name. */
-export function createDuplicateIndex<Data>(
-  getIdentity: (data: Data) => Identity,
-  existingRecords: readonly IndexedRecord<Data>[],
-): DuplicateIndex<Data> {
-  const recordsByKey = new Map<string, IndexedRecord<Data>>();
-  const recordsByName = new Map<string, Set<IndexedRecord<Data>>>();
-
-  function addRecord(record: IndexedRecord<Data>): void {
-    const identity = getIdentity(record.data);
-    listLookupKeys(identity).forEach((key) => recordsByKey.set(key, record));
-    recordsByName.set(
-      identity.name,
-      (recordsByName.get(identity.name) ?? new Set<IndexedRecord<Data>>()).add(record),
-    );
+/** The index can look up and add only the records whose data is among `candidates`. */
+export async function loadDuplicateIndex<E extends MatchedEntity>(
+  tx: Transaction,
+  entity: E,
+  candidates: readonly EntityData<E>[],
+): Promise<DuplicateIndex<E>> {
+  const keysByData = new Map<EntityData<E>, KeyedIdentity>();
+  function getKeys(data: EntityData<E>): KeyedIdentity {
+    const keys = keysByData.get(data) ?? buildKeys(getIdentity(entity, data));
+    keysByData.set(data, keys);
+    return keys;
   }
 
-  function findDuplicate(data: Data): IndexedRecord<Data> | undefined {
-    const identity = getIdentity(data);
-    const keyMatch = listLookupKeys(identity)
-      .map((key) => recordsByKey.get(key))
-      .find(Boolean);
-    const [firstNameMatch] = recordsByName.get(identity.name) ?? [];
-    const candidate = keyMatch ?? firstNameMatch;
-    if (!candidate) return undefined;
+  const recordsByKey = await findRecordsByKey(
+    tx,
+    entity,
+    candidates.map(getKeys).flatMap(({ lookupKeys, nameKeys }) => lookupKeys.concat(nameKeys)),
+  );
+  const newEntries: [key: string, recordId: string][] = [];
+  const changedRecords = new Set<KnownRecord<E>>();
 
-    const { uniqueKey, details } = getIdentity(candidate.data);
-    if (isContradiction(uniqueKey, identity.uniqueKey)) return undefined;
-    const hasOtherDetails = details.some((detail, index) =>
-      isContradiction(detail, identity.details[index]),
-    );
-    return keyMatch || !hasOtherDetails ? candidate : undefined;
+  function assignKeys(record: KnownRecord<E>, keys: string[]): void {
+    for (const key of keys) {
+      recordsByKey.set(key, record);
+      newEntries.push([key, record.id]);
+    }
+    if (record.rowNumber) changedRecords.add(record);
   }
 
-  existingRecords.forEach(addRecord);
   return {
-    addRecord,
-    findDuplicate,
-    countNameMatches: (data) => recordsByName.get(getIdentity(data).name)?.size ?? 0,
+    findDuplicate(data) {
+      const { identity, lookupKeys, nameKeys } = getKeys(data);
+      const keyMatch = lookupKeys.map((key) => recordsByKey.get(key)).find(Boolean);
+      const match = keyMatch ?? recordsByKey.get(nameKeys[0]);
+      if (!match) return undefined;
+
+      const { uniqueKey, details } = getKeys(match.data).identity;
+      if (isContradiction(uniqueKey, identity.uniqueKey)) return undefined;
+      const hasOtherDetails = details.some((detail, index) =>
+        isContradiction(detail, identity.details[index]),
+      );
+      return keyMatch || !hasOtherDetails ? match : undefined;
+    },
+    countNameMatches: (data) =>
+      getKeys(data).nameKeys.filter((key) => recordsByKey.has(key)).length,
+    addRecord(record) {
+      const { lookupKeys, nameKeys } = getKeys(record.data);
+      const unusedNameKey = nameKeys.find((key) => !recordsByKey.has(key));
+      assignKeys(record, unusedNameKey ? [...lookupKeys, unusedNameKey] : lookupKeys);
+    },
+    updateRecord(record, data) {
+      record.data = data;
+      assignKeys(record, getKeys(data).lookupKeys);
+    },
+    async storeChanges() {
+      await storePlannedRecords(tx, entity, [...changedRecords]);
+      await storeDuplicateKeys(tx, entity, newEntries);
+    },
   };
 }
 
+/** Stores the keys of the saved records of `entity`. Call it once, before planning its rows. */
+export function indexExistingRecords<E extends MatchedEntity>(
+  tx: Transaction,
+  entity: E,
+): Promise<void> {
+  return scanExistingRecords(tx, entity, async (records) => {
+    const candidates = records.map(({ data }) => data);
+    const index = await loadDuplicateIndex(tx, entity, candidates);
+    records.forEach((record) => index.addRecord(record));
+    await index.storeChanges();
+  });
+}
+
 /** "Same part as row 4." or "You already have this part." */
-export function describeDuplicate({ rowNumber }: IndexedRecord<unknown>, noun: string): string {
-  return rowNumber ? `Same ${noun} as row ${rowNumber}.` : `You already have this ${noun}.`;
+export function describeDuplicate<E extends MatchedEntity>(
+  entity: E,
+  { rowNumber }: KnownRecord<E>,
+): string {
+  return rowNumber ? `Same ${entity} as row ${rowNumber}.` : `You already have this ${entity}.`;
 }

@@ -10,6 +10,7 @@ import {
 import type { ColumnMapping } from "./column-mapping";
 import { FIELD_DEFINITIONS, type ImportField, isImportField } from "./import-fields";
 import type { Spreadsheet } from "./spreadsheet";
+import { parseRows, type SpreadsheetRow } from "./spreadsheet-rows";
 
 const FOOTER_PATTERN =
   /^((grand |sub)?totals?[\W\d]*$|(report )?(generated|exported|printed)(:| on | by | from | \d)|(source|notes?):|# |(mon|tues|wednes|thurs|fri|satur|sun)day, \w+ \d)/i;
@@ -29,22 +30,37 @@ export interface MappedRow {
   layoutProblem?: string;
 }
 
-function* iterateNumericCells({ rows }: Spreadsheet, mapping: ColumnMapping): Generator<string> {
-  for (const [index, field] of mapping.entries()) {
-    if (!field || !FIELD_DEFINITIONS[field].isNumeric) continue;
-    for (const { cells } of rows) yield cells[index] ?? "";
+export interface ParsedRow<Data> {
+  row: MappedRow;
+  /** Absent if the row gives no valid record. */
+  data?: Data;
+  problems: string[];
+}
+
+function* iterateNumericCells(
+  { header, chunks }: Spreadsheet,
+  mapping: ColumnMapping,
+): Generator<string> {
+  const columnIndexes = mapping.flatMap((field, index) =>
+    field && FIELD_DEFINITIONS[field].isNumeric ? index : [],
+  );
+  if (columnIndexes.length === 0) return;
+  for (const chunk of chunks) {
+    for (const { cells } of parseRows(chunk, header)) {
+      for (const index of columnIndexes) yield cells[index] ?? "";
+    }
   }
 }
 
-export function* iterateMappedRows(
+/** Yields the rows of one chunk of `spreadsheet` at a time. */
+export function* iterateMappedChunks(
   spreadsheet: Spreadsheet,
   mapping: ColumnMapping,
-): Generator<MappedRow> {
-  const { headers, rows } = spreadsheet;
+): Generator<MappedRow[]> {
+  const headers = spreadsheet.header.cells;
   const decimalStyle = findDecimalStyle(iterateNumericCells(spreadsheet, mapping));
   // Some programs end every row but the header with a delimiter.
-  const minCellCount = rows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
-  const maxCellCount = Math.max(headers.length, minCellCount);
+  const maxCellCount = Math.max(headers.length, spreadsheet.minCellCount);
 
   function findLayoutProblem(cells: string[]): string | undefined {
     if (FOOTER_PATTERN.test(cells.find(Boolean) ?? ""))
@@ -55,12 +71,16 @@ export function* iterateMappedRows(
     return undefined;
   }
 
-  for (const { rowNumber, cells } of rows) {
+  function mapRow({ rowNumber, cells }: SpreadsheetRow): MappedRow {
     const mappedCells = cells.flatMap((text, index) => {
       const field = mapping[index];
       return field && text && !isPlaceholder(text) ? { field, header: headers[index], text } : [];
     });
-    yield { rowNumber, cells: mappedCells, decimalStyle, layoutProblem: findLayoutProblem(cells) };
+    return { rowNumber, cells: mappedCells, decimalStyle, layoutProblem: findLayoutProblem(cells) };
+  }
+
+  for (const chunk of spreadsheet.chunks) {
+    yield parseRows(chunk, spreadsheet.header).map(mapRow);
   }
 }
 

@@ -1,13 +1,13 @@
 import type { z } from "zod";
 
 import type { ImportField } from "./import-fields";
-import { describeIssues, formatLabeledCell, listCells, type MappedRow } from "./mapped-rows";
-
-export interface ParsedRow<Data> {
-  /** Absent if the row gives no valid record. */
-  data?: Data;
-  problems: string[];
-}
+import {
+  describeIssues,
+  formatLabeledCell,
+  listCells,
+  type MappedRow,
+  type ParsedRow,
+} from "./mapped-rows";
 
 /** Parses `values`. An invalid value of `optionalFields` moves into the notes, so the record is kept. */
 export function parseWithNotesFallback<Data>(
@@ -17,7 +17,7 @@ export function parseWithNotesFallback<Data>(
   optionalFields: readonly ImportField[],
 ): ParsedRow<Data> {
   const { data, error } = schema.safeParse(values);
-  if (!error) return { data, problems: [] };
+  if (!error) return { row, data, problems: [] };
 
   const invalidFields = optionalFields.filter((field) =>
     error.issues.some(({ path }) => path[0] === field),
@@ -30,6 +30,7 @@ export function parseWithNotesFallback<Data>(
   });
   const problems = describeIssues(row, error);
   return {
+    row,
     data: retry.data,
     problems: retry.success ? [...problems, "Saved in the notes instead."] : problems,
   };

@@ -1,108 +1,69 @@
+import type { Transaction } from "@/database/database";
 import { getSettings } from "@/database/repositories/settings";
-import { listExistingRecords } from "@/database/repositories/transfer/imports";
+import { storePlannedRecords } from "@/database/repositories/transfer/import-plan";
+import type { LocalDate } from "@/domain/dates";
+import type { PartData } from "@/domain/entities";
 import { formatQuantity, suggestPriceCents } from "@/domain/inventory/inventory";
 import { formatMoney } from "@/domain/money";
-import type { PlannedRecord, RowOutcome } from "@/domain/transfer/imports";
-import { makeOptional } from "@/schemas/fields";
-import { type PartFormValues, partSchema, supplierSchema } from "@/schemas/inventory-schemas";
+import type { KnownRecord, RowOutcome } from "@/domain/transfer/imports";
 import { joinDetails } from "@/utils/text";
 
 import {
-  createDuplicateIndex,
   describeDuplicate,
-  getPartIdentity,
-  toMatchKey,
+  type DuplicateIndex,
+  indexExistingRecords,
+  loadDuplicateIndex,
 } from "./duplicate-index";
-import {
-  describeIssues,
-  describeProblem,
-  getNotes,
-  getNumberText,
-  getText,
-  type MappedRow,
-} from "./mapped-rows";
-import { createImportedOutcome, type PlanContext, type RowPlanner } from "./row-planner";
+import { getText, type MappedRow } from "./mapped-rows";
+import { getPartName, parsePart, type ParsedPartRow } from "./part-rows";
+import { createImportedOutcome, type RowPlanner } from "./row-planner";
 
-const PIECE_UNIT_PATTERN = /^(ea|each|pcs?|pieces?)\.?$/;
-const EXPONENT_PATTERN = /^\d(\.\d+)?E\+\d+$/i;
-
-const supplierNameSchema = makeOptional(supplierSchema.shape.name);
-
-function getPartName(row: MappedRow): string {
-  return getText(row, "partName") || getText(row, "partNumber");
+/** What one chunk of rows can match, and what it adds. */
+interface ChunkRecords {
+  parts: DuplicateIndex<"part">;
+  suppliers: DuplicateIndex<"supplier">;
+  stockCounts: KnownRecord<"stockCount">[];
 }
 
-function toFormValues(row: MappedRow): PartFormValues {
-  return {
-    name: getPartName(row),
-    partNumber: getText(row, "partNumber"),
-    unitCostCents: getNumberText(row, "unitCostCents") || "0",
-    unitPriceCents: getNumberText(row, "unitPriceCents") || "0",
-    openingQty: getNumberText(row, "openingQty"),
-    reorderLevel: getNumberText(row, "reorderLevel"),
-    unit: getText(row, "unit").toLowerCase().replace(PIECE_UNIT_PATTERN, ""),
-    supplierId: "",
-    listingUrl: "",
-    notes: getNotes(row, "notes"),
-  };
-}
-
-/** The problems that the part form's schema cannot find. */
-function listCellProblems(row: MappedRow): string[] {
-  const supplierIssues = supplierNameSchema.safeParse(getText(row, "supplier")).error?.issues ?? [];
-  const problems = supplierIssues.map(({ message }) => describeProblem(row, "supplier", message));
-  if (EXPONENT_PATTERN.test(getText(row, "partNumber"))) {
-    problems.push(
-      describeProblem(row, "partNumber", "The spreadsheet rounded it. Format the column as text."),
-    );
-  }
-  return problems;
+function formatPartSummary(part: PartData, openingQty: string): string {
+  return joinDetails([
+    `${formatQuantity(openingQty, part.unit)} in stock`,
+    `Cost ${formatMoney(part.unitCostCents)}`,
+    `Price ${formatMoney(part.unitPriceCents)}`,
+  ]);
 }
 
 /** Plans each part with its opening count, and each supplier that is named but does not exist. */
-export async function createPartPlanner({
-  reader,
-  createId,
-  today,
-}: PlanContext): Promise<RowPlanner> {
-  const { pricing } = await getSettings(reader);
-  const partIndex = createDuplicateIndex(
-    getPartIdentity,
-    await listExistingRecords(reader, "part"),
-  );
-  const existingSuppliers = await listExistingRecords(reader, "supplier");
-  const supplierIdsByName = new Map(
-    existingSuppliers.map(({ id, data }) => [toMatchKey(data.name), id]),
-  );
-  const parts: PlannedRecord<"part">[] = [];
-  const suppliers: PlannedRecord<"supplier">[] = [];
-  const stockCounts: PlannedRecord<"stockCount">[] = [];
+export async function createPartPlanner(tx: Transaction, today: LocalDate): Promise<RowPlanner> {
+  const { pricing } = await getSettings(tx);
+  await indexExistingRecords(tx, "part");
+  await indexExistingRecords(tx, "supplier");
 
-  function resolveSupplierId(name: string): string {
-    const existingId = supplierIdsByName.get(toMatchKey(name));
-    if (existingId) return existingId;
-    const id = createId();
-    supplierIdsByName.set(toMatchKey(name), id);
-    suppliers.push({ id, data: { name } });
+  function resolveSupplierId(row: MappedRow, { suppliers }: ChunkRecords): string | undefined {
+    const data = { name: getText(row, "supplier") };
+    if (!data.name) return undefined;
+    const knownSupplier = suppliers.findDuplicate(data);
+    if (knownSupplier) return knownSupplier.id;
+    const id = tx.createId();
+    suppliers.addRecord({ id, data, rowNumber: row.rowNumber });
     return id;
   }
 
-  function planRow(row: MappedRow): RowOutcome {
-    const { data: input, error } = partSchema.safeParse(toFormValues(row));
-    const problems = [...(error ? describeIssues(row, error) : []), ...listCellProblems(row)];
-    if (!input || problems.length > 0) return { status: "invalid", messages: problems };
-
-    const { openingQty = "0", ...data } = input;
-    const duplicate = partIndex.findDuplicate(data);
-    if (duplicate)
+  function planPart(
+    { row, data, openingQty, problems }: ParsedPartRow,
+    records: ChunkRecords,
+  ): RowOutcome {
+    if (!data) return { status: "invalid", messages: problems };
+    const duplicate = records.parts.findDuplicate(data);
+    if (duplicate) {
       return {
         status: "duplicate",
         summary: data.partNumber,
-        messages: [describeDuplicate(duplicate, "part")],
+        messages: [describeDuplicate("part", duplicate)],
       };
+    }
 
-    const supplierName = getText(row, "supplier");
-    if (supplierName) data.supplierId = resolveSupplierId(supplierName);
+    data.supplierId = resolveSupplierId(row, records);
     const messages: string[] = [];
     if (!getText(row, "unitCostCents")) messages.push("No cost in the file, so it's $0.00.");
     if (!getText(row, "unitPriceCents")) {
@@ -110,26 +71,35 @@ export async function createPartPlanner({
       messages.push("No price in the file, so it has your usual markup.");
     }
 
-    const part = { id: createId(), data, rowNumber: row.rowNumber };
-    parts.push(part);
-    partIndex.addRecord(part);
+    const partId = tx.createId();
+    records.parts.addRecord({ id: partId, data, rowNumber: row.rowNumber });
     if (openingQty !== "0") {
-      stockCounts.push({
-        id: createId(),
-        data: { partId: part.id, date: today, countedQty: openingQty, adjustmentQty: openingQty },
+      records.stockCounts.push({
+        id: tx.createId(),
+        data: { partId, date: today, countedQty: openingQty, adjustmentQty: openingQty },
+        rowNumber: row.rowNumber,
       });
     }
-    const summary = joinDetails([
-      `${formatQuantity(openingQty, data.unit)} in stock`,
-      `Cost ${formatMoney(data.unitCostCents)}`,
-      `Price ${formatMoney(data.unitPriceCents)}`,
-    ]);
-    return createImportedOutcome(summary, messages);
+    return createImportedOutcome(formatPartSummary(data, openingQty), messages);
   }
 
-  return {
-    getTitle: getPartName,
-    planRow,
-    records: { supplier: suppliers, part: parts, stockCount: stockCounts },
-  };
+  async function planRows(rows: MappedRow[]): Promise<RowOutcome[]> {
+    const parsedRows = rows.map(parsePart);
+    const partCandidates = parsedRows.flatMap(({ data }) => data ?? []);
+    const supplierNames = new Set(rows.map((row) => getText(row, "supplier")));
+    const supplierCandidates = [...supplierNames].map((name) => ({ name }));
+    const records: ChunkRecords = {
+      parts: await loadDuplicateIndex(tx, "part", partCandidates),
+      suppliers: await loadDuplicateIndex(tx, "supplier", supplierCandidates),
+      stockCounts: [],
+    };
+
+    const outcomes = parsedRows.map((parsedRow) => planPart(parsedRow, records));
+    await records.parts.storeChanges();
+    await records.suppliers.storeChanges();
+    await storePlannedRecords(tx, "stockCount", records.stockCounts);
+    return outcomes;
+  }
+
+  return { getTitle: getPartName, planRows };
 }

@@ -1,21 +1,12 @@
-import type { Reader } from "@/database/database";
-import type { LocalDate } from "@/domain/dates";
-import type { PlannedRecords, RowOutcome } from "@/domain/transfer/imports";
+import type { RowOutcome } from "@/domain/transfer/imports";
 
 import type { MappedRow } from "./mapped-rows";
 
-export interface PlanContext {
-  reader: Reader;
-  createId: () => string;
-  today: LocalDate;
-}
-
-/** Turns the rows of one file, in order, into records. */
+/** Turns the rows of one file, a chunk at a time and in order, into planned records. */
 export interface RowPlanner {
   getTitle(row: MappedRow): string;
-  /** Appends what the row creates to `records`. */
-  planRow(row: MappedRow): RowOutcome;
-  records: PlannedRecords;
+  /** Stores the records that `rows` create, and returns the outcome of each row. */
+  planRows(rows: MappedRow[]): Promise<RowOutcome[]>;
 }
 
 /** The outcome of a row that is imported. Any message makes it a warning. */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
@@ -12,10 +12,10 @@ import { SegmentedControl } from "@/components/shared/segmented-control";
 import { Text } from "@/components/shared/text";
 import type { ImportKind } from "@/domain/entities";
 import type { ImportPlan } from "@/domain/transfer/imports";
-import { usePlanImport } from "@/hooks/import/use-imports";
+import { usePlanImport } from "@/hooks/import/use-import-plan";
 import { assignField, hasNameColumn, suggestMapping } from "@/import/column-mapping";
 import type { ImportRequest } from "@/import/import-plan";
-import { type FilledColumn, listFilledColumns } from "@/import/spreadsheet";
+import type { FilledColumn } from "@/import/spreadsheet";
 import { formatCount, joinDetails } from "@/utils/text";
 
 import { formatFieldLabel, ImportFieldSheet } from "./import-field-sheet";
@@ -33,14 +33,14 @@ interface ImportColumnsStepProps {
 
 export function ImportColumnsStep({ request, onChange, onPlanned }: ImportColumnsStepProps) {
   const { kind, spreadsheet, mapping } = request;
-  const columns = useMemo(() => listFilledColumns(spreadsheet), [spreadsheet]);
+  const columns = spreadsheet.filledColumns;
   const [editedColumn, setEditedColumn] = useState<FilledColumn>();
-  const planImport = usePlanImport();
+  const { startPlanning, cancelPlanning, isPending, progress } = usePlanImport();
   const hasName = hasNameColumn(kind, mapping);
 
   function updateRequest(changes: Partial<ImportRequest>) {
     // Discards a running preview, which has the previous mapping.
-    planImport.reset();
+    cancelPlanning();
     setEditedColumn(undefined);
     onChange({ ...request, ...changes });
   }
@@ -52,7 +52,7 @@ export function ImportColumnsStep({ request, onChange, onPlanned }: ImportColumn
         <HeaderHeading
           title={spreadsheet.fileName}
           subtitle={joinDetails([
-            formatCount(spreadsheet.rows.length, "row"),
+            formatCount(spreadsheet.rowCount, "row"),
             formatCount(columns.length, "column"),
           ])}
         />
@@ -65,7 +65,7 @@ export function ImportColumnsStep({ request, onChange, onPlanned }: ImportColumn
           onChange={(nextKind) =>
             updateRequest({
               kind: nextKind,
-              mapping: suggestMapping(nextKind, spreadsheet.headers),
+              mapping: suggestMapping(nextKind, spreadsheet.header.cells),
             })
           }
         />
@@ -73,14 +73,14 @@ export function ImportColumnsStep({ request, onChange, onPlanned }: ImportColumn
       footer={
         <>
           {!hasName && <Banner tone="warning" message="Tap the column that has the names." />}
-          {planImport.isPending && planImport.progress > 0 && (
-            <LabeledProgress label="Checking the rows" progress={planImport.progress} />
+          {isPending && progress > 0 && (
+            <LabeledProgress label="Checking the rows" progress={progress} />
           )}
           <Button
             label="Preview"
             disabled={!hasName}
-            loading={planImport.isPending}
-            onPress={() => planImport.mutate(request, { onSuccess: (plan) => onPlanned(plan) })}
+            loading={isPending}
+            onPress={() => startPlanning(request, onPlanned)}
           />
         </>
       }

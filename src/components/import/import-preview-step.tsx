@@ -1,29 +1,27 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
 import { ChipRow } from "@/components/shared/chip-row";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { LabeledProgress } from "@/components/shared/labeled-progress";
-import { PagedList, toLoadedQuery } from "@/components/shared/paged-list";
+import { PagedList } from "@/components/shared/paged-list";
 import { Screen } from "@/components/shared/screen";
 import { formatDecimal } from "@/domain/decimal";
 import {
   countImportedRows,
+  countSkippedRows,
   formatPlannedRecords,
   type ImportPlan,
-  type PlannedRow,
+  ROW_STATUSES,
   type RowStatus,
 } from "@/domain/transfer/imports";
-import { groupBy } from "@/utils/collections";
+import { usePlannedRows } from "@/hooks/import/use-import-plan";
 import { formatCount, joinDetails } from "@/utils/text";
 
 import { PlannedRowCard, ROW_STATUS_BADGES } from "./planned-row-card";
 
 type RowFilter = RowStatus | "all";
-
-/** The rows that need attention come first. */
-const STATUS_ORDER: RowStatus[] = ["invalid", "warning", "duplicate", "ready"];
 
 interface ImportPreviewStepProps {
   plan: ImportPlan;
@@ -32,26 +30,22 @@ interface ImportPreviewStepProps {
   onImport: () => void;
 }
 
-function buildFilters(plan: ImportPlan): { value: RowFilter; label: string; rows: PlannedRow[] }[] {
-  const rowsByStatus = groupBy(plan.rows, ({ status }) => status);
-  const statusFilters = STATUS_ORDER.flatMap((value) => {
-    const rows = rowsByStatus.get(value);
-    return rows
-      ? { value, label: `${ROW_STATUS_BADGES[value].label} · ${formatDecimal(rows.length)}`, rows }
+function buildFilters({ rowCounts }: ImportPlan): { value: RowFilter; label: string }[] {
+  const statusFilters = ROW_STATUSES.flatMap((value) => {
+    const rowCount = rowCounts[value];
+    return rowCount
+      ? { value, label: `${ROW_STATUS_BADGES[value].label} · ${formatDecimal(rowCount)}` }
       : [];
   });
-  return [
-    { value: "all", label: "All", rows: statusFilters.flatMap(({ rows }) => rows) },
-    ...statusFilters,
-  ];
+  return [{ value: "all", label: "All" }, ...statusFilters];
 }
 
 export function ImportPreviewStep({ plan, progress, onImport }: ImportPreviewStepProps) {
   const [filter, setFilter] = useState<RowFilter>("all");
-  const filters = useMemo(() => buildFilters(plan), [plan]);
-  const importedCount = useMemo(() => countImportedRows(plan), [plan]);
-  const skippedCount = plan.rows.length - importedCount;
-  const hasInvalidRows = filters.some(({ value }) => value === "invalid");
+  const rowsQuery = usePlannedRows(plan, filter === "all" ? undefined : filter);
+  const importedCount = countImportedRows(plan);
+  const skippedCount = countSkippedRows(plan);
+  const hasInvalidRows = plan.rowCounts.invalid !== undefined;
 
   return (
     <Screen
@@ -70,7 +64,7 @@ export function ImportPreviewStep({ plan, progress, onImport }: ImportPreviewSte
       headerTabs={
         <ChipRow
           accessibilityLabel="Filter rows"
-          options={filters}
+          options={buildFilters(plan)}
           value={filter}
           onChange={setFilter}
         />
@@ -91,7 +85,7 @@ export function ImportPreviewStep({ plan, progress, onImport }: ImportPreviewSte
       }
     >
       <PagedList
-        query={toLoadedQuery(filters.find(({ value }) => value === filter)?.rows)}
+        query={rowsQuery}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         header={
           hasInvalidRows && (

@@ -7,15 +7,18 @@ export const IMPORTED_ENTITIES = ["client", "vehicle", "supplier", "part", "stoc
 
 export type ImportedEntity = (typeof IMPORTED_ENTITIES)[number];
 
-export interface PlannedRecord<E extends ImportedEntity> {
+/** A record that a row can duplicate. */
+export interface KnownRecord<E extends ImportedEntity> {
   id: string;
   data: EntityData<E>;
+  /** The row that creates the record. Absent on a record that is already saved. */
+  rowNumber?: number;
 }
 
-export type PlannedRecords = { [E in ImportedEntity]?: PlannedRecord<E>[] };
+/** In the preview's order. An `invalid` or `duplicate` row is left out of the import. */
+export const ROW_STATUSES = ["invalid", "warning", "duplicate", "ready"] as const;
 
-/** A `ready` or `warning` row is imported; a `duplicate` or `invalid` row is left out. */
-export type RowStatus = "ready" | "warning" | "duplicate" | "invalid";
+export type RowStatus = (typeof ROW_STATUSES)[number];
 
 export interface RowOutcome {
   status: RowStatus;
@@ -29,12 +32,13 @@ export interface PlannedRow extends RowOutcome {
   title: string;
 }
 
-/** What importing a file would do. */
+/** What importing a file would do. Its rows and records are in `planned_rows` and `planned_records`. */
 export interface ImportPlan {
+  batchId: string;
   kind: ImportKind;
   fileName: string;
-  rows: PlannedRow[];
-  records: PlannedRecords;
+  rowCounts: Partial<Record<RowStatus, number>>;
+  recordCounts: Partial<Record<ImportedEntity, number>>;
 }
 
 export interface UndoResult {
@@ -43,15 +47,21 @@ export interface UndoResult {
   keptCount: number;
 }
 
-export function countImportedRows({ rows }: ImportPlan): number {
-  return rows.filter(({ status }) => status === "ready" || status === "warning").length;
+export function countImportedRows({ rowCounts: { ready = 0, warning = 0 } }: ImportPlan): number {
+  return ready + warning;
+}
+
+export function countSkippedRows({
+  rowCounts: { invalid = 0, duplicate = 0 },
+}: ImportPlan): number {
+  return invalid + duplicate;
 }
 
 /** "12 clients and 15 vehicles", or "" if the plan adds nothing. */
-export function formatPlannedRecords({ records }: ImportPlan): string {
+export function formatPlannedRecords({ recordCounts }: ImportPlan): string {
   return (["client", "vehicle", "part", "supplier"] as const)
     .flatMap((entity) => {
-      const recordCount = records[entity]?.length;
+      const recordCount = recordCounts[entity];
       return recordCount ? formatCount(recordCount, entity) : [];
     })
     .join(" and ");

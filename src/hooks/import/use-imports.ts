@@ -11,18 +11,10 @@ import { listImportBatches, saveImport } from "@/database/repositories/transfer/
 import { importBatches } from "@/database/schema/imports";
 import type { ImportBatch } from "@/domain/entities";
 import { formatUndoResult, type ImportPlan, type UndoResult } from "@/domain/transfer/imports";
-import { useDatabase } from "@/hooks/database/database-provider";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
 import { useLocalPagedQuery } from "@/hooks/database/use-local-query";
-import { useToday } from "@/hooks/time/use-today";
-import { type ImportRequest, planImport } from "@/import/import-plan";
 import { readSpreadsheet, type Spreadsheet } from "@/import/spreadsheet";
 import { showToast } from "@/stores/toast-store";
-
-/** `progress` runs from 0 to 1 while the mutation is pending. */
-type MutationWithProgress<Result, Input> = UseMutationResult<Result, Error, Input> & {
-  progress: number;
-};
 
 export function useImportBatches(): UseInfiniteQueryResult<ImportBatch[]> {
   return useLocalPagedQuery({
@@ -45,22 +37,10 @@ export function usePickSpreadsheet(): UseMutationResult<Spreadsheet | undefined,
   });
 }
 
-export function usePlanImport(): MutationWithProgress<ImportPlan, ImportRequest> {
-  const { createId } = useAdapters();
-  const { reader } = useDatabase();
-  const today = useToday();
-  const [progress, setProgress] = useState(0);
-  const mutation = useMutation({
-    gcTime: 0,
-    mutationFn: (request: ImportRequest) =>
-      planImport({ reader, createId, today }, request, setProgress),
-    onMutate: () => setProgress(0),
-    onError: () => showToast({ message: "Couldn't check the file. Try again.", tone: "danger" }),
-  });
-  return { ...mutation, progress };
-}
-
-export function useSaveImport(): MutationWithProgress<ImportBatch, ImportPlan> {
+/** `progress` runs from 0 to 1 while the mutation is pending. */
+export function useSaveImport(): UseMutationResult<ImportBatch, Error, ImportPlan> & {
+  progress: number;
+} {
   const [progress, setProgress] = useState(0);
   const mutation = useLocalMutation((tx, plan: ImportPlan) => {
     setProgress(0);

@@ -1,6 +1,12 @@
 import { buildDocument } from "@test/actions/import-actions";
 
-import { MAX_IMPORT_ROWS, readSpreadsheet } from "../spreadsheet";
+import { MAX_IMPORT_ROWS, readSpreadsheet, ROWS_PER_CHUNK } from "../spreadsheet";
+import { parseRows } from "../spreadsheet-rows";
+
+async function readTable(text: string) {
+  const { header, chunks } = await readSpreadsheet(buildDocument(text));
+  return { headers: header.cells, rows: chunks.flatMap((chunk) => parseRows(chunk, header)) };
+}
 
 it.each([
   ["commas", 'Name,Phone\n"Ruiz, Dana",555-0142'],
@@ -13,16 +19,42 @@ it.each([
   ["a ruled line", "Name;Phone\n----;----\nRuiz, Dana;555-0142"],
   ["padding", "Name ; Phone\n Ruiz, Dana ; 555-0142 "],
 ])("reads a file with %s", async (_variant, text) => {
-  expect(await readSpreadsheet(buildDocument(text))).toMatchObject({
+  expect(await readTable(text)).toMatchObject({
     headers: ["Name", "Phone"],
     rows: [{ cells: ["Ruiz, Dana", "555-0142"] }],
   });
 });
 
 it("numbers rows as a spreadsheet program does", async () => {
-  const { rows } = await readSpreadsheet(buildDocument('Title\nName,Notes\nDana,"a\nb"\n\nMia,'));
+  const { rows } = await readTable('Title\nName,Notes\nDana,"a\nb"\n\nMia,');
 
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([3, 5]);
+});
+
+it.each([
+  ["no byte-order mark", ""],
+  ["two byte-order marks", "\uFEFF\uFEFF"],
+])("splits a long file with %s into chunks of whole rows", async (_variant, prefix) => {
+  const expectedRows = Array.from({ length: ROWS_PER_CHUNK * 2 + 1 }, (_, index) => ({
+    rowNumber: index + 2,
+    cells: [`Client ${index}`, "a\nb"],
+  }));
+  const lines = expectedRows.map(({ cells: [name, notes] }) => `${name},"${notes}"`);
+
+  const { rows } = await readTable([`${prefix}Name,Notes`, ...lines].join("\r\n"));
+
+  expect(rows).toEqual(expectedRows);
+});
+
+it("lists the columns that have a value, each with its first one", async () => {
+  const { filledColumns } = await readSpreadsheet(
+    buildDocument("Name,Fax,Phone\nDana,,\nMia,,555-0142"),
+  );
+
+  expect(filledColumns).toEqual([
+    { index: 0, name: "Name", sample: "Dana" },
+    { index: 2, name: "Phone", sample: "555-0142" },
+  ]);
 });
 
 it.each([

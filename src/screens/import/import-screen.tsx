@@ -7,6 +7,7 @@ import { ImportPreviewStep } from "@/components/import/import-preview-step";
 import { ImportResultStep } from "@/components/import/import-result-step";
 import type { ImportKind } from "@/domain/entities";
 import type { ImportPlan } from "@/domain/transfer/imports";
+import { useDiscardImportPlan } from "@/hooks/import/use-import-plan";
 import { useSaveImport } from "@/hooks/import/use-imports";
 import { suggestKind, suggestMapping } from "@/import/column-mapping";
 import type { ImportRequest } from "@/import/import-plan";
@@ -18,17 +19,23 @@ export function ImportScreen({ navigation, route }: RootScreenProps<"Import">) {
   const [request, setRequest] = useState<ImportRequest>();
   const [plan, setPlan] = useState<ImportPlan>();
   const saveImport = useSaveImport();
+  const discardPlan = useDiscardImportPlan();
 
   // Going back returns to the previous step.
   usePreventRemove(request !== undefined && !saveImport.isSuccess, () => {
     if (saveImport.isPending) return;
-    if (plan) setPlan(undefined);
-    else setRequest(undefined);
+    if (plan) {
+      setPlan(undefined);
+      discardPlan.mutate();
+    } else {
+      setRequest(undefined);
+    }
   });
 
   function startImport(spreadsheet: Spreadsheet) {
-    const kind = suggestKind(route.params?.kind ?? "clients", spreadsheet.headers);
-    setRequest({ kind, spreadsheet, mapping: suggestMapping(kind, spreadsheet.headers) });
+    const headers = spreadsheet.header.cells;
+    const kind = suggestKind(route.params?.kind ?? "clients", headers);
+    setRequest({ kind, spreadsheet, mapping: suggestMapping(kind, headers) });
   }
 
   function restartImport() {

@@ -10,7 +10,7 @@ import type { EntityName } from "@/domain/records";
 import type { ImportedEntity, UndoResult } from "@/domain/transfer/imports";
 import { splitIntoChunks } from "@/utils/collections";
 
-import { RECORDS_PER_WRITE } from "./imports";
+const RECORDS_PER_WRITE = 1000;
 
 interface UndoStep {
   entity: ImportedEntity;

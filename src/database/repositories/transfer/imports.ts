@@ -1,52 +1,23 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
 import { refreshProjections } from "@/database/projections/projection-refresh";
-import { createRecord, findRecords, getRecordColumns, writeRecords } from "@/database/records";
-import { clients } from "@/database/schema/clients";
+import { getRecordColumns, saveRecord, writeRecords } from "@/database/records";
+import { plannedRecords } from "@/database/schema/import-plan";
 import { importBatches } from "@/database/schema/imports";
-import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
-import { vehicles } from "@/database/schema/vehicles";
+import { scanTable } from "@/database/table-scan";
 import type { ImportBatch } from "@/domain/entities";
-import type { StoredRecord } from "@/domain/records";
 import {
   countImportedRows,
+  countSkippedRows,
   IMPORTED_ENTITIES,
-  type ImportedEntity,
   type ImportPlan,
-  type PlannedRecord,
 } from "@/domain/transfer/imports";
-import { splitIntoChunks, sumBy } from "@/utils/collections";
+import { sumBy } from "@/utils/collections";
 
-export const RECORDS_PER_WRITE = 1000;
-
-/** Every record of `entity` that is not deleted, for duplicate detection. */
-export async function listExistingRecords<E extends ImportedEntity>(
-  reader: Reader,
-  entity: E,
-): Promise<StoredRecord<E>[]> {
-  const table: SyncedTable = syncedTables[entity];
-  const rows = await reader
-    .select({ id: sql<string>`${table.id}` })
-    .from(table)
-    .where(isNotDeleted(table));
-  return findRecords(
-    reader,
-    entity,
-    rows.map(({ id }) => id),
-  );
-}
-
-/** Leaves out the vehicles of deleted clients, which no screen shows. */
-export function listExistingVehicles(reader: Reader): Promise<PlannedRecord<"vehicle">[]> {
-  return reader
-    .select({ id: vehicles.id, data: vehicles.data })
-    .from(vehicles)
-    .innerJoin(clients, eq(clients.id, vehicles.clientId))
-    .where(and(isNotDeleted(vehicles), isNotDeleted(clients)));
-}
+import { clearImportPlan } from "./import-plan";
 
 /** Latest first. */
 export function listImportBatches(reader: Reader, page: Page): Promise<ImportBatch[]> {
@@ -59,35 +30,39 @@ export function listImportBatches(reader: Reader, page: Page): Promise<ImportBat
     .offset(page.offset);
 }
 
-/** Creates the plan's records, each marked with the id of a new batch. */
+/** Creates the records of `plan`, which must be the latest one, each marked with its batch's id. */
 export async function saveImport(
   tx: Transaction,
   plan: ImportPlan,
   onProgress?: (progress: number) => void,
 ): Promise<ImportBatch> {
-  const importedRowCount = countImportedRows(plan);
-  const batch = await createRecord(tx, "importBatch", {
+  const batch = await saveRecord(tx, "importBatch", plan.batchId, {
     kind: plan.kind,
     fileName: plan.fileName,
-    importedRowCount,
-    skippedRowCount: plan.rows.length - importedRowCount,
+    importedRowCount: countImportedRows(plan),
+    skippedRowCount: countSkippedRows(plan),
   });
 
-  const recordCount = sumBy(IMPORTED_ENTITIES, (entity) => plan.records[entity]?.length ?? 0);
+  const recordCount = sumBy(IMPORTED_ENTITIES, (entity) => plan.recordCounts[entity] ?? 0);
   let writtenCount = 0;
   for (const entity of IMPORTED_ENTITIES) {
-    const records: PlannedRecord<ImportedEntity>[] = plan.records[entity] ?? [];
-    for (const chunk of splitIntoChunks(records, RECORDS_PER_WRITE)) {
-      const writes = chunk.map(({ id, data }) => ({
+    const scan = {
+      table: plannedRecords,
+      columns: [plannedRecords.id, plannedRecords.data],
+      condition: eq(plannedRecords.entity, entity),
+    };
+    await scanTable<[id: string, dataJson: string]>(tx, scan, async (rows) => {
+      const writes = rows.map(([id, dataJson]) => ({
         id,
-        data: { ...data, importBatchId: batch.id },
+        data: { ...JSON.parse(dataJson), importBatchId: batch.id },
       }));
       await writeRecords(tx, entity, writes);
-      // Left to the commit, this work would be missing from the progress.
+      // Left to the commit, the stale keys would accumulate and the progress would omit this work.
       await refreshProjections(tx);
-      writtenCount += chunk.length;
+      writtenCount += writes.length;
       onProgress?.(writtenCount / recordCount);
-    }
+    });
   }
+  await clearImportPlan(tx);
   return batch;
 }

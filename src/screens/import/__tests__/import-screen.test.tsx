@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { pressButton, selectOption } from "@test/actions/screen-actions";
@@ -56,6 +56,31 @@ it("keeps a column that the user matched after going back from the preview", asy
   await pressButton(user, "Back");
 
   expect(await screen.findByRole("button", { name: "Who: Name" })).toBeOnTheScreen();
+});
+
+it("shows only the rows of the chosen outcome", async () => {
+  const user = await chooseFile(DEMO_CLIENTS_CSV);
+  await pressButton(user, "Preview");
+  await screen.findByText("Greta Lindqvist");
+
+  await user.press(screen.getByText("Duplicate · 1"));
+
+  await waitFor(() => expect(screen.queryByText("Greta Lindqvist")).not.toBeOnTheScreen());
+  expect(screen.getByText("Same client as row 7.")).toBeOnTheScreen();
+});
+
+it("previews the file again after a column is matched differently", async () => {
+  const user = await chooseFile("Name,Who\nDana Ruiz,Mia Chen");
+  await pressButton(user, "Preview");
+  await screen.findByText("Row 2");
+  await pressButton(user, "Back");
+  await pressButton(user, "Who: Left out");
+  await selectOption(user, "Name");
+
+  await pressButton(user, "Preview");
+
+  await screen.findByText("Row 2");
+  expect(screen.getByText("Mia Chen")).toBeOnTheScreen();
 });
 
 it("explains how to save a workbook as CSV", async () => {
