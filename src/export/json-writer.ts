@@ -1,33 +1,29 @@
+import { sql } from "drizzle-orm";
+
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { findRecords } from "@/database/records";
 import { ENTITY_NAMES, type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
+import { scanTable } from "@/database/table-scan";
 import { toJsonObject } from "@/documents/columns";
-import type { EntityName, StoredRecord } from "@/domain/records";
 
 import type { ExportOutput } from "./csv-writer";
-import {
-  countExportRows,
-  type ExportQuery,
-  type ExportRow,
-  readExportBatches,
-} from "./export-table";
+import { type ExportQuery, type ExportRow, readExportBatches } from "./export-table";
+
+/** Appends `elements`, which are JSON texts made from `recordCount` records. */
+type ElementWriter = (elements: string[], recordCount: number) => Promise<void>;
 
 /** Writes one array element per line. */
-async function writeJsonArray<Row extends ExportRow>(
-  reader: Reader,
-  query: ExportQuery<Row>,
+async function writeJsonArray(
   { appendText, reportProgress }: ExportOutput,
-  toElement: (row: Row) => object,
+  readBatches: (writeElements: ElementWriter) => Promise<void>,
 ): Promise<void> {
-  let elementCount = 0;
+  let separator = "\n";
   await appendText("[");
-  await readExportBatches(reader, query, async (rows, recordCount) => {
-    const lines = rows.map(
-      (row, index) => `${elementCount + index > 0 ? "," : ""}\n${JSON.stringify(toElement(row))}`,
-    );
-    elementCount += rows.length;
-    await appendText(lines.join(""));
+  await readBatches(async (elements, recordCount) => {
+    if (elements.length > 0) {
+      await appendText(separator + elements.join(",\n"));
+      separator = ",\n";
+    }
     await reportProgress(recordCount);
   });
   await appendText("\n]");
@@ -38,28 +34,36 @@ export function writeJson<Row extends ExportRow>(
   query: ExportQuery<Row>,
   output: ExportOutput,
 ): Promise<void> {
-  return writeJsonArray(reader, query, output, (row) => toJsonObject(query.table.columns, row));
+  const formatRow = (row: Row) => JSON.stringify(toJsonObject(query.table.columns, row));
+  return writeJsonArray(output, (writeElements) =>
+    readExportBatches(reader, query, (rows, recordCount) =>
+      writeElements(rows.map(formatRow), recordCount),
+    ),
+  );
 }
 
-function buildEntityQuery(entity: EntityName): ExportQuery<StoredRecord<EntityName>> {
-  const table: SyncedTable = syncedTables[entity];
-  return {
-    table: {
-      title: entity,
-      columns: [],
-      idColumn: table.id,
-      sortColumn: table.id,
-      sortKind: "name",
-      condition: isNotDeleted(table),
-      findRows: (reader, ids) => findRecords(reader, entity, ids),
-    },
-  };
+function writeTableRecords(
+  reader: Reader,
+  table: SyncedTable,
+  output: ExportOutput,
+): Promise<void> {
+  const recordJson = sql`json_object(
+    'id', ${table.id}, 'createdAt', ${table.createdAt}, 'updatedAt', ${table.updatedAt},
+    'data', json(${table.data})
+  )`;
+  const scan = { table, columns: [recordJson], condition: isNotDeleted(table) };
+  return writeJsonArray(output, (writeElements) =>
+    scanTable<[string]>(reader, scan, (rows) => {
+      const elements = rows.map(([element]) => element);
+      return writeElements(elements, elements.length);
+    }),
+  );
 }
 
 export async function countAllRecords(reader: Reader): Promise<number> {
   let recordCount = 0;
-  for (const entity of ENTITY_NAMES) {
-    recordCount += await countExportRows(reader, buildEntityQuery(entity));
+  for (const table of Object.values(syncedTables)) {
+    recordCount += await reader.$count(table, isNotDeleted(table));
   }
   return recordCount;
 }
@@ -68,12 +72,7 @@ export async function countAllRecords(reader: Reader): Promise<number> {
 export async function writeAllRecords(reader: Reader, output: ExportOutput): Promise<void> {
   for (const [index, entity] of ENTITY_NAMES.entries()) {
     await output.appendText(`${index === 0 ? "{" : ","}\n"${entity}": `);
-    await writeJsonArray(
-      reader,
-      buildEntityQuery(entity),
-      output,
-      ({ id, createdAt, updatedAt, data }) => ({ id, createdAt, updatedAt, data }),
-    );
+    await writeTableRecords(reader, syncedTables[entity], output);
   }
   await output.appendText("\n}");
 }

@@ -1,0 +1,62 @@
+import type { Database } from "@/database/database";
+import { createRecord, deleteRecord } from "@/database/records";
+import { voidInvoice } from "@/database/repositories/billing/invoices";
+import { saveRefund } from "@/database/repositories/payments/payments";
+import { buildLineItem } from "@test/builders/documents";
+import { buildQuote } from "@test/builders/quotes";
+import { buildVehicle } from "@test/builders/vehicles";
+import { exportCsvRows } from "@test/documents/exported-csv";
+import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { seedClients } from "@test/fixtures/seed-clients";
+import { openTestDatabase } from "@test/storage/test-database";
+
+import { clientExportTable, vehicleExportTable } from "../tables/clients";
+import { paymentExportTable } from "../tables/payments";
+import { quoteExportTable } from "../tables/quotes";
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await openTestDatabase();
+});
+afterEach(() => database.close());
+
+it("leaves out a deleted client", async () => {
+  const [{ id }] = await seedClients(database, 1);
+  await database.write((tx) => deleteRecord(tx, "client", id));
+
+  expect(await exportCsvRows(database.reader, { table: clientExportTable })).toEqual([]);
+});
+
+it("leaves out the vehicle of a deleted client", async () => {
+  const [{ id }] = await seedClients(database, 1);
+  await database.write(async (tx) => {
+    await createRecord(tx, "vehicle", buildVehicle({ clientId: id }));
+    await deleteRecord(tx, "client", id);
+  });
+
+  expect(await exportCsvRows(database.reader, { table: vehicleExportTable })).toEqual([]);
+});
+
+it("lists the payments of a void invoice without revenue", async () => {
+  const { id } = await database.write((tx) => createPaidInvoice(tx, "2026-03-01"));
+  await database.write((tx) =>
+    saveRefund(tx, { invoiceId: id }, { amountCents: 10000, method: "cash", date: "2026-03-02" }),
+  );
+  await database.write((tx) => voidInvoice(tx, id));
+
+  expect(await exportCsvRows(database.reader, { table: paymentExportTable })).toMatchObject([
+    { Type: "Payment", Invoice: "INV-00001", Amount: "100.00", Revenue: "" },
+    { Type: "Refund", Invoice: "INV-00001", Amount: "-100.00", Revenue: "" },
+  ]);
+});
+
+it("exports a quote's discount, so that its amounts add up", async () => {
+  const lineItems = [buildLineItem({ unitPriceCents: 30000 })];
+  const quote = buildQuote({ lineItems, discountCents: 5000, taxRate: "0" });
+  await database.write((tx) => createRecord(tx, "quote", quote));
+
+  expect(await exportCsvRows(database.reader, { table: quoteExportTable })).toMatchObject([
+    { Subtotal: "300.00", Discount: "50.00", Tax: "0.00", Total: "250.00" },
+  ]);
+});
