@@ -32,7 +32,9 @@ export function formatWholeDollars(cents: number): string {
 
 /** The text of a money input, without symbol or grouping: 125000 gives "1250.00". */
 export function formatMoneyInput(cents: number): string {
-  return new Big(cents).div(CENTS_PER_DOLLAR).toFixed(2);
+  // Exports call this for every amount, and a Big division is slow.
+  const digits = Math.abs(cents).toFixed(0).padStart(3, "0");
+  return `${cents < 0 ? "-" : ""}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
 /** Like `formatMoneyInput`, but leaves the input blank when `cents` is 0 or undefined. */

@@ -64,6 +64,14 @@ describe("formatMoneyInput", () => {
   it("omits the symbol and grouping", () => {
     expect(formatMoneyInput(125000)).toBe("1250.00");
   });
+
+  it.each([
+    [0, "0.00"],
+    [5, "0.05"],
+    [-45, "-0.45"],
+  ])("writes %i cents as %s", (cents, expectedText) => {
+    expect(formatMoneyInput(cents)).toBe(expectedText);
+  });
 });
 
 describe("multiplyCents", () => {
