@@ -42,7 +42,7 @@ export function isSetupComplete(settings: Settings): boolean {
 }
 
 export function formatPaymentTerms(dayCount: number): string {
-  return dayCount === 0 ? "Due on receipt" : `Due in ${formatCount(dayCount, "day")}`;
+  return dayCount === 0 ? "Due on receipt" : `${formatCount(dayCount, "day")} to pay`;
 }
 
 export function formatQuoteValidity(dayCount: number): string {

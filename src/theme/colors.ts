@@ -52,7 +52,7 @@ const lightCard: Colors = {
   background: "#FFFFFF",
   card: "#FFFFFF",
   header: "#111827",
-  toast: "#111827",
+  toast: "#1F2937",
   fill: "#F3F4F6",
   border: "#E5E7EB",
   track: "#E5E7EB",

@@ -7,6 +7,7 @@ import { Row } from "@/components/shared/row";
 import { Screen } from "@/components/shared/screen";
 import { Text } from "@/components/shared/text";
 import { spacing } from "@/theme/metrics";
+import { useIsShortWindow } from "@/theme/use-is-short-window";
 
 interface AuthLayoutProps {
   headline: string;
@@ -25,11 +26,12 @@ export function AuthLayout({
   bottomLink,
   children,
 }: AuthLayoutProps) {
+  const isCompact = useIsShortWindow();
   return (
     <Screen surface="header" navigationButton={navigationButton}>
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         <Row gap="md">
-          <Logo size={56} />
+          <Logo size={isCompact ? 40 : 56} />
           <Text variant="heading">Jackstand</Text>
         </Row>
         <Column gap="sm">
@@ -52,4 +54,5 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingHorizontal: spacing.sm,
   },
+  compactContent: { gap: spacing.md },
 });

@@ -70,6 +70,7 @@ export function CalendarToolbar({
           accessibilityLabel="Calendar view"
           options={PERIOD_OPTIONS}
           value={period}
+          maxFontScale={GRID_MAX_FONT_SCALE}
           onChange={onPeriodChange}
         />
       </View>

@@ -21,6 +21,9 @@ interface RangeSummaryProps {
   visits: Visit[] | undefined;
 }
 
+/** The summary is pinned, so larger text would leave the grid little height. */
+const MAX_FONT_SCALE = 1.3;
+
 function formatSubtitle(visits: Visit[] | undefined, range: DateRange): string {
   if (!visits) return "Loading…";
   if (visits.length === 0) return "Nothing booked. Tap a time to book it.";
@@ -40,10 +43,10 @@ export function RangeSummary({ range, today, visits }: RangeSummaryProps) {
         }
       >
         <Column gap="none">
-          <Text variant="title" accessibilityRole="header">
+          <Text variant="title" accessibilityRole="header" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {startDate === endDate ? formatLongDate(startDate) : formatDateRange(range, today)}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatSubtitle(visits, range)}
           </Text>
         </Column>

@@ -81,6 +81,8 @@ export function TimeGrid({ range, ...columnProps }: TimeGridProps) {
             variant="caption"
             color="muted"
             align="right"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
             style={styles.hourLabel}
           >
@@ -134,7 +136,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", paddingTop: spacing.md },
   // The negative margin centers each label on its hour line.
   hourAxis: { width: HOUR_AXIS_WIDTH, marginTop: -spacing.sm, paddingRight: 6 },
-  hourLabel: { height: HOUR_HEIGHT, fontSize: 11, letterSpacing: -0.2 },
+  hourLabel: { height: HOUR_HEIGHT, fontSize: 12, letterSpacing: -0.2 },
   column: { flex: 1, marginRight: spacing.md, borderBottomWidth: 1 },
   compactColumn: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth, borderBottomWidth: 1 },
   slot: { height: HOUR_HEIGHT, borderTopWidth: 1 },

@@ -5,11 +5,14 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { ListRow } from "@/components/shared/list-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { Sheet } from "@/components/shared/sheet";
+import { Text } from "@/components/shared/text";
 import type { JobListItem } from "@/database/repositories/jobs/jobs";
+import { formatDateTime } from "@/domain/date-format";
 import type { Instant } from "@/domain/dates";
 import { createVisitInterval } from "@/domain/schedule/calendar";
 import type { TimeInterval } from "@/domain/schedule/calendar-layout";
 import { useUnscheduledJobs } from "@/hooks/calendar/use-scheduling";
+import { useToday } from "@/hooks/time/use-today";
 
 import { RescheduleSheet } from "./reschedule-sheet";
 
@@ -37,24 +40,32 @@ export function UnscheduledJobsSheet({ start, onSaved, onClose }: UnscheduledJob
 
   return (
     <Sheet visible title="Jobs to schedule" scrollable={false} onClose={onClose}>
-      <UnscheduledJobList onSelect={setSelectedJob} />
+      <UnscheduledJobList start={start} onSelect={setSelectedJob} />
     </Sheet>
   );
 }
 
 interface UnscheduledJobListProps {
+  start: Instant;
   onSelect: (job: JobListItem) => void;
 }
 
-function UnscheduledJobList({ onSelect }: UnscheduledJobListProps) {
+function UnscheduledJobList({ start, onSelect }: UnscheduledJobListProps) {
+  const today = useToday();
   const jobsQuery = useUnscheduledJobs();
 
   return (
     <PagedList
       query={jobsQuery}
       grouped
+      header={<Text color="muted">{formatDateTime(start, today)}</Text>}
       renderItem={(job) => (
-        <ListRow title={job.data.title} {...getJobSummary(job)} onPress={() => onSelect(job)} />
+        <ListRow
+          icon="build"
+          title={job.data.title}
+          {...getJobSummary(job)}
+          onPress={() => onSelect(job)}
+        />
       )}
       empty={
         <EmptyState

@@ -3,6 +3,7 @@ import { type Control, useWatch } from "react-hook-form";
 import { toChoiceOptions } from "@/components/shared/choice-options";
 import { ChoiceField } from "@/components/shared/form/choice-field";
 import { FieldRow } from "@/components/shared/form/field-row";
+import { FormSection } from "@/components/shared/form/form-section";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { SwitchField } from "@/components/shared/form/switch-field";
 import { TextField } from "@/components/shared/form/text-field";
@@ -17,6 +18,7 @@ interface ClientFieldsProps {
 
 export function ClientFields({ control }: ClientFieldsProps) {
   const [isTaxExempt, taxId] = useWatch({ control, name: ["taxExempt", "taxId"] });
+  const showsTaxId = isTaxExempt || taxId !== "";
 
   return (
     <>
@@ -50,34 +52,6 @@ export function ClientFields({ control }: ClientFieldsProps) {
         preset="address"
         placeholder="Street, city, state"
       />
-      <FieldRow>
-        <QuantityField
-          control={control}
-          name="paymentTermsDays"
-          label="Payment due in"
-          placeholder="As usual"
-          hint="0 means on receipt."
-          suffix="days"
-          integer
-        />
-        <TextField
-          control={control}
-          name="poNumber"
-          label="Standing PO number"
-          preset="code"
-          placeholder="Optional"
-          hint="Goes on new invoices."
-        />
-      </FieldRow>
-      <SwitchField
-        control={control}
-        name="taxExempt"
-        label="Tax-exempt"
-        hint="New invoices carry no sales tax."
-      />
-      {(isTaxExempt || taxId !== "") && (
-        <TextField control={control} name="taxId" label="Tax ID" preset="code" />
-      )}
       <TextField
         control={control}
         name="notes"
@@ -85,6 +59,37 @@ export function ClientFields({ control }: ClientFieldsProps) {
         preset="multiline"
         placeholder="Gate code, where to park, best time to call"
       />
+      <FormSection title="Billing">
+        <FieldRow>
+          <QuantityField
+            control={control}
+            name="paymentTermsDays"
+            label="Payment due in"
+            placeholder="Default"
+            hint="0 means on receipt."
+            suffix="days"
+            integer
+          />
+          <TextField
+            control={control}
+            name="poNumber"
+            label="Standing PO number"
+            preset="code"
+            placeholder="Optional"
+            hint="Goes on new invoices."
+            last={!showsTaxId}
+          />
+        </FieldRow>
+        <SwitchField
+          control={control}
+          name="taxExempt"
+          label="Tax-exempt"
+          hint="New invoices carry no sales tax."
+        />
+        {showsTaxId && (
+          <TextField control={control} name="taxId" label="Tax ID" preset="code" last />
+        )}
+      </FormSection>
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { ClientListItem } from "@/database/repositories/clients/clients";
 import { useClients } from "@/hooks/clients/use-clients";
 import { useRecord } from "@/hooks/database/use-record";
 
+import { ClientAvatar } from "./client-avatar";
 import { formatClientSummary } from "./client-summary";
 import { NewClientSheet } from "./new-client-sheet";
 
@@ -40,6 +41,7 @@ export function ClientPickerField<TValues extends FieldValues, TParsed>({
         id: client.id,
         title: client.data.name,
         subtitle: formatClientSummary(client),
+        leading: <ClientAvatar client={client} />,
       })}
       onSelect={onSelect}
       create={{

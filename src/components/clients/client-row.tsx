@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 
-import { Avatar } from "@/components/shared/avatar";
 import { Badge } from "@/components/shared/badge";
 import { ListRow } from "@/components/shared/list-row";
 import type { Client } from "@/domain/entities";
+
+import { ClientAvatar } from "./client-avatar";
 
 interface ClientRowProps {
   client: Client;
@@ -18,14 +19,14 @@ export const ClientRow = memo(function ClientRow({
   plate,
 }: ClientRowProps) {
   const navigation = useNavigation();
-  const { name, type, archivedAt } = client.data;
+  const { name, archivedAt } = client.data;
 
   return (
     <ListRow
       title={name}
       subtitle={subtitle}
       plate={plate}
-      leading={<Avatar name={name} icon={type === "commercial" ? "business" : undefined} />}
+      leading={<ClientAvatar client={client} />}
       trailing={archivedAt ? <Badge label="Archived" tone="neutral" /> : undefined}
       unsynced={client.syncState !== "synced"}
       onPress={() => navigation.navigate("ClientDetail", { clientId: client.id })}

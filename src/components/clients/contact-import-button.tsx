@@ -14,9 +14,7 @@ export function ContactImportButton({ onPicked }: ContactImportButtonProps) {
   return (
     <Column gap="md">
       <Button label="Import from contacts" icon="contacts" variant="tinted" onPress={pickContact} />
-      {isDenied && (
-        <PermissionBanner message="Access to contacts is off. Turn it on, or type the client's details." />
-      )}
+      {isDenied && <PermissionBanner message="Contacts access is off. Type the details below." />}
     </Column>
   );
 }

@@ -14,7 +14,7 @@ import { StepSpinner } from "./step-spinner";
 const PAIRING_STEPS = [
   "Plug the adapter in under the dash",
   "Turn the ignition on",
-  "Pick it below, just this once",
+  "Pick your adapter, just this once",
 ];
 
 interface DeviceListProps {

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import type { IconName } from "@/components/shared/icon";
 import type { ScanFailure } from "@/obd/scan-state";
 
@@ -13,7 +15,7 @@ export const FAILURE_PRESENTATIONS: Record<ScanFailure, FailurePresentation> = {
   bluetoothOff: {
     icon: "bluetooth-disabled",
     title: "Bluetooth is off",
-    message: "Turn on Bluetooth on this phone, then scan again.",
+    message: "Turn it on, then scan again.",
   },
   bluetoothUnsupported: {
     icon: "bluetooth-disabled",
@@ -22,9 +24,11 @@ export const FAILURE_PRESENTATIONS: Record<ScanFailure, FailurePresentation> = {
   },
   permissionDenied: {
     icon: "lock",
-    title: "Bluetooth isn't allowed",
+    title: "Bluetooth access is off",
     message:
-      "Let Jackstand use Bluetooth in Settings. Android calls it Nearby devices, or Location on older phones.",
+      Platform.OS === "android"
+        ? "Allow Nearby devices in Settings, or Location on an older phone, then scan again."
+        : "Let Jackstand use Bluetooth in Settings, then scan again.",
     extraAction: "openSettings",
   },
   locationOff: {
@@ -72,7 +76,7 @@ export const FAILURE_PRESENTATIONS: Record<ScanFailure, FailurePresentation> = {
     icon: "error-outline",
     title: "Couldn't read the codes",
     message:
-      "The answer came back garbled, so there may be codes. Reseat the adapter and scan again.",
+      "The answer was garbled, so the vehicle may still have codes. Reseat the adapter and scan again.",
     extraAction: "changeDevice",
   },
   vehicleChanged: {

@@ -65,8 +65,22 @@ export function ScanForm({ title, scan, onSave }: ScanFormProps) {
           options={LIGHT_OPTIONS}
         />
         <FieldRow>
-          <QuantityField control={control} name="odometer" label="Odometer" suffix="mi" integer />
-          <QuantityField control={control} name="voltage" label="Battery" suffix="V" last />
+          <QuantityField
+            control={control}
+            name="odometer"
+            label="Odometer"
+            placeholder="Optional"
+            suffix="mi"
+            integer
+          />
+          <QuantityField
+            control={control}
+            name="voltage"
+            label="Battery"
+            placeholder="Optional"
+            suffix="V"
+            last
+          />
         </FieldRow>
         <FieldRow>
           <DateField control={control} name="date" label="Date" />

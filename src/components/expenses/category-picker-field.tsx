@@ -2,6 +2,7 @@ import { type FieldValues, useWatch } from "react-hook-form";
 
 import type { EntityPickerProps } from "@/components/shared/form/field-props";
 import { PickerField } from "@/components/shared/form/picker-field";
+import { IconTile } from "@/components/shared/icon-tile";
 import { type PagedQueryState, toLoadedQuery } from "@/components/shared/paged-list";
 import {
   EXPENSE_CATEGORY_RULES,
@@ -10,6 +11,8 @@ import {
   SELECTABLE_EXPENSE_CATEGORIES,
   toExpenseCategory,
 } from "@/domain/expenses/expense-categories";
+
+import { CATEGORY_ICONS } from "./category-icons";
 
 function searchCategories(search: string): PagedQueryState<ExpenseCategory> {
   return toLoadedQuery(
@@ -41,6 +44,7 @@ export function CategoryPickerField<TValues extends FieldValues, TParsed>(
         id: category,
         title: EXPENSE_CATEGORY_RULES[category].label,
         subtitle: formatTaxTreatment(category),
+        leading: <IconTile icon={CATEGORY_ICONS[category]} />,
       })}
     />
   );

@@ -6,7 +6,6 @@ import { JobPickerField } from "@/components/jobs/job-picker-field";
 import { PhotoField } from "@/components/media/photo-field";
 import { FormDeleteButton } from "@/components/records/form-delete-button";
 import { DateField } from "@/components/shared/form/date-field";
-import { FieldRow } from "@/components/shared/form/field-row";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { MoneyField } from "@/components/shared/form/money-field";
 import { TextField } from "@/components/shared/form/text-field";
@@ -63,6 +62,7 @@ export function ExpenseForm({ expense, jobId, recoveredReceiptId }: ExpenseFormP
         control={control}
         name="amountCents"
         label="Amount"
+        hint="Amount spent"
         variant="display"
         autoFocus={!expense}
       />
@@ -73,10 +73,8 @@ export function ExpenseForm({ expense, jobId, recoveredReceiptId }: ExpenseFormP
         label="Receipt"
         target={{ type: "expenseReceipt", expenseId: expense?.id, jobId }}
       />
-      <FieldRow>
-        <DateField control={control} name="date" label="Date" />
-        <TextField control={control} name="vendor" label="Paid to" placeholder="Optional" />
-      </FieldRow>
+      <DateField control={control} name="date" label="Date" />
+      <TextField control={control} name="vendor" label="Paid to" placeholder="Optional" />
       <TextField
         control={control}
         name="description"

@@ -12,7 +12,7 @@ interface ExpenseTotalProps {
 }
 
 export function ExpenseTotal({ totals, category }: ExpenseTotalProps) {
-  if (!totals) return <HeaderFigure label="Spent" value="–" />;
+  if (!totals) return <HeaderFigure value="–" caption="Spent" />;
 
   const includedTotals = totals.filter((total) => !category || total.category === category);
   const entryCount = sumBy(includedTotals, (total) => total.entryCount);
@@ -23,8 +23,8 @@ export function ExpenseTotal({ totals, category }: ExpenseTotalProps) {
 
   return (
     <HeaderFigure
-      label={joinDetails(details)}
       value={formatMoney(sumBy(includedTotals, (total) => total.amountCents))}
+      caption={joinDetails(details)}
     />
   );
 }

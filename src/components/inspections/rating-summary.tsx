@@ -34,7 +34,7 @@ export function RatingSummary({ items }: RatingSummaryProps) {
 
   return (
     <Column gap="sm">
-      <StackedBar segments={[...segments, { value: uncheckedCount, tone: "neutral" }]} />
+      <StackedBar segments={[...segments, { value: uncheckedCount }]} />
       <Row wrap justify="space-between">
         {segments.map(({ rating, label, value }) => (
           <Row key={rating} gap="xs" accessible accessibilityLabel={`${label}: ${value}`}>

@@ -29,7 +29,7 @@ export const PartCard = memo(function PartCard({ part }: PartCardProps) {
         `Reorder at ${formatQuantity(part.data.reorderLevel)}`,
       ])}
       value={formatQuantity(part.qty, unit)}
-      badge={badge.tone !== "success" && <Badge {...badge} />}
+      badge={<Badge {...badge} />}
       unsynced={part.syncState !== "synced"}
       onPress={() => navigation.navigate("PartDetail", { partId: part.id })}
     />

@@ -39,7 +39,7 @@ export function JobBudgetTab({ job }: JobBudgetTabProps) {
               <ListRow
                 icon="timer"
                 title="Labor"
-                subtitle="All time, at its hourly rate"
+                subtitle="Logged time, billable or not"
                 value={formatMoney(budget.laborCents)}
               />
               <ListRow

@@ -5,6 +5,7 @@ import { ClientPickerField } from "@/components/clients/client-picker-field";
 import { DateField } from "@/components/shared/form/date-field";
 import { FieldRow } from "@/components/shared/form/field-row";
 import { FormScreen } from "@/components/shared/form/form-screen";
+import { FormSection } from "@/components/shared/form/form-section";
 import { MoneyField } from "@/components/shared/form/money-field";
 import { QuantityField } from "@/components/shared/form/quantity-field";
 import { TextField } from "@/components/shared/form/text-field";
@@ -77,22 +78,11 @@ export function JobForm({ jobId, appointmentId, draft, onSaved }: JobFormProps) 
       {isFleetType(type) && (
         <TextField control={control} name="poNumber" label="PO number" placeholder="Optional" />
       )}
-      <FieldRow>
-        <DateField control={control} name="date" label="Date" clearable />
-        {date !== "" && <TimeField control={control} name="time" label="Time" />}
-      </FieldRow>
-      {interval && <OverlapBanner interval={interval} visitId={jobId ?? appointmentId} />}
-      <TextField
-        control={control}
-        name="address"
-        label="Address"
-        preset="address"
-        placeholder="Where the vehicle will be"
-      />
-      <CurrentAddressButton
-        onFound={(address) => form.setValue("address", address, { shouldDirty: true })}
-      />
-      <FieldRow>
+      <FormSection title="Visit">
+        <FieldRow>
+          <DateField control={control} name="date" label="Date" clearable />
+          {date !== "" && <TimeField control={control} name="time" label="Time" />}
+        </FieldRow>
         <QuantityField
           control={control}
           name="durationMinutes"
@@ -101,15 +91,28 @@ export function JobForm({ jobId, appointmentId, draft, onSaved }: JobFormProps) 
           placeholder={String(estimatedMinutes ?? "Optional")}
           integer
         />
+        {interval && <OverlapBanner interval={interval} visitId={jobId ?? appointmentId} />}
+        <TextField
+          control={control}
+          name="address"
+          label="Address"
+          preset="address"
+          placeholder="Where the vehicle will be"
+        />
+        <CurrentAddressButton
+          onFound={(address) => form.setValue("address", address, { shouldDirty: true })}
+        />
+      </FormSection>
+      <FormSection title="Budget and notes">
         <MoneyField control={control} name="budget" label="Budget" placeholder="Optional" />
-      </FieldRow>
-      <TextField
-        control={control}
-        name="notes"
-        label="Notes"
-        preset="multiline"
-        hint="Only you see these."
-      />
+        <TextField
+          control={control}
+          name="notes"
+          label="Notes"
+          preset="multiline"
+          hint="Only you see these."
+        />
+      </FormSection>
     </FormScreen>
   );
 }

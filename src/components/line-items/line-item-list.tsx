@@ -18,6 +18,7 @@ import { calculateLineTotalCents } from "@/domain/document-totals";
 import type { LineItem, VehicleSnapshot } from "@/domain/entities";
 import { formatMoney } from "@/domain/money";
 import { formatUnitNumber, formatVehicleName } from "@/domain/vehicles/vehicles";
+import type { TextColor } from "@/theme/colors";
 import { layout } from "@/theme/metrics";
 import { joinDetails } from "@/utils/text";
 
@@ -62,6 +63,16 @@ function GroupHeading({ group: { vehicle, subtotalCents } }: GroupHeadingProps) 
   );
 }
 
+function getMarginCaption(line: LineItem): { text: string; color: TextColor } | undefined {
+  if (line.unitPriceCents === 0) return { text: "No charge", color: "warning" };
+  const marginPercent = calculateLineMarginPercent(line);
+  if (marginPercent === null) return undefined;
+  return {
+    text: `${formatPercent(marginPercent)} margin`,
+    color: line.unitCostCents > line.unitPriceCents ? "danger" : "success",
+  };
+}
+
 export function LineItemList({
   lineItems,
   vehicles = [],
@@ -78,17 +89,15 @@ export function LineItemList({
         <ListGroup key={group.vehicle?.vehicleId ?? "general"}>
           {showsHeadings && <GroupHeading group={group} />}
           {group.entries.map(({ line, index }) => {
-            const marginPercent = showsMargin ? calculateLineMarginPercent(line) : null;
+            const caption = showsMargin ? getMarginCaption(line) : undefined;
             return (
               <ListRow
                 key={index}
                 title={line.description}
                 subtitle={formatLineItemDetail(line)}
                 value={formatMoney(calculateLineTotalCents(line))}
-                valueCaption={
-                  marginPercent === null ? undefined : `${formatPercent(marginPercent)} margin`
-                }
-                valueCaptionColor={line.unitCostCents > line.unitPriceCents ? "danger" : "success"}
+                valueCaption={caption?.text}
+                valueCaptionColor={caption?.color}
                 onPress={onLinePress && (() => onLinePress(index))}
               />
             );

@@ -82,6 +82,7 @@ export function MaintenanceRecordSheet({
         name="notes"
         label="Notes"
         preset="multiline"
+        placeholder="Optional"
         hint="Printed on the service history."
       />
       {onDelete && <Button label="Delete record" variant="destructiveLink" onPress={onDelete} />}

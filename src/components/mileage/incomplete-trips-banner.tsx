@@ -16,7 +16,7 @@ export function IncompleteTripsBanner({
 
   return (
     <Banner
-      tone="neutral"
+      tone="warning"
       icon="edit-note"
       message={`${formatCount(tripCount, "trip")} ${tripCount === 1 ? "needs" : "need"} details`}
       action={{ label: isFiltering ? "Show all" : "Show", onPress: onToggleFilter }}

@@ -2,7 +2,7 @@ import { PermissionBanner } from "@/components/shared/permission-banner";
 import { type LocationProblem, useLocationProblem } from "@/hooks/mileage/use-location-problem";
 
 const PROBLEM_MESSAGES: Record<LocationProblem, string> = {
-  denied: "Jackstand isn't allowed to use your location",
+  denied: "Location access is off",
   approximate: "Precise location is off for Jackstand",
   disabled: "Location is off on this phone",
 };

@@ -14,7 +14,7 @@ export function NotificationBanner() {
   if (templates.length === 0) return null;
 
   if (permission === "denied") {
-    return <PermissionBanner message="Notifications are off. Check Today instead." />;
+    return <PermissionBanner message="Notifications are off. Due services still show on Today." />;
   }
   if (permission !== "undetermined") return null;
   return (

@@ -21,6 +21,9 @@ type BannerProps = {
   { onPress?: () => void; action?: undefined } | { action?: LabeledAction; onPress?: undefined }
 );
 
+/** A longer message takes the full width, with the action under it. */
+const MAX_INLINE_MESSAGE_LENGTH = 55;
+
 export function Banner({
   tone,
   message,
@@ -33,12 +36,14 @@ export function Banner({
   // The light neutral tint equals the page color.
   const backgroundColor = tone === "neutral" ? colors.track : tones[tone].tint;
   const style = [styles.banner, { backgroundColor }, grow && styles.grow];
+  const actionLink = action && <TextAction {...action} tone={tone} />;
+  const isActionInline = message.length <= MAX_INLINE_MESSAGE_LENGTH;
 
   const content = (
     <>
       <Icon name={icon} size={20} tone={tone} />
       <Column grow>
-        <SplitRow trailing={action && <TextAction {...action} tone={tone} />}>
+        <SplitRow trailing={isActionInline && actionLink}>
           <Text
             accessibilityRole={tone === "danger" && !onPress ? "alert" : undefined}
             variant="control"
@@ -47,6 +52,7 @@ export function Banner({
             {message}
           </Text>
         </SplitRow>
+        {!isActionInline && actionLink && <View style={styles.stackedAction}>{actionLink}</View>}
       </Column>
     </>
   );
@@ -72,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
+  stackedAction: { alignItems: "flex-start", marginTop: spacing.xs },
   grow: { flex: 1, alignSelf: "stretch" },
 });

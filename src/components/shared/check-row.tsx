@@ -39,7 +39,9 @@ export function CheckRow({ title, checked, unsynced = false, onChange }: CheckRo
         color={checked ? "success" : "muted"}
       />
       <Row grow gap="xs">
-        <Text variant="bodyMedium">{title}</Text>
+        <Text variant="bodyMedium" color={checked ? "muted" : "text"}>
+          {title}
+        </Text>
         {unsynced && <UnsyncedMark />}
       </Row>
     </Touchable>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { getVerticalHitSlop, layout, radius, spacing } from "@/theme/metrics";
@@ -25,11 +25,18 @@ export function ChipRow<Value>({
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsets = useRef(new Map<Value | undefined, number>());
 
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
     const chipOffset = chipOffsets.current.get(value);
     if (chipOffset === undefined) return;
     scrollViewRef.current?.scrollTo({ x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0) });
   }, [value]);
+
+  useEffect(scrollToSelection, [scrollToSelection]);
+
+  function handleChipLayout(chipValue: Value, chipOffset: number) {
+    chipOffsets.current.set(chipValue, chipOffset);
+    if (chipValue === value) scrollToSelection();
+  }
 
   return (
     <ScrollView
@@ -38,6 +45,7 @@ export function ChipRow<Value>({
       accessibilityRole="radiogroup"
       accessibilityLabel={accessibilityLabel}
       keyboardShouldPersistTaps="handled"
+      onLayout={scrollToSelection}
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
@@ -50,7 +58,7 @@ export function ChipRow<Value>({
             key={String(option.value)}
             {...getRadioProps(option)}
             hitSlop={HIT_SLOP}
-            onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}
+            onLayout={(event) => handleChipLayout(option.value, event.nativeEvent.layout.x)}
             style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.fill }]}
           >
             <Text variant="control" color={isSelected ? "onPrimary" : "label"}>

@@ -81,13 +81,14 @@ function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { alignItems: "center", justifyContent: "center", padding: spacing.xl },
+  backdrop: { alignItems: "center", justifyContent: "center", padding: spacing.lg },
   dialog: {
     width: "100%",
     maxWidth: 400,
     maxHeight: "85%",
     gap: 20,
     padding: 20,
+    borderWidth: 1,
     borderRadius: radius.sheet,
     boxShadow: shadows.floating,
   },

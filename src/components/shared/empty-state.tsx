@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/theme/colors";
 import { layout, radius, spacing } from "@/theme/metrics";
+import { useIsShortWindow } from "@/theme/use-is-short-window";
 import { useTheme } from "@/theme/use-theme";
 
 import { Icon, type IconName } from "./icon";
@@ -17,12 +18,9 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** In a shorter window, the full-size icon would push the actions out of view. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-
 export function EmptyState({ icon, title, message, tone = "info", children }: EmptyStateProps) {
   const { tones } = useTheme();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View
@@ -56,7 +54,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radius.pill,
   },
-  compactContainer: { paddingVertical: spacing.sm },
+  compactContainer: { padding: spacing.sm },
   compactCircle: { width: 56, height: 56, marginBottom: 0 },
   actions: { gap: layout.cardGap, marginTop: spacing.lg },
 });

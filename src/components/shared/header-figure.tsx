@@ -6,7 +6,7 @@ import { SubtitleLine } from "./subtitle-line";
 import { Text } from "./text";
 
 interface HeaderFigureProps {
-  label: string;
+  label?: string;
   value: string;
   caption?: string;
   badge?: ReactNode;

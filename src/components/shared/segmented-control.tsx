@@ -1,8 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getVerticalHitSlop, radius, spacing } from "@/theme/metrics";
+import { getMaxFontScale } from "@/theme/typography";
 import { useIsLargeText } from "@/theme/use-is-large-text";
 import { useTheme } from "@/theme/use-theme";
+import { sumBy } from "@/utils/collections";
 
 import { ChipRow } from "./chip-row";
 import { Text } from "./text";
@@ -10,11 +12,20 @@ import { Touchable } from "./touchable";
 import { useSingleChoice, type SingleChoiceProps } from "./use-single-choice";
 
 const SEGMENT_HEIGHT = 34;
-const MAX_LARGE_TEXT_SEGMENT_COUNT = 3;
+/** How many label characters fit in the track at 100% text, on a screen 360 dp wide. */
+const MAX_CHARACTER_COUNT = 36;
 
-/** Two to four short options of equal width. With large text, four options scroll as chips. */
-export function SegmentedControl<Value>(props: SingleChoiceProps<Value>) {
-  const overflows = useIsLargeText() && props.options.length > MAX_LARGE_TEXT_SEGMENT_COUNT;
+interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  /** Caps the labels' font scale, for a control of fixed width. */
+  maxFontScale?: number;
+}
+
+/** Two to four short options. If large text does not fit in the track, they scroll as chips. */
+export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
+  const { fontScale } = useWindowDimensions();
+  const characterCount = sumBy(props.options, ({ label }) => label.length);
+  const labelScale = Math.min(fontScale, getMaxFontScale("control"));
+  const overflows = characterCount * labelScale > MAX_CHARACTER_COUNT;
   return overflows ? <ChipRow {...props} /> : <SegmentTrack {...props} />;
 }
 
@@ -23,7 +34,9 @@ function SegmentTrack<Value>({
   options,
   value,
   onChange,
-}: SingleChoiceProps<Value>) {
+  maxFontScale = getMaxFontScale("control"),
+}: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const getRadioProps = useSingleChoice(value, onChange);
 
@@ -40,13 +53,18 @@ function SegmentTrack<Value>({
             key={option.label}
             {...getRadioProps(option)}
             hitSlop={getVerticalHitSlop(SEGMENT_HEIGHT)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              !isLargeText && styles.equalWidth,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
           >
             <Text
               variant="control"
               color={isSelected ? "onPrimary" : "label"}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScale}
             >
               {option.label}
             </Text>
@@ -60,11 +78,13 @@ function SegmentTrack<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", padding: 3, borderRadius: radius.input },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SEGMENT_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     padding: spacing.xs,
     borderRadius: radius.smallButton,
   },
+  equalWidth: { flexBasis: 0 },
 });

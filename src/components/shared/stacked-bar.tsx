@@ -5,7 +5,8 @@ import { radius } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 
 interface StackedBarProps {
-  segments: readonly { value: number; tone: Tone }[];
+  /** A segment without a `tone` is drawn as the unfilled track. */
+  segments: readonly { value: number; tone?: Tone }[];
 }
 
 /** The shares of a total. Hidden from screen readers, so state the values beside it. */
@@ -20,7 +21,10 @@ export function StackedBar({ segments }: StackedBarProps) {
       {visibleSegments.map(({ value, tone }, index) => (
         <View
           key={index}
-          style={[styles.segment, { flexGrow: value, backgroundColor: tones[tone].accent }]}
+          style={[
+            styles.segment,
+            { flexGrow: value, backgroundColor: tone ? tones[tone].accent : colors.track },
+          ]}
         />
       ))}
     </View>

@@ -62,12 +62,10 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: 52,
-    minHeight: 68,
     alignItems: "center",
-    justifyContent: "center",
     gap: 2,
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingVertical: 9,
     borderWidth: 2,
     borderRadius: radius.button,
   },

@@ -67,7 +67,7 @@ function PositionedToast(toast: Toast) {
 }
 
 function ToastBar({ message, tone = "neutral", onUndo }: Toast) {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
 
   function undoAction() {
     dismissToast();
@@ -75,7 +75,10 @@ function ToastBar({ message, tone = "neutral", onUndo }: Toast) {
   }
 
   return (
-    <SurfaceView surface="header" style={[styles.bar, { backgroundColor: colors.toast }]}>
+    <SurfaceView
+      surface="header"
+      style={[styles.bar, { backgroundColor: colors.toast, borderColor: tones.neutral.accent }]}
+    >
       {tone !== "neutral" && (
         <Icon name={toneIcons[tone]} size={20} color={tone === "info" ? "link" : tone} />
       )}

@@ -94,10 +94,8 @@ function TimeEntryForm({ entryId, initialInput, onClose }: TimeEntryFormProps) {
         <TimeField control={control} name="time" label="Started at" />
       </FieldRow>
       <JobPickerField control={control} name="jobId" onSelect={applyJobDefaults} />
-      <FieldRow>
-        <TextField control={control} name="description" label="Work done" placeholder="Optional" />
-        <MoneyField control={control} name="rateCents" label="Hourly rate" last />
-      </FieldRow>
+      <TextField control={control} name="description" label="Work done" placeholder="Optional" />
+      <MoneyField control={control} name="rateCents" label="Hourly rate" last />
       <SwitchField
         control={control}
         name="billable"

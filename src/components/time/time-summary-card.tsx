@@ -81,7 +81,7 @@ function DailyChart({ range, dailyTotals }: TimeSummaryCardProps) {
             maxFontSizeMultiplier={1.2}
             style={isWeek && styles.weekday}
           >
-            {dayjs(date).format(isWeek ? "dd" : "MMM D")}
+            {dayjs(date).format(isWeek ? "ddd" : "MMM D")}
           </Text>
         ))}
       </View>

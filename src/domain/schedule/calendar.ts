@@ -77,6 +77,7 @@ export function formatOverlapWarning(overlappingVisits: readonly Visit[]): strin
   const [first, ...others] = overlappingVisits;
   if (!first) return undefined;
   const suffix = others.length > 0 ? ` and ${formatCount(others.length, "other visit")}` : "";
-  const nonBreakingTime = formatTimeInterval(first).replaceAll(" ", "\u00A0");
-  return `Overlaps ${first.title} (${nonBreakingTime})${suffix}.`;
+  // The line may break after the dash, but not inside either time.
+  const timeText = formatTimeInterval(first).replace(/ (?!\d)/g, "\u00A0");
+  return `Overlaps ${first.title} (${timeText})${suffix}.`;
 }

@@ -50,7 +50,7 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<"ChangeEmail">
       <PasswordField control={form.control} name="currentPassword" label="Current password" last />
       <Banner
         tone="info"
-        message="Your devices stay signed in. Use the new e-mail next time you sign in or reset your password."
+        message="Your devices stay signed in. Use the new address next time you sign in or reset your password."
       />
     </FormScreen>
   );

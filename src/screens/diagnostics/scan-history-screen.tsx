@@ -25,7 +25,7 @@ export function ScanHistoryScreen({ navigation, route }: RootScreenProps<"ScanHi
         vehicle && (
           <HeaderHeading
             title={formatVehicleName(vehicle.data)}
-            subtitle="The latest scan sets its active codes"
+            subtitle="Active codes come from the latest scan"
           />
         )
       }

@@ -4,11 +4,13 @@ import { CategoryFilter } from "@/components/expenses/category-filter";
 import { ExpenseRow } from "@/components/expenses/expense-row";
 import { ExpenseTotal } from "@/components/expenses/expense-total";
 import { Button } from "@/components/shared/button";
+import { Column } from "@/components/shared/column";
 import { EmptyState } from "@/components/shared/empty-state";
 import { PagedList } from "@/components/shared/paged-list";
 import { PeriodControl } from "@/components/shared/period-control";
 import { PeriodStepper } from "@/components/shared/period-stepper";
 import { Screen } from "@/components/shared/screen";
+import { formatPeriod } from "@/domain/date-format";
 import { getPeriodRange } from "@/domain/dates";
 import { useCategoryTotals, useExpenseEntries } from "@/hooks/expenses/use-expenses";
 import { useToday } from "@/hooks/time/use-today";
@@ -46,7 +48,16 @@ export function ExpensesScreen({ navigation, route: { params } }: RootScreenProp
       headerContent={
         <>
           <PeriodControl periods={["week", "month", "year"]} value={period} onChange={setPeriod} />
-          <ExpenseTotal totals={totals} category={category} />
+          <Column>
+            <PeriodStepper
+              period={period}
+              range={range}
+              today={today}
+              label={formatPeriod(period, range, today)}
+              onChange={setSelectedDate}
+            />
+            <ExpenseTotal totals={totals} category={category} />
+          </Column>
         </>
       }
       footer={
@@ -61,12 +72,7 @@ export function ExpensesScreen({ navigation, route: { params } }: RootScreenProp
         grouped
         query={entriesQuery}
         renderItem={(entry) => <ExpenseRow entry={entry} today={today} />}
-        header={
-          <>
-            <PeriodStepper period={period} range={range} today={today} onChange={setSelectedDate} />
-            <CategoryFilter totals={totals ?? []} value={category} onChange={setCategory} />
-          </>
-        }
+        header={<CategoryFilter totals={totals ?? []} value={category} onChange={setCategory} />}
         empty={!entriesQuery.isPlaceholderData && emptyState}
       />
     </Screen>

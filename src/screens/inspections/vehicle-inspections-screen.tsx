@@ -17,7 +17,11 @@ export function VehicleInspectionsScreen({ route }: RootScreenProps<"VehicleInsp
     <Screen
       title="Inspections"
       scrollable={false}
-      headerContent={vehicle && <HeaderHeading title={formatVehicleName(vehicle.data)} />}
+      headerContent={
+        vehicle && (
+          <HeaderHeading title={formatVehicleName(vehicle.data)} plate={vehicle.data.plate} />
+        )
+      }
     >
       <PagedList
         query={inspectionsQuery}

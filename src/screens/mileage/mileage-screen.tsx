@@ -91,7 +91,7 @@ export function MileageScreen({ navigation, route }: RootScreenProps<"Mileage">)
             <EmptyState
               icon="route"
               title={`No trips in ${year}`}
-              message="Start a trip when you set off. Jackstand counts the miles, even with the screen off."
+              message="Start a trip when you head out. Jackstand counts the miles, even with the screen off."
             >
               <Button label="Add a trip by hand" variant="tinted" onPress={addTrip} />
             </EmptyState>

@@ -19,7 +19,7 @@ import { isStorageFullError } from "@/utils/storage-error";
 const STORAGE_FULL_MESSAGE = "This phone is full. Free up some storage, then try again.";
 
 const FAILURE_MESSAGES: Partial<Record<SyncPhase, string>> = {
-  offline: "Needs connection. This carries on as soon as you have a signal.",
+  offline: "Needs connection. This continues as soon as you have a signal.",
   failed: "Couldn't reach Jackstand. Check your signal and try again.",
   sessionExpired: "Your session has ended. Sign out, then sign in again.",
   updateRequired: "Update Jackstand to get your records.",

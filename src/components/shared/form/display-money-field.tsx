@@ -29,7 +29,12 @@ export function DisplayMoneyField<TValues extends FieldValues, TParsed>({
   return (
     <FieldFrame hint={hint} errorMessage={error?.message} align="center">
       <View style={styles.row}>
-        <Text variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE} aria-hidden>
+        <Text
+          variant="display"
+          color={value ? "text" : "muted"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          aria-hidden
+        >
           $
         </Text>
         <View style={styles.amount}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Column } from "@/components/shared/column";
@@ -17,6 +18,8 @@ export interface PickerOption {
   title: string;
   subtitle?: string;
   plate?: string;
+  /** An Avatar or an IconTile. */
+  leading?: ReactNode;
 }
 
 interface PickerRowProps {
@@ -37,6 +40,7 @@ export function PickerRow({ option, role, isSelected, onPress }: PickerRowProps)
       onPress={onPress}
       style={styles.row}
     >
+      {option.leading}
       <Column grow>
         <Text variant="bodyStrong" numberOfLines={2}>
           {option.title}
