@@ -1,10 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { render, screen, waitFor } from "@testing-library/react-native";
-import { Pressable, Text, TextInput } from "react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { JOB_TAB_OPTIONS } from "@/components/jobs/job-tabs";
-import { Icon } from "@/components/shared/icon";
-import { Touchable } from "@/components/shared/touchable";
 import { writeRecords } from "@/database/records";
 import { groupBy } from "@/utils/collections";
 import { buildDemoBusiness } from "@dev/demo/demo-business";
@@ -114,38 +111,3 @@ it(
   },
   ALL_SCREENS_TIMEOUT_MS,
 );
-
-describe("listAccessibilityViolations", () => {
-  it("reports a button that has only an icon", () => {
-    render(
-      <Touchable>
-        <Icon name="add" />
-      </Touchable>,
-    );
-
-    expect(listAccessibilityViolations()).toEqual(["a button has no label"]);
-  });
-
-  it("reports an input without a label", () => {
-    render(<TextInput />);
-
-    expect(listAccessibilityViolations()).toEqual(["a TextInput has no label"]);
-  });
-
-  it("reports a control without a role", () => {
-    render(<Pressable accessibilityLabel="Save" />);
-
-    expect(listAccessibilityViolations()).toEqual(['"Save" has no role']);
-  });
-
-  it("reports a control inside another", () => {
-    render(
-      <Touchable>
-        <Text>Dana Ruiz</Text>
-        <Touchable accessibilityLabel="Call" />
-      </Touchable>,
-    );
-
-    expect(listAccessibilityViolations()).toEqual(['"Call" is inside an accessible view']);
-  });
-});

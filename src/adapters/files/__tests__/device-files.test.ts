@@ -3,9 +3,11 @@ import { Paths } from "expo-file-system";
 import { deviceFiles } from "../device-files";
 
 describe("deviceFiles", () => {
-  it("resolves a path against its root directory", () => {
-    expect(deviceFiles.getUri("documents/media/a.jpg")).toBe(`${Paths.document.uri}media/a.jpg`);
-    expect(deviceFiles.getUri("cache/a.pdf")).toBe(`${Paths.cache.uri}a.pdf`);
+  it.each([
+    ["documents/media/a.jpg", `${Paths.document.uri}media/a.jpg`],
+    ["cache/a.pdf", `${Paths.cache.uri}a.pdf`],
+  ])("resolves %s against its root directory", (path, expectedUri) => {
+    expect(deviceFiles.getUri(path)).toBe(expectedUri);
   });
 
   it("appends chunks to a new file in a new directory", async () => {

@@ -21,7 +21,7 @@ const MARKERS = [
 ];
 
 function renderMap(props = {}) {
-  const DeviceMapView = createDeviceMapView("pk.test")!;
+  const DeviceMapView = createDeviceMapView("pk.test");
   render(<DeviceMapView markers={MARKERS} lineColor="blue" colorScheme="light" {...props} />);
 }
 

@@ -18,6 +18,8 @@ const attachments = [
   { uri: "file:///invoice.pdf", mimeType: "application/pdf", fileName: "invoice.pdf" },
 ];
 
+beforeEach(() => jest.clearAllMocks());
+
 describe("deviceMessaging.composeSms", () => {
   it("reports a device without SMS as unavailable", async () => {
     Sms.isAvailableAsync.mockResolvedValue(false);
@@ -56,7 +58,6 @@ describe("deviceMessaging.composeMail", () => {
   it("opens a mailto URL on Android for a message without attachments", async () => {
     MailComposer.isAvailableAsync.mockResolvedValue(true);
     MailComposer.composeAsync.mockResolvedValue({ status: "sent" });
-    openURL.mockClear();
 
     await deviceMessaging.composeMail({ recipient });
 

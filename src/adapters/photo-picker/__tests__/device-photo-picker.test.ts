@@ -27,6 +27,8 @@ function mockSourceImage(width: number, height: number) {
   return { resize: context.resize, saveAsync };
 }
 
+beforeEach(() => jest.clearAllMocks());
+
 describe("picking", () => {
   it("reports a denied camera without opening it", async () => {
     imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });

@@ -1,8 +1,8 @@
 import { renderHook } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { z } from "zod";
 
 import { isOverwriteActive } from "@/stores/overwrite-store";
+import { clearAppStateListeners, setAppState } from "@test/app/app-state";
 
 import { AUTOSAVE_INTERVAL_MS, useAutosave } from "../use-autosave";
 
@@ -28,12 +28,11 @@ describe("useAutosave", () => {
   });
 
   it("saves when the app leaves the foreground", () => {
-    const addEventListener = jest.spyOn(AppState, "addEventListener");
+    clearAppStateListeners();
     const { rerender, saveValue } = renderAutosave();
     rerender("Worn");
-    const [, handleAppState] = addEventListener.mock.lastCall;
 
-    handleAppState("background");
+    setAppState("background");
 
     expect(saveValue).toHaveBeenCalledWith("Worn");
   });

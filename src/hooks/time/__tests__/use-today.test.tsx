@@ -1,12 +1,14 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
-import { useToday } from "@/hooks/time/use-today";
+import { clearAppStateListeners, setAppState } from "@test/app/app-state";
+
+import { useToday } from "../use-today";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 beforeEach(() => {
+  clearAppStateListeners();
   jest.useFakeTimers({ now: new Date("2027-01-08T23:59:00") });
 });
 
@@ -27,10 +29,9 @@ describe("useToday", () => {
 
   it("changes when the app returns to the foreground on a later date", () => {
     const { result } = renderHook(useToday);
-    const [, notifyStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
     jest.setSystemTime(new Date("2027-01-11T07:00:00"));
 
-    act(() => notifyStateChange("active"));
+    act(() => setAppState("active"));
 
     expect(result.current).toBe("2027-01-11");
   });

@@ -2,8 +2,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { useFormState } from "react-hook-form";
 import { z } from "zod";
 
-import { registerOpenSheet } from "@/stores/sheet-store";
-import { resetOverlayStores } from "@dev/preview/overlay-stores";
+import { registerOpenSheet, useSheetStore } from "@/stores/sheet-store";
 
 import { useSchemaForm } from "../use-schema-form";
 
@@ -22,7 +21,7 @@ function renderForm() {
   return { form: result.current.form, result, pullChanges };
 }
 
-beforeEach(resetOverlayStores);
+beforeEach(() => useSheetStore.setState(useSheetStore.getInitialState()));
 
 it("does not count a pulled change as an edit", () => {
   const { form, result, pullChanges } = renderForm();
@@ -43,13 +42,21 @@ it("stays dirty when a pull changes another field", () => {
 });
 
 it("does not shift a list while a sheet is open", () => {
-  const closeSheet = registerOpenSheet("step");
+  registerOpenSheet("step");
   const { form, pullChanges } = renderForm();
 
   pullChanges({ steps: ["Lift", "Drain"] });
+
   expect(form.getValues("steps")).toEqual(["Drain"]);
+});
+
+it("merges a list once the sheet closes", () => {
+  const closeSheet = registerOpenSheet("step");
+  const { form, pullChanges } = renderForm();
+  pullChanges({ steps: ["Lift", "Drain"] });
 
   act(closeSheet);
+
   expect(form.getValues("steps")).toEqual(["Lift", "Drain"]);
 });
 
