@@ -11,12 +11,17 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
-// A sheet's scrollables look up a native view tag, which the test renderer does not assign.
-jest.mock("@gorhom/bottom-sheet", () => ({
-  ...jest.requireActual("@gorhom/bottom-sheet"),
-  BottomSheetScrollView: require("react-native").ScrollView,
-  useBottomSheetScrollableCreator: () => undefined,
-}));
+jest.mock("@gorhom/bottom-sheet", () => {
+  const { BottomSheetModal, ...library } = jest.requireActual("@gorhom/bottom-sheet");
+  return {
+    ...library,
+    // The closing spring starts at unmount, and would request frames for two seconds after a test.
+    BottomSheetModal: (props) => <BottomSheetModal {...props} overrideReduceMotion="always" />,
+    // A sheet's scrollables look up a native view tag, which the test renderer does not assign.
+    BottomSheetScrollView: require("react-native").ScrollView,
+    useBottomSheetScrollableCreator: () => undefined,
+  };
+});
 
 jest.mock("@/hooks/database/query-client", () => {
   const { createQueryClient } = jest.requireActual("@/hooks/database/query-client");
