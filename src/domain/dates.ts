@@ -133,3 +133,8 @@ export function splitMinutesByDate(
   } while (partEnd < end);
   return dailyMinutes;
 }
+
+/** The IANA name of the device's time zone, such as "America/Chicago". */
+export function getLocalTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

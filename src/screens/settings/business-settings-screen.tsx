@@ -1,5 +1,6 @@
 import { PhotoField } from "@/components/media/photo-field";
 import { BusinessFields } from "@/components/settings/business-fields";
+import { TimeZoneBanner } from "@/components/settings/time-zone-banner";
 import { FormScreen } from "@/components/shared/form/form-screen";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { QueryView } from "@/components/shared/query-view";
@@ -35,6 +36,7 @@ function BusinessForm({ settings }: { settings: Settings }) {
       </Text>
       <PhotoField control={form.control} name="logoRemoteId" label="Logo" profile="logo" />
       <BusinessFields control={form.control} extended />
+      <TimeZoneBanner timeZone={settings.business.timeZone} />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { SetupStep } from "@/components/setup/setup-step";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { IconButton } from "@/components/shared/icon-button";
 import { getRequestErrorMessage } from "@/components/shared/request-error-message";
+import { getLocalTimeZone } from "@/domain/dates";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { useSetNextNumber } from "@/hooks/numbers/use-numbers";
 import { useConfirmedSignOut } from "@/hooks/settings/use-confirmed-sign-out";
@@ -68,7 +69,7 @@ export function SetupNavigator() {
         return;
       }
     }
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    const timeZone = getLocalTimeZone();
     await updateSettings.mutateAsync({
       business: { ...businessSchema.parse(businessForm.getValues()), timeZone },
       ...ratesSchema.parse(ratesForm.getValues()),

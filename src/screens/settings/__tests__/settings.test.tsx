@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
+import { getSettings, updateSettings } from "@/database/repositories/settings";
 import { fillField, openFromMore, pressButton, pressText } from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 
@@ -17,6 +18,18 @@ describe("Business profile", () => {
     await pressButton(user, "Save");
 
     expect(await screen.findByText("Ortega & Sons")).toBeOnTheScreen();
+  });
+
+  it("switches the business to the phone's time zone", async () => {
+    const { database, user } = await openSettingsRow("Business profile", {
+      seed: (tx) => updateSettings(tx, { business: { timeZone: "America/Chicago" } }),
+    });
+
+    await pressButton(user, "Switch");
+
+    await waitFor(async () =>
+      expect((await getSettings(database.reader)).business.timeZone).toBe("America/Los_Angeles"),
+    );
   });
 
   it("keeps the text when the user declines to discard it", async () => {
