@@ -11,6 +11,7 @@ import type { Switches } from "./switches";
 
 const PAGE_SIZE = 25;
 const MAX_PAGE = 399;
+export const MAX_PART_SEARCH_COUNT = 250;
 
 const searchQuerySchema = z
   .object({
@@ -27,11 +28,16 @@ const searchQuerySchema = z
 
 export function createPartsRouter(state: BackendState, switches: Switches): Router {
   return Router().get("/parts/search", (request, response) => {
-    authenticateRequest(state, request);
+    const { account } = authenticateRequest(state, request);
     const { q, page, year, make, model } = searchQuerySchema.parse(request.query);
     if (!switches.hasEbayKeys) {
       throw new HttpError(501, "provider_not_configured", "The hasEbayKeys switch is off");
     }
+    const searchCount = state.partSearchCounts.get(account.id) ?? 0;
+    if (searchCount >= MAX_PART_SEARCH_COUNT) {
+      throw new HttpError(429, "rate_limited", "rate limit exceeded");
+    }
+    state.partSearchCounts.set(account.id, searchCount + 1);
     const matches = searchCatalog(q, year ? `${year} ${make} ${model}` : undefined);
     const endIndex = (page + 1) * PAGE_SIZE;
     response.json({

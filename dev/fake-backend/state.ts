@@ -41,6 +41,8 @@ export interface BackendState {
   sessionsByRefreshToken: Map<string, Session>;
   /** By e-mail address. */
   failedLoginCounts: Map<string, number>;
+  /** By account id. */
+  partSearchCounts: Map<string, number>;
   sentMail: ReceivedMail[];
 }
 
@@ -50,6 +52,7 @@ export function createBackendState(): BackendState {
     sessionsBySessionToken: new Map(),
     sessionsByRefreshToken: new Map(),
     failedLoginCounts: new Map(),
+    partSearchCounts: new Map(),
     sentMail: [],
   };
 }

@@ -42,6 +42,14 @@ pub async fn prune_expired_data(state: &AppState) -> anyhow::Result<()> {
     if mail_count > 0 {
         tracing::error!(mail_count, "discarded mail that expired unsent");
     }
+    let link_refs = sqlx::query_scalar!(
+        "DELETE FROM orphaned_links WHERE expires_at <= now() RETURNING provider_ref"
+    )
+    .fetch_all(pool)
+    .await?;
+    if !link_refs.is_empty() {
+        tracing::error!(?link_refs, "discarded link deactivations that expired");
+    }
     prune_write_log(pool).await?;
 
     // Files come last, so that an unavailable media directory leaves no table unpruned.

@@ -1,6 +1,7 @@
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import { searchParts } from "@/api/parts-api";
 import { startFakeBackend } from "@dev/fake-backend/fake-backend";
+import { MAX_PART_SEARCH_COUNT } from "@dev/fake-backend/parts";
 import { type FakeEbay, startFakeEbay } from "@dev/fake-ebay/fake-ebay";
 import { registerApiAccount } from "@test/sync/api-account";
 
@@ -78,6 +79,29 @@ describe.each([
     const request = searchParts(createApiClient({ baseUrl: backend.url }), { q: "brake" });
 
     await expect(request).rejects.toMatchObject({ status: 401 });
+  });
+
+  describe("after an account has reached its daily limit", () => {
+    let limitedClient: ApiClient;
+
+    beforeAll(async () => {
+      ({ apiClient: limitedClient } = await registerApiAccount(backend.url));
+      for (let index = 0; index < MAX_PART_SEARCH_COUNT; index += 1) {
+        await searchParts(limitedClient, { q: "R4000" });
+      }
+    });
+
+    it("rejects that account's search", async () => {
+      const request = searchParts(limitedClient, { q: "R4000" });
+
+      await expect(request).rejects.toMatchObject({ status: 429, code: "rate_limited" });
+    });
+
+    it("serves another account", async () => {
+      const { items } = await searchParts(apiClient, { q: "R4000" });
+
+      expect(items).toHaveLength(1);
+    });
   });
 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { deleteAccount } from "@/api/account-api";
 import {
   createPaymentLink,
   getMerchant,
@@ -128,6 +129,46 @@ describe("deactivation", () => {
     await pushEdit(account.apiClient, payment, changes);
 
     expect(await pullLinkStatus(ref)).toBe(expectedStatus);
+  });
+});
+
+describe("account deletion", () => {
+  function deleteLinkedAccount() {
+    return deleteAccount(account.apiClient, account.credentials.password);
+  }
+
+  it("deactivates the link", async () => {
+    await deleteLinkedAccount();
+
+    expect(await waitUntil(() => !getStripeLink().active)).toBe(true);
+  });
+
+  it("keeps the link of another account active", async () => {
+    const otherAccount = await createLinkedInvoice(servers);
+
+    await deleteLinkedAccount();
+
+    await waitUntil(() => !getStripeLink().active);
+    expect(getStripeLink(otherAccount.linkRef).active).toBe(true);
+  });
+
+  it("deactivates the link once Stripe is available again", async () => {
+    stripe.failureCount = ATTEMPTS_PER_CALL;
+
+    await deleteLinkedAccount();
+
+    await waitUntil(() => !getStripeLink().active);
+    expect(stripe.failureCount).toBe(0);
+  });
+
+  it("completes an earlier deactivation that Stripe has not accepted", async () => {
+    stripe.failureCount = ATTEMPTS_PER_CALL;
+    await editInvoice({ status: "void" });
+
+    await deleteLinkedAccount();
+
+    await waitUntil(() => !getStripeLink().active);
+    expect(stripe.failureCount).toBe(0);
   });
 });
 

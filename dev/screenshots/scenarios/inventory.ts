@@ -136,6 +136,16 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "portal-limit",
+    prepare: async (page) => {
+      await page.route("**/parts/search*", (route) =>
+        route.fulfill({ status: 429, json: { code: "rate_limited", message: "Limit exceeded" } }),
+      );
+      await openPortal(page);
+      await searchEbay(page, "today's limit").finally(() => page.unrouteAll());
+    },
+  },
+  {
     name: "portal-offline",
     offline: true,
     prepare: async (page) => {

@@ -14,6 +14,7 @@ use super::verification::verify_session_password;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::http::extract::Json;
 use crate::media::{delete_queued_media, enqueue_media_deletion};
+use crate::payments::enqueue_orphaned_links;
 use crate::state::AppState;
 
 #[derive(Deserialize, ToSchema)]
@@ -110,7 +111,7 @@ pub async fn change_password(
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Delete the account with its sessions, records and files.
+/// Delete the account with its sessions, records and files, and deactivate its payment links.
 #[utoipa::path(
     post,
     path = "/auth/account/delete",
@@ -130,6 +131,7 @@ pub async fn delete_account(
     let account = verify_session_password(&state.pool, session, request.password).await?;
 
     let mut transaction = account.begin_transaction(&state.pool).await?;
+    enqueue_orphaned_links(&mut transaction, account.id).await?;
     // Every table that holds account data references `accounts` with ON DELETE CASCADE.
     sqlx::query!("DELETE FROM accounts WHERE id = $1", account.id)
         .execute(&mut *transaction)
@@ -138,6 +140,9 @@ pub async fn delete_account(
     transaction.commit().await?;
     tracing::info!(account_id = %account.id, "account deleted");
 
+    if let Some(payments) = &state.payments {
+        payments.wake_worker();
+    }
     if let Err(error) = delete_queued_media(&state.pool, &state.media_storage).await {
         tracing::error!("cannot delete media; the pruning job will retry: {error:#}");
     }

@@ -5,6 +5,8 @@ mod browse;
 mod client;
 mod query;
 
+use std::time::Duration;
+
 use axum::extract::State;
 use serde::Serialize;
 use serde_with::{apply, skip_serializing_none};
@@ -18,9 +20,17 @@ use crate::auth::Session;
 use crate::entities::DecimalString;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::http::extract::{Json, Query};
+use crate::rate_limit::RateLimit;
 use crate::state::AppState;
 
 const PROVIDER_NAME: &str = "eBay";
+
+/// Per account: a twentieth of eBay's daily quota, which all accounts share.
+const SEARCH_LIMIT: RateLimit = RateLimit {
+    name: "parts_search",
+    max_attempt_count: 250,
+    window: Duration::from_hours(24),
+};
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(search_parts))
@@ -64,19 +74,23 @@ struct PartListingPage {
     responses(
         (status = OK, description = "One page of listings.", body = PartListingPage),
         (status = BAD_REQUEST, description = "`invalid_request`", body = ErrorBody),
+        (status = TOO_MANY_REQUESTS, description = "`rate_limited`", body = ErrorBody),
         (status = NOT_IMPLEMENTED, description = "`provider_not_configured`", body = ErrorBody),
         (status = BAD_GATEWAY, description = "`provider_unavailable`", body = ErrorBody),
     )
 )]
 async fn search_parts(
     State(state): State<AppState>,
-    _session: Session,
+    session: Session,
     Query(params): Query<SearchParams>,
 ) -> ApiResult<Json<PartListingPage>> {
     let query = SearchQuery::try_from(params)?;
     let client = state
         .ebay
         .ok_or(ApiError::ProviderNotConfigured(PROVIDER_NAME))?;
+    SEARCH_LIMIT
+        .count_attempt(&state.pool, &session.account_id.to_string())
+        .await?;
     let page = client
         .search_listings(&query)
         .await

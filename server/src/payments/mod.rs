@@ -7,6 +7,7 @@ mod link_routes;
 mod link_store;
 mod merchants;
 mod onboarding_pages;
+mod orphaned_links;
 mod owner_mail;
 mod provider;
 mod reconciliation;
@@ -24,6 +25,7 @@ use utoipa_axum::router::{OpenApiRouter, UtoipaMethodRouterExt};
 use utoipa_axum::routes;
 
 pub use self::deactivation::deactivate_outdated_links;
+pub use self::orphaned_links::enqueue_orphaned_links;
 use self::stripe::StripeClient;
 pub use self::stripe::StripeConfig;
 pub use self::worker::run_worker;

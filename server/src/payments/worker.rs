@@ -9,6 +9,7 @@ use sqlx::PgPool;
 
 use super::PaymentService;
 use super::link_store::find_link;
+use super::orphaned_links::deactivate_next_orphaned_link;
 use super::reconciliation::reconcile_link;
 use crate::error::ApiResult;
 use crate::queue_worker::QueueWorker;
@@ -39,6 +40,9 @@ pub async fn run_worker(state: AppState, service: Arc<PaymentService>) {
 
 /// Returns whether a link was due.
 async fn process_next_link(state: &AppState, service: &PaymentService) -> sqlx::Result<bool> {
+    if deactivate_next_orphaned_link(&state.pool, service).await? {
+        return Ok(true);
+    }
     let Some(link) = lease_next_link(&state.pool).await? else {
         return Ok(false);
     };

@@ -49,7 +49,7 @@ async fn keeps_a_cursor_whose_old_write_was_superseded_recently(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn invalidates_a_cursor_superseded_over_a_year_ago_and_keeps_the_records(pool: PgPool) {
+async fn invalidates_a_cursor_superseded_over_a_year_ago(pool: PgPool) {
     let app = TestApp::start(pool.clone()).await;
     let device = app.register_device(EMAIL).await;
     device.push_records([&build_client()]).await;
@@ -64,7 +64,36 @@ async fn invalidates_a_cursor_superseded_over_a_year_ago_and_keeps_the_records(p
         .get(&format!("/sync/pull?since={cursor}"))
         .await;
     response.assert_error(409, "cursor_invalid");
+}
+
+#[sqlx::test]
+async fn keeps_the_records_of_a_pruned_write(pool: PgPool) {
+    let app = TestApp::start(pool.clone()).await;
+    let device = app.register_device(EMAIL).await;
+    device.push_records([&build_client()]).await;
+    device.push_records([&build_client()]).await;
+    execute_sql(&pool, BACKDATE_WRITE_LOG).await;
+
+    prune_expired_data(&app.state).await.unwrap();
+
     assert_eq!(device.pull_records().await.len(), 2);
+}
+
+#[sqlx::test]
+async fn deletes_only_expired_orphaned_links(pool: PgPool) {
+    let app = TestApp::start(pool.clone()).await;
+    execute_sql(
+        &pool,
+        "INSERT INTO orphaned_links (provider_ref, merchant_ref, expires_at)
+         VALUES ('plink_expired', 'acct_1', now()), ('plink_queued', 'acct_1', DEFAULT)",
+    )
+    .await;
+
+    prune_expired_data(&app.state).await.unwrap();
+
+    let query = sqlx::query_scalar("SELECT provider_ref FROM orphaned_links");
+    let link_refs: Vec<String> = query.fetch_all(&pool).await.unwrap();
+    assert_eq!(link_refs, ["plink_queued"]);
 }
 
 #[sqlx::test]

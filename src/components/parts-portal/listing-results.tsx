@@ -34,12 +34,16 @@ export function ListingResults({ search, fitment }: ListingResultsProps) {
         onPress={openSearchOnEbay}
       />
     );
-    if (hasErrorCode(error, "provider_not_configured")) {
+    const isOverLimit = hasErrorCode(error, "rate_limited");
+    if (isOverLimit || hasErrorCode(error, "provider_not_configured")) {
+      const reason = isOverLimit
+        ? "You've reached today's limit on searches here"
+        : "Listings can't be shown here yet";
       return (
         <EmptyState
           icon="travel-explore"
           title="Search on eBay"
-          message="Listings can't be shown here yet, but the same search works in your browser."
+          message={`${reason}, but the same search works in your browser.`}
         >
           {ebayButton}
         </EmptyState>

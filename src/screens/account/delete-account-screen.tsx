@@ -54,7 +54,8 @@ export function DeleteAccountScreen() {
         </ListGroup>
       </Section>
       <Text variant="caption" color="muted">
-        Your other devices stop syncing. Remove Jackstand from them to erase their copies.
+        Your payment links stop working. Your other devices stop syncing. Remove Jackstand from them
+        to erase their copies.
       </Text>
       <PasswordField control={form.control} name="password" label="Password" last />
     </FormScreen>

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { MAX_PART_SEARCH_COUNT } from "@dev/fake-backend/parts";
 import { addOilFilters, openJobParts, seedJobAndStock } from "@test/actions/inventory-actions";
 import { fillField, pressButton, pressMenuAction } from "@test/actions/screen-actions";
 import { openTab, renderApp, type User } from "@test/app/render-app";
@@ -174,6 +175,16 @@ describe("parts portal", () => {
     act(() => standIns.network.setOnline(true));
 
     expect(await screen.findByText("$32.95")).toBeOnTheScreen();
+  });
+
+  it("says when the account has reached its daily limit", async () => {
+    const { user, backend } = await renderMenuEntry(/^Parts portal/);
+    const [account] = backend.state.accountsByEmail.values();
+    backend.state.partSearchCounts.set(account.id, MAX_PART_SEARCH_COUNT);
+
+    await searchEbay(user, "belt");
+
+    expect(await screen.findByText(/reached today's limit/)).toBeOnTheScreen();
   });
 
   it("opens the search on eBay when the server has no eBay keys", async () => {
