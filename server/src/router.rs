@@ -23,7 +23,7 @@ use crate::logging::create_request_span;
 use crate::state::AppState;
 
 /// A route that takes larger bodies sets its own `DefaultBodyLimit`.
-const DEFAULT_MAX_BODY_BYTES: usize = 64 * 1024;
+pub const DEFAULT_MAX_BODY_BYTES: usize = 64 * 1024;
 /// Applies between chunks, so a slow upload completes and a stalled one is dropped.
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 /// From the request headers to the response headers, so it includes an upload on a slow link.

@@ -14,6 +14,7 @@ use crate::mail::Mailer;
 use crate::media::MediaStorage;
 use crate::parts::EbayClient;
 use crate::payments::PaymentService;
+use crate::sync::PushBudget;
 
 /// A handler extracts all of it with `State<AppState>`, or one field, as in `State<PgPool>`.
 #[derive(Clone, FromRef)]
@@ -28,6 +29,7 @@ pub struct AppState {
     pub media_storage: MediaStorage,
     /// `None` if `STRIPE_SECRET_KEY` is unset.
     pub payments: Option<Arc<PaymentService>>,
+    pub push_budget: Arc<PushBudget>,
     /// Cancelling it starts a graceful shutdown.
     pub shutdown_token: CancellationToken,
     /// The tasks that a graceful shutdown waits for.
@@ -57,6 +59,7 @@ impl AppState {
             mailer,
             media_storage,
             payments: payments.map(Arc::new),
+            push_budget: Arc::default(),
             shutdown_token: CancellationToken::new(),
             tasks: TaskTracker::new(),
         })

@@ -1,8 +1,9 @@
 //! `POST /sync/push`.
 
 use axum::body::Bytes;
-use axum::extract::State;
-use axum::extract::rejection::BytesRejection;
+use axum::extract::{DefaultBodyLimit, FromRequest, Request, State};
+use axum::http::HeaderMap;
+use axum::http::header::CONTENT_LENGTH;
 use serde::de::IgnoredAny;
 use serde::{Deserialize, Serialize};
 use serde_json::value::RawValue;
@@ -71,9 +72,16 @@ struct RecordIdentifiers {
 pub async fn push_records(
     State(state): State<AppState>,
     session: Session,
-    body: Result<Bytes, BytesRejection>,
+    mut http_request: Request,
 ) -> ApiResult<Json<PushResponse>> {
-    let request = parse_request(body?)?;
+    let max_body_bytes = get_max_body_bytes(http_request.headers());
+    let _reservation = state
+        .push_budget
+        .reserve_bytes(session.account_id, max_body_bytes)
+        .await?;
+    DefaultBodyLimit::max(max_body_bytes).apply(&mut http_request);
+    let request = parse_request(Bytes::from_request(http_request, &state).await?)?;
+
     let mut versions = Vec::with_capacity(request.records.len());
     let mut rejected_records = Vec::new();
     for raw_record in request.records {
@@ -92,6 +100,14 @@ pub async fn push_records(
         payments.wake_worker();
     }
     Ok(Json(PushResponse { rejected_records }))
+}
+
+fn get_max_body_bytes(headers: &HeaderMap) -> usize {
+    headers
+        .get(CONTENT_LENGTH)
+        .and_then(|value| value.to_str().ok()?.parse().ok())
+        .unwrap_or(MAX_BODY_BYTES)
+        .min(MAX_BODY_BYTES)
 }
 
 /// Counts first: a body of millions of tiny items would take over 20 times its size in memory.
