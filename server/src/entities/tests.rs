@@ -7,7 +7,7 @@ use super::{DecimalString, LocalDate, SyncRecord, Timestamp};
 const RECORD_ID: &str = "7b0f3c52-58a1-4c0e-9d5e-2f6a1c9b4e10";
 
 /// Deserializes `input` as `T` and serializes the result again.
-fn round_trip<T: Serialize + DeserializeOwned>(input: &Value) -> serde_json::Result<Value> {
+fn reserialize_json<T: Serialize + DeserializeOwned>(input: &Value) -> serde_json::Result<Value> {
     serde_json::to_value(serde_json::from_str::<T>(&input.to_string())?)
 }
 
@@ -44,14 +44,14 @@ fn build_invoice(status: &str) -> Value {
 
 #[test]
 fn timestamp_writes_three_decimals_for_a_whole_second() {
-    let output = round_trip::<Timestamp>(&json!("2027-01-08T10:00:00Z")).unwrap();
+    let output = reserialize_json::<Timestamp>(&json!("2027-01-08T10:00:00Z")).unwrap();
 
     assert_eq!(output, "2027-01-08T10:00:00.000Z");
 }
 
 #[test]
 fn timestamp_converts_an_offset_to_utc() {
-    let output = round_trip::<Timestamp>(&json!("2026-12-31T18:30:00.250-08:00")).unwrap();
+    let output = reserialize_json::<Timestamp>(&json!("2026-12-31T18:30:00.250-08:00")).unwrap();
 
     assert_eq!(output, "2027-01-01T02:30:00.250Z");
 }
@@ -87,7 +87,7 @@ fn timestamp_rejects_a_leap_second() {
 #[test]
 fn local_date_round_trips_unchanged() {
     assert_eq!(
-        round_trip::<LocalDate>(&json!("2028-02-29")).unwrap(),
+        reserialize_json::<LocalDate>(&json!("2028-02-29")).unwrap(),
         "2028-02-29"
     );
 }
@@ -96,7 +96,7 @@ fn local_date_round_trips_unchanged() {
 fn local_date_rejects_anything_but_a_padded_calendar_date() {
     for text in ["2027-02-29", "2027-1-8", "2027-01-08T00:00:00.000Z", ""] {
         assert!(
-            round_trip::<LocalDate>(&json!(text)).is_err(),
+            reserialize_json::<LocalDate>(&json!(text)).is_err(),
             "accepted {text:?}"
         );
     }
@@ -105,7 +105,10 @@ fn local_date_rejects_anything_but_a_padded_calendar_date() {
 #[test]
 fn decimal_round_trips_unchanged() {
     for text in ["0", "5.70", "-2", "0.585"] {
-        assert_eq!(round_trip::<DecimalString>(&json!(text)).unwrap(), text);
+        assert_eq!(
+            reserialize_json::<DecimalString>(&json!(text)).unwrap(),
+            text
+        );
     }
 }
 
@@ -113,7 +116,7 @@ fn decimal_round_trips_unchanged() {
 fn decimal_rejects_other_notations() {
     for text in ["", "-", ".5", "5.", "1.2.3", "1e3", "12,50", " 1", "NaN"] {
         assert!(
-            round_trip::<DecimalString>(&json!(text)).is_err(),
+            reserialize_json::<DecimalString>(&json!(text)).is_err(),
             "accepted {text:?}"
         );
     }
@@ -123,14 +126,14 @@ fn decimal_rejects_other_notations() {
 fn record_without_optional_fields_round_trips_unchanged() {
     let client = build_client();
 
-    assert_eq!(round_trip::<SyncRecord>(&client).unwrap(), client);
+    assert_eq!(reserialize_json::<SyncRecord>(&client).unwrap(), client);
 }
 
 #[test]
 fn sync_conflict_keeps_the_whole_older_version() {
     let conflict = build_record("syncConflict", build_client());
 
-    assert_eq!(round_trip::<SyncRecord>(&conflict).unwrap(), conflict);
+    assert_eq!(reserialize_json::<SyncRecord>(&conflict).unwrap(), conflict);
 }
 
 #[test]
@@ -138,26 +141,29 @@ fn unknown_field_is_dropped() {
     let mut client = build_client();
     client["data"]["lifetimeValueCents"] = json!(125_000);
 
-    assert_eq!(round_trip::<SyncRecord>(&client).unwrap(), build_client());
+    assert_eq!(
+        reserialize_json::<SyncRecord>(&client).unwrap(),
+        build_client()
+    );
 }
 
 #[test]
 fn unknown_entity_is_rejected() {
-    let error = round_trip::<SyncRecord>(&build_record("employee", json!({}))).unwrap_err();
+    let error = reserialize_json::<SyncRecord>(&build_record("employee", json!({}))).unwrap_err();
 
     assert!(error.to_string().contains("unknown variant `employee`"));
 }
 
 #[test]
 fn missing_required_field_is_named_in_the_error() {
-    let error = round_trip::<SyncRecord>(&build_record("supplier", json!({}))).unwrap_err();
+    let error = reserialize_json::<SyncRecord>(&build_record("supplier", json!({}))).unwrap_err();
 
     assert!(error.to_string().contains("missing field `name`"));
 }
 
 #[test]
 fn absent_lists_and_totals_get_defaults() {
-    let invoice = round_trip::<SyncRecord>(&build_invoice("draft")).unwrap();
+    let invoice = reserialize_json::<SyncRecord>(&build_invoice("draft")).unwrap();
 
     assert_eq!(invoice["data"]["lineItems"], json!([]));
     assert_eq!(invoice["data"]["totalCents"], 0);
@@ -165,7 +171,7 @@ fn absent_lists_and_totals_get_defaults() {
 
 #[test]
 fn derived_invoice_status_is_stored_as_sent() {
-    let invoice = round_trip::<SyncRecord>(&build_invoice("paid")).unwrap();
+    let invoice = reserialize_json::<SyncRecord>(&build_invoice("paid")).unwrap();
 
     assert_eq!(invoice["data"]["status"], "sent");
 }
@@ -181,5 +187,8 @@ fn coordinates_keep_full_precision() {
     });
     let appointment = build_record("appointment", data);
 
-    assert_eq!(round_trip::<SyncRecord>(&appointment).unwrap(), appointment);
+    assert_eq!(
+        reserialize_json::<SyncRecord>(&appointment).unwrap(),
+        appointment
+    );
 }

@@ -1,7 +1,9 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{ApiResponse, Device, EMAIL, PASSWORD, TestApp, execute_sql, start_device};
+use crate::support::{
+    ApiResponse, Device, EMAIL, PASSWORD, TestApp, count_rows, execute_sql, start_device,
+};
 
 const NEW_EMAIL: &str = "corrected@example.com";
 
@@ -36,11 +38,7 @@ async fn deletes_the_pending_reset_code(pool: PgPool) {
         .await
         .expect_success();
 
-    let code_count: i64 = sqlx::query_scalar("SELECT count(*) FROM password_resets")
-        .fetch_one(&pool)
-        .await
-        .unwrap();
-    assert_eq!(code_count, 0);
+    assert_eq!(count_rows(&pool, "password_resets").await, 0);
 }
 
 #[sqlx::test]

@@ -82,7 +82,7 @@ async fn detects_a_revocation_missed_while_the_listener_was_disconnected(pool: P
 }
 
 #[sqlx::test]
-async fn shutdown_closes_open_sockets_and_completes(pool: PgPool) {
+async fn shutdown_closes_an_open_socket(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let device = app.register_device(EMAIL).await;
     let mut socket = EventSocket::open(&app, &device.tokens.session_token).await;
@@ -90,6 +90,16 @@ async fn shutdown_closes_open_sockets_and_completes(pool: PgPool) {
     app.state.shutdown_token.cancel();
 
     assert_eq!(socket.receive_close_code().await, 1012);
+}
+
+#[sqlx::test]
+async fn shutdown_completes_despite_an_open_socket(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let device = app.register_device(EMAIL).await;
+    let _socket = EventSocket::open(&app, &device.tokens.session_token).await;
+
+    app.state.shutdown_token.cancel();
+
     let result = timeout(RECEIVE_TIMEOUT, app.server_task).await.unwrap();
     assert!(result.unwrap().is_ok());
 }

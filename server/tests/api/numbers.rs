@@ -57,9 +57,9 @@ async fn counts_invoices_and_quotes_separately(pool: PgPool) {
 async fn counts_each_account_separately(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let device = app.register_device(EMAIL).await;
-    let other_account = app.register_device("other@example.com").await;
+    let other_device = app.register_device("other@example.com").await;
 
-    reserve_block(&other_account, "invoice").await;
+    reserve_block(&other_device, "invoice").await;
 
     assert_eq!(reserve_block(&device, "invoice").await, (1, 20));
 }

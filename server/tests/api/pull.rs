@@ -3,14 +3,15 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::support::{
-    ApiResponse, Device, EMAIL, TestApp, build_client, edit_record, send_request, start_device,
+    ApiResponse, Device, EMAIL, TestApp, build_client, edit_record, execute_sql, send_request,
+    start_device,
 };
 
 fn build_clients(record_count: usize) -> Vec<Value> {
     (0..record_count).map(|_| build_client()).collect()
 }
 
-async fn send_cursor(device: &Device, cursor: &str) -> ApiResponse {
+async fn pull_from_cursor(device: &Device, cursor: &str) -> ApiResponse {
     device
         .client
         .get(&format!("/sync/pull?since={cursor}"))
@@ -19,11 +20,12 @@ async fn send_cursor(device: &Device, cursor: &str) -> ApiResponse {
 
 /// Leaves the database as a backup taken after the first record would.
 async fn restore_backup(pool: &PgPool) {
-    let statements = sqlx::raw_sql(
+    execute_sql(
+        pool,
         "DELETE FROM records WHERE sequence > 1;
          DELETE FROM write_log WHERE last_sequence > 1;",
-    );
-    statements.execute(pool).await.unwrap();
+    )
+    .await;
 }
 
 #[sqlx::test]
@@ -140,7 +142,7 @@ async fn compresses_a_page_with_gzip(pool: PgPool) {
 async fn rejects_a_malformed_cursor(pool: PgPool) {
     let device = start_device(pool).await;
 
-    let response = send_cursor(&device, "2027-01-08").await;
+    let response = pull_from_cursor(&device, "2027-01-08").await;
 
     response.assert_error(409, "cursor_invalid");
 }
@@ -149,11 +151,11 @@ async fn rejects_a_malformed_cursor(pool: PgPool) {
 async fn rejects_the_cursor_of_another_account(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let device = app.register_device(EMAIL).await;
-    let other_account = app.register_device("other@example.com").await;
-    other_account.push_records([&build_client()]).await;
-    let page = other_account.pull_first_page().await;
+    let other_device = app.register_device("other@example.com").await;
+    other_device.push_records([&build_client()]).await;
+    let page = other_device.pull_first_page().await;
 
-    let response = send_cursor(&device, &page.cursor).await;
+    let response = pull_from_cursor(&device, &page.cursor).await;
 
     response.assert_error(409, "cursor_invalid");
 }
@@ -167,7 +169,7 @@ async fn rejects_a_cursor_whose_sequence_was_reused_after_a_restore(pool: PgPool
     restore_backup(&pool).await;
     device.push_records([&build_client()]).await;
 
-    let response = send_cursor(&device, &page.cursor).await;
+    let response = pull_from_cursor(&device, &page.cursor).await;
 
     response.assert_error(409, "cursor_invalid");
 }
@@ -180,7 +182,7 @@ async fn accepts_a_cursor_that_predates_the_restored_backup(pool: PgPool) {
     device.push_records([&build_client()]).await;
     restore_backup(&pool).await;
 
-    let response = send_cursor(&device, &page.cursor).await;
+    let response = pull_from_cursor(&device, &page.cursor).await;
 
     assert_eq!(response.status, 200);
 }

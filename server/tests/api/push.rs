@@ -126,7 +126,7 @@ async fn accepts_the_same_id_twice_in_one_batch(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn preserves_a_timestamp_from_a_wrong_clock(pool: PgPool) {
+async fn preserves_a_timestamp_from_a_skewed_clock(pool: PgPool) {
     let device = start_device(pool).await;
     let mut record = build_client();
     record["updatedAt"] = json!("2099-01-01T00:00:00.001Z");
@@ -150,15 +150,15 @@ async fn stores_every_concurrent_push(pool: PgPool) {
 async fn scopes_ids_to_the_account(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let device = app.register_device(EMAIL).await;
-    let other_account = app.register_device("other@example.com").await;
+    let other_device = app.register_device("other@example.com").await;
     let record = build_client();
     let record_with_same_id = edit_record(&record, 1);
     device.push_records([&record]).await;
 
-    other_account.push_records([&record_with_same_id]).await;
+    other_device.push_records([&record_with_same_id]).await;
 
     assert_eq!(device.pull_records().await, [record]);
-    assert_eq!(other_account.pull_records().await, [record_with_same_id]);
+    assert_eq!(other_device.pull_records().await, [record_with_same_id]);
 }
 
 #[sqlx::test]

@@ -2,7 +2,7 @@ use jsonwebtoken::{DecodingKey, EncodingKey, Header, Validation};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::support::{ApiClient, Device, EMAIL, JWT_SECRET, TestApp, start_device};
+use crate::support::{ApiClient, Device, EMAIL, JWT_SECRET, TestApp, execute_sql, start_device};
 
 async fn is_signed_in(client: &ApiClient) -> bool {
     match client.get("/numbers").await.status.as_u16() {
@@ -110,8 +110,11 @@ async fn refresh_rejects_an_unknown_token(pool: PgPool) {
 #[sqlx::test]
 async fn refresh_rejects_a_session_past_its_idle_timeout(pool: PgPool) {
     let device = start_device(pool.clone()).await;
-    let query = sqlx::query("UPDATE sessions SET refreshed_at = now() - interval '181 days'");
-    query.execute(&pool).await.unwrap();
+    execute_sql(
+        &pool,
+        "UPDATE sessions SET refreshed_at = now() - interval '181 days'",
+    )
+    .await;
 
     let response = device.post_refresh().await;
 

@@ -1,3 +1,5 @@
+use std::path::PathBuf;
+
 use jackstand_server::config::{Config, ConfigError};
 use jackstand_server::server::run_server;
 use jackstand_server::state::AppState;
@@ -76,6 +78,12 @@ impl TestApp {
     /// Returns another device of an existing account.
     pub async fn log_in_device(&self, email: &str) -> Device {
         Device::new(&self.client, self.post_login(email, PASSWORD).await)
+    }
+
+    /// The directory that holds the media files of `device`'s account.
+    pub fn get_account_directory(&self, device: &Device) -> PathBuf {
+        let account_id = device.tokens.account_id.to_string();
+        self.state.config.media_directory.join(account_id)
     }
 }
 
