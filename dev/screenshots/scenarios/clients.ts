@@ -53,6 +53,17 @@ export const scenarios: Scenario[] = [
       await waitForText(page, "Lifetime value");
     },
   },
+  {
+    name: "client-menu",
+    account: "empty",
+    prepare: async (page) => {
+      await openTab(page, "Clients");
+      await pressButton(page, "Add client");
+      await fillField(page, "Name", "Nora Whitfield");
+      await pressButton(page, "Save client");
+      await pressButton(page, "More actions");
+    },
+  },
   { name: "client-detail", prepare: (page) => openClient(page, "Dana Ruiz") },
   {
     name: "client-vehicles",

@@ -15,36 +15,36 @@ export function ClientMenu({ client }: ClientMenuProps) {
   const deleteClient = useDeleteClient();
   const restoreClient = useRestoreClient();
 
-  function getStatusAction(): SheetAction {
-    if (client.status !== "active") {
-      return {
-        label: "Restore client",
-        icon: "unarchive",
-        onPress: () => restoreClient.mutate(client.id),
-      };
-    }
-    if (client.hasInvoices) {
-      return {
-        label: "Archive client",
-        description: "A client with invoices can't be deleted. Archiving keeps their history.",
-        icon: "archive",
-        onPress: () => archiveClient.mutate(client.id, { onSuccess: () => navigation.goBack() }),
-      };
-    }
-    return {
-      label: "Delete client",
-      icon: "delete",
-      destructive: true,
-      onPress: () => deleteClient.mutate(client.id, { onSuccess: () => navigation.goBack() }),
-    };
-  }
+  const isActive = client.status === "active";
+  const actions: (SheetAction | false)[] = [
+    !isActive && {
+      label: "Restore client",
+      icon: "unarchive",
+      onPress: () => restoreClient.mutate(client.id),
+    },
+    isActive && {
+      label: "Archive client",
+      description: client.hasInvoices
+        ? "A client with invoices can't be deleted. Archiving keeps their history."
+        : "Hides them from your list and keeps their history.",
+      icon: "archive",
+      onPress: () => archiveClient.mutate(client.id, { onSuccess: () => navigation.goBack() }),
+    },
+    isActive &&
+      !client.hasInvoices && {
+        label: "Delete client",
+        icon: "delete",
+        destructive: true,
+        onPress: () => deleteClient.mutate(client.id, { onSuccess: () => navigation.goBack() }),
+      },
+  ];
 
   return (
     <RecordMenu
       title={client.data.name}
       editLabel="Edit client"
       onEdit={() => navigation.navigate("ClientForm", { clientId: client.id })}
-      actions={[getStatusAction()]}
+      actions={actions}
     />
   );
 }

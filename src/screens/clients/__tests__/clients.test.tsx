@@ -135,8 +135,11 @@ describe("client detail", () => {
     expect(await screen.findByText("Dana Ruiz")).toBeOnTheScreen();
   });
 
-  it("archives a client that has invoices", async () => {
-    const { user } = await openClientDetail(seedInvoicedClient);
+  it.each([
+    ["with invoices", seedInvoicedClient],
+    ["without invoices", seedClients],
+  ])("archives a client %s", async (_case, seed) => {
+    const { user } = await openClientDetail(seed);
 
     await pressButton(user, "More actions");
     await pressButton(user, /^Archive client/);
