@@ -28,7 +28,7 @@ export const MENU_GROUPS: MenuGroup[] = [
         route: "Templates",
         icon: "checklist",
         title: "Templates",
-        subtitle: "Procedures and service intervals",
+        subtitle: "Blueprints and service intervals",
       },
     ],
   },

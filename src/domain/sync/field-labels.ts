@@ -4,7 +4,6 @@ import { formatIdentifier } from "./record-labels";
 const FIELD_LABELS: Partial<Record<string, string>> = {
   adjustmentQty: "Adjustment",
   at: "Time",
-  blueprintId: "Job template",
   body: "Message",
   codes: "Trouble codes",
   countedQty: "Counted",

@@ -5,13 +5,12 @@ import { joinDetails } from "@/utils/text";
 
 /** The entities that the owner knows by another name. */
 const ENTITY_LABELS: Partial<Record<EntityName, string>> = {
-  blueprint: "Job template",
   businessSettings: "Business profile",
   conflictResolution: "Conflict review",
-  documentSettings: "Invoice terms",
+  documentSettings: "Terms and warranty",
   importBatch: "Import",
   jobPart: "Part used",
-  numberingSettings: "Invoice numbering",
+  numberingSettings: "Invoice and quote numbers",
   pricingSettings: "Rates",
   syncConflict: "Older version",
   timelineEvent: "Timeline entry",
