@@ -108,6 +108,7 @@ function calculateTrackMeters(fixes: readonly LocationFix[]): number {
   return calculatePathMeters(points);
 }
 
+/** `fixes` may be in any order. A gap counts as a straight line. */
 export function summarizeTrack(fixes: readonly LocationFix[]): TrackSummary {
   const path = removeOutliers(
     fixes.filter(isUsableFix).sort((fix, other) => fix.timestampMs - other.timestampMs),
@@ -117,9 +118,4 @@ export function summarizeTrack(fixes: readonly LocationFix[]): TrackSummary {
     startPosition: path.at(0),
     endPosition: path.at(-1),
   };
-}
-
-/** The distance driven along `fixes`, which may be in any order. A gap counts as a straight line. */
-export function calculateTripMiles(fixes: readonly LocationFix[]): number {
-  return summarizeTrack(fixes).miles;
 }

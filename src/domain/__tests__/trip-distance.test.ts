@@ -1,5 +1,5 @@
 import { METERS_PER_MILE } from "../coordinates";
-import { calculateTripMiles, type LocationFix, summarizeTrack } from "../trip-distance";
+import { type LocationFix, summarizeTrack } from "../trip-distance";
 
 const METERS_PER_DEGREE = 111_195;
 
@@ -60,6 +60,10 @@ function addNoise(fixes: LocationFix[], accuracyMeters: number) {
       accuracyMeters,
     };
   });
+}
+
+function calculateTripMiles(fixes: LocationFix[]) {
+  return summarizeTrack(fixes).miles;
 }
 
 function getErrorPercent(fixes: LocationFix[], expectedMiles: number) {
