@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { createApiClient } from "@/api/api-client";
+import { type ApiClient, createApiClient } from "@/api/api-client";
+import { registerAccount } from "@/api/auth-api";
 import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
 import { pullRecords, pushRecords } from "@/api/sync-api";
 import { calculateDocumentTotals } from "@/domain/document-totals";
@@ -18,6 +19,7 @@ import { setOnline } from "@dev/browser/preview-page";
 
 import type { Scenario } from "../scenario";
 import { createScenarioSession } from "../scenario-session";
+import { openClient } from "./clients";
 import { importClients } from "./transfer";
 
 function openSyncSettings(page: Page): Promise<void> {
@@ -63,14 +65,60 @@ function editRecord(record: SyncRecord): SyncRecord {
   return record;
 }
 
-/** Pushes older, concurrent versions of three records, as a second phone would. */
-async function showConflicts(page: Page): Promise<void> {
+/** A client that is signed in to the page's account. */
+async function createAccountClient(page: Page): Promise<ApiClient> {
   const { baseUrl, sessionJson } = await page.evaluate(async () => ({
     baseUrl: preview.standIns.server.baseUrl,
     sessionJson: await preview.standIns.secureStore.getItem("session"),
   }));
   const tokenStorage = createMemoryTokenStorage(JSON.parse(String(sessionJson)));
-  const apiClient = createAuthenticatedClient(createApiClient({ baseUrl }), tokenStorage);
+  return createAuthenticatedClient(createApiClient({ baseUrl }), tokenStorage);
+}
+
+/** Edits a client's notes in its form and on a second phone, then saves the form. */
+async function showOverwriteQuestion(page: Page): Promise<void> {
+  await openClient(page, "Dana Ruiz");
+  await pressButton(page, "Edit client");
+  await fillField(page, /^Notes/, "Dog in the yard");
+  const apiClient = await createAccountClient(page);
+  const { records } = await pullRecords(apiClient);
+  const newerVersions = records
+    .filter((record) => record.entity === "client")
+    .filter(({ data }) => data.name === "Dana Ruiz")
+    .map((record) => ({
+      ...record,
+      revision: randomUUID(),
+      ancestorRevisions: [record.revision],
+      updatedAt: new Date().toISOString(),
+      data: { ...record.data, notes: "Gate code 4417", taxId: "74-1234567" },
+    }));
+  await pushRecords(apiClient, newerVersions);
+  // This field appears once the pull has arrived.
+  await waitForLabel(page, "Tax ID");
+  await pressButton(page, "Save client");
+  await waitForText(page, "Save mine");
+}
+
+async function showAccountSwitchWarning(page: Page): Promise<void> {
+  await addClient(page, "");
+  await page.route(/\/(sync\/push|sync\/pull|auth\/refresh)/, (route) =>
+    route.fulfill({ status: 401, json: { code: "unauthorized", message: "Session revoked" } }),
+  );
+  await setOnline(page, true);
+  const baseUrl = await page.evaluate(() => preview.standIns.server.baseUrl);
+  const credentials = { email: `${randomUUID()}@example.com`, password: "valid-password" };
+  await registerAccount(createApiClient({ baseUrl }), credentials);
+  await pressButton(page, /^Sign in/);
+  await page.unrouteAll();
+  await fillField(page, "E-mail", credentials.email);
+  await fillField(page, "Password", credentials.password);
+  await page.keyboard.press("Enter");
+  await waitForText(page, "Switch anyway");
+}
+
+/** Pushes older, concurrent versions of three records, as a second phone would. */
+async function showConflicts(page: Page): Promise<void> {
+  const apiClient = await createAccountClient(page);
   const { records } = await pullRecords(apiClient);
   const olderVersions = ["invoice", "job", "client"]
     .flatMap((entity) => records.find((record) => record.entity === entity) ?? [])
@@ -95,6 +143,13 @@ function createConflictScenario(name: string, buttonName?: RegExp): Scenario {
 }
 
 export const scenarios: Scenario[] = [
+  { name: "sync-overwrite", prepare: showOverwriteQuestion },
+  {
+    name: "sync-account-switch",
+    account: "empty",
+    offline: true,
+    prepare: showAccountSwitchWarning,
+  },
   { name: "sync-review-icon", prepare: showConflicts },
   createConflictScenario("sync-conflicts"),
   createConflictScenario("sync-conflict-list", /^See all/),
