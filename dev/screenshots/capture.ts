@@ -33,6 +33,8 @@ const { values: options, positionals: namePatterns } = parseArgs({
     small: { type: "boolean", default: false },
     "both-sizes": { type: "boolean", default: false },
     theme: { type: "string" },
+    "font-scale": { type: "string" },
+    height: { type: "string" },
   },
 });
 const themes = THEMES.filter((theme) => (options.theme ?? theme) === theme);
@@ -80,14 +82,16 @@ async function captureScenario(page: Page, scenario: Scenario, serverUrl: string
   await page.evaluate((storedSession) => preview.restartApp(storedSession), session);
   await setOnline(page, !scenario.offline);
   await scenario.prepare?.(page);
-  if (scenario.fontScale) {
-    await page.evaluate((fontScale) => preview.setFontScale(fontScale), scenario.fontScale);
-  }
+  const fontScale = Number(options["font-scale"] ?? scenario.fontScale ?? 1);
+  await page.evaluate((value) => preview.setFontScale(value), fontScale);
 
   for (const theme of themes) {
     await page.emulateMedia({ colorScheme: theme });
     for (const { fileSuffix, viewport } of sizes) {
-      await page.setViewportSize(viewport);
+      await page.setViewportSize({
+        ...viewport,
+        height: Number(options.height ?? viewport.height),
+      });
       await waitForStableContent(page);
       await saveScreenshot(page, `${scenario.name}-${theme}${fileSuffix}`);
     }
