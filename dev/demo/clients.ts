@@ -2,6 +2,8 @@ import type { ClientData } from "@/domain/entities";
 
 import { createDemoRecord, type DemoRecord, getDemoTimestamp } from "./demo-record";
 
+type DemoClient = Partial<ClientData> & Pick<ClientData, "name">;
+
 export const DEMO_CLIENTS = {
   dana: {
     name: "Dana Ruiz",
@@ -122,13 +124,16 @@ export const DEMO_CLIENTS = {
     notes: "Moved out of state.",
     archivedAt: getDemoTimestamp(-45),
   },
-} satisfies Record<string, Partial<ClientData>>;
+} satisfies Record<string, DemoClient>;
 
 export type DemoClientKey = keyof typeof DEMO_CLIENTS;
 
+export function buildClientData(client: DemoClient): ClientData {
+  return { type: "individual", taxExempt: false, notes: "", ...client };
+}
+
 export function buildDemoClients(): DemoRecord[] {
-  return Object.entries(DEMO_CLIENTS).map(([key, fields]) => {
-    const data: ClientData = { type: "individual", taxExempt: false, notes: "", ...fields };
-    return createDemoRecord("client", key, data, getDemoTimestamp(-400));
-  });
+  return Object.entries(DEMO_CLIENTS).map(([key, client]) =>
+    createDemoRecord("client", key, buildClientData(client), getDemoTimestamp(-400)),
+  );
 }

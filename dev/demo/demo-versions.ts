@@ -1,6 +1,7 @@
 import { v5 as createUuidV5, version as getUuidVersion } from "uuid";
 
 import type { SyncRecord } from "@/domain/records";
+import { toSyncRecord } from "@/domain/sync/record-versions";
 
 import type { DemoRecord } from "./demo-record";
 
@@ -26,16 +27,15 @@ export function buildDemoVersions(
     if (stored && (stored.revision === revision || !isSeededVersion(stored))) {
       return [];
     }
-    // createDemoRecord has already checked `data` against `entity`.
-    return {
-      entity,
+    return toSyncRecord(entity, {
       id,
       revision,
       ancestorRevisions: stored ? [stored.revision] : [],
       createdAt: createdAt ?? stored?.createdAt ?? now.toISOString(),
       updatedAt: now.toISOString(),
       deletedAt: null,
+      syncState: "pending",
       data,
-    } as SyncRecord;
+    });
   });
 }

@@ -5,15 +5,13 @@ import {
 } from "@/domain/billing/document-snapshots";
 import type { DocumentData } from "@/domain/billing/documents";
 import { calculateDocumentTotals } from "@/domain/document-totals";
-import type { ClientData, LineItem } from "@/domain/entities";
+import type { LineItem } from "@/domain/entities";
 
-import { DEMO_CLIENTS } from "./clients";
+import { buildClientData, DEMO_CLIENTS } from "./clients";
 import { getDemoId } from "./demo-record";
 import type { DemoJobKey } from "./jobs";
-import { DEMO_BUSINESS, DEMO_TERMS } from "./settings";
+import { DEMO_BUSINESS, DEMO_TAX_RATE, DEMO_TERMS } from "./settings";
 import { DEMO_VEHICLES, type DemoVehicleKey } from "./vehicles";
-
-const TAX_RATE = "8.25";
 
 export interface DemoDocument {
   /** The first vehicle's owner is the client. */
@@ -32,17 +30,12 @@ export function buildDemoDocument({
 }: DemoDocument): DocumentData {
   const { clientKey } = DEMO_VEHICLES[vehicleKeys[0]];
   const clientId = getDemoId("client", clientKey);
-  const client: ClientData = {
-    type: "individual",
-    taxExempt: false,
-    notes: "",
-    ...DEMO_CLIENTS[clientKey],
-  };
+  const client = buildClientData(DEMO_CLIENTS[clientKey]);
   const pricing = { lineItems, discountCents, taxExempt: client.taxExempt };
   return {
     clientId,
     jobId: jobKey && getDemoId("job", jobKey),
-    taxRate: TAX_RATE,
+    taxRate: DEMO_TAX_RATE,
     billTo: createBillToSnapshot(client),
     business: createBusinessSnapshot(DEMO_BUSINESS),
     vehicles: vehicleKeys.map((key) =>
@@ -53,6 +46,6 @@ export function buildDemoDocument({
     ),
     ...DEMO_TERMS,
     ...pricing,
-    ...calculateDocumentTotals({ ...pricing, taxRatePercent: TAX_RATE }),
+    ...calculateDocumentTotals({ ...pricing, taxRatePercent: DEMO_TAX_RATE }),
   };
 }

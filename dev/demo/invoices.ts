@@ -1,19 +1,14 @@
 import type { InvoiceData, PaymentData } from "@/domain/entities";
 
-import type { DemoJobKey } from "./jobs";
-import { buildFeeLine, buildLaborLine, buildPartLine } from "./line-items";
-import type { DemoVehicleKey } from "./vehicles";
+import type { DemoDocument } from "./document-content";
+import { buildFeeLine, buildLaborLine, buildPartLine, SERVICE_CALL } from "./line-items";
 
 /** By default a payment is for the whole total, on the invoice date. */
 export type DemoPayment = Partial<PaymentData> &
   Pick<PaymentData, "method"> & { dayOffset?: number };
 
-export interface DemoInvoice extends Pick<
-  InvoiceData,
-  "number" | "lineItems" | "poNumber" | "notes"
-> {
-  vehicleKeys: DemoVehicleKey[];
-  jobKey?: DemoJobKey;
+export interface DemoInvoice
+  extends DemoDocument, Pick<InvoiceData, "number" | "poNumber" | "notes"> {
   dayOffset: number;
   termsDays?: number;
   status?: InvoiceData["status"];
@@ -23,7 +18,6 @@ export interface DemoInvoice extends Pick<
 /** The counter after the last demo invoice. */
 export const DEMO_NEXT_INVOICE_NUMBER = 1045;
 
-const SERVICE_CALL = buildFeeLine("Service call", 2800);
 const OIL_SERVICE = [
   buildLaborLine("Change oil and filter", "0.5"),
   buildPartLine("Full synthetic oil, quart", "5", 950, 540),

@@ -5,8 +5,7 @@ import { calculateEnd } from "@/domain/schedule/time-entries";
 
 import { createDemoRecord, type DemoRecord, getDemoId, getDemoTimestamp } from "./demo-record";
 import { buildJobData, DEMO_JOBS, type DemoJobKey, findDemoBlueprint } from "./jobs";
-
-const HOURLY_RATE_CENTS = 12000;
+import { DEMO_HOURLY_RATE_CENTS } from "./settings";
 
 interface DemoTimeEntry extends Pick<TimeEntryData, "minutes" | "description"> {
   jobKey?: DemoJobKey;
@@ -38,7 +37,7 @@ function buildTimeEntry({ jobKey, dayOffset, time, ...fields }: DemoTimeEntry): 
     start,
     end: calculateEnd(start, fields.minutes),
     billable: jobKey !== undefined,
-    rateCents: HOURLY_RATE_CENTS,
+    rateCents: DEMO_HOURLY_RATE_CENTS,
   };
   return createDemoRecord("timeEntry", `${dayOffset}/${time}`, data, start);
 }

@@ -1,13 +1,13 @@
 import type { LineItem } from "@/domain/entities";
 
-const HOURLY_RATE_CENTS = 12000;
+import { DEMO_HOURLY_RATE_CENTS } from "./settings";
 
 export function buildLaborLine(description: string, hours: string): LineItem {
   return {
     kind: "labor",
     description,
     qty: hours,
-    unitPriceCents: HOURLY_RATE_CENTS,
+    unitPriceCents: DEMO_HOURLY_RATE_CENTS,
     unitCostCents: 0,
     taxable: false,
   };
@@ -33,3 +33,5 @@ export function buildPartLine(
 export function buildFeeLine(description: string, unitPriceCents: number): LineItem {
   return { kind: "fee", description, qty: "1", unitPriceCents, unitCostCents: 0, taxable: false };
 }
+
+export const SERVICE_CALL = buildFeeLine("Service call", 2800);

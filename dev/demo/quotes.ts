@@ -8,7 +8,7 @@ import {
   getDemoTimestamp,
 } from "./demo-record";
 import { buildDemoDocument, type DemoDocument } from "./document-content";
-import { buildFeeLine, buildLaborLine, buildPartLine } from "./line-items";
+import { buildLaborLine, buildPartLine, SERVICE_CALL } from "./line-items";
 import type { DemoVehicleKey } from "./vehicles";
 
 interface DemoQuote
@@ -21,7 +21,6 @@ interface DemoQuote
 export const DEMO_NEXT_QUOTE_NUMBER = 222;
 
 const VALIDITY_DAYS = 14;
-const SERVICE_CALL = buildFeeLine("Service call", 2800);
 const NORTHSIDE_VANS: DemoVehicleKey[] = ["northsideVan1", "northsideVan2"];
 
 function repeatPerVehicle(vehicleKeys: DemoVehicleKey[], lineItems: LineItem[]): LineItem[] {

@@ -9,7 +9,7 @@ import {
   getDemoTimestamp,
 } from "./demo-record";
 import { buildJobData } from "./jobs";
-import { buildFeeLine, buildLaborLine, buildPartLine } from "./line-items";
+import { buildLaborLine, buildPartLine, SERVICE_CALL } from "./line-items";
 import type { DemoVehicleKey } from "./vehicles";
 
 interface PastService {
@@ -105,7 +105,7 @@ function buildPaidJob(daysAgo: number, index: number): DemoRecord[] {
   const invoice = buildInvoiceData({
     ...visit,
     number: `INV-${String(LATEST_INVOICE_NUMBER - index).padStart(5, "0")}`,
-    lineItems: [buildLaborLine(title, hours), part, buildFeeLine("Service call", 2800)],
+    lineItems: [buildLaborLine(title, hours), part, SERVICE_CALL],
   });
   const payment = {
     invoiceId: getDemoId("invoice", key),

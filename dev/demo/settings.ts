@@ -4,6 +4,9 @@ import type { EntityData, EntityName } from "@/domain/records";
 import type { DemoRecord } from "./demo-record";
 import { getDemoMediaId } from "./media";
 
+export const DEMO_HOURLY_RATE_CENTS = 12000;
+export const DEMO_TAX_RATE = "8.25";
+
 export const DEMO_BUSINESS = {
   name: "Ortega Mobile Auto",
   ownerName: "Luis Ortega",
@@ -31,11 +34,11 @@ export function buildDemoSettings(): DemoRecord[] {
   return [
     createSettingsRecord("businessSettings", { ...DEMO_BUSINESS, timeZone: "America/Chicago" }),
     createSettingsRecord("taxSettings", {
-      taxRate: "8.25",
+      taxRate: DEMO_TAX_RATE,
       laborTaxable: false,
       feesTaxable: false,
     }),
-    createSettingsRecord("pricingSettings", { hourlyRateCents: 12000 }),
+    createSettingsRecord("pricingSettings", { hourlyRateCents: DEMO_HOURLY_RATE_CENTS }),
     createSettingsRecord("numberingSettings", { invoicePrefix: "INV-" }),
     createSettingsRecord("documentSettings", DEMO_TERMS),
   ];

@@ -16,7 +16,7 @@ function listRecords(account: Account): SyncRecord[] {
     .filter(({ deletedAt }) => !deletedAt);
 }
 
-function createEnvelope() {
+function createEnvelope(): Omit<SyncRecord, "entity" | "data"> {
   const now = new Date().toISOString();
   return {
     id: randomUUID(),
@@ -32,6 +32,10 @@ export function listActiveLinks(account: Account): LinkRecord[] {
   return listRecords(account)
     .filter((record) => record.entity === "paymentLink")
     .filter(({ data }) => data.status === "active");
+}
+
+export function findActiveLink(account: Account, invoiceId: string): LinkRecord | undefined {
+  return listActiveLinks(account).find(({ data }) => data.invoiceId === invoiceId);
 }
 
 export function insertLink(account: Account, data: PaymentLinkData): void {

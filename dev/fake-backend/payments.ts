@@ -8,7 +8,13 @@ import { MAX_LINK_AMOUNT_CENTS, MIN_LINK_AMOUNT_CENTS } from "@/domain/payments/
 
 import { authenticateRequest } from "./auth";
 import { HttpError } from "./http-error";
-import { insertLink, listActiveLinks, payLink, updateLinkStatus } from "./payment-links";
+import {
+  findActiveLink,
+  insertLink,
+  listActiveLinks,
+  payLink,
+  updateLinkStatus,
+} from "./payment-links";
 import type { Account, BackendState } from "./state";
 import type { Switches } from "./switches";
 
@@ -29,10 +35,6 @@ function validateInvoice(account: Account, invoiceId: string, amountCents: numbe
       "invoice is unnumbered, void or below amountCents",
     );
   }
-}
-
-function findActiveLink(account: Account, invoiceId: string) {
-  return listActiveLinks(account).find(({ data }) => data.invoiceId === invoiceId);
 }
 
 /** There is no provider here: opening an onboarding URL connects, and opening a link's URL pays. */

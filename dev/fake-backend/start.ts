@@ -1,5 +1,8 @@
+import { runScript } from "@dev/stack/run-script";
+
 import { startFakeBackend } from "./fake-backend";
 
-const port = Number(process.env.SERVER_PORT ?? 3000);
-
-void startFakeBackend(port).then(({ url }) => console.log(`Fake backend listening on ${url}`));
+runScript(async () => {
+  const { url } = await startFakeBackend(Number(process.env.SERVER_PORT ?? 3000));
+  console.log(`Fake backend listening on ${url}`);
+});

@@ -56,7 +56,7 @@ function sendError(response: Response, status: number, errorId: number): void {
   response.status(status).json({ errors: [{ errorId }] });
 }
 
-function toItemSummary({ title, price, url, imageUrl }: CatalogItem) {
+function toItemSummary({ title, price, url, imageUrl }: CatalogItem): object {
   return {
     title,
     itemWebUrl: url,

@@ -64,6 +64,12 @@ const pageQuerySchema = z.object({
   starting_after: z.string().optional(),
 });
 
+interface ListPage<T> {
+  object: "list";
+  data: T[];
+  has_more: boolean;
+}
+
 function createRequestCheck(state: FakeStripeState): RequestHandler {
   return (request, _response, next) => {
     if (state.failureCount > 0) {
@@ -99,7 +105,7 @@ function listSessions(state: FakeStripeState, request: Request): Session[] {
 }
 
 /** Stripe lists the newest object first. */
-function getPage<T extends { id: string }>(objects: T[], request: Request) {
+function getPage<T extends { id: string }>(objects: T[], request: Request): ListPage<T> {
   const { limit, starting_after: lastId } = pageQuerySchema.parse(request.query);
   const newestFirst = [...objects].reverse();
   const remaining = newestFirst.slice(newestFirst.findIndex(({ id }) => id === lastId) + 1);

@@ -23,7 +23,12 @@ function getNoise(seed: number): number {
 }
 
 /** Distance from the polar point to the nearest of `count` points spaced evenly on a circle. */
-function getDistanceToPattern(radius: number, angle: number, circleRadius: number, count: number) {
+function getDistanceToPattern(
+  radius: number,
+  angle: number,
+  circleRadius: number,
+  count: number,
+): number {
   const step = (2 * PI) / count;
   const offset = angle - round(angle / step) * step;
   return hypot(radius * cos(offset) - circleRadius, radius * sin(offset));

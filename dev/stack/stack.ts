@@ -1,5 +1,5 @@
 import { cp, rm } from "node:fs/promises";
-import { setTimeout } from "node:timers/promises";
+import { setTimeout as waitForTimeout } from "node:timers/promises";
 
 import { concurrently } from "concurrently";
 
@@ -128,7 +128,7 @@ export async function startStack(databaseUrl: string, ports: StackPorts): Promis
     if (hasExited) {
       throw new Error("The server or Metro exited during start-up. Its output is above.");
     }
-    await setTimeout(POLL_INTERVAL_MS);
+    await waitForTimeout(POLL_INTERVAL_MS);
   }
 
   return {

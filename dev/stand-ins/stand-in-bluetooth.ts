@@ -43,12 +43,12 @@ export function createStandInBluetooth(): StandInBluetooth {
   let chunkSizes = [DEFAULT_CHUNK_SIZE];
   let activeListener: SerialListener | undefined;
 
-  function dropConnection() {
+  function dropConnection(): void {
     activeListener?.onDisconnect();
     activeListener = undefined;
   }
 
-  function sendChunks(text: string) {
+  function sendChunks(text: string): void {
     for (let offset = 0, chunkIndex = 0; offset < text.length; chunkIndex++) {
       const chunkSize = chunkSizes[chunkIndex % chunkSizes.length];
       activeListener?.onData(text.slice(offset, offset + chunkSize));
@@ -60,7 +60,7 @@ export function createStandInBluetooth(): StandInBluetooth {
     const elm327 = createElm327(vehicle, (candidate) => candidate === fault);
     let inputBuffer = "";
 
-    function answerCommand(command: string) {
+    function answerCommand(command: string): void {
       const response = elm327.executeCommand(command);
       const isInterrupted = command === "03" && (fault === "disconnect" || fault === "noResponse");
       sendChunks(isInterrupted ? response.slice(0, response.length / 2) : response);
