@@ -42,7 +42,7 @@ describeBackends((getUrl, getSentMail) => {
       const mail = await waitUntil(() =>
         getSentMail().find(({ recipient }) => recipient === email),
       );
-      return /\d{8}/.exec(mail.text)![0];
+      return /\d{8}/.exec(mail.text)[0];
     }
 
     function submitCode(code: string) {
@@ -161,7 +161,7 @@ describeBackends((getUrl, getSentMail) => {
     it("revokes a listed session", async () => {
       const { refreshToken } = await signIn({ deviceName: "Van tablet" });
       const sessions = await listDeviceSessions(account.apiClient);
-      const tablet = sessions.find(({ deviceName }) => deviceName === "Van tablet")!;
+      const tablet = sessions.find(({ deviceName }) => deviceName === "Van tablet");
 
       await revokeDeviceSession(account.apiClient, tablet.id);
 

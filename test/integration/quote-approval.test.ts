@@ -1,14 +1,13 @@
-import { createRecord } from "@/database/records";
 import { findQuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { approveQuote, saveQuote } from "@/database/repositories/quotes/quotes";
 import { toDocumentInput } from "@/domain/billing/documents";
 import { syncRecords } from "@/sync/sync-engine";
 import { DEFAULT_DATE, DEFAULT_TIMESTAMP } from "@test/builders/defaults";
 import { buildQuote } from "@test/builders/quotes";
-import { openTestDatabase } from "@test/storage/test-database";
 import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
+import { addRecord, createOfflineDevice } from "./offline-device";
 
 const SIGNATURE = {
   method: "signature",
@@ -21,11 +20,9 @@ const SIGNATURE = {
 describeBackends((getUrl) => {
   it("keeps a quote as signed when another phone edits it offline", async () => {
     const { apiClient } = await registerApiAccount(getUrl());
-    const signingPhone = { apiClient, database: await openTestDatabase() };
-    const editingPhone = { apiClient, database: await openTestDatabase() };
-    const quote = await signingPhone.database.write((tx) =>
-      createRecord(tx, "quote", buildQuote({ totalCents: 30000 })),
-    );
+    const signingPhone = await createOfflineDevice(apiClient, "09:00");
+    const editingPhone = await createOfflineDevice(apiClient, "10:00");
+    const quote = await addRecord(signingPhone, "quote", buildQuote({ totalCents: 30000 }));
     await syncRecords(signingPhone);
     await syncRecords(editingPhone);
     const editedInput = {

@@ -1,22 +1,20 @@
-import { createOrUpdateRecord } from "@/database/records";
 import { findStockedPart, savePart } from "@/database/repositories/inventory/parts";
 import { addStarterBlueprints } from "@/database/repositories/jobs/blueprints";
 import { listRecordsByName } from "@/database/repositories/named-records";
 import type { SyncContext } from "@/sync/sync-context";
 import { syncRecords } from "@/sync/sync-engine";
 import { buildJobPart, buildPart } from "@test/builders/inventory";
-import { openTestDatabase } from "@test/storage/test-database";
 import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
+import { addRecord, createOfflineDevice } from "./offline-device";
 
 describeBackends((getUrl) => {
   let phones: SyncContext[];
 
   beforeEach(async () => {
     const { apiClient } = await registerApiAccount(getUrl());
-    const databases = [await openTestDatabase(), await openTestDatabase()];
-    phones = databases.map((database) => ({ apiClient, database }));
+    phones = [await createOfflineDevice(apiClient), await createOfflineDevice(apiClient)];
   });
 
   async function syncPhones() {
@@ -28,12 +26,8 @@ describeBackends((getUrl) => {
       savePart(tx, { ...buildPart(), openingQty: "10" }),
     );
     await syncPhones();
-    await phones[0].database.write((tx) =>
-      createOrUpdateRecord(tx, "jobPart", buildJobPart({ partId, qty: "2" })),
-    );
-    await phones[1].database.write((tx) =>
-      createOrUpdateRecord(tx, "jobPart", buildJobPart({ partId, qty: "3" })),
-    );
+    await addRecord(phones[0], "jobPart", buildJobPart({ partId, qty: "2" }));
+    await addRecord(phones[1], "jobPart", buildJobPart({ partId, qty: "3" }));
 
     await syncPhones();
 

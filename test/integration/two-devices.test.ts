@@ -1,15 +1,7 @@
-import type { ApiClient } from "@/api/api-client";
-import {
-  createRecord,
-  deleteRecord,
-  findRecord,
-  getRecord,
-  saveRecord,
-  updateRecord,
-} from "@/database/records";
+import { deleteRecord, findRecord, getRecord } from "@/database/records";
+import { updateSettings } from "@/database/repositories/settings";
 import { takeDocumentNumber } from "@/database/repositories/sync/number-blocks";
 import { syncConflicts } from "@/database/schema/conflicts";
-import { deriveRecordId } from "@/domain/record-ids";
 import { changeNextNumber, refillNumberBlocks } from "@/sync/number-reservation";
 import { pullChanges } from "@/sync/pull";
 import type { SyncContext } from "@/sync/sync-context";
@@ -17,28 +9,16 @@ import { syncRecords } from "@/sync/sync-engine";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildBusinessSettings, buildNumberingSettings } from "@test/builders/settings";
-import { openTestDatabase } from "@test/storage/test-database";
 import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
-
-async function createDevice(apiClient: ApiClient, clockTime: string): Promise<SyncContext> {
-  return { apiClient, database: await openTestDatabase({ getNow: () => new Date(clockTime) }) };
-}
+import { addRecord, createOfflineDevice, editNotes } from "./offline-device";
 
 async function syncInOrder(...devices: SyncContext[]) {
   for (const device of devices) {
     await syncRecords(device);
     await refillNumberBlocks(device);
   }
-}
-
-function addClient({ database }: SyncContext) {
-  return database.write((tx) => createRecord(tx, "client", buildClient()));
-}
-
-function editNotes({ database }: SyncContext, id: string, notes: string) {
-  return database.write((tx) => updateRecord(tx, "client", id, { notes }));
 }
 
 function getClient({ database }: SyncContext, id: string) {
@@ -50,20 +30,8 @@ function listConflicts({ database }: SyncContext) {
 }
 
 function completeSetup({ database }: SyncContext) {
-  return database.write(async (tx) => {
-    await saveRecord(
-      tx,
-      "businessSettings",
-      deriveRecordId("businessSettings"),
-      buildBusinessSettings(),
-    );
-    await saveRecord(
-      tx,
-      "numberingSettings",
-      deriveRecordId("numberingSettings"),
-      buildNumberingSettings(),
-    );
-  });
+  const settings = { business: buildBusinessSettings(), numbering: buildNumberingSettings() };
+  return database.write((tx) => updateSettings(tx, settings));
 }
 
 function takeInvoiceNumber({ database }: SyncContext) {
@@ -77,18 +45,18 @@ describeBackends((getUrl) => {
 
   beforeEach(async () => {
     const { apiClient } = await registerApiAccount(getUrl());
-    phone = await createDevice(apiClient, "2027-01-08T09:00:00.000Z");
-    tablet = await createDevice(apiClient, "2027-01-08T10:00:00.000Z");
+    phone = await createOfflineDevice(apiClient, "09:00");
+    tablet = await createOfflineDevice(apiClient, "10:00");
   });
 
   async function addSharedClient() {
-    const { id } = await addClient(phone);
+    const { id } = await addRecord(phone, "client", buildClient());
     await syncInOrder(phone, tablet);
     return id;
   }
 
   it("delivers an invoice with its line items to the other device", async () => {
-    const invoice = await phone.database.write((tx) => createRecord(tx, "invoice", buildInvoice()));
+    const invoice = await addRecord(phone, "invoice", buildInvoice());
 
     await syncInOrder(phone, tablet);
 
@@ -146,7 +114,7 @@ describeBackends((getUrl) => {
   });
 
   it("refills a server that has lost its records", async () => {
-    const { id } = await addClient(phone);
+    const { id } = await addRecord(phone, "client", buildClient());
     await syncInOrder(phone);
     // To a device, a new account is a server that was restored to before the first push.
     const { apiClient } = await registerApiAccount(getUrl());

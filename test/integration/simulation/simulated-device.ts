@@ -18,10 +18,32 @@ export interface DeviceEnvironment {
   sendRequest<Body>(request: ApiRequest, fault: NetworkFault): Promise<Body>;
 }
 
+interface DeviceClock {
+  offsetDays: number;
+}
+
+interface DeviceStorage {
+  sqlite: BetterSqlite.Database;
+  database: Database;
+}
+
 type SyncStep = (fault: NetworkFault) => Promise<unknown>;
 
 /** Migrating once, instead of for each device of each run, saves most of a run's time. */
 let migratedFile: Buffer | undefined;
+
+async function openStorage(
+  { createId, getTimeMs }: DeviceEnvironment,
+  clock: DeviceClock,
+  file: Buffer | undefined,
+): Promise<DeviceStorage> {
+  const sqlite = new BetterSqlite(file ?? ":memory:");
+  const database = await initializeDatabase(createSqliteConnection(sqlite), {
+    createId,
+    getNow: () => new Date(getTimeMs() + clock.offsetDays * MS_PER_DAY),
+  });
+  return { sqlite, database };
+}
 
 /** The errors that a network fault, or a server restore in the middle of a run, can cause. */
 function isExpectedError(error: unknown): boolean {
@@ -37,24 +59,29 @@ function isExpectedError(error: unknown): boolean {
  * so that anything else can happen between any two of them.
  */
 export class SimulatedDevice {
-  database!: Database;
-  clockOffsetDays = 0;
+  readonly clock: DeviceClock;
 
   private readonly environment: DeviceEnvironment;
-  private sqlite!: BetterSqlite.Database;
+  private storage: DeviceStorage;
   private backupFile: Buffer | undefined;
   private suspendedSteps: SyncStep[] = [];
   private syncError: unknown;
 
-  private constructor(environment: DeviceEnvironment) {
+  private constructor(environment: DeviceEnvironment, clock: DeviceClock, storage: DeviceStorage) {
     this.environment = environment;
+    this.clock = clock;
+    this.storage = storage;
   }
 
   static async create(environment: DeviceEnvironment): Promise<SimulatedDevice> {
-    const device = new SimulatedDevice(environment);
-    await device.openFile(migratedFile);
-    migratedFile ??= device.sqlite.serialize();
-    return device;
+    const clock = { offsetDays: 0 };
+    const storage = await openStorage(environment, clock, migratedFile);
+    migratedFile ??= storage.sqlite.serialize();
+    return new SimulatedDevice(environment, clock, storage);
+  }
+
+  get database(): Database {
+    return this.storage.database;
   }
 
   /** Runs one request or transaction, and starts a sync first if none is in progress. */
@@ -85,29 +112,21 @@ export class SimulatedDevice {
   }
 
   createBackup(): void {
-    this.backupFile = this.sqlite.serialize();
+    this.backupFile = this.storage.sqlite.serialize();
   }
 
   /** Without a backup, the device starts again as a new phone. */
   async restoreBackup(): Promise<void> {
     this.killApp();
     await this.database.close();
-    await this.openFile(this.backupFile ?? migratedFile);
-  }
-
-  private async openFile(file: Buffer | undefined): Promise<void> {
-    const { createId, getTimeMs } = this.environment;
-    this.sqlite = new BetterSqlite(file ?? ":memory:");
-    this.database = await initializeDatabase(createSqliteConnection(this.sqlite), {
-      createId,
-      getNow: () => new Date(getTimeMs() + this.clockOffsetDays * MS_PER_DAY),
-    });
+    this.storage = await openStorage(this.environment, this.clock, this.backupFile ?? migratedFile);
   }
 
   private startSync(): void {
     const database: Database = {
       ...this.database,
       write: (action) => this.suspendStep(() => this.database.write(action)),
+      writeUnflushed: (action) => this.suspendStep(() => this.database.writeUnflushed(action)),
     };
     const apiClient: ApiClient = {
       sendRequest: (request) =>

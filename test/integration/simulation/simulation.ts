@@ -114,7 +114,7 @@ class Simulation {
       case "completeSync":
         return device.completeSync();
       case "setClock":
-        device.clockOffsetDays = command.offsetDays;
+        device.clock.offsetDays = command.offsetDays;
         return;
       case "kill":
         return device.killApp();
