@@ -27,9 +27,14 @@ export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
+const MILLISECONDS_PER_MINUTE = 60_000;
+const SATURDAY_INDEX = 6;
+const MONTHS_PER_PERIOD = { month: 1, quarter: 3, year: 12 };
+
 const LOCAL_DATE_FORMAT = "YYYY-MM-DD";
 
-/** Equals dayjs's `format(LOCAL_DATE_FORMAT)`, which is too slow to call for every record. */
+// The functions that run per record or per chart bar use `Date`: dayjs is slow without a JIT compiler.
+
 function formatLocalDate(date: Date): LocalDate {
   const year = String(date.getFullYear()).padStart(4, "0");
   const month = String(date.getMonth() + 1).padStart(2, "0");
@@ -39,7 +44,7 @@ function formatLocalDate(date: Date): LocalDate {
 
 /** The local date on which `instant` falls, which may differ from the date in its UTC text. */
 export function toLocalDate(instant: Instant | Date): LocalDate {
-  return formatLocalDate(dayjs(instant).toDate());
+  return formatLocalDate(new Date(instant));
 }
 
 /** The local time of day of `instant`, as `HH:mm`. */
@@ -54,7 +59,7 @@ export function toInstant(date: LocalDate, time = "00:00"): Instant {
 
 /** Local midnight of `date`. `new Date(date)` would give UTC midnight instead. */
 export function parseLocalDate(date: LocalDate): Date {
-  return dayjs(date).toDate();
+  return new Date(getYear(date), getMonthIndex(date), getDayOfMonth(date));
 }
 
 export function isLocalDate(text: string): boolean {
@@ -63,9 +68,9 @@ export function isLocalDate(text: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  const result = parseLocalDate(date);
-  result.setDate(result.getDate() + dayCount);
-  return formatLocalDate(result);
+  return formatLocalDate(
+    new Date(getYear(date), getMonthIndex(date), getDayOfMonth(date) + dayCount),
+  );
 }
 
 /** Calendar days from `startDate` to `endDate`; negative when `endDate` is earlier. */
@@ -75,19 +80,38 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 /** Elapsed time, rounded to the minute. A daylight saving change does not affect it. */
 export function countMinutesBetween(start: Instant, end: Instant): number {
-  return Math.round(dayjs(end).diff(start, "minute", true));
+  return Math.round((Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_MINUTE);
 }
 
 /** The day, week (Sunday to Saturday), month, quarter or year that contains `date`. */
 export function getPeriodRange(date: LocalDate, period: Period): DateRange {
+  if (period === "day") return { startDate: date, endDate: date };
+  if (period === "week") {
+    const weekdayIndex = parseLocalDate(date).getDay();
+    return {
+      startDate: addDays(date, -weekdayIndex),
+      endDate: addDays(date, SATURDAY_INDEX - weekdayIndex),
+    };
+  }
+  const monthCount = MONTHS_PER_PERIOD[period];
+  const firstMonthIndex = Math.floor(getMonthIndex(date) / monthCount) * monthCount;
   return {
-    startDate: dayjs(date).startOf(period).format(LOCAL_DATE_FORMAT),
-    endDate: dayjs(date).endOf(period).format(LOCAL_DATE_FORMAT),
+    startDate: formatLocalDate(new Date(getYear(date), firstMonthIndex, 1)),
+    // Day 0 of a month is the last day of the one before it.
+    endDate: formatLocalDate(new Date(getYear(date), firstMonthIndex + monthCount, 0)),
   };
 }
 
 export function getYear(date: LocalDate): number {
-  return dayjs(date).year();
+  return Number(date.slice(0, 4));
+}
+
+function getMonthIndex(date: LocalDate): number {
+  return Number(date.slice(5, 7)) - 1;
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8, 10));
 }
 
 export function getYearRange(year: number): DateRange {
@@ -120,18 +144,14 @@ export function splitMinutesByDate(
 ): { date: LocalDate; minutes: number }[] {
   const dailyMinutes = [];
   let allocatedMinutes = 0;
-  let date = toLocalDate(start);
-  let partEnd: Instant;
-  do {
-    const nextDate = addDays(date, 1);
-    const nextMidnight = toInstant(nextDate);
-    partEnd = nextMidnight < end ? nextMidnight : end;
+  const endDate = toLocalDate(end);
+  for (let date = toLocalDate(start); ; date = addDays(date, 1)) {
+    const partEnd = date < endDate ? toInstant(addDays(date, 1)) : end;
     const elapsedMinutes = countMinutesBetween(start, partEnd);
     dailyMinutes.push({ date, minutes: elapsedMinutes - allocatedMinutes });
+    if (partEnd >= end) return dailyMinutes;
     allocatedMinutes = elapsedMinutes;
-    date = nextDate;
-  } while (partEnd < end);
-  return dailyMinutes;
+  }
 }
 
 /** The IANA name of the device's time zone, such as "America/Chicago". */

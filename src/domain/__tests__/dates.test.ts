@@ -56,9 +56,14 @@ describe("ranges", () => {
     ["day", "2027-01-08", "2027-01-08"],
     ["week", "2027-01-03", "2027-01-09"],
     ["month", "2027-01-01", "2027-01-31"],
+    ["quarter", "2027-01-01", "2027-03-31"],
     ["year", "2027-01-01", "2027-12-31"],
   ])("finds the %s that contains a date", (period, startDate, endDate) => {
     expect(getPeriodRange("2027-01-08", period)).toEqual({ startDate, endDate });
+  });
+
+  it("ends February of a leap year on the 29th", () => {
+    expect(getPeriodRange("2028-02-10", "month").endDate).toBe("2028-02-29");
   });
 
   it("includes the last day", () => {
@@ -82,6 +87,14 @@ describe("elapsed time", () => {
     const end = toInstant(shortDate, "03:30");
 
     expect(countMinutesBetween(start, end)).toBe(60);
+  });
+
+  it("gives no part to the date at whose midnight an interval ends", () => {
+    const start = toInstant("2026-05-01", "22:00");
+
+    expect(splitMinutesByDate(start, toInstant("2026-05-02"))).toEqual([
+      { date: "2026-05-01", minutes: 120 },
+    ]);
   });
 
   it("splits an overnight interval at midnight", () => {
