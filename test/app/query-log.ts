@@ -24,6 +24,7 @@ const PROJECTION_SOURCES: { table: string; sources: string[]; pattern?: RegExp }
   { table: "part_summaries", sources: ["parts", "purchases", "stock_counts", "job_parts"] },
   { table: "quote_summaries", sources: ["quotes", "quote_approvals", "invoices"] },
   { table: "revenue_entries", sources: ["invoices", "payments", "quotes"] },
+  { table: "service_intervals", sources: ["maintenance_templates"] },
   { table: "search_entries", sources: ["clients", "vehicles"], pattern: /"client"/ },
   { table: "search_entries", sources: ["vehicles"], pattern: /"vehicle"/ },
   {
@@ -32,7 +33,7 @@ const PROJECTION_SOURCES: { table: string; sources: string[]; pattern?: RegExp }
     pattern: /"job"/,
   },
   {
-    table: "vehicle_services",
+    table: "last_services",
     sources: [
       "clients",
       "diagnostic_scans",

@@ -1,21 +1,24 @@
-import { and } from "drizzle-orm";
-
-import { isNotDeleted, isOneOf } from "@/database/conditions";
 import { dailyTime, timeEntries } from "@/database/schema/time";
 import { splitTimeEntry } from "@/domain/schedule/time-entries";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";
+import { defineSourceQuery } from "./source-query";
+
+const findTimeEntries = defineSourceQuery("timeEntry");
 
 export const dailyTimeProjection: Projection = {
   keyColumns: [timeEntries.id],
   async refreshRows(tx, timeEntryIds) {
-    const entries = await tx
-      .select({ id: timeEntries.id, data: timeEntries.data })
-      .from(timeEntries)
-      .where(and(isOneOf(timeEntries.id, timeEntryIds), isNotDeleted(timeEntries)));
+    const entries = await findTimeEntries(tx, timeEntryIds);
     const rows = entries.flatMap(({ id, data }) =>
-      splitTimeEntry(data).map((share) => ({ ...share, timeEntryId: id, billable: data.billable })),
+      splitTimeEntry(data).map(({ date, minutes, laborCents }) => ({
+        timeEntryId: id,
+        date,
+        billable: data.billable,
+        minutes,
+        laborCents,
+      })),
     );
     await replaceRows(
       tx,

@@ -1,4 +1,5 @@
-import { findRecords } from "@/database/records";
+import { type SQL, sql } from "drizzle-orm";
+
 import { expenseEntries } from "@/database/schema/expense-entries";
 import { syncedTables } from "@/database/schema/synced-tables";
 import {
@@ -7,21 +8,27 @@ import {
   type ExpenseEntry,
   type ExpenseSource,
 } from "@/domain/expenses/expenses";
-import type { StoredRecord } from "@/domain/records";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";
+import { defineSourceQuery, type SourceRecord } from "./source-query";
+
+/**
+ * A part taken from stock was already counted when it was purchased. The unary plus stops the
+ * planner from scanning every job-only part in the by-part index.
+ */
+const isJobOnlyPart = sql`+${syncedTables.jobPart.partId} is null`;
 
 function createExpenseProjection<Source extends ExpenseSource>(
   source: Source,
-  convertRecord: (record: StoredRecord<Source>) => ExpenseEntry | undefined,
+  convertRecord: (record: SourceRecord<Source>) => ExpenseEntry,
+  condition?: SQL,
 ): Projection {
+  const findSources = defineSourceQuery(source, condition);
   return {
     keyColumns: [syncedTables[source].id],
     async refreshRows(tx, ids) {
-      const entries = (await findRecords(tx, source, ids))
-        .filter((record) => record.deletedAt === null)
-        .flatMap((record) => convertRecord(record) ?? []);
+      const entries = (await findSources(tx, ids)).map(convertRecord);
       await replaceRows(tx, expenseEntries, { keyColumn: expenseEntries.id, keys: ids }, entries);
     },
   };
@@ -30,8 +37,9 @@ function createExpenseProjection<Source extends ExpenseSource>(
 export const expenseProjections: Projection[] = [
   createExpenseProjection("expense", convertExpenseToEntry),
   createExpenseProjection("purchase", (purchase) => convertPartToEntry("purchase", purchase)),
-  // A part taken from stock was already counted when it was purchased.
-  createExpenseProjection("jobPart", (jobPart) =>
-    jobPart.data.partId ? undefined : convertPartToEntry("jobPart", jobPart),
+  createExpenseProjection(
+    "jobPart",
+    (jobPart) => convertPartToEntry("jobPart", jobPart),
+    isJobOnlyPart,
   ),
 ];

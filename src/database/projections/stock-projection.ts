@@ -1,17 +1,18 @@
-import { findRecords } from "@/database/records";
 import { calculateStockQuantities } from "@/database/repositories/inventory/stock";
 import { jobParts, parts, purchases, stockCounts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
-import type { Part } from "@/domain/entities";
 import { needsReorder } from "@/domain/inventory/inventory";
 import { multiplyCents } from "@/domain/money";
 import { buildSearchText, buildSortKey } from "@/domain/search";
 
 import type { Projection } from "./projection";
 import { replaceRows } from "./replace-rows";
+import { defineSourceQuery, type SourceRecord } from "./source-query";
+
+const findParts = defineSourceQuery("part");
 
 function buildPartSummary(
-  { id, data }: Part,
+  { id, data }: SourceRecord<"part">,
   stockQty: string | undefined,
 ): typeof partSummaries.$inferInsert {
   const qty = stockQty ?? "0";
@@ -29,11 +30,9 @@ export const stockProjection: Projection = {
   keyColumns: [parts.id, purchases.partId, stockCounts.partId, jobParts.partId],
   rebuildColumns: [parts.id],
   async refreshRows(tx, keys) {
-    const partRecords = await findRecords(tx, "part", keys);
+    const partRecords = await findParts(tx, keys);
     const quantities = await calculateStockQuantities(tx, keys);
-    const summaries = partRecords
-      .filter(({ deletedAt }) => !deletedAt)
-      .map((part) => buildPartSummary(part, quantities.get(part.id)));
+    const summaries = partRecords.map((part) => buildPartSummary(part, quantities.get(part.id)));
     await replaceRows(tx, partSummaries, { keyColumn: partSummaries.partId, keys }, summaries);
   },
 };

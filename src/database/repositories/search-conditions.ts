@@ -19,6 +19,27 @@ export function matchEveryTerm(
   return and(...parseSearchTerms(search).map((term) => matchTerm(term, column)));
 }
 
+/**
+ * Like `matchEveryTerm`, but a term may instead be in `vehicleText`, or in an entry of
+ * `relatedEntity` that has the same client. Copying that entry's text would slow a fleet's saves.
+ */
+export function matchEveryTermWithRelated(
+  search: string,
+  relatedEntity: "client" | "vehicle",
+): SQL | undefined {
+  const matches = parseSearchTerms(search).map((term) =>
+    or(
+      matchTerm(term, searchEntries.searchText),
+      matchTerm(term, searchEntries.vehicleText),
+      sql`${searchEntries.clientId} in (
+        select related.client_id from ${searchEntries} as related
+        where related.entity = ${relatedEntity} and ${matchTerm(term, sql`related.search_text`)}
+      )`,
+    ),
+  );
+  return and(...matches);
+}
+
 /** Matches the search entries that contain a term of `search`; none of them if it is blank. */
 export function matchAnyTerm(search: string): SQL {
   const matches = parseSearchTerms(search).map((term) => matchTerm(term, searchEntries.searchText));

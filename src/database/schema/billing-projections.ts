@@ -1,4 +1,4 @@
-import { isNotNull } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { InvoiceStatus } from "@/domain/billing/invoice-balance";
@@ -51,6 +51,15 @@ export const invoiceQuotes = sqliteTable(
   ],
 );
 
+/** Identifies the job of a revenue entry. An invoice without a job counts as one. */
+export const jobKey = sql`case when job_id is null then invoice_id else job_id end`;
+
+/** Matches the revenue entries that bill or pay for work, unlike a deposit or a refund. */
+export const isForWork = sql`part_cents + labor_cents + fee_cents > 0`;
+
+/** Queries that use it are served by the paid jobs index. */
+export const isPaymentForWork = sql`basis = 'payment' and ${isForWork}`;
+
 /**
  * The `SaleAmounts` of every sale, once on each basis, so a query must filter on `basis`. The payment
  * basis has a row per payment; the invoice basis has one per issued invoice and one per credit.
@@ -84,6 +93,7 @@ export const revenueEntries = sqliteTable(
     index("revenue_entries_by_invoice").on(table.invoiceId),
     index("revenue_entries_by_quote").on(table.quoteId).where(isNotNull(table.quoteId)),
     index("revenue_entries_by_client").on(table.basis, table.clientId, table.revenueCents),
+    index("revenue_entries_paid_jobs").on(table.clientId, jobKey).where(isPaymentForWork),
     index("revenue_entries_by_date").on(
       table.basis,
       table.date,

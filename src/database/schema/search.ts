@@ -15,9 +15,9 @@ export const searchEntries = sqliteTable(
     status: text("status"),
     sortKey: text("sort_key").notNull(),
     /** The record's own fields, normalized by `buildSearchText`. */
-    ownText: text("own_text").notNull(),
-    /** `ownText`, plus that of a client's vehicles, or of a job's client and vehicles. */
     searchText: text("search_text").notNull(),
+    /** The `searchText` of a job's vehicles. */
+    vehicleText: text("vehicle_text"),
   },
   (table) => [
     // A covering index: a search scans it in list order, stops at a full page and parses no JSON.
@@ -29,6 +29,7 @@ export const searchEntries = sqliteTable(
       table.type,
       table.clientId,
       table.searchText,
+      table.vehicleText,
     ),
     index("search_entries_by_client").on(
       table.clientId,

@@ -1,41 +1,86 @@
-import { isNotNull } from "drizzle-orm";
-import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { QueryBuilder } from "drizzle-orm/sqlite-core";
 
-import type { ReminderList } from "@/domain/maintenance/reminders";
+import type { LocalDate } from "@/domain/dates";
+import {
+  DUE_WITHIN_DAYS,
+  DUE_WITHIN_MILES,
+  MAX_DATE,
+  type ServiceSchedule,
+} from "@/domain/maintenance/service-intervals";
 
-/** One row per vehicle and template with a matching record: its `ServiceSchedule` and reminder. */
-export const vehicleServices = sqliteTable(
-  "vehicle_services",
-  {
-    vehicleId: text("vehicle_id").notNull(),
-    templateId: text("template_id").notNull(),
-    /** The latest matching record, which started the interval. */
-    maintenanceRecordId: text("maintenance_record_id").notNull(),
-    dueDate: text("due_date"),
-    dueOdometer: integer("due_odometer"),
-    remainingMiles: integer("remaining_miles"),
-    dueFrom: text("due_from").notNull(),
-    overdueFrom: text("overdue_from").notNull(),
-    /** NULL for a deleted vehicle, and for one whose client is archived, deleted or not pulled. */
-    reminderList: text("reminder_list").$type<ReminderList>(),
-    sentAt: text("sent_at"),
-    /** A scheduled or in-progress job that includes the service. */
-    jobId: text("job_id"),
-  },
-  (table) => [
-    primaryKey({ columns: [table.vehicleId, table.templateId] }),
-    // Orders the lists and covers their filters and counts.
-    index("vehicle_services_by_overdue_from").on(
-      table.reminderList,
-      table.overdueFrom,
-      table.vehicleId,
-      table.templateId,
-      table.dueFrom,
-      table.sentAt,
-    ),
-    index("vehicle_services_by_due_from").on(table.reminderList, table.dueFrom, table.overdueFrom),
-    index("vehicle_services_by_job").on(table.jobId).where(isNotNull(table.jobId)),
-  ],
+import { lastServices, serviceIntervals } from "./service-projections";
+
+export type VehicleService = ServiceSchedule &
+  Omit<
+    typeof lastServices.$inferSelect,
+    "startDate" | "startOdometer" | "drivenMiles" | "readingDate"
+  >;
+
+const { intervalDays, intervalMiles } = serviceIntervals;
+const remainingMiles = sql<number | null>`${intervalMiles} - ${lastServices.drivenMiles}`;
+const dueDay = sql`julianday(${lastServices.startDate}) + ${intervalDays}`;
+
+/** Whichever comes first: `limitDay`, or the day of the current reading if `isPastMiles`. */
+function getEarlierDay(limitDay: SQL, isPastMiles: SQL): SQL<number> {
+  const maxDay = sql`julianday(${MAX_DATE})`;
+  return sql`min(
+    coalesce(${limitDay}, ${maxDay}),
+    iif(${isPastMiles}, julianday(${lastServices.readingDate}), ${maxDay})
+  )`;
+}
+
+const dueFromDay = getEarlierDay(
+  sql`${dueDay} - ${DUE_WITHIN_DAYS}`,
+  sql`${remainingMiles} <= ${DUE_WITHIN_MILES}`,
 );
+const overdueFromDay = getEarlierDay(sql`${dueDay} + 1`, sql`${remainingMiles} < 0`);
 
-export type VehicleService = typeof vehicleServices.$inferSelect;
+/** A subquery with one `VehicleService` per row. It applies each template's intervals on read. */
+export const vehicleServices = new QueryBuilder()
+  .select({
+    vehicleId: lastServices.vehicleId,
+    templateId: lastServices.templateId,
+    maintenanceRecordId: lastServices.maintenanceRecordId,
+    reminderList: lastServices.reminderList,
+    sentAt: lastServices.sentAt,
+    jobId: lastServices.jobId,
+    dueDate: sql<LocalDate | null>`date(${dueDay})`.as("due_date"),
+    dueOdometer: sql<number | null>`${lastServices.startOdometer} + ${intervalMiles}`.as(
+      "due_odometer",
+    ),
+    remainingMiles: remainingMiles.as("remaining_miles"),
+    dueFrom: sql<LocalDate>`date(${dueFromDay})`.as("due_from"),
+    overdueFrom: sql<LocalDate>`date(${overdueFromDay})`.as("overdue_from"),
+    // The same as Julian day numbers, with which filters and sorts format no date.
+    dueFromDay: dueFromDay.as("due_from_day"),
+    overdueFromDay: overdueFromDay.as("overdue_from_day"),
+  })
+  .from(serviceIntervals)
+  // A cross join keeps the templates in the outer loop, so that each is read once.
+  .crossJoin(lastServices)
+  .where(
+    and(
+      isNull(serviceIntervals.deletedAt),
+      eq(lastServices.templateId, serviceIntervals.templateId),
+    ),
+  )
+  .as("vehicle_services");
+
+/** The selection that reads a row of `vehicleServices`. */
+export const vehicleServiceFields = {
+  vehicleId: vehicleServices.vehicleId,
+  templateId: vehicleServices.templateId,
+  maintenanceRecordId: vehicleServices.maintenanceRecordId,
+  reminderList: vehicleServices.reminderList,
+  sentAt: vehicleServices.sentAt,
+  jobId: vehicleServices.jobId,
+  dueDate: vehicleServices.dueDate,
+  dueOdometer: vehicleServices.dueOdometer,
+  remainingMiles: vehicleServices.remainingMiles,
+  dueFrom: vehicleServices.dueFrom,
+  overdueFrom: vehicleServices.overdueFrom,
+};
+
+/** The tables that `vehicleServices` reads. */
+export const vehicleServiceTables = [serviceIntervals, lastServices];

@@ -19,7 +19,13 @@ export interface ExpenseEntry {
   createdAt: Instant;
 }
 
-export function convertExpenseToEntry({ id, createdAt, data }: Expense): ExpenseEntry {
+type SourceField = "id" | "createdAt" | "data";
+
+export function convertExpenseToEntry({
+  id,
+  createdAt,
+  data,
+}: Pick<Expense, SourceField>): ExpenseEntry {
   const { date, amountCents } = data;
   const category = toExpenseCategory(data.category);
   return { id, source: "expense", date, category, amountCents, createdAt };
@@ -27,7 +33,7 @@ export function convertExpenseToEntry({ id, createdAt, data }: Expense): Expense
 
 export function convertPartToEntry(
   source: "purchase" | "jobPart",
-  { id, createdAt, data }: Purchase | JobPart,
+  { id, createdAt, data }: Pick<Purchase | JobPart, SourceField>,
 ): ExpenseEntry {
   const date = data.date ?? toLocalDate(createdAt);
   const amountCents = multiplyCents(data.unitCostCents, data.qty);

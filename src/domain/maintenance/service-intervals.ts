@@ -1,9 +1,5 @@
-import { addDays, type LocalDate } from "@/domain/dates";
-import type {
-  MaintenanceRecordData,
-  MaintenanceTemplate,
-  MaintenanceTemplateData,
-} from "@/domain/entities";
+import type { LocalDate } from "@/domain/dates";
+import type { MaintenanceRecordData } from "@/domain/entities";
 import type { DatedOdometer } from "@/domain/vehicles/odometer";
 
 export const DUE_WITHIN_DAYS = 14;
@@ -20,7 +16,7 @@ export type MaintenanceRecordInput = Pick<
   "service" | "date" | "odometer" | "notes"
 >;
 
-/** When a service is next due. No field depends on the current date, so it can be stored. */
+/** When a service is next due. No field depends on the current date. */
 export interface ServiceSchedule {
   dueDate: LocalDate | null;
   dueOdometer: number | null;
@@ -37,17 +33,19 @@ export function isSameService(left: string, right: string): boolean {
 }
 
 export function isMatchingRecord(
-  record: Pick<MaintenanceRecordData, "service" | "templateId">,
-  template: MaintenanceTemplate,
+  record: { templateId: string | null; service: string },
+  template: { templateId: string; service: string },
 ): boolean {
-  return record.templateId === template.id || isSameService(record.service, template.data.service);
+  return (
+    record.templateId === template.templateId || isSameService(record.service, template.service)
+  );
 }
 
 /**
  * A service without a reading counts miles from the first reading taken on or after its date. An
- * earlier reading could make it overdue too soon.
+ * earlier reading could make it overdue too soon. `odometerHistory` starts with the current reading.
  */
-function findStartOdometer(
+export function findStartOdometer(
   lastService: DatedOdometer,
   odometerHistory: readonly DatedOdometer[],
 ): number | undefined {
@@ -55,39 +53,8 @@ function findStartOdometer(
   return odometerHistory.filter(({ date }) => date >= lastService.date).at(-1)?.odometer;
 }
 
-function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
-  return left < right ? left : right;
-}
-
-/** Applies whichever interval comes first. `odometerHistory` starts with the current reading. */
-export function calculateServiceSchedule(
-  { intervalDays, intervalMiles }: MaintenanceTemplateData,
-  lastService: DatedOdometer,
-  odometerHistory: readonly DatedOdometer[],
-): ServiceSchedule {
-  const dueDate = intervalDays ? addDays(lastService.date, intervalDays) : null;
-  const dueFrom = dueDate ? addDays(dueDate, -DUE_WITHIN_DAYS) : MAX_DATE;
-  const overdueFrom = dueDate ? addDays(dueDate, 1) : MAX_DATE;
-
-  const current = odometerHistory.at(0);
-  const startOdometer = findStartOdometer(lastService, odometerHistory);
-  if (!intervalMiles || !startOdometer || !current) {
-    return { dueDate, dueOdometer: null, remainingMiles: null, dueFrom, overdueFrom };
-  }
-
-  const dueOdometer = startOdometer + intervalMiles;
-  const remainingMiles = dueOdometer - current.odometer;
-  return {
-    dueDate,
-    dueOdometer,
-    remainingMiles,
-    dueFrom: remainingMiles <= DUE_WITHIN_MILES ? getEarlierDate(dueFrom, current.date) : dueFrom,
-    overdueFrom: remainingMiles < 0 ? getEarlierDate(overdueFrom, current.date) : overdueFrom,
-  };
-}
-
 export function getServiceStatus(
-  { dueFrom, overdueFrom }: ServiceSchedule,
+  { dueFrom, overdueFrom }: Pick<ServiceSchedule, "dueFrom" | "overdueFrom">,
   today: LocalDate,
 ): ServiceStatus {
   if (overdueFrom <= today) return "overdue";

@@ -4,7 +4,11 @@ import { isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { maintenanceRecords, maintenanceTemplates } from "@/database/schema/maintenance";
-import { type VehicleService, vehicleServices } from "@/database/schema/vehicle-services";
+import {
+  type VehicleService,
+  vehicleServiceFields,
+  vehicleServices,
+} from "@/database/schema/vehicle-services";
 import { odometerReadings } from "@/database/schema/vehicles";
 import type {
   DiagnosticScan,
@@ -70,7 +74,7 @@ const startsReminder = and(
 async function findReminderRows(reader: Reader, ids: string[]): Promise<ReminderRow[]> {
   const { id, data } = maintenanceRecords;
   const rows = await reader
-    .select({ id, data, service: vehicleServices, template: maintenanceTemplates.data })
+    .select({ id, data, service: vehicleServiceFields, template: maintenanceTemplates.data })
     .from(maintenanceRecords)
     .innerJoin(vehicleServices, startsReminder)
     .innerJoin(maintenanceTemplates, eq(maintenanceTemplates.id, vehicleServices.templateId))

@@ -16,7 +16,7 @@ import {
   type ServiceDetail,
   serviceDetailTables,
 } from "@/database/repositories/maintenance/vehicle-services";
-import { type VehicleService, vehicleServices } from "@/database/schema/vehicle-services";
+import { type VehicleService, vehicleServiceTables } from "@/database/schema/vehicle-services";
 import type { MaintenanceRecord } from "@/domain/entities";
 import type { ReminderFilter } from "@/domain/maintenance/reminders";
 import type { MaintenanceRecordInput } from "@/domain/maintenance/service-intervals";
@@ -37,7 +37,7 @@ export function useReminderCount(filter: ReminderFilter): UseQueryResult<number>
   const today = useToday();
   return useLocalQuery({
     queryKey: ["reminders", "count", filter, today],
-    tables: [vehicleServices],
+    tables: vehicleServiceTables,
     queryFn: (reader) => countReminders(reader, filter, today),
   });
 }

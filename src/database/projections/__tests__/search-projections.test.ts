@@ -1,10 +1,10 @@
-import { eq } from "drizzle-orm";
-
-import { searchEntries } from "@/database/schema/search";
+import { listClients } from "@/database/repositories/clients/clients";
+import { listJobs } from "@/database/repositories/jobs/jobs";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildVehicle } from "@test/builders/vehicles";
 import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
 const database = setUpDatabase();
 
@@ -19,31 +19,36 @@ beforeEach(async () => {
   await database.createRecord("job", buildJob({ clientId: "seller", vehicleIds: ["van"] }), "job");
 });
 
-async function getSearchText(recordId) {
-  const [entry] = await database.reader
-    .select()
-    .from(searchEntries)
-    .where(eq(searchEntries.recordId, recordId));
-  return entry.searchText;
+async function searchIds(listRecords, search) {
+  return (await listRecords(database.reader, { search }, FIRST_PAGE)).map(({ id }) => id);
 }
 
-it("gives a job its client's new name", async () => {
+it("finds a job by its client's new name", async () => {
   await database.updateRecord("client", "seller", { name: "Morgan" });
 
-  expect(await getSearchText("job")).toContain("morgan");
+  expect(await searchIds(listJobs, "morgan")).toEqual(["job"]);
 });
 
-it("moves a vehicle's text to its new client", async () => {
+it("finds only its new client by the plate of a vehicle that was sold", async () => {
   await database.updateRecord("vehicle", "van", { clientId: "buyer" });
 
-  expect(await getSearchText("seller")).not.toContain("old1");
-  expect(await getSearchText("buyer")).toContain("old1");
+  expect(await searchIds(listClients, "old1")).toEqual(["buyer"]);
 });
 
-it("gives a job the new plate of a vehicle that another client now owns", async () => {
+it("finds a job by the new plate of a vehicle that another client now owns", async () => {
   await database.updateRecord("vehicle", "van", { clientId: "buyer" });
 
   await database.updateRecord("vehicle", "van", { plate: "NEW2" });
 
-  expect(await getSearchText("job")).toContain("new2");
+  expect(await searchIds(listJobs, "new2")).toEqual(["job"]);
+});
+
+it("finds a job by one term of its client and one of its vehicle", async () => {
+  expect(await searchIds(listJobs, "dana old1")).toEqual(["job"]);
+});
+
+it("does not find a job by another vehicle of its client", async () => {
+  await database.createRecord("vehicle", buildVehicle({ clientId: "seller", plate: "SPARE3" }));
+
+  expect(await searchIds(listJobs, "spare3")).toEqual([]);
 });

@@ -13,7 +13,7 @@ import {
   updateRecord,
 } from "@/database/records";
 import { hasClientInvoices } from "@/database/repositories/billing/invoice-queries";
-import { matchAnyTerm, matchEveryTerm } from "@/database/repositories/search-conditions";
+import { matchAnyTerm, matchEveryTermWithRelated } from "@/database/repositories/search-conditions";
 import { invoices } from "@/database/schema/billing";
 import { clients } from "@/database/schema/clients";
 import { isEntryOf, searchEntries } from "@/database/schema/search";
@@ -100,7 +100,7 @@ export async function listClients(
       and(
         eq(searchEntries.entity, "client"),
         type && eq(searchEntries.type, type),
-        matchEveryTerm(search),
+        matchEveryTermWithRelated(search, "vehicle"),
         or(
           isArchived ? undefined : isActiveClient,
           isArchived || includesArchived ? matchArchivedClients(reader) : undefined,

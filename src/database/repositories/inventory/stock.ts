@@ -1,9 +1,8 @@
-import Big from "big.js";
-import { and, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
-import { sumColumn } from "@/database/aggregates";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
+import { defineBulkQuery } from "@/database/prepared-query";
 import { createOrUpdateRecord, createRecord, getRecord, updateRecord } from "@/database/records";
 import { jobParts, purchases, QUANTITY_SCALE, stockCounts } from "@/database/schema/inventory";
 import { toLocalDate } from "@/domain/dates";
@@ -23,27 +22,27 @@ export interface PurchaseInput extends PurchaseData {
 
 export type StockCountInput = Pick<StockCountData, "partId" | "countedQty" | "notes">;
 
+const selectStockSums = defineBulkQuery(
+  { partId: sql<string>`part_id`, scaledQty: sql<number>`sum(change)` },
+  (selection) => {
+    const changes = STOCK_SOURCES.map(
+      ({ table, sign }) => sql`
+        select ${table.partId}, ${sign} * sum(${table.scaledQty}) as change from ${table}
+        where ${isOneOf(table.partId, sql.placeholder("partIds"))} and ${isNotDeleted(table)}
+        group by ${table.partId}`,
+    );
+    return selection.from(sql`(${sql.join(changes, sql` union all `)})`).groupBy(sql`part_id`);
+  },
+);
+
 /** Sums stock from its source records, by part id. A part that never moved has no entry. */
 export async function calculateStockQuantities(
   reader: Reader,
   partIds: readonly string[],
 ): Promise<Map<string, string>> {
-  const quantities = new Map<string, string>();
-  for (const { table, sign } of STOCK_SOURCES) {
-    const sums = await reader
-      .select({
-        partId: sql<string>`${table.partId}`,
-        scaledQty: sumColumn(table.scaledQty),
-      })
-      .from(table)
-      .where(and(isOneOf(table.partId, partIds), isNotDeleted(table)))
-      .groupBy(table.partId);
-    for (const { partId, scaledQty } of sums) {
-      const change = new Big(scaledQty).times(sign).div(QUANTITY_SCALE);
-      quantities.set(partId, change.plus(quantities.get(partId) ?? 0).toFixed());
-    }
-  }
-  return quantities;
+  const sums = await selectStockSums(reader, { partIds });
+  // The quotient of two integers prints exactly if it has at most 15 significant digits.
+  return new Map(sums.map(({ partId, scaledQty }) => [partId, String(scaledQty / QUANTITY_SCALE)]));
 }
 
 /** Updates the purchase `purchaseId`, or creates one when it is undefined. */

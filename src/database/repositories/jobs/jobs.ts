@@ -4,7 +4,7 @@ import { isNotDeleted } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
 import { findRecord, findRecords, getRecordColumns } from "@/database/records";
-import { matchEveryTerm } from "@/database/repositories/search-conditions";
+import { matchEveryTermWithRelated } from "@/database/repositories/search-conditions";
 import {
   attachHealthScores,
   type VehicleListItem,
@@ -72,7 +72,7 @@ export async function listJobs(
         clientId ? eq(searchEntries.clientId, clientId) : undefined,
         matchStatus(status),
         type && eq(searchEntries.type, type),
-        matchEveryTerm(search),
+        matchEveryTermWithRelated(search, "client"),
       ),
     )
     .orderBy(applyDirection(searchEntries.sortKey), applyDirection(searchEntries.recordId))

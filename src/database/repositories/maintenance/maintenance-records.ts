@@ -10,18 +10,25 @@ import { isSameService, type MaintenanceRecordInput } from "@/domain/maintenance
 
 import { listMaintenanceTemplates } from "./maintenance-templates";
 
+/** Latest first. */
+export const maintenanceRecordOrder = [
+  desc(maintenanceRecords.date),
+  desc(maintenanceRecords.createdAt),
+  sql`${maintenanceRecords.data} ->> 'service'`,
+  maintenanceRecords.id,
+];
+
 /** Lists the records of `vehicleIds`, latest first; all of them when `page` is omitted. */
 export async function listMaintenanceRecords(
   reader: Reader,
   vehicleIds: readonly string[],
   page?: Page,
 ): Promise<MaintenanceRecord[]> {
-  const { vehicleId, date, createdAt, data, id } = maintenanceRecords;
   const query = reader
     .select(getRecordColumns(maintenanceRecords))
     .from(maintenanceRecords)
-    .where(and(isOneOf(vehicleId, vehicleIds), isNotDeleted(maintenanceRecords)))
-    .orderBy(desc(date), desc(createdAt), sql`${data} ->> 'service'`, id);
+    .where(and(isOneOf(maintenanceRecords.vehicleId, vehicleIds), isNotDeleted(maintenanceRecords)))
+    .orderBy(...maintenanceRecordOrder);
   return page ? query.limit(page.limit).offset(page.offset) : query;
 }
 

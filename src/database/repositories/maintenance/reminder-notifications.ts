@@ -1,8 +1,9 @@
-import { and, count, eq, gte, lt, or } from "drizzle-orm";
+import { and, asc, count, eq, lt, or, type SQL, sql } from "drizzle-orm";
 
 import { isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { vehicleServices } from "@/database/schema/vehicle-services";
+import { defineBulkQuery } from "@/database/prepared-query";
+import { vehicleServiceFields, vehicleServices } from "@/database/schema/vehicle-services";
 import type { LocalDate } from "@/domain/dates";
 import {
   buildDailyNotification,
@@ -14,44 +15,45 @@ import { formatOwnedVehicle } from "@/domain/vehicles/vehicles";
 
 import { attachServiceDetails, type ServiceDetail } from "./vehicle-services";
 
-const { dueFrom, overdueFrom } = vehicleServices;
+const { dueFrom, dueFromDay, overdueFrom, overdueFromDay } = vehicleServices;
 const isOpen = eq(vehicleServices.reminderList, "open");
 
-async function countServicesByDate(
-  reader: Reader,
-  dateColumn: typeof dueFrom | typeof overdueFrom,
-  today: LocalDate,
-): Promise<Map<LocalDate, number>> {
-  // One reading can make a service due and overdue on the same date. It then counts as overdue.
-  const isSeparateChange = dateColumn === dueFrom ? lt(dueFrom, overdueFrom) : undefined;
-  const rows = await reader
-    .select({ date: dateColumn, serviceCount: count() })
-    .from(vehicleServices)
-    .where(and(isOpen, gte(dateColumn, today), lt(dateColumn, MAX_DATE), isSeparateChange))
-    .groupBy(dateColumn)
-    .orderBy(dateColumn)
-    .limit(MAX_SCHEDULED_NOTIFICATIONS);
-  return new Map(rows.map(({ date, serviceCount }) => [date, serviceCount]));
+function defineDailyCounts(day: typeof dueFromDay, condition?: SQL) {
+  const isUpcoming = sql`${day} between julianday(${sql.placeholder("today")}) and julianday(${MAX_DATE}) - 1`;
+  const selectCounts = defineBulkQuery(
+    { date: sql<LocalDate>`date(${day})`, serviceCount: count() },
+    (selection) =>
+      selection
+        .from(vehicleServices)
+        .where(and(isOpen, isUpcoming, condition))
+        .groupBy(sql`${day}`)
+        .orderBy(asc(day))
+        .limit(MAX_SCHEDULED_NOTIFICATIONS),
+  );
+  return async (reader: Reader, today: LocalDate): Promise<Map<LocalDate, number>> => {
+    const rows = await selectCounts(reader, { today });
+    return new Map(rows.map(({ date, serviceCount }) => [date, serviceCount]));
+  };
 }
 
-async function listServicesChangingOn(
-  reader: Reader,
-  dates: LocalDate[],
-): Promise<ServiceDetail[]> {
-  const services = await reader
-    .select()
+// One reading can make a service due and overdue on the same date. It then counts as overdue.
+const countDueByDate = defineDailyCounts(dueFromDay, lt(dueFromDay, overdueFromDay));
+const countOverdueByDate = defineDailyCounts(overdueFromDay);
+
+const selectServicesChangingOn = defineBulkQuery(vehicleServiceFields, (selection) => {
+  const dates = sql.placeholder("dates");
+  return selection
     .from(vehicleServices)
-    .where(or(and(isOpen, isOneOf(dueFrom, dates)), and(isOpen, isOneOf(overdueFrom, dates))));
-  return attachServiceDetails(reader, services);
-}
+    .where(and(isOpen, or(isOneOf(dueFrom, dates), isOneOf(overdueFrom, dates))));
+});
 
 /** One notification for each of the nearest dates on which a service becomes due or overdue. */
 export async function listReminderNotifications(
   reader: Reader,
   today: LocalDate,
 ): Promise<LocalNotification[]> {
-  const dueCounts = await countServicesByDate(reader, dueFrom, today);
-  const overdueCounts = await countServicesByDate(reader, overdueFrom, today);
+  const dueCounts = await countDueByDate(reader, today);
+  const overdueCounts = await countOverdueByDate(reader, today);
   const days = [...new Set([...dueCounts.keys(), ...overdueCounts.keys()])]
     .sort()
     .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
@@ -63,7 +65,10 @@ export async function listReminderNotifications(
   const soleDates = days
     .filter(({ dueCount, overdueCount }) => dueCount + overdueCount === 1)
     .map(({ date }) => date);
-  const services = await listServicesChangingOn(reader, soleDates);
+  const services = await attachServiceDetails(
+    reader,
+    await selectServicesChangingOn(reader, { dates: soleDates }),
+  );
 
   return days.map((day) => {
     const service = soleDates.includes(day.date)

@@ -1,9 +1,14 @@
-import { and, asc, desc, eq, gt, isNotNull, lte, type SQL } from "drizzle-orm";
+import { and, asc, count, desc, eq, gt, isNotNull, lte, type SQL, sql } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
+import { defineBulkQuery, definePreparedQuery } from "@/database/prepared-query";
 import { deleteRecord, saveRecord } from "@/database/records";
-import { type VehicleService, vehicleServices } from "@/database/schema/vehicle-services";
+import {
+  type VehicleService,
+  vehicleServiceFields,
+  vehicleServices,
+} from "@/database/schema/vehicle-services";
 import type { LocalDate } from "@/domain/dates";
 import type { MaintenanceRecord, ReminderStatus } from "@/domain/entities";
 import type { ReminderFilter } from "@/domain/maintenance/reminders";
@@ -13,31 +18,45 @@ import { deriveRecordId } from "@/domain/record-ids";
 import { createMaintenanceRecord } from "./maintenance-records";
 import { attachServiceDetails, type ServiceDetail } from "./vehicle-services";
 
-const { reminderList, dueFrom, overdueFrom } = vehicleServices;
+const { reminderList, dueFromDay, overdueFromDay } = vehicleServices;
+const sortColumns = [overdueFromDay, vehicleServices.vehicleId, vehicleServices.templateId];
 
-function matchFilter(filter: ReminderFilter, today: LocalDate): SQL | undefined {
-  const isOpen = eq(reminderList, "open");
-  switch (filter) {
-    case "all":
-      return and(isOpen, lte(dueFrom, today));
-    case "overdue":
-      return and(isOpen, lte(overdueFrom, today));
-    case "due":
-      return and(isOpen, gt(overdueFrom, today), lte(dueFrom, today));
-    case "sent":
-      return and(isOpen, isNotNull(vehicleServices.sentAt));
-    case "booked":
-    case "dismissed":
-      return eq(reminderList, filter);
-  }
+function defineFilterQueries(condition: SQL | undefined, applyDirection = desc) {
+  return {
+    selectCount: definePreparedQuery((reader) =>
+      reader.select({ serviceCount: count() }).from(vehicleServices).where(condition),
+    ),
+    selectPage: defineBulkQuery(vehicleServiceFields, (selection) =>
+      selection
+        .from(vehicleServices)
+        .where(condition)
+        .orderBy(...sortColumns.map(applyDirection))
+        .limit(sql.placeholder("limit"))
+        .offset(sql.placeholder("offset")),
+    ),
+  };
 }
+
+const currentDay = sql`julianday(${sql.placeholder("today")})`;
+const isOpen = eq(reminderList, "open");
+const isDueOrOverdue = lte(dueFromDay, currentDay);
+
+const FILTER_QUERIES = {
+  all: defineFilterQueries(and(isOpen, isDueOrOverdue)),
+  overdue: defineFilterQueries(and(isOpen, lte(overdueFromDay, currentDay))),
+  due: defineFilterQueries(and(isOpen, gt(overdueFromDay, currentDay), isDueOrOverdue), asc),
+  sent: defineFilterQueries(and(isOpen, isNotNull(vehicleServices.sentAt))),
+  booked: defineFilterQueries(eq(reminderList, "booked")),
+  dismissed: defineFilterQueries(eq(reminderList, "dismissed")),
+};
 
 export async function countReminders(
   reader: Reader,
   filter: ReminderFilter,
   today: LocalDate,
 ): Promise<number> {
-  return reader.$count(vehicleServices, matchFilter(filter, today));
+  const [{ serviceCount }] = await FILTER_QUERIES[filter].selectCount(reader, { today });
+  return serviceCount;
 }
 
 async function listOverdueThenDue(
@@ -47,9 +66,10 @@ async function listOverdueThenDue(
 ): Promise<ServiceDetail[]> {
   const overdueServices = await listReminders(reader, "overdue", today, page);
   if (overdueServices.length === page.limit) return overdueServices;
+  const isPastOverdue = overdueServices.length === 0 && page.offset > 0;
   const dueServices = await listReminders(reader, "due", today, {
     limit: page.limit - overdueServices.length,
-    offset: Math.max(page.offset - (await countReminders(reader, "overdue", today)), 0),
+    offset: isPastOverdue ? page.offset - (await countReminders(reader, "overdue", today)) : 0,
   });
   return [...overdueServices, ...dueServices];
 }
@@ -65,14 +85,7 @@ export async function listReminders(
   page: Page,
 ): Promise<ServiceDetail[]> {
   if (filter === "all") return listOverdueThenDue(reader, today, page);
-  const sortColumns = [overdueFrom, vehicleServices.vehicleId, vehicleServices.templateId];
-  const services = await reader
-    .select()
-    .from(vehicleServices)
-    .where(matchFilter(filter, today))
-    .orderBy(...sortColumns.map(filter === "due" ? asc : desc))
-    .limit(page.limit)
-    .offset(page.offset);
+  const services = await FILTER_QUERIES[filter].selectPage(reader, { today, ...page });
   return attachServiceDetails(reader, services);
 }
 

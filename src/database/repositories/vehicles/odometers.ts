@@ -1,93 +1,100 @@
-import { and, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
-import { isNotDeleted, isOneOf } from "@/database/conditions";
+import { bindJson, isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
-import { deleteRecord, findRecords, restoreRecord, updateRecord } from "@/database/records";
+import { defineBulkQuery } from "@/database/prepared-query";
+import { deleteRecord, restoreRecord, updateRecord } from "@/database/records";
 import { diagnosticScans } from "@/database/schema/diagnostics";
 import { maintenanceRecords } from "@/database/schema/maintenance";
-import { syncedTables } from "@/database/schema/synced-tables";
-import { odometerReadings } from "@/database/schema/vehicles";
-import { toLocalDate } from "@/domain/dates";
+import { odometerReadings, vehicles } from "@/database/schema/vehicles";
+import { type Instant, type LocalDate, toLocalDate } from "@/domain/dates";
 import {
   buildOdometerHistory,
   type DatedOdometer,
+  type OdometerEntity,
   type OdometerEntry,
-  type OdometerSource,
 } from "@/domain/vehicles/odometer";
 import { groupBy } from "@/utils/collections";
 
 /** The tables that hold odometer readings. */
-export const odometerTables = [
-  syncedTables.vehicle,
-  odometerReadings,
-  maintenanceRecords,
-  diagnosticScans,
-];
+export const odometerTables = [vehicles, odometerReadings, maintenanceRecords, diagnosticScans];
 
-type VehicleOdometerSource = OdometerSource & { vehicleId: string };
 type DatedTable = typeof odometerReadings | typeof maintenanceRecords;
 
-async function listVehicleSources(
+/** Maps each vehicle's id to readings from all sources, the current one first. */
+type HistoryReader = (
   reader: Reader,
   vehicleIds: readonly string[],
-): Promise<VehicleOdometerSource[]> {
-  const vehicles = await findRecords(reader, "vehicle", vehicleIds);
-  return vehicles.map(({ id, createdAt, data: { odometer, odometerDate } }) => {
-    const date = odometerDate ?? toLocalDate(createdAt);
-    return { entity: "vehicle", id, createdAt, vehicleId: id, date, odometer };
-  });
-}
+) => Promise<Map<string, OdometerEntry[]>>;
 
-async function listDatedSources(
-  reader: Reader,
-  entity: "odometerReading" | "maintenanceRecord" | "diagnosticScan",
-  condition: SQL,
-): Promise<VehicleOdometerSource[]> {
-  const table = syncedTables[entity];
-  const rows = await reader
-    .select({ id: table.id, createdAt: table.createdAt, data: table.data })
-    .from(table)
-    .where(and(condition, isNotDeleted(table)));
-  return rows.map(({ id, createdAt, data }) => {
-    const date = "date" in data ? data.date : toLocalDate(data.at);
-    return { entity, id, createdAt, vehicleId: data.vehicleId, date, odometer: data.odometer ?? 0 };
-  });
-}
+const vehicleIdsPlaceholder = sql.placeholder("vehicleIds");
 
-/** Matches the one row of each vehicle that `buildOdometerHistory` would put first. */
-function matchLatestReadings(table: DatedTable, vehicleIds: readonly string[]): SQL {
-  const latestId = sql`
-    select id from ${table}
-    where vehicle_id = vehicle_ids.value and deleted_at is null and data ->> 'odometer' > 0
-    order by date desc, created_at desc, id desc limit 1`;
-  return sql`${table.id} in (
-    select (${latestId}) from json_each(${JSON.stringify(vehicleIds)}) as vehicle_ids
+const sourceFields = {
+  entity: sql<OdometerEntity>`entity`,
+  id: sql<string>`id`,
+  createdAt: sql<Instant>`created_at`,
+  vehicleId: sql<string>`vehicle_id`,
+  odometer: sql<number>`coalesce(data ->> 'odometer', 0)`,
+  date: sql<LocalDate | null>`date`,
+  /** Dates a source that has no `date`. */
+  at: sql<Instant>`at`,
+};
+
+function selectSources(matchRows: (table: DatedTable) => SQL): SQL {
+  return sql`(
+    select 'vehicle' as entity, id, created_at, data, id as vehicle_id,
+      data ->> 'odometerDate' as date, created_at as at
+    from ${vehicles} where ${isOneOf(vehicles.id, vehicleIdsPlaceholder)}
+    union all
+    select 'odometerReading', id, created_at, data, vehicle_id, date, created_at
+    from ${odometerReadings} where ${matchRows(odometerReadings)} and deleted_at is null
+    union all
+    select 'maintenanceRecord', id, created_at, data, vehicle_id, date, created_at
+    from ${maintenanceRecords} where ${matchRows(maintenanceRecords)} and deleted_at is null
+    union all
+    select 'diagnosticScan', id, created_at, data, vehicle_id, null, at from ${diagnosticScans}
+    where ${isOneOf(diagnosticScans.vehicleId, vehicleIdsPlaceholder)} and deleted_at is null
   )`;
 }
 
-async function readHistories(
-  reader: Reader,
-  vehicleIds: readonly string[],
-  matchRows: (table: DatedTable) => SQL,
-): Promise<Map<string, OdometerEntry[]>> {
-  const isVehicleScan = isOneOf(diagnosticScans.vehicleId, vehicleIds);
-  const sources = [
-    ...(await listVehicleSources(reader, vehicleIds)),
-    ...(await listDatedSources(reader, "odometerReading", matchRows(odometerReadings))),
-    ...(await listDatedSources(reader, "maintenanceRecord", matchRows(maintenanceRecords))),
-    ...(await listDatedSources(reader, "diagnosticScan", isVehicleScan)),
-  ];
-  const groups = [...groupBy(sources, ({ vehicleId }) => vehicleId)];
-  return new Map(groups.map(([vehicleId, group]) => [vehicleId, buildOdometerHistory(group)]));
+function defineHistoryReader(matchRows: (table: DatedTable) => SQL): HistoryReader {
+  const selectRows = defineBulkQuery(sourceFields, (selection) =>
+    selection.from(selectSources(matchRows)),
+  );
+  return async (reader, vehicleIds) => {
+    const rows = vehicleIds.length > 0 ? await selectRows(reader, { vehicleIds }) : [];
+    const histories = new Map<string, OdometerEntry[]>();
+    groupBy(rows, ({ vehicleId }) => vehicleId).forEach((vehicleRows, vehicleId) => {
+      const sources = vehicleRows.map(({ entity, id, createdAt, odometer, date, at }) => ({
+        entity,
+        id,
+        createdAt,
+        odometer,
+        date: date ?? toLocalDate(at),
+      }));
+      histories.set(vehicleId, buildOdometerHistory(sources));
+    });
+    return histories;
+  };
 }
 
-/** Maps each vehicle's id to its readings from all sources, the current one first. */
-export function findOdometerHistories(
-  reader: Reader,
-  vehicleIds: readonly string[],
-): Promise<Map<string, OdometerEntry[]>> {
-  return readHistories(reader, vehicleIds, (table) => isOneOf(table.vehicleId, vehicleIds));
+/** Matches the one row of each vehicle that `buildOdometerHistory` would put first. */
+function matchLatestReadings(table: DatedTable): SQL {
+  const latestRowid = sql`
+    select rowid from ${table}
+    where vehicle_id = vehicle_ids.value and deleted_at is null and data ->> 'odometer' > 0
+    order by date desc, created_at desc, id desc limit 1`;
+  return sql`rowid in (
+    select (${latestRowid}) from json_each(${bindJson(vehicleIdsPlaceholder)}) as vehicle_ids
+  )`;
 }
+
+export const findOdometerHistories = defineHistoryReader((table) =>
+  isOneOf(table.vehicleId, vehicleIdsPlaceholder),
+);
+
+/** Like `findOdometerHistories`, but it may omit any reading except the current one. */
+export const findLatestReadings = defineHistoryReader(matchLatestReadings);
 
 export async function listOdometerHistory(
   reader: Reader,
@@ -101,9 +108,7 @@ export async function findCurrentOdometers(
   reader: Reader,
   vehicleIds: readonly string[],
 ): Promise<Map<string, number>> {
-  const histories = await readHistories(reader, vehicleIds, (table) =>
-    matchLatestReadings(table, vehicleIds),
-  );
+  const histories = await findLatestReadings(reader, vehicleIds);
   return new Map(vehicleIds.map((id) => [id, histories.get(id)?.at(0)?.odometer ?? 0]));
 }
 

@@ -1,9 +1,10 @@
-import { and, max } from "drizzle-orm";
+import { and, max, sql } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
+import { defineBulkQuery } from "@/database/prepared-query";
 import { diagnosticScans } from "@/database/schema/diagnostics";
-import { vehicleServices } from "@/database/schema/vehicle-services";
+import { vehicleServices, vehicleServiceTables } from "@/database/schema/vehicle-services";
 import type { LocalDate } from "@/domain/dates";
 import type { DiagnosticScanData, Vehicle } from "@/domain/entities";
 import { getServiceStatus } from "@/domain/maintenance/service-intervals";
@@ -13,7 +14,7 @@ import { groupBy } from "@/utils/collections";
 import { findCurrentOdometers, odometerTables } from "./odometers";
 
 /** The tables that `attachHealthScores` reads. */
-export const vehicleHealthTables = [...odometerTables, vehicleServices];
+export const vehicleHealthTables = [...odometerTables, ...vehicleServiceTables];
 
 export interface VehicleListItem extends Vehicle {
   healthScore: number;
@@ -22,6 +23,18 @@ export interface VehicleListItem extends Vehicle {
   /** Miles; 0 means unknown. Show this, never `data.odometer`, which is only the first reading. */
   currentOdometer: number;
 }
+
+const selectServiceDates = defineBulkQuery(
+  {
+    vehicleId: vehicleServices.vehicleId,
+    dueFrom: vehicleServices.dueFrom,
+    overdueFrom: vehicleServices.overdueFrom,
+  },
+  (selection) =>
+    selection
+      .from(vehicleServices)
+      .where(isOneOf(vehicleServices.vehicleId, sql.placeholder("vehicleIds"))),
+);
 
 async function getLatestScans(
   reader: Reader,
@@ -45,10 +58,7 @@ export async function attachHealthScores(
   const vehicleIds = vehicles.map(({ id }) => id);
   const scansByVehicleId = await getLatestScans(reader, vehicleIds);
   const odometersByVehicleId = await findCurrentOdometers(reader, vehicleIds);
-  const services = await reader
-    .select()
-    .from(vehicleServices)
-    .where(isOneOf(vehicleServices.vehicleId, vehicleIds));
+  const services = await selectServiceDates(reader, { vehicleIds });
   const overdueServicesByVehicleId = groupBy(
     services.filter((service) => getServiceStatus(service, today) === "overdue"),
     ({ vehicleId }) => vehicleId,
