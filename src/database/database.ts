@@ -5,10 +5,10 @@ import type { SqliteConnection } from "@/adapters/sqlite/sqlite-adapter";
 import type { SyncRecord } from "@/domain/records";
 
 import { restoreIndexes } from "./deferred-indexes";
-import { applyMigrations, isSchemaOutdated } from "./migrate";
+import { applyMigrations } from "./migrate";
 import migrationScripts from "./migrations/bundle.json";
 import type { StaleKeys } from "./projections/projection";
-import { refreshProjections } from "./projections/projection-refresh";
+import { rebuildProjections, refreshProjections } from "./projections/projection-refresh";
 import { projections } from "./projections/projection-registry";
 import { CREATE_STAGING_TABLE } from "./staged-records";
 import { FLUSHED_WRITE_PRAGMAS, runInTransaction, runInUnflushedTransaction } from "./transaction";
@@ -76,12 +76,6 @@ export async function initializeDatabase(
   { createId, getNow = () => new Date() }: DatabaseOptions,
 ): Promise<Database> {
   await connection.executeScript(CONNECTION_PRAGMAS + CREATE_STAGING_TABLE);
-  if (await isSchemaOutdated(connection, migrationScripts)) {
-    // A migration may name an index that an unfinished first sync has dropped.
-    const queryBuilder = createDrizzle(connection.executeStatement);
-    await runInTransaction(connection, () => restoreIndexes(queryBuilder));
-  }
-  await applyMigrations(connection, migrationScripts);
 
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
@@ -118,6 +112,12 @@ export async function initializeDatabase(
     }
     return result;
   }
+
+  await applyMigrations(connection, migrationScripts, {
+    // A migration may name an index that an unfinished first sync has dropped.
+    beforeUpgrade: () => restoreIndexes(tx),
+    afterUpgrade: () => rebuildProjections(tx),
+  });
 
   return {
     reader: createDrizzle((statement, parameters) =>
