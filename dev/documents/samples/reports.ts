@@ -5,7 +5,7 @@ import { renderTaxSummary } from "@/documents/tax/tax-summary-document";
 import { getYearRange } from "@/domain/dates";
 import { summarizeTrips } from "@/domain/expenses/mileage-log";
 import { buildProfitAndLoss } from "@/domain/reports/profit-and-loss";
-import { buildRevenueBuckets, splitRange } from "@/domain/reports/report-periods";
+import { listChartBuckets, splitRange } from "@/domain/reports/report-periods";
 import {
   getBusinessMargin,
   listKindMargins,
@@ -65,7 +65,6 @@ const STATEMENT = buildProfitAndLoss({
 
 const MARGIN_TOTALS = {
   invoicedCents: 12000000,
-  profitCents: 8900000,
   partCents: 5000000,
   partProfitCents: 1900000,
   laborCents: 6200000,
@@ -79,11 +78,10 @@ const REPORT: BusinessReport = {
   period: "year",
   revenueCents: YEAR_TOTALS.revenueCents,
   comparison: { range: getYearRange(YEAR - 1), revenueCents: 10000000, changePercent: 20 },
-  buckets: buildRevenueBuckets(
-    SALES_TAX.months.map(({ range, revenueCents }) => ({ date: range.startDate, revenueCents })),
-    SCOPE.range.startDate,
-    "year",
-  ),
+  buckets: listChartBuckets(SCOPE.range.startDate, "year").map((bucket, index) => ({
+    ...bucket,
+    revenueCents: SALES_TAX.months[index].revenueCents,
+  })),
   businessMargin: getBusinessMargin(MARGIN_TOTALS),
   kindMargins: listKindMargins(MARGIN_TOTALS),
   jobTotals: { jobCount: 340, invoicedCents: 12000000 },

@@ -76,6 +76,7 @@ export function findRatePerMile(
 export function listRatePeriods(year: number, ownerRates: readonly DatedRate[]): RatePeriod[] {
   const yearRange = getYearRange(year);
   const boundaryDates = [yearRange, ...ownerRates, ...BUNDLED_RATES, ...SUGGESTED_RATES]
+    .filter(({ endDate }) => endDate >= yearRange.startDate)
     .flatMap(({ startDate, endDate }) => [startDate, addDays(endDate, 1)])
     .filter((date) => isDateInRange(date, yearRange));
   const startDates = [...new Set(boundaryDates)].sort().filter((date) => {

@@ -3,13 +3,13 @@ import dayjs from "dayjs";
 import {
   addDays,
   type DateRange,
+  getDayOfMonth,
   getPeriodRange,
   type LocalDate,
   type Period,
   toLocalDate,
 } from "@/domain/dates";
 import { formatPercent } from "@/domain/decimal";
-import { sumBy } from "@/utils/collections";
 
 /** April, counted from zero. Returns for the previous year are due in it. */
 const LAST_FILING_MONTH_INDEX = 3;
@@ -22,15 +22,13 @@ const BUCKET_PERIODS = {
   year: "month",
 } as const satisfies Record<Period, Period>;
 
-export interface DailyRevenue {
-  date: LocalDate;
-  revenueCents: number;
-}
-
 /** One bar of a chart. */
-export interface RevenueBucket {
+export interface ChartBucket {
   range: DateRange;
   label: string;
+}
+
+export interface RevenueBucket extends ChartBucket {
   revenueCents: number;
 }
 
@@ -69,7 +67,7 @@ export function formatChange(changePercent: number): string {
 }
 
 /** A single day is charted within its week. */
-export function getChartRange(date: LocalDate, period: Period): DateRange {
+function getChartRange(date: LocalDate, period: Period): DateRange {
   return getPeriodRange(date, period === "day" ? "week" : period);
 }
 
@@ -85,31 +83,19 @@ export function splitRange(range: DateRange, period: Period): DateRange[] {
   return parts;
 }
 
-export function sumDailyRevenue(
-  days: readonly DailyRevenue[],
-  { startDate, endDate }: DateRange,
-): number {
-  const daysInRange = days.filter(({ date }) => date >= startDate && date <= endDate);
-  return sumBy(daysInRange, ({ revenueCents }) => revenueCents);
-}
-
 /** "Mon", "3–9" or "Jan" */
 function formatBucketLabel({ startDate, endDate }: DateRange, bucketPeriod: Period): string {
-  const start = dayjs(startDate);
-  if (bucketPeriod !== "week") return start.format(bucketPeriod === "day" ? "ddd" : "MMM");
-  return startDate === endDate ? start.format("D") : `${start.date()}–${dayjs(endDate).date()}`;
+  if (bucketPeriod !== "week")
+    return dayjs(startDate).format(bucketPeriod === "day" ? "ddd" : "MMM");
+  const [startDay, endDay] = [startDate, endDate].map(getDayOfMonth);
+  return startDay === endDay ? String(startDay) : `${startDay}–${endDay}`;
 }
 
-export function buildRevenueBuckets(
-  days: readonly DailyRevenue[],
-  date: LocalDate,
-  period: Period,
-): RevenueBucket[] {
+export function listChartBuckets(date: LocalDate, period: Period): ChartBucket[] {
   const bucketPeriod = BUCKET_PERIODS[period];
   return splitRange(getChartRange(date, period), bucketPeriod).map((range) => ({
     range,
     label: formatBucketLabel(range, bucketPeriod),
-    revenueCents: sumDailyRevenue(days, range),
   }));
 }
 

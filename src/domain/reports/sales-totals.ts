@@ -52,7 +52,6 @@ export interface JobTypeTotals {
 
 export const MARGIN_MEASURES = [
   "invoicedCents",
-  "profitCents",
   "partCents",
   "partProfitCents",
   "laborCents",
@@ -115,12 +114,12 @@ export function listKindMargins(totals: MarginTotals): MarginFigure[] {
   })).filter(({ salesCents, profitCents }) => salesCents !== 0 || profitCents !== 0);
 }
 
-export function getBusinessMargin({ invoicedCents, profitCents }: MarginTotals): MarginFigure {
+export function getBusinessMargin(totals: MarginTotals): MarginFigure {
   return {
     label: "All work",
     profitMeasure: "profitCents",
-    salesCents: invoicedCents,
-    profitCents,
+    salesCents: totals.invoicedCents,
+    profitCents: sumBy(MARGIN_KINDS, ({ profitMeasure }) => totals[profitMeasure]),
   };
 }
 

@@ -4,7 +4,7 @@ import { sumColumn } from "@/database/aggregates";
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
+import { defineBulkQuery, definePreparedQuery, isInDateRange } from "@/database/prepared-query";
 import { expenseEntries } from "@/database/schema/expense-entries";
 import { expenses } from "@/database/schema/expenses";
 import { jobParts, parts, purchases, suppliers } from "@/database/schema/inventory";
@@ -108,19 +108,26 @@ export async function findExpenseEntries(
   return rows.map(toListItem);
 }
 
-const selectCategoryTotals = definePreparedQuery((reader) => {
-  const amountCents = sumColumn(expenseEntries.amountCents);
-  return reader
-    .select({ category: expenseEntries.category, amountCents, entryCount: count() })
-    .from(expenseEntries)
-    .where(isInDateRange(expenseEntries.date))
-    .groupBy(expenseEntries.category)
-    .orderBy(desc(amountCents));
-});
+const selectCategoryTotals = defineBulkQuery(
+  {
+    category: expenseEntries.category,
+    amountCents: sumColumn(expenseEntries.amountCents),
+    entryCount: count(),
+  },
+  (selection) =>
+    selection
+      .from(expenseEntries)
+      .where(isInDateRange(expenseEntries.date))
+      .groupBy(expenseEntries.category),
+);
 
 /** Totals all spending in `range` by category, largest first. */
-export function listCategoryTotals(reader: Reader, range: DateRange): Promise<CategoryTotal[]> {
-  return selectCategoryTotals(reader, { ...range });
+export async function listCategoryTotals(
+  reader: Reader,
+  range: DateRange,
+): Promise<CategoryTotal[]> {
+  const totals = await selectCategoryTotals(reader, { ...range });
+  return totals.sort((left, right) => right.amountCents - left.amountCents);
 }
 
 /** Lists the expenses linked to a job. Its parts are a separate cost and are never included. */

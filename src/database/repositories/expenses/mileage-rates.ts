@@ -1,5 +1,6 @@
 import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
+import { definePreparedQuery } from "@/database/prepared-query";
 import { deleteRecord, restoreRecord, saveRecord } from "@/database/records";
 import { mileageRates } from "@/database/schema/mileage";
 import { getYear } from "@/domain/dates";
@@ -10,11 +11,12 @@ function getRateId({ startDate }: DatedRate): string {
   return deriveRecordId("mileageRate", startDate);
 }
 
+const selectRates = definePreparedQuery((reader) =>
+  reader.select({ data: mileageRates.data }).from(mileageRates).where(isNotDeleted(mileageRates)),
+);
+
 export async function listOwnerRates(reader: Reader): Promise<DatedRate[]> {
-  const rows = await reader
-    .select({ data: mileageRates.data })
-    .from(mileageRates)
-    .where(isNotDeleted(mileageRates));
+  const rows = await selectRates(reader);
   return rows.map(({ data }) => toDatedRate(data));
 }
 

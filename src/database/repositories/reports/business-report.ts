@@ -3,16 +3,14 @@ import { getTimeTotals, type TimeTotals } from "@/database/repositories/schedule
 import { revenueEntries } from "@/database/schema/billing-projections";
 import { jobs } from "@/database/schema/jobs";
 import { dailyTime } from "@/database/schema/time";
-import type { DateRange, LocalDate, Period } from "@/domain/dates";
+import { type DateRange, isDateInRange, type LocalDate, type Period } from "@/domain/dates";
 import {
-  buildRevenueBuckets,
   calculateChangePercent,
-  getChartRange,
   getComparisonRange,
   getElapsedRange,
   getReportRange,
+  listChartBuckets,
   type RevenueBucket,
-  sumDailyRevenue,
 } from "@/domain/reports/report-periods";
 import type { RevenueBasis } from "@/domain/reports/revenue";
 import {
@@ -25,8 +23,8 @@ import {
 } from "@/domain/reports/sales-totals";
 import { sumBy } from "@/utils/collections";
 
-import { getRevenueTotals } from "./revenue";
-import { listDailyRevenue, listTotalsByJobType, type SalesScope } from "./sales";
+import { sumRevenueByRange } from "./revenue";
+import { listTotalsByJobType, type SalesScope } from "./sales";
 
 export interface ReportRequest {
   basis: RevenueBasis;
@@ -57,27 +55,38 @@ export async function getBusinessReport(
 ): Promise<BusinessReport> {
   const range = getReportRange(date, period, today);
   const scope = { basis, range };
-  const days = await listDailyRevenue(reader, {
-    basis,
-    range: period === "day" ? getChartRange(date, period) : range,
-  });
   const comparisonRange = getComparisonRange(date, period, today);
-  const previousCents = (await getRevenueTotals(reader, comparisonRange, basis)).revenueCents;
   // A sale dated after today has no counterpart in the comparison range.
-  const elapsedCents = sumDailyRevenue(days, getElapsedRange(range, today));
+  const elapsedRange = getElapsedRange(range, today);
+  const chartBuckets = listChartBuckets(date, period);
+  // The bars end with `range`, except those of the week around a single day.
+  const bucketRanges = chartBuckets.map((bucket) =>
+    period === "day" ? bucket.range : getElapsedRange(bucket.range, range.endDate),
+  );
+  const [previousCents, elapsedCents, ...bucketCents] = await sumRevenueByRange(
+    reader,
+    [comparisonRange, elapsedRange, ...bucketRanges],
+    basis,
+  );
+  const buckets = chartBuckets.map((bucket, index) => ({
+    range: bucket.range,
+    label: bucket.label,
+    revenueCents: bucketCents[index],
+  }));
+  const bucketsInRange = buckets.filter((bucket) => isDateInRange(bucket.range.startDate, range));
   const jobTypeTotals = await listTotalsByJobType(reader, scope);
   const marginTotals = sumMeasures(MARGIN_MEASURES, jobTypeTotals);
 
   return {
     ...scope,
     period,
-    revenueCents: sumDailyRevenue(days, range),
+    revenueCents: sumBy(bucketsInRange, ({ revenueCents }) => revenueCents),
     comparison: {
       range: comparisonRange,
       revenueCents: previousCents,
       changePercent: calculateChangePercent(elapsedCents, previousCents),
     },
-    buckets: buildRevenueBuckets(days, date, period),
+    buckets,
     businessMargin: getBusinessMargin(marginTotals),
     kindMargins: listKindMargins(marginTotals),
     jobTotals: {

@@ -1,15 +1,10 @@
-import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
-import { sumColumn } from "@/database/aggregates";
-import { isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import { definePreparedQuery } from "@/database/prepared-query";
-import { findRecords } from "@/database/records";
-import { revenueEntries } from "@/database/schema/billing-projections";
-import { indexById } from "@/utils/collections";
-
-import { jobCountColumn } from "./sales";
+import { defineBulkQuery } from "@/database/prepared-query";
+import { isPaymentForWork, jobKey, revenueEntries } from "@/database/schema/billing-projections";
+import { clients } from "@/database/schema/clients";
 
 export interface ClientValue {
   /** The client's id. */
@@ -21,37 +16,32 @@ export interface ClientValue {
   jobCount: number;
 }
 
-const { clientId } = revenueEntries;
-const isPayment = eq(revenueEntries.basis, "payment");
-
-const selectRanking = definePreparedQuery((reader) => {
-  const lifetimeValueCents = sumColumn(revenueEntries.revenueCents);
-  return reader
-    .select({ id: sql<string>`${clientId}`, lifetimeValueCents })
-    .from(revenueEntries)
-    .where(and(isPayment, isNotNull(clientId)))
-    .groupBy(clientId)
-    .orderBy(desc(lifetimeValueCents), clientId)
-    .limit(sql.placeholder("limit"))
-    .offset(sql.placeholder("offset"));
-});
+// The ranking reads only an index. Names and job counts are read for the one page.
+const selectRanking = defineBulkQuery(
+  {
+    id: sql<string>`client_id`,
+    name: sql<string | null>`(select data ->> 'name' from ${clients} where id = page.client_id)`,
+    lifetimeValueCents: sql<number>`value_cents`,
+    jobCount: sql<number>`(
+      select count(distinct ${jobKey}) from ${revenueEntries}
+      where client_id = page.client_id and ${isPaymentForWork}
+    )`,
+  },
+  (selection) =>
+    selection
+      .from(
+        sql`(
+        select client_id, sum(revenue_cents) as value_cents from ${revenueEntries}
+        where basis = 'payment' and client_id is not null
+        group by client_id order by value_cents desc, client_id
+        limit ${sql.placeholder("limit")} offset ${sql.placeholder("offset")}
+      ) as page`,
+      )
+      .orderBy(sql`value_cents desc, client_id`),
+);
 
 /** Ranks the clients that have ever paid, highest lifetime value first. */
 export async function listClientValues(reader: Reader, page: Page): Promise<ClientValue[]> {
-  // The ranking reads only an index. Names and job counts are read for the one page.
-  const ranking = await selectRanking(reader, { ...page });
-  const clientIds = ranking.map(({ id }) => id);
-  const clientsById = indexById(await findRecords(reader, "client", clientIds));
-  const countsById = indexById(
-    await reader
-      .select({ id: sql<string>`${clientId}`, jobCount: jobCountColumn })
-      .from(revenueEntries)
-      .where(and(isPayment, isOneOf(clientId, clientIds)))
-      .groupBy(clientId),
-  );
-  return ranking.map((row) => ({
-    ...row,
-    name: clientsById.get(row.id)?.data.name,
-    jobCount: countsById.get(row.id)?.jobCount ?? 0,
-  }));
+  const rows = await selectRanking(reader, { ...page });
+  return rows.map((row) => ({ ...row, name: row.name ?? undefined }));
 }

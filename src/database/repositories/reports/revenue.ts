@@ -1,8 +1,9 @@
 import { and, between, eq, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
+import { bindJson } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
+import { defineBulkQuery, definePreparedQuery, isInDateRange } from "@/database/prepared-query";
 import { revenueEntries } from "@/database/schema/billing-projections";
 import type { DateRange } from "@/domain/dates";
 import type { RevenueBasis } from "@/domain/reports/revenue";
@@ -43,6 +44,27 @@ export async function getRevenueTotals(
 ): Promise<RevenueTotals> {
   const [totals] = await selectRevenueTotals(reader, { basis, ...range });
   return totals;
+}
+
+const rangeRevenueQuery = sql`
+  select ${sumColumn(revenueEntries.revenueCents)} from ${revenueEntries}
+  where ${revenueEntries.basis} = ${sql.placeholder("basis")}
+    and ${revenueEntries.date} between value ->> '$.startDate' and value ->> '$.endDate'`;
+
+const selectRangeRevenues = defineBulkQuery(
+  { revenueCents: sql<number>`(${rangeRevenueQuery})` },
+  (selection) =>
+    selection.from(sql`json_each(${bindJson(sql.placeholder("ranges"))})`).orderBy(sql`rowid`),
+);
+
+/** The revenue of each of `ranges` in cents, read in one statement. */
+export async function sumRevenueByRange(
+  reader: Reader,
+  ranges: DateRange[],
+  basis: RevenueBasis,
+): Promise<number[]> {
+  const rows = await selectRangeRevenues(reader, { basis, ranges });
+  return rows.map(({ revenueCents }) => revenueCents);
 }
 
 /** The client's revenue to date. */

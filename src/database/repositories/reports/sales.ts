@@ -3,16 +3,20 @@ import { and, count, desc, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import { definePreparedQuery } from "@/database/prepared-query";
+import { defineBulkQuery, definePreparedQuery } from "@/database/prepared-query";
 import { clientNameColumn } from "@/database/repositories/payments/payment-ledger";
 import { payments } from "@/database/schema/billing";
-import { invoiceSummaries, revenueEntries as entries } from "@/database/schema/billing-projections";
+import {
+  invoiceSummaries,
+  isForWork,
+  jobKey,
+  revenueEntries as entries,
+} from "@/database/schema/billing-projections";
 import { clients } from "@/database/schema/clients";
 import { jobs } from "@/database/schema/jobs";
 import { quotes } from "@/database/schema/quotes";
 import type { DateRange, LocalDate } from "@/domain/dates";
 import type { JobType, PaymentData } from "@/domain/entities";
-import type { DailyRevenue } from "@/domain/reports/report-periods";
 import type { RevenueBasis } from "@/domain/reports/revenue";
 import {
   type JobTypeTotals,
@@ -88,10 +92,7 @@ const MEASURES: Record<SalesMeasure, SQL> = {
 };
 
 /** Counts each job once, however many invoices and payments it has. A refund alone is no job. */
-export const jobCountColumn =
-  sql`count(distinct coalesce(${entries.jobId}, ${entries.invoiceId})) filter (where ${invoicedCents} > 0)`.mapWith(
-    Number,
-  );
+const jobCountColumn = sql<number>`count(distinct ${jobKey}) filter (where ${isForWork})`;
 
 /** With `jobType`, the query must join `jobs`. */
 function matchFilter({ basis, range, measure, jobType, taxRate }: SalesFilter): SQL | undefined {
@@ -116,22 +117,14 @@ const selectReceiptTotals = definePreparedQuery((reader) =>
     .where(isInRevenueRange),
 );
 
-const selectDailyRevenue = definePreparedQuery((reader) =>
-  reader
-    .select({ date: entries.date, revenueCents: sumColumn(entries.revenueCents) })
-    .from(entries)
-    .where(isInRevenueRange)
-    .groupBy(entries.date),
-);
-
-const selectTotalsByJobType = definePreparedQuery((reader) =>
-  reader
-    .select({ jobType: jobs.type, jobCount: jobCountColumn, ...buildSumColumns(MARGIN_MEASURES) })
-    .from(entries)
-    .leftJoin(jobs, eq(jobs.id, entries.jobId))
-    .where(isInRevenueRange)
-    .groupBy(jobs.type)
-    .orderBy(desc(sumColumn(invoicedCents))),
+const selectTotalsByJobType = defineBulkQuery(
+  { jobType: jobs.type, jobCount: jobCountColumn, ...buildSumColumns(MARGIN_MEASURES) },
+  (selection) =>
+    selection
+      .from(entries)
+      .leftJoin(jobs, eq(jobs.id, entries.jobId))
+      .where(isInRevenueRange)
+      .groupBy(jobs.type),
 );
 
 const selectTotalsByTaxRate = definePreparedQuery((reader) =>
@@ -150,20 +143,13 @@ export async function getReceiptTotals(
   return totals;
 }
 
-/** The revenue of each date that has an entry. */
-export function listDailyRevenue(
-  reader: Reader,
-  { basis, range }: SalesScope,
-): Promise<DailyRevenue[]> {
-  return selectDailyRevenue(reader, { basis, ...range });
-}
-
 /** Largest `invoicedCents` first. Every entry is in one of the groups. */
-export function listTotalsByJobType(
+export async function listTotalsByJobType(
   reader: Reader,
   { basis, range }: SalesScope,
 ): Promise<(JobTypeTotals & MarginTotals)[]> {
-  return selectTotalsByJobType(reader, { basis, ...range });
+  const groups = await selectTotalsByJobType(reader, { basis, ...range });
+  return groups.sort((left, right) => right.invoicedCents - left.invoicedCents);
 }
 
 /** `taxRate` is null for the deposits whose quotes have no invoice. */

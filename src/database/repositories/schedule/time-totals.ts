@@ -3,7 +3,7 @@ import { between, desc, eq, type SQL } from "drizzle-orm";
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
 import type { Page } from "@/database/page";
-import { definePreparedQuery, isInDateRange } from "@/database/prepared-query";
+import { defineBulkQuery, isInDateRange } from "@/database/prepared-query";
 import { findRecords, getRecordColumns } from "@/database/records";
 import { dailyTime, timeEntries } from "@/database/schema/time";
 import type { DateRange, LocalDate } from "@/domain/dates";
@@ -29,16 +29,16 @@ export interface TimesheetRow extends DailyShare {
 
 const totalColumns = {
   minutes: sumColumn(dailyTime.minutes),
-  billableMinutes: sumColumn(dailyTime.minutes, eq(dailyTime.billable, true)),
-  billableCents: sumColumn(dailyTime.laborCents, eq(dailyTime.billable, true)),
+  billableMinutes: sumColumn(dailyTime.minutes, dailyTime.billable),
+  billableCents: sumColumn(dailyTime.laborCents, dailyTime.billable),
 };
 
 function matchRange({ startDate, endDate }: DateRange): SQL {
   return between(dailyTime.date, startDate, endDate);
 }
 
-const selectTimeTotals = definePreparedQuery((reader) =>
-  reader.select(totalColumns).from(dailyTime).where(isInDateRange(dailyTime.date)),
+const selectTimeTotals = defineBulkQuery(totalColumns, (selection) =>
+  selection.from(dailyTime).where(isInDateRange(dailyTime.date)),
 );
 
 export async function getTimeTotals(reader: Reader, range: DateRange): Promise<TimeTotals> {

@@ -3,11 +3,11 @@ import { getPeriodRange } from "@/domain/dates";
 
 import { calculateAxisStepCents, formatAxisAmount } from "../chart-axis";
 import {
-  buildRevenueBuckets,
   calculateChangePercent,
   getComparisonRange,
   getDefaultTaxDate,
   getReportRange,
+  listChartBuckets,
 } from "../report-periods";
 
 describe("getComparisonRange", () => {
@@ -47,9 +47,9 @@ describe("calculateChangePercent", () => {
   });
 });
 
-describe("buildRevenueBuckets", () => {
+describe("listChartBuckets", () => {
   it("splits a month into weeks that stay inside it", () => {
-    const labels = buildRevenueBuckets([], "2027-01-08", "month").map(({ label }) => label);
+    const labels = listChartBuckets("2027-01-08", "month").map(({ label }) => label);
 
     expect(labels).toEqual(["1–2", "3–9", "10–16", "17–23", "24–30", "31"]);
   });

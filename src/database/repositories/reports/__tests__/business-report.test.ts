@@ -80,3 +80,16 @@ it("counts a job with two invoices once, under its current type", async () => {
     { jobType: "custom", jobCount: 1, invoicedCents: 20000 },
   ]);
 });
+
+it("charts each month of the year up to today", async () => {
+  await createSale({ totalCents: 10000 }, "2025-05-31");
+  await createSale({ totalCents: 20000 }, REPORT_DATE);
+  await createSale({ totalCents: 40000 }, "2025-06-30");
+
+  const { buckets } = await getReport({ period: "year" });
+
+  expect(buckets.filter(({ revenueCents }) => revenueCents !== 0)).toMatchObject([
+    { label: "May", revenueCents: 10000 },
+    { label: "Jun", revenueCents: 20000 },
+  ]);
+});
