@@ -128,7 +128,9 @@ export async function writeRecords<E extends EntityName>(
 ): Promise<StoredRecord<E>[]> {
   const ids = writes.map(({ id }) => id);
   const previousById = indexById(await findRecords(tx, entity, ids));
-  previousById.forEach((previous) => tx.onReplaceVersion?.(toSyncRecord(entity, previous)));
+  previousById.forEach((previous) =>
+    tx.onReplaceVersion?.(toSyncRecord<EntityName>(entity, previous)),
+  );
   const versions = writes.map((write) => createNextVersion(tx, write, previousById.get(write.id)));
   await storeVersions(tx, entity, versions, "pending");
   return versions;

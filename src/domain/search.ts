@@ -9,7 +9,7 @@ export const SEARCH_KINDS = ["client", "vehicle", "job", "invoice", "quote"] as 
 export type SearchKind = (typeof SEARCH_KINDS)[number];
 
 /** Folds case, accents and punctuation. Applied to both the indexed text and the query. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize("NFKD")
     .replace(COMBINING_MARKS, "")

@@ -35,6 +35,13 @@ export function selectByIds<T extends { id: string }>(
   return ids.flatMap((id) => itemsById.get(id) ?? []);
 }
 
+/** Like `Object.keys`, but typed by the declared keys. `object` must have no others. */
+export function listKeys<T extends object>(object: T): Extract<keyof T, string>[] {
+  const keys: Extract<keyof T, string>[] = [];
+  for (const key in object) keys.push(key);
+  return keys;
+}
+
 export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

@@ -9,6 +9,7 @@ import {
   type SettingsChanges,
   type SettingsSection,
 } from "@/domain/settings";
+import { listKeys } from "@/utils/collections";
 import { isDeepEqual } from "@/utils/equality";
 
 /** The tables that `getSettings` reads. */
@@ -38,7 +39,7 @@ export async function getSettings(reader: Reader): Promise<Settings> {
 
 /** Writes only the sections that differ, so that it cannot overwrite another device's edit to the rest. */
 export async function updateSettings(tx: Transaction, changes: SettingsChanges): Promise<void> {
-  for (const section of Object.keys(changes) as SettingsSection[]) {
+  for (const section of listKeys(changes)) {
     const entity = SETTINGS_ENTITIES[section];
     const currentData = await getSection(tx, section);
     const nextData = { ...currentData, ...changes[section] };

@@ -1,6 +1,7 @@
 import type { AnySQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { EntityData, EntityName, SyncState } from "@/domain/records";
+import { listKeys } from "@/utils/collections";
 
 import { invoices, paymentLinks, payments } from "./billing";
 import { clients } from "./clients";
@@ -87,4 +88,4 @@ export const syncedTables = {
   conflictResolution: conflictResolutions,
 } satisfies { [E in EntityName]: SyncedTable<E> };
 
-export const ENTITY_NAMES = Object.keys(syncedTables) as EntityName[];
+export const ENTITY_NAMES = listKeys(syncedTables);

@@ -14,7 +14,7 @@ interface RefundedInvoice extends InvoiceBalance {
  * The part of a refund that is credited, so that it does not fall due again. That is all of it
  * except what returns an overpayment, and none on a draft, which is not owed yet.
  */
-export function calculateRefundCreditCents(
+function calculateRefundCreditCents(
   refundCents: number,
   { status, balanceCents }: Pick<InvoiceBalance, "status" | "balanceCents">,
 ): number {

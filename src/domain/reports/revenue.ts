@@ -1,6 +1,7 @@
 import { scaleInteger } from "@/domain/decimal";
 import { calculateExtendedCents, calculateLineTotalCents } from "@/domain/document-totals";
 import type { DocumentContent, LineItem } from "@/domain/entities";
+import { listKeys } from "@/utils/collections";
 
 /** Whether a sale counts on the dates of its payments or on the date of its invoice. */
 export type RevenueBasis = "payment" | "invoice";
@@ -45,7 +46,7 @@ const ZERO_AMOUNTS: SaleAmounts = {
   feeCostCents: 0,
 };
 
-const AMOUNT_FIELDS = Object.keys(ZERO_AMOUNTS) as (keyof SaleAmounts)[];
+const AMOUNT_FIELDS = listKeys(ZERO_AMOUNTS);
 
 /** `cents` × `numerator` / `denominator`, rounded once, and at most `cents`. */
 function prorateCents(cents: number, numerator: number, denominator: number): number {

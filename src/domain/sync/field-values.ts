@@ -76,6 +76,11 @@ function formatText(fieldName: string, value: unknown, recordNames: RecordNamesB
   return formatValue ? formatValue(text) : text;
 }
 
+/** No other value inside a record has both of these fields. */
+function isLineItem(value: unknown): value is LineItem {
+  return isObject(value) && "unitPriceCents" in value && "taxable" in value;
+}
+
 function formatLineItem(line: LineItem, recordNames: RecordNamesById): DisplayValue {
   const otherDetails = joinDetails([
     line.unitCostCents > 0 && `Your cost ${formatMoney(line.unitCostCents)}`,
@@ -91,9 +96,7 @@ export function formatFieldValue(
   value: unknown,
   recordNames: RecordNamesById,
 ): DisplayValue {
-  if (/lineItems$/i.test(fieldName)) {
-    return formatLineItem(value as LineItem, recordNames);
-  }
+  if (isLineItem(value)) return formatLineItem(value, recordNames);
   const text = formatText(fieldName, value, recordNames);
   return isMediaField(fieldName) ? { text, remoteId: String(value) } : { text };
 }

@@ -2,12 +2,16 @@ import type { EntityName, StoredRecord, SyncRecord } from "@/domain/records";
 
 type Version = Pick<SyncRecord, "revision" | "ancestorRevisions" | "updatedAt">;
 
-export function toSyncRecord(
-  entity: EntityName,
-  { syncState, ...version }: StoredRecord,
-): SyncRecord {
-  // TypeScript cannot relate `entity` to the type of `data`.
-  return { entity, ...version } as SyncRecord;
+/** One variant per entity in `E`, so that `entity` still narrows `data` when `E` is a union. */
+type SyncRecordOf<E extends EntityName> = {
+  [Entity in E]: Omit<StoredRecord<Entity>, "syncState"> & { entity: Entity };
+}[E];
+
+export function toSyncRecord<E extends EntityName>(
+  entity: E,
+  { syncState, ...version }: StoredRecord<E>,
+): SyncRecordOf<E> {
+  return { entity, ...version };
 }
 
 /** Versions of a record are ordered by `(updatedAt, revision)`, on every device and the server. */
