@@ -48,14 +48,21 @@ it("reports an expired session when the refresh gets a 401", async () => {
   await expect(client.sendRequest({ url: "/numbers" })).rejects.toBeInstanceOf(SessionExpiredError);
 });
 
-it.each([
+describe.each([
   ["a timeout", new ConnectionError("Timeout")],
   ["a 503", new ApiError(503, "service_unavailable", "The database is unavailable")],
-])("keeps the session when the refresh fails with %s", async (_name, error) => {
-  const handleRefresh = jest.fn().mockRejectedValueOnce(error).mockResolvedValue(VALID_TOKENS);
-  const { client } = createExpiredClient(handleRefresh);
+])("when the refresh fails with %s", (_description, error) => {
+  it("reports that error", async () => {
+    const { client } = createExpiredClient(() => Promise.reject(error));
 
-  await expect(client.sendRequest({ url: "/numbers" })).rejects.toBe(error);
+    await expect(client.sendRequest({ url: "/numbers" })).rejects.toBe(error);
+  });
 
-  await expect(client.sendRequest({ url: "/numbers" })).resolves.toBe("/numbers");
+  it("keeps the session for the next request", async () => {
+    const handleRefresh = jest.fn().mockRejectedValueOnce(error).mockResolvedValue(VALID_TOKENS);
+    const { client } = createExpiredClient(handleRefresh);
+    await client.sendRequest({ url: "/numbers" }).catch(() => undefined);
+
+    await expect(client.sendRequest({ url: "/numbers" })).resolves.toBe("/numbers");
+  });
 });

@@ -118,7 +118,7 @@ describe("clearing", () => {
     await controller.pairDevice(SIMULATED_ADAPTER);
   });
 
-  it("scans again and finds only the permanent code", async () => {
+  it("finds only the permanent code in the scan that follows", async () => {
     await controller.clearCodes();
 
     expect(getState().scan.data).toMatchObject({
@@ -136,13 +136,20 @@ describe("clearing", () => {
     expect(getState().failure).toBe("clearRefused");
   });
 
-  it("leaves the codes of another vehicle that the adapter was moved to", async () => {
+  it("reports that the adapter was moved to another vehicle", async () => {
     adapters.bluetooth.setVehicle("pickup");
 
     await controller.clearCodes();
 
     expect(getState().failure).toBe("vehicleChanged");
+  });
+
+  it("leaves the codes of another vehicle that the adapter was moved to", async () => {
+    adapters.bluetooth.setVehicle("pickup");
+    await controller.clearCodes();
+
     await controller.startScan();
+
     expect(getState().scan.data.codes).toEqual(["P0301"]);
   });
 });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { clientSchema, toClientFormValues } from "@/schemas/client-schema";
+import { clientSchema, toClientFormValues } from "../client-schema";
 
 function parseClient(overrides) {
   return clientSchema.safeParse({ ...toClientFormValues({ name: "Dana Ruiz" }), ...overrides });

@@ -1,6 +1,7 @@
 import { toInstant } from "@/domain/dates";
-import { jobSchema, toJobFormValues } from "@/schemas/job-schema";
 import { buildJob } from "@test/builders/jobs";
+
+import { jobSchema, toJobFormValues } from "../job-schema";
 
 const SCHEDULED_AT = toInstant("2027-01-08", "23:30");
 

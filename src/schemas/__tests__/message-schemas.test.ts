@@ -1,5 +1,5 @@
 import { MESSAGE_DEFINITIONS } from "@/domain/clients/message-templates";
-import type { MessageKind } from "@/domain/entities";
+import { listKeys } from "@/utils/collections";
 
 import {
   createMessageTemplateSchema,
@@ -12,7 +12,7 @@ const phone = "(512) 555-0142";
 const email = "dana@example.com";
 
 describe("createMessageTemplateSchema", () => {
-  it.each(Object.keys(MESSAGE_DEFINITIONS) as MessageKind[])("accepts the default %s", (kind) => {
+  it.each(listKeys(MESSAGE_DEFINITIONS))("accepts the default %s", (kind) => {
     expect(
       createMessageTemplateSchema(kind).safeParse(MESSAGE_DEFINITIONS[kind]).error,
     ).toBeUndefined();

@@ -36,15 +36,24 @@ describe("trip form", () => {
     });
   });
 
-  it("subtracts odometer readings exactly, and ignores the hidden miles", () => {
+  it("subtracts odometer readings exactly", () => {
     const values = buildValues({
       mode: "odometer",
-      miles: "x",
       startOdometer: "84,210.1",
       endOdometer: "84222.4",
     });
 
     expect(applyTripInput(undefined, tripSchema.parse(values)).miles).toBe("12.3");
+  });
+
+  it("ignores the hidden miles in odometer mode", () => {
+    const readings = { startOdometer: "100", endOdometer: "112" };
+
+    const { distance } = tripSchema.parse(
+      buildValues({ mode: "odometer", miles: "x", ...readings }),
+    );
+
+    expect(distance).toEqual(readings);
   });
 
   it("keeps the duration of a trip that moves to another date", () => {

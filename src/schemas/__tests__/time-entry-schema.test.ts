@@ -1,4 +1,4 @@
-import { createTimeEntrySchema, toTimeEntryFormValues } from "@/schemas/time-entry-schema";
+import { createTimeEntrySchema, toTimeEntryFormValues } from "../time-entry-schema";
 
 const ENTRY = { start: "2027-01-08T17:00:42.000Z", billable: true, rateCents: 9000, minutes: 30 };
 

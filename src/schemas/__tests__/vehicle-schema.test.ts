@@ -1,5 +1,6 @@
-import { toVehicleFormValues, vehicleSchema } from "@/schemas/vehicle-schema";
 import { buildVehicle } from "@test/builders/vehicles";
+
+import { toVehicleFormValues, vehicleSchema } from "../vehicle-schema";
 
 function parseVehicle(overrides) {
   return vehicleSchema.safeParse({ ...toVehicleFormValues(buildVehicle()), ...overrides });

@@ -76,7 +76,7 @@ function getSession() {
   return state;
 }
 
-function addClient() {
+function createClient() {
   return getSession().database.write((tx) => createRecord(tx, "client", buildClient()));
 }
 
@@ -97,7 +97,7 @@ async function relaunchApp() {
 
 describe("launch", () => {
   it("opens the stored session while the server is unavailable", async () => {
-    const { id } = await addClient();
+    const { id } = await createClient();
     backend.switches.isUnavailable = true;
 
     await relaunchApp();
@@ -106,7 +106,7 @@ describe("launch", () => {
   });
 
   it("sends a rejected record again", async () => {
-    const client = await addClient();
+    const client = await createClient();
     await getSession().database.write((tx) =>
       markRecordRejected(tx, { entity: "client", ...client }, "Unknown field"),
     );
@@ -117,10 +117,17 @@ describe("launch", () => {
     expect(await findClient(client.id)).toMatchObject({ syncState: "synced" });
   });
 
+  it("fails when the database does not open", async () => {
+    jest.spyOn(adapters, "openDatabase").mockRejectedValueOnce(new Error("Disk full"));
+
+    await relaunchApp();
+
+    expect(manager.store.getState().status).toBe("failed");
+  });
+
   it("can be repeated after the database failed to open", async () => {
     jest.spyOn(adapters, "openDatabase").mockRejectedValueOnce(new Error("Disk full"));
     await relaunchApp();
-    expect(manager.store.getState().status).toBe("failed");
 
     await manager.restoreSession();
 
@@ -166,7 +173,7 @@ describe("sign-out", () => {
   });
 
   it("keeps unsynced work for the next sign-in", async () => {
-    const { id } = await addClient();
+    const { id } = await createClient();
 
     await manager.signOut();
     await manager.signIn(credentials);
@@ -188,14 +195,21 @@ describe("sign-in", () => {
     expect(reserved.remainingCount).toBe(0);
   });
 
-  it("shows a second account nothing of the first", async () => {
-    const client = await addClient();
-    queryClient.setQueryData(["clients"], [client]);
-
+  it("shows a second account no record of the first", async () => {
+    const { id } = await createClient();
     await manager.signOut();
+
     await manager.register(buildCredentials());
 
-    expect(await findClient(client.id)).toBeUndefined();
+    expect(await findClient(id)).toBeUndefined();
+  });
+
+  it("shows a second account no cached query of the first", async () => {
+    queryClient.setQueryData(["clients"], [await createClient()]);
+    await manager.signOut();
+
+    await manager.register(buildCredentials());
+
     expect(queryClient.getQueryData(["clients"])).toBeUndefined();
   });
 });
@@ -204,7 +218,7 @@ describe("account switch with unsynced work", () => {
   const otherCredentials = buildCredentials();
 
   async function switchAccount({ isConfirmed }: { isConfirmed: boolean }) {
-    await addClient();
+    await createClient();
     const registration = manager.register(otherCredentials);
     await waitUntil(() => useDialogStore.getState().request);
     resolveConfirmation(isConfirmed);
@@ -237,13 +251,16 @@ describe("account switch with unsynced work", () => {
 describe("expired session", () => {
   let clientId: string;
   beforeEach(async () => {
-    ({ id: clientId } = await addClient());
+    ({ id: clientId } = await createClient());
     await revokeSession(getSession().apiClient);
     await syncOnline();
   });
 
-  it("stays open with its queue", async () => {
+  it("reports the phase sessionExpired", () => {
     expect(getSession().syncScheduler.store.getState().phase).toBe("sessionExpired");
+  });
+
+  it("stays open with its queue", async () => {
     expect(await findClient(clientId)).toMatchObject({ syncState: "pending" });
   });
 
@@ -256,19 +273,25 @@ describe("expired session", () => {
 });
 
 describe("account deletion", () => {
-  it("removes the database and the media from the phone", async () => {
-    const photoPath = getMediaPath(getSession().accountId, "photo", "image/jpeg");
-    await adapters.files.writeFile(photoPath, "image data");
-    await addClient();
+  it("removes the database from the phone", async () => {
+    await createClient();
 
     await manager.deleteAccount(credentials.password);
 
     expect(readdirSync(databaseDirectory)).toEqual([]);
+  });
+
+  it("removes the media from the phone", async () => {
+    const photoPath = getMediaPath(getSession().accountId, "photo", "image/jpeg");
+    await adapters.files.writeFile(photoPath, "image data");
+
+    await manager.deleteAccount(credentials.password);
+
     expect(await adapters.files.hasFile(photoPath)).toBe(false);
   });
 
   it("removes nothing when the server is unavailable", async () => {
-    const { id } = await addClient();
+    const { id } = await createClient();
     backend.switches.isUnavailable = true;
 
     await expect(manager.deleteAccount(credentials.password)).rejects.toMatchObject({

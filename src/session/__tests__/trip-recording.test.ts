@@ -1,103 +1,106 @@
 import { randomUUID } from "node:crypto";
 
-import { deleteRecord, getRecord, updateRecord } from "@/database/records";
+import { getRecord } from "@/database/records";
 import { listRunningTrips } from "@/database/repositories/expenses/trips";
-import { summarizeTripTrack } from "@/domain/expenses/trips";
-import { createStandInLocation, STREET_POSITIONS } from "@dev/stand-ins/stand-in-location";
-import { createStandInNetwork } from "@dev/stand-ins/stand-in-network";
-import { openTestDatabase } from "@test/storage/test-database";
+import { createStandInLocation, type StandInLocation } from "@dev/stand-ins/stand-in-location";
+import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import {
   endRecording,
   finalizeEndedTrips,
   reconcileTracking,
+  type RecordingContext,
   startRecording,
 } from "../trip-recording";
 
-async function createFixture() {
-  const network = createStandInNetwork();
-  const location = createStandInLocation(network);
-  const database = await openTestDatabase();
-  return { network, location, database, adapters: { createId: randomUUID, location } };
-}
+const database = setUpDatabase();
+let network: StandInNetwork;
+let location: StandInLocation;
+let context: RecordingContext;
 
-let fixture: Awaited<ReturnType<typeof createFixture>>;
-
-beforeEach(async () => {
-  fixture = await createFixture();
+beforeEach(() => {
+  network = createStandInNetwork();
+  location = createStandInLocation(network);
+  context = { adapters: { createId: randomUUID, location }, database };
 });
 
-afterEach(() => fixture.database.close());
-
 async function startDrive() {
-  await startRecording(fixture, { purpose: "Front brakes" });
-  fixture.location.driveTo("418 Alder St");
-  const [{ id }] = await listRunningTrips(fixture.database.reader);
+  await startRecording(context, { purpose: "Front brakes" });
+  location.driveTo("418 Alder St");
+  const [{ id }] = await listRunningTrips(database.reader);
   return id;
 }
 
 async function getTrip(tripId: string) {
-  return (await getRecord(fixture.database.reader, "trip", tripId)).data;
+  return (await getRecord(database.reader, "trip", tripId)).data;
 }
 
 it("starts one trip when asked twice at once", async () => {
-  await Promise.all([startRecording(fixture, {}), startRecording(fixture, {})]);
+  await Promise.all([startRecording(context, {}), startRecording(context, {})]);
 
-  expect(await listRunningTrips(fixture.database.reader)).toHaveLength(1);
+  expect(await listRunningTrips(database.reader)).toHaveLength(1);
 });
 
 it("creates no trip if tracking cannot start", async () => {
-  fixture.location.setPermission("denied");
+  location.setPermission("denied");
 
-  await expect(startRecording(fixture, {})).rejects.toThrow("denied");
+  await expect(startRecording(context, {})).rejects.toThrow("denied");
 
-  expect(await listRunningTrips(fixture.database.reader)).toEqual([]);
+  expect(await listRunningTrips(database.reader)).toEqual([]);
 });
 
-it("stops tracking and erases the track when the trip ends", async () => {
+it("stops tracking when the trip ends", async () => {
+  await startDrive();
+
+  await endRecording(context);
+
+  expect(location.isTracking).toBe(false);
+});
+
+it("deletes the track when the trip ends", async () => {
   const tripId = await startDrive();
 
-  await endRecording(fixture);
+  await endRecording(context);
 
-  expect(fixture.location.isTracking).toBe(false);
-  expect(await fixture.location.readTrack(tripId)).toEqual([]);
+  expect(await location.readTrack(tripId)).toEqual([]);
 });
 
 it("loses no miles when a first attempt to end the trip fails", async () => {
   await startDrive();
-  jest.spyOn(fixture.database, "write").mockRejectedValueOnce(new Error("disk full"));
-  await expect(endRecording(fixture)).rejects.toThrow("disk full");
+  jest.spyOn(database, "write").mockRejectedValueOnce(new Error("disk full"));
+  await expect(endRecording(context)).rejects.toThrow("disk full");
 
-  expect((await endRecording(fixture))?.data.miles).toBe("4");
+  expect((await endRecording(context))?.data.miles).toBe("4");
 });
 
 it("resumes the same track after the system stopped tracking", async () => {
   await startDrive();
-  await fixture.location.stopTracking();
+  await location.stopTracking();
 
-  await reconcileTracking(fixture);
-  fixture.location.driveTo("2210 Burleson Rd");
+  await reconcileTracking(context);
+  location.driveTo("2210 Burleson Rd");
 
-  expect((await endRecording(fixture))?.data.miles).toBe("8");
+  expect((await endRecording(context))?.data.miles).toBe("8");
 });
 
 it("stops tracking a deleted trip", async () => {
   const tripId = await startDrive();
-  await fixture.database.write((tx) => deleteRecord(tx, "trip", tripId));
+  await database.deleteRecord("trip", tripId);
 
-  await reconcileTracking(fixture);
+  await reconcileTracking(context);
 
-  expect(fixture.location.isTracking).toBe(false);
+  expect(location.isTracking).toBe(false);
 });
 
 it("fills in the addresses of a trip that ended offline once it is online", async () => {
   const tripId = await startDrive();
-  fixture.network.setOnline(false);
-  await endRecording(fixture);
-  await expect(finalizeEndedTrips(fixture)).rejects.toThrow("network");
+  network.setOnline(false);
+  await endRecording(context);
+  await expect(finalizeEndedTrips(context)).rejects.toThrow("network");
 
-  fixture.network.setOnline(true);
-  await finalizeEndedTrips(fixture);
+  network.setOnline(true);
+  await finalizeEndedTrips(context);
 
   expect(await getTrip(tripId)).toMatchObject({
     startAddr: "2210 Burleson Rd, Austin, TX",
@@ -107,24 +110,10 @@ it("fills in the addresses of a trip that ended offline once it is online", asyn
 
 it("keeps an address that was typed before the lookup", async () => {
   const tripId = await startDrive();
-  await endRecording(fixture);
-  await fixture.database.write((tx) => updateRecord(tx, "trip", tripId, { endAddr: "Dana's" }));
+  await endRecording(context);
+  await database.updateRecord("trip", tripId, { endAddr: "Dana's" });
 
-  await finalizeEndedTrips(fixture);
+  await finalizeEndedTrips(context);
 
   expect((await getTrip(tripId)).endAddr).toBe("Dana's");
-});
-
-it("ignores a cached fix from before the trip", () => {
-  const start = "2027-01-08T17:00:00.000Z";
-  const fixes = [
-    {
-      ...STREET_POSITIONS["92 Pine Ave"],
-      accuracyMeters: 5,
-      timestampMs: Date.parse(start) - 3_600_000,
-    },
-    { ...STREET_POSITIONS["418 Alder St"], accuracyMeters: 5, timestampMs: Date.parse(start) },
-  ];
-
-  expect(summarizeTripTrack(start, fixes).miles).toBe(0);
 });

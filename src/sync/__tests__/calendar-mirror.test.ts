@@ -22,19 +22,19 @@ const [ACCOUNT_ID, CLIENT_ID, JOB_ID] = [randomUUID(), randomUUID(), randomUUID(
 const DAY_RANGE = { startInstant: toInstant(TODAY), endInstant: toInstant(TODAY, "23:59") };
 
 let calendar;
-let phones;
-let phone;
+let devices;
+let device;
 
-function switchMirror(target, isEnabled) {
+function setMirroring(target, isEnabled) {
   return target.database.write((tx) => setMirrorEnabled(tx, isEnabled));
 }
 
-/** Every phone holds the same version of the job, as it does after a sync. */
-async function createPhone({ hasJob = true, deviceCalendar = calendar } = {}) {
+/** Every device holds the same version of the job, as it does after a sync. */
+async function createDevice({ hasJob = true, deviceCalendar = calendar } = {}) {
   const database = await openTestDatabase({ getNow: () => new Date(START) });
   const adapters = { calendar: deviceCalendar, createId: randomUUID };
   const context = { accountId: ACCOUNT_ID, adapters, database };
-  phones.push(context);
+  devices.push(context);
   if (hasJob) {
     await database.write(async (tx) => {
       await createRecord(tx, "client", buildClient({ name: "Dana Ruiz" }), CLIENT_ID);
@@ -42,22 +42,22 @@ async function createPhone({ hasJob = true, deviceCalendar = calendar } = {}) {
       await createRecord(tx, "job", job, JOB_ID);
     });
   }
-  await switchMirror(context, true);
+  await setMirroring(context, true);
   return context;
 }
 
 function updateJob(changes) {
-  return phone.database.write((tx) => updateRecord(tx, "job", JOB_ID, changes));
+  return device.database.write((tx) => updateRecord(tx, "job", JOB_ID, changes));
 }
 
 beforeEach(async () => {
   calendar = createStandInCalendar();
-  phones = [];
-  phone = await createPhone();
-  await reconcileCalendar(phone, TODAY);
+  devices = [];
+  device = await createDevice();
+  await reconcileCalendar(device, TODAY);
 });
 
-afterEach(() => Promise.all(phones.map(({ database }) => database.close())));
+afterEach(() => Promise.all(devices.map(({ database }) => database.close())));
 
 describe("following visits", () => {
   it("creates an event for a visit", () => {
@@ -74,7 +74,7 @@ describe("following visits", () => {
   it("moves the event of a rescheduled visit", async () => {
     await updateJob({ scheduledAt: LATER_START });
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toMatchObject([{ start: LATER_START }]);
   });
@@ -82,7 +82,7 @@ describe("following visits", () => {
   it.each([
     ["cancelled", () => updateJob({ status: "cancelled" })],
     ["unscheduled", () => updateJob({ scheduledAt: undefined })],
-    ["deleted", () => phone.database.write((tx) => deleteRecord(tx, "job", JOB_ID))],
+    ["deleted", () => device.database.write((tx) => deleteRecord(tx, "job", JOB_ID))],
     [
       "moved past the mirrored dates",
       () => updateJob({ scheduledAt: toInstant(addDays(TODAY, MIRRORED_FUTURE_DAYS + 1)) }),
@@ -90,13 +90,13 @@ describe("following visits", () => {
   ])("removes the event of a job that was %s", async (_name, changeJob) => {
     await changeJob();
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toEqual([]);
   });
 
   it("removes an event that is older than the mirrored dates", async () => {
-    await reconcileCalendar(phone, addDays(TODAY, MIRRORED_PAST_DAYS + 1));
+    await reconcileCalendar(device, addDays(TODAY, MIRRORED_PAST_DAYS + 1));
 
     expect(calendar.getEvents()).toEqual([]);
   });
@@ -105,21 +105,27 @@ describe("following visits", () => {
     const [event] = await calendar.listEvents(DAY_RANGE);
     await event.delete();
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toHaveLength(1);
+  });
+
+  it("reports a hidden calendar", async () => {
+    calendar.setHidden(true);
+
+    expect(await reconcileCalendar(device, TODAY)).toBe("hidden");
   });
 
   it("reports a revoked permission", async () => {
     calendar.setPermitted(false);
 
-    expect(await reconcileCalendar(phone, TODAY)).toBe("denied");
+    expect(await reconcileCalendar(device, TODAY)).toBe("denied");
   });
 });
 
 describe("duplicates", () => {
   function addSecondJob() {
-    return phone.database.write((tx) =>
+    return device.database.write((tx) =>
       createRecord(tx, "job", buildJob({ scheduledAt: LATER_START })),
     );
   }
@@ -131,9 +137,9 @@ describe("duplicates", () => {
       await createEvent(details);
       throw new Error("Process terminated");
     });
-    await expect(reconcileCalendar(phone, TODAY)).rejects.toThrow("Process terminated");
+    await expect(reconcileCalendar(device, TODAY)).rejects.toThrow("Process terminated");
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toHaveLength(2);
   });
@@ -141,7 +147,7 @@ describe("duplicates", () => {
   it("creates none in concurrent runs", async () => {
     await addSecondJob();
 
-    await Promise.all([reconcileCalendar(phone, TODAY), reconcileCalendar(phone, TODAY)]);
+    await Promise.all([reconcileCalendar(device, TODAY), reconcileCalendar(device, TODAY)]);
 
     expect(calendar.getEvents()).toHaveLength(2);
   });
@@ -149,7 +155,7 @@ describe("duplicates", () => {
   it("creates none after a reinstall", async () => {
     const expectedEvents = calendar.getEvents();
 
-    await reconcileCalendar(await createPhone(), TODAY);
+    await reconcileCalendar(await createDevice(), TODAY);
 
     expect(calendar.getEvents()).toEqual(expectedEvents);
   });
@@ -157,38 +163,39 @@ describe("duplicates", () => {
   it("creates none in a hidden calendar, whose events cannot be listed", async () => {
     calendar.setHidden(true);
 
-    expect(await reconcileCalendar(phone, TODAY)).toBe("hidden");
+    await reconcileCalendar(device, TODAY);
+
     expect(calendar.getEvents()).toHaveLength(1);
   });
 });
 
-describe("two phones on one cloud calendar", () => {
+describe("two devices on one cloud calendar", () => {
   it("keeps the same event on both after each has created one", async () => {
     const otherCalendar = createStandInCalendar();
-    const otherPhone = await createPhone({ deviceCalendar: otherCalendar });
-    await reconcileCalendar(otherPhone, TODAY);
+    const otherDevice = await createDevice({ deviceCalendar: otherCalendar });
+    await reconcileCalendar(otherDevice, TODAY);
     await calendar.createEvent(otherCalendar.getEvents()[0]);
     await otherCalendar.createEvent(calendar.getEvents()[0]);
 
-    await reconcileCalendar(phone, TODAY);
-    await reconcileCalendar(otherPhone, TODAY);
+    await reconcileCalendar(device, TODAY);
+    await reconcileCalendar(otherDevice, TODAY);
 
     expect(calendar.getEvents()).toHaveLength(1);
     expect(otherCalendar.getEvents()).toEqual(calendar.getEvents());
   });
 
-  it("keeps the event of a job that a phone has yet to pull", async () => {
-    await reconcileCalendar(await createPhone({ hasJob: false }), TODAY);
+  it("keeps the event of a job that a device has yet to pull", async () => {
+    await reconcileCalendar(await createDevice({ hasJob: false }), TODAY);
 
     expect(calendar.getEvents()).toHaveLength(1);
   });
 
   it("does not revert an event to an older version of its job", async () => {
-    const outdatedPhone = await createPhone();
+    const outdatedDevice = await createDevice();
     await updateJob({ scheduledAt: LATER_START });
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
-    await reconcileCalendar(outdatedPhone, TODAY);
+    await reconcileCalendar(outdatedDevice, TODAY);
 
     expect(calendar.getEvents()).toMatchObject([{ start: LATER_START }]);
   });
@@ -198,29 +205,29 @@ describe("removal", () => {
   it("keeps only the user's own events after switching off", async () => {
     const ownEvent = { title: "Lunch", start: START, end: LATER_START, location: "", notes: "" };
     await calendar.createEvent(ownEvent);
-    await switchMirror(phone, false);
+    await setMirroring(device, false);
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toEqual([ownEvent]);
   });
 
   it("resumes after a failure", async () => {
-    await switchMirror(phone, false);
+    await setMirroring(device, false);
     jest.spyOn(calendar, "listEvents").mockRejectedValueOnce(new Error("Provider unavailable"));
-    await expect(reconcileCalendar(phone, TODAY)).rejects.toThrow("Provider unavailable");
+    await expect(reconcileCalendar(device, TODAY)).rejects.toThrow("Provider unavailable");
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toEqual([]);
   });
 
-  it("does not repeat for events that another phone writes later", async () => {
-    await switchMirror(phone, false);
-    await reconcileCalendar(phone, TODAY);
-    await reconcileCalendar(await createPhone(), TODAY);
+  it("does not repeat for events that another device writes later", async () => {
+    await setMirroring(device, false);
+    await reconcileCalendar(device, TODAY);
+    await reconcileCalendar(await createDevice(), TODAY);
 
-    await reconcileCalendar(phone, TODAY);
+    await reconcileCalendar(device, TODAY);
 
     expect(calendar.getEvents()).toHaveLength(1);
   });

@@ -44,12 +44,17 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it("sends the session token as the first message, not in the URL", () => {
+it("opens a URL without the session token", () => {
+  connectFakeSocket();
+
+  expect(sockets[0].url).toBe("wss://example.com/api/sync/events");
+});
+
+it("sends the session token as the first message", () => {
   connectFakeSocket();
 
   sockets[0].emit("open");
 
-  expect(sockets[0].url).toBe("wss://example.com/api/sync/events");
   expect(sockets[0].send.mock.calls).toEqual([["first-token"]]);
 });
 
@@ -89,12 +94,19 @@ it("reconnects with the token that a sync refreshed after a refusal", () => {
   expect(sockets[1].send).toHaveBeenCalledWith("second-token");
 });
 
-it("closes the socket for good on disconnect", () => {
+it("closes the socket on disconnect", () => {
   const { disconnect } = connectFakeSocket();
 
   disconnect();
 
   expect(sockets[0].close).toHaveBeenCalled();
+});
+
+it("schedules no reconnection on disconnect", () => {
+  const { disconnect } = connectFakeSocket();
+
+  disconnect();
+
   expect(jest.getTimerCount()).toBe(0);
 });
 

@@ -1,26 +1,14 @@
 import { getNextNumbers } from "@/api/numbers-api";
 import { updateSettings } from "@/database/repositories/settings";
 import { addNumberBlock, getReservedNumbers } from "@/database/repositories/sync/number-blocks";
-import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
 import { buildBusinessSettings } from "@test/builders/settings";
+import { setUpSyncFixture } from "@test/fixtures/sync-fixture";
 import { openTestDatabase } from "@test/storage/test-database";
-import { registerApiAccount } from "@test/sync/api-account";
 
 import { changeNextNumber, refillNumberBlocks } from "../number-reservation";
-import type { SyncContext } from "../sync-context";
 import { syncRecords } from "../sync-engine";
 
-let backend: FakeBackend;
-let device: SyncContext;
-
-beforeAll(async () => {
-  backend = await startFakeBackend();
-});
-afterAll(() => backend.close());
-beforeEach(async () => {
-  const { apiClient } = await registerApiAccount(backend.url);
-  device = { apiClient, database: await openTestDatabase() };
-});
+const { database, device } = setUpSyncFixture();
 
 it("reserves nothing before set-up", async () => {
   await refillNumberBlocks(device);
@@ -35,21 +23,21 @@ it.each([
   [19, 39],
   [20, 20],
 ])("refills %d remaining numbers to %d", async (remainingCount, expectedCount) => {
-  await device.database.write(async (tx) => {
+  await database.write(async (tx) => {
     await updateSettings(tx, { business: buildBusinessSettings() });
     await addNumberBlock(tx, "invoice", { firstNumber: 101, lastNumber: 100 + remainingCount });
   });
 
   await refillNumberBlocks(device);
 
-  const reserved = await getReservedNumbers(device.database.reader, "invoice");
+  const reserved = await getReservedNumbers(database.reader, "invoice");
   expect(reserved.remainingCount).toBe(expectedCount);
 });
 
 it("holds the chosen next number as soon as it is set, even before set-up is saved", async () => {
   await changeNextNumber(device, { kind: "invoice", nextNumber: 1001 });
 
-  expect(await getReservedNumbers(device.database.reader, "invoice")).toEqual({
+  expect(await getReservedNumbers(database.reader, "invoice")).toEqual({
     remainingCount: 20,
     nextNumber: 1001,
   });

@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function goOnline() {
+async function connectNetwork() {
   scheduler.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -38,14 +38,14 @@ it("does not run while offline", async () => {
 });
 
 it("runs when the device comes online", async () => {
-  await goOnline();
+  await connectNetwork();
 
   expect(runSync).toHaveBeenCalledTimes(1);
   expect(getPhase()).toBe("idle");
 });
 
 it("runs once for writes in quick succession", async () => {
-  await goOnline();
+  await connectNetwork();
 
   scheduler.scheduleSync();
   scheduler.scheduleSync();
@@ -55,7 +55,7 @@ it("runs once for writes in quick succession", async () => {
 });
 
 it("polls while idle", async () => {
-  await goOnline();
+  await connectNetwork();
 
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
 
@@ -70,10 +70,17 @@ it("serves the requests made during a run with one more run", async () => {
   expect(runSync).toHaveBeenCalledTimes(2);
 });
 
+it("enters the phase failed when a run fails", async () => {
+  runSync.mockRejectedValueOnce(new ConnectionError("Timeout"));
+
+  await connectNetwork();
+
+  expect(getPhase()).toBe("failed");
+});
+
 it("retries after a failure", async () => {
   runSync.mockRejectedValueOnce(new ConnectionError("Timeout"));
-  await goOnline();
-  expect(getPhase()).toBe("failed");
+  await connectNetwork();
 
   await jest.advanceTimersByTimeAsync(2 * MIN_RETRY_DELAY_MS);
 
@@ -82,7 +89,7 @@ it("retries after a failure", async () => {
 
 it("does not shorten a retry delay for a write", async () => {
   runSync.mockRejectedValue(new ConnectionError("Timeout"));
-  await goOnline();
+  await connectNetwork();
 
   scheduler.scheduleSync();
   await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
@@ -95,7 +102,7 @@ it.each([
   ["updateRequired", new ApiError(426, "upgrade_required", "X-Schema-Version is too low")],
 ])("does not retry in phase %s", async (expectedPhase, error) => {
   runSync.mockRejectedValue(error);
-  await goOnline();
+  await connectNetwork();
 
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 

@@ -20,13 +20,16 @@ describe("createLineItem", () => {
     expect(createLineItem(kind, { ...DEFAULT_SETTINGS, tax }).taxable).toBe(expectedTaxable);
   });
 
-  it("prices labor at the hourly rate, with no cost unless one is set", () => {
-    const pricing = { hourlyRateCents: 9500 };
+  it("prices labor at the hourly rate", () => {
+    const pricing = { ...DEFAULT_SETTINGS.pricing, hourlyRateCents: 9500 };
 
-    expect(createLineItem("labor", { ...DEFAULT_SETTINGS, pricing })).toMatchObject({
-      unitPriceCents: 9500,
-      unitCostCents: 0,
-    });
+    expect(createLineItem("labor", { ...DEFAULT_SETTINGS, pricing }).unitPriceCents).toBe(9500);
+  });
+
+  it("gives labor no cost without an hourly cost", () => {
+    const pricing = { ...DEFAULT_SETTINGS.pricing, hourlyRateCents: 9500 };
+
+    expect(createLineItem("labor", { ...DEFAULT_SETTINGS, pricing }).unitCostCents).toBe(0);
   });
 });
 

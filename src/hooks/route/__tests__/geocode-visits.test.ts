@@ -1,27 +1,24 @@
-import { createRecord, getRecord } from "@/database/records";
+import { getRecord } from "@/database/records";
 import { listVisits } from "@/database/repositories/schedule/visits";
 import { getPeriodRange, toInstant } from "@/domain/dates";
 import { buildJob } from "@test/builders/jobs";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { geocodeVisits } from "../geocode-visits";
 
 const TODAY = "2027-01-08";
 const COORDINATES = { lat: 30.25, lng: -97.76 };
+const SCHEDULED_AT = toInstant(TODAY, "09:00");
 
-let database;
+const database = setUpDatabase({ now: SCHEDULED_AT });
 let job;
 let geocodeAddress;
 
 beforeEach(async () => {
-  const scheduledAt = toInstant(TODAY, "09:00");
-  database = await openTestDatabase({ getNow: () => new Date(scheduledAt) });
-  const data = buildJob({ address: "418 Alder St", scheduledAt });
-  job = await database.write((tx) => createRecord(tx, "job", data));
+  const data = buildJob({ address: "418 Alder St", scheduledAt: SCHEDULED_AT });
+  job = await database.createRecord("job", data);
   geocodeAddress = jest.fn().mockResolvedValue(COORDINATES);
 });
-
-afterEach(() => database.close());
 
 async function readVisit() {
   return (await listVisits(database.reader, getPeriodRange(TODAY, "day")))[0];
