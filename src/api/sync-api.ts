@@ -41,8 +41,3 @@ export async function pullPage(client: ApiClient, cursor?: string): Promise<Pull
   }
   return { ...position, recordsJson: body.slice(recordsStart, recordsEnd) };
 }
-
-export async function pullRecords(client: ApiClient, cursor?: string): Promise<PullResponse> {
-  const { recordsJson, ...position } = await pullPage(client, cursor);
-  return { ...position, records: JSON.parse(recordsJson) };
-}

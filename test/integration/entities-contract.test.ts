@@ -1,4 +1,5 @@
-import { pullRecords, pushRecords } from "@/api/sync-api";
+import { pushRecords } from "@/api/sync-api";
+import { pullRecords } from "@dev/pull-records";
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildSyncRecord } from "@test/builders/sync-records";

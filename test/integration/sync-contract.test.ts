@@ -1,6 +1,7 @@
 import type { ApiClient } from "@/api/api-client";
 import type { PullResponse } from "@/api/api-types";
-import { MAX_PUSH_RECORD_COUNT, pullRecords, pushRecords } from "@/api/sync-api";
+import { MAX_PUSH_RECORD_COUNT, pushRecords } from "@/api/sync-api";
+import { pullRecords } from "@dev/pull-records";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildNextVersion, buildSyncRecord } from "@test/builders/sync-records";

@@ -66,6 +66,17 @@ describeBackends((getUrl) => {
     });
   });
 
+  it.each(["Peña 🔧", 'Say "ah" \\u00e9', "] [", "Line 1\nLine 2\u2028"])(
+    "delivers the text %j unchanged",
+    async (notes) => {
+      const { id } = await addRecord(phone, "client", buildClient({ notes }));
+
+      await syncInOrder(phone, tablet);
+
+      expect((await getClient(tablet, id)).data.notes).toBe(notes);
+    },
+  );
+
   it("delivers a deletion", async () => {
     const id = await addSharedClient();
     await phone.database.write((tx) => deleteRecord(tx, "client", id));

@@ -9,7 +9,8 @@ import type { Projection } from "./projection";
 
 type SourceTable = SQLiteTable & { id: SQLiteColumn };
 
-const KEYS_PER_REFRESH = 1000;
+/** Larger chunks save little time, and raise the peak memory of a first sync. */
+const KEYS_PER_REFRESH = 500;
 
 /** Returns one row per record, with its value of each of `keyColumns`. */
 async function readKeys(
