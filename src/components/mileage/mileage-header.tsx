@@ -35,7 +35,7 @@ export function MileageHeader({ year, summary, onYearChange }: MileageHeaderProp
         <HeaderFigure
           label={`${year} deduction`}
           value={formatFigure(summary?.deductionCents, formatMoney)}
-          caption={summary ? formatCaption(summary) : "Adding up your miles"}
+          caption={summary ? formatCaption(summary) : "From your business miles"}
         />
       </Column>
       <YearButton year={year} onChange={onYearChange} />

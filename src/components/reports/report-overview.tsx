@@ -7,9 +7,9 @@ import { SplitRow } from "@/components/shared/split-row";
 import { StatCard } from "@/components/shared/stat-card";
 import { Text } from "@/components/shared/text";
 import type { BusinessReport } from "@/database/repositories/reports/business-report";
+import { formatDuration } from "@/domain/date-format";
 import { formatWholeDollars } from "@/domain/money";
 import { calculateJobAverageCents, formatMargin } from "@/domain/reports/sales-totals";
-import { formatHours } from "@/domain/schedule/time-entries";
 import { formatCount } from "@/utils/text";
 
 import { RevenueChart } from "./revenue-chart";
@@ -32,7 +32,7 @@ export function ReportOverview({ report }: ReportOverviewProps) {
           onPressRange={(barRange) => openEntries("Revenue", "revenueCents", { range: barRange })}
         />
       </Card>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <StatCard
           label="Profit margin"
           value={formatMargin(businessMargin)}
@@ -56,7 +56,7 @@ function TimeCard({ report: { period, range, time } }: ReportOverviewProps) {
   const { minutes, billableMinutes } = time;
   const summary =
     minutes > 0
-      ? `${formatHours(billableMinutes)} billable of ${formatHours(minutes)}`
+      ? `${formatDuration(billableMinutes)} billable of ${formatDuration(minutes)}`
       : "No time logged";
 
   return (

@@ -41,6 +41,7 @@ export function RevenueChart({ buckets, selectedDate, onPressRange }: RevenueCha
   const highestCents = Math.max(...buckets.map(({ revenueCents }) => revenueCents));
   const stepCents = calculateAxisStepCents(highestCents, SECTION_COUNT);
   const heightPerCent = PLOT_HEIGHT / (stepCents * SECTION_COUNT);
+  const isEmpty = buckets.every(({ revenueCents }) => revenueCents === 0);
 
   function getBarColor({ range, revenueCents }: RevenueBucket): string {
     if (revenueCents < 0) return tones.danger.accent;
@@ -58,7 +59,15 @@ export function RevenueChart({ buckets, selectedDate, onPressRange }: RevenueCha
 
   return (
     <View style={styles.chart}>
-      <ValueAxis stepCents={stepCents} />
+      {isEmpty ? (
+        <View style={styles.emptyMessage}>
+          <Text color="muted" align="center">
+            No sales in this period
+          </Text>
+        </View>
+      ) : (
+        <ValueAxis stepCents={stepCents} />
+      )}
       <View style={styles.plot} onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}>
         <View aria-hidden style={[styles.bars, { left: barGap / 2 }]}>
           <BarChart
@@ -72,6 +81,7 @@ export function RevenueChart({ buckets, selectedDate, onPressRange }: RevenueCha
             spacing={barGap}
             initialSpacing={0}
             endSpacing={0}
+            hideRules={isEmpty}
             rulesType="solid"
             rulesColor={colors.border}
             xAxisColor={colors.border}
@@ -130,6 +140,12 @@ const styles = StyleSheet.create({
     width: AXIS_WIDTH,
     height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT,
     marginTop: PLOT_TOP - AXIS_LABEL_HEIGHT / 2,
+  },
+  emptyMessage: {
+    position: "absolute",
+    justifyContent: "center",
+    width: "100%",
+    height: PLOT_HEIGHT,
   },
   plot: { flex: 1, flexDirection: "row" },
   bars: {

@@ -94,7 +94,7 @@ function MissingReceipts({ expenses }: { expenses: readonly ExpenseListItem[] })
     <>
       <Banner
         tone="warning"
-        message={`This phone is missing ${formatCount(expenses.length, "receipt")}. Connect it and the phone that took the photos, then try again. Or send the file with this list in it.`}
+        message={`This phone is missing ${formatCount(expenses.length, "receipt")}. Go online here and on the phone that took the photos, then try again. If you send anyway, the file lists what's missing.`}
       />
       <ExpandableListGroup
         items={expenses}

@@ -54,7 +54,12 @@ export function ProfitAndLossStatement({ statement, year, basis }: ProfitAndLoss
   return (
     <>
       {statement.warnings.map((warning) => (
-        <Banner key={warning} tone="warning" message={warning} onPress={openMileage} />
+        <Banner
+          key={warning}
+          tone="warning"
+          message={warning}
+          action={{ label: "Open mileage", onPress: openMileage }}
+        />
       ))}
       {sections.map(({ title, lines, totalCents }) => (
         <Section key={title} title={title}>
@@ -163,9 +168,8 @@ function SubItemRow({ item, onPress }: ItemRowProps) {
 const styles = StyleSheet.create({
   total: { padding: layout.cardPadding },
   subItem: {
-    justifyContent: "center",
     minHeight: layout.touchTarget,
-    paddingVertical: spacing.xs,
+    paddingBottom: spacing.md,
     paddingLeft: spacing.xxl,
     paddingRight: layout.cardPadding,
   },

@@ -7,17 +7,30 @@ import { PeriodFigure } from "@/components/reports/period-figure";
 import { Button } from "@/components/shared/button";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
+import { type Stat, StatRow } from "@/components/shared/stat-row";
 import { AccountantSheet } from "@/components/tax/accountant-sheet";
 import { ProfitAndLossStatement } from "@/components/tax/profit-and-loss-statement";
 import { getYear, getYearRange } from "@/domain/dates";
-import { formatNetLabel } from "@/domain/reports/profit-and-loss";
+import { formatWholeDollars } from "@/domain/money";
+import { formatNetLabel, type ProfitAndLoss } from "@/domain/reports/profit-and-loss";
 import { getDefaultTaxDate } from "@/domain/reports/report-periods";
 import type { RevenueBasis } from "@/domain/reports/revenue";
 import { loadTaxSummaryDocument } from "@/export/report-documents";
 import { useProfitAndLoss } from "@/hooks/tax/use-tax-reports";
 import { useToday } from "@/hooks/time/use-today";
 import { spacing } from "@/theme/metrics";
-import { joinDetails } from "@/utils/text";
+import { formatFigure, joinDetails } from "@/utils/text";
+
+function listTotals(statement: ProfitAndLoss | undefined): Stat[] {
+  return [
+    { label: "Income", section: statement?.income },
+    { label: "Cost of goods", section: statement?.costOfGoods },
+    { label: "Expenses", section: statement?.expenses },
+  ].map(({ label, section }) => ({
+    label,
+    value: formatFigure(section?.totalCents, formatWholeDollars),
+  }));
+}
 
 export function ProfitAndLossScreen() {
   const today = useToday();
@@ -44,6 +57,7 @@ export function ProfitAndLossScreen() {
             today={today}
             onChange={(date) => setYear(getYear(date))}
           />
+          <StatRow stats={listTotals(statementQuery.data)} />
         </View>
       }
       footer={
@@ -61,5 +75,5 @@ export function ProfitAndLossScreen() {
 
 const styles = StyleSheet.create({
   // Keeps the arrows' touch targets inside the header's scroll view.
-  figure: { paddingTop: spacing.sm },
+  figure: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -44,6 +44,12 @@ describe("Reports", () => {
     expect(await screen.findByText("$80 gross profit")).toBeOnTheScreen();
   });
 
+  it("says that a period has no sales in place of an empty chart", async () => {
+    await openReport("Reports", undefined);
+
+    expect(await screen.findByText("No sales in this period")).toBeOnTheScreen();
+  });
+
   it("counts an unpaid invoice after a switch to invoice date", async () => {
     const { user } = await openReport("Reports", (tx) =>
       createRecord(tx, "invoice", buildInvoice({ issuedAt: TODAY })),
@@ -101,6 +107,12 @@ describe("Profit and loss", () => {
     await pressButton(user, "Send to accountant");
     await pressButton(user, "Share ZIP file");
   }
+
+  it("shows the year's income in the header", async () => {
+    await openReport("Profit and loss", (tx) => seedSale(tx, TAX_DATE));
+
+    expect(await screen.findByLabelText("Income: $200")).toBeOnTheScreen();
+  });
 
   it("opens the expenses behind a line", async () => {
     const { user } = await openReport("Profit and loss", (tx) => seedExpense(tx));
