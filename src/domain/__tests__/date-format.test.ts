@@ -2,10 +2,11 @@ import {
   formatDate,
   formatDateRange,
   formatDuration,
+  formatPeriod,
   formatShortDate,
   formatTime,
 } from "../date-format";
-import { toInstant } from "../dates";
+import { getPeriodRange, toInstant } from "../dates";
 
 const TODAY = "2027-01-12";
 
@@ -51,4 +52,14 @@ it("names both years of a range that spans two", () => {
   expect(formatDateRange({ startDate: "2026-01-01", endDate: "2027-01-31" })).toBe(
     "Jan 1, 2026 – Jan 31, 2027",
   );
+});
+
+describe("formatPeriod", () => {
+  it.each([
+    ["week", "2027-01-08", "Jan 3–9"],
+    ["week", "2026-12-01", "Nov 29 – Dec 5, 2026"],
+    ["quarter", "2026-11-05", "Q4 2026"],
+  ] as const)("formats the %s of %s as %s", (period, date, expected) => {
+    expect(formatPeriod(period, getPeriodRange(date, period), "2027-01-08")).toBe(expected);
+  });
 });

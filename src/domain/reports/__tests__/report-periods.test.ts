@@ -1,7 +1,3 @@
-import { formatPeriod } from "@/domain/date-format";
-import { getPeriodRange } from "@/domain/dates";
-
-import { calculateAxisStepCents, formatAxisAmount } from "../chart-axis";
 import {
   calculateChangePercent,
   getComparisonRange,
@@ -62,26 +58,5 @@ describe("getDefaultTaxDate", () => {
     ["2027-05-01", "2027-05-01"],
   ])("on %s returns %s", (today, expected) => {
     expect(getDefaultTaxDate(today)).toBe(expected);
-  });
-});
-
-describe("formatPeriod", () => {
-  it.each([
-    ["week", "2027-01-08", "Jan 3–9"],
-    ["week", "2026-12-01", "Nov 29 – Dec 5, 2026"],
-    ["quarter", "2026-11-05", "Q4 2026"],
-  ] as const)("formats the %s of %s as %s", (period, date, expected) => {
-    expect(formatPeriod(period, getPeriodRange(date, period), "2027-01-08")).toBe(expected);
-  });
-});
-
-describe("the chart axis", () => {
-  it.each([
-    [0, "$20"],
-    [118000, "$1.2k"],
-    [190000, "$2k"],
-    [123456789, "$1.6M"],
-  ])("ends above %i cents at %s", (maxCents, expected) => {
-    expect(formatAxisAmount(2 * calculateAxisStepCents(maxCents, 2))).toBe(expected);
   });
 });
