@@ -55,7 +55,7 @@ const dateTestPatterns = [
   "<rootDir>/src/**/mileage*.test.ts",
   "<rootDir>/src/domain/__tests__/date*.test.ts",
   "<rootDir>/src/domain/schedule/__tests__/calendar*.test.ts",
-  "<rootDir>/src/domain/maintenance/__tests__/service-*.test.ts",
+  "<rootDir>/src/database/repositories/maintenance/__tests__/vehicle-services.test.ts",
   "<rootDir>/src/database/repositories/expenses/__tests__/service-vehicles.test.ts",
   "<rootDir>/src/database/repositories/schedule/__tests__/*.test.ts",
   "<rootDir>/test/acceptance/dates-and-time.test.ts",

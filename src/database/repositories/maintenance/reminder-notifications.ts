@@ -13,7 +13,7 @@ import {
 import { MAX_DATE } from "@/domain/maintenance/service-intervals";
 import { formatOwnedVehicle } from "@/domain/vehicles/vehicles";
 
-import { attachServiceDetails, type ServiceDetail } from "./vehicle-services";
+import { attachServiceDetails } from "./vehicle-services";
 
 const { dueFrom, dueFromDay, overdueFrom, overdueFromDay } = vehicleServices;
 const isOpen = eq(vehicleServices.reminderList, "open");
