@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { fillField, openTab, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 describe("an empty app", () => {
   it("lists the first vehicle under its client with a health score of 100", async () => {

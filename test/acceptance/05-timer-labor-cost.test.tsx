@@ -1,9 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { openJob } from "@test/actions/job-actions";
-import { pressButton } from "@test/actions/screen-actions";
+import { openFromMore, pressButton } from "@test/actions/screen-actions";
 import { setClock } from "@test/app/clock";
-import { openTab } from "@test/app/render-app";
 
 afterEach(() => jest.useRealTimers());
 
@@ -28,8 +27,7 @@ it("adds 30 minutes to the weekly total as 0.5 h", async () => {
   const { user } = await runTimerForHalfAnHour();
 
   await pressButton(user, "Back");
-  await openTab(user, "More");
-  await pressButton(user, /^Time/);
+  await openFromMore(user, "Time");
 
   expect(await screen.findByLabelText("This week: 0.5 h")).toBeOnTheScreen();
 });

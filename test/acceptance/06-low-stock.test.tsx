@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { addOilFilters, openJobParts, seedJobAndStock } from "@test/actions/inventory-actions";
-import { pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { openTab, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 it("alerts on Today after a job takes a part from 3 to its reorder level of 2", async () => {
   const { user } = await renderApp({ seed: seedJobAndStock, online: false });

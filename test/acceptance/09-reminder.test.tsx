@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { addDays, toLocalDate } from "@/domain/dates";
-import { fillField, pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { fillField, openFromMore, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildMaintenanceRecord } from "@test/builders/maintenance";
 import { buildVehicle } from "@test/builders/vehicles";
@@ -21,8 +21,7 @@ async function seedOldService(tx) {
 
 it("shows a 90-day service done 91 days ago as overdue, with a health score of 90", async () => {
   const { user } = await renderApp({ seed: seedOldService, online: false });
-  await openTab(user, "More");
-  await pressButton(user, /^Reminders/);
+  await openFromMore(user, "Reminders");
   await pressButton(user, "Set up service intervals");
   await pressButton(user, "New maintenance template");
   await fillField(user, "Name", "Oil and filter");

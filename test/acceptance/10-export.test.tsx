@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { openFromMore, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { readExportedText } from "@test/documents/exported-files";
 
@@ -17,8 +17,7 @@ it("shares three invoices as a CSV file with a header row and three rows", async
       }
     },
   });
-  await openTab(user, "More");
-  await pressButton(user, /^Export/);
+  await openFromMore(user, "Export");
   await screen.findByText("3 invoices");
 
   await pressButton(user, "Export CSV");

@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab, type User } from "@test/app/render-app";
+import type { User } from "@test/app/render-app";
 
-import { fillField, pickOption, pressButton, pressText, selectOption } from "./screen-actions";
+import {
+  fillField,
+  openTab,
+  pickOption,
+  pressButton,
+  pressText,
+  selectOption,
+} from "./screen-actions";
 
 export async function startInvoice(user: User, clientName: string): Promise<void> {
   await openTab(user, "Billing");

@@ -1,13 +1,13 @@
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
 import { savePart } from "@/database/repositories/inventory/parts";
-import { openTab, type User } from "@test/app/render-app";
+import type { User } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildPart } from "@test/builders/inventory";
 import { buildJob } from "@test/builders/jobs";
 import { buildVehicle } from "@test/builders/vehicles";
 
-import { fillField, pressButton, selectOption } from "./screen-actions";
+import { fillField, openTab, pressButton, selectOption } from "./screen-actions";
 
 /** A job on a 2019 Honda CR-V, and 3 oil filters with a reorder level of 2. */
 export async function seedJobAndStock(tx: Transaction): Promise<void> {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { openTab, type User } from "@test/app/render-app";
+import type { User } from "@test/app/render-app";
 
-import { pressText } from "./screen-actions";
+import { openTab, pressText } from "./screen-actions";
 
 export async function openQuoteList(user: User): Promise<void> {
   await openTab(user, "Billing");

@@ -115,7 +115,3 @@ export async function renderApp({
     },
   };
 }
-
-export async function openTab(user: User, name: string): Promise<void> {
-  await user.press(await screen.findByRole("tab", { name }));
-}

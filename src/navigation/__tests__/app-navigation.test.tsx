@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { openTab, pressButton } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 describe("app navigation", () => {
   it("opens on Sign in without a stored session", async () => {

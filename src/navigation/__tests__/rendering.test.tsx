@@ -5,10 +5,9 @@ import type { TextProps } from "@/components/shared/text";
 import { createRecord } from "@/database/records";
 import { mediaFiles } from "@/database/schema/media";
 import { openJob, renderAppWithJob } from "@test/actions/job-actions";
-import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { fillField, openTab, pressButton, selectOption } from "@test/actions/screen-actions";
 import { setClock } from "@test/app/clock";
 import { takeRefetchedQueryKeys } from "@test/app/query-log";
-import { openTab } from "@test/app/render-app";
 import { buildExpense } from "@test/builders/expenses";
 import { buildTask } from "@test/builders/jobs";
 

@@ -5,6 +5,7 @@ import { createApiClient } from "@/api/api-client";
 import { createSession, registerAccount } from "@/api/auth-api";
 import { createTokenClient } from "@/api/authenticated-client";
 import { createRecord } from "@/database/records";
+import { expireSession, submitCredentials } from "@test/actions/account-actions";
 import { fillField, openFromMore, pressButton } from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 import { TEST_CREDENTIALS } from "@test/app/test-account";
@@ -12,68 +13,6 @@ import { buildClient } from "@test/builders/clients";
 
 const NEW_EMAIL = "corrected@example.com";
 const NEW_PASSWORD = "a-new-password";
-
-describe("Forgot password", () => {
-  async function requestCode(user) {
-    await pressButton(user, "Forgot password?");
-    await pressButton(user, "Send code");
-    await screen.findByText("Check your e-mail.");
-  }
-
-  async function renderCodeEntry() {
-    const app = await renderApp({ signedIn: false });
-    await registerAccount(createApiClient(app.standIns.server), TEST_CREDENTIALS);
-    await fillField(app.user, "E-mail", TEST_CREDENTIALS.email);
-    await requestCode(app.user);
-    return app;
-  }
-
-  async function submitCode(user, code) {
-    await fillField(user, "Code", code);
-    await fillField(user, "New password", NEW_PASSWORD);
-    await pressButton(user, "Save and sign in");
-  }
-
-  it("signs in with the mailed code", async () => {
-    const { user, backend } = await renderCodeEntry();
-
-    await submitCode(user, backend.sentMail[0].text);
-
-    expect(await screen.findByText("Your business")).toBeOnTheScreen();
-  });
-
-  it("explains an incorrect code", async () => {
-    const { user } = await renderCodeEntry();
-
-    await submitCode(user, "0000 0000");
-
-    expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
-  });
-
-  it("resumes sync for an expired session", async () => {
-    const { user, backend, runSync } = await renderApp();
-    backend.switches.isUnauthorized = true;
-    await runSync();
-    backend.switches.isUnauthorized = false;
-    await pressButton(user, /^Sign in/);
-    await requestCode(user);
-
-    await submitCode(user, backend.sentMail[0].text);
-
-    expect(await screen.findByLabelText("Sync status: Up to date")).toBeOnTheScreen();
-  });
-});
-
-it("explains a rate-limited sign-in", async () => {
-  const { user, backend } = await renderApp({ signedIn: false });
-  backend.state.failedLoginCounts.set(TEST_CREDENTIALS.email, 10);
-  await fillField(user, "E-mail", TEST_CREDENTIALS.email);
-  await fillField(user, "Password", TEST_CREDENTIALS.password);
-
-  await pressButton(user, "Sign in");
-
-  expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
-});
 
 describe("Change e-mail", () => {
   async function submitChange(user, currentPassword = TEST_CREDENTIALS.password) {
@@ -125,64 +64,24 @@ describe("Change e-mail", () => {
   });
 
   it("syncs the pending work of an expired session that holds the previous e-mail", async () => {
-    const { user, standIns, backend, database, runSync } = await renderApp();
+    const app = await renderApp();
+    const { user, standIns, backend, database } = app;
     const apiClient = createApiClient(standIns.server);
     const otherDeviceTokens = await createSession(apiClient, TEST_CREDENTIALS);
     await changeEmail(createTokenClient(apiClient, otherDeviceTokens), {
       currentPassword: TEST_CREDENTIALS.password,
       newEmail: NEW_EMAIL,
     });
-    backend.switches.isUnauthorized = true;
+    await expireSession(app);
     const client = await act(() =>
       database.write((tx) => createRecord(tx, "client", buildClient())),
     );
-    await runSync();
-    backend.switches.isUnauthorized = false;
 
     await pressButton(user, /^Sign in/);
-    await fillField(user, "E-mail", NEW_EMAIL);
-    await fillField(user, "Password", TEST_CREDENTIALS.password);
-    await pressButton(user, "Sign in");
+    await submitCredentials(user, "Sign in", { email: NEW_EMAIL });
 
     await screen.findByLabelText("Sync status: Up to date");
     expect(backend.state.accountsByEmail.get(NEW_EMAIL)?.records.has(client.id)).toBe(true);
-  });
-});
-
-describe("another account's credentials for an expired session", () => {
-  async function renderExpiredSession() {
-    const app = await renderApp();
-    await app.runSync();
-    app.backend.switches.isUnauthorized = true;
-    await app.runSync();
-    app.backend.switches.isUnauthorized = false;
-    return app;
-  }
-
-  async function signInToOtherAccount({ user, standIns }) {
-    const credentials = { ...TEST_CREDENTIALS, email: "other@example.com" };
-    await registerAccount(createApiClient(standIns.server), credentials);
-    await pressButton(user, /^Sign in/);
-    await fillField(user, "E-mail", credentials.email);
-    await fillField(user, "Password", credentials.password);
-    await pressButton(user, "Sign in");
-  }
-
-  it("open that account when everything has synced", async () => {
-    const app = await renderExpiredSession();
-
-    await signInToOtherAccount(app);
-
-    expect(await screen.findByText("Your business")).toBeOnTheScreen();
-  });
-
-  it("warn about unsynced work", async () => {
-    const app = await renderExpiredSession();
-    await act(() => app.database.write((tx) => createRecord(tx, "client", buildClient())));
-
-    await signInToOtherAccount(app);
-
-    expect(await screen.findByText(/1 change hasn't synced yet/)).toBeOnTheScreen();
   });
 });
 

@@ -1,13 +1,19 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { addDays, toLocalDate } from "@/domain/dates";
-import { fillField, pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+  waitForTextRemoval,
+} from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 
-function getDate(dayOffset) {
+function getRelativeDate(dayOffset) {
   return addDays(toLocalDate(new Date()), dayOffset);
 }
 
@@ -30,8 +36,13 @@ function renderOwingClient() {
       const client = buildClient({ name: "Dana Ruiz", phone: "555-010-0142" });
       const { id: clientId } = await createRecord(tx, "client", client);
       for (const overrides of [
-        { totalCents: 10000, issuedAt: getDate(-9), dueAt: getDate(-9) },
-        { number: "INV-00002", totalCents: 20000, issuedAt: getDate(0), dueAt: getDate(7) },
+        { totalCents: 10000, issuedAt: getRelativeDate(-9), dueAt: getRelativeDate(-9) },
+        {
+          number: "INV-00002",
+          totalCents: 20000,
+          issuedAt: getRelativeDate(0),
+          dueAt: getRelativeDate(7),
+        },
       ]) {
         await createRecord(tx, "invoice", buildInvoice({ clientId, ...overrides }));
       }
@@ -41,7 +52,7 @@ function renderOwingClient() {
 
 describe("Billing", () => {
   it("shows an overdue invoice with its age", async () => {
-    await renderBilling([{ totalCents: 42000, dueAt: getDate(-41) }]);
+    await renderBilling([{ totalCents: 42000, dueAt: getRelativeDate(-41) }]);
 
     expect(await screen.findByText("41 days late")).toBeOnTheScreen();
     expect(await screen.findByLabelText("Over 30 days: $420.00")).toBeOnTheScreen();
@@ -70,7 +81,7 @@ describe("Billing", () => {
     await pressButton(user, "Search");
     await fillField(user, "Search invoices", "ruiz");
 
-    await waitFor(() => expect(screen.queryAllByText("Lee Okafor").length).toBe(0));
+    await waitForTextRemoval("Lee Okafor");
     expect(screen.getByText("Dana Ruiz")).toBeOnTheScreen();
   });
 });
@@ -80,7 +91,7 @@ describe("a client's account", () => {
     const { user } = await renderOwingClient();
     await openTab(user, "Clients");
     await pressButton(user, /Dana Ruiz/);
-    await user.press(await screen.findByRole("radio", { name: /Invoices/ }));
+    await selectOption(user, /Invoices/);
     await pressButton(user, "Statement");
     await screen.findByText("Open invoices");
     await pressButton(user, "Record payment");
@@ -107,7 +118,7 @@ describe("a client's account", () => {
 
   it("keeps an adjusted share when the amount changes", async () => {
     const user = await startClientPayment("130");
-    await user.paste(screen.getByLabelText(/^INV-00001 · /), "20");
+    await fillField(user, /^INV-00001 · /, "20");
 
     await fillField(user, "Amount", "50");
 
@@ -116,7 +127,7 @@ describe("a client's account", () => {
 
   it("refuses shares that do not add up to the check", async () => {
     const user = await startClientPayment("130");
-    await user.paste(screen.getByLabelText(/^INV-00001 · /), "20");
+    await fillField(user, /^INV-00001 · /, "20");
 
     await pressButton(user, "Record $130.00");
 

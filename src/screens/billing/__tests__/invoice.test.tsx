@@ -10,7 +10,7 @@ import {
   startInvoice,
   submitPayment,
 } from "@test/actions/billing-actions";
-import { fillField, pressButton } from "@test/actions/screen-actions";
+import { fillField, pressButton, pressMenuAction, pressText } from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 import { buildInvoice, buildPayment } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
@@ -95,7 +95,7 @@ describe("invoice editor", () => {
   it("restores a removed line with Undo", async () => {
     const { user } = await renderNewInvoice();
     await addPartLine(user, { "Price each": "50" });
-    await user.press(await screen.findByText("Front rotor"));
+    await pressText(user, "Front rotor");
     await pressButton(user, "Remove line");
     await screen.findByLabelText("Subtotal: $0.00");
 
@@ -106,8 +106,7 @@ describe("invoice editor", () => {
 
   it("shows the new balance after a line is edited", async () => {
     const { user } = await renderInvoice({ paidCents: 10000 });
-    await pressButton(user, "More actions");
-    await pressButton(user, /Edit invoice/);
+    await pressMenuAction(user, /Edit invoice/);
     await pressButton(user, "Edit anyway");
     await pressButton(user, /Replace front brake pads/);
 
@@ -141,7 +140,7 @@ describe("invoice detail", () => {
 
   it("corrects a payment up to the total without confirmation", async () => {
     const { user } = await renderInvoice({ paidCents: 25000 });
-    await user.press(await screen.findByText("Cash"));
+    await pressText(user, "Cash");
 
     await fillField(user, "Amount", "300");
     await pressButton(user, "Save $300.00");
@@ -151,7 +150,7 @@ describe("invoice detail", () => {
 
   it("reopens a paid invoice when its payment is deleted", async () => {
     const { user } = await renderInvoice({ paidCents: 30000 });
-    await user.press(await screen.findByText("Cash"));
+    await pressText(user, "Cash");
 
     await pressButton(user, "Delete payment");
 
@@ -161,8 +160,7 @@ describe("invoice detail", () => {
   it("exports the PDF to the share sheet", async () => {
     const { user, standIns } = await renderInvoice({ paidCents: 10000 });
 
-    await pressButton(user, "More actions");
-    await pressButton(user, "Export PDF");
+    await pressMenuAction(user, "Export PDF");
 
     await waitFor(() =>
       expect(standIns.share.sharedFiles).toMatchObject([{ mimeType: "application/pdf" }]),
@@ -222,8 +220,7 @@ describe("invoice detail", () => {
   it("marks a draft as sent", async () => {
     const { user } = await renderInvoice({ status: "draft" });
 
-    await pressButton(user, "More actions");
-    await pressButton(user, /Mark as sent/);
+    await pressMenuAction(user, /Mark as sent/);
 
     expect(await screen.findByText("Sent")).toBeOnTheScreen();
   });
@@ -231,8 +228,7 @@ describe("invoice detail", () => {
   it("moves a sent invoice back to draft", async () => {
     const { user } = await renderInvoice();
 
-    await pressButton(user, "More actions");
-    await pressButton(user, /Move back to draft/);
+    await pressMenuAction(user, /Move back to draft/);
 
     expect(await screen.findByText("Not sent yet")).toBeOnTheScreen();
   });
@@ -240,8 +236,7 @@ describe("invoice detail", () => {
   it("voids a sent invoice", async () => {
     const { user } = await renderInvoice();
 
-    await pressButton(user, "More actions");
-    await pressButton(user, /Void invoice/);
+    await pressMenuAction(user, /Void invoice/);
 
     expect(await screen.findByText("Void")).toBeOnTheScreen();
   });
@@ -249,8 +244,7 @@ describe("invoice detail", () => {
   it("returns to Billing after deleting a draft", async () => {
     const { user } = await renderInvoice({ status: "draft" });
 
-    await pressButton(user, "More actions");
-    await pressButton(user, /Delete draft/);
+    await pressMenuAction(user, /Delete draft/);
 
     expect(await screen.findByText("Write your first invoice")).toBeOnTheScreen();
   });

@@ -1,11 +1,19 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import { setMirrorEnabled } from "@/database/repositories/schedule/calendar-mirror";
 import { toInstant, toLocalDate } from "@/domain/dates";
 import { createVisitInterval } from "@/domain/schedule/calendar";
-import { fillField, pickOption, pressButton } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
-import { TEST_CREDENTIALS } from "@test/app/test-account";
+import { submitAccountDeletion } from "@test/actions/account-actions";
+import {
+  fillField,
+  openFromMore,
+  pickDateOrTime,
+  pickOption,
+  pressButton,
+  toggleSwitch,
+} from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildAppointment } from "@test/builders/schedule";
@@ -26,34 +34,27 @@ async function seedVisits(tx) {
 
 async function renderCalendar() {
   const app = await renderApp({ seed: seedVisits });
-  await openTab(app.user, "More");
-  await pressButton(app.user, /Visits by day and week/);
+  await openFromMore(app.user, "Calendar");
   await screen.findByText("2 visits · 1h 45m");
   return app;
-}
-
-async function pickValue(user, buttonName, value) {
-  await pressButton(user, buttonName);
-  await fillField(user, "Picker value", value);
-  await pressButton(user, "OK");
 }
 
 async function rescheduleBrakes(user, time) {
   await pressButton(user, /^Front brakes/);
   await pressButton(user, "Reschedule");
-  await pickValue(user, "Time", time);
+  await pickDateOrTime(user, "Time", time);
   await pressButton(user, "Book this time");
 }
 
 async function enableMirror(user) {
   await pressButton(user, "Phone calendar");
-  await user.press(await screen.findByRole("switch", { name: "Show visits in my calendar" }));
+  await toggleSwitch(user, "Show visits in my calendar");
 }
 
 it("jumps to a date", async () => {
   const { user } = await renderCalendar();
 
-  await pickValue(user, "Jump to a date", "2020-03-10");
+  await pickDateOrTime(user, "Jump to a date", "2020-03-10");
 
   expect(await screen.findByText("Nothing booked. Tap a time to book it.")).toBeOnTheScreen();
   expect(screen.getByText("Tuesday, March 10")).toBeOnTheScreen();
@@ -156,18 +157,24 @@ describe("phone calendar", () => {
     expect(screen.getByRole("switch")).not.toBeChecked();
   });
 
-  it("loses its events when the account is deleted", async () => {
+  it("receives the visits when it is turned on", async () => {
     const { user, standIns } = await renderCalendar();
-    await enableMirror(user);
-    await waitFor(() => expect(standIns.calendar.getEvents()).toHaveLength(2));
-    await pressButton(user, "Close");
-    await pressButton(user, "Back");
-    await pressButton(user, /^Settings/);
-    await pressButton(user, /Delete account/);
-    await fillField(user, "Password", TEST_CREDENTIALS.password);
 
-    await pressButton(user, "Delete my account");
-    await pressButton(user, "Delete forever");
+    await enableMirror(user);
+
+    await waitFor(() => expect(standIns.calendar.getEvents()).toHaveLength(2));
+  });
+
+  it("loses its events when the account is deleted", async () => {
+    const { user, standIns } = await renderApp({
+      seed: async (tx) => {
+        await seedVisits(tx);
+        await setMirrorEnabled(tx, true);
+      },
+    });
+    await waitFor(() => expect(standIns.calendar.getEvents()).toHaveLength(2));
+
+    await submitAccountDeletion(user);
 
     await screen.findByText("Your account is deleted");
     expect(standIns.calendar.getEvents()).toEqual([]);

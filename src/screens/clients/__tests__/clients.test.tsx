@@ -1,8 +1,17 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import {
+  fillField,
+  openTab,
+  pickOption,
+  pressButton,
+  pressMenuAction,
+  selectOption,
+  toggleSwitch,
+  waitForTextRemoval,
+} from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
 import { buildVehicle } from "@test/builders/vehicles";
@@ -47,7 +56,7 @@ describe("clients list", () => {
 
     await fillField(user, "Search clients", "8kjt");
 
-    await waitFor(() => expect(screen.queryAllByText("Harbor Plumbing").length).toBe(0));
+    await waitForTextRemoval("Harbor Plumbing");
     expect(screen.getByText("Dana Ruiz")).toBeOnTheScreen();
   });
 
@@ -76,7 +85,7 @@ describe("client form", () => {
     const { user } = await openClientList();
     await pressButton(user, "Add client");
     await fillField(user, "Name", "Food Bank");
-    await user.press(screen.getByRole("switch", { name: /Tax-exempt/ }));
+    await toggleSwitch(user, /Tax-exempt/);
 
     await pressButton(user, "Save client");
 
@@ -104,6 +113,15 @@ describe("client detail", () => {
     expect(standIns.linking.openedUrls).toEqual(["tel:5125550142"]);
   });
 
+  it("shows the number on a device that cannot make calls", async () => {
+    const { user, standIns } = await openClientDetail();
+    standIns.linking.setResult("unavailable");
+
+    await pressButton(user, "Call");
+
+    expect(await screen.findByText(/Dial \(512\) 555-0142 from a phone/)).toBeOnTheScreen();
+  });
+
   it("opens the mail composer from Message", async () => {
     const { user, standIns } = await openClientDetail();
 
@@ -125,10 +143,9 @@ describe("client detail", () => {
 
   it("restores a deleted client with Undo", async () => {
     const { user } = await openClientDetail();
-    await pressButton(user, "More actions");
-    await pressButton(user, "Delete client");
+    await pressMenuAction(user, "Delete client");
     await screen.findByText("Harbor Plumbing");
-    await waitFor(() => expect(screen.queryAllByText("Dana Ruiz").length).toBe(0));
+    await waitForTextRemoval("Dana Ruiz");
 
     await pressButton(user, "Undo");
 
@@ -141,17 +158,15 @@ describe("client detail", () => {
   ])("archives a client %s", async (_case, seed) => {
     const { user } = await openClientDetail(seed);
 
-    await pressButton(user, "More actions");
-    await pressButton(user, /^Archive client/);
-    await user.press(await screen.findByRole("radio", { name: "Archived" }));
+    await pressMenuAction(user, /^Archive client/);
+    await selectOption(user, "Archived");
 
     expect(await screen.findByRole("button", { name: /Dana Ruiz/ })).toBeOnTheScreen();
   });
 
   it("finds an archived client by searching", async () => {
     const { user } = await openClientDetail(seedInvoicedClient);
-    await pressButton(user, "More actions");
-    await pressButton(user, /^Archive client/);
+    await pressMenuAction(user, /^Archive client/);
 
     await fillField(user, "Search clients", "ruiz");
 
@@ -159,7 +174,7 @@ describe("client detail", () => {
   });
 });
 
-describe("vehicles", () => {
+describe("a client's vehicles", () => {
   it("finds one vehicle in a fleet of 500", async () => {
     const { user } = await openClientDetail(async (tx) => {
       const { id: clientId } = await createRecord(tx, "client", buildClient({ name: "Dana Ruiz" }));
@@ -178,27 +193,13 @@ describe("vehicles", () => {
     expect(await screen.findByText(/Unit 499/)).toBeOnTheScreen();
   });
 
-  it("saves a VIN with a wrong check digit after a warning", async () => {
-    const { user } = await openClientDetail();
-    await pressButton(user, /CR-V/);
-    await pressButton(user, "Edit vehicle");
-    await fillField(user, "VIN", "1hgcm82633a004325");
-    await screen.findByText(/may have a typo/);
-
-    await pressButton(user, "Save vehicle");
-
-    expect(await screen.findByText("VIN 1HGCM82633A004325")).toBeOnTheScreen();
-  });
-
   it("moves a vehicle to another client", async () => {
     const { user } = await openClientDetail();
     await pressButton(user, /CR-V/);
     await screen.findByText("Owner");
-    await pressButton(user, "More actions");
-    await pressButton(user, "Change owner");
+    await pressMenuAction(user, "Change owner");
 
-    await pressButton(user, "Client");
-    await selectOption(user, /Harbor Plumbing/);
+    await pickOption(user, "Client", /Harbor Plumbing/);
     await pressButton(user, "Save owner");
 
     await screen.findByText("Owner saved");
@@ -210,8 +211,7 @@ describe("vehicles", () => {
     await pressButton(user, /CR-V/);
     await screen.findByText("Owner");
 
-    await pressButton(user, "More actions");
-    await pressButton(user, /^Delete vehicle/);
+    await pressMenuAction(user, /^Delete vehicle/);
 
     expect(await screen.findByText("No vehicles yet")).toBeOnTheScreen();
   });

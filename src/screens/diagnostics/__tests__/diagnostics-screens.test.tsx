@@ -3,10 +3,9 @@ import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
-import { renderAppWithJob } from "@test/actions/job-actions";
+import { openJob } from "@test/actions/job-actions";
 import { openPickupOffline, pairAndScan } from "@test/actions/scan-actions";
-import { fillField, pressButton } from "@test/actions/screen-actions";
-import { openTab } from "@test/app/render-app";
+import { fillField, pressButton, pressMenuAction, pressText } from "@test/actions/screen-actions";
 import { buildVehicle } from "@test/builders/vehicles";
 
 const SAVED_SCAN = { at: "2025-09-14T17:00:00.000Z", codes: ["P0420"] };
@@ -22,9 +21,7 @@ describe("OBD2 scan", () => {
   });
 
   it("adds the tasks to the job that it was started from", async () => {
-    const { user } = await renderAppWithJob();
-    await openTab(user, "Jobs");
-    await user.press(await screen.findByText("Front brakes"));
+    const { user } = await openJob();
     await pairAndScan(user);
 
     await pressButton(user, "Save and add tasks");
@@ -34,12 +31,10 @@ describe("OBD2 scan", () => {
 
   it("starts from a job with several vehicles, for the one that is pressed", async () => {
     const vehicleIds = [randomUUID(), randomUUID()];
-    const { user } = await renderAppWithJob({ vehicleIds }, async (tx) => {
+    const { user } = await openJob({ vehicleIds }, async (tx) => {
       await createRecord(tx, "vehicle", buildVehicle({ model: "Civic" }), vehicleIds[0]);
       await createRecord(tx, "vehicle", buildVehicle({ model: "Pilot" }), vehicleIds[1]);
     });
-    await openTab(user, "Jobs");
-    await user.press(await screen.findByText("Front brakes"));
 
     await pressButton(user, /^Scan .*Pilot/);
 
@@ -96,7 +91,7 @@ describe("OBD2 scan", () => {
 describe("saved scan", () => {
   async function openSavedScan() {
     const { user } = await openPickupOffline(SAVED_SCAN);
-    await user.press(await screen.findByText("P0420"));
+    await pressText(user, "P0420");
     await screen.findByText("1 code found");
     return user;
   }
@@ -121,9 +116,8 @@ describe("saved scan", () => {
 
   it("can be deleted", async () => {
     const user = await openSavedScan();
-    await pressButton(user, "More actions");
 
-    await pressButton(user, /Delete scan/);
+    await pressMenuAction(user, /Delete scan/);
 
     expect(await screen.findByText("Not scanned yet")).toBeOnTheScreen();
   });

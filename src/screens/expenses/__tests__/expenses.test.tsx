@@ -4,8 +4,14 @@ import { Mutex } from "async-mutex";
 import type { Transaction } from "@/database/database";
 import { createRecord } from "@/database/records";
 import { addDays, getPeriodRange, toLocalDate } from "@/domain/dates";
-import { fillField, pickOption, pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab, renderApp, type RenderAppOptions, type User } from "@test/app/render-app";
+import {
+  fillField,
+  openFromMore,
+  pickOption,
+  pressButton,
+  selectOption,
+} from "@test/actions/screen-actions";
+import { renderApp, type RenderAppOptions, type User } from "@test/app/render-app";
 import { buildExpense } from "@test/builders/expenses";
 import { buildPart, buildPurchase } from "@test/builders/inventory";
 import { buildJob } from "@test/builders/jobs";
@@ -15,8 +21,7 @@ const today = toLocalDate(new Date());
 async function renderExpenses(seed?: RenderAppOptions["seed"]) {
   const app = await renderApp({ seed });
   app.standIns.photoPicker.setPictures(["logo"]);
-  await openTab(app.user, "More");
-  await pressButton(app.user, /Expenses/);
+  await openFromMore(app.user, "Expenses");
   return app;
 }
 

@@ -2,8 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { writeRecords } from "@/database/records";
 import { MAX_PDF_ROWS } from "@/domain/transfer/exports";
-import { pickOption, pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { openFromMore, pickOption, pressButton, selectOption } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildSupplier } from "@test/builders/inventory";
 
 async function openSupplierExport(supplierCount: number) {
@@ -16,8 +16,7 @@ async function openSupplierExport(supplierCount: number) {
         Array.from({ length: supplierCount }, () => ({ id: tx.createId(), data: buildSupplier() })),
       ),
   });
-  await openTab(app.user, "More");
-  await pressButton(app.user, /^Export/);
+  await openFromMore(app.user, "Export");
   await pickOption(app.user, "What to export", "Suppliers");
   return app;
 }
@@ -57,4 +56,13 @@ it("says when the file cannot be written", async () => {
   await pressButton(user, "Export CSV");
 
   expect(await screen.findByText(/Couldn't make the file/)).toBeOnTheScreen();
+});
+
+it("says when the device has no share sheet", async () => {
+  const { user, standIns } = await openSupplierExport(1);
+  standIns.share.setResult("unavailable");
+
+  await pressButton(user, "Export CSV");
+
+  expect(await screen.findByText("Couldn't open the share sheet.")).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
-import { pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { openTab, pressButton, pressText, selectOption } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 
 async function chooseFile(text: string, fileName = "List.csv") {
   const { user, standIns } = await renderApp({ online: false });
@@ -63,7 +63,7 @@ it("shows only the rows of the chosen outcome", async () => {
   await pressButton(user, "Preview");
   await screen.findByText("Greta Lindqvist");
 
-  await user.press(screen.getByText("Duplicate · 1"));
+  await pressText(user, "Duplicate · 1");
 
   await waitFor(() => expect(screen.queryByText("Greta Lindqvist")).not.toBeOnTheScreen());
   expect(screen.getByText("Same client as row 7.")).toBeOnTheScreen();

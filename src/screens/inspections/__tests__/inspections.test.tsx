@@ -2,17 +2,16 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { updateInspectionItems } from "@/database/repositories/inspections/inspections";
 import { renderAppWithJob } from "@test/actions/job-actions";
-import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab } from "@test/app/render-app";
+import { fillField, openTab, pressButton, selectOption } from "@test/actions/screen-actions";
 import { getDocumentText } from "@test/documents/document-text";
 
-async function openJob(user) {
+async function openListedJob(user) {
   await openTab(user, "Jobs");
   await pressButton(user, /Front brakes/);
 }
 
 async function openFindings(user) {
-  await openJob(user);
+  await openListedJob(user);
   await user.press(await screen.findByLabelText(/^Inspection · /));
   // A role query is slow while the whole checklist is mounted.
   await user.press(await screen.findByLabelText("Findings · 1"));
@@ -30,7 +29,7 @@ async function renderFindings() {
 describe("inspection", () => {
   it("rates a whole group good in one press", async () => {
     const { user } = await renderAppWithJob();
-    await openJob(user);
+    await openListedJob(user);
     await pressButton(user, /Inspect this vehicle/);
 
     await user.press(await screen.findByLabelText("Brakes: All good"));

@@ -2,18 +2,22 @@ import { act, screen } from "@testing-library/react-native";
 
 import { MAX_PART_SEARCH_COUNT } from "@dev/fake-backend/parts";
 import { addOilFilters, openJobParts, seedJobAndStock } from "@test/actions/inventory-actions";
-import { fillField, pressButton, pressMenuAction } from "@test/actions/screen-actions";
-import { openTab, renderApp, type User } from "@test/app/render-app";
+import {
+  fillField,
+  openFromMore,
+  pressButton,
+  pressMenuAction,
+} from "@test/actions/screen-actions";
+import { renderApp, type User } from "@test/app/render-app";
 
-async function renderMenuEntry(name: RegExp) {
+async function renderMenuEntry(title: string) {
   const app = await renderApp({ seed: seedJobAndStock });
-  await openTab(app.user, "More");
-  await pressButton(app.user, name);
+  await openFromMore(app.user, title);
   return app;
 }
 
 async function renderPartDetail() {
-  const { user } = await renderMenuEntry(/^Inventory/);
+  const { user } = await renderMenuEntry("Inventory");
   await pressButton(user, /Oil filter/);
   return user;
 }
@@ -30,7 +34,7 @@ async function searchEbay(user: User, text: string) {
 
 describe("part form", () => {
   it("saves a fractional opening quantity and the suggested price", async () => {
-    const { user } = await renderMenuEntry(/^Inventory/);
+    const { user } = await renderMenuEntry("Inventory");
     await pressButton(user, "New part");
     await fillField(user, "Part name", "Gear oil");
     await fillField(user, "Cost each", "10");
@@ -129,7 +133,7 @@ describe("job parts", () => {
 
 describe("parts portal", () => {
   it("opens a listing in the browser", async () => {
-    const { user, standIns } = await renderMenuEntry(/^Parts portal/);
+    const { user, standIns } = await renderMenuEntry("Parts portal");
     await searchEbay(user, "R4000");
 
     await pressButton(user, "Open listing");
@@ -138,7 +142,7 @@ describe("parts portal", () => {
   });
 
   it("pre-fills the part form from a listing", async () => {
-    const { user } = await renderMenuEntry(/^Parts portal/);
+    const { user } = await renderMenuEntry("Parts portal");
     await searchEbay(user, "R4000");
 
     await pressButton(user, "Save as part");
@@ -158,7 +162,7 @@ describe("parts portal", () => {
   });
 
   it("needs a connection when the server refuses", async () => {
-    const { user, backend } = await renderMenuEntry(/^Parts portal/);
+    const { user, backend } = await renderMenuEntry("Parts portal");
     backend.switches.isUnavailable = true;
 
     await searchEbay(user, "belt");
@@ -167,7 +171,7 @@ describe("parts portal", () => {
   });
 
   it("runs an offline search on reconnecting", async () => {
-    const { user, standIns } = await renderMenuEntry(/^Parts portal/);
+    const { user, standIns } = await renderMenuEntry("Parts portal");
     act(() => standIns.network.setOnline(false));
     await searchEbay(user, "R4000");
     await screen.findByText("Needs connection");
@@ -178,7 +182,7 @@ describe("parts portal", () => {
   });
 
   it("says when the account has reached its daily limit", async () => {
-    const { user, backend } = await renderMenuEntry(/^Parts portal/);
+    const { user, backend } = await renderMenuEntry("Parts portal");
     const [account] = backend.state.accountsByEmail.values();
     backend.state.partSearchCounts.set(account.id, MAX_PART_SEARCH_COUNT);
 
@@ -188,7 +192,7 @@ describe("parts portal", () => {
   });
 
   it("opens the search on eBay when the server has no eBay keys", async () => {
-    const { user, backend, standIns } = await renderMenuEntry(/^Parts portal/);
+    const { user, backend, standIns } = await renderMenuEntry("Parts portal");
     backend.switches.hasEbayKeys = false;
     await searchEbay(user, "belt");
     await screen.findByText("Search on eBay");

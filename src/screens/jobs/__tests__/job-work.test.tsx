@@ -5,10 +5,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createRecord } from "@/database/records";
 import { toInstant } from "@/domain/dates";
 import { openJob, renderAppWithJob } from "@test/actions/job-actions";
-import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
+import { fillField, pressButton, selectOption, toggleCheckbox } from "@test/actions/screen-actions";
 import { setClock } from "@test/app/clock";
 import { buildLineItem } from "@test/builders/documents";
 import { buildJobPart } from "@test/builders/inventory";
+import { buildTask } from "@test/builders/jobs";
 import { buildTimeEntry } from "@test/builders/time";
 import { buildVehicle } from "@test/builders/vehicles";
 
@@ -57,13 +58,24 @@ describe("timer", () => {
 });
 
 describe("job tabs", () => {
-  it("counts checked tasks as a percentage", async () => {
+  it("adds a task for each line that is not blank", async () => {
     const { user } = await openJob();
     await pressButton(user, "Add task");
     await fillField(user, "Task", "Replace rotors\n\nFit pads");
+
     await pressButton(user, "Add to list");
 
-    await user.press(await screen.findByRole("checkbox", { name: /Fit pads/ }));
+    expect(await screen.findByRole("checkbox", { name: /Fit pads/ })).toBeOnTheScreen();
+    expect(screen.getAllByRole("checkbox")).toHaveLength(2);
+  });
+
+  it("counts checked tasks as a percentage", async () => {
+    const { user } = await openJob({}, async (tx, { id: jobId }) => {
+      await createRecord(tx, "task", buildTask({ jobId, title: "Replace rotors" }));
+      await createRecord(tx, "task", buildTask({ jobId, title: "Fit pads" }));
+    });
+
+    await toggleCheckbox(user, /Fit pads/);
 
     expect(await screen.findByText("50% done")).toBeOnTheScreen();
   });
@@ -90,12 +102,18 @@ describe("job tabs", () => {
     expect(await screen.findByText("Older version to review")).toBeOnTheScreen();
   });
 
-  it("prints the repair notes on the work order", async () => {
-    const { user, standIns } = await openJob();
+  it("shows saved repair notes", async () => {
+    const { user } = await openJob();
     await pressButton(user, "Edit repair notes");
     await fillField(user, "Cause", "Seized slide pin");
+
     await pressButton(user, "Save notes");
-    await screen.findByText("Seized slide pin");
+
+    expect(await screen.findByText("Seized slide pin")).toBeOnTheScreen();
+  });
+
+  it("prints the repair notes on the work order", async () => {
+    const { user, standIns } = await openJob({ cause: "Seized slide pin" });
 
     await pressButton(user, "Print or send");
     await pressButton(user, "Print work order");

@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord, getRecord } from "@/database/records";
 import { openInvoice } from "@test/actions/billing-actions";
-import { fillField, openFromMore, pressButton, selectOption } from "@test/actions/screen-actions";
+import {
+  fillField,
+  openFromMore,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
@@ -101,7 +107,7 @@ describe("sending an invoice", () => {
 
   it("asks before omitting a chosen photo that is not on this device", async () => {
     const { user } = await showInvoice();
-    await user.press(await screen.findByRole("checkbox", { name: "Before photo" }));
+    await toggleCheckbox(user, "Before photo");
     await screen.findByRole("checkbox", { checked: true });
 
     await pressButton(user, "Preview PDF");

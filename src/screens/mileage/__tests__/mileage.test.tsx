@@ -7,8 +7,8 @@ import { listRunningTrips } from "@/database/repositories/expenses/trips";
 import { getYearRange, toInstant } from "@/domain/dates";
 import type { TripData } from "@/domain/entities";
 import { logTrip, openMileage } from "@test/actions/mileage-actions";
-import { fillField, pressButton, waitForTextRemoval } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { fillField, openTab, pressButton, waitForTextRemoval } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildClient } from "@test/builders/clients";
 import { buildJob } from "@test/builders/jobs";
 import { buildTrip } from "@test/builders/mileage";
@@ -93,6 +93,15 @@ it("opens the manual form with a link to settings when location is denied", asyn
 
   expect(await screen.findByLabelText("Miles")).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+});
+
+it("says that location is off on the phone when a trip is started", async () => {
+  const { user, standIns } = await renderMileage();
+  standIns.location.setServicesEnabled(false);
+
+  await pressButton(user, "Start trip");
+
+  expect(await screen.findByText(/^Location is off on this phone/)).toBeOnTheScreen();
 });
 
 it("does not record a trip that is running on another phone", async () => {

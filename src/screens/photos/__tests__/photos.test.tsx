@@ -6,8 +6,14 @@ import { createRecord } from "@/database/records";
 import { countPendingUploads } from "@/database/repositories/media/media-files";
 import { mediaFiles } from "@/database/schema/media";
 import type { PhotoData } from "@/domain/entities";
-import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import {
+  fillField,
+  openFromMore,
+  openTab,
+  pressButton,
+  selectOption,
+} from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { buildJob, buildPhoto } from "@test/builders/jobs";
 
 async function renderPhotosTab(photos: Partial<PhotoData>[] = [], { online = true } = {}) {
@@ -110,8 +116,7 @@ describe("adding photos", () => {
     await pressButton(user, "Take before photo with camera");
     await screen.findByRole("button", { name: "Before photo" });
     await pressButton(user, "Back");
-    await openTab(user, "More");
-    await pressButton(user, /^Settings/);
+    await openFromMore(user, "Settings");
 
     await pressButton(user, /Sign out/);
 

@@ -64,7 +64,7 @@ describe("quote editor", () => {
     });
     await openQuoteList(user);
     await screen.findByText("Write your first quote");
-    await user.press(screen.getByText("New quote"));
+    await pressText(user, "New quote");
     await pickOption(user, "Client", /Dana Ruiz/);
     await addPartLine(user, { "Part number": "BR-900", "Price each": "50" });
 

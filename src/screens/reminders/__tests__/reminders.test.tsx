@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { fillField, pressButton, selectOption } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { fillField, openFromMore, pressButton, selectOption } from "@test/actions/screen-actions";
+import { renderApp } from "@test/app/render-app";
 import { seedServicedVehicle } from "@test/fixtures/maintenance-records";
 
 async function renderServicedVehicle(daysAgo) {
@@ -128,8 +128,7 @@ describe("notifications", () => {
   it("are cleared at sign-out", async () => {
     const { user, standIns } = await turnOnNotifications();
     await pressButton(user, "Back");
-    await openTab(user, "More");
-    await pressButton(user, /^Settings/);
+    await openFromMore(user, "Settings");
 
     await pressButton(user, /^Sign out/);
     await pressButton(user, "Sign out anyway");

@@ -1,7 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getSettings, updateSettings } from "@/database/repositories/settings";
-import { fillField, openFromMore, pressButton, pressText } from "@test/actions/screen-actions";
+import {
+  fillField,
+  openFromMore,
+  pressButton,
+  pressText,
+  toggleSwitch,
+} from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 
 async function openSettingsRow(title, options = {}) {
@@ -58,7 +64,7 @@ describe("Tax and rates", () => {
     const { user } = await openSettingsRow("Tax and rates");
 
     await fillField(user, "Hourly rate", "135");
-    await user.press(screen.getByRole("switch", { name: "Tax labor" }));
+    await toggleSwitch(user, "Tax labor");
     await pressButton(user, "Save");
 
     expect(await screen.findByText("$135.00/h · 8% tax on parts and fees")).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { getSettings } from "@/database/repositories/settings";
 import { getReservedNumbers } from "@/database/repositories/sync/number-blocks";
-import { fillField, pressButton } from "@test/actions/screen-actions";
+import { fillField, pressButton, toggleSwitch } from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 
 async function advanceToRatesStep(user) {
@@ -14,7 +14,7 @@ async function advanceToInvoicingStep(user) {
   await advanceToRatesStep(user);
   await fillField(user, "Hourly rate", "120");
   await fillField(user, "Tax rate", "8.25");
-  await user.press(screen.getByRole("switch", { name: "Tax fees" }));
+  await toggleSwitch(user, "Tax fees");
   await pressButton(user, "Continue");
 }
 

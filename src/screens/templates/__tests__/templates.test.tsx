@@ -3,17 +3,17 @@ import { screen } from "@testing-library/react-native";
 import { createRecord } from "@/database/records";
 import {
   fillField,
+  openFromMore,
   pressButton,
   pressMenuAction,
   selectOption,
 } from "@test/actions/screen-actions";
-import { openTab, renderApp } from "@test/app/render-app";
+import { renderApp, type RenderAppOptions } from "@test/app/render-app";
 import { buildBlueprint } from "@test/builders/templates";
 
-async function renderTemplates(options?: Parameters<typeof renderApp>[0]) {
+async function renderTemplates(options?: RenderAppOptions) {
   const { user } = await renderApp(options);
-  await openTab(user, "More");
-  await pressButton(user, /^Templates/);
+  await openFromMore(user, "Templates");
   return user;
 }
 

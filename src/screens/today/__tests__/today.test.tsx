@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
 import { getPeriodRange, toInstant, toInstantRange, toLocalDate } from "@/domain/dates";
+import { renderAppWithJob } from "@test/actions/job-actions";
 import { fillField, pressButton, pressText } from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
@@ -103,6 +104,22 @@ describe("stops", () => {
 
     expect(await screen.findByLabelText("Direct distance: 5.4 mi")).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/^Marker at/)).toHaveLength(3);
+  });
+});
+
+describe("a completed job", () => {
+  it("counts as a stop that is done", async () => {
+    await renderAppWithJob({ status: "completed" });
+
+    expect(await screen.findByText("1 of 1 stop done")).toBeOnTheScreen();
+  });
+
+  it("leads from Ready to invoice to the completed jobs", async () => {
+    const { user } = await renderAppWithJob({ status: "completed" });
+
+    await pressButton(user, "See all");
+
+    expect(await screen.findByRole("radio", { name: "Completed" })).toBeChecked();
   });
 });
 

@@ -1,27 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createRecord } from "@/database/records";
 import { toInstant } from "@/domain/dates";
-import { openPickupOffline } from "@test/actions/scan-actions";
-import { fillField, pressButton, pressText } from "@test/actions/screen-actions";
+import { openPickupOffline, openPickupOwnerOffline, PICKUP } from "@test/actions/scan-actions";
+import { fillField, pressButton } from "@test/actions/screen-actions";
 import { clearAppStateListeners, setAppState } from "@test/app/app-state";
 import { setClock } from "@test/app/clock";
-import { openTab, renderApp } from "@test/app/render-app";
-import { buildClient } from "@test/builders/clients";
-import { buildVehicle } from "@test/builders/vehicles";
-
-const FORD = { vin: "1FTFW1ETXEFA00142", year: 2014, make: "Ford", model: "F-150" };
 
 async function openVehicleForm() {
-  const app = await renderApp({
-    online: false,
-    seed: async (tx) => {
-      const client = await createRecord(tx, "client", buildClient({ name: "Lee Okafor" }));
-      await createRecord(tx, "vehicle", buildVehicle({ ...FORD, clientId: client.id }));
-    },
-  });
-  await openTab(app.user, "Clients");
-  await pressText(app.user, "Lee Okafor");
+  const app = await openPickupOwnerOffline();
   await pressButton(app.user, "Add vehicle");
   return app;
 }
@@ -47,7 +33,7 @@ describe("VIN capture", () => {
     await fillField(user, "Year", "1999");
     await scanBarcode(user);
 
-    await fillField(user, "VIN", FORD.vin);
+    await fillField(user, "VIN", PICKUP.vin);
 
     expect(screen.getByLabelText("Year")).toHaveDisplayValue("1999");
     expect(screen.getByLabelText("Make")).toHaveDisplayValue("Ford");
@@ -56,7 +42,7 @@ describe("VIN capture", () => {
   it("names the owner of a VIN that is already on file", async () => {
     const { user } = await openVehicleForm();
 
-    await fillField(user, "VIN", FORD.vin.toLowerCase());
+    await fillField(user, "VIN", PICKUP.vin.toLowerCase());
 
     expect(await screen.findByText(/on file for Lee Okafor: 2014 Ford F-150/)).toBeOnTheScreen();
   });
@@ -94,6 +80,17 @@ describe("VIN capture", () => {
 
 describe("an edited vehicle", () => {
   afterEach(() => jest.useRealTimers());
+
+  it("saves a VIN with a wrong check digit after a warning", async () => {
+    const { user } = await openPickupOffline();
+    await pressButton(user, "Edit vehicle");
+    await fillField(user, "VIN", "1hgcm82633a004325");
+    await screen.findByText(/may have a typo/);
+
+    await pressButton(user, "Save vehicle");
+
+    expect(await screen.findByText("VIN 1HGCM82633A004325")).toBeOnTheScreen();
+  });
 
   it("keeps typed text when the date changes", async () => {
     setClock("23:00");
