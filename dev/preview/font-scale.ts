@@ -1,6 +1,15 @@
-import { Dimensions, Platform, StyleSheet, type TextProps } from "react-native";
+import { Dimensions, Platform, type TextProps } from "react-native";
 
 import { findTextProps } from "./text-props";
+
+/** A text element with its unscaled metrics, in pixels. */
+interface MeasuredText {
+  element: HTMLElement;
+  props: TextProps;
+  fontSize: number;
+  /** NaN for `normal`. */
+  lineHeight: number;
+}
 
 const TEXT_SELECTOR = "[dir=auto], [dir=auto] span, input, textarea";
 const MIN_FIT_SCALE = 0.25;
@@ -20,32 +29,46 @@ function getTextScale({ allowFontScaling = true, maxFontSizeMultiplier }: TextPr
   return allowFontScaling ? Math.min(currentFontScale, maxFontSizeMultiplier || Infinity) : 1;
 }
 
-function applyTextScale(element: HTMLElement, props: TextProps, scale: number): void {
-  const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
-  if (fontSize) element.style.fontSize = `${fontSize * scale}px`;
-  if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+function measureText(element: HTMLElement): MeasuredText {
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  return {
+    element,
+    props: findTextProps(element) ?? {},
+    fontSize: parseFloat(fontSize),
+    lineHeight: parseFloat(lineHeight),
+  };
 }
 
-function shrinkTextToFit(element: HTMLElement, props: TextProps): void {
-  let scale = getTextScale(props);
-  while (element.scrollWidth > element.clientWidth && scale > MIN_FIT_SCALE) {
+/** A rule in index.html applies the variables, which leaves React's inline styles intact. */
+function applyTextScale({ element, fontSize, lineHeight }: MeasuredText, scale: number): void {
+  if (scale === 1) return;
+  element.style.setProperty("--font-size", `${fontSize * scale}px`);
+  element.style.setProperty("--line-height", lineHeight ? `${lineHeight * scale}px` : "normal");
+  element.toggleAttribute("data-scaled", true);
+}
+
+/** `scrollWidth` is rounded, so it misses an overflow of less than a pixel. */
+function isTextOverflowing(element: HTMLElement): boolean {
+  const textRange = document.createRange();
+  textRange.selectNodeContents(element);
+  return textRange.getBoundingClientRect().width > element.getBoundingClientRect().width;
+}
+
+function shrinkTextToFit(text: MeasuredText): void {
+  let scale = getTextScale(text.props);
+  while (isTextOverflowing(text.element) && scale > MIN_FIT_SCALE) {
     scale -= FIT_SCALE_STEP;
-    applyTextScale(element, props, scale);
+    applyTextScale(text, scale);
   }
 }
 
 function updateTextSizes(): void {
-  const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].flatMap((element) => {
-    const props = findTextProps(element);
-    return props ? [{ element, props }] : [];
-  });
-  for (const { element, props } of texts) {
-    applyTextScale(element, props, getTextScale(props));
-  }
+  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
+  elements.forEach((element) => element.removeAttribute("data-scaled"));
+  const texts = elements.map(measureText);
+  texts.forEach((text) => applyTextScale(text, getTextScale(text.props)));
   // The width available to a text depends on the scaled sizes of its siblings.
-  for (const { element, props } of texts) {
-    if (props.adjustsFontSizeToFit) shrinkTextToFit(element, props);
-  }
+  texts.filter(({ props }) => props.adjustsFontSizeToFit).forEach(shrinkTextToFit);
 }
 
 /**

@@ -26,7 +26,21 @@
       div:has(+ input[role="switch"]) {
         background-color: white !important;
       }
+      /* Set by preview/font-scale.ts. */
+      [data-scaled] {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
     </style>
+    <script>
+      // A browser scrolls even an overflow: hidden view to reveal a focused input. A phone does not.
+      function resetClippedScroll({ target }) {
+        if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+          target.scrollTop = 0;
+        }
+      }
+      addEventListener("scroll", resetClippedScroll, { capture: true });
+    </script>
   </head>
   <body>
     <div id="root"></div>
