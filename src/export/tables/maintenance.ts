@@ -29,7 +29,7 @@ import {
 import { defineRowsByTime } from "./row-sources";
 
 export const maintenanceRecordExportTable: ExportTable<MaintenanceRecord & RelatedRecords> = {
-  title: "Service records",
+  title: "Maintenance records",
   columns: [
     { header: "Date", kind: "date", getValue: ({ data }) => data.date },
     CLIENT_COLUMN,
