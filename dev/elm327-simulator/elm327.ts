@@ -4,7 +4,7 @@ import type { SimulatedVehicle } from "./vehicles";
 
 export type Elm327Fault = "ignitionOff" | "engineRunning" | "corruptCodes" | "noHeaders";
 
-export interface Elm327 {
+interface Elm327 {
   /** Returns everything that the chip prints in response to `command`, prompt included. */
   executeCommand(command: string): string;
 }

@@ -4,7 +4,7 @@ import { zlibSync } from "fflate";
 export type Color = [number, number, number];
 
 /** Gives the color at a point. The origin is the center, and the shorter side spans -1 to 1. */
-export type Shader = (x: number, y: number) => Color;
+type Shader = (x: number, y: number) => Color;
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** Bit depth 8, truecolor, deflate, adaptive filtering, no interlacing. */

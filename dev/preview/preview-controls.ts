@@ -10,7 +10,7 @@ import { type DatabaseFault, isDatabaseBusy, setDatabaseFault } from "./database
 import { setFontScale } from "./font-scale";
 import { resetOverlayStores } from "./overlay-stores";
 
-export interface PreviewControls {
+interface PreviewControls {
   standIns: StandIns;
   isDatabaseBusy(): boolean;
   /** Remounts the app on `session`, or signed out, and resolves after its first sync. */

@@ -6,7 +6,7 @@ import type { Express } from "express";
 
 export const LOOPBACK_HOST = "127.0.0.1";
 
-export interface LoopbackServer {
+interface LoopbackServer {
   server: Server;
   url: string;
   close(): Promise<void>;

@@ -11,7 +11,7 @@ export interface ReceivedMail {
   text: string;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   /** The environment variables that make the server send its mail here. */
   serverVariables: { SMTP_URL: string; MAIL_FROM: string };
   close(): Promise<void>;

@@ -19,7 +19,7 @@ import {
 const DEVELOPMENT_JWT_SECRET = "development-secret-for-a-loopback-server";
 const POLL_INTERVAL_MS = 500;
 
-export interface StackPorts {
+interface StackPorts {
   serverPort: number;
   previewPort: number;
 }

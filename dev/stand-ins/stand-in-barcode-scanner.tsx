@@ -10,7 +10,7 @@ import { DoorJambLabel } from "./door-jamb-label";
 
 type CameraState = "ready" | "denied" | "broken";
 
-export interface StandInBarcodeScanner extends BarcodeScannerAdapter {
+interface StandInBarcodeScanner extends BarcodeScannerAdapter {
   setBarcodeText(text: string): void;
   setCameraState(state: CameraState): void;
 }

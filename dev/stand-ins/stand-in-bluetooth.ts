@@ -27,7 +27,7 @@ const OTHER_DEVICE = { id: "simulated-speaker", name: "Garage speaker", isRecogn
 
 const DEFAULT_CHUNK_SIZE = 20;
 
-export interface StandInBluetooth extends BluetoothAdapter {
+interface StandInBluetooth extends BluetoothAdapter {
   /** Plugs the adapter into a fresh copy of the vehicle. */
   setVehicle(vehicle: SimulatedVehicleName | SimulatedVehicle): void;
   setFault(fault: BluetoothFault | undefined): void;

@@ -2,7 +2,7 @@ import type { BrowserAdapter } from "@/adapters/browser/browser-adapter";
 
 const LOOPBACK_URL_PREFIX = "http://127.0.0.1:";
 
-export interface StandInBrowser extends BrowserAdapter {
+interface StandInBrowser extends BrowserAdapter {
   readonly openedUrls: string[];
 }
 

@@ -1,6 +1,6 @@
 import type { CalendarAdapter, CalendarEventDetails } from "@/adapters/calendar/calendar-adapter";
 
-export interface StandInCalendar extends CalendarAdapter {
+interface StandInCalendar extends CalendarAdapter {
   getEvents(): CalendarEventDetails[];
   setPermitted(isPermitted: boolean): void;
   setHidden(isHidden: boolean): void;

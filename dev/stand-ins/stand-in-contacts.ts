@@ -1,6 +1,6 @@
 import type { ContactPickResult, ContactsAdapter } from "@/adapters/contacts/contacts-adapter";
 
-export interface StandInContacts extends ContactsAdapter {
+interface StandInContacts extends ContactsAdapter {
   setResult(result: ContactPickResult): void;
 }
 

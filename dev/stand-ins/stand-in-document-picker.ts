@@ -6,7 +6,7 @@ interface StandInDocument {
   text: string;
 }
 
-export interface StandInDocumentPicker extends DocumentPickerAdapter {
+interface StandInDocumentPicker extends DocumentPickerAdapter {
   /** Undefined makes the picker report a cancellation. */
   setDocument(document: StandInDocument | undefined): void;
 }

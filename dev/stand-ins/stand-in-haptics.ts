@@ -1,6 +1,6 @@
 import type { HapticsAdapter } from "@/adapters/haptics/haptics-adapter";
 
-export interface StandInHaptics extends HapticsAdapter {
+interface StandInHaptics extends HapticsAdapter {
   notifications: ("success" | "error" | "selection")[];
 }
 

@@ -1,6 +1,6 @@
 import type { KeepAwakeAdapter } from "@/adapters/keep-awake/keep-awake-adapter";
 
-export interface StandInKeepAwake extends KeepAwakeAdapter {
+interface StandInKeepAwake extends KeepAwakeAdapter {
   isScreenKeptAwake(): boolean;
 }
 

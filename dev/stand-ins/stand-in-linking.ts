@@ -1,7 +1,7 @@
 import { buildDirectionsUrl, buildPhoneUrl } from "@/adapters/linking/link-urls";
 import type { LinkingAdapter, LinkResult } from "@/adapters/linking/linking-adapter";
 
-export interface StandInLinking extends LinkingAdapter {
+interface StandInLinking extends LinkingAdapter {
   readonly openedUrls: string[];
   readonly settingsOpenCount: number;
   setResult(result: LinkResult): void;

@@ -5,7 +5,7 @@ import type {
   SmsMessage,
 } from "@/adapters/messaging/messaging-adapter";
 
-export interface StandInMessaging extends MessagingAdapter {
+interface StandInMessaging extends MessagingAdapter {
   smsMessages: SmsMessage[];
   mailMessages: MailMessage[];
   setResult(result: ComposeResult): void;

@@ -7,7 +7,7 @@ import type {
   NotificationTarget,
 } from "@/domain/maintenance/reminder-notifications";
 
-export interface StandInNotifications extends NotificationsAdapter {
+interface StandInNotifications extends NotificationsAdapter {
   getScheduled(): readonly LocalNotification[];
   /** A request made while the permission is "undetermined" grants it. */
   setPermission(permission: NotificationPermission): void;

@@ -6,7 +6,7 @@ import { getPicture, type PictureName } from "@dev/pictures/pictures";
 
 import { encodeBase64 } from "./base64";
 
-export interface StandInPhotoPicker extends PhotoPickerAdapter {
+interface StandInPhotoPicker extends PhotoPickerAdapter {
   /** Sets what the user picks. The camera returns the first one; with none, the user cancels. */
   setPictures(names: PictureName[]): void;
   setCameraDenied(isDenied: boolean): void;

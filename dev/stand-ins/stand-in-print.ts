@@ -2,7 +2,7 @@ import type { FilePath, FilesAdapter } from "@/adapters/files/files-adapter";
 import { PDF_MIME_TYPE, type PrintAdapter } from "@/adapters/print/print-adapter";
 import type { PrintableDocument } from "@/documents/kit/layout";
 
-export interface StandInPrint extends PrintAdapter {
+interface StandInPrint extends PrintAdapter {
   createdDocuments: PrintableDocument[];
   previewedDocuments: PrintableDocument[];
   /** Makes every later call reject with `error`, until it is set to undefined. */

@@ -1,6 +1,6 @@
 import type { ShareAdapter, SharedFile, ShareResult } from "@/adapters/share/share-adapter";
 
-export interface StandInShare extends ShareAdapter {
+interface StandInShare extends ShareAdapter {
   sharedFiles: SharedFile[];
   sharedTexts: string[];
   setResult(result: ShareResult): void;

@@ -14,7 +14,7 @@ export const SCHEMA_VERSION = 1;
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   httpAdapter?: AxiosAdapter;
   /** Aborts every running and later request of the client. */

@@ -3,7 +3,7 @@ import { hasErrorCode, SessionExpiredError } from "./api-error";
 import type { SessionTokens } from "./api-types";
 import { refreshSession } from "./auth-api";
 
-export interface TokenStorage {
+interface TokenStorage {
   getTokens(): SessionTokens;
   saveTokens(tokens: SessionTokens): Promise<void>;
 }

@@ -6,10 +6,7 @@ import type { Reader } from "./database";
 
 type PlaceholderValues = Record<string, unknown>;
 
-export type QueryRunner<Row> = (
-  reader: Reader,
-  placeholderValues?: PlaceholderValues,
-) => Promise<Row[]>;
+type QueryRunner<Row> = (reader: Reader, placeholderValues?: PlaceholderValues) => Promise<Row[]>;
 
 interface PreparedQuery<Row> {
   all(placeholderValues: PlaceholderValues): Promise<Row[]>;

@@ -7,7 +7,7 @@ import { selectJsonRows } from "./json-rows";
 import { markStaleKeys } from "./projections/projection-refresh";
 import { syncedTables } from "./schema/synced-tables";
 
-export type RecordVersion = Omit<StoredRecord<EntityName>, "syncState" | "data"> & {
+type RecordVersion = Omit<StoredRecord<EntityName>, "syncState" | "data"> & {
   data: unknown;
 };
 

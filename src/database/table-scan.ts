@@ -5,7 +5,7 @@ import type { Reader } from "./database";
 
 const ROWS_PER_BATCH = 500;
 
-export interface TableScan {
+interface TableScan {
   table: SQLiteTable;
   columns: SQLWrapper[];
   condition: SQL;

@@ -16,7 +16,7 @@ export interface PricedLine extends LineQuantity {
   unitPriceCents: number;
 }
 
-export interface DocumentTotalsInput {
+interface DocumentTotalsInput {
   lineItems: readonly (PricedLine & { taxable: boolean })[];
   discountCents: number;
   taxRatePercent: string;

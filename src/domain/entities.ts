@@ -53,7 +53,7 @@ export type VehicleSnapshot = Schemas["VehicleSnapshot"];
 export type BusinessSnapshot = Schemas["BusinessSnapshot"];
 export type DocumentContent = Schemas["DocumentContent"];
 
-export type StoredInvoiceStatus = Schemas["StoredInvoiceStatus"];
+type StoredInvoiceStatus = Schemas["StoredInvoiceStatus"];
 export type Invoice = StoredRecord<"invoice">;
 export type InvoiceData = Schemas["InvoiceData"];
 export type PaymentMethod = Schemas["PaymentMethod"];

@@ -39,7 +39,7 @@ const OUTPUT_DIRECTORY: FilePath = "cache/accountant";
 const STEPS_PER_FILE = 50;
 const PDF_COUNT = 2;
 
-export interface PackageContext extends MediaContext {
+interface PackageContext extends MediaContext {
   print: PrintAdapter;
 }
 

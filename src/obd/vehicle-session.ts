@@ -33,7 +33,7 @@ const CLEAR_CODES_REQUEST = "04";
 
 export type ReadStep = "monitors" | "codes" | "details";
 
-export interface VehicleSession {
+interface VehicleSession {
   channel: CommandChannel;
   format: ResponseFormat;
 }

@@ -31,7 +31,7 @@ const SCANNED_DAYS = 700;
 
 const EVENT_NOTICE = "Booked in Jackstand. Changes made here are overwritten.";
 
-export interface MirrorContext {
+interface MirrorContext {
   accountId: string;
   adapters: Pick<Adapters, "calendar" | "createId">;
   database: Database;

@@ -14,7 +14,7 @@ const JWT_SECRET = randomBytes(32).toString("hex");
 
 export type BuildProfile = "debug" | "release";
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   processId: number;
   /** Sends `signal`, by default SIGTERM, and resolves once the process has exited. */

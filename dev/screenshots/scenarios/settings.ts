@@ -1,4 +1,4 @@
-import type { Page } from "playwright-core";
+import type { Page } from "@playwright/test";
 
 import { openTab, pressText } from "@dev/browser/page-actions";
 

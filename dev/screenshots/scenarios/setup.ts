@@ -1,4 +1,4 @@
-import type { Page } from "playwright-core";
+import type { Page } from "@playwright/test";
 
 import { fillField, pressButton, waitForText } from "@dev/browser/page-actions";
 import { DEMO_BUSINESS } from "@dev/demo/settings";

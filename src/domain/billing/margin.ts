@@ -12,7 +12,7 @@ export interface CostedLine extends PricedLine {
   unitCostCents: number;
 }
 
-export interface DocumentMargin {
+interface DocumentMargin {
   costCents: number;
   profitCents: number;
   marginPercent: number | null;

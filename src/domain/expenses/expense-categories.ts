@@ -1,4 +1,4 @@
-export interface ExpenseCategoryRule {
+interface ExpenseCategoryRule {
   label: string;
   /** The line of IRS Schedule C (Form 1040). Line 48 totals Part V, "Other expenses". */
   scheduleCLine: string;

@@ -22,7 +22,7 @@ export interface TripInput
   distance: TripDistance;
 }
 
-export type RequiredTripField = "miles" | "purpose" | "destination";
+type RequiredTripField = "miles" | "purpose" | "destination";
 
 export const TRIP_CATEGORY_LABELS: Record<TripCategory, string> = {
   business: "Business",

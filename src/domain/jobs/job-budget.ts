@@ -5,7 +5,7 @@ import { sumLaborCents } from "@/domain/schedule/time-entries";
 import { calculatePartsCostCents } from "./job-parts";
 
 /** A part bought for one job is among `parts` only, so it counts once. */
-export interface JobCostRecords {
+interface JobCostRecords {
   timeEntries: TimeEntry[];
   parts: JobPart[];
   expensesCents: number;

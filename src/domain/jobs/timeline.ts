@@ -51,7 +51,7 @@ export interface TimelineItem {
   detail?: string;
 }
 
-export interface TimelineSources {
+interface TimelineSources {
   job: Job;
   events: TimelineEvent[];
   timeEntries: TimeEntry[];

@@ -19,7 +19,7 @@ export interface LocalNotification {
 }
 
 /** The services that become due or overdue on `date`. */
-export interface DailyServiceChanges {
+interface DailyServiceChanges {
   date: LocalDate;
   dueCount: number;
   overdueCount: number;

@@ -17,7 +17,7 @@ interface ServiceText {
   detail: string;
 }
 
-export interface ServiceDescription extends ServiceText {
+interface ServiceDescription extends ServiceText {
   tone: "success" | "warning" | "danger" | "neutral";
 }
 

@@ -8,7 +8,7 @@ import { IGNITION_CODES } from "./descriptions/ignition";
 import { OXYGEN_SENSOR_CODES } from "./descriptions/oxygen-sensors";
 import { TRANSMISSION_CODES } from "./descriptions/transmission";
 
-export interface CodeDescription {
+interface CodeDescription {
   /** Names only the system for a code that has no description. */
   summary: string;
   system: string;

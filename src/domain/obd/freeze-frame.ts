@@ -15,12 +15,12 @@ interface Encoding {
   formatValue: (value: number) => string;
 }
 
-export interface FreezeFrameParameter extends Encoding {
+interface FreezeFrameParameter extends Encoding {
   pid: string;
   label: string;
 }
 
-export interface FormattedReading {
+interface FormattedReading {
   pid: string;
   label: string;
   text: string;

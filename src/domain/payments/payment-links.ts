@@ -6,7 +6,7 @@ export const MIN_LINK_AMOUNT_CENTS = 50;
 export const MAX_LINK_AMOUNT_CENTS = 99_999_999;
 
 /** An `outdated` link is for another balance, and stays payable until this device syncs. */
-export type PaymentLinkStage = PaymentLinkStatus | "outdated";
+type PaymentLinkStage = PaymentLinkStatus | "outdated";
 
 interface LinkedInvoice {
   data: Pick<InvoiceData, "number" | "status">;

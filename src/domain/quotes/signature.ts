@@ -6,7 +6,7 @@ export interface Point {
 /** The points of one continuous touch, in dp. Never empty. */
 export type Stroke = Point[];
 
-export interface SignatureLayout {
+interface SignatureLayout {
   width: number;
   height: number;
   /** In the image's pixel coordinates. */

@@ -81,7 +81,7 @@ interface CategoryAmount {
   amountCents: number;
 }
 
-export interface ProfitAndLossInput {
+interface ProfitAndLossInput {
   sales: Pick<SalesTotals, "receiptsCents" | "refundsCents" | "taxCents">;
   categoryTotals: readonly CategoryAmount[];
   mileage: MileageSummary;

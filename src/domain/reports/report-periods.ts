@@ -23,7 +23,7 @@ const BUCKET_PERIODS = {
 } as const satisfies Record<Period, Period>;
 
 /** One bar of a chart. */
-export interface ChartBucket {
+interface ChartBucket {
   range: DateRange;
   label: string;
 }

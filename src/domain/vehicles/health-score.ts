@@ -3,7 +3,7 @@ export const MAX_HEALTH_SCORE = 100;
 export const OVERDUE_SERVICE_PENALTY = 10;
 export const ACTIVE_CODE_PENALTY = 15;
 
-export interface HealthCounts {
+interface HealthCounts {
   overdueServiceCount: number;
   activeCodeCount: number;
 }

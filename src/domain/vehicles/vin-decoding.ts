@@ -9,7 +9,7 @@ const YEAR_CODE_INDEX = 9;
 const YEAR_CYCLE_INDEX = 6;
 
 /** A field is undefined where the VIN does not determine it. */
-export interface DecodedVin {
+interface DecodedVin {
   year?: number;
   make?: string;
 }

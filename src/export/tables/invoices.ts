@@ -9,7 +9,7 @@ import { getAppliedDiscountCents } from "@/domain/document-totals";
 import { calculateSaleAmounts, type SaleAmounts, sumLineItems } from "@/domain/reports/revenue";
 import type { ExportTable } from "@/export/export-table";
 
-export interface InvoiceExportRow extends InvoiceDetail {
+interface InvoiceExportRow extends InvoiceDetail {
   lineTotals: SaleAmounts;
   /** Absent on a draft or void invoice, which is neither a sale nor owed. */
   sale?: SaleAmounts;

@@ -12,7 +12,7 @@ import type { NetworkFault } from "./commands";
 
 const MS_PER_DAY = 86_400_000;
 
-export interface DeviceEnvironment {
+interface DeviceEnvironment {
   createId(): string;
   getTimeMs(): number;
   sendRequest<Body>(request: ApiRequest, fault: NetworkFault): Promise<Body>;

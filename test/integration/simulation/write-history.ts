@@ -1,7 +1,7 @@
 import type { SyncRecord } from "@/domain/records";
 import { isDeepEqual } from "@/utils/equality";
 
-export interface SavedWrite {
+interface SavedWrite {
   deviceIndex: number;
   version: SyncRecord;
   /** The revision that the device held when it saved `version`. */

@@ -8,7 +8,7 @@ import { revenueEntries } from "@/database/schema/billing-projections";
 import type { DateRange } from "@/domain/dates";
 import type { RevenueBasis } from "@/domain/reports/revenue";
 
-export interface RevenueTotals {
+interface RevenueTotals {
   /** Sales less refunds, without tax. */
   revenueCents: number;
   taxCents: number;

@@ -5,7 +5,7 @@ import { findRecords } from "@/database/records";
 import { calendarMirror } from "@/database/schema/calendar-mirror";
 import type { Instant } from "@/domain/dates";
 
-export type MirrorState = "enabled" | "disabling" | "disabled";
+type MirrorState = "enabled" | "disabling" | "disabled";
 
 const ROW_ID = 1;
 

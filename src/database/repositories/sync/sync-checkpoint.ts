@@ -3,7 +3,7 @@ import { syncCheckpoint } from "@/database/schema/sync";
 
 const CHECKPOINT_ID = 1;
 
-export type SyncCheckpoint = Omit<typeof syncCheckpoint.$inferSelect, "id">;
+type SyncCheckpoint = Omit<typeof syncCheckpoint.$inferSelect, "id">;
 
 const INITIAL_CHECKPOINT: SyncCheckpoint = {
   cursor: null,
