@@ -3,9 +3,10 @@
 use std::time::Duration;
 
 use axum::extract::{DefaultBodyLimit, Request};
+use axum::http::header::CACHE_CONTROL;
 use axum::http::{Method, Uri};
 use axum::middleware::Next;
-use axum::response::Response;
+use axum::response::{IntoResponse, Response};
 use axum::{Router, middleware};
 use tower_http::CompressionLevel;
 use tower_http::compression::CompressionLayer;
@@ -58,6 +59,7 @@ pub fn build_router(state: AppState) -> Router {
         .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
         .layer(middleware::from_fn(enforce_request_timeout))
         .layer(middleware::map_request(check_schema_version))
+        .layer(middleware::map_response(forbid_caching))
         .layer(compression_layer)
         .layer(build_cors_layer(&state.config.allowed_origins))
         .layer(trace_layer)
@@ -71,6 +73,12 @@ pub fn render_openapi() -> serde_json::Result<String> {
 
 async fn enforce_request_timeout(request: Request, next: Next) -> ApiResult<Response> {
     Ok(tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await?)
+}
+
+/// React Native's HTTP clients keep a disk cache that outlives a sign-out, and a pull that finds no
+/// change repeats its URL.
+async fn forbid_caching(response: Response) -> impl IntoResponse {
+    ([(CACHE_CONTROL, "no-store")], response)
 }
 
 async fn reject_unknown_route(uri: Uri) -> ApiError {

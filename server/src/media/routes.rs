@@ -5,7 +5,7 @@ use std::io::ErrorKind;
 use axum::body::Body;
 use axum::extract::multipart::MultipartRejection;
 use axum::extract::{DefaultBodyLimit, Multipart, State};
-use axum::http::header::{CACHE_CONTROL, CONTENT_LENGTH, CONTENT_TYPE, X_CONTENT_TYPE_OPTIONS};
+use axum::http::header::{CONTENT_LENGTH, CONTENT_TYPE, X_CONTENT_TYPE_OPTIONS};
 use axum::response::IntoResponse;
 use serde::{Deserialize, Serialize};
 use tokio_util::io::ReaderStream;
@@ -132,8 +132,6 @@ async fn download_media(
     let headers = [
         (CONTENT_TYPE, content_type),
         (CONTENT_LENGTH, file.metadata().await?.len().to_string()),
-        // The app keeps its own copy per account; a phone's HTTP cache is shared between accounts.
-        (CACHE_CONTROL, "no-store".to_owned()),
         (X_CONTENT_TYPE_OPTIONS, "nosniff".to_owned()),
     ];
     let stream = ReaderStream::with_capacity(file, DOWNLOAD_CHUNK_BYTES);

@@ -3,7 +3,7 @@ use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{ApiResponse, EMAIL, TestApp, send_request};
+use crate::support::{ApiResponse, EMAIL, TestApp, send_request, start_device};
 
 const ORIGIN: &str = "http://localhost:8081";
 const ALLOW_ORIGIN_HEADER: &str = "access-control-allow-origin";
@@ -98,6 +98,15 @@ async fn rejects_a_non_numeric_schema_version(pool: PgPool) {
     let response = send_schema_version(&app, "latest").await;
 
     response.assert_error(400, "invalid_request");
+}
+
+#[sqlx::test]
+async fn forbids_caching_a_pull(pool: PgPool) {
+    let device = start_device(pool).await;
+
+    let response = device.client.get("/sync/pull").await;
+
+    assert_eq!(response.headers["cache-control"], "no-store");
 }
 
 #[sqlx::test]
