@@ -1,20 +1,21 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { countPlannedRecords } from "@/database/repositories/transfer/import-plan";
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { openTab, pressButton, pressText, selectOption } from "@test/actions/screen-actions";
 import { renderApp } from "@test/app/render-app";
 
 async function chooseFile(text: string, fileName = "List.csv") {
-  const { user, standIns } = await renderApp({ online: false });
+  const { user, standIns, database } = await renderApp({ online: false });
   standIns.documentPicker.setDocument({ fileName, text });
   await openTab(user, "Clients");
   await pressButton(user, "Import a spreadsheet");
   await pressButton(user, "Choose a CSV file");
-  return user;
+  return { user, database };
 }
 
 async function importFile(text: string) {
-  const user = await chooseFile(text);
+  const { user } = await chooseFile(text);
   await pressButton(user, "Preview");
   await pressButton(user, /^Import \d+ rows/);
   return user;
@@ -47,7 +48,7 @@ it("undoes an import from the list of past imports", async () => {
 });
 
 it("keeps a column that the user matched after going back from the preview", async () => {
-  const user = await chooseFile("Who,Phone\nDana Ruiz,555-0142");
+  const { user } = await chooseFile("Who,Phone\nDana Ruiz,555-0142");
   await pressButton(user, "Who: Left out");
   await selectOption(user, "Name");
   await pressButton(user, "Preview");
@@ -59,7 +60,7 @@ it("keeps a column that the user matched after going back from the preview", asy
 });
 
 it("shows only the rows of the chosen outcome", async () => {
-  const user = await chooseFile(DEMO_CLIENTS_CSV);
+  const { user } = await chooseFile(DEMO_CLIENTS_CSV);
   await pressButton(user, "Preview");
   await screen.findByText("Greta Lindqvist");
 
@@ -70,7 +71,7 @@ it("shows only the rows of the chosen outcome", async () => {
 });
 
 it("previews the file again after a column is matched differently", async () => {
-  const user = await chooseFile("Name,Who\nDana Ruiz,Mia Chen");
+  const { user } = await chooseFile("Name,Who\nDana Ruiz,Mia Chen");
   await pressButton(user, "Preview");
   await screen.findByText("Row 2");
   await pressButton(user, "Back");
@@ -81,6 +82,25 @@ it("previews the file again after a column is matched differently", async () => 
 
   await screen.findByText("Row 2");
   expect(screen.getByText("Mia Chen")).toBeOnTheScreen();
+});
+
+it("discards the plan after going back from the preview", async () => {
+  const { user, database } = await chooseFile(DEMO_CLIENTS_CSV);
+  await pressButton(user, "Preview");
+  await screen.findByText("Greta Lindqvist");
+
+  await pressButton(user, "Back");
+
+  await waitFor(async () => expect(await countPlannedRecords(database.reader)).toEqual({}));
+});
+
+it("says when the preview cannot be stored", async () => {
+  const { user, database } = await chooseFile(DEMO_CLIENTS_CSV);
+  jest.spyOn(database, "write").mockRejectedValueOnce(new Error("SQLITE_FULL"));
+
+  await pressButton(user, "Preview");
+
+  expect(await screen.findByText(/Couldn't check the file.*free storage/)).toBeOnTheScreen();
 });
 
 it("explains how to save a workbook as CSV", async () => {
