@@ -2,6 +2,9 @@ import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import type { SqliteConnection } from "./sqlite-adapter";
 
+/** A recreated Android activity opens the file while the previous one is still closing it. */
+const BUSY_TIMEOUT_MS = 5000;
+
 function getDatabaseName(accountId: string): string {
   return `account-${accountId}.db`;
 }
@@ -17,7 +20,10 @@ export function deleteDeviceDatabase(accountId: string): Promise<void> {
 }
 
 export async function openExpoSqlite(databaseName: string): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(databaseName);
+  // By default, handles to one file share a native connection, which Android destroys as soon as
+  // any of them is garbage-collected.
+  const database = await openDatabaseAsync(databaseName, { useNewConnection: true });
+  await database.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
   return {
     executeScript: (script) => database.execAsync(script),
     async executeStatement(statement, parameters) {
