@@ -14,12 +14,13 @@ export function defineSourceQuery<E extends EntityName>(
   entity: E,
   condition?: SQL,
 ): (reader: Reader, ids: string[]) => Promise<SourceRecord<E>[]> {
-  const table: SyncedTable = syncedTables[entity];
+  const tablesByEntity: { [Name in EntityName]: SyncedTable<Name> } = syncedTables;
+  const table = tablesByEntity[entity];
   const { id, createdAt, data } = table;
   const selectSources = defineBulkQuery({ id, createdAt, data }, (selection) =>
     selection
       .from(table)
       .where(and(isOneOf(id, sql.placeholder("ids")), isNotDeleted(table), condition)),
   );
-  return (reader, ids) => selectSources(reader, { ids }) as Promise<SourceRecord<E>[]>;
+  return (reader, ids) => selectSources(reader, { ids });
 }

@@ -2,6 +2,7 @@ import { useEffect, useRef } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 import { useSheetStore } from "@/stores/sheet-store";
+import { listKeys } from "@/utils/collections";
 import { isDeepEqual } from "@/utils/equality";
 
 /** Makes `reset` replace only the default values, which decide whether the form is dirty. */
@@ -18,8 +19,8 @@ function listChangedFields<TValues extends FieldValues>(
   values: TValues,
   other: TValues,
 ): Path<TValues>[] {
-  const names = Object.keys({ ...values, ...other }) as Path<TValues>[];
-  return names.filter((name) => !isDeepEqual(values[name], other[name]));
+  const fields: Record<Path<TValues>, unknown> = { ...values, ...other };
+  return listKeys(fields).filter((name) => !isDeepEqual(values[name], other[name]));
 }
 
 /**
