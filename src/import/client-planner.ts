@@ -3,7 +3,7 @@ import type { ClientData } from "@/domain/entities";
 import type { KnownRecord, RowOutcome } from "@/domain/transfer/imports";
 import { joinDetails } from "@/utils/text";
 
-import { getClientName, hasOnlyVehicle, hasVehicle, parseClient } from "./client-rows";
+import { getRowTitle, hasOnlyVehicle, hasVehicle, parseClient } from "./client-rows";
 import {
   describeDuplicate,
   type DuplicateIndex,
@@ -111,5 +111,5 @@ export async function createClientPlanner(tx: Transaction): Promise<RowPlanner> 
     return matches.map(({ row, outcome }) => combineOutcomes(outcome, vehicleOutcomes.get(row)));
   }
 
-  return { getTitle: getClientName, planRows };
+  return { getTitle: getRowTitle, planRows };
 }

@@ -2,7 +2,7 @@ import type { ClientInput } from "@/domain/clients/clients";
 import type { ClientType } from "@/domain/entities";
 import type { VehicleInput } from "@/domain/vehicles/vehicles";
 import { type ClientFormValues, clientSchema } from "@/schemas/client-schema";
-import { vehicleSchema } from "@/schemas/vehicle-schema";
+import { MAX_MODEL_YEAR, vehicleSchema } from "@/schemas/vehicle-schema";
 
 import { parseBoolean } from "./cell-values";
 import type { ImportField } from "./import-fields";
@@ -32,7 +32,7 @@ const VEHICLE_FIELDS: ImportField[] = [
   "vehicleNotes",
 ];
 const VEHICLE_NAME_PATTERN =
-  /^(\d{4})\s+(land rover|alfa romeo|aston martin|mercedes benz|rolls royce|\S+)\s+(.+)$/i;
+  /^(\d{4}|['‘’]?\d{2})\s+(land rover|alfa romeo|aston martin|mercedes benz|rolls royce|\S+)\s+(.+)$/i;
 /** Google Contacts joins values with ":::", and QuickBooks writes "Phone: … Mobile: …". */
 const CONTACT_SEPARATOR_PATTERN = /:::|\n|[;,]\s+(?!ext|x\d)|\s\/\s|\b(?:phone|mobile|fax):/i;
 
@@ -52,7 +52,7 @@ function joinFilled(texts: string[], separator: string): string {
   return texts.filter(Boolean).join(separator);
 }
 
-export function getClientName(row: MappedRow): string {
+function getClientName(row: MappedRow): string {
   const personName = joinFilled([getText(row, "firstName"), getText(row, "lastName")], " ");
   const [name, lastName] = [getText(row, "name"), getText(row, "lastName")];
   // Beside a last name alone, a "Name" column holds the first name.
@@ -62,6 +62,10 @@ export function getClientName(row: MappedRow): string {
     personName ||
     getText(row, "company")
   );
+}
+
+export function getRowTitle(row: MappedRow): string {
+  return hasOnlyVehicle(row) ? "Vehicle only" : getClientName(row);
 }
 
 function getClientType(row: MappedRow): ClientType {
@@ -133,19 +137,31 @@ export function parseClient(row: MappedRow): ParsedRow<ClientInput> {
   };
 }
 
+/** Expands a two-digit year, such as "98" or "'05", to the latest model year that ends in it. */
+function expandModelYear(text: string): string {
+  return text.replace(/^['‘’]?(\d{2})$/, (_match, digits) =>
+    String(MAX_MODEL_YEAR - ((MAX_MODEL_YEAR - Number(digits)) % 100)),
+  );
+}
+
+/** Accepts thousands written with a "k", such as "61k". */
+function getOdometerText(row: MappedRow): string {
+  return getNumberText(row, "odometer").replace(/^(\d{1,3})\s*k$/i, "$1,000");
+}
+
 /** Validates a row as the vehicle form would. */
 export function parseVehicle(row: MappedRow): ParsedRow<VehicleInput> {
   const [, year = "", make = "", model = ""] =
     VEHICLE_NAME_PATTERN.exec(getText(row, "vehicle")) ?? [];
   const values = {
-    year: getText(row, "year") || year,
+    year: expandModelYear(getText(row, "year") || year),
     make: getText(row, "make") || make,
     model: getText(row, "model") || model,
     vin: getText(row, "vin"),
     plate: getText(row, "plate"),
     engine: getText(row, "engine"),
     unitNumber: getText(row, "unitNumber"),
-    odometer: getNumberText(row, "odometer"),
+    odometer: getOdometerText(row),
     notes: getNotes(row, "vehicleNotes"),
   };
   const { data, problems } = parseWithNotesFallback(row, vehicleSchema, values, [

@@ -8,7 +8,7 @@ import { clientIdSchema, MAX_ODOMETER_MILES, notesSchema } from "./record-fields
 
 const MIN_MODEL_YEAR = 1900;
 // A model year can go on sale more than a year before it begins.
-const MAX_MODEL_YEAR = new Date().getFullYear() + 2;
+export const MAX_MODEL_YEAR = new Date().getFullYear() + 2;
 
 function describeVinError(error: VinError, vin: string): string {
   switch (error) {

@@ -58,6 +58,29 @@ it("splits one column into a year, a make of two words and a model", async () =>
   ]);
 });
 
+it.each([
+  ["Year,Make,Model", "98,Chevy,S10", 1998],
+  ["Year,Make,Model", "’05,Ford,Focus", 2005],
+  ["Vehicle", "'14 Ford F-150", 2014],
+])("expands the two-digit year in %s: %s", async (headers, cells, year) => {
+  await importLines(`Name,${headers}`, `Dana,${cells}`);
+
+  expect(await listSavedRecords(database, "vehicle")).toMatchObject([{ data: { year } }]);
+});
+
+it.each(["61k", "61K miles"])("reads the odometer %j as thousands", async (cell) => {
+  await importLines("Name,Vehicle,Mileage", `Dana,2015 Ford Focus,${cell}`);
+
+  const [{ data }] = await listSavedRecords(database, "vehicle");
+  expect(data.odometer).toBe(61000);
+});
+
+it("does not title a row that has only a vehicle as a nameless client", async () => {
+  const rows = await previewLines("Name,Vehicle", "Dana,2019 Honda CR-V", ",2015 Ford Focus");
+
+  expect(rows[1].title).toBe("Vehicle only");
+});
+
 it("moves an invalid VIN into the vehicle's notes", async () => {
   await importLines("Name,Vehicle,VIN", "Dana,2015 Ford Focus,1FADP3");
 
