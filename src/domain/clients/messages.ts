@@ -51,6 +51,10 @@ const CHANNEL_TARGETS: Record<MessageChannel, string> = {
   share: "the share sheet",
 };
 
+/** Captures the first name of "Ruiz, Dana", but no title or suffix, as in "Acme, Inc". */
+const INVERTED_NAME_PATTERN =
+  /^\S+, (?!(?:inc|llc|ltd|co|jr|sr|dr|mrs?|ms)(?:\s|$))([^\s.,]{2,})(?:\s|$)/i;
+
 /** "Invoice handed to your mail app". The app never learns whether a message was delivered. */
 export function formatHandoffSummary({ kind, channel }: SentMessageData): string {
   return `${MESSAGE_DEFINITIONS[kind].label} handed to ${CHANNEL_TARGETS[channel]}`;
@@ -60,7 +64,8 @@ export function formatHandoffSummary({ kind, channel }: SentMessageData): string
 function getGreetingName({ name, type, company }: ClientData): string {
   const [firstWord] = name.split(/\s+/);
   const isCompanyName = type === "commercial" && (company ?? name) === name;
-  return isCompanyName || /[.,]$/.test(firstWord) ? name : firstWord;
+  if (isCompanyName) return name;
+  return INVERTED_NAME_PATTERN.exec(name)?.[1] ?? (/[.,]$/.test(firstWord) ? name : firstWord);
 }
 
 export function getBusinessValues({ name, ownerName, phone }: BusinessSettingsData): MessageValues {

@@ -31,6 +31,8 @@ async function readDraftBody({ client = {}, values = {} } = {}) {
 describe("findMessageDraft", () => {
   it.each([
     [{ name: "Dana Ruiz" }, "Hi Dana,"],
+    [{ name: "Ruiz, Dana" }, "Hi Dana,"],
+    [{ name: "Acme, Inc" }, "Hi Acme, Inc,"],
     [{ name: "Dr. Okafor" }, "Hi Dr. Okafor,"],
     [{ name: "Harbor Plumbing", type: "commercial" }, "Hi Harbor Plumbing,"],
     [{ name: "Pat Nguyen", type: "commercial", company: "Harbor Plumbing" }, "Hi Pat,"],
