@@ -1,6 +1,9 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Punctuation that is typed inconsistently in names, phone numbers, plates and models.
 const IGNORED_PUNCTUATION = /['‘’"“”().,+#\-\u2010-\u2014]/g;
+// Unicode gives a letter with a stroke no decomposition.
+const BASE_LETTERS: Record<string, string> = { đ: "d", ł: "l", ø: "o" };
+const STROKED_LETTERS = /[đłø]/g;
 const NATIONAL_PHONE_LENGTH = 10;
 
 /** What the search screen covers, in the order of its groups. */
@@ -14,7 +17,8 @@ function normalizeSearchText(text: string): string {
     .normalize("NFKD")
     .replace(COMBINING_MARKS, "")
     .replace(IGNORED_PUNCTUATION, "")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(STROKED_LETTERS, (letter) => BASE_LETTERS[letter]);
 }
 
 /** Splits `query` into terms, longest first, since the longest tends to rule out the most rows. */

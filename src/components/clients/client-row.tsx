@@ -4,6 +4,7 @@ import { memo } from "react";
 import { Badge } from "@/components/shared/badge";
 import { ListRow } from "@/components/shared/list-row";
 import type { Client } from "@/domain/entities";
+import { joinDetails } from "@/utils/text";
 
 import { ClientAvatar } from "./client-avatar";
 
@@ -13,18 +14,14 @@ interface ClientRowProps {
   plate?: string;
 }
 
-export const ClientRow = memo(function ClientRow({
-  client,
-  subtitle = client.data.phone,
-  plate,
-}: ClientRowProps) {
+export const ClientRow = memo(function ClientRow({ client, subtitle, plate }: ClientRowProps) {
   const navigation = useNavigation();
-  const { name, archivedAt } = client.data;
+  const { name, company, phone, archivedAt } = client.data;
 
   return (
     <ListRow
       title={name}
-      subtitle={subtitle}
+      subtitle={subtitle ?? joinDetails([company !== name && company, phone])}
       plate={plate}
       leading={<ClientAvatar client={client} />}
       trailing={archivedAt ? <Badge label="Archived" tone="neutral" /> : undefined}

@@ -57,5 +57,13 @@ export function buildDocumentSearchText(data: DocumentData & { title?: string })
     model,
     plate,
   ]);
-  return buildSearchText([number, title, poNumber, billTo?.name, billTo?.company, ...vehicleTerms]);
+  const unpaddedNumber = number?.replace(/(\D)0+(\d+)$/, "$1$2");
+  return buildSearchText([
+    ...new Set([number, unpaddedNumber]),
+    title,
+    poNumber,
+    billTo?.name,
+    billTo?.company,
+    ...vehicleTerms,
+  ]);
 }

@@ -215,6 +215,18 @@ describe("search", () => {
     expect(await screen.findAllByRole("header", { name })).toHaveLength(5);
   });
 
+  it("names the company of a client that is found by it", async () => {
+    const client = buildClient({ name: "Mia Chen", company: "Harbor Plumbing" });
+    const { user } = await renderApp({ seed: (tx) => createRecord(tx, "client", client) });
+    await pressButton(user, "Search");
+
+    await fillField(user, "Search everything", "harbor");
+
+    expect(await screen.findByRole("button", { name: /Mia Chen/ })).toHaveTextContent(
+      /Harbor Plumbing/,
+    );
+  });
+
   it("lists the remaining matches of a kind under See all", async () => {
     const { user } = await renderDay({ stops: [UNKNOWN_STOP, ...STOPS] });
     await pressButton(user, "Search");

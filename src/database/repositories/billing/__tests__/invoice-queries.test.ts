@@ -50,12 +50,15 @@ describe("listInvoices", () => {
     expect(await listNumbers({}, { limit: 2, offset: 1 })).toEqual(["second", "first"]);
   });
 
-  it.each(["o'brien", "1043", "INV-01043", "100%"])("finds an invoice by %j", async (search) => {
-    await createInvoice({ number: "INV-01043", billTo: { name: "O'Brien 100% Auto" } });
-    await createInvoice({ number: "INV-01000", billTo: { name: "Dana Ruiz" } });
+  it.each(["o'brien", "1043", "INV-01043", "inv-1043", "100%"])(
+    "finds an invoice by %j",
+    async (search) => {
+      await createInvoice({ number: "INV-01043", billTo: { name: "O'Brien 100% Auto" } });
+      await createInvoice({ number: "INV-01000", billTo: { name: "Dana Ruiz" } });
 
-    expect(await listNumbers({ search })).toEqual(["INV-01043"]);
-  });
+      expect(await listNumbers({ search })).toEqual(["INV-01043"]);
+    },
+  );
 
   it("counts a payment that was stored before its invoice", async () => {
     const invoiceId = randomUUID();

@@ -93,6 +93,16 @@ describe("client search", () => {
     expect(await listNames({ search })).toEqual(["José O'Brien"]);
   });
 
+  it.each([
+    ["Łukasz", "lukasz"],
+    ["Đặng", "dang"],
+    ["Søren", "soren"],
+  ])("matches %s without the stroke", async (name, search) => {
+    await createClient({ name });
+
+    expect(await listNames({ search })).toEqual([name]);
+  });
+
   it.each(["*", "?", "[aeiou]"])("does not treat %s as a wildcard", async (search) => {
     expect(await listNames({ search })).toEqual([]);
   });
