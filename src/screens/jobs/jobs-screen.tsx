@@ -38,6 +38,7 @@ export function JobsScreen({ navigation, route }: TabScreenProps<"Jobs">) {
   const today = useToday();
   const { data: hasJobs = true } = useHasJobs();
   const jobsQuery = useJobs({ search, status, type });
+  const isFiltered = search !== "" || status !== "open" || type !== undefined;
   const openJobForm = () => navigation.navigate("JobForm", {});
 
   function clearFilters() {
@@ -102,8 +103,8 @@ export function JobsScreen({ navigation, route }: TabScreenProps<"Jobs">) {
         }
         empty={
           <EmptyState
-            icon="search-off"
-            title="No jobs match"
+            icon={isFiltered ? "search-off" : "check-circle"}
+            title={isFiltered ? "No jobs match" : "No open jobs"}
             message={
               search
                 ? "Try part of a title, name or plate."

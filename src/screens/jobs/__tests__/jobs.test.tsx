@@ -51,6 +51,14 @@ describe("jobs list", () => {
     expect(await screen.findByText("Front brakes")).toBeOnTheScreen();
   });
 
+  it("says that no job is open when no filter was chosen", async () => {
+    const { user } = await renderAppWithJob({ status: "cancelled" });
+
+    await openTab(user, "Jobs");
+
+    expect(await screen.findByText("No open jobs")).toBeOnTheScreen();
+  });
+
   it("filters by type", async () => {
     const { user } = await renderAppWithJob({ type: "custom" });
     await openTab(user, "Jobs");
