@@ -1,13 +1,17 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 
 import { OdometerField } from "@/components/odometer/odometer-field";
+import { Banner } from "@/components/shared/banner";
 import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { ListRow } from "@/components/shared/list-row";
 import { type FleetVehicle, formatFleetVehicleName } from "@/domain/jobs/fleet";
+import { isImplausibleIncrease } from "@/domain/vehicles/odometer";
 import { formatOdometer } from "@/domain/vehicles/vehicles";
 import { useSaveFleetVehicle } from "@/hooks/fleet/use-fleet";
+import { useOdometerHistory } from "@/hooks/odometer/use-odometer-history";
 import { fleetVehicleSchema } from "@/schemas/job-notes-schema";
 
 interface OdometerRowProps {
@@ -25,7 +29,9 @@ export function OdometerRow({ jobId, fleetVehicle }: OdometerRowProps) {
       <ListRow
         icon="speed"
         title={reading ? "Odometer" : "Enter odometer"}
-        subtitle={fleetVehicle.notes ?? "Reading and notes for this visit"}
+        subtitle={
+          fleetVehicle.notes ?? (reading ? "For this visit" : "Reading and notes for this visit")
+        }
         value={reading}
         onPress={() => setIsEditing(true)}
       />
@@ -48,6 +54,8 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
   const { vehicle, odometer, notes = "" } = fleetVehicle;
   const form = useSchemaForm(fleetVehicleSchema, { odometer: String(odometer ?? ""), notes });
   const saveVehicle = useSaveFleetVehicle({ jobId, vehicleId: vehicle.id });
+  const currentOdometer = useOdometerHistory(vehicle.id).data?.at(0)?.odometer ?? 0;
+  const odometerText = useWatch({ control: form.control, name: "odometer" });
 
   return (
     <FormSheet
@@ -64,6 +72,12 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
 
         autoFocus
       />
+      {isImplausibleIncrease(currentOdometer, Number(odometerText)) && (
+        <Banner
+          tone="warning"
+          message="That's far above the last reading. Check for an extra digit."
+        />
+      )}
       <TextField
         control={form.control}
         name="notes"

@@ -23,6 +23,8 @@ export interface OdometerEntry extends DatedOdometer {
   sources: OdometerSource[];
 }
 
+const MAX_PLAUSIBLE_INCREASE_MILES = 100_000;
+
 /** Where several records hold a reading, the first of these names it. */
 const ORIGIN_LABELS: [OdometerEntity, string][] = [
   ["maintenanceRecord", "Maintenance record"],
@@ -63,4 +65,9 @@ export function hasEditableDate({ sources }: OdometerEntry): boolean {
 /** True if the entry at `index` exceeds the reading after it, so one of the two is probably a typo. */
 export function exceedsNextReading(history: readonly DatedOdometer[], index: number): boolean {
   return index > 0 && history[index].odometer > history[index - 1].odometer;
+}
+
+/** True if `odometer` probably has a digit too many. A `currentOdometer` of 0 means none is on file. */
+export function isImplausibleIncrease(currentOdometer: number, odometer: number): boolean {
+  return currentOdometer > 0 && odometer - currentOdometer > MAX_PLAUSIBLE_INCREASE_MILES;
 }
