@@ -13,9 +13,9 @@ import { ProfitAndLossStatement } from "@/components/tax/profit-and-loss-stateme
 import { getYear, getYearRange } from "@/domain/dates";
 import { formatWholeDollars } from "@/domain/money";
 import { formatNetLabel, type ProfitAndLoss } from "@/domain/reports/profit-and-loss";
-import { getDefaultTaxDate } from "@/domain/reports/report-periods";
 import type { RevenueBasis } from "@/domain/reports/revenue";
 import { loadTaxSummaryDocument } from "@/export/report-documents";
+import { useTaxDate } from "@/hooks/tax/use-tax-date";
 import { useProfitAndLoss } from "@/hooks/tax/use-tax-reports";
 import { useToday } from "@/hooks/time/use-today";
 import { spacing } from "@/theme/metrics";
@@ -35,7 +35,8 @@ function listTotals(statement: ProfitAndLoss | undefined): Stat[] {
 export function ProfitAndLossScreen() {
   const today = useToday();
   const [basis, setBasis] = useState<RevenueBasis>("payment");
-  const [year, setYear] = useState(() => getYear(getDefaultTaxDate(today)));
+  const [date, setDate] = useTaxDate(today);
+  const year = getYear(date);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const taxYear = { year, basis };
   const statementQuery = useProfitAndLoss(taxYear);
@@ -55,7 +56,7 @@ export function ProfitAndLossScreen() {
             period="year"
             range={getYearRange(year)}
             today={today}
-            onChange={(date) => setYear(getYear(date))}
+            onChange={setDate}
           />
           <StatRow stats={listTotals(statementQuery.data)} />
         </View>

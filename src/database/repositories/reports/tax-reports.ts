@@ -1,9 +1,13 @@
+import { and, inArray, lt, lte } from "drizzle-orm";
+
+import { isNotDeleted } from "@/database/conditions";
 import type { Reader } from "@/database/database";
 import { listCategoryTotals } from "@/database/repositories/expenses/expenses";
 import { getMileageSummary, mileageTables } from "@/database/repositories/expenses/mileage-log";
 import { revenueEntries } from "@/database/schema/billing-projections";
 import { expenseEntries } from "@/database/schema/expense-entries";
-import { type DateRange, getYearRange } from "@/domain/dates";
+import { trips } from "@/database/schema/mileage";
+import { addDays, type DateRange, getYearRange, type LocalDate, toInstant } from "@/domain/dates";
 import { buildProfitAndLoss, type ProfitAndLoss } from "@/domain/reports/profit-and-loss";
 import { splitRange } from "@/domain/reports/report-periods";
 import type { RevenueBasis } from "@/domain/reports/revenue";
@@ -71,4 +75,28 @@ export async function getProfitAndLoss(
     categoryTotals: await listCategoryTotals(reader, range),
     mileage: await getMileageSummary(reader, year),
   });
+}
+
+/** Whether a sale, an expense or a trip is dated `endDate` or earlier. */
+export async function hasTaxRecordsUntil(reader: Reader, endDate: LocalDate): Promise<boolean> {
+  const sources = [
+    {
+      table: revenueEntries,
+      // `basis` is the first column of the index on `date`.
+      condition: and(
+        inArray(revenueEntries.basis, ["payment", "invoice"]),
+        lte(revenueEntries.date, endDate),
+      ),
+    },
+    { table: expenseEntries, condition: lte(expenseEntries.date, endDate) },
+    {
+      table: trips,
+      condition: and(lt(trips.start, toInstant(addDays(endDate, 1), "00:00")), isNotDeleted(trips)),
+    },
+  ];
+  for (const { table, condition } of sources) {
+    const rows = await reader.select().from(table).where(condition).limit(1);
+    if (rows.length > 0) return true;
+  }
+  return false;
 }

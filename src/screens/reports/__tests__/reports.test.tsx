@@ -6,6 +6,7 @@ import { createRecord } from "@/database/records";
 import { addDays, getYear, toLocalDate } from "@/domain/dates";
 import { getDefaultTaxDate } from "@/domain/reports/report-periods";
 import { openFromMore, pressButton, selectOption } from "@test/actions/screen-actions";
+import { setClock } from "@test/app/clock";
 import { renderApp } from "@test/app/render-app";
 import { buildInvoice } from "@test/builders/billing";
 import { buildClient } from "@test/builders/clients";
@@ -89,6 +90,21 @@ describe("Reports", () => {
     expect(getDocumentText(standIns.print.createdDocuments[0])).toContain(
       "Parts $200.00 $120.00 $80.00 40%",
     );
+  });
+});
+
+describe("a business whose records start this January", () => {
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ["Sales tax", "Tax collected · Q1 2027"],
+    ["Profit and loss", "Net profit · 2027"],
+  ])("opens %s on the current year", async (title, label) => {
+    setClock("09:00");
+
+    await openReport(title, (tx) => seedSale(tx, "2027-01-08"));
+
+    expect(await screen.findByText(label)).toBeOnTheScreen();
   });
 });
 

@@ -10,7 +10,7 @@ import {
   UNTAXED_LABOR_LINE,
 } from "@test/fixtures/report-fixture";
 
-import { getProfitAndLoss, getSalesTaxReport } from "../tax-reports";
+import { getProfitAndLoss, getSalesTaxReport, hasTaxRecordsUntil } from "../tax-reports";
 
 const { database, createSale, createRefund } = setUpReportFixture();
 
@@ -152,5 +152,23 @@ describe("getProfitAndLoss", () => {
     await createTrip({ purpose: "" });
 
     expect((await getStatement()).warnings).toEqual([expect.stringContaining("purpose")]);
+  });
+});
+
+describe("hasTaxRecordsUntil", () => {
+  describe.each([
+    ["a sale", () => createSale({ lineItems: [PART_LINE] })],
+    ["an expense", () => createExpense("supplies", 1000)],
+    ["a trip", () => createTrip()],
+  ])("with only %s", (_description, createTaxRecord) => {
+    beforeEach(createTaxRecord);
+
+    it("is true for its date", async () => {
+      expect(await hasTaxRecordsUntil(database.reader, REPORT_DATE)).toBe(true);
+    });
+
+    it("is false for the previous year", async () => {
+      expect(await hasTaxRecordsUntil(database.reader, "2024-12-31")).toBe(false);
+    });
   });
 });
