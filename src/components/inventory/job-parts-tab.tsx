@@ -16,6 +16,7 @@ import { useJobParts, useJobPartVehicles } from "@/hooks/inventory/use-job-parts
 import { JobPartRow } from "./job-part-row";
 import { type JobPartDraft, JobPartSheet } from "./job-part-sheet";
 import { PartPickerSheet } from "./part-picker-sheet";
+import { QuotedPartsSection } from "./quoted-parts-section";
 
 interface JobPartsTabProps {
   jobId: string;
@@ -70,6 +71,12 @@ export function JobPartsTab({ jobId, vehicleId }: JobPartsTabProps) {
   return (
     <>
       <QueryView query={jobPartsQuery}>{renderJobParts}</QueryView>
+      <QuotedPartsSection
+        jobId={jobId}
+        vehicleId={vehicleId}
+        vehicles={soleVehicle ? [] : vehicles}
+        onSelect={setNewDraft}
+      />
       <Section title="Add a part">
         <ListGroup>
           <ListRow

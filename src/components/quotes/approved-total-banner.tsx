@@ -9,13 +9,20 @@ interface ApprovedTotalBannerProps {
 
 /** Warns when an invoice's `totalCents` is above the amount approved for its `quoteIds`. */
 export function ApprovedTotalBanner({ quoteIds, totalCents }: ApprovedTotalBannerProps) {
-  const { data: approvedCents = null } = useApprovedTotal(quoteIds);
-  if (approvedCents === null || totalCents <= approvedCents) return null;
+  const { data: approvedTotal } = useApprovedTotal(quoteIds);
+  if (!approvedTotal || totalCents <= approvedTotal.approvedCents) return null;
+
+  const { approvedCents, mergeTaxCents } = approvedTotal;
+  const excessCents = totalCents - approvedCents;
+  const advice =
+    excessCents <= mergeTaxCents
+      ? "Sales tax comes out higher with the quotes on one invoice. Add the difference to the discount to take it off."
+      : "Quote the extra work and get their approval first.";
 
   return (
     <Banner
       tone="warning"
-      message={`This is ${formatMoney(totalCents - approvedCents)} more than the ${formatMoney(approvedCents)} the client approved. Quote the extra work and get their approval first.`}
+      message={`This is ${formatMoney(excessCents)} more than the ${formatMoney(approvedCents)} the client approved. ${advice}`}
     />
   );
 }

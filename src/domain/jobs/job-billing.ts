@@ -68,7 +68,10 @@ export function getOfferKey(line: LineItem): string {
 }
 
 /** Fleet Service repeats the flat-rate lines for each vehicle that was not skipped. */
-function createFlatRateLines({ job, servicedVehicleIds }: JobBillingSources): LineItem[] {
+export function createFlatRateLines({
+  job,
+  servicedVehicleIds,
+}: Pick<JobBillingSources, "job" | "servicedVehicleIds">): LineItem[] {
   if (job.type !== "fleet_service") return job.flatRateLineItems;
   return servicedVehicleIds.flatMap((vehicleId) =>
     job.flatRateLineItems.map((line) => ({ ...line, vehicleId })),
@@ -110,6 +113,19 @@ function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): Li
     }
     return uncoveredQty.gt(0) ? [{ ...partLine, qty: uncoveredQty.toFixed() }] : [];
   });
+}
+
+/** The part lines of `approvedQuotes`, each less the quantity that is among the job's `parts`. */
+export function calculateRemainingQuotedParts({
+  approvedQuotes,
+  parts,
+}: Pick<JobBillingSources, "approvedQuotes" | "parts">): LineItem[] {
+  if (approvedQuotes.length === 0) return [];
+  const { lineItems } = mergeQuotes(approvedQuotes.map(({ data }) => data));
+  return subtractCoveredParts(
+    lineItems.filter(({ kind }) => kind === "part"),
+    parts.map(createJobPartLineItem),
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import { type DocumentInput, toDocumentInput } from "@/domain/billing/documents";
 import { groupLinesByVehicle } from "@/domain/billing/line-items";
 import { addDays, type LocalDate } from "@/domain/dates";
+import { calculateDocumentTotals } from "@/domain/document-totals";
 import type {
   ApprovalMethod,
   LineItem,
@@ -119,4 +120,20 @@ export function mergeQuotes(quotes: readonly QuoteData[]): DocumentInput {
     discountCents: sumBy(inputs, (input) => input.discountCents),
     notes: [...notes].join("\n\n") || undefined,
   };
+}
+
+/**
+ * The tax that one invoice for `quotes` has above their separate taxes at the same rate. The invoice
+ * rounds once, and shares each discount among the lines of every quote. Can be negative.
+ */
+export function calculateMergeTaxCents(quotes: readonly QuoteData[]): number {
+  const [{ taxRate: taxRatePercent, taxExempt }] = quotes;
+  const calculateTaxCents = ({ lineItems, discountCents }: DocumentInput | QuoteData) =>
+    calculateDocumentTotals({ lineItems, discountCents, taxRatePercent, taxExempt }).taxCents;
+  return calculateTaxCents(mergeQuotes(quotes)) - sumBy(quotes, calculateTaxCents);
+}
+
+/** The budget of a job that does the work of `quotes`: their total before tax. */
+export function calculateQuotedBudgetCents(quotes: readonly { data: QuoteData }[]): number {
+  return sumBy(quotes, ({ data }) => data.totalCents - data.taxCents);
 }

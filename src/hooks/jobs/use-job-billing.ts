@@ -6,6 +6,7 @@ import {
   finishAndInvoiceJob,
   jobBillingTables,
   listOfferedLineItems,
+  listRemainingQuotedParts,
 } from "@/database/repositories/jobs/job-billing";
 import type { Invoice, LineItem } from "@/domain/entities";
 import { useLocalMutation } from "@/hooks/database/use-local-mutation";
@@ -17,6 +18,14 @@ export function useOfferedLineItems(jobId: string): UseQueryResult<LineItem[]> {
     queryKey: ["jobs", "offers", jobId],
     tables: jobBillingTables,
     queryFn: (reader) => listOfferedLineItems(reader, jobId),
+  });
+}
+
+export function useRemainingQuotedParts(jobId: string): UseQueryResult<LineItem[]> {
+  return useLocalQuery({
+    queryKey: ["jobs", "quotedParts", jobId],
+    tables: jobBillingTables,
+    queryFn: (reader) => listRemainingQuotedParts(reader, jobId),
   });
 }
 

@@ -2,8 +2,9 @@ import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-que
 
 import { listUnnumberedDocumentIds } from "@/database/repositories/billing/document-content";
 import {
+  type ApprovedTotal,
+  findApprovedTotal,
   findQuoteDetail,
-  getApprovedTotalCents,
   listJobQuotes,
   listLinkedQuotes,
   type QuoteDetail,
@@ -90,12 +91,14 @@ export function useDeclinedQuotes(vehicleId: string): UseQueryResult<QuoteDetail
   });
 }
 
-/** In cents. `data` is null if none of `quoteIds` is approved. */
-export function useApprovedTotal(quoteIds: readonly string[]): UseQueryResult<number | null> {
+/** `data` is null if none of `quoteIds` is approved. */
+export function useApprovedTotal(
+  quoteIds: readonly string[],
+): UseQueryResult<ApprovedTotal | null> {
   return useLocalQuery({
     queryKey: ["quotes", "approvedTotal", quoteIds],
     tables,
-    queryFn: (reader) => getApprovedTotalCents(reader, quoteIds),
+    queryFn: (reader) => findApprovedTotal(reader, quoteIds),
   });
 }
 

@@ -6,6 +6,7 @@ import { getRecord, getRecordColumns } from "@/database/records";
 import { createInvoice, saveInvoice } from "@/database/repositories/billing/invoices";
 import {
   hasActiveApproval,
+  listApprovedJobQuotes,
   listJobQuotes,
   type QuoteDetail,
   quoteTables,
@@ -19,7 +20,12 @@ import { timeEntries } from "@/database/schema/time";
 import type { InvoiceStatus } from "@/domain/billing/invoice-balance";
 import type { NewInvoiceInput } from "@/domain/billing/invoices";
 import type { Invoice, LineItem } from "@/domain/entities";
-import { calculateJobBill, getOfferKey, type JobBillingSources } from "@/domain/jobs/job-billing";
+import {
+  calculateJobBill,
+  calculateRemainingQuotedParts,
+  getOfferKey,
+  type JobBillingSources,
+} from "@/domain/jobs/job-billing";
 
 import { listServicedVehicleIds } from "./job-maintenance";
 import { jobPartTables, listJobParts } from "./job-parts";
@@ -81,6 +87,14 @@ function buildInvoiceInput(
 /** Lists the work on a job that its invoices leave out, and that the owner may choose to bill. */
 export async function listOfferedLineItems(reader: Reader, jobId: string): Promise<LineItem[]> {
   return calculateJobBill(await readBillingSources(reader, jobId)).offeredLineItems;
+}
+
+/** Lists the parts that the client approved for a job and that have not been added to it. */
+export async function listRemainingQuotedParts(reader: Reader, jobId: string): Promise<LineItem[]> {
+  return calculateRemainingQuotedParts({
+    approvedQuotes: await listApprovedJobQuotes(reader, jobId),
+    parts: await listJobParts(reader, jobId),
+  });
 }
 
 /**

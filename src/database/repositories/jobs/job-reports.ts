@@ -5,7 +5,7 @@ import {
   readBusinessSnapshot,
 } from "@/database/repositories/billing/document-snapshots";
 import {
-  getApprovedTotalCents,
+  findApprovedTotal,
   hasActiveApproval,
   listJobQuotes,
 } from "@/database/repositories/quotes/quote-details";
@@ -31,7 +31,7 @@ export async function getJobReport(reader: Reader, jobId: string): Promise<JobRe
     fleet: await listFleetVehicles(reader, jobId),
     tasks: tasks.map(({ data }) => data),
     parts: await listJobParts(reader, jobId),
-    approvedCents: (await getApprovedTotalCents(reader, approvedQuoteIds)) ?? undefined,
+    approvedCents: (await findApprovedTotal(reader, approvedQuoteIds))?.approvedCents,
     invoiceNumbers: invoices
       .filter(({ status }) => status !== "void")
       .flatMap(({ data }) => data.number ?? []),

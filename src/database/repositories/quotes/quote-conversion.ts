@@ -4,9 +4,13 @@ import { createInvoice } from "@/database/repositories/billing/invoices";
 import { createJob } from "@/database/repositories/jobs/job-mutations";
 import type { Invoice, Job } from "@/domain/entities";
 import { createDefaultJobData } from "@/domain/jobs/jobs";
-import { getQuoteTitle, isOpenStage, mergeQuotes } from "@/domain/quotes/quotes";
+import {
+  calculateQuotedBudgetCents,
+  getQuoteTitle,
+  isOpenStage,
+  mergeQuotes,
+} from "@/domain/quotes/quotes";
 import { RuleError } from "@/domain/rule-error";
-import { sumBy } from "@/utils/collections";
 
 import { getQuoteDetail, listLinkedQuotes, type QuoteDetail } from "./quote-details";
 
@@ -67,7 +71,7 @@ export async function convertQuoteToJob(tx: Transaction, quoteId: string): Promi
       type: isFleet ? "fleet_service" : "custom",
       title: getQuoteTitle(contents[0]),
       address: client?.data.address ?? "",
-      budgetCents: sumBy(contents, ({ totalCents, taxCents }) => totalCents - taxCents),
+      budgetCents: calculateQuotedBudgetCents(includedQuotes),
       scheduledAt: undefined,
     },
     tasks,

@@ -12,7 +12,12 @@ import { quoteSummaries } from "@/database/schema/quote-projections";
 import { quoteApprovals, quotes } from "@/database/schema/quotes";
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { Quote, QuoteApproval, QuoteData } from "@/domain/entities";
-import { getQuoteStage, isLockedStage, type QuoteStage } from "@/domain/quotes/quotes";
+import {
+  calculateMergeTaxCents,
+  getQuoteStage,
+  isLockedStage,
+  type QuoteStage,
+} from "@/domain/quotes/quotes";
 import { RuleError } from "@/domain/rule-error";
 import { groupBy, indexById, sumBy } from "@/utils/collections";
 
@@ -27,6 +32,13 @@ export interface QuoteDetail extends Quote {
   unapprovedData?: QuoteData;
   /** The invoices that bill the quote and are not void, earliest first. */
   invoiceIds: string[];
+}
+
+export interface ApprovedTotal {
+  /** The sum that the client authorized. */
+  approvedCents: number;
+  /** See `calculateMergeTaxCents`. */
+  mergeTaxCents: number;
 }
 
 /** Whether the client approved `quote` and has not called the work off. */
@@ -132,11 +144,15 @@ export async function listApprovedJobQuotes(reader: Reader, jobId: string): Prom
   return jobQuotes.filter(hasActiveApproval);
 }
 
-/** The sum that the client authorized for `quoteIds`, or null if none of them is approved. */
-export async function getApprovedTotalCents(
+/** Null if none of `quoteIds` is approved. */
+export async function findApprovedTotal(
   reader: Reader,
   quoteIds: readonly string[],
-): Promise<number | null> {
+): Promise<ApprovedTotal | null> {
   const approvals = [...(await findApprovalsByQuoteId(reader, quoteIds)).values()];
-  return approvals.length > 0 ? sumBy(approvals, ({ data }) => data.amountCents) : null;
+  if (approvals.length === 0) return null;
+  return {
+    approvedCents: sumBy(approvals, ({ data }) => data.amountCents),
+    mergeTaxCents: calculateMergeTaxCents(approvals.map(({ data }) => data.quote)),
+  };
 }

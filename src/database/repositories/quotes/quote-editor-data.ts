@@ -1,10 +1,12 @@
 import type { Reader } from "@/database/database";
 import { findRecord } from "@/database/records";
 import { findClientDetail } from "@/database/repositories/clients/clients";
+import { listServicedVehicleIds } from "@/database/repositories/jobs/job-maintenance";
 import { getSettings } from "@/database/repositories/settings";
 import { toDocumentInput } from "@/domain/billing/documents";
 import type { LocalDate } from "@/domain/dates";
-import type { LineItem } from "@/domain/entities";
+import type { Job, LineItem } from "@/domain/entities";
+import { createFlatRateLines } from "@/domain/jobs/job-billing";
 import { getClientDefaults } from "@/domain/jobs/jobs";
 import { calculateExpiryDate, filterVehicleLines, type QuoteInput } from "@/domain/quotes/quotes";
 import type { Settings } from "@/domain/settings";
@@ -18,7 +20,7 @@ export interface QuoteSource {
   copiedQuoteId?: string;
   /** Starts a supplement. */
   parentQuoteId?: string;
-  /** If the job has an approved quote, the new quote is a supplement to it. */
+  /** Starts with the job's flat rate, or as a supplement if the job has an approved quote. */
   jobId?: string;
   vehicleId?: string;
   clientId?: string;
@@ -56,6 +58,11 @@ function getSupplementFields({ rootQuoteId, data }: QuoteDetail): InitialFields 
   return { clientId, jobId, vehicleIds, taxRate, poNumber, parentQuoteId: rootQuoteId };
 }
 
+async function listFlatRateLines(reader: Reader, job: Job): Promise<LineItem[]> {
+  const servicedVehicleIds = await listServicedVehicleIds(reader, job);
+  return createFlatRateLines({ job: job.data, servicedVehicleIds });
+}
+
 async function findInitialFields(
   reader: Reader,
   source: QuoteSource,
@@ -82,6 +89,7 @@ async function findInitialFields(
     title: job?.data.title,
     vehicleIds: job?.data.vehicleIds ?? (client ? getClientDefaults(client).vehicleIds : []),
     poNumber: job?.data.poNumber ?? client?.data.poNumber,
+    lineItems: job ? await listFlatRateLines(reader, job) : [],
   };
 }
 

@@ -18,6 +18,7 @@ import {
 import { RuleError } from "@/domain/rule-error";
 
 import { getQuoteDetail, type QuoteDetail } from "./quote-details";
+import { trackQuotedBudget } from "./quoted-budget";
 
 async function getUnlockedQuote(reader: Reader, quoteId: string): Promise<QuoteDetail> {
   const quote = await getQuoteDetail(reader, quoteId);
@@ -123,31 +124,38 @@ export async function approveQuote(
     throw new RuleError("This quote has expired. Extend its date first.");
   }
   const details = await readDraftDetails(tx, stage, data.clientId);
-  return createRecord(tx, "quoteApproval", {
-    ...input,
-    quoteId: id,
-    quote: { ...data, ...details, status: "sent", declinedAt: undefined },
-  });
+  return trackQuotedBudget(tx, data.jobId, () =>
+    createRecord(tx, "quoteApproval", {
+      ...input,
+      quoteId: id,
+      quote: { ...data, ...details, status: "sent", declinedAt: undefined },
+    }),
+  );
 }
 
 /** Unlocks a quote whose approval the owner recorded by mistake. A signature is never removed. */
 export async function removeRecordedApproval(tx: Transaction, quoteId: string): Promise<void> {
-  const { stage, approval } = await getQuoteDetail(tx, quoteId);
+  const { stage, approval, data } = await getQuoteDetail(tx, quoteId);
   if (stage !== "approved" || !approval || approval.data.method === "signature") {
     throw new RuleError("A signed or invoiced quote stays approved. Make a copy instead.");
   }
-  await deleteRecord(tx, "quoteApproval", approval.id);
+  await trackQuotedBudget(tx, data.jobId, () => deleteRecord(tx, "quoteApproval", approval.id));
 }
 
 /** Calls off approved work. The quote keeps its approval and stays locked, but is not billed. */
 export async function cancelQuote(tx: Transaction, quoteId: string): Promise<void> {
-  const { stage } = await getQuoteDetail(tx, quoteId);
+  const { stage, data } = await getQuoteDetail(tx, quoteId);
   if (stage !== "approved") {
     throw new RuleError("Only an approved quote without an invoice can be cancelled.");
   }
-  await updateRecord(tx, "quote", quoteId, { cancelledAt: tx.getNow().toISOString() });
+  await trackQuotedBudget(tx, data.jobId, () =>
+    updateRecord(tx, "quote", quoteId, { cancelledAt: tx.getNow().toISOString() }),
+  );
 }
 
 export async function reinstateQuote(tx: Transaction, quoteId: string): Promise<void> {
-  await updateRecord(tx, "quote", quoteId, { cancelledAt: undefined });
+  const { data } = await getQuoteDetail(tx, quoteId);
+  await trackQuotedBudget(tx, data.jobId, () =>
+    updateRecord(tx, "quote", quoteId, { cancelledAt: undefined }),
+  );
 }

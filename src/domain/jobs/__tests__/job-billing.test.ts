@@ -7,7 +7,7 @@ import { buildJob } from "@test/builders/jobs";
 import { buildQuote } from "@test/builders/quotes";
 import { buildTimeEntry } from "@test/builders/time";
 
-import { calculateJobBill } from "../job-billing";
+import { calculateJobBill, calculateRemainingQuotedParts } from "../job-billing";
 
 const FLAT_LABOR = buildLineItem({ description: "Oil change" });
 const FLAT_OIL = buildLineItem({ kind: "part", description: "Oil", qty: "5" });
@@ -234,5 +234,21 @@ describe("an invoiced job", () => {
     });
 
     expect(bill).toMatchObject({ lineItems: [], offeredLineItems: [{ description: "Oil" }] });
+  });
+});
+
+describe("calculateRemainingQuotedParts", () => {
+  const approvedQuotes = [buildApprovedQuote({ lineItems: [FLAT_LABOR, FLAT_OIL] })];
+
+  it("lists only the part lines", () => {
+    const lines = calculateRemainingQuotedParts({ approvedQuotes, parts: [] });
+
+    expect(getDescriptions(lines)).toEqual(["Oil"]);
+  });
+
+  it("subtracts the quantity that is already on the job", () => {
+    const parts = [buildUsedPart("Oil", { qty: "2" })];
+
+    expect(calculateRemainingQuotedParts({ approvedQuotes, parts })).toMatchObject([{ qty: "3" }]);
   });
 });

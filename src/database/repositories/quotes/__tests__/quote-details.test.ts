@@ -1,8 +1,9 @@
 import { buildInvoice } from "@test/builders/billing";
+import { buildLineItem } from "@test/builders/documents";
 import { setUpQuoteFixture } from "@test/fixtures/quote-fixture";
 
 import { convertQuoteToInvoice } from "../quote-conversion";
-import { findQuoteDetail, getApprovedTotalCents } from "../quote-details";
+import { findApprovedTotal, findQuoteDetail } from "../quote-details";
 
 const { database, submitApproval, submitApprovedQuote, submitQuote } = setUpQuoteFixture();
 
@@ -17,18 +18,33 @@ describe("findQuoteDetail", () => {
   });
 });
 
-describe("getApprovedTotalCents", () => {
+describe("findApprovedTotal", () => {
   it("sums only the authorized amounts", async () => {
     const quotes = [await submitApprovedQuote(), await submitQuote(), await submitQuote()];
     await submitApproval(quotes[1], { method: "phone", amountCents: 25000 });
     const quoteIds = quotes.map(({ id }) => id);
 
-    expect(await getApprovedTotalCents(database.reader, quoteIds)).toBe(55000);
+    expect(await findApprovedTotal(database.reader, quoteIds)).toMatchObject({
+      approvedCents: 55000,
+    });
+  });
+
+  it("reports the tax that is added when a discount on parts spreads to untaxed extra work", async () => {
+    const lineItems = [buildLineItem({ kind: "part", taxable: true, unitPriceCents: 10000 })];
+    const quote = await submitApprovedQuote({ lineItems, discountCents: 2000, taxRate: "10" });
+    const supplement = await submitApprovedQuote({
+      lineItems: [buildLineItem({ taxable: false, unitPriceCents: 10000 })],
+      taxRate: "10",
+    });
+
+    const { mergeTaxCents } = await findApprovedTotal(database.reader, [quote.id, supplement.id]);
+
+    expect(mergeTaxCents).toBe(100);
   });
 
   it("returns null without an approval", async () => {
     const quote = await submitQuote();
 
-    expect(await getApprovedTotalCents(database.reader, [quote.id])).toBeNull();
+    expect(await findApprovedTotal(database.reader, [quote.id])).toBeNull();
   });
 });

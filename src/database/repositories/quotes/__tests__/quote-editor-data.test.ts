@@ -1,3 +1,5 @@
+import { buildLineItem } from "@test/builders/documents";
+import { buildJob } from "@test/builders/jobs";
 import { setUpQuoteFixture } from "@test/fixtures/quote-fixture";
 
 import { convertQuoteToJob } from "../quote-conversion";
@@ -10,6 +12,28 @@ const { database, submitApprovedQuote, submitDeclinedFleetQuote } = setUpQuoteFi
 async function readInitialInput(source) {
   return (await findQuoteEditorData(database.reader, source, TODAY)).initialInput;
 }
+
+describe("a job with a flat rate", () => {
+  const flatRateLineItems = [buildLineItem({ description: "Oil change" })];
+
+  it("starts its quote with the flat-rate lines", async () => {
+    const job = await database.createRecord("job", buildJob({ flatRateLineItems }));
+
+    expect((await readInitialInput({ jobId: job.id })).lineItems).toEqual(flatRateLineItems);
+  });
+
+  it("repeats the lines for each vehicle on Fleet Service", async () => {
+    const vehicleIds = ["van", "truck"];
+    const job = await database.createRecord(
+      "job",
+      buildJob({ type: "fleet_service", vehicleIds, flatRateLineItems }),
+    );
+
+    const { lineItems } = await readInitialInput({ jobId: job.id });
+
+    expect(lineItems.map(({ vehicleId }) => vehicleId)).toEqual(vehicleIds);
+  });
+});
 
 it("starts a supplement for a job that has an approved quote", async () => {
   const quote = await submitApprovedQuote();
