@@ -42,14 +42,10 @@ async function submitOverpayment(page: Page): Promise<void> {
   await pressButton(page, "Record $300.00");
 }
 
-async function openClientInvoices(page: Page): Promise<void> {
+async function pressClientButton(page: Page, name: string): Promise<void> {
   await openTab(page, "Clients");
   await pressButton(page, /Harbor Plumbing.*vehicles/);
   await pressText(page, "Invoices");
-}
-
-async function pressClientButton(page: Page, name: string): Promise<void> {
-  await openClientInvoices(page);
   await pressButton(page, name);
 }
 
@@ -102,7 +98,6 @@ export const scenarios: Scenario[] = [
     name: "today-overdue",
     prepare: (page) => page.getByLabel("Remind about INV-01027").scrollIntoViewIfNeeded(),
   },
-  { name: "statement-entry", prepare: openClientInvoices },
   { name: "statement", prepare: (page) => pressClientButton(page, "Statement") },
   {
     name: "statement-payment",
@@ -133,6 +128,23 @@ export const scenarios: Scenario[] = [
     prepare: async (page) => {
       await openTab(page, "Billing");
       await pressButton(page, "New invoice");
+    },
+  },
+  { name: "billing-no-match", prepare: (page) => searchInvoices(page, "Zimmerman") },
+  { name: "invoice-overdue", prepare: (page) => openInvoice(page, "INV-01027") },
+  {
+    name: "invoice-payment-edit",
+    prepare: async (page) => {
+      await openInvoice(page, "INV-01043");
+      await pressText(page, "Cash");
+    },
+  },
+  {
+    name: "invoice-void",
+    prepare: async (page) => {
+      await openInvoice(page, "INV-01019");
+      await pressButton(page, "More actions");
+      await pressText(page, "Void invoice");
     },
   },
 ];

@@ -96,4 +96,16 @@ export const scenarios: Scenario[] = [
       await fillField(page, "Model", "Accord");
     },
   },
+  {
+    name: "vehicle-new",
+    prepare: async (page) => {
+      await openClient(page, "Dana Ruiz");
+      await pressButton(page, "Add vehicle");
+      await fillField(page, "Year", "2003");
+      await fillField(page, "Make", "Honda");
+      await fillField(page, "Model", "Accord");
+      await pressButton(page, "Save vehicle");
+      await pressText(page, "2003 Honda Accord");
+    },
+  },
 ];

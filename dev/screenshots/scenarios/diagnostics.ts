@@ -80,6 +80,7 @@ export const scenarios: Scenario[] = [
   createScenario("obd-vin-mismatch", (page) => startScan(page, { vehicle: "healthy" })),
   createScenario("obd-code-detail", startScan, /^P0301/),
   createScenario("obd-readiness", startScan, /^Emissions readiness/),
+  createScenario("obd-odometer", startScan, /^Odometer/),
   createScenario("obd-clear-warning", startScan, "Clear codes"),
   createScenario("obd-cleared", startScan, "Clear codes", "Save and clear"),
   createScenario("obd-job-entry", async (page) => {

@@ -73,4 +73,18 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "See all inspections");
     },
   },
+  {
+    name: "inspection-summary",
+    prepare: async (page) => {
+      await openFindings(page);
+      await pressText(page, "Summary for the client");
+    },
+  },
+  {
+    name: "inspection-finished",
+    prepare: async (page) => {
+      await openFindings(page);
+      await pressButton(page, "Finish inspection");
+    },
+  },
 ];

@@ -153,4 +153,20 @@ export const scenarios: Scenario[] = [
       await searchEbay(page, "Needs connection");
     },
   },
+  { name: "inventory-suppliers-empty", account: "empty", prepare: openSuppliers },
+  {
+    name: "inventory-supplier-form",
+    prepare: async (page) => {
+      await openSuppliers(page);
+      await pressButton(page, "New supplier");
+    },
+  },
+  {
+    name: "inventory-return",
+    prepare: async (page) => {
+      await openPart(page);
+      await pressButton(page, "More actions");
+      await pressText(page, "Return to supplier");
+    },
+  },
 ];

@@ -33,8 +33,25 @@ async function openTimeScreen(page: Page): Promise<void> {
   await pressText(page, "Time");
 }
 
+async function addPartAfterInvoicing(page: Page): Promise<void> {
+  await openJobTab(page, "Parts");
+  await pressButton(page, "Finish and invoice");
+  await waitForText(page, "Record payment");
+  await pressButton(page, "Back");
+  await pressText(page, "From stock");
+  await pressText(page, "DOT 4 brake fluid");
+  await fillField(page, "Quantity", "1");
+  await pressButton(page, "Add to job");
+  await page.getByRole("radio", { name: "Tasks" }).click();
+  await waitForText(page, "On the job, not billed");
+}
+
 /** Opens the tab `tabName` of the job in progress, then presses each of `buttonNames`. */
-function createJobScenario(name: string, tabName: string, ...buttonNames: string[]): Scenario {
+function createJobScenario(
+  name: string,
+  tabName: string,
+  ...buttonNames: (string | RegExp)[]
+): Scenario {
   return {
     name,
     prepare: async (page) => {
@@ -168,6 +185,52 @@ export const scenarios: Scenario[] = [
       await openClientPicker(page);
       await pressText(page, "Aisha Rahman");
       await fillField(page, "Title", "Hybrid system check");
+    },
+  },
+  createJobScenario("job-new-task", "Tasks", "Add task"),
+  createJobScenario("job-edit-task", "Tasks", "Reorder or edit tasks", "Edit Bed in and road test"),
+  createJobScenario("job-odometer", "Tasks", /^Enter odometer/),
+  createJobScenario("job-timeline-note", "Timeline", "Add note"),
+  createJobScenario("job-cancelled", "Tasks", "More actions", "Cancel job"),
+  { name: "job-unbilled", prepare: addPartAfterInvoicing },
+  {
+    name: "invoice-unbilled",
+    prepare: async (page) => {
+      await addPartAfterInvoicing(page);
+      await pressButton(page, "Open invoice");
+      await waitForText(page, "isn't on this invoice");
+    },
+  },
+  {
+    name: "jobs-type-filter",
+    prepare: async (page) => {
+      await openTab(page, "Jobs");
+      await pressButton(page, "Filter by type");
+    },
+  },
+  {
+    name: "jobs-no-match",
+    prepare: async (page) => {
+      await openTab(page, "Jobs");
+      await pressButton(page, "Filter by type");
+      await pressText(page, "Fleet Operations");
+      await fillField(page, "Search jobs", "Zimmerman");
+    },
+  },
+  {
+    name: "job-form-discard",
+    prepare: async (page) => {
+      await pressButton(page, "New job");
+      await fillField(page, "Title", "Hybrid system check");
+      await pressButton(page, "Close");
+    },
+  },
+  {
+    name: "time-running",
+    prepare: async (page) => {
+      await openTimeScreen(page);
+      await pressText(page, "Month");
+      await pressButton(page, "Start timer");
     },
   },
 ];
