@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import { getJobSummary } from "@/components/jobs/job-summary";
+import { DetailLine } from "@/components/shared/detail-line";
 import { EmptyState } from "@/components/shared/empty-state";
 import { ListRow } from "@/components/shared/list-row";
 import { PagedList } from "@/components/shared/paged-list";
 import { Sheet } from "@/components/shared/sheet";
-import { Text } from "@/components/shared/text";
 import type { JobListItem } from "@/database/repositories/jobs/jobs";
 import { formatDateTime } from "@/domain/date-format";
 import type { Instant } from "@/domain/dates";
@@ -58,7 +58,7 @@ function UnscheduledJobList({ start, onSelect }: UnscheduledJobListProps) {
     <PagedList
       query={jobsQuery}
       grouped
-      header={<Text color="muted">{formatDateTime(start, today)}</Text>}
+      header={<DetailLine icon="schedule" label="Time" value={formatDateTime(start, today)} />}
       renderItem={(job) => (
         <ListRow
           icon="build"

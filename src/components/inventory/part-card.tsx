@@ -26,7 +26,7 @@ export const PartCard = memo(function PartCard({ part }: PartCardProps) {
       subtitle={joinDetails([
         formatMoney(unitPriceCents),
         margin && `${margin} margin`,
-        `Reorder at ${formatQuantity(part.data.reorderLevel)}`,
+        badge.tone !== "success" && `Reorder at ${formatQuantity(part.data.reorderLevel)}`,
       ])}
       value={formatQuantity(part.qty, unit)}
       badge={<Badge {...badge} />}

@@ -1,6 +1,6 @@
 import { Banner } from "@/components/shared/banner";
+import { Button } from "@/components/shared/button";
 import { ExpandableListGroup } from "@/components/shared/expandable-list-group";
-import { IconButton } from "@/components/shared/icon-button";
 import { ListRow } from "@/components/shared/list-row";
 import { Section } from "@/components/shared/section";
 import { formatLineItemDetail } from "@/domain/billing/line-items";
@@ -73,9 +73,10 @@ function OfferRow({ line, onAdd }: OfferRowProps) {
       ])}
       value={formatMoney(calculateLineTotalCents(line))}
       action={
-        <IconButton
-          icon="add-circle"
-          color="link"
+        <Button
+          label="Bill"
+          variant="tinted"
+          size="small"
           accessibilityLabel={`Bill ${line.description}`}
           onPress={onAdd}
         />

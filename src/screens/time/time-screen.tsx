@@ -26,6 +26,7 @@ import {
 } from "@/hooks/time/use-time-entries";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
+import { groupBy } from "@/utils/collections";
 import { joinDetails } from "@/utils/text";
 
 export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
@@ -35,6 +36,7 @@ export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
   const [sheet, setSheet] = useState<{ entryId?: string }>();
   const range = getPeriodRange(selectedDate ?? today, period);
   const timesheetQuery = useTimesheet(range);
+  const days = timesheetQuery.data && [...groupBy(timesheetQuery.data, ({ date }) => date)];
   const { data: dailyTotals = [] } = useDailyTimeTotals(range);
   const { data: timers = [] } = useRunningTimers();
   const startTimer = useStartTimer();
@@ -44,19 +46,21 @@ export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
     return joinDetails([formatDate(date, today), totals && formatDuration(totals.minutes)]);
   }
 
-  function renderRow({ date, entry, jobTitle, minutes, laborCents }: TimesheetRow, index: number) {
-    const startsDay = period !== "day" && timesheetQuery.data?.[index - 1]?.date !== date;
+  function renderDay([date, rows]: [LocalDate, TimesheetRow[]]) {
     return (
       <>
-        {startsDay && <Section title={formatDayHeading(date)} />}
+        {period !== "day" && <Section title={formatDayHeading(date)} />}
         <ListGroup>
-          <TimeEntryRow
-            entry={entry}
-            title={formatTimeEntryTitle(entry.data, jobTitle)}
-            minutes={minutes}
-            laborCents={laborCents}
-            onPress={() => setSheet({ entryId: entry.id })}
-          />
+          {rows.map(({ entry, jobTitle, minutes, laborCents }) => (
+            <TimeEntryRow
+              key={entry.id}
+              entry={entry}
+              title={formatTimeEntryTitle(entry.data, jobTitle)}
+              minutes={minutes}
+              laborCents={laborCents}
+              onPress={() => setSheet({ entryId: entry.id })}
+            />
+          ))}
         </ListGroup>
       </>
     );
@@ -89,9 +93,9 @@ export function TimeScreen({ route: { params } }: RootScreenProps<"Time">) {
       }
     >
       <PagedList
-        query={timesheetQuery}
-        keyExtractor={({ entry, date }) => `${entry.id}/${date}`}
-        renderItem={renderRow}
+        query={{ ...timesheetQuery, data: days }}
+        keyExtractor={([date]) => date}
+        renderItem={renderDay}
         header={
           <>
             <RunningTimers timers={timers} />
