@@ -18,12 +18,7 @@ import { calculateDayLayout, getInitialMinute } from "@/domain/schedule/calendar
 import { spacing } from "@/theme/metrics";
 import { useTheme } from "@/theme/use-theme";
 
-import {
-  convertMinutesToHeight,
-  GRID_MAX_FONT_SCALE,
-  HOUR_AXIS_WIDTH,
-  HOUR_HEIGHT,
-} from "./grid-metrics";
+import { convertMinutesToHeight, HOUR_AXIS_WIDTH, HOUR_HEIGHT } from "./grid-metrics";
 import { NowLine } from "./now-line";
 import { VisitBlock } from "./visit-block";
 
@@ -81,9 +76,7 @@ export function TimeGrid({ range, ...columnProps }: TimeGridProps) {
             variant="caption"
             color="muted"
             align="right"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            allowFontScaling={false}
             style={styles.hourLabel}
           >
             {label}

@@ -31,7 +31,7 @@ export function JobProgressCards({ job, onOpenBudget }: JobProgressCardsProps) {
   const percentDone = taskCounts ? calculatePercentDone(taskCounts) : 0;
 
   return (
-    <Row>
+    <Row wrap>
       <StatCard label="Tasks" value={formatFigure(taskCounts, formatTaskProgress)}>
         <ProgressBar progress={percentDone / 100} tone="success" accessibilityLabel="Tasks done" />
       </StatCard>

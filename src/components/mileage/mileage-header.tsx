@@ -1,6 +1,5 @@
-import { Column } from "@/components/shared/column";
 import { HeaderFigure } from "@/components/shared/header-figure";
-import { Row } from "@/components/shared/row";
+import { SplitRow } from "@/components/shared/split-row";
 import type { MileageSummary } from "@/domain/expenses/mileage-log";
 import { formatRate } from "@/domain/expenses/mileage-rates";
 import { formatMileCount } from "@/domain/expenses/trips";
@@ -30,15 +29,12 @@ function formatCaption(summary: MileageSummary): string {
 
 export function MileageHeader({ year, summary, onYearChange }: MileageHeaderProps) {
   return (
-    <Row>
-      <Column grow>
-        <HeaderFigure
-          label={`${year} deduction`}
-          value={formatFigure(summary?.deductionCents, formatMoney)}
-          caption={summary ? formatCaption(summary) : "From your business miles"}
-        />
-      </Column>
-      <YearButton year={year} onChange={onYearChange} />
-    </Row>
+    <SplitRow trailing={<YearButton year={year} onChange={onYearChange} />}>
+      <HeaderFigure
+        label={`${year} deduction`}
+        value={formatFigure(summary?.deductionCents, formatMoney)}
+        caption={summary ? formatCaption(summary) : "From your business miles"}
+      />
+    </SplitRow>
   );
 }

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import type { TextColor, Tone } from "@/theme/colors";
 import { getVerticalHitSlop, layout, radius, spacing } from "@/theme/metrics";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 import { type Theme, useTheme } from "@/theme/use-theme";
 
 import { useIsInsideButtonRow } from "./button-row";
@@ -65,6 +66,8 @@ export function Button({
   const theme = useTheme();
   const isInsideRow = useIsInsideButtonRow();
   const { backgroundColor, color, tone } = getButtonColors(variant, theme);
+  // Large text needs the icon's width.
+  const showsIcon = !useIsLargeText() && !loading;
   const isSmall = size === "small";
   const largeTextVariant = backgroundColor ? "title" : "bodyStrong";
 
@@ -84,7 +87,7 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={theme.colors[color]} />}
-      {!loading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} tone={tone} />}
+      {showsIcon && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} tone={tone} />}
       <Text
         variant={isSmall ? "control" : largeTextVariant}
         color={color}

@@ -25,17 +25,23 @@ export function ChipRow<Value>({
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsets = useRef(new Map<Value | undefined, number>());
 
-  const scrollToSelection = useCallback(() => {
-    const chipOffset = chipOffsets.current.get(value);
-    if (chipOffset === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0) });
-  }, [value]);
+  const scrollToSelection = useCallback(
+    (animated: boolean) => {
+      const chipOffset = chipOffsets.current.get(value);
+      if (chipOffset === undefined) return;
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0),
+        animated,
+      });
+    },
+    [value],
+  );
 
-  useEffect(scrollToSelection, [scrollToSelection]);
+  useEffect(() => scrollToSelection(true), [scrollToSelection]);
 
   function handleChipLayout(chipValue: Value, chipOffset: number) {
     chipOffsets.current.set(chipValue, chipOffset);
-    if (chipValue === value) scrollToSelection();
+    if (chipValue === value) scrollToSelection(false);
   }
 
   return (
@@ -45,7 +51,7 @@ export function ChipRow<Value>({
       accessibilityRole="radiogroup"
       accessibilityLabel={accessibilityLabel}
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToSelection}
+      onLayout={() => scrollToSelection(false)}
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}

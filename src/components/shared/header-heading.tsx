@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useIsLargeText } from "@/theme/use-is-large-text";
+
 import { Column } from "./column";
 import { Row } from "./row";
 import { SplitRow } from "./split-row";
@@ -24,18 +26,28 @@ export function HeaderHeading({
   badge,
   trailing,
 }: HeaderHeadingProps) {
+  const isLargeText = useIsLargeText();
+  const subtitleLines = (
+    <>
+      <SubtitleLine text={subtitle} plate={plate} />
+      <SubtitleLine text={detail} />
+    </>
+  );
+
   return (
-    <Row gap="md">
-      <Column grow gap="xs">
-        <SplitRow trailing={badge}>
-          <Text accessibilityRole="header" variant="heading" numberOfLines={3}>
-            {title}
-          </Text>
-        </SplitRow>
-        <SubtitleLine text={subtitle} plate={plate} />
-        <SubtitleLine text={detail} />
-      </Column>
-      {trailing}
-    </Row>
+    <Column gap="xs">
+      <Row gap="md">
+        <Column grow gap="xs">
+          <SplitRow trailing={badge}>
+            <Text accessibilityRole="header" variant="heading" numberOfLines={3}>
+              {title}
+            </Text>
+          </SplitRow>
+          {!isLargeText && subtitleLines}
+        </Column>
+        {trailing}
+      </Row>
+      {isLargeText && subtitleLines}
+    </Column>
   );
 }

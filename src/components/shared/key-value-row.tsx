@@ -17,6 +17,7 @@ export function KeyValueRow({ label, value, valueColor, emphasized = false }: Ke
   return (
     <View accessible accessibilityLabel={`${label}: ${value}`}>
       <SplitRow
+        wrap
         trailing={
           <Text variant={emphasized ? "title" : "body"} color={valueColor} align="right" tabular>
             {value}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { TextColor, Tone } from "@/theme/colors";
 import { layout } from "@/theme/metrics";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 
 import { Column } from "./column";
 import { Icon, type IconName } from "./icon";
@@ -56,6 +57,7 @@ export function ListRow({
   destructive = false,
   unsynced = false,
 }: ListRowProps) {
+  const stacksAction = useIsLargeText() && Boolean(action);
   const hasDetails = Boolean(value || valueCaption || trailing);
   const hasChevron = chevron ?? (onPress !== undefined && !hasDetails && !action);
 
@@ -93,30 +95,33 @@ export function ListRow({
     </>
   );
 
+  const contentStyle = [styles.content, stacksAction ? styles.fullWidth : styles.grow];
+
   return (
-    <Row gap="none">
+    <Row gap="none" justify="flex-end" wrap={stacksAction}>
       {onPress ? (
         <Touchable
           accessibilityLabel={accessibilityLabel}
           feedback="highlight"
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible accessibilityLabel={accessibilityLabel} style={styles.content}>
+        <View accessible accessibilityLabel={accessibilityLabel} style={contentStyle}>
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={[styles.action, stacksAction && styles.stackedAction]}>{action}</View>
+      ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: layout.cardGap,
@@ -124,5 +129,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.cardPadding,
     paddingVertical: 11,
   },
+  grow: { flex: 1 },
+  fullWidth: { width: "100%" },
   action: { paddingRight: layout.cardPadding },
+  stackedAction: { paddingBottom: layout.cardGap },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout, spacing } from "@/theme/metrics";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 
 import { Row } from "./row";
 import { Text } from "./text";
@@ -17,9 +18,10 @@ interface SectionProps {
 const LABEL_GAP = 6;
 
 export function Section({ title, action, children }: SectionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.section, !children && styles.labelOnly]}>
-      <Row justify="space-between" style={styles.header}>
+      <Row wrap={isLargeText} justify="space-between" style={styles.header}>
         <Text accessibilityRole="header" variant="sectionLabel" color="muted">
           {title}
         </Text>
@@ -34,6 +36,6 @@ const styles = StyleSheet.create({
   section: { gap: LABEL_GAP, marginTop: spacing.xs },
   labelOnly: { marginBottom: LABEL_GAP - layout.cardGap },
   // zIndex keeps the action's hit slop above the first card.
-  header: { zIndex: 1, minHeight: 20, paddingHorizontal: 2 },
+  header: { zIndex: 1, minHeight: 20, rowGap: 0, paddingHorizontal: 2 },
   content: { gap: layout.cardGap },
 });

@@ -14,19 +14,21 @@ import { useSingleChoice, type SingleChoiceProps } from "./use-single-choice";
 const SEGMENT_HEIGHT = 34;
 /** How many label characters fit in the track at 100% text, on a screen 360 dp wide. */
 const MAX_CHARACTER_COUNT = 36;
+const MAX_WRAPPING_OPTION_COUNT = 3;
 
 interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
   /** Caps the labels' font scale, for a control of fixed width. */
   maxFontScale?: number;
 }
 
-/** Two to four short options. If large text does not fit in the track, they scroll as chips. */
+/** Two to four short options. Where large text does not fit, up to three wrap and four scroll. */
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
   const { fontScale } = useWindowDimensions();
   const characterCount = sumBy(props.options, ({ label }) => label.length);
   const labelScale = Math.min(fontScale, getMaxFontScale("control"));
   const overflows = characterCount * labelScale > MAX_CHARACTER_COUNT;
-  return overflows ? <ChipRow {...props} /> : <SegmentTrack {...props} />;
+  const scrolls = overflows && props.options.length > MAX_WRAPPING_OPTION_COUNT;
+  return scrolls ? <ChipRow {...props} /> : <SegmentTrack {...props} />;
 }
 
 function SegmentTrack<Value>({
@@ -76,7 +78,7 @@ function SegmentTrack<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: 3, borderRadius: radius.input },
+  track: { flexDirection: "row", flexWrap: "wrap", padding: 3, borderRadius: radius.input },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -7,12 +7,15 @@ import { useIsLargeText } from "@/theme/use-is-large-text";
 interface SplitRowProps {
   /** Keeps its natural width, so that an amount or a badge is not broken by a long name. */
   trailing?: ReactNode;
+  /** With large text, keeps the two on one line if they fit there. */
+  wrap?: boolean;
   children: ReactNode;
 }
 
 /** Text with a value or badge at its trailing edge. With large text the two are stacked. */
-export function SplitRow({ trailing, children }: SplitRowProps) {
-  const styles = useIsLargeText() ? stackedStyles : inlineStyles;
+export function SplitRow({ trailing, wrap = false, children }: SplitRowProps) {
+  const largeTextStyles = wrap ? wrappingStyles : stackedStyles;
+  const styles = useIsLargeText() ? largeTextStyles : inlineStyles;
   return (
     <View style={styles.container}>
       <View style={styles.main}>{children}</View>
@@ -25,6 +28,17 @@ const inlineStyles = StyleSheet.create({
   container: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   main: { flex: 1 },
   trailing: { maxWidth: "65%", alignItems: "flex-end", gap: 2 },
+});
+
+const wrappingStyles = StyleSheet.create({
+  container: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  main: { maxWidth: "100%" },
+  trailing: { flexGrow: 1, maxWidth: "100%", alignItems: "flex-end" },
 });
 
 const stackedStyles = StyleSheet.create({

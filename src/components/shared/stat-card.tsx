@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { TextColor } from "@/theme/colors";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 
 import { Card } from "./card";
 import { SubtitleLine } from "./subtitle-line";
@@ -17,10 +18,11 @@ interface StatCardProps {
   children?: ReactNode;
 }
 
-/** One figure in a card. Cards in the same Row share its width and height. */
+/** One figure in a card. Cards in a wrapping Row share its width, or stack with large text. */
 export function StatCard({ label, value, valueColor, caption, onPress, children }: StatCardProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={isLargeText ? styles.fullWidth : styles.sharedWidth}>
       <SubtitleLine text={label} />
       <Text
         variant={children ? "figure" : "heading"}
@@ -37,5 +39,6 @@ export function StatCard({ label, value, valueColor, caption, onPress, children 
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignSelf: "stretch" },
+  fullWidth: { width: "100%" },
+  sharedWidth: { flex: 1, alignSelf: "stretch" },
 });

@@ -75,7 +75,7 @@ function LoggedTime({ entries, onEdit }: LoggedTimeProps) {
 
   return (
     <>
-      <Row>
+      <Row wrap>
         <StatCard
           label="Time worked"
           value={formatDuration(sumBy(entries, getMinutes))}

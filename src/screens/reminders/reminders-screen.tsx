@@ -5,6 +5,7 @@ import { ReminderCard } from "@/components/reminders/reminder-card";
 import { ReminderStats } from "@/components/reminders/reminder-stats";
 import { RemindersEmptyState } from "@/components/reminders/reminders-empty-state";
 import { useServiceActions } from "@/components/reminders/use-service-actions";
+import { Card } from "@/components/shared/card";
 import { ChipRow } from "@/components/shared/chip-row";
 import type { ChoiceOption } from "@/components/shared/choice-options";
 import { IconButton } from "@/components/shared/icon-button";
@@ -17,6 +18,7 @@ import { getServiceStatus, type ServiceStatus } from "@/domain/maintenance/servi
 import { useReminders } from "@/hooks/reminders/use-reminders";
 import { useToday } from "@/hooks/time/use-today";
 import type { RootScreenProps } from "@/navigation/types";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 
 const FILTER_OPTIONS: ChoiceOption<ReminderFilter>[] = [
   { value: "all", label: "All due" },
@@ -34,6 +36,7 @@ const GROUP_TITLES: Record<ServiceStatus, string> = {
 
 export function RemindersScreen({ navigation }: RootScreenProps<"Reminders">) {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const [filter, setFilter] = useState<ReminderFilter>("all");
   const remindersQuery = useReminders(filter);
   const actions = useServiceActions();
@@ -57,7 +60,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<"Reminders">) {
           onPress={() => navigation.navigate("Templates", { segment: "maintenance" })}
         />
       }
-      headerContent={<ReminderStats />}
+      headerContent={!isLargeText && <ReminderStats />}
       headerTabs={
         <ChipRow
           accessibilityLabel="Show reminders"
@@ -71,7 +74,16 @@ export function RemindersScreen({ navigation }: RootScreenProps<"Reminders">) {
         key={filter}
         query={remindersQuery}
         renderItem={renderReminder}
-        header={filter === "all" && <NotificationBanner />}
+        header={
+          <>
+            {isLargeText && (
+              <Card>
+                <ReminderStats />
+              </Card>
+            )}
+            {filter === "all" && <NotificationBanner />}
+          </>
+        }
         empty={<RemindersEmptyState filter={filter} />}
       />
       {actions.sheets}
