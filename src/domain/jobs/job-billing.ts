@@ -133,6 +133,7 @@ export function calculateRemainingQuotedParts({
  * flat rate, or else the time and parts recorded. A flat rate sets the price only for the line kinds
  * that it has, so parts are billed on top of one that is all labor. Whatever the other sources add
  * is only offered, as is work on a skipped vehicle, and all unquoted work once the job has an invoice.
+ * The quoted lines of a skipped vehicle are omitted.
  */
 export function calculateJobBill(sources: JobBillingSources): JobBill {
   const { approvedQuotes, invoices } = sources;
@@ -143,7 +144,13 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
 
   const quotes = approvedQuotes.filter(({ id }) => !invoicedQuoteIds.has(id));
   const mergedQuote = quotes.length > 0 ? mergeQuotes(quotes.map(({ data }) => data)) : undefined;
-  const quotedLines = mergedQuote?.lineItems ?? [];
+  const servicedVehicleIds = new Set(sources.servicedVehicleIds);
+  const skippedVehicleIds = new Set(
+    sources.job.vehicleIds.filter((id) => !servicedVehicleIds.has(id)),
+  );
+  const quotedLines = (mergedQuote?.lineItems ?? []).filter(
+    ({ vehicleId }) => !vehicleId || !skippedVehicleIds.has(vehicleId),
+  );
   const agreedLines = [...invoicedLines.filter((line) => !getSourceId(line)), ...quotedLines];
   const findAgreedLines = createLineMatcher(agreedLines);
   const flatRateLines = createFlatRateLines(sources).filter(
@@ -163,7 +170,6 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const isUnpriced = (line: LineItem) =>
     invoices.length === 0 && !(mergedQuote && isInQuoteScope(line, mergedQuote.vehicleIds));
   const flatRateKinds = new Set(flatRateLines.map(({ kind }) => kind));
-  const servicedVehicleIds = new Set(sources.servicedVehicleIds);
   const billsRecordedLine = (line: LineItem) =>
     isUnpriced(line) &&
     !flatRateKinds.has(line.kind) &&

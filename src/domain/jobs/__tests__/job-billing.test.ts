@@ -237,6 +237,27 @@ describe("an invoiced job", () => {
   });
 });
 
+describe("a quote for two vehicles of a fleet", () => {
+  const lineItems = ["van", "truck"].map((vehicleId) => buildLineItem({ vehicleId }));
+
+  function listBilledVehicleIds(vehicleIds) {
+    const bill = calculateBill({
+      job: buildJob({ type: "fleet_service", vehicleIds }),
+      servicedVehicleIds: ["van"],
+      approvedQuotes: [buildApprovedQuote({ lineItems })],
+    });
+    return bill.lineItems.map(({ vehicleId }) => vehicleId);
+  }
+
+  it("is not billed for a vehicle that was skipped", () => {
+    expect(listBilledVehicleIds(["van", "truck"])).toEqual(["van"]);
+  });
+
+  it("is billed for a vehicle that was never on the job", () => {
+    expect(listBilledVehicleIds(["van"])).toEqual(["van", "truck"]);
+  });
+});
+
 describe("calculateRemainingQuotedParts", () => {
   const approvedQuotes = [buildApprovedQuote({ lineItems: [FLAT_LABOR, FLAT_OIL] })];
 
