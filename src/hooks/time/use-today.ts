@@ -23,7 +23,7 @@ function subscribeToDateChange(onChange: () => void): () => void {
   }
 
   scheduleMidnightRefresh();
-  // Timers are suspended in the background, where the time zone can also change.
+  // Timers are suspended in the background.
   const subscription = AppState.addEventListener("change", refreshDate);
 
   return () => {
