@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   compactBlock: { flex: 1, overflow: "hidden", borderRadius: radius.tag },
   leadingStripe: { width: layout.stripeWidth },
   topStripe: { height: 3 },
-  content: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: 6 },
+  content: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   title: { flex: 1 },
   compactContent: { paddingTop: 3, paddingLeft: 3 },
   centered: { alignItems: "center", paddingLeft: 0 },

@@ -82,6 +82,7 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
         control={form.control}
         name="notes"
         label="Vehicle notes"
+        placeholder="Optional"
         preset="multiline"
         hint="Printed for the client."
       />

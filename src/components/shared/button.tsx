@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   small: {
+    minWidth: layout.touchTarget,
     minHeight: SMALL_HEIGHT,
     gap: 6,
     paddingHorizontal: spacing.md,

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import { layout, radius, spacing } from "@/theme/metrics";
 import { getMaxFontScale, typography } from "@/theme/typography";
+import { useIsLargeText } from "@/theme/use-is-large-text";
 import { useTheme } from "@/theme/use-theme";
 
 import { Icon } from "./icon";
@@ -12,6 +13,7 @@ import { useIsInsideSheet } from "./sheet";
 interface SearchBarProps {
   value: string;
   onChangeText: (text: string) => void;
+  /** Replaced by "Search" with large text, which would clip it. */
   placeholder: string;
   accessibilityLabel: string;
   autoFocus?: boolean;
@@ -19,8 +21,9 @@ interface SearchBarProps {
   onSubmitEditing?: () => void;
 }
 
-export function SearchBar({ value, onChangeText, ...inputProps }: SearchBarProps) {
+export function SearchBar({ value, onChangeText, placeholder, ...inputProps }: SearchBarProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const Input = useIsInsideSheet() ? BottomSheetTextInput : TextInput;
 
   return (
@@ -32,6 +35,7 @@ export function SearchBar({ value, onChangeText, ...inputProps }: SearchBarProps
         autoCorrect={false}
         maxFontSizeMultiplier={getMaxFontScale("input")}
         onChangeText={onChangeText}
+        placeholder={isLargeText ? "Search" : placeholder}
         placeholderTextColor={colors.muted}
         returnKeyType="search"
         style={[styles.input, { color: colors.text }]}
