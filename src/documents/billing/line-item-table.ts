@@ -47,7 +47,7 @@ function buildLineRow(line: LineItem): TableRow {
 }
 
 function buildVehicleGroup({ vehicle, entries, subtotalCents }: LineGroup): TableGroup {
-  const heading = vehicle ? formatVehicleHeading(vehicle) : "All vehicles";
+  const heading = vehicle ? formatVehicleHeading(vehicle) : "General";
   return {
     heading,
     caption: vehicle && formatVehicleIdentifiers(vehicle),

@@ -18,12 +18,19 @@ export interface QuoteDocumentData {
   /** For an approved quote, the content that its approval holds. */
   quote: QuoteData;
   approval?: QuoteApprovalData;
+  /** Whether the client called the work off after approving it. */
+  isCancelled?: boolean;
   /** On a supplement, the number of the quote that it adds work to. */
   parentNumber?: string;
   photos: readonly PhotoData[];
 }
 
-function getStatusBadge({ quote, approval }: QuoteDocumentData): BadgeContent | undefined {
+function getStatusBadge({
+  quote,
+  approval,
+  isCancelled,
+}: QuoteDocumentData): BadgeContent | undefined {
+  if (isCancelled) return { label: "Cancelled", tone: "neutral" };
   if (approval) return { label: "Approved", tone: "success" };
   return quote.status === "declined" ? { label: "Declined", tone: "neutral" } : undefined;
 }

@@ -64,6 +64,7 @@ export async function readQuoteDocumentData(
   return {
     quote: { ...data, ...draftDetails, issuedAt },
     approval: approval?.data,
+    isCancelled: stage === "cancelled",
     parentNumber: parentQuote?.data.number,
     photos: await listPrintedPhotos(reader, data.photoIds),
   };

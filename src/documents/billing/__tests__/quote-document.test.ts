@@ -1,4 +1,5 @@
 import { readQuoteDocumentData } from "@/database/repositories/billing/printed-documents";
+import { cancelQuote } from "@/database/repositories/quotes/quotes";
 import { CLIENT_ID } from "@test/builders/defaults";
 import { buildQuote } from "@test/builders/quotes";
 import { getDocumentText } from "@test/documents/document-text";
@@ -23,6 +24,14 @@ it("shows the client's signature", async () => {
   await submitApproval(quote, { signaturePng: "c2lnbmVk" });
 
   expect((await printQuote(quote.id)).markup).toContain('src="data:image/png;base64,c2lnbmVk"');
+});
+
+it("is marked as cancelled once the client calls the work off", async () => {
+  const { id } = await submitApprovedQuote();
+
+  await database.write((tx) => cancelQuote(tx, id));
+
+  expect(getDocumentText(await printQuote(id))).toContain("Cancelled");
 });
 
 it("prints as approved after another device overwrites it", async () => {
