@@ -54,9 +54,7 @@ const signerNameSchema = createTextSchema({
 
 export const signatureSchema = z.object({
   signerName: signerNameSchema,
-  strokes: z
-    .array(z.custom<Stroke>())
-    .refine(isSignatureDrawn, "Sign in the box under the list first."),
+  strokes: z.array(z.custom<Stroke>()).refine(isSignatureDrawn, "Add your signature first."),
 });
 
 export type SignatureFormValues = z.infer<typeof signatureSchema>;

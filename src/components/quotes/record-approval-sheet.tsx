@@ -67,7 +67,7 @@ export function RecordApprovalSheet({ quote, today, onClose }: RecordApprovalShe
         name="amountCents"
         label="Amount approved"
         variant="display"
-        hint={`The quote's total is ${formatMoney(totalCents)}`}
+        hint={`Amount approved, of ${formatMoney(totalCents)} quoted`}
       />
       <ChoiceField
         control={control}

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useFormState } from "react-hook-form";
+import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { DocumentNotes } from "@/components/documents/document-notes";
@@ -44,6 +46,8 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
   const form = useSchemaForm(signatureSchema, { signerName: data.billTo?.name ?? "", strokes: [] });
   const { errors, isDirty } = useFormState({ control: form.control });
   const approveQuote = useApproveQuote(quote);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [padOffset, setPadOffset] = useState(0);
 
   async function submitSignature({ signerName, strokes }: SignatureFormValues) {
     await approveQuote.mutateAsync({
@@ -61,10 +65,17 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
     if (await confirmDiscard()) navigation.dispatch(event.data.action);
   });
 
+  async function submitOrShowPad() {
+    await submitForm();
+    // Under a long quote, the pad starts outside the visible area.
+    if (form.getFieldState("strokes").invalid) scrollRef.current?.scrollTo({ y: padOffset });
+  }
+
   return (
     <Screen
       title="Approve quote"
       navigationButton="close"
+      scrollRef={scrollRef}
       headerContent={
         <HeaderFigure
           label={joinDetails([data.number ?? "Quote", formatQuoteDate(quote, today)])}
@@ -86,7 +97,7 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
             label={`Approve ${formatMoney(data.totalCents)}`}
             icon="draw"
             loading={isSubmitting}
-            onPress={submitForm}
+            onPress={submitOrShowPad}
           />
         </>
       }
@@ -94,7 +105,9 @@ export function SignatureForm({ quote, today }: SignatureFormProps) {
       <LineItemList lineItems={data.lineItems} vehicles={data.vehicles} />
       {data.discountCents > 0 && <TotalsCard document={data} />}
       <DocumentNotes notes={data.notes} />
-      <SignatureField form={form} />
+      <View onLayout={(event) => setPadOffset(event.nativeEvent.layout.y)}>
+        <SignatureField form={form} />
+      </View>
       {showsNameField ? (
         <TextField control={form.control} name="signerName" label="Your name" preset="name" last />
       ) : (

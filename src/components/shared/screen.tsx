@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, useState, type ReactNode } from "react";
+import { useContext, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout, spacing } from "@/theme/metrics";
@@ -26,6 +30,7 @@ interface ScreenProps extends ScreenHeaderProps {
   scrollable?: boolean;
   /** A change remounts the body, which returns it to the top. Pass the selected tab. */
   scrollKey?: string;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** "header" makes the whole screen dark. */
   surface?: "page" | "header";
 }
@@ -40,6 +45,7 @@ export function Screen({
   floatingAction,
   scrollable = true,
   scrollKey,
+  scrollRef,
   surface = "page",
   children,
   ...headerProps
@@ -75,6 +81,7 @@ export function Screen({
         {scrollable ? (
           <KeyboardAwareScrollView
             key={scrollKey}
+            ref={scrollRef}
             bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight : 0)}
             contentContainerStyle={styles.scrollContent}
             keyboardShouldPersistTaps="handled"

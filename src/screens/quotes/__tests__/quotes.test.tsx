@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { createRecord } from "@/database/records";
 import { quoteApprovals } from "@/database/schema/quotes";
@@ -152,7 +153,18 @@ describe("signature", () => {
 
     await pressButton(user, "Approve $72.00");
 
-    expect(await screen.findByText("Sign in the box under the list first.")).toBeOnTheScreen();
+    expect(await screen.findByText("Add your signature first.")).toBeOnTheScreen();
+  });
+
+  it("scrolls to the pad when the client approves without signing", async () => {
+    const { user } = await openSentQuote();
+    await pressButton(user, "Capture signature");
+    const padLabel = await screen.findByText(/sign below$/i);
+    await fireEvent(padLabel, "layout", { nativeEvent: { layout: { y: 900 } } });
+
+    await pressButton(user, "Approve $72.00");
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 900 });
   });
 
   it("stores a small PNG that is dark on transparent", async () => {
