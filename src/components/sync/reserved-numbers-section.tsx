@@ -18,7 +18,7 @@ export function ReservedNumbersSection() {
         <KeyValueRow label="Quote numbers" value={`${quoteNumbers.remainingCount} left`} />
       </Card>
       <Text variant="caption" color="muted">
-        Each device keeps its own numbers, so no two documents share one. They top up whenever you
+        Each device keeps its own numbers, so no two documents share one. They refill whenever you
         sync.
       </Text>
     </Section>

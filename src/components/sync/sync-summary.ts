@@ -64,7 +64,7 @@ function describeFailure(error: unknown): StatusText {
       icon: "sync-problem",
       tone: "danger",
       title: "This phone is full",
-      message: "Free up some storage, and sync carries on by itself. Your saved work is safe.",
+      message: "Free up some storage, and sync resumes by itself. Your saved work is safe.",
     };
   }
   return {

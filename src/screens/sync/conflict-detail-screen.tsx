@@ -2,14 +2,13 @@ import { ConflictBadge } from "@/components/conflicts/conflict-badge";
 import { FieldDifferenceCard } from "@/components/conflicts/field-difference-card";
 import { Banner } from "@/components/shared/banner";
 import { Button } from "@/components/shared/button";
+import { ButtonRow } from "@/components/shared/button-row";
 import { Card } from "@/components/shared/card";
-import { Column } from "@/components/shared/column";
 import { HeaderHeading } from "@/components/shared/header-heading";
 import { KeyValueRow } from "@/components/shared/key-value-row";
 import { QueryView } from "@/components/shared/query-view";
 import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
-import { Text } from "@/components/shared/text";
 import { useOpenRecord } from "@/components/sync/use-open-record";
 import type { ConflictDetail } from "@/database/repositories/sync/conflict-review";
 import { formatDateTime } from "@/domain/date-format";
@@ -51,12 +50,13 @@ function ConflictComparison({ conflict, onReviewed }: ConflictComparisonProps) {
     reviewConflict.mutate({ conflictId: conflict.id, outcome }, { onSuccess: onReviewed });
   }
 
+  // Each button is under the column of the version that it keeps.
   const footer = (hasDifferences || !isReviewed) && (
-    <Column gap="sm">
+    <ButtonRow>
       {hasDifferences && (
         <Button
           label="Restore this version"
-          icon="restore"
+          variant="tinted"
           disabled={reviewConflict.isPending}
           onPress={() => submitReview("restored_older")}
         />
@@ -64,12 +64,11 @@ function ConflictComparison({ conflict, onReviewed }: ConflictComparisonProps) {
       {!isReviewed && (
         <Button
           label="Keep current"
-          variant="tinted"
           disabled={reviewConflict.isPending}
           onPress={() => submitReview("kept_current")}
         />
       )}
-    </Column>
+    </ButtonRow>
   );
 
   return (
@@ -78,16 +77,13 @@ function ConflictComparison({ conflict, onReviewed }: ConflictComparisonProps) {
       headerContent={
         <HeaderHeading
           title={formatRecordName(currentVersion)}
-          subtitle={formatEntityName(currentVersion.entity)}
+          subtitle={`${formatEntityName(currentVersion.entity)} changed on two devices between syncs`}
           badge={<ConflictBadge outcome={conflict.outcome} />}
         />
       }
       footer={footer}
     >
-      <Card gap="sm">
-        <Text>
-          Two devices changed this before they could sync. The older version is kept here.
-        </Text>
+      <Card>
         <KeyValueRow label="Older version" value={formatDateTime(olderVersion.updatedAt, today)} />
         <KeyValueRow
           label="Current version"

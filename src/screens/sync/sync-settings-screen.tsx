@@ -10,7 +10,7 @@ import { Screen } from "@/components/shared/screen";
 import { Section } from "@/components/shared/section";
 import { QueuedRecordsSection } from "@/components/sync/queued-records-section";
 import { ReservedNumbersSection } from "@/components/sync/reserved-numbers-section";
-import { SyncStatusCard } from "@/components/sync/sync-status-card";
+import { SyncStatusHeader } from "@/components/sync/sync-status-header";
 import { formatDateTime } from "@/domain/date-format";
 import { useConflictCounts } from "@/hooks/sync/use-conflicts";
 import { useRequestSync } from "@/hooks/sync/use-request-sync";
@@ -44,8 +44,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<"SyncSettings
   return (
     <QueryView query={countsQuery} screenTitle="Sync">
       {(counts) => (
-        <Screen title="Sync" footer={footer}>
-          <SyncStatusCard />
+        <Screen title="Sync" headerContent={<SyncStatusHeader />} footer={footer}>
           <QueuedRecordsSection state="rejected" />
           <ConflictsSection />
           <QueuedRecordsSection state="pending" />
