@@ -35,6 +35,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: "photos-viewer", prepare: openViewer },
+  { name: "photos-viewer-offline", offline: true, prepare: openViewer },
   {
     name: "photos-viewer-zoomed",
     prepare: async (page) => {

@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: "quote-signature-missing",
-    prepare: (page) => openQuote(page, SENT_QUOTE, "Capture signature", /^Approve \$/),
+    prepare: (page) => openQuote(page, FLEET_QUOTE, "Capture signature", /^Approve \$/),
   },
   { name: "quote-signature", prepare: signQuote },
   { name: "quote-signature-done", prepare: approveQuote },

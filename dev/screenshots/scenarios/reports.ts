@@ -48,6 +48,11 @@ export const scenarios: Scenario[] = [
   },
   { name: "reports-breakdowns", prepare: openReport("Reports", scrollToEnd) },
   { name: "reports-records", prepare: openReport("Reports", clickButton(/Profit margin/)) },
+  {
+    name: "reports-records-empty",
+    account: "empty",
+    prepare: openReport("Reports", clickButton(/Profit margin/)),
+  },
   { name: "reports-clients", prepare: openReport("Reports", clickButton("All clients")) },
   { name: "reports-empty", account: "empty", prepare: openReport("Reports") },
   { name: "tax-sales", prepare: openReport("Sales tax") },

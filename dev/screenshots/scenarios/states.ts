@@ -50,7 +50,6 @@ const FAULT_SCREEN_NAMES = [
   "sales-tax",
   "profit",
   "templates",
-  "export",
 ];
 
 /** `fault` starts just before the last step, so that only the destination's queries meet it. */

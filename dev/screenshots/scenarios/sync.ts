@@ -173,6 +173,25 @@ export const scenarios: Scenario[] = [
       await page.unrouteAll();
     },
   },
+  {
+    name: "sync-conflicts-empty",
+    prepare: async (page) => {
+      await showConflicts(page);
+      await openSyncSettings(page);
+      await pressButton(page, /^See all/);
+      await page.getByRole("radio", { name: "Reviewed" }).click();
+    },
+  },
+  {
+    name: "sync-error",
+    account: "empty",
+    prepare: async (page) => {
+      await openSyncSettings(page);
+      await page.route(/\/sync\/pull/, (route) => route.abort());
+      await pressButton(page, "Sync now");
+      await waitForText(page, "Can't reach Jackstand");
+    },
+  },
   { name: "sync", account: "empty", prepare: openSyncSettings },
   {
     name: "sync-offline",

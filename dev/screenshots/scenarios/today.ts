@@ -16,6 +16,21 @@ async function searchFor(page: Page, search: string, expectedText: string): Prom
   await waitForText(page, expectedText);
 }
 
+async function bookFirstJob(page: Page): Promise<void> {
+  await pressText(page, "Add a client");
+  await fillField(page, "Name", "Bartholomew Featherstonehaugh-Cholmondeley of Westlake Hills");
+  await fillField(page, "Phone", "(512) 555-0142");
+  await fillField(page, "Address", "418 Alder St");
+  await pressButton(page, "Save client");
+  await pressButton(page, "New job");
+  await fillField(page, "Title", "Front brakes");
+  await pressButton(page, "Save job");
+  await waitForText(page, "Timeline");
+  await pressButton(page, "Back");
+  await pressButton(page, "Back");
+  await waitForText(page, "On my way");
+}
+
 export const scenarios: Scenario[] = [
   { name: "today-map", prepare: (page) => waitForLabel(page, "Stop 4 on the map") },
   {
@@ -37,26 +52,17 @@ export const scenarios: Scenario[] = [
       await waitForText(page, "Booked earlier");
     },
   },
+  { name: "today-first-job", account: "empty", prepare: bookFirstJob },
+  { name: "route", prepare: (page) => pressButton(page, /^View route/) },
   {
-    name: "today-first-job",
+    name: "route-offline",
     account: "empty",
+    offline: true,
     prepare: async (page) => {
-      await pressText(page, "Add a client");
-      await fillField(page, "Name", "Bartholomew Featherstonehaugh-Cholmondeley of Westlake Hills");
-      await fillField(page, "Phone", "(512) 555-0142");
-      await fillField(page, "Address", "418 Alder St");
-      await pressButton(page, "Save client");
-      await pressButton(page, "New job");
-      await fillField(page, "Title", "Front brakes");
-      await pressButton(page, "Save job");
-      await waitForText(page, "Timeline");
-      await pressButton(page, "Back");
-      await pressButton(page, "Back");
-      await waitForText(page, "On my way");
+      await bookFirstJob(page);
+      await pressButton(page, /^View route/);
     },
   },
-  { name: "route", prepare: (page) => pressButton(page, /^View route/) },
-  { name: "route-offline", offline: true, prepare: (page) => pressButton(page, "Build route") },
   {
     name: "route-built",
     prepare: async (page) => {
