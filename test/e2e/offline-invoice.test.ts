@@ -28,7 +28,7 @@ test("an invoice written and paid offline appears on a second phone", async ({ o
     await submitForm(phone, credentials, "Create account");
     await submitForm(phone, { "Business name": "Ortega Mobile Auto" }, "Continue");
     await submitForm(phone, { "Hourly rate": "120", "Tax rate": "8" }, "Continue");
-    await submitForm(phone, { "Invoice prefix": "OMA-", "Next number": "501" }, "Finish set-up");
+    await submitForm(phone, { "Invoice prefix": "OMA-", "Next number": "501" }, "Finish setup");
     await waitForLabel(phone, "Sync status: Up to date");
   });
 

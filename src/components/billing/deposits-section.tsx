@@ -68,7 +68,7 @@ export function DepositsSection({ quoteId, totalCents, canRecord }: DepositsSect
             subtitle={
               paidCents > 0
                 ? `${formatMoney(Math.max(balanceCents, 0))} of the quote is left`
-                : "It comes off the invoice later."
+                : "It comes off the invoice later"
             }
             onPress={editor.openNewPayment}
           />

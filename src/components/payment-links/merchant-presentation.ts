@@ -26,13 +26,13 @@ export const MERCHANT_PRESENTATIONS: Record<MerchantStatus, MerchantPresentation
   },
   incomplete: {
     badge: { label: "Unfinished", tone: "warning" },
-    title: "Stripe needs more details",
-    message: "Pick up where you left off. You can send links once Stripe has everything.",
+    title: "Finish your setup",
+    message: "Stripe needs more details before you can send links. Pick up where you left off.",
     onboardingLabel: "Continue setup",
   },
   pending: {
     badge: { label: "In review", tone: "info" },
-    title: "Stripe is checking your details",
+    title: "Waiting for Stripe",
     message: "You can send links as soon as Stripe approves your account.",
     onboardingLabel: "Review your details",
   },
@@ -43,7 +43,7 @@ export const MERCHANT_PRESENTATIONS: Record<MerchantStatus, MerchantPresentation
   },
   rejected: {
     badge: { label: "Not approved", tone: "danger" },
-    title: "Stripe can't take cards for you",
+    title: "Can't take cards",
     message: "Your Stripe dashboard says why. You can still record payments by hand.",
   },
 };

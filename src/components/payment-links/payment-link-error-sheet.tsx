@@ -38,8 +38,7 @@ function describeError(error: Error): ErrorDescription {
     return {
       icon: "credit-card",
       title: "Connect Stripe first",
-      message:
-        "Links pay into your own Stripe account. Set it up once in Settings, under Card payments.",
+      message: "Links pay into your own Stripe account. You only set it up once.",
       nextAction: "connect",
     };
   }

@@ -28,7 +28,7 @@ function describeOutcome(
   switch (status) {
     case "paid":
       return {
-        icon: "check-circle",
+        icon: "check",
         tone: "success",
         title: `${amount} paid`,
         message: "The payment is recorded on the invoice.",

@@ -1,6 +1,5 @@
 import { Banner } from "@/components/shared/banner";
 import type { Stop } from "@/database/repositories/schedule/route-plans";
-import { formatTime } from "@/domain/date-format";
 import { findTimeConflict } from "@/domain/schedule/stops";
 
 interface TimeConflictBannerProps {
@@ -18,8 +17,8 @@ export function TimeConflictBanner({ stops }: TimeConflictBannerProps) {
   const [{ stop, laterStop }] = conflicts;
   const message =
     conflicts.length === 1
-      ? `Stop ${stop.stopNumber} is still booked for ${formatTime(stop.start)}, before stop ${laterStop.stopNumber}. Tap its row to reschedule.`
-      : `${conflicts.length} stops are still booked for earlier times. Tap their rows to reschedule.`;
+      ? `Stop ${stop.stopNumber} is booked before stop ${laterStop.stopNumber}. Tap the stop to reschedule.`
+      : `${conflicts.length} stops are booked out of order. Tap a stop to reschedule.`;
 
   return <Banner tone="warning" icon="schedule" message={message} />;
 }

@@ -38,7 +38,9 @@ export function EmptyState({ icon, title, message, tone = "info", children }: Em
       <Text color="muted" align="center">
         {message}
       </Text>
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.actions, isCompact && styles.compactActions]}>{children}</View>
+      ) : null}
     </View>
   );
 }
@@ -57,4 +59,6 @@ const styles = StyleSheet.create({
   compactContainer: { padding: spacing.sm },
   compactCircle: { width: 56, height: 56, marginBottom: 0 },
   actions: { gap: layout.cardGap, marginTop: spacing.lg },
+  // Narrow enough to clear a floating button at the same height.
+  compactActions: { alignSelf: "center", minWidth: 200, maxWidth: "100%", marginTop: spacing.xs },
 });

@@ -57,7 +57,7 @@ export function RecordCard({
             </Row>
           </SplitRow>
           <SplitRow trailing={badge}>
-            <SubtitleLine text={subtitle} plate={plate} />
+            <SubtitleLine text={subtitle} plate={plate} numberOfLines={3} />
           </SplitRow>
         </Column>
         {!value && !badge && <Icon name="chevron-right" size={20} color="muted" />}

@@ -38,7 +38,12 @@ export function BlueprintForm({ title, blueprint, settings, onSaved }: Blueprint
       submitLabel="Save blueprint"
       onSubmit={async (input) => onSaved(await saveBlueprint.mutateAsync(input))}
     >
-      <TextField control={control} name="title" label="Service name" />
+      <TextField
+        control={control}
+        name="title"
+        label="Service name"
+        placeholder="What's the service?"
+      />
       <QuantityField
         control={control}
         name="durationMinutes"

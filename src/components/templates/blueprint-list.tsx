@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { getServiceIcon } from "@/components/maintenance/service-presentation";
 import { Button } from "@/components/shared/button";
 import { EmptyState } from "@/components/shared/empty-state";
 import { ListRow } from "@/components/shared/list-row";
@@ -28,7 +29,7 @@ export function BlueprintList({ search, onClearSearch }: BlueprintListProps) {
       header={Boolean(blueprintsQuery.data?.length) && <StarterBlueprintsOffer />}
       renderItem={({ id, data, syncState }) => (
         <ListRow
-          icon="checklist"
+          icon={getServiceIcon(data.title)}
           title={data.title}
           subtitle={formatBlueprintSummary(data)}
           value={formatBlueprintPrice(data)}

@@ -22,7 +22,7 @@ export function StepSheet({ text, onSave, onRemove, onClose }: StepSheetProps) {
       onSubmit={(step) => onSave(step.text)}
       onClose={onClose}
     >
-      <TextField control={form.control} name="text" label="Step" last />
+      <TextField control={form.control} name="text" label="Step" preset="multiline" />
       <Button label="Remove step" variant="destructiveLink" onPress={onRemove} />
     </FormSheet>
   );

@@ -90,6 +90,7 @@ export function StepsEditor({ form }: StepsEditorProps) {
         control={form.control}
         name="newStep"
         label="Next step"
+        placeholder="What needs doing?"
         hint="Each step becomes a task on the job."
         // The keyboard stays open for the step after this one.
         inputProps={{ returnKeyType: "next", submitBehavior: "submit" }}

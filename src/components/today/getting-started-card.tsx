@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
+import { Button } from "@/components/shared/button";
 import { Column } from "@/components/shared/column";
 import type { IconName } from "@/components/shared/icon";
 import { ListGroup } from "@/components/shared/list-group";
@@ -42,7 +43,7 @@ export function GettingStartedCard({ progress }: GettingStartedCardProps) {
     },
     {
       title: "Add a client",
-      subtitle: "Type them in or pick from your contacts",
+      subtitle: "Type them in or pick a contact",
       icon: "person-add",
       isDone: clientIds.length > 0,
       onPress: () => navigation.navigate("ClientForm", {}),
@@ -63,7 +64,7 @@ export function GettingStartedCard({ progress }: GettingStartedCardProps) {
     },
     {
       title: "Bill for your work",
-      subtitle: "Write an invoice, even with no signal",
+      subtitle: "Invoice even with no signal",
       icon: "receipt-long",
       isDone: false,
       onPress: () => navigation.navigate("InvoiceEditor", {}),
@@ -72,39 +73,48 @@ export function GettingStartedCard({ progress }: GettingStartedCardProps) {
   const doneCount = steps.filter(({ isDone }) => isDone).length;
 
   return (
-    <ListGroup>
-      <Column gap="md" style={styles.header}>
-        <SplitRow
-          trailing={
-            <Text variant="captionStrong" color="muted">
-              {doneCount} of {steps.length} steps
+    <>
+      <ListGroup>
+        <Column gap="md" style={styles.header}>
+          <SplitRow
+            trailing={
+              <Text variant="captionStrong" color="muted">
+                {doneCount} of {steps.length} steps
+              </Text>
+            }
+          >
+            <Text accessibilityRole="header" variant="figure">
+              Getting started
             </Text>
-          }
-        >
-          <Text accessibilityRole="header" variant="figure">
-            Getting started
-          </Text>
-        </SplitRow>
-        <ProgressBar
-          progress={doneCount / steps.length}
-          tone="success"
-          accessibilityLabel="Getting started"
-        />
-      </Column>
-      {steps.map(({ isDone, ...step }) =>
-        isDone ? (
-          <ListRow
-            key={step.title}
-            title={step.title}
-            icon="check"
-            iconTone="success"
-            accessibilityLabel={`${step.title}, done`}
+          </SplitRow>
+          <ProgressBar
+            progress={doneCount / steps.length}
+            tone="success"
+            accessibilityLabel="Getting started"
           />
-        ) : (
-          <ListRow key={step.title} {...step} />
-        ),
+        </Column>
+        {steps.map(({ isDone, ...step }) =>
+          isDone ? (
+            <ListRow
+              key={step.title}
+              title={step.title}
+              icon="check"
+              iconTone="success"
+              accessibilityLabel={`${step.title}, done`}
+            />
+          ) : (
+            <ListRow key={step.title} {...step} />
+          ),
+        )}
+      </ListGroup>
+      {clientIds.length === 0 && (
+        <Button
+          label="Import clients from a spreadsheet"
+          variant="link"
+          onPress={() => navigation.navigate("Import", { kind: "clients" })}
+        />
       )}
-    </ListGroup>
+    </>
   );
 }
 

@@ -149,7 +149,7 @@ function classifySpending(
     case "parking_tolls":
       return [{ ...item, lineNumber, note: "Logged as expenses" }];
     case "parts":
-      return [{ ...item, lineNumber, note: "Counted once, when bought" }];
+      return [{ ...item, lineNumber, note: "Counted when bought" }];
     case "meals": {
       const deductibleCents = multiplyCents(amountCents, DEDUCTIBLE_MEALS_SHARE);
       return [

@@ -27,5 +27,5 @@ function StatusError({ error, onRetry }: StatusErrorProps) {
   if (hasErrorCode(error, "provider_not_configured")) {
     return <EmptyState {...PROVIDER_NOT_CONFIGURED} />;
   }
-  return <RequestErrorState title="Couldn't reach Stripe" error={error} onRetry={onRetry} />;
+  return <RequestErrorState title="Couldn't get your status" error={error} onRetry={onRetry} />;
 }

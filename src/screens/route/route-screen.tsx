@@ -86,7 +86,7 @@ export function RouteScreen({ route }: RootScreenProps<"Route">) {
       )}
       {awaitsGeocoding && !isOnline && (
         <Banner
-          tone="neutral"
+          tone="warning"
           icon="cloud-off"
           message="New addresses go on the map once you're back online."
         />

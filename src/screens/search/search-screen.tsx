@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import {
   GroupedSearchResults,
@@ -57,11 +58,14 @@ export function SearchScreen() {
       }
     >
       {!hasTerms && (
-        <EmptyState
-          icon="search"
-          title="Find anything"
-          message="Type part of a name, phone number, plate, VIN or job, or an invoice or quote number."
-        />
+        // The View holds the hint at the top, because the keyboard opens with the screen.
+        <View>
+          <EmptyState
+            icon="search"
+            title="Find anything"
+            message="Type part of a name, phone number, plate, VIN or job, or an invoice or quote number."
+          />
+        </View>
       )}
       {hasTerms && kind === "all" && (
         <GroupedSearchResults filter={filter} empty={noMatchState} onSelectKind={setKind} />

@@ -117,9 +117,9 @@ export function SetupNavigator() {
           <SetupStep
             stepNumber={3}
             heading="Your invoices"
-            description="Start fresh, or carry on from your last number."
+            description="Start fresh, or continue from your last number."
             form={invoicingForm}
-            submitLabel="Finish set-up"
+            submitLabel="Finish setup"
             submitVariant="success"
             onSubmit={finishSetup}
           >

@@ -19,7 +19,7 @@ async function advanceToInvoicingStep(user) {
 }
 
 async function finishSetup(user) {
-  await pressButton(user, "Finish set-up");
+  await pressButton(user, "Finish setup");
   await screen.findByRole("tab", { name: "Today" });
 }
 
@@ -74,7 +74,7 @@ it("keeps the next number when the server cannot store it", async () => {
   await fillField(user, "Next number", "1043");
   standIns.network.setOnline(false);
 
-  await pressButton(user, "Finish set-up");
+  await pressButton(user, "Finish setup");
 
   expect(await screen.findByText(/Needs connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Next number")).toHaveDisplayValue("1043");

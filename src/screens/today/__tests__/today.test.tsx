@@ -193,6 +193,14 @@ describe("getting started", () => {
     expect(await screen.findByLabelText("Add a client, done")).toBeOnTheScreen();
   });
 
+  it("offers to import the first clients", async () => {
+    const { user } = await renderApp();
+
+    await pressButton(user, "Import clients from a spreadsheet");
+
+    expect(await screen.findByText("Bring in a spreadsheet")).toBeOnTheScreen();
+  });
+
   it("is hidden after the first invoice", async () => {
     const { database } = await renderApp();
     await screen.findByText("Getting started");
