@@ -25,7 +25,7 @@ import {
 } from "@/database/repositories/quotes/quote-queries";
 import { settingsTables } from "@/database/repositories/settings";
 import { clients } from "@/database/schema/clients";
-import { jobs } from "@/database/schema/jobs";
+import { jobs, vehicleProgress } from "@/database/schema/jobs";
 import { vehicles } from "@/database/schema/vehicles";
 import type { LocalDate } from "@/domain/dates";
 import { useLocalPagedQuery, useLocalQuery } from "@/hooks/database/use-local-query";
@@ -60,7 +60,7 @@ export function useQuoteEditorData(
 ): UseQueryResult<QuoteEditorData | null> {
   return useLocalQuery({
     queryKey: ["quotes", "editor", source, today],
-    tables: [...tables, ...settingsTables, clients, vehicles, jobs],
+    tables: [...tables, ...settingsTables, clients, vehicles, jobs, vehicleProgress],
     // Keeps an open form mounted when `today` changes at midnight.
     keepsPreviousData: true,
     queryFn: (reader) => findQuoteEditorData(reader, source, today),
