@@ -26,10 +26,10 @@ export const PartCard = memo(function PartCard({ part }: PartCardProps) {
       subtitle={joinDetails([
         formatMoney(unitPriceCents),
         margin && `${margin} margin`,
-        badge.tone !== "success" && `Reorder at ${formatQuantity(part.data.reorderLevel)}`,
+        `Reorder at ${formatQuantity(part.data.reorderLevel)}`,
       ])}
       value={formatQuantity(part.qty, unit)}
-      badge={<Badge {...badge} />}
+      badge={badge.tone !== "success" && <Badge {...badge} />}
       unsynced={part.syncState !== "synced"}
       onPress={() => navigation.navigate("PartDetail", { partId: part.id })}
     />

@@ -1,6 +1,6 @@
 import { StatRow } from "@/components/shared/stat-row";
-import { formatDuration } from "@/domain/date-format";
 import { getPeriodRange, type LocalDate, type Period } from "@/domain/dates";
+import { formatHours } from "@/domain/schedule/time-entries";
 import { useTimeTotals } from "@/hooks/time/use-time-entries";
 import { formatFigure } from "@/utils/text";
 
@@ -8,16 +8,16 @@ interface TimeStatsProps {
   today: LocalDate;
 }
 
-function useDurationText(today: LocalDate, period: Period): string {
+function useHoursText(today: LocalDate, period: Period): string {
   const { data: totals } = useTimeTotals(getPeriodRange(today, period));
-  return formatFigure(totals?.minutes, formatDuration);
+  return formatFigure(totals?.minutes, formatHours);
 }
 
 export function TimeStats({ today }: TimeStatsProps) {
   const stats = [
-    { label: "Today", value: useDurationText(today, "day") },
-    { label: "This week", value: useDurationText(today, "week") },
-    { label: "This month", value: useDurationText(today, "month") },
+    { label: "Today", value: useHoursText(today, "day") },
+    { label: "This week", value: useHoursText(today, "week") },
+    { label: "This month", value: useHoursText(today, "month") },
   ];
 
   return <StatRow stats={stats} />;
