@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 import type { ImportField } from "./import-fields";
 import {
@@ -12,7 +12,7 @@ import {
 /** Parses `values`. An invalid value of `optionalFields` moves into the notes, so the record is kept. */
 export function parseWithNotesFallback<Data>(
   row: MappedRow,
-  schema: z.ZodType<Data>,
+  schema: z.ZodType<Data, z.ZodTypeDef, unknown>,
   values: { notes: string },
   optionalFields: readonly ImportField[],
 ): ParsedRow<Data> {

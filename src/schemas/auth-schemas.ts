@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { emailSchema } from "./fields";
 
@@ -28,9 +28,9 @@ export const forgotPasswordSchema = signInSchema.pick({ email: true });
 export const resetPasswordSchema = z.object({
   code: z
     .string()
-    .overwrite((text) => text.replace(/[\s-]/g, ""))
-    .regex(
-      new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`),
+    .transform((text) => text.replace(/[\s-]/g, ""))
+    .refine(
+      (code) => /^\d+$/.test(code) && code.length === RESET_CODE_LENGTH,
       `Enter the ${RESET_CODE_LENGTH} digits from the e-mail.`,
     ),
   password: newPasswordSchema,

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { CLIENT_TYPES, type ClientInput } from "@/domain/clients/clients";
 
@@ -27,7 +27,7 @@ export const clientSchema = z
   })
   .refine(({ taxExempt, taxId }) => !taxExempt || taxId !== undefined, {
     path: ["taxId"],
-    error: "Enter the tax ID of this tax-exempt client.",
+    message: "Enter the tax ID of this tax-exempt client.",
   })
   .transform(({ notes = "", ...fields }): ClientInput => ({ ...fields, notes }));
 

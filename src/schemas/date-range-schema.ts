@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { dateSchema } from "./fields";
 
@@ -6,5 +6,5 @@ export const dateRangeSchema = z
   .object({ startDate: dateSchema, endDate: dateSchema })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ["endDate"],
-    error: "Pick the first day or a later one.",
+    message: "Pick the first day or a later one.",
   });

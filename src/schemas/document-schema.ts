@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { DocumentInput } from "@/domain/billing/documents";
 import { calculateSubtotalCents } from "@/domain/document-totals";
@@ -8,22 +8,27 @@ import { formatOptionalMoneyInput } from "@/domain/money";
 import { createTextSchema, makeOptional, percentSchema } from "./fields";
 import { amountOrZeroSchema, clientIdSchema, poNumberSchema } from "./record-fields";
 
-/** The fields that the quote form and the invoice form share. */
-export const documentSchema = z
-  .object({
-    clientId: clientIdSchema,
-    vehicleIds: z.array(z.string()),
-    // Each line has already passed `lineItemSchema`.
-    lineItems: z.array(z.custom<LineItem>()),
-    discountCents: amountOrZeroSchema,
-    taxRate: percentSchema,
-    poNumber: poNumberSchema,
-    notes: makeOptional(createTextSchema({ maxLength: 2000 })),
-  })
-  .refine(({ lineItems, discountCents }) => discountCents <= calculateSubtotalCents(lineItems), {
-    path: ["discountCents"],
-    error: "Enter no more than the subtotal.",
-  });
+/** The fields that the quote form and the invoice form share. Both add `checkDiscount`. */
+export const documentSchema = z.object({
+  clientId: clientIdSchema,
+  vehicleIds: z.array(z.string()),
+  // Each line has already passed `lineItemSchema`.
+  lineItems: z.array(z.custom<LineItem>()),
+  discountCents: amountOrZeroSchema,
+  taxRate: percentSchema,
+  poNumber: poNumberSchema,
+  notes: makeOptional(createTextSchema({ maxLength: 2000 })),
+});
+
+export function checkDiscount(
+  { lineItems, discountCents }: z.output<typeof documentSchema>,
+  context: z.RefinementCtx,
+): void {
+  if (discountCents > calculateSubtotalCents(lineItems)) {
+    const message = "Enter no more than the subtotal.";
+    context.addIssue({ code: "custom", path: ["discountCents"], message });
+  }
+}
 
 export type DocumentFormValues = z.input<typeof documentSchema>;
 

@@ -1,11 +1,11 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { isLocalDate } from "@/domain/dates";
 import { formatDecimal, parseDecimal } from "@/domain/decimal";
 import { formatMoney, parseMoney } from "@/domain/money";
 
 /** Validates the text of one field and converts it to the stored value. */
-export type FieldSchema<TOutput> = z.ZodType<TOutput, string>;
+export type FieldSchema<TOutput> = z.ZodType<TOutput, z.ZodTypeDef, string>;
 
 interface RequiredOptions {
   /** The error for blank text. It names what to enter. */
@@ -26,6 +26,12 @@ const PHONE_PATTERN = /^[+\d\s().,;#*/\u2010-\u2015-]+((x|ext\.?)\s*\d+)?$/i;
 /** Address books wrap a copied phone number in invisible text direction marks. */
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
+/** Fails a transform with `message`, so that no later rule sees the value. */
+export function rejectValue(context: z.RefinementCtx, message: string): never {
+  context.addIssue({ code: "custom", message, fatal: true });
+  return z.NEVER;
+}
+
 function createNonBlankSchema(requiredMessage: string) {
   return z.string().trim().min(1, requiredMessage);
 }
@@ -39,8 +45,7 @@ function createParsingSchema<TOutput>(
   return z.string().transform((text, context) => {
     const value = parseText(text);
     if (value !== null) return value;
-    context.addIssue(text.trim() === "" ? requiredMessage : invalidMessage);
-    return z.NEVER;
+    return rejectValue(context, text.trim() === "" ? requiredMessage : invalidMessage);
   });
 }
 
@@ -145,8 +150,8 @@ export const phoneSchema: FieldSchema<string> = createTextSchema({
   maxLength: MAX_PHONE_LENGTH,
   requiredMessage: "Enter a phone number.",
 })
-  .overwrite((text) => text.replace(DIRECTION_MARK_PATTERN, ""))
-  .overwrite((text) => text.replace(/^(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3"))
+  .transform((text) => text.replace(DIRECTION_MARK_PATTERN, ""))
+  .transform((text) => text.replace(/^(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3"))
   .refine(
     (text) => PHONE_PATTERN.test(text) && text.replace(/\D/g, "").length >= MIN_PHONE_DIGITS,
     "Enter a phone number like (555) 010-0142.",
@@ -156,4 +161,6 @@ export const phoneSchema: FieldSchema<string> = createTextSchema({
 export const dateSchema: FieldSchema<string> = z.string().refine(isLocalDate, "Pick a date.");
 
 /** The value of a `TimeField`. */
-export const timeSchema: FieldSchema<string> = z.iso.time({ precision: -1, error: "Pick a time." });
+export const timeSchema: FieldSchema<string> = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Pick a time.");

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { CustomItemInput } from "@/domain/inspections/inspections";
 
@@ -15,7 +15,7 @@ export const inspectionItemSchema = inspectionNotesSchema.extend({
 /** `otherNames` are the names of the inspection's other items, which the name must differ from. */
 export function createCustomItemSchema(
   otherNames: readonly string[],
-): z.ZodType<CustomItemInput, Required<CustomItemInput>> {
+): z.ZodType<CustomItemInput, z.ZodTypeDef, Required<CustomItemInput>> {
   return z.object({
     name: createTextSchema({ maxLength: 80, requiredMessage: "Enter what you checked." }).refine(
       (name) => otherNames.every((other) => other.toLowerCase() !== name.toLowerCase()),

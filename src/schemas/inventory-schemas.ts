@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { PART_CONDITIONS } from "@/domain/billing/line-items";
 import type { JobPartData, PartData, PurchaseData, SupplierData } from "@/domain/entities";

@@ -1,15 +1,16 @@
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 import type { InvoiceInput } from "@/domain/billing/invoices";
 
-import { documentSchema, toDocumentFormValues } from "./document-schema";
+import { checkDiscount, documentSchema, toDocumentFormValues } from "./document-schema";
 import { dateSchema } from "./fields";
 
 export const invoiceSchema = documentSchema
-  .safeExtend({ issuedAt: dateSchema, dueAt: dateSchema })
+  .extend({ issuedAt: dateSchema, dueAt: dateSchema })
+  .superRefine(checkDiscount)
   .refine(({ issuedAt, dueAt }) => dueAt >= issuedAt, {
     path: ["dueAt"],
-    error: "Pick the invoice date or later.",
+    message: "Pick the invoice date or later.",
   });
 
 export type InvoiceFormValues = z.input<typeof invoiceSchema>;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
 import { isFleetType, JOB_TYPES, type JobInput, usesBlueprint } from "@/domain/jobs/jobs";
@@ -40,11 +40,11 @@ export const jobSchema = z
   })
   .refine(({ date, time }) => !date || time !== undefined, {
     path: ["time"],
-    error: "Pick a time.",
+    message: "Pick a time.",
   })
   .refine(({ type, vehicleIds }) => type !== "fleet_service" || vehicleIds.length > 0, {
     path: ["vehicleIds"],
-    error: "Choose the vehicles to service.",
+    message: "Choose the vehicles to service.",
   })
   .transform(
     ({ budget = 0, date, time, address = "", blueprintId, poNumber, ...fields }): JobInput => ({

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LINE_ITEM_KINDS, PART_CONDITIONS } from "@/domain/billing/line-items";
 import type { LineQuantity } from "@/domain/document-totals";

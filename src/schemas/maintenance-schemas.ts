@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { type LocalDate, toLocalDate } from "@/domain/dates";
 import type { MaintenanceTemplateData } from "@/domain/entities";
@@ -26,7 +26,7 @@ export const maintenanceTemplateSchema = z
   })
   .refine(({ intervalMiles, intervalDays }) => intervalMiles ?? intervalDays, {
     path: ["intervalMiles"],
-    error: "Enter miles, days or both.",
+    message: "Enter miles, days or both.",
   })
   .transform(({ service, ...fields }): MaintenanceTemplateData => ({
     ...fields,

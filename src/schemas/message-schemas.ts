@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import {
   findUnknownPlaceholder,
@@ -13,7 +13,13 @@ import {
 } from "@/domain/clients/messages";
 import type { MessageKind } from "@/domain/entities";
 
-import { createTextSchema, emailSchema, type FieldSchema, phoneSchema } from "./fields";
+import {
+  createTextSchema,
+  emailSchema,
+  type FieldSchema,
+  phoneSchema,
+  rejectValue,
+} from "./fields";
 
 const RECIPIENT_FIELDS = {
   sms: { name: "phone", schema: phoneSchema },
@@ -56,15 +62,16 @@ function createTemplateTextSchema(
   kind: MessageKind,
   options: { maxLength: number; requiredMessage: string },
 ): FieldSchema<string> {
-  return createTextSchema(options).superRefine((text, context) => {
+  return createTextSchema(options).transform((text, context) => {
     const token = findUnknownPlaceholder(text, kind);
-    if (token) context.addIssue(`${token} can't be filled in. Remove it, or tap a detail below.`);
+    if (!token) return text;
+    return rejectValue(context, `${token} can't be filled in. Remove it, or tap a detail below.`);
   });
 }
 
 export function createMessageTemplateSchema(
   kind: MessageKind,
-): z.ZodType<MessageText, MessageText> {
+): z.ZodType<MessageText, z.ZodTypeDef, MessageText> {
   const isLinkRequired = listPlaceholders(kind).includes("link");
   const linkToken = formatPlaceholder("link");
   return z.object({

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { getYear, toLocalDate, toLocalTime } from "@/domain/dates";
 import { formatDecimal } from "@/domain/decimal";
@@ -40,29 +40,31 @@ const milesDistanceSchema = z.object({
   endOdometer: z.string(),
 });
 
-const odometerDistanceSchema = z
-  .object({
-    mode: z.literal("odometer"),
-    miles: z.string(),
-    startOdometer: odometerSchema,
-    endOdometer: odometerSchema,
-  })
-  .refine(({ startOdometer, endOdometer }) => Number(endOdometer) > Number(startOdometer), {
-    path: ["endOdometer"],
-    error: "Enter more than the start reading.",
-  })
-  .refine(
-    ({ startOdometer, endOdometer }) =>
-      Number(endOdometer) - Number(startOdometer) <= MAX_TRIP_MILES,
-    {
-      path: ["endOdometer"],
-      error: `That's over ${formatDecimal(MAX_TRIP_MILES)} miles. Check both readings.`,
-    },
-  );
+const odometerDistanceSchema = z.object({
+  mode: z.literal("odometer"),
+  miles: z.string(),
+  startOdometer: odometerSchema,
+  endOdometer: odometerSchema,
+});
+
+function calculateOdometerMiles(readings: { startOdometer: string; endOdometer: string }): number {
+  return Number(readings.endOdometer) - Number(readings.startOdometer);
+}
 
 /** Validates only the inputs that `mode` shows. */
 export const distanceSchema = z
   .discriminatedUnion("mode", [milesDistanceSchema, odometerDistanceSchema])
+  .refine((distance) => distance.mode === "miles" || calculateOdometerMiles(distance) > 0, {
+    path: ["endOdometer"],
+    message: "Enter more than the start reading.",
+  })
+  .refine(
+    (distance) => distance.mode === "miles" || calculateOdometerMiles(distance) <= MAX_TRIP_MILES,
+    {
+      path: ["endOdometer"],
+      message: `That's over ${formatDecimal(MAX_TRIP_MILES)} miles. Check both readings.`,
+    },
+  )
   .transform(({ mode, miles, ...readings }): TripDistance =>
     mode === "miles" ? { miles } : readings,
   );
@@ -128,11 +130,11 @@ export const mileageRateSchema = z
   })
   .refine(({ startDate, endDate }) => endDate >= startDate, {
     path: ["endDate"],
-    error: "Pick the first day or later.",
+    message: "Pick the first day or later.",
   })
   .refine(({ startDate, endDate }) => getYear(startDate) === getYear(endDate), {
     path: ["endDate"],
-    error: "Pick a day in the same year.",
+    message: "Pick a day in the same year.",
   });
 
 export function toRateFormValues(period: RatePeriod): z.input<typeof mileageRateSchema> {
@@ -155,7 +157,7 @@ export const serviceVehicleSchema = z
   .refine(
     ({ startOdometer, endOdometer }) =>
       !startOdometer || !endOdometer || Number(endOdometer) >= Number(startOdometer),
-    { path: ["endOdometer"], error: "Enter the start reading or more." },
+    { path: ["endOdometer"], message: "Enter the start reading or more." },
   );
 
 export function toServiceVehicleFormValues(

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { NumberKind } from "@/api/api-types";
 import type { Settings, SettingsChanges } from "@/domain/settings";

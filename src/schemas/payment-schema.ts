@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { PAYMENT_METHODS, type PaymentInput } from "@/domain/billing/invoices";
 import { formatMoney, formatOptionalMoneyInput } from "@/domain/money";
@@ -22,10 +22,10 @@ export const paymentSchema = z.object({
 export type PaymentFormValues = z.input<typeof paymentSchema>;
 
 /** The amount is entered as a positive number, up to `refundableCents`. */
-export function createRefundSchema(refundableCents: number): typeof paymentSchema {
+export function createRefundSchema(refundableCents: number): z.ZodEffects<typeof paymentSchema> {
   return paymentSchema.refine(({ amountCents }) => amountCents <= refundableCents, {
     path: ["amountCents"],
-    error: `Enter no more than the ${formatMoney(refundableCents)} paid.`,
+    message: `Enter no more than the ${formatMoney(refundableCents)} paid.`,
   });
 }
 
@@ -35,7 +35,7 @@ export const splitPaymentSchema = paymentSchema
   })
   .refine(({ amountCents, allocations }) => sumPayments(allocations) === amountCents, {
     path: ["amountCents"],
-    error: "Make the amounts below add up to this payment.",
+    message: "Make the amounts below add up to this payment.",
   });
 
 export type SplitPaymentFormValues = z.input<typeof splitPaymentSchema>;

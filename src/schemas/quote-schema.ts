@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { formatFullDate } from "@/domain/date-format";
 import { type LocalDate, toInstant } from "@/domain/dates";
@@ -10,7 +10,7 @@ import {
 } from "@/domain/quotes/quotes";
 import { isSignatureDrawn, type Stroke } from "@/domain/quotes/signature";
 
-import { documentSchema, toDocumentFormValues } from "./document-schema";
+import { checkDiscount, documentSchema, toDocumentFormValues } from "./document-schema";
 import {
   createMoneySchema,
   createTextSchema,
@@ -22,14 +22,15 @@ import {
 } from "./fields";
 
 export const quoteSchema = documentSchema
-  .safeExtend({
+  .extend({
     title: makeOptional(createTextSchema({ maxLength: 120 })),
     issuedAt: dateSchema,
     expiresAt: dateSchema,
   })
+  .superRefine(checkDiscount)
   .refine(({ issuedAt, expiresAt }) => expiresAt >= issuedAt, {
     path: ["expiresAt"],
-    error: "Pick the quote date or later.",
+    message: "Pick the quote date or later.",
   });
 
 export function toQuoteFormValues(input: QuoteInput): z.input<typeof quoteSchema> {
@@ -41,7 +42,7 @@ type ExtensionValues = Pick<QuoteInput, "expiresAt">;
 
 export function createExtensionSchema(
   today: LocalDate,
-): z.ZodType<ExtensionValues, ExtensionValues> {
+): z.ZodType<ExtensionValues, z.ZodTypeDef, ExtensionValues> {
   return z.object({
     expiresAt: dateSchema.refine((date) => !isExpiredOn(date, today), "Pick today or later."),
   });
@@ -80,12 +81,12 @@ const remoteApprovalFieldsSchema = z.discriminatedUnion("method", [
 export function createRemoteApprovalSchema(
   expiresAt: LocalDate,
   today: LocalDate,
-): z.ZodType<ApprovalInput, z.input<typeof remoteApprovalFieldsSchema>> {
+): z.ZodType<ApprovalInput, z.ZodTypeDef, z.input<typeof remoteApprovalFieldsSchema>> {
   return remoteApprovalFieldsSchema
-    .refine(({ date }) => date <= today, { path: ["date"], error: "Pick today or earlier." })
+    .refine(({ date }) => date <= today, { path: ["date"], message: "Pick today or earlier." })
     .refine(({ date }) => !isExpiredOn(expiresAt, date), {
       path: ["date"],
-      error: `The quote expired after ${formatFullDate(expiresAt)}. Extend it first.`,
+      message: `The quote expired after ${formatFullDate(expiresAt)}. Extend it first.`,
     })
     .transform(({ phone, email, date, time, ...fields }) => ({
       ...fields,

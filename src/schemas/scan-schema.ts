@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
 import type { DiagnosticScanData } from "@/domain/entities";
@@ -9,6 +9,7 @@ import {
   createIntegerSchema,
   dateSchema,
   makeOptional,
+  rejectValue,
   timeSchema,
 } from "./fields";
 import { MAX_ODOMETER_MILES } from "./record-fields";
@@ -21,8 +22,10 @@ const codeListSchema = z.string().transform((text, context) => {
   const codes = words.map((word) => word.replaceAll("O", "0"));
   const invalidIndex = codes.findIndex((code) => !isTroubleCode(code));
   if (invalidIndex < 0) return [...new Set(codes)];
-  context.addIssue(`${words[invalidIndex]} isn't a trouble code. Enter codes like P0301.`);
-  return z.NEVER;
+  return rejectValue(
+    context,
+    `${words[invalidIndex]} isn't a trouble code. Enter codes like P0301.`,
+  );
 });
 
 export const scanOdometerSchema = z.object({
@@ -47,7 +50,7 @@ export const scanSchema = scanOdometerSchema
   // A future scan would remain the latest one, and hide the codes of those that follow it.
   .refine(({ date, time }) => !(new Date(`${date}T${time}`) > new Date()), {
     path: ["date"],
-    error: "Pick a date and time that have passed.",
+    message: "Pick a date and time that have passed.",
   });
 
 type ScanFormValues = z.input<typeof scanSchema>;

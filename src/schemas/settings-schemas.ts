@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { formatMoneyInput } from "@/domain/money";
 import type { Settings } from "@/domain/settings";

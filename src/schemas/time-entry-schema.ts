@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { MINUTES_PER_HOUR, toInstant, toLocalDate, toLocalTime } from "@/domain/dates";
 import { formatMoneyInput } from "@/domain/money";
@@ -35,14 +35,14 @@ type TimeEntryFormValues = z.input<typeof fieldsSchema>;
 /** `initialInput` is what the form opened with. Without `minutes`, it is a running timer. */
 export function createTimeEntrySchema(
   initialInput: TimeEntryInput,
-): z.ZodType<TimeEntryInput, TimeEntryFormValues> {
+): z.ZodType<TimeEntryInput, z.ZodTypeDef, TimeEntryFormValues> {
   const initialValues = toTimeEntryFormValues(initialInput);
   const hasDuration = initialInput.minutes !== undefined;
 
   return fieldsSchema
     .refine(({ hours, minutes }) => !hasDuration || Boolean(hours || minutes), {
       path: ["minutes"],
-      error: "Enter the time worked.",
+      message: "Enter the time worked.",
     })
     .transform(({ date, time, hours = 0, minutes = 0, ...fields }) => {
       // The fields hold no seconds and no UTC offset, which an unchanged start must keep.

@@ -1,9 +1,9 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { VehicleInput } from "@/domain/vehicles/vehicles";
 import { findVinError, normalizeVin, VIN_LENGTH, type VinError } from "@/domain/vehicles/vin";
 
-import { createIntegerSchema, createTextSchema, makeOptional } from "./fields";
+import { createIntegerSchema, createTextSchema, makeOptional, rejectValue } from "./fields";
 import { clientIdSchema, MAX_ODOMETER_MILES, notesSchema } from "./record-fields";
 
 const MIN_MODEL_YEAR = 1900;
@@ -21,13 +21,11 @@ function describeVinError(error: VinError, vin: string): string {
   }
 }
 
-const vinSchema = z
-  .string()
-  .overwrite(normalizeVin)
-  .superRefine((vin, context) => {
-    const error = findVinError(vin);
-    if (error) context.addIssue(describeVinError(error, vin));
-  });
+const vinSchema = z.string().transform((text, context) => {
+  const vin = normalizeVin(text);
+  const error = findVinError(vin);
+  return error ? rejectValue(context, describeVinError(error, vin)) : vin;
+});
 
 export const vehicleSchema = z
   .object({

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { clientSchema, toClientFormValues } from "../client-schema";
 
 function parseClient(overrides) {
@@ -7,7 +5,7 @@ function parseClient(overrides) {
 }
 
 function getInvalidFields(overrides) {
-  return Object.keys(z.flattenError(parseClient(overrides).error).fieldErrors);
+  return Object.keys(parseClient(overrides).error.flatten().fieldErrors);
 }
 
 describe("clientSchema", () => {

@@ -6,7 +6,7 @@ import {
   useForm,
   type UseFormReturn,
 } from "react-hook-form";
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 import { useStoredValues } from "./use-stored-values";
 
@@ -25,7 +25,7 @@ export type SchemaForm<TValues extends FieldValues, TParsed> = UseFormReturn<
 
 /** An edit form derives `defaultValues` from a live query: unedited fields follow their changes. */
 export function useSchemaForm<TValues extends FieldValues, TParsed>(
-  schema: z.ZodType<TParsed, TValues>,
+  schema: z.ZodType<TParsed, z.ZodTypeDef, TValues>,
   defaultValues: NoInfer<TValues & DefaultValues<TValues>>,
 ): SchemaForm<TValues, TParsed> {
   const form = useForm<TValues, unknown, TParsed>({ resolver: zodResolver(schema), defaultValues });

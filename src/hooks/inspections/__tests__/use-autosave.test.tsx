@@ -1,5 +1,5 @@
 import { renderHook } from "@testing-library/react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { isOverwriteActive } from "@/stores/overwrite-store";
 import { clearAppStateListeners, setAppState } from "@test/app/app-state";

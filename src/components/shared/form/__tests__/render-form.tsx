@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { renderComponent } from "@test/app/render-component";
 

@@ -1,6 +1,6 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { useFormState } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { registerOpenSheet, useSheetStore } from "@/stores/sheet-store";
 
