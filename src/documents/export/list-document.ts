@@ -6,7 +6,7 @@ import type { BusinessSnapshot } from "@/domain/entities";
 import { formatCount } from "@/utils/text";
 
 const PRINT_STYLES = new Html(`<style>
-.identity h1 { font-size: 24px; }
+.identity h1 { margin-bottom: 5px; font-size: 24px; }
 table { font-size: 11px; }
 th, td { padding: 4px 6px; }
 td { max-width: 220px; overflow-wrap: break-word; }
