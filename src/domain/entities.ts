@@ -53,7 +53,6 @@ export type VehicleSnapshot = Schemas["VehicleSnapshot"];
 export type BusinessSnapshot = Schemas["BusinessSnapshot"];
 export type DocumentContent = Schemas["DocumentContent"];
 
-type StoredInvoiceStatus = Schemas["StoredInvoiceStatus"];
 export type Invoice = StoredRecord<"invoice">;
 export type InvoiceData = Schemas["InvoiceData"];
 export type PaymentMethod = Schemas["PaymentMethod"];
