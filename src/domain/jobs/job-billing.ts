@@ -21,6 +21,8 @@ export interface JobBillingSources {
   settings: Settings;
 }
 
+export type JobVehicles = Pick<JobBillingSources, "job" | "servicedVehicleIds">;
+
 export interface JobBill {
   lineItems: LineItem[];
   /** Work that an agreed price may already include. The owner decides whether to bill it. */
@@ -68,10 +70,7 @@ export function getOfferKey(line: LineItem): string {
 }
 
 /** Fleet Service repeats the flat-rate lines for each vehicle that was not skipped. */
-export function createFlatRateLines({
-  job,
-  servicedVehicleIds,
-}: Pick<JobBillingSources, "job" | "servicedVehicleIds">): LineItem[] {
+export function createFlatRateLines({ job, servicedVehicleIds }: JobVehicles): LineItem[] {
   if (job.type !== "fleet_service") return job.flatRateLineItems;
   return servicedVehicleIds.flatMap((vehicleId) =>
     job.flatRateLineItems.map((line) => ({ ...line, vehicleId })),
@@ -115,16 +114,39 @@ function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): Li
   });
 }
 
-/** The part lines of `approvedQuotes`, each less the quantity that is among the job's `parts`. */
-export function calculateRemainingQuotedParts({
-  approvedQuotes,
-  parts,
-}: Pick<JobBillingSources, "approvedQuotes" | "parts">): LineItem[] {
-  if (approvedQuotes.length === 0) return [];
-  const { lineItems } = mergeQuotes(approvedQuotes.map(({ data }) => data));
+/** The lines of `quotes`, without those of the job's skipped vehicles. */
+function listQuotedLines(
+  quotes: JobBillingSources["approvedQuotes"],
+  { job, servicedVehicleIds }: JobVehicles,
+): LineItem[] {
+  const servicedIds = new Set(servicedVehicleIds);
+  const skippedIds = new Set(job.vehicleIds.filter((id) => !servicedIds.has(id)));
+  return quotes
+    .flatMap(({ data }) => mergeQuotes([data]).lineItems)
+    .filter(({ vehicleId }) => !vehicleId || !skippedIds.has(vehicleId));
+}
+
+/** The unbilled quoted lines of the vehicles that were serviced after an invoice skipped them. */
+function listReopenedLines(sources: JobBillingSources, invoicedLines: LineItem[]): LineItem[] {
+  const findInvoicedLines = createLineMatcher(invoicedLines);
+  return sources.approvedQuotes.flatMap((quote) => {
+    const invoice = sources.invoices.find(({ data }) => data.quoteIds.includes(quote.id));
+    if (!invoice) return [];
+    const invoicedIds = new Set(invoice.data.vehicles.map(({ vehicleId }) => vehicleId));
+    const reopenedIds = new Set(sources.servicedVehicleIds.filter((id) => !invoicedIds.has(id)));
+    return listQuotedLines([quote], sources)
+      .filter(({ vehicleId }) => vehicleId && reopenedIds.has(vehicleId))
+      .filter((line) => findInvoicedLines(line).length === 0);
+  });
+}
+
+/** The quoted parts of the serviced vehicles, each less the quantity that is among `parts`. */
+export function calculateRemainingQuotedParts(
+  sources: JobVehicles & Pick<JobBillingSources, "approvedQuotes" | "parts">,
+): LineItem[] {
   return subtractCoveredParts(
-    lineItems.filter(({ kind }) => kind === "part"),
-    parts.map(createJobPartLineItem),
+    listQuotedLines(sources.approvedQuotes, sources).filter(({ kind }) => kind === "part"),
+    sources.parts.map(createJobPartLineItem),
   );
 }
 
@@ -133,7 +155,7 @@ export function calculateRemainingQuotedParts({
  * flat rate, or else the time and parts recorded. A flat rate sets the price only for the line kinds
  * that it has, so parts are billed on top of one that is all labor. Whatever the other sources add
  * is only offered, as is work on a skipped vehicle, and all unquoted work once the job has an invoice.
- * The quoted lines of a skipped vehicle are omitted.
+ * The quoted lines of a skipped vehicle are omitted, and a quote with no other lines stays uninvoiced.
  */
 export function calculateJobBill(sources: JobBillingSources): JobBill {
   const { approvedQuotes, invoices } = sources;
@@ -142,16 +164,17 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const invoicedSourceIds = new Set(invoicedLines.map(getSourceId));
   const isUninvoiced = (line: LineItem) => !invoicedSourceIds.has(getSourceId(line));
 
-  const quotes = approvedQuotes.filter(({ id }) => !invoicedQuoteIds.has(id));
+  const quotes = approvedQuotes.filter(
+    (quote) => !invoicedQuoteIds.has(quote.id) && listQuotedLines([quote], sources).length > 0,
+  );
   const mergedQuote = quotes.length > 0 ? mergeQuotes(quotes.map(({ data }) => data)) : undefined;
-  const servicedVehicleIds = new Set(sources.servicedVehicleIds);
-  const skippedVehicleIds = new Set(
-    sources.job.vehicleIds.filter((id) => !servicedVehicleIds.has(id)),
-  );
-  const quotedLines = (mergedQuote?.lineItems ?? []).filter(
-    ({ vehicleId }) => !vehicleId || !skippedVehicleIds.has(vehicleId),
-  );
-  const agreedLines = [...invoicedLines.filter((line) => !getSourceId(line)), ...quotedLines];
+  const quotedLines = listQuotedLines(quotes, sources);
+  const reopenedLines = listReopenedLines(sources, invoicedLines);
+  const agreedLines = [
+    ...invoicedLines.filter((line) => !getSourceId(line)),
+    ...quotedLines,
+    ...reopenedLines,
+  ];
   const findAgreedLines = createLineMatcher(agreedLines);
   const flatRateLines = createFlatRateLines(sources).filter(
     (line) => findAgreedLines(line).length === 0,
@@ -170,6 +193,7 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const isUnpriced = (line: LineItem) =>
     invoices.length === 0 && !(mergedQuote && isInQuoteScope(line, mergedQuote.vehicleIds));
   const flatRateKinds = new Set(flatRateLines.map(({ kind }) => kind));
+  const servicedVehicleIds = new Set(sources.servicedVehicleIds);
   const billsRecordedLine = (line: LineItem) =>
     isUnpriced(line) &&
     !flatRateKinds.has(line.kind) &&
@@ -181,6 +205,7 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
       ...recordedLines.filter(billsRecordedLine),
     ],
     offeredLineItems: [
+      ...reopenedLines,
       ...flatRateLines.filter((line) => !isUnpriced(line)),
       ...recordedLines.filter((line) => !billsRecordedLine(line)),
     ],

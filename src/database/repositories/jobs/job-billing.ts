@@ -25,6 +25,7 @@ import {
   calculateRemainingQuotedParts,
   getOfferKey,
   type JobBillingSources,
+  type JobVehicles,
 } from "@/domain/jobs/job-billing";
 
 import { listServicedVehicleIds } from "./job-maintenance";
@@ -58,15 +59,21 @@ export function listJobInvoices(
     .orderBy(invoices.createdAt);
 }
 
-async function readBillingSources(reader: Reader, jobId: string): Promise<JobBillingSources> {
+async function readJobVehicles(reader: Reader, jobId: string): Promise<JobVehicles> {
   const job = await getRecord(reader, "job", jobId);
   const { type, vehicleIds } = job.data;
-  const jobQuotes = await listJobQuotes(reader, jobId);
-  const jobInvoices = await listJobInvoices(reader, jobId, jobQuotes);
   return {
     job: job.data,
     servicedVehicleIds:
       type === "fleet_service" ? await listServicedVehicleIds(reader, job) : vehicleIds,
+  };
+}
+
+async function readBillingSources(reader: Reader, jobId: string): Promise<JobBillingSources> {
+  const jobQuotes = await listJobQuotes(reader, jobId);
+  const jobInvoices = await listJobInvoices(reader, jobId, jobQuotes);
+  return {
+    ...(await readJobVehicles(reader, jobId)),
     timeEntries: await listJobTimeEntries(reader, jobId),
     parts: await listJobParts(reader, jobId),
     approvedQuotes: jobQuotes.filter(hasActiveApproval),
@@ -92,6 +99,7 @@ export async function listOfferedLineItems(reader: Reader, jobId: string): Promi
 /** Lists the parts that the client approved for a job and that have not been added to it. */
 export async function listRemainingQuotedParts(reader: Reader, jobId: string): Promise<LineItem[]> {
   return calculateRemainingQuotedParts({
+    ...(await readJobVehicles(reader, jobId)),
     approvedQuotes: await listApprovedJobQuotes(reader, jobId),
     parts: await listJobParts(reader, jobId),
   });

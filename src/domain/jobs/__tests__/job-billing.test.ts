@@ -258,18 +258,72 @@ describe("a quote for two vehicles of a fleet", () => {
   });
 });
 
+describe("a discounted quote for a skipped vehicle alone", () => {
+  const sources = {
+    job: buildJob({ type: "fleet_service", vehicleIds: ["van", "truck"] }),
+    servicedVehicleIds: ["van"],
+    approvedQuotes: [
+      buildApprovedQuote({ vehicles: [{ vehicleId: "van" }], discountCents: 0 }, "van-quote"),
+      buildApprovedQuote({ vehicles: [{ vehicleId: "truck" }], discountCents: 5000 }),
+    ],
+  };
+
+  it("does not discount the other vehicles", () => {
+    expect(calculateBill(sources).quoteTerms?.discountCents).toBe(0);
+  });
+
+  it("is not marked as invoiced", () => {
+    expect(calculateBill(sources).quoteIds).toEqual(["van-quote"]);
+  });
+});
+
+describe("a quoted vehicle that is serviced after an invoice skipped it", () => {
+  const vehicleIds = ["van", "truck"];
+  const quotedLines = vehicleIds.map((vehicleId) => ({ ...FLAT_LABOR, vehicleId }));
+
+  function listOfferedLines(invoicedLines) {
+    const invoice = buildInvoice({
+      lineItems: invoicedLines,
+      vehicles: [{ vehicleId: "van", year: 2019, make: "Ford", model: "Transit" }],
+      quoteIds: ["quote-1"],
+    });
+    return calculateBill({
+      job: buildJob({ type: "fleet_service", vehicleIds }),
+      servicedVehicleIds: vehicleIds,
+      approvedQuotes: [buildApprovedQuote({ lineItems: quotedLines })],
+      invoices: [{ data: invoice }],
+    }).offeredLineItems;
+  }
+
+  it("has its quoted lines offered", () => {
+    expect(listOfferedLines([quotedLines[0]])).toEqual([quotedLines[1]]);
+  });
+
+  it("has no line offered that has been billed since", () => {
+    expect(listOfferedLines(quotedLines)).toEqual([]);
+  });
+});
+
 describe("calculateRemainingQuotedParts", () => {
-  const approvedQuotes = [buildApprovedQuote({ lineItems: [FLAT_LABOR, FLAT_OIL] })];
+  const lineItems = [FLAT_LABOR, FLAT_OIL];
+  const sources = {
+    job: buildJob({ type: "fleet_service", vehicleIds: ["van"] }),
+    servicedVehicleIds: ["van"],
+    approvedQuotes: [buildApprovedQuote({ lineItems, vehicles: [{ vehicleId: "van" }] })],
+    parts: [],
+  };
 
   it("lists only the part lines", () => {
-    const lines = calculateRemainingQuotedParts({ approvedQuotes, parts: [] });
-
-    expect(getDescriptions(lines)).toEqual(["Oil"]);
+    expect(getDescriptions(calculateRemainingQuotedParts(sources))).toEqual(["Oil"]);
   });
 
   it("subtracts the quantity that is already on the job", () => {
     const parts = [buildUsedPart("Oil", { qty: "2" })];
 
-    expect(calculateRemainingQuotedParts({ approvedQuotes, parts })).toMatchObject([{ qty: "3" }]);
+    expect(calculateRemainingQuotedParts({ ...sources, parts })).toMatchObject([{ qty: "3" }]);
+  });
+
+  it("omits the parts of a skipped vehicle", () => {
+    expect(calculateRemainingQuotedParts({ ...sources, servicedVehicleIds: [] })).toEqual([]);
   });
 });
