@@ -2,12 +2,13 @@ import type { Reader } from "@/database/database";
 import { findRecord, findRecords } from "@/database/records";
 import { findJobOdometers } from "@/database/repositories/jobs/job-odometers";
 import { getSettings } from "@/database/repositories/settings";
-import { findCurrentOdometers } from "@/database/repositories/vehicles/odometers";
+import { findLatestReadings } from "@/database/repositories/vehicles/odometers";
 import {
   createBillToSnapshot,
   createBusinessSnapshot,
   createVehicleSnapshot,
 } from "@/domain/billing/document-snapshots";
+import { toLocalDate } from "@/domain/dates";
 import type {
   BillToSnapshot,
   BusinessSnapshot,
@@ -35,17 +36,23 @@ export async function findClientSnapshot(
   return client && createBillToSnapshot(client.data);
 }
 
-/** In the order of `vehicleIds`, each with the reading taken on `jobId` or else its current odometer. */
+/**
+ * In the order of `vehicleIds`, each with the reading taken on `jobId`, or else its current one. A
+ * reading dated before the job's creation is omitted: it would print as the mileage at service.
+ */
 export async function readVehicleSnapshots(
   reader: Reader,
   vehicleIds: readonly string[],
   jobId?: string,
 ): Promise<VehicleSnapshot[]> {
   const vehicles = await findRecords(reader, "vehicle", vehicleIds);
+  const job = jobId ? await findRecord(reader, "job", jobId) : undefined;
+  const jobDate = job && toLocalDate(job.createdAt);
   const jobOdometers = jobId ? await findJobOdometers(reader, jobId) : undefined;
-  const currentOdometers = await findCurrentOdometers(reader, vehicleIds);
+  const latestReadings = await findLatestReadings(reader, vehicleIds);
   return selectByIds(vehicles, vehicleIds).map(({ id, data }) => {
-    const odometer = jobOdometers?.get(id) ?? currentOdometers.get(id) ?? 0;
+    const reading = latestReadings.get(id)?.find(({ date }) => !jobDate || date >= jobDate);
+    const odometer = jobOdometers?.get(id) ?? reading?.odometer ?? 0;
     return createVehicleSnapshot({ id, data: { ...data, odometer } });
   });
 }
