@@ -10,7 +10,7 @@ interface FleetVehicleFooterProps {
   fleetVehicle: FleetVehicle;
   hasNextVehicle: boolean;
   /** Called once the vehicle is saved as done or skipped. */
-  onAdvance: () => void;
+  onAdvance: (nextVehicleId: string | undefined) => void;
 }
 
 export function FleetVehicleFooter({
@@ -28,7 +28,7 @@ export function FleetVehicleFooter({
 
   function saveAndAdvance(nextStatus: VehicleProgressStatus) {
     haptics.notifySelection();
-    setStatus.mutate(nextStatus, { onSuccess: onAdvance });
+    setStatus.mutate(nextStatus, { onSuccess: ({ nextVehicleId }) => onAdvance(nextVehicleId) });
   }
 
   return (

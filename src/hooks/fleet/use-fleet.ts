@@ -1,6 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import {
+  findNextVehicleId,
   type FleetVehicleKey,
   listClientVehicleIds,
   listFleetVehicles,
@@ -33,12 +34,20 @@ export function useClientVehicleIds(clientId: string): UseQueryResult<string[]> 
   });
 }
 
+/** `nextVehicleId` is read in the transaction, because `useFleetVehicles` can lag a commit behind. */
 export function useSetVehicleStatus(
   key: FleetVehicleKey,
   vehicleName: string,
-): UseMutationResult<VehicleStatusChange, Error, VehicleProgressStatus> {
+): UseMutationResult<
+  VehicleStatusChange & { nextVehicleId?: string },
+  Error,
+  VehicleProgressStatus
+> {
   return useUndoableMutation({
-    action: (tx, status: VehicleProgressStatus) => setVehicleStatus(tx, key, status),
+    action: async (tx, status: VehicleProgressStatus) => ({
+      ...(await setVehicleStatus(tx, key, status)),
+      nextVehicleId: await findNextVehicleId(tx, key),
+    }),
     undoAction: (tx, _status, change) => revertVehicleStatus(tx, key, change),
     getMessage: (status) => `${vehicleName} ${status === "pending" ? "reopened" : status}`,
   });

@@ -31,9 +31,9 @@ export function FleetVehicleScreen({ navigation, route }: RootScreenProps<"Fleet
   const nextVehicle = findNextPendingVehicle(fleet, vehicleIndex);
   const vehicleQuery = { data: loadedFleet && (fleet[vehicleIndex] ?? null), isError, refetch };
 
-  function openNextVehicle() {
-    if (nextVehicle) {
-      navigation.replace("FleetVehicle", { jobId, vehicleId: nextVehicle.vehicle.id });
+  function openNextVehicle(nextVehicleId: string | undefined) {
+    if (nextVehicleId) {
+      navigation.replace("FleetVehicle", { jobId, vehicleId: nextVehicleId });
     } else {
       navigation.goBack();
     }

@@ -8,6 +8,7 @@ import { searchEntries } from "@/database/schema/search";
 import type { VehicleProgressData, VehicleProgressStatus } from "@/domain/entities";
 import {
   deriveVehicleStatus,
+  findNextPendingVehicle,
   type FleetVehicle,
   type FleetVehicleInput,
 } from "@/domain/jobs/fleet";
@@ -62,6 +63,15 @@ export async function listFleetVehicles(reader: Reader, jobId: string): Promise<
     odometer: odometersByVehicleId.get(vehicle.id),
     ...(taskCountsByVehicleId.get(vehicle.id) ?? { taskCount: 0, doneTaskCount: 0 }),
   }));
+}
+
+export async function findNextVehicleId(
+  reader: Reader,
+  { jobId, vehicleId }: FleetVehicleKey,
+): Promise<string | undefined> {
+  const fleet = await listFleetVehicles(reader, jobId);
+  const vehicleIndex = fleet.findIndex(({ vehicle }) => vehicle.id === vehicleId);
+  return findNextPendingVehicle(fleet, vehicleIndex)?.vehicle.id;
 }
 
 /** Counts the tasks on all of a job's checklists, except those of skipped vehicles. */

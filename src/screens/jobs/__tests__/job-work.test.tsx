@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createRecord } from "@/database/records";
+import { setVehicleStatus } from "@/database/repositories/jobs/fleet";
 import { toInstant } from "@/domain/dates";
 import { openJob, renderAppWithJob } from "@test/actions/job-actions";
 import { fillField, pressButton, selectOption, toggleCheckbox } from "@test/actions/screen-actions";
@@ -126,13 +127,18 @@ describe("job tabs", () => {
 
 describe("Fleet Service", () => {
   const vehicleIds = [randomUUID(), randomUUID()];
+  let jobId: string;
 
   function openFleetJob() {
-    return openJob({ type: "fleet_service", vehicleIds }, async (tx, { data: { clientId } }) => {
-      for (const vehicleId of vehicleIds) {
-        await createRecord(tx, "vehicle", buildVehicle({ clientId }), vehicleId);
-      }
-    });
+    return openJob(
+      { type: "fleet_service", vehicleIds },
+      async (tx, { id, data: { clientId } }) => {
+        jobId = id;
+        for (const vehicleId of vehicleIds) {
+          await createRecord(tx, "vehicle", buildVehicle({ clientId }), vehicleId);
+        }
+      },
+    );
   }
 
   it("moves on to the next vehicle when one is done", async () => {
@@ -142,6 +148,18 @@ describe("Fleet Service", () => {
     await pressButton(user, "Done, next");
 
     expect(await screen.findByText("Vehicle 2 of 2")).toBeOnTheScreen();
+  });
+
+  it("does not move on to a vehicle that was finished since the last render", async () => {
+    const { user, database } = await openFleetJob();
+    await pressButton(user, "Next vehicle");
+    const button = await screen.findByRole("button", { name: "Done, next" });
+
+    void database.write((tx) => setVehicleStatus(tx, { jobId, vehicleId: vehicleIds[1] }, "done"));
+    await fireEvent.press(button);
+
+    await waitFor(() => expect(screen.queryByText("Vehicle 1 of 2")).not.toBeOnTheScreen());
+    expect(screen.queryByText("Vehicle 2 of 2")).not.toBeOnTheScreen();
   });
 
   it("adds a part to each vehicle at once", async () => {
