@@ -3,6 +3,7 @@ import {
   clearImportPlan,
   countPlannedRecords,
   countPlannedRows,
+  findFirstPlannedRecordId,
   storePlannedRows,
 } from "@/database/repositories/transfer/import-plan";
 import { toLocalDate } from "@/domain/dates";
@@ -76,6 +77,7 @@ export async function planImport(
   }
   return {
     batchId: tx.createId(),
+    firstRecordId: await findFirstPlannedRecordId(tx),
     kind,
     fileName: spreadsheet.fileName,
     rowCounts: await countPlannedRows(tx),

@@ -9,6 +9,7 @@ import { createSession, registerAccount, resetPassword, revokeSession } from "@/
 import { createTokenClient } from "@/api/authenticated-client";
 import { type Database, initializeDatabase } from "@/database/database";
 import { discardNumberBlocks } from "@/database/repositories/sync/number-blocks";
+import { clearImportPlan, hasImportPlan } from "@/database/repositories/transfer/import-plan";
 import { toLocalDate } from "@/domain/dates";
 import { removeMirroredEvents } from "@/sync/calendar-mirror";
 import { deleteAccountMedia } from "@/sync/media/media-paths";
@@ -214,7 +215,13 @@ export class SessionManager {
 
   private async openDatabase(accountId: string): Promise<Database> {
     const connection = await this.adapters.openDatabase(accountId);
-    return initializeDatabase(connection, { createId: this.adapters.createId });
+    const database = await initializeDatabase(connection, { createId: this.adapters.createId });
+    // An app that is killed during an import's preview leaves the plan behind.
+    if (await hasImportPlan(database.reader)) {
+      // A failure must not block the launch. The next launch tries again.
+      await database.write(clearImportPlan).catch(() => undefined);
+    }
+    return database;
   }
 
   private async revokeTokens(tokens: SessionTokens): Promise<void> {

@@ -35,6 +35,8 @@ export interface PlannedRow extends RowOutcome {
 /** What importing a file would do. Its rows and records are in `planned_rows` and `planned_records`. */
 export interface ImportPlan {
   batchId: string;
+  /** Distinguishes the stored records from those of a later plan. Undefined if there are none. */
+  firstRecordId?: string;
   kind: ImportKind;
   fileName: string;
   rowCounts: Partial<Record<RowStatus, number>>;

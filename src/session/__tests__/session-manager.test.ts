@@ -10,6 +10,7 @@ import { createRecord, findRecord } from "@/database/records";
 import { getMileageSummary } from "@/database/repositories/expenses/mileage-log";
 import { addNumberBlock, getReservedNumbers } from "@/database/repositories/sync/number-blocks";
 import { markRecordRejected } from "@/database/repositories/sync/sync-queue";
+import { countPlannedRecords } from "@/database/repositories/transfer/import-plan";
 import { resolveConfirmation, useDialogStore } from "@/stores/dialog-store";
 import { getMediaPath } from "@/sync/media/media-paths";
 import { type FakeBackend, startFakeBackend } from "@dev/fake-backend/fake-backend";
@@ -19,6 +20,7 @@ import { createStandInLocation, type StandInLocation } from "@dev/stand-ins/stan
 import { createStandInNetwork, type StandInNetwork } from "@dev/stand-ins/stand-in-network";
 import { createStandInPhotoPicker } from "@dev/stand-ins/stand-in-photo-picker";
 import { createStandInSecureStore } from "@dev/stand-ins/stand-in-secure-store";
+import { planCsv } from "@test/actions/import-actions";
 import { buildClient } from "@test/builders/clients";
 import { openNodeSqlite } from "@test/storage/node-sqlite";
 import { buildCredentials } from "@test/sync/api-account";
@@ -115,6 +117,14 @@ describe("launch", () => {
     await syncOnline();
 
     expect(await findClient(client.id)).toMatchObject({ syncState: "synced" });
+  });
+
+  it("removes the plan of an import that was never saved", async () => {
+    await planCsv(getSession().database, "clients", "Name\nDana Ruiz");
+
+    await relaunchApp();
+
+    expect(await countPlannedRecords(getSession().database.reader)).toEqual({});
   });
 
   it("fails when the database does not open", async () => {

@@ -1,4 +1,4 @@
-import { count, eq, sql } from "drizzle-orm";
+import { count, eq, min, sql } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/database";
 import { selectJsonRows } from "@/database/json-rows";
@@ -17,6 +17,16 @@ export async function clearImportPlan(tx: Transaction): Promise<void> {
   await tx.delete(plannedRows);
   await tx.delete(plannedRecords);
   await tx.delete(duplicateKeys);
+}
+
+export async function hasImportPlan(reader: Reader): Promise<boolean> {
+  const rows = await reader.select({ rowNumber: plannedRows.rowNumber }).from(plannedRows).limit(1);
+  return rows.length > 0;
+}
+
+export async function findFirstPlannedRecordId(reader: Reader): Promise<string | undefined> {
+  const [{ id }] = await reader.select({ id: min(plannedRecords.id) }).from(plannedRecords);
+  return id ?? undefined;
 }
 
 export async function storePlannedRows(

@@ -4,11 +4,12 @@ import { isNotDeleted } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
 import { refreshProjections } from "@/database/projections/projection-refresh";
-import { getRecordColumns, saveRecord, writeRecords } from "@/database/records";
+import { findRecord, getRecordColumns, saveRecord, writeRecords } from "@/database/records";
 import { plannedRecords } from "@/database/schema/import-plan";
 import { importBatches } from "@/database/schema/imports";
 import { scanTable } from "@/database/table-scan";
 import type { ImportBatch } from "@/domain/entities";
+import { RuleError } from "@/domain/rule-error";
 import {
   countImportedRows,
   countSkippedRows,
@@ -17,7 +18,7 @@ import {
 } from "@/domain/transfer/imports";
 import { sumBy } from "@/utils/collections";
 
-import { clearImportPlan } from "./import-plan";
+import { clearImportPlan, findFirstPlannedRecordId } from "./import-plan";
 
 /** Latest first. */
 export function listImportBatches(reader: Reader, page: Page): Promise<ImportBatch[]> {
@@ -30,12 +31,18 @@ export function listImportBatches(reader: Reader, page: Page): Promise<ImportBat
     .offset(page.offset);
 }
 
-/** Creates the records of `plan`, which must be the latest one, each marked with its batch's id. */
+/** Creates the records of `plan`, each marked with its batch's id. A second call writes nothing. */
 export async function saveImport(
   tx: Transaction,
   plan: ImportPlan,
   onProgress?: (progress: number) => void,
 ): Promise<ImportBatch> {
+  const savedBatch = await findRecord(tx, "importBatch", plan.batchId);
+  if (savedBatch) return savedBatch;
+  if ((await findFirstPlannedRecordId(tx)) !== plan.firstRecordId) {
+    throw new RuleError("This preview is out of date. Go back and tap Preview again.");
+  }
+
   const batch = await saveRecord(tx, "importBatch", plan.batchId, {
     kind: plan.kind,
     fileName: plan.fileName,

@@ -57,3 +57,19 @@ it("saves the whole plan on a retry after a failure", async () => {
 
   expect(await listSavedRecords(database, "client")).toHaveLength(4);
 });
+
+it("rejects a plan that a later preview has replaced", async () => {
+  const replacedPlan = await planCsv(database, "clients", "Name\nDana Ruiz");
+  await planCsv(database, "clients", "Name\nMia Chen");
+
+  await expect(database.write((tx) => saveImport(tx, replacedPlan))).rejects.toThrow(
+    "This preview is out of date",
+  );
+});
+
+it("leaves the batch unchanged when a plan is saved twice", async () => {
+  const plan = await planCsv(database, "clients", DEMO_CLIENTS_CSV);
+  const { revision } = await database.write((tx) => saveImport(tx, plan));
+
+  expect(await database.write((tx) => saveImport(tx, plan))).toMatchObject({ revision });
+});
