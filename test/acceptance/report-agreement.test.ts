@@ -25,7 +25,7 @@ import {
   GENERATED_RANGE,
   openGeneratedBusiness,
 } from "@test/fixtures/generated-business";
-import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { createPaidInvoice } from "@test/fixtures/paid-invoice";
 import { openTestDatabase } from "@test/storage/test-database";
 
 const SEED = 20270108;

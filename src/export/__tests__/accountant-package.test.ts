@@ -8,7 +8,7 @@ import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { createStandInPrint } from "@dev/stand-ins/stand-in-print";
 import { buildExpense } from "@test/builders/expenses";
 import { parseCsvRows } from "@test/documents/exported-csv";
-import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { createPaidInvoice } from "@test/fixtures/paid-invoice";
 import { registerApiAccount } from "@test/sync/api-account";
 import { createMediaContext } from "@test/sync/media-context";
 

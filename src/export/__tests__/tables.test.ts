@@ -6,7 +6,7 @@ import { buildLineItem } from "@test/builders/documents";
 import { buildQuote } from "@test/builders/quotes";
 import { buildVehicle } from "@test/builders/vehicles";
 import { exportCsvRows } from "@test/documents/exported-csv";
-import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { createPaidInvoice } from "@test/fixtures/paid-invoice";
 import { seedClients } from "@test/fixtures/seed-clients";
 import { openTestDatabase } from "@test/storage/test-database";
 

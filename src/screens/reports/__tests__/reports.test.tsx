@@ -13,7 +13,7 @@ import { buildClient } from "@test/builders/clients";
 import { buildLineItem } from "@test/builders/documents";
 import { buildExpense } from "@test/builders/expenses";
 import { getDocumentText } from "@test/documents/document-text";
-import { createPaidInvoice } from "@test/fixtures/sales-actions";
+import { createPaidInvoice } from "@test/fixtures/paid-invoice";
 
 const TODAY = toLocalDate(new Date());
 const TAX_DATE = getDefaultTaxDate(TODAY);
