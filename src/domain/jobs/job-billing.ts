@@ -114,13 +114,16 @@ function subtractCoveredParts(partLines: LineItem[], fixedLines: LineItem[]): Li
   });
 }
 
-/** The lines of `quotes`, without those of the job's skipped vehicles. */
-function listQuotedLines(
-  quotes: JobBillingSources["approvedQuotes"],
-  { job, servicedVehicleIds }: JobVehicles,
-): LineItem[] {
+export function getSkippedVehicleIds({ job, servicedVehicleIds }: JobVehicles): Set<string> {
   const servicedIds = new Set(servicedVehicleIds);
-  const skippedIds = new Set(job.vehicleIds.filter((id) => !servicedIds.has(id)));
+  return new Set(job.vehicleIds.filter((id) => !servicedIds.has(id)));
+}
+
+/** The lines of `quotes`, without those of the vehicles `skippedIds`. */
+export function listQuotedLines(
+  quotes: JobBillingSources["approvedQuotes"],
+  skippedIds: ReadonlySet<string>,
+): LineItem[] {
   return quotes
     .flatMap(({ data }) => mergeQuotes([data]).lineItems)
     .filter(({ vehicleId }) => !vehicleId || !skippedIds.has(vehicleId));
@@ -134,7 +137,8 @@ function listReopenedLines(sources: JobBillingSources, invoicedLines: LineItem[]
     if (!invoice) return [];
     const invoicedIds = new Set(invoice.data.vehicles.map(({ vehicleId }) => vehicleId));
     const reopenedIds = new Set(sources.servicedVehicleIds.filter((id) => !invoicedIds.has(id)));
-    return listQuotedLines([quote], sources)
+    const { lineItems } = mergeQuotes([quote.data]);
+    return lineItems
       .filter(({ vehicleId }) => vehicleId && reopenedIds.has(vehicleId))
       .filter((line) => findInvoicedLines(line).length === 0);
   });
@@ -144,8 +148,9 @@ function listReopenedLines(sources: JobBillingSources, invoicedLines: LineItem[]
 export function calculateRemainingQuotedParts(
   sources: JobVehicles & Pick<JobBillingSources, "approvedQuotes" | "parts">,
 ): LineItem[] {
+  const quotedLines = listQuotedLines(sources.approvedQuotes, getSkippedVehicleIds(sources));
   return subtractCoveredParts(
-    listQuotedLines(sources.approvedQuotes, sources).filter(({ kind }) => kind === "part"),
+    quotedLines.filter(({ kind }) => kind === "part"),
     sources.parts.map(createJobPartLineItem),
   );
 }
@@ -164,11 +169,12 @@ export function calculateJobBill(sources: JobBillingSources): JobBill {
   const invoicedSourceIds = new Set(invoicedLines.map(getSourceId));
   const isUninvoiced = (line: LineItem) => !invoicedSourceIds.has(getSourceId(line));
 
+  const skippedIds = getSkippedVehicleIds(sources);
   const quotes = approvedQuotes.filter(
-    (quote) => !invoicedQuoteIds.has(quote.id) && listQuotedLines([quote], sources).length > 0,
+    (quote) => !invoicedQuoteIds.has(quote.id) && listQuotedLines([quote], skippedIds).length > 0,
   );
   const mergedQuote = quotes.length > 0 ? mergeQuotes(quotes.map(({ data }) => data)) : undefined;
-  const quotedLines = listQuotedLines(quotes, sources);
+  const quotedLines = listQuotedLines(quotes, skippedIds);
   const reopenedLines = listReopenedLines(sources, invoicedLines);
   const agreedLines = [
     ...invoicedLines.filter((line) => !getSourceId(line)),

@@ -19,7 +19,7 @@ import { jobs, vehicleProgress } from "@/database/schema/jobs";
 import { timeEntries } from "@/database/schema/time";
 import type { InvoiceStatus } from "@/domain/billing/invoice-balance";
 import type { NewInvoiceInput } from "@/domain/billing/invoices";
-import type { Invoice, LineItem } from "@/domain/entities";
+import type { Invoice, Job, LineItem } from "@/domain/entities";
 import {
   calculateJobBill,
   calculateRemainingQuotedParts,
@@ -59,8 +59,7 @@ export function listJobInvoices(
     .orderBy(invoices.createdAt);
 }
 
-async function readJobVehicles(reader: Reader, jobId: string): Promise<JobVehicles> {
-  const job = await getRecord(reader, "job", jobId);
+export async function readJobVehicles(reader: Reader, job: Job): Promise<JobVehicles> {
   const { type, vehicleIds } = job.data;
   return {
     job: job.data,
@@ -73,7 +72,7 @@ async function readBillingSources(reader: Reader, jobId: string): Promise<JobBil
   const jobQuotes = await listJobQuotes(reader, jobId);
   const jobInvoices = await listJobInvoices(reader, jobId, jobQuotes);
   return {
-    ...(await readJobVehicles(reader, jobId)),
+    ...(await readJobVehicles(reader, await getRecord(reader, "job", jobId))),
     timeEntries: await listJobTimeEntries(reader, jobId),
     parts: await listJobParts(reader, jobId),
     approvedQuotes: jobQuotes.filter(hasActiveApproval),
@@ -99,7 +98,7 @@ export async function listOfferedLineItems(reader: Reader, jobId: string): Promi
 /** Lists the parts that the client approved for a job and that have not been added to it. */
 export async function listRemainingQuotedParts(reader: Reader, jobId: string): Promise<LineItem[]> {
   return calculateRemainingQuotedParts({
-    ...(await readJobVehicles(reader, jobId)),
+    ...(await readJobVehicles(reader, await getRecord(reader, "job", jobId))),
     approvedQuotes: await listApprovedJobQuotes(reader, jobId),
     parts: await listJobParts(reader, jobId),
   });

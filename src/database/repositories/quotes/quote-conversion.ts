@@ -1,8 +1,10 @@
 import type { Transaction } from "@/database/database";
 import { findRecord, updateRecord } from "@/database/records";
 import { createInvoice } from "@/database/repositories/billing/invoices";
+import { readJobVehicles } from "@/database/repositories/jobs/job-billing";
 import { createJob } from "@/database/repositories/jobs/job-mutations";
 import type { Invoice, Job } from "@/domain/entities";
+import { getSkippedVehicleIds, listQuotedLines } from "@/domain/jobs/job-billing";
 import { createDefaultJobData } from "@/domain/jobs/jobs";
 import {
   calculateQuotedBudgetCents,
@@ -36,12 +38,31 @@ async function prepareConversion(tx: Transaction, quoteId: string): Promise<Conv
   return { quote, linkedQuotes, includedQuotes };
 }
 
-/** Creates one draft invoice for the quote and the approved quotes that are linked to it. */
+async function findSkippedVehicleIds(tx: Transaction, jobId?: string): Promise<Set<string>> {
+  const job = jobId ? await findRecord(tx, "job", jobId) : undefined;
+  return job && !job.deletedAt ? getSkippedVehicleIds(await readJobVehicles(tx, job)) : new Set();
+}
+
+/**
+ * Creates one draft invoice for the quote and the approved quotes that are linked to it, without
+ * the vehicles that were skipped on its job.
+ */
 export async function convertQuoteToInvoice(tx: Transaction, quoteId: string): Promise<Invoice> {
-  const { includedQuotes } = await prepareConversion(tx, quoteId);
+  const { quote, includedQuotes } = await prepareConversion(tx, quoteId);
+  const skippedIds = await findSkippedVehicleIds(tx, quote.data.jobId);
+  const isSkipped = (candidate: QuoteDetail) =>
+    skippedIds.size > 0 && listQuotedLines([candidate], skippedIds).length === 0;
+  if (isSkipped(quote)) {
+    throw new RuleError("Every vehicle on this quote was skipped. Reopen one on the job first.");
+  }
+
+  const billedQuotes = includedQuotes.filter((candidate) => !isSkipped(candidate));
+  const content = mergeQuotes(billedQuotes.map(({ data }) => data));
   return createInvoice(tx, {
-    ...mergeQuotes(includedQuotes.map(({ data }) => data)),
-    quoteIds: includedQuotes.map(({ id }) => id),
+    ...content,
+    vehicleIds: content.vehicleIds.filter((id) => !skippedIds.has(id)),
+    lineItems: listQuotedLines(billedQuotes, skippedIds),
+    quoteIds: billedQuotes.map(({ id }) => id),
   });
 }
 

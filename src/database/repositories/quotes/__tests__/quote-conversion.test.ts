@@ -1,5 +1,7 @@
+import { setVehicleStatus } from "@/database/repositories/jobs/fleet";
 import { listJobTasks } from "@/database/repositories/jobs/tasks";
 import { buildLineItem } from "@test/builders/documents";
+import { buildVehicle } from "@test/builders/vehicles";
 import { setUpQuoteFixture } from "@test/fixtures/quote-fixture";
 
 import { convertQuoteToInvoice, convertQuoteToJob } from "../quote-conversion";
@@ -25,6 +27,34 @@ describe("convertQuoteToInvoice", () => {
     await expect(database.write((tx) => convertQuoteToInvoice(tx, quote.id))).rejects.toThrow(
       "already on an invoice",
     );
+  });
+});
+
+describe("convertQuoteToInvoice for a fleet job", () => {
+  const vehicleIds = ["van", "truck"];
+
+  async function convertAfterSkipping(skippedIds: string[]) {
+    for (const id of vehicleIds) await database.createRecord("vehicle", buildVehicle(), id);
+    const lineItems = vehicleIds.map((vehicleId) => buildLineItem({ vehicleId }));
+    const quote = await submitApprovedQuote({ vehicleIds, lineItems });
+    const { id: jobId } = await database.write((tx) => convertQuoteToJob(tx, quote.id));
+    for (const vehicleId of skippedIds) {
+      await database.write((tx) => setVehicleStatus(tx, { jobId, vehicleId }, "skipped"));
+    }
+    return database.write((tx) => convertQuoteToInvoice(tx, quote.id));
+  }
+
+  it("omits a skipped vehicle", async () => {
+    const { data } = await convertAfterSkipping(["truck"]);
+
+    expect(data).toMatchObject({
+      lineItems: [{ vehicleId: "van" }],
+      vehicles: [{ vehicleId: "van" }],
+    });
+  });
+
+  it("refuses a quote whose vehicles were all skipped", async () => {
+    await expect(convertAfterSkipping(vehicleIds)).rejects.toThrow("was skipped");
   });
 });
 
