@@ -7,6 +7,7 @@ import { FormSheet } from "@/components/shared/form/form-sheet";
 import { TextField } from "@/components/shared/form/text-field";
 import { useSchemaForm } from "@/components/shared/form/use-schema-form";
 import { ListRow } from "@/components/shared/list-row";
+import { parseDecimal } from "@/domain/decimal";
 import { type FleetVehicle, formatFleetVehicleName } from "@/domain/jobs/fleet";
 import { isImplausibleIncrease } from "@/domain/vehicles/odometer";
 import { formatOdometer } from "@/domain/vehicles/vehicles";
@@ -72,7 +73,7 @@ function OdometerSheet({ jobId, fleetVehicle, onClose }: OdometerSheetProps) {
 
         autoFocus
       />
-      {isImplausibleIncrease(currentOdometer, Number(odometerText)) && (
+      {isImplausibleIncrease(currentOdometer, Number(parseDecimal(odometerText))) && (
         <Banner
           tone="warning"
           message="That's far above the last reading. Check for an extra digit."

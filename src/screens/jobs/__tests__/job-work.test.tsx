@@ -162,6 +162,16 @@ describe("Fleet Service", () => {
     expect(screen.queryByText("Vehicle 2 of 2")).not.toBeOnTheScreen();
   });
 
+  it.each(["520000", "520,000"])("warns of the extra digit in a reading of %s", async (text) => {
+    const { user } = await openFleetJob();
+    await pressButton(user, "Next vehicle");
+    await pressButton(user, /Enter odometer/);
+
+    await fillField(user, "Odometer", text);
+
+    expect(await screen.findByText(/Check for an extra digit/)).toBeOnTheScreen();
+  });
+
   it("adds a part to each vehicle at once", async () => {
     const { user } = await openFleetJob();
     await selectOption(user, "Parts");
