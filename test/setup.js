@@ -1,5 +1,6 @@
 /* global jest */
 const { configure } = require("@testing-library/react-native");
+const { Dimensions, Platform } = require("react-native");
 
 require("react-native-gesture-handler/jestSetup");
 require("@shopify/react-native-skia/jestSetup");
@@ -29,6 +30,10 @@ jest.mock("@/hooks/database/query-client", () => {
     createQueryClient: () => require("@test/app/query-log").logFetches(createQueryClient()),
   };
 });
+
+// iOS tests render the regular layouts, and Android tests render those for large text.
+const metrics = { ...Dimensions.get("window"), fontScale: Platform.OS === "ios" ? 1 : 2 };
+Dimensions.set({ window: metrics, screen: metrics });
 
 // The first query for a screen also waits for that screen's lazy imports to be transformed.
 configure({ asyncUtilTimeout: 15_000 });
