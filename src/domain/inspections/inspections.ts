@@ -48,7 +48,10 @@ export function deriveInspectionId({ jobId, vehicleId }: InspectionKey): string 
   return deriveRecordId("inspection", jobId, vehicleId);
 }
 
-export function getInspectionDate({ data, createdAt }: Inspection): LocalDate {
+export function getInspectionDate({
+  data,
+  createdAt,
+}: Pick<Inspection, "data" | "createdAt">): LocalDate {
   return toLocalDate(data.completedAt ?? createdAt);
 }
 

@@ -2,7 +2,11 @@ import type { Database } from "@/database/database";
 import { createRecord, deleteRecord } from "@/database/records";
 import { voidInvoice } from "@/database/repositories/billing/invoices";
 import { saveRefund } from "@/database/repositories/payments/payments";
+import { toInstant, toLocalDate } from "@/domain/dates";
+import type { InspectionData } from "@/domain/entities";
+import { buildInspection } from "@test/builders/diagnostics";
 import { buildLineItem } from "@test/builders/documents";
+import { buildJob } from "@test/builders/jobs";
 import { buildQuote } from "@test/builders/quotes";
 import { buildVehicle } from "@test/builders/vehicles";
 import { exportCsvRows } from "@test/documents/exported-csv";
@@ -11,6 +15,7 @@ import { seedClients } from "@test/fixtures/seed-clients";
 import { openTestDatabase } from "@test/storage/test-database";
 
 import { clientExportTable, vehicleExportTable } from "../tables/clients";
+import { inspectionExportTable } from "../tables/jobs";
 import { paymentExportTable } from "../tables/payments";
 import { quoteExportTable } from "../tables/quotes";
 
@@ -59,4 +64,29 @@ it("exports a quote's discount, so that its amounts add up", async () => {
   expect(await exportCsvRows(database.reader, { table: quoteExportTable })).toMatchObject([
     { Subtotal: "300.00", Discount: "50.00", Tax: "0.00", Total: "250.00" },
   ]);
+});
+
+describe("inspections", () => {
+  function createInspection(overrides?: Partial<InspectionData>) {
+    return database.write(async (tx) => {
+      const { id: jobId } = await createRecord(tx, "job", buildJob());
+      return createRecord(tx, "inspection", buildInspection({ jobId, ...overrides }));
+    });
+  }
+
+  it("dates a finished inspection by the local day of its completion", async () => {
+    await createInspection({ completedAt: toInstant("2026-03-01", "23:30") });
+
+    expect(await exportCsvRows(database.reader, { table: inspectionExportTable })).toMatchObject([
+      { Date: "2026-03-01", Item: "Front pads" },
+    ]);
+  });
+
+  it("dates an unfinished inspection by the day of its creation", async () => {
+    const { createdAt } = await createInspection();
+
+    expect(await exportCsvRows(database.reader, { table: inspectionExportTable })).toMatchObject([
+      { Date: toLocalDate(createdAt) },
+    ]);
+  });
 });

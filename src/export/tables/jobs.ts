@@ -7,6 +7,7 @@ import { attachJobStatuses } from "@/database/repositories/jobs/invoiced-jobs";
 import { inspections } from "@/database/schema/diagnostics";
 import { jobParts } from "@/database/schema/inventory";
 import { jobs, photos, tasks, timelineEvents } from "@/database/schema/jobs";
+import type { LocalDate } from "@/domain/dates";
 import { calculateLineTotalCents } from "@/domain/document-totals";
 import type {
   InspectionItem,
@@ -18,7 +19,11 @@ import type {
   TimelineEventData,
   VehicleData,
 } from "@/domain/entities";
-import { formatMeasurement, RATING_BADGES } from "@/domain/inspections/inspections";
+import {
+  formatMeasurement,
+  getInspectionDate,
+  RATING_BADGES,
+} from "@/domain/inspections/inspections";
 import { JOB_STATUS_LABELS, JOB_TYPE_LABELS } from "@/domain/jobs/jobs";
 import { PHOTO_KIND_LABELS } from "@/domain/media/photos";
 import { formatVehicleName } from "@/domain/vehicles/vehicles";
@@ -36,6 +41,8 @@ type JobRow = Job & RelatedRecords & { status: JobStatus; vehicles: VehicleData[
 
 /** A record that is listed under its job. `id` is the job's. */
 type JobChildRow<Data> = RelatedRecords & { id: string; data: Data };
+
+type InspectionRow = JobChildRow<InspectionItem> & { date: LocalDate };
 
 const JOB_ORDER = {
   idColumn: jobs.id,
@@ -171,9 +178,10 @@ export const timelineExportTable: ExportTable<JobChildRow<TimelineEventData>> = 
   },
 };
 
-export const inspectionExportTable: ExportTable<JobChildRow<InspectionItem>> = {
+export const inspectionExportTable: ExportTable<InspectionRow> = {
   title: "Inspections",
   columns: [
+    { header: "Date", kind: "date", getValue: ({ date }) => date },
     JOB_COLUMN,
     CLIENT_COLUMN,
     VEHICLE_COLUMN,
@@ -187,16 +195,17 @@ export const inspectionExportTable: ExportTable<JobChildRow<InspectionItem>> = {
     { header: "Measurement", kind: "text", getValue: ({ data }) => formatMeasurement(data) },
     { header: "Notes", kind: "text", getValue: ({ data }) => data.notes },
   ],
-  pdfHeaders: ["Client", "Vehicle", "Item", "Rating", "Measurement"],
+  pdfHeaders: ["Date", "Client", "Vehicle", "Item", "Rating", "Measurement"],
   ...JOB_ORDER,
   async findRows(reader, jobIds) {
     const rows = await reader
-      .select({ id: inspections.jobId, data: inspections.data })
+      .select({ id: inspections.jobId, data: inspections.data, createdAt: inspections.createdAt })
       .from(inspections)
       .where(and(isOneOf(inspections.jobId, jobIds), isNotDeleted(inspections)))
       .orderBy(inspections.createdAt);
-    return (await attachRelatedRecords(reader, rows)).flatMap((row) =>
-      row.data.items.map((item) => ({ ...row, data: item })),
-    );
+    return (await attachRelatedRecords(reader, rows)).flatMap((row) => {
+      const date = getInspectionDate(row);
+      return row.data.items.map((item) => ({ ...row, date, data: item }));
+    });
   },
 };
