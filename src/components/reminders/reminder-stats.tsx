@@ -1,18 +1,19 @@
 import { StatRow } from "@/components/shared/stat-row";
 import { formatDecimal } from "@/domain/decimal";
 import { useReminderCount } from "@/hooks/reminders/use-reminders";
+import { formatFigure } from "@/utils/text";
 
 export function ReminderStats() {
-  const { data: overdueCount = 0 } = useReminderCount("overdue");
-  const { data: dueCount = 0 } = useReminderCount("due");
-  const { data: bookedCount = 0 } = useReminderCount("booked");
+  const { data: overdueCount } = useReminderCount("overdue");
+  const { data: dueCount } = useReminderCount("due");
+  const { data: bookedCount } = useReminderCount("booked");
 
   return (
     <StatRow
       stats={[
-        { label: "Overdue", value: formatDecimal(overdueCount) },
-        { label: "Due soon", value: formatDecimal(dueCount) },
-        { label: "Booked", value: formatDecimal(bookedCount) },
+        { label: "Overdue", value: formatFigure(overdueCount, formatDecimal) },
+        { label: "Due soon", value: formatFigure(dueCount, formatDecimal) },
+        { label: "Booked", value: formatFigure(bookedCount, formatDecimal) },
       ]}
     />
   );

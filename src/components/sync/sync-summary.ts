@@ -25,6 +25,14 @@ export interface SyncSummary extends StatusText {
   needsReview: boolean;
 }
 
+/** The counts are loading or unreadable, so the backup cannot be reported as complete. */
+const UNKNOWN_STATUS: StatusText = {
+  icon: "cloud-queue",
+  tone: "neutral",
+  title: "Not checked yet",
+  message: "Your work is saved on this phone.",
+};
+
 function describeCounts({ pending, rejected, conflictCount, uploadCount }: SyncCounts): StatusText {
   if (rejected > 0) {
     return {
@@ -75,10 +83,10 @@ function describeFailure(error: unknown): StatusText {
   };
 }
 
-function describeStatus({ phase, error }: SchedulerState, counts: SyncCounts): StatusText {
+function describeStatus({ phase, error }: SchedulerState, counts?: SyncCounts): StatusText {
   switch (phase) {
     case "idle":
-      return describeCounts(counts);
+      return counts ? describeCounts(counts) : UNKNOWN_STATUS;
     case "syncing":
       return {
         icon: "cloud-sync",
@@ -112,9 +120,9 @@ function describeStatus({ phase, error }: SchedulerState, counts: SyncCounts): S
   }
 }
 
-export function summarizeSync(state: SchedulerState, counts: SyncCounts): SyncSummary {
+export function summarizeSync(state: SchedulerState, counts?: SyncCounts): SyncSummary {
   return {
     ...describeStatus(state, counts),
-    needsReview: counts.rejected + counts.conflictCount > 0,
+    needsReview: counts !== undefined && counts.rejected + counts.conflictCount > 0,
   };
 }

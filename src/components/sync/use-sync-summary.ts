@@ -7,8 +7,8 @@ import { summarizeSync, type SyncSummary } from "./sync-summary";
 
 export function useSyncSummary(): SyncSummary {
   const status = useSyncStatus();
-  const { data: recordCounts = { pending: 0, rejected: 0 } } = useUnsyncedCountsByState();
+  const { data: recordCounts } = useUnsyncedCountsByState();
   const conflictCount = useConflictCounts().unreviewed;
   const uploadCount = usePendingUploadCount();
-  return summarizeSync(status, { ...recordCounts, conflictCount, uploadCount });
+  return summarizeSync(status, recordCounts && { ...recordCounts, conflictCount, uploadCount });
 }

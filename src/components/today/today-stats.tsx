@@ -12,7 +12,8 @@ import { formatCount, formatFigure } from "@/utils/text";
 
 interface TodayStatsProps {
   today: LocalDate;
-  stops: readonly Stop[];
+  /** Undefined until the stops have loaded. */
+  stops: readonly Stop[] | undefined;
 }
 
 function getNextStopStat(stops: readonly Stop[]): Stat | undefined {
@@ -20,16 +21,20 @@ function getNextStopStat(stops: readonly Stop[]): Stat | undefined {
   return nextStop && { value: formatTime(nextStop.start), label: "Next stop" };
 }
 
+function formatStopProgress(stops: readonly Stop[]): string {
+  if (stops.length === 0) return "No stops";
+  const doneCount = stops.length - filterOpenStops(stops).length;
+  return `${doneCount} of ${formatCount(stops.length, "stop")} done`;
+}
+
 export function TodayStats({ today, stops }: TodayStatsProps) {
   const { data: collectedCents } = useCollectedCents(today);
-  const doneCount = stops.length - filterOpenStops(stops).length;
   const stats = [
     {
       value: dayjs(today).format("ddd, MMM D"),
-      label:
-        stops.length > 0 ? `${doneCount} of ${formatCount(stops.length, "stop")} done` : "No stops",
+      label: stops ? formatStopProgress(stops) : "Today's date",
     },
-    getDistanceStat(stops) ?? getNextStopStat(stops),
+    stops && (getDistanceStat(stops) ?? getNextStopStat(stops)),
     { value: formatFigure(collectedCents, formatWholeDollars), label: "Collected" },
   ];
 

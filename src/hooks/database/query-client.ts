@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -9,12 +9,27 @@ declare module "@tanstack/react-query" {
   }
 }
 
+function refetchFailedLocalQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    type: "active",
+    predicate: ({ meta, state }) => meta?.tableNames !== undefined && state.status === "error",
+  });
+}
+
 /** Nothing waits for a network: local work needs none, and a server call fails immediately without one. */
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // A screen has several queries but one "Try again", so one recovery retries the others.
+      onSuccess(_data, { state }) {
+        const hasRecovered = state.dataUpdateCount === 1 && state.errorUpdateCount > 0;
+        if (hasRecovered) void refetchFailedLocalQueries(queryClient);
+      },
+    }),
     defaultOptions: {
       queries: { networkMode: "always", retry: false },
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
+  return queryClient;
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ExportDatesField } from "@/components/export/export-dates-field";
 import { ExportFooter } from "@/components/export/export-footer";
 import { ExportSourceField } from "@/components/export/export-source-field";
+import { Banner } from "@/components/shared/banner";
 import { Column } from "@/components/shared/column";
 import { FieldFrame } from "@/components/shared/form/field-frame";
 import { HeaderFigure } from "@/components/shared/header-figure";
@@ -38,7 +39,7 @@ export function ExportScreen() {
   const selection: ExportSelection = isAllRecords
     ? { source, format: "json" }
     : { source, format, range: dates.range };
-  const { data: recordCount } = useExportRecordCount(selection);
+  const { data: recordCount, isError, refetch } = useExportRecordCount(selection);
 
   return (
     <Screen
@@ -62,6 +63,13 @@ export function ExportScreen() {
       }
     >
       <Column gap="lg">
+        {isError && (
+          <Banner
+            tone="danger"
+            message="Couldn't read your records."
+            action={{ label: "Try again", onPress: refetch }}
+          />
+        )}
         <ExportSourceField value={source} onChange={setSource} />
         {isAllRecords ? (
           <ListGroup>

@@ -19,39 +19,41 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
 
   return (
     <Screen title="Settings">
-      <Section title="Business">
-        <QueryView query={settingsQuery}>
-          {(settings) => (
-            <ListGroup>
-              <ListRow
-                icon="storefront"
-                title="Business profile"
-                subtitle={settings.business.name}
-                onPress={() => navigation.navigate("BusinessSettings")}
-              />
-              <ListRow
-                icon="percent"
-                title="Tax and rates"
-                subtitle={`${formatMoney(settings.pricing.hourlyRateCents)}/h · ${formatTaxSummary(settings.tax)}`}
-                onPress={() => navigation.navigate("RatesSettings")}
-              />
-              <ListRow
-                icon="route"
-                title="Mileage rates"
-                subtitle="Per business mile, by year"
-                onPress={() => navigation.navigate("MileageRates")}
-              />
-              <ListRow
-                icon="credit-card"
-                title="Card payments"
-                subtitle="Payment links through Stripe"
-                onPress={() => navigation.navigate("CardPayments")}
-              />
-            </ListGroup>
-          )}
-        </QueryView>
-      </Section>
-      <DocumentSettingsSection />
+      <QueryView query={settingsQuery}>
+        {(settings) => (
+          <>
+            <Section title="Business">
+              <ListGroup>
+                <ListRow
+                  icon="storefront"
+                  title="Business profile"
+                  subtitle={settings.business.name}
+                  onPress={() => navigation.navigate("BusinessSettings")}
+                />
+                <ListRow
+                  icon="percent"
+                  title="Tax and rates"
+                  subtitle={`${formatMoney(settings.pricing.hourlyRateCents)}/h · ${formatTaxSummary(settings.tax)}`}
+                  onPress={() => navigation.navigate("RatesSettings")}
+                />
+                <ListRow
+                  icon="route"
+                  title="Mileage rates"
+                  subtitle="Per business mile, by year"
+                  onPress={() => navigation.navigate("MileageRates")}
+                />
+                <ListRow
+                  icon="credit-card"
+                  title="Card payments"
+                  subtitle="Payment links through Stripe"
+                  onPress={() => navigation.navigate("CardPayments")}
+                />
+              </ListGroup>
+            </Section>
+            <DocumentSettingsSection settings={settings} />
+          </>
+        )}
+      </QueryView>
       <Section title="Backup">
         <ListGroup>
           <SyncStatusRow onPress={() => navigation.navigate("SyncSettings")} />

@@ -45,7 +45,7 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
           />
         </>
       }
-      headerContent={<TodayStats today={today} stops={stops} />}
+      headerContent={<TodayStats today={today} stops={stopsQuery.data} />}
     >
       <SyncBanner />
       <TodayAlerts />
