@@ -13,7 +13,7 @@ export async function confirmAccountSwitch({ database, email }: ActiveSession): 
   if (!warning) return true;
   return requestConfirmation({
     title: "Switch to another account?",
-    message: `This signs you out of ${email}. ${warning}`,
+    message: `This signs you out of ${email}.\n\n${warning}`,
     confirmLabel: "Switch anyway",
     destructive: true,
   });
