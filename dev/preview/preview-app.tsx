@@ -1,3 +1,4 @@
+import type { QueryClient } from "@tanstack/react-query";
 import { Platform, TextInput } from "react-native";
 
 import { App } from "@/app";
@@ -16,8 +17,8 @@ if (isBrowser) {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }
 
-function exposeControls(sessionManager: SessionManager): void {
-  globalThis.preview = createPreviewControls(adapters, sessionManager);
+function exposeControls(sessionManager: SessionManager, queryClient: QueryClient): void {
+  globalThis.preview = createPreviewControls(adapters, sessionManager, queryClient);
 }
 
 export function PreviewApp() {

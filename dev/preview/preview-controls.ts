@@ -1,3 +1,5 @@
+import type { QueryClient } from "@tanstack/react-query";
+
 import type { SessionManager } from "@/session/session-manager";
 import {
   deleteStoredSession,
@@ -13,6 +15,8 @@ import { resetOverlayStores } from "./overlay-stores";
 interface PreviewControls {
   standIns: StandIns;
   isDatabaseBusy(): boolean;
+  /** Drops cached query results, so that the mounted screens load again. */
+  resetQueries(): void;
   /** Remounts the app on `session`, or signed out, and resolves after its first sync. */
   restartApp(session?: StoredSession): Promise<void>;
   /** Applies to a tab opened with `?storage=memory`, until the next `restartApp`. */
@@ -40,12 +44,17 @@ function resetStandIns(standIns: StandIns): void {
 export function createPreviewControls(
   standIns: StandIns,
   sessionManager: SessionManager,
+  queryClient: QueryClient,
 ): PreviewControls {
   return {
     standIns,
     isDatabaseBusy,
     setDatabaseFault,
     setFontScale,
+    resetQueries() {
+      // SetupGate unmounts the navigator while its query has no result.
+      void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== "setupStatus" });
+    },
     async restartApp(session) {
       setDatabaseFault(undefined);
       setFontScale(1);

@@ -190,6 +190,15 @@ export const scenarios: Scenario[] = [
   createJobScenario("job-new-task", "Tasks", "Add task"),
   createJobScenario("job-edit-task", "Tasks", "Reorder or edit tasks", "Edit Bed in and road test"),
   createJobScenario("job-odometer", "Tasks", /^Enter odometer/),
+  {
+    name: "job-odometer-warning",
+    prepare: async (page) => {
+      await pressButton(page, "Open job");
+      await pressButton(page, /^Enter odometer/);
+      await fillField(page, /^Odometer/, "612040");
+      await waitForText(page, "extra digit");
+    },
+  },
   createJobScenario("job-timeline-note", "Timeline", "Add note"),
   createJobScenario("job-cancelled", "Tasks", "More actions", "Cancel job"),
   { name: "job-unbilled", prepare: addPartAfterInvoicing },

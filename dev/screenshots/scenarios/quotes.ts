@@ -15,6 +15,7 @@ import type { Scenario } from "../scenario";
 
 const DRAFT_QUOTE = "Q-00221";
 const SENT_QUOTE = "Q-00218";
+const APPROVED_QUOTE = "Q-00215";
 const FLEET_QUOTE = "Q-00219";
 const EXPIRED_QUOTE = "Q-00214";
 
@@ -54,6 +55,17 @@ async function approveQuote(page: Page): Promise<void> {
   await waitForText(page, "Please hand the phone back");
 }
 
+/** Converts the approved quote to an invoice, then adds a part in the invoice editor. */
+async function addUnapprovedLine(page: Page): Promise<void> {
+  await openQuote(page, APPROVED_QUOTE, "Convert to invoice");
+  await pressButton(page, "Edit invoice");
+  await pressButton(page, "Add part");
+  await fillField(page, "Description", "Fuel filter");
+  await fillField(page, "Price each", "24");
+  await pressButton(page, "Add line");
+  await page.getByText(/the client approved/).scrollIntoViewIfNeeded();
+}
+
 export const scenarios: Scenario[] = [
   { name: "quotes", prepare: openQuoteList },
   { name: "quotes-empty", account: "empty", prepare: openQuoteList },
@@ -75,7 +87,7 @@ export const scenarios: Scenario[] = [
   { name: "quote-draft", prepare: (page) => openQuote(page, DRAFT_QUOTE) },
   { name: "quote", prepare: (page) => openQuote(page, SENT_QUOTE) },
   { name: "quote-menu", prepare: (page) => openQuote(page, SENT_QUOTE, "More actions") },
-  { name: "quote-approved", prepare: (page) => openQuote(page, "Q-00215") },
+  { name: "quote-approved", prepare: (page) => openQuote(page, APPROVED_QUOTE) },
   { name: "quote-declined", prepare: (page) => openQuote(page, "Q-00209") },
   { name: "quote-supplement", prepare: (page) => openQuote(page, "Q-00220") },
   { name: "quote-fleet", prepare: (page) => openQuote(page, FLEET_QUOTE) },
@@ -106,6 +118,23 @@ export const scenarios: Scenario[] = [
       await approveQuote(page);
       await pressButton(page, "Done");
       await waitForLabel(page, "Signature of Dana Ruiz");
+    },
+  },
+  {
+    name: "job-quoted-parts",
+    prepare: async (page) => {
+      await openQuote(page, APPROVED_QUOTE, "Open job");
+      await page.getByRole("radio", { name: "Parts", exact: true }).click();
+      await waitForText(page, "Quoted, not added yet");
+    },
+  },
+  { name: "invoice-over-approval-editor", prepare: addUnapprovedLine },
+  {
+    name: "invoice-over-approval",
+    prepare: async (page) => {
+      await addUnapprovedLine(page);
+      await pressButton(page, "Save invoice");
+      await waitForText(page, "Invoice saved");
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openTab, pressText, waitForText } from "@dev/browser/page-actions";
+import { fillField, openTab, pressButton, pressText, waitForText } from "@dev/browser/page-actions";
 import type { DatabaseFault } from "@dev/preview/database-instrumentation";
 
 import type { Scenario } from "../scenario";
@@ -50,6 +50,8 @@ const FAULT_SCREEN_NAMES = [
   "sales-tax",
   "profit",
   "templates",
+  "reminders",
+  "export",
 ];
 
 /** `fault` starts just before the last step, so that only the destination's queries meet it. */
@@ -68,11 +70,38 @@ async function openScreen(
   }
 }
 
+/** Screens whose queries already have a result when the last step ends. */
+const CACHED_SCREENS: Record<string, (page: Page) => Promise<void>> = {
+  today: (page) => waitForText(page, "Front brakes"),
+  route: (page) => pressButton(page, /^View route/),
+  search: async (page) => {
+    await pressButton(page, "Search");
+    await fillField(page, "Search everything", "dana");
+  },
+  settings: (page) => openScreen(page, ["More", "Settings"]),
+  sync: (page) => openScreen(page, MAIN_SCREENS.sync),
+};
+
+async function reloadQueries(page: Page, fault: DatabaseFault): Promise<void> {
+  await page.evaluate((value) => {
+    preview.setDatabaseFault(value);
+    preview.resetQueries();
+  }, fault);
+}
+
 function createFaultScenarios(namePrefix: string, fault: DatabaseFault): Scenario[] {
-  return FAULT_SCREEN_NAMES.map((name) => ({
+  const firstLoadScenarios = FAULT_SCREEN_NAMES.map<Scenario>((name) => ({
     name: `${namePrefix}-${name}`,
     prepare: (page) => openScreen(page, MAIN_SCREENS[name], fault),
   }));
+  const reloadScenarios = Object.entries(CACHED_SCREENS).map<Scenario>(([name, showScreen]) => ({
+    name: `${namePrefix}-${name}`,
+    prepare: async (page) => {
+      await showScreen(page);
+      await reloadQueries(page, fault);
+    },
+  }));
+  return [...firstLoadScenarios, ...reloadScenarios];
 }
 
 function createLayoutScenarios(

@@ -80,5 +80,6 @@ export const scenarios: Scenario[] = [
   },
   { name: "search-blank", prepare: (page) => pressButton(page, "Search") },
   { name: "search-results", prepare: (page) => searchFor(page, "dana", "Oil and filter") },
+  { name: "search-company", prepare: (page) => searchFor(page, "lawn", "Álvarez Lawn") },
   { name: "search-no-match", prepare: (page) => searchFor(page, "zamboni", "Nothing matches") },
 ];
