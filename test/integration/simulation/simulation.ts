@@ -24,7 +24,7 @@ import { WriteHistory } from "./write-history";
 
 type WriteCommand = Extract<DeviceCommand, { recordIndex: number }>;
 
-const SIMULATED_ENTITIES = ["client", "expense", "syncConflict"] as const;
+const SIMULATED_ENTITIES = ["client", "expense", "syncConflict", "conflictResolution"] as const;
 
 async function listDeviceRecords({ database }: SimulatedDevice): Promise<SyncRecord[]> {
   const records: SyncRecord[] = [];
