@@ -3,7 +3,9 @@
 use std::io::{self, BufWriter, ErrorKind, Write};
 
 use axum::body::Body;
+use tokio::runtime::Handle;
 use tokio::sync::mpsc::{UnboundedSender, unbounded_channel};
+use tokio::task::spawn_blocking;
 use tokio_stream::wrappers::UnboundedReceiverStream;
 use tracing::Instrument;
 
@@ -24,7 +26,7 @@ impl Write for BodyWriter {
     }
 }
 
-/// Runs `write_body` in a task of its own; an error aborts the response. Writes never wait, so a
+/// Runs `write_body` on a thread of its own; an error aborts the response. Writes never wait, so a
 /// slow client holds no database connection, and `write_body` must bound the size of its output.
 pub fn stream_body<F>(write_body: impl FnOnce(BufWriter<BodyWriter>) -> F) -> Body
 where
@@ -41,6 +43,8 @@ where
             let _ = sender.send(Err(error));
         }
     };
-    tokio::spawn(task.in_current_span());
+    // Tokio runs a woken task on its waker's thread, so a spawned task would take turns with gzip.
+    let task = task.in_current_span();
+    spawn_blocking(|| Handle::current().block_on(task));
     Body::from_stream(UnboundedReceiverStream::new(receiver))
 }
