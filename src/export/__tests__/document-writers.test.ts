@@ -1,21 +1,15 @@
-import type { Database } from "@/database/database";
 import { MAX_PDF_ROWS, PdfRowLimitError } from "@/domain/transfer/exports";
 import { createExportContext } from "@test/documents/export-context";
 import { readExportedText } from "@test/documents/exported-files";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 import { seedClients } from "@test/fixtures/seed-clients";
-import { openTestDatabase } from "@test/storage/test-database";
 
 import { exportTable } from "../export-files";
 import { clientExportTable } from "../tables/clients";
 
 const CLIENTS = { table: clientExportTable };
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 it("escapes text in HTML", async () => {
   await seedClients(database, 1, { notes: 'Pads <worn> & 17" rotors' });

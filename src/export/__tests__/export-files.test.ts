@@ -1,7 +1,6 @@
-import type { Database } from "@/database/database";
 import { createExportContext } from "@test/documents/export-context";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 import { seedClients } from "@test/fixtures/seed-clients";
-import { openTestDatabase } from "@test/storage/test-database";
 
 import { exportAllRecords, type ExportContext, exportTable } from "../export-files";
 import { ExportCancelledError } from "../export-progress";
@@ -9,12 +8,7 @@ import { clientExportTable } from "../tables/clients";
 
 const CLIENTS = { table: clientExportTable };
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 describe.each([
   ["one table", (context: ExportContext) => exportTable(context, CLIENTS, "csv")],

@@ -1,19 +1,13 @@
-import type { Database } from "@/database/database";
 import { deleteRecord } from "@/database/records";
 import { ENTITY_NAMES } from "@/database/schema/synced-tables";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 import { seedClients } from "@test/fixtures/seed-clients";
-import { openTestDatabase } from "@test/storage/test-database";
 
 import type { ExportOutput } from "../csv-writer";
 import { countAllRecords, writeAllRecords, writeJson } from "../json-writer";
 import { clientExportTable } from "../tables/clients";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 async function parseOutput(writeText: (output: ExportOutput) => Promise<void>) {
   const chunks: string[] = [];

@@ -1,4 +1,3 @@
-import type { Database } from "@/database/database";
 import { createRecord, deleteRecord } from "@/database/records";
 import { voidInvoice } from "@/database/repositories/billing/invoices";
 import { saveRefund } from "@/database/repositories/payments/payments";
@@ -10,21 +9,16 @@ import { buildJob } from "@test/builders/jobs";
 import { buildQuote } from "@test/builders/quotes";
 import { buildVehicle } from "@test/builders/vehicles";
 import { exportCsvRows } from "@test/documents/exported-csv";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 import { createPaidInvoice } from "@test/fixtures/paid-invoice";
 import { seedClients } from "@test/fixtures/seed-clients";
-import { openTestDatabase } from "@test/storage/test-database";
 
 import { clientExportTable, vehicleExportTable } from "../tables/clients";
 import { inspectionExportTable } from "../tables/jobs";
 import { paymentExportTable } from "../tables/payments";
 import { quoteExportTable } from "../tables/quotes";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 it("leaves out a deleted client", async () => {
   const [{ id }] = await seedClients(database, 1);

@@ -1,14 +1,8 @@
-import type { Database } from "@/database/database";
 import { DEMO_CLIENTS_CSV } from "@dev/demo/spreadsheets";
 import { importCsv, listSavedRecords, planCsv, previewCsv } from "@test/actions/import-actions";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 const importLines = (...lines: string[]) => importCsv(database, "clients", lines.join("\n"));
 const previewLines = (...lines: string[]) => previewCsv(database, "clients", lines.join("\n"));

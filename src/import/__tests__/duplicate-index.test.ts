@@ -1,15 +1,9 @@
-import type { Database } from "@/database/database";
 import { importCsv, listSavedRecords, previewCsv } from "@test/actions/import-actions";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { ROWS_PER_CHUNK } from "../spreadsheet";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 /** Builds a file whose first chunk ends with `firstLines`, and whose second chunk is `secondLines`. */
 function buildTwoChunks(header: string, firstLines: string[], secondLines: string[]): string {

@@ -1,19 +1,13 @@
-import type { Database } from "@/database/database";
 import { DEMO_CLIENTS_CSV } from "@dev/demo/spreadsheets";
 import { listSavedRecords, planCsv, previewCsv } from "@test/actions/import-actions";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
 import { PlanCancelledError } from "../import-plan";
 import { ROWS_PER_CHUNK } from "../spreadsheet";
 
 const FOUR_CHUNKS_CSV = `Name\n${"Dana\n".repeat(ROWS_PER_CHUNK * 4)}`;
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 it("counts the rows by outcome", async () => {
   const { rowCounts } = await planCsv(database, "clients", DEMO_CLIENTS_CSV);

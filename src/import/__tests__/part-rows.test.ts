@@ -1,13 +1,7 @@
-import type { Database } from "@/database/database";
 import { importCsv, listSavedRecords, previewCsv } from "@test/actions/import-actions";
-import { openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 const importLines = (...lines: string[]) => importCsv(database, "parts", lines.join("\n"));
 const previewLines = (...lines: string[]) => previewCsv(database, "parts", lines.join("\n"));

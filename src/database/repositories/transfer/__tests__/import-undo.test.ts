@@ -1,4 +1,3 @@
-import type { Database } from "@/database/database";
 import { createRecord, updateRecord } from "@/database/records";
 import { listParts } from "@/database/repositories/inventory/parts";
 import { recordStockCount } from "@/database/repositories/inventory/stock";
@@ -7,16 +6,12 @@ import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { importCsv, listSavedRecords } from "@test/actions/import-actions";
 import { buildInvoice } from "@test/builders/billing";
 import { buildJob } from "@test/builders/jobs";
-import { FIRST_PAGE, openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
 import { undoImport } from "../import-undo";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 const undoBatch = ({ id }: { id: string }) => database.write((tx) => undoImport(tx, id));
 

@@ -1,18 +1,13 @@
-import type { Database } from "@/database/database";
 import { listParts } from "@/database/repositories/inventory/parts";
 import { DEMO_CLIENTS_CSV, DEMO_PARTS_CSV } from "@dev/demo/spreadsheets";
 import { importCsv, listSavedRecords, planCsv } from "@test/actions/import-actions";
-import { FIRST_PAGE, openTestDatabase } from "@test/storage/test-database";
+import { setUpDatabase } from "@test/fixtures/database-fixture";
+import { FIRST_PAGE } from "@test/storage/test-database";
 
 import { countPlannedRecords } from "../import-plan";
 import { saveImport } from "../imports";
 
-let database: Database;
-
-beforeEach(async () => {
-  database = await openTestDatabase();
-});
-afterEach(() => database.close());
+const database = setUpDatabase();
 
 async function failDuringSave() {
   const plan = await planCsv(database, "clients", DEMO_CLIENTS_CSV);
