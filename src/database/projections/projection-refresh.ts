@@ -1,15 +1,15 @@
-import { sql } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
+import { scanTable } from "@/database/table-scan";
 import { splitIntoChunks } from "@/utils/collections";
 
 import type { Projection } from "./projection";
 
 type SourceTable = SQLiteTable & { id: SQLiteColumn };
 
-/** Larger chunks save little time, and raise the peak memory of a first sync. */
 const KEYS_PER_REFRESH = 500;
 
 /** Returns one row per record, with its value of each of `keyColumns`. */
@@ -58,24 +58,15 @@ export async function refreshProjections(tx: Transaction): Promise<void> {
 }
 
 /** Reads in rowid order, in which the records of one chunk, and their children, share pages. */
-async function refreshAllKeys(
+function refreshAllKeys(
   tx: Transaction,
   projection: Projection,
   keyColumn: SQLiteColumn,
 ): Promise<void> {
-  let lastRowid = 0;
-  for (;;) {
-    const rows = await tx.values<[rowid: number, key: string]>(sql`
-      select rowid, ${keyColumn} from ${keyColumn.table}
-      where rowid > ${lastRowid} and ${keyColumn} is not null
-      order by rowid limit ${KEYS_PER_REFRESH}
-    `);
-    if (rows.length === 0) {
-      return;
-    }
-    await projection.refreshRows(tx, [...new Set(rows.map(([, key]) => key))]);
-    [lastRowid] = rows[rows.length - 1];
-  }
+  const scan = { table: keyColumn.table, columns: [keyColumn], condition: isNotNull(keyColumn) };
+  return scanTable<[key: string]>(tx, scan, (rows) =>
+    projection.refreshRows(tx, [...new Set(rows.map(([key]) => key))]),
+  );
 }
 
 /** Recomputes every projection row, after records were stored without marking their keys. */
