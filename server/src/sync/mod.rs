@@ -1,7 +1,9 @@
 //! Record sync: devices push their changes and pull everyone's in sequence order.
 
+mod bulk_pull;
 mod cursor;
 mod merge;
+mod page;
 mod pull;
 mod push;
 mod push_budget;
@@ -24,5 +26,6 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(push::push_records))
         .routes(routes!(pull::pull_records))
+        .routes(routes!(bulk_pull::pull_bulk_page))
         .routes(routes!(socket::open_event_socket))
 }

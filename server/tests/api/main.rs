@@ -3,6 +3,7 @@
 
 mod account_deletion;
 mod auth;
+mod bulk_pull;
 mod client_address;
 mod config;
 mod conflicts;
