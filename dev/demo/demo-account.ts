@@ -4,10 +4,9 @@ import type { Credentials, SessionTokens, SetNextNumberRequest } from "@/api/api
 import { createSession, registerAccount } from "@/api/auth-api";
 import { createTokenClient } from "@/api/authenticated-client";
 import { getNextNumbers, setNextNumber } from "@/api/numbers-api";
-import { MAX_PUSH_RECORD_COUNT, pushRecords } from "@/api/sync-api";
+import { MAX_PUSH_RECORD_COUNT, pushRecords, pullRecords } from "@/api/sync-api";
 import type { SyncRecord } from "@/domain/records";
 import { splitIntoChunks } from "@/utils/collections";
-import { pullRecords } from "@dev/pull-records";
 
 import type { DemoRecord } from "./demo-record";
 import { buildDemoVersions } from "./demo-versions";

@@ -1,10 +1,12 @@
-import { Router } from "express";
+import { type Request, Router } from "express";
 import { z } from "zod";
 
-import type { PullResponse, PushResponse, RejectedRecord } from "@/api/api-types";
+import type { BulkPageTrailer, PullResponse, PushResponse, RejectedRecord } from "@/api/api-types";
 import { MAX_PUSH_RECORD_COUNT } from "@/api/sync-api";
 import type { SyncRecord } from "@/domain/records";
 import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/sync/record-versions";
+import { toVersionRow } from "@/domain/sync/version-rows";
+import { groupBy } from "@/utils/collections";
 
 import { authenticateRequest } from "./auth";
 import { HttpError } from "./http-error";
@@ -53,9 +55,12 @@ export function createSyncRouter(state: BackendState): Router {
   });
 
   router.get("/sync/pull", (request, response) => {
-    const { account } = authenticateRequest(state, request);
-    const { since, limit } = pullQuerySchema.parse(request.query);
-    response.json(readPage(account, since === undefined ? 0 : parseCursor(account, since), limit));
+    response.json(readPage(state, request));
+  });
+
+  router.get("/sync/bulk-pull", (request, response) => {
+    const body = formatBulkPage(readPage(state, request));
+    response.type("application/x-ndjson").send(body);
   });
 
   return router;
@@ -85,7 +90,21 @@ function parseCursor(account: Account, cursor: string): number {
   return Number(sequence);
 }
 
-function readPage(account: Account, afterSequence: number, limit: number): PullResponse {
+function formatBulkPage({ records, ...position }: PullResponse): string {
+  const recordsByEntity = groupBy(records, ({ entity }) => entity);
+  const rowGroups = [...recordsByEntity.values()].map((group) => group.map(toVersionRow));
+  const trailer: BulkPageTrailer = {
+    entities: [...recordsByEntity.keys()],
+    recordCount: records.length,
+    ...position,
+  };
+  return [...rowGroups, trailer].map((line) => JSON.stringify(line)).join("\n");
+}
+
+function readPage(state: BackendState, request: Request): PullResponse {
+  const { account } = authenticateRequest(state, request);
+  const { since, limit } = pullQuerySchema.parse(request.query);
+  const afterSequence = since === undefined ? 0 : parseCursor(account, since);
   const remaining = [...account.records.values()].filter(
     ({ sequence }) => sequence > afterSequence,
   );

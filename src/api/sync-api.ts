@@ -1,16 +1,27 @@
-import type { SyncRecord } from "@/domain/records";
+import type { EntityName, SyncRecord } from "@/domain/records";
 
 import type { ApiClient } from "./api-client";
-import type { PullResponse, PushResponse } from "./api-types";
+import type { BulkPageTrailer, PagePosition, PullResponse, PushResponse } from "./api-types";
 
 export const MAX_PUSH_RECORD_COUNT = 1000;
 
 /** Long enough to transfer a full page or batch on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 90_000;
 
-/** A `PullResponse` whose records are left as text, for SQLite to parse. */
-export interface PulledPage extends Omit<PullResponse, "records"> {
-  recordsJson: string;
+export interface BulkPage extends Omit<BulkPageTrailer, "entities"> {
+  /** `rowsJson` is an array of `VersionRow`, left as text for SQLite to parse. */
+  groups: { entity: EntityName; rowsJson: string }[];
+}
+
+interface TypedTrailer extends BulkPageTrailer {
+  entities: EntityName[];
+}
+
+/** A captive portal answers any request with a success status and a body of its own. */
+function assertHasCursor({ cursor }: PagePosition): void {
+  if (!cursor) {
+    throw new Error(`The pulled page has cursor ${cursor}, expected a string`);
+  }
 }
 
 export function pushRecords(client: ApiClient, records: SyncRecord[]): Promise<PushResponse> {
@@ -22,22 +33,28 @@ export function pushRecords(client: ApiClient, records: SyncRecord[]): Promise<P
   });
 }
 
-export async function pullPage(client: ApiClient, cursor?: string): Promise<PulledPage> {
-  const body = await client.sendRequest<string>({
+export async function pullRecords(client: ApiClient, cursor?: string): Promise<PullResponse> {
+  const page = await client.sendRequest<PullResponse>({
     method: "GET",
     url: "/sync/pull",
+    params: { since: cursor },
+    timeout: TRANSFER_TIMEOUT_MS,
+  });
+  assertHasCursor(page);
+  return page;
+}
+
+export async function pullBulkPage(client: ApiClient, cursor?: string): Promise<BulkPage> {
+  const body = await client.sendRequest<string>({
+    method: "GET",
+    url: "/sync/bulk-pull",
     params: { since: cursor },
     responseType: "text",
     timeout: TRANSFER_TIMEOUT_MS,
   });
-  // `records` is the only field of a `PullResponse` that has a bracket in it.
-  const recordsStart = body.indexOf("[");
-  const recordsEnd = body.lastIndexOf("]") + 1;
-  const { records, ...position }: PullResponse = JSON.parse(
-    `${body.slice(0, recordsStart)}[]${body.slice(recordsEnd)}`,
-  );
-  if (!position.cursor) {
-    throw new Error(`The pull response of ${body.length} characters has no cursor`);
-  }
-  return { ...position, recordsJson: body.slice(recordsStart, recordsEnd) };
+  const lines = body.split("\n");
+  const { entities, ...page }: TypedTrailer = JSON.parse(lines[lines.length - 1]);
+  assertHasCursor(page);
+  const groups = entities.map((entity, index) => ({ entity, rowsJson: lines[index] }));
+  return { ...page, groups };
 }

@@ -8,10 +8,10 @@ import { restoreIndexes } from "./deferred-indexes";
 import { applyMigrations } from "./migrate";
 import migrationScripts from "./migrations/bundle.json";
 import type { StaleKeys } from "./projections/projection";
-import { rebuildProjections, refreshProjections } from "./projections/projection-refresh";
+import { rebuildProjections } from "./projections/projection-rebuild";
+import { refreshProjections } from "./projections/projection-refresh";
 import { projections } from "./projections/projection-registry";
-import { CREATE_STAGING_TABLE } from "./staged-records";
-import { FLUSHED_WRITE_PRAGMAS, runInTransaction, runInUnflushedTransaction } from "./transaction";
+import { runInBulkTransaction, runInTransaction } from "./transaction";
 
 export type Reader = Pick<SqliteRemoteDatabase, "select" | "selectDistinct" | "values" | "$count">;
 
@@ -40,20 +40,18 @@ export interface Database {
    * `reader` and `write` wait for the transaction to end.
    */
   write<T>(action: (tx: Transaction) => Promise<T>): Promise<T>;
-  /**
-   * Like `write`, but does not wait for the disk: a power loss can undo the transaction, whole, until
-   * the next `write`. Use it only for data that can be downloaded again.
-   */
-  writeUnflushed<T>(action: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Like `write`, but faster for a transaction that adds megabytes, and slower for a small one. */
+  writeBulk<T>(action: (tx: Transaction) => Promise<T>): Promise<T>;
   /** Calls `listener` after each commit that wrote to a table. Returns the unsubscribe function. */
   subscribe(listener: ChangeListener): () => void;
   close(): Promise<void>;
 }
 
-// A negative cache_size is in KiB. journal_size_limit shrinks the log after a large pull.
+// With synchronous = FULL, a commit survives a power loss. A negative cache_size is in KiB.
+// journal_size_limit shrinks the log after a large transaction.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
-  ${FLUSHED_WRITE_PRAGMAS}
+  PRAGMA synchronous = FULL;
   PRAGMA cache_size = -16384;
   PRAGMA journal_size_limit = ${32 * 1024 * 1024};
   PRAGMA temp_store = MEMORY;
@@ -75,7 +73,7 @@ export async function initializeDatabase(
   connection: SqliteConnection,
   { createId, getNow = () => new Date() }: DatabaseOptions,
 ): Promise<Database> {
-  await connection.executeScript(CONNECTION_PRAGMAS + CREATE_STAGING_TABLE);
+  await connection.executeScript(CONNECTION_PRAGMAS);
 
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
@@ -124,7 +122,7 @@ export async function initializeDatabase(
       mutex.runExclusive(() => connection.executeStatement(statement, parameters)),
     ),
     write: (action) => runWrite(action, runInTransaction),
-    writeUnflushed: (action) => runWrite(action, runInUnflushedTransaction),
+    writeBulk: (action) => runWrite(action, runInBulkTransaction),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,33 +1,45 @@
 import { getTableName, sql } from "drizzle-orm";
-import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { isOneOf } from "./conditions";
+import type { Transaction } from "./database";
 import { deferredIndexes } from "./schema/sync";
 import { syncedTables } from "./schema/synced-tables";
 
-type SchemaWriter = Pick<SqliteRemoteDatabase, "insert" | "delete" | "run">;
+export type DroppedIndex = typeof deferredIndexes.$inferSelect;
 
 /**
- * Drops the secondary indexes of the synced tables until `restoreIndexes`, because building an
- * index once is faster than updating it in every commit of a bulk load. The sync queue's stay.
+ * Drops the secondary indexes of `tables`, because building an index once is faster than updating
+ * it for each row of a bulk load. The sync queue's indexes stay.
  */
-export async function deferIndexes(tx: SchemaWriter): Promise<void> {
-  const tableNames = Object.values(syncedTables).map(getTableName);
+export async function dropIndexes(tx: Transaction, tables: SQLiteTable[]): Promise<DroppedIndex[]> {
+  const isOnTable = isOneOf(sql`tbl_name`, tables.map(getTableName));
   const indexes = await tx
-    .insert(deferredIndexes)
-    .select(
-      sql`select name, sql from sqlite_schema
-        where type = 'index' and sql is not null and ${isOneOf(sql`tbl_name`, tableNames)}
-          and name <> tbl_name || '_unsynced'`,
-    )
-    .returning();
+    .select({ name: sql<string>`name`, createStatement: sql<string>`sql` })
+    .from(sql`sqlite_schema`)
+    .where(
+      sql`type = 'index' and sql is not null and ${isOnTable} and name <> tbl_name || '_unsynced'`,
+    );
   for (const { name } of indexes) {
     await tx.run(sql`drop index ${sql.identifier(name)}`);
   }
+  return indexes;
 }
 
-export async function restoreIndexes(tx: SchemaWriter): Promise<void> {
-  for (const { createStatement } of await tx.delete(deferredIndexes).returning()) {
+export async function createIndexes(tx: Transaction, indexes: DroppedIndex[]): Promise<void> {
+  for (const { createStatement } of indexes) {
     await tx.run(sql.raw(createStatement));
   }
+}
+
+/** Drops the indexes of the synced tables until `restoreIndexes`, which may run after a restart. */
+export async function deferIndexes(tx: Transaction): Promise<void> {
+  const indexes = await dropIndexes(tx, Object.values(syncedTables));
+  if (indexes.length > 0) {
+    await tx.insert(deferredIndexes).values(indexes);
+  }
+}
+
+export async function restoreIndexes(tx: Transaction): Promise<void> {
+  await createIndexes(tx, await tx.delete(deferredIndexes).returning());
 }

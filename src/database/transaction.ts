@@ -1,9 +1,5 @@
 import type { SqliteConnection } from "@/adapters/sqlite/sqlite-adapter";
 
-// With synchronous = FULL, a commit survives a power loss. wal_autocheckpoint counts 4 KiB pages.
-export const FLUSHED_WRITE_PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 1000;";
-const UNFLUSHED_WRITE_PRAGMAS = "PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 16384;";
-
 /** Commits what `action` wrote on `connection`, or rolls it back and rethrows. */
 export async function runInTransaction<T>(
   connection: SqliteConnection,
@@ -21,15 +17,26 @@ export async function runInTransaction<T>(
   }
 }
 
-/** Like `runInTransaction`, but the commit does not wait for the disk. */
-export async function runInUnflushedTransaction<T>(
+/**
+ * Like `runInTransaction`, but with a rollback journal, which writes each new page of the file once.
+ * The write-ahead log writes it twice: to the log, and again at the checkpoint.
+ */
+export async function runInBulkTransaction<T>(
   connection: SqliteConnection,
   action: () => Promise<T>,
 ): Promise<T> {
+  await trySetJournalMode(connection, "DELETE");
   try {
-    await connection.executeScript(UNFLUSHED_WRITE_PRAGMAS);
     return await runInTransaction(connection, action);
   } finally {
-    await connection.executeScript(FLUSHED_WRITE_PRAGMAS);
+    await trySetJournalMode(connection, "WAL");
   }
+}
+
+/** A second connection or a full disk prevents the change, which affects only speed. */
+async function trySetJournalMode(
+  connection: SqliteConnection,
+  journalMode: "DELETE" | "WAL",
+): Promise<void> {
+  await connection.executeScript(`PRAGMA journal_mode = ${journalMode}`).catch(() => undefined);
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import type { BulkPage } from "@/api/sync-api";
 import type { SyncRecord } from "@/domain/records";
+import { toVersionRow } from "@/domain/sync/version-rows";
+import { groupBy } from "@/utils/collections";
 
 import { buildClient } from "./clients";
 import { DEFAULT_TIMESTAMP } from "./defaults";
@@ -29,4 +32,18 @@ export function buildNextVersion(previous: ClientRecord, elapsedMs: number): Cli
     ancestorRevisions: [...previous.ancestorRevisions, previous.revision],
     updatedAt: new Date(Date.parse(previous.updatedAt) + elapsedMs).toISOString(),
   };
+}
+
+/** A page of a first sync, followed by `remainingCount` more records. */
+export function buildBulkPage(records: SyncRecord[], remainingCount: number): BulkPage {
+  const groups = [...groupBy(records, ({ entity }) => entity)].map(([entity, group]) => ({
+    entity,
+    rowsJson: JSON.stringify(group.map(toVersionRow)),
+  }));
+  const position = {
+    cursor: `before-${remainingCount}`,
+    hasMore: remainingCount > 0,
+    remainingCount,
+  };
+  return { groups, recordCount: records.length, ...position };
 }

@@ -1,6 +1,6 @@
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import { createSession, refreshSession, registerAccount, revokeSession } from "@/api/auth-api";
-import { pullRecords } from "@dev/pull-records";
+import { pullRecords } from "@/api/sync-api";
 import { buildCredentials, registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";

@@ -1,5 +1,5 @@
-import { pushRecords } from "@/api/sync-api";
-import { pullRecords } from "@dev/pull-records";
+import { pullBulkPage, pullRecords, pushRecords } from "@/api/sync-api";
+import { toVersionRow } from "@/domain/sync/version-rows";
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildSyncRecord } from "@test/builders/sync-records";
@@ -7,16 +7,28 @@ import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
 
+const records = Object.entries(buildDataByEntity()).map(([entity, data]) =>
+  entity === "syncConflict" ? buildSyncConflict(data) : { ...buildSyncRecord(), entity, data },
+);
+
 describeBackends((getUrl) => {
-  it("returns a pushed record of every entity unchanged", async () => {
-    const { apiClient } = await registerApiAccount(getUrl());
-    const records = Object.entries(buildDataByEntity()).map(([entity, data]) =>
-      entity === "syncConflict" ? buildSyncConflict(data) : { ...buildSyncRecord(), entity, data },
-    );
-
+  let apiClient;
+  beforeEach(async () => {
+    ({ apiClient } = await registerApiAccount(getUrl()));
     await pushRecords(apiClient, records);
+  });
 
+  it("returns a pushed record of every entity unchanged", async () => {
     const page = await pullRecords(apiClient);
+
     expect(page.records).toEqual(records);
+  });
+
+  it("returns the same records as rows in a bulk page", async () => {
+    const { groups } = await pullBulkPage(apiClient);
+
+    expect(new Map(groups.map(({ entity, rowsJson }) => [entity, JSON.parse(rowsJson)]))).toEqual(
+      new Map(records.map((record) => [record.entity, [toVersionRow(record)]])),
+    );
   });
 });

@@ -1,13 +1,12 @@
 import { mkdir, rm, writeFile } from "node:fs/promises";
 
 import { findMissingMedia } from "@/api/media-api";
-import { pushRecords } from "@/api/sync-api";
+import { pushRecords, pullRecords } from "@/api/sync-api";
 import { summarizeSync } from "@/components/sync/sync-summary";
 import { createRecord, findRecord } from "@/database/records";
 import { clients } from "@/database/schema/clients";
 import { storeImage } from "@/sync/media/media-store";
 import { uploadPendingMedia } from "@/sync/media/media-upload";
-import { pullRecords } from "@dev/pull-records";
 import { createStandInFiles } from "@dev/stand-ins/stand-in-files";
 import { getPictureUri } from "@dev/stand-ins/stand-in-photo-picker";
 import { buildClient } from "@test/builders/clients";

@@ -2,11 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import type { ApiClient } from "@/api/api-client";
 import { createPaymentLink, startOnboarding } from "@/api/payments-api";
-import { pushRecords } from "@/api/sync-api";
+import { pushRecords, pullRecords } from "@/api/sync-api";
 import type { InvoiceData } from "@/domain/entities";
 import type { EntityData, EntityName, SyncRecord } from "@/domain/records";
 import { type FakeStripe, startFakeStripe } from "@dev/fake-stripe/fake-stripe";
-import { pullRecords } from "@dev/pull-records";
 import { buildInvoice } from "@test/builders/billing";
 import { buildSyncRecord } from "@test/builders/sync-records";
 import { type ApiAccount, registerApiAccount } from "@test/sync/api-account";

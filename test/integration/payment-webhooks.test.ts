@@ -1,9 +1,9 @@
 import { createPaymentLink } from "@/api/payments-api";
+import { pullRecords } from "@/api/sync-api";
 import { calculateInvoiceBalance } from "@/domain/billing/invoice-balance";
 import { payLink, refundPayment, settleDebit } from "@dev/fake-stripe/payments";
 import { type FakeStripeState, getObject } from "@dev/fake-stripe/state";
 import { deliverEvent } from "@dev/fake-stripe/webhooks";
-import { pullRecords } from "@dev/pull-records";
 import { buildPayment } from "@test/builders/billing";
 import { DEFAULT_TIMESTAMP } from "@test/builders/defaults";
 import { waitUntil } from "@test/wait-until";

@@ -1,7 +1,6 @@
 import type { ApiClient } from "@/api/api-client";
 import type { PullResponse } from "@/api/api-types";
-import { MAX_PUSH_RECORD_COUNT, pushRecords } from "@/api/sync-api";
-import { pullRecords } from "@dev/pull-records";
+import { MAX_PUSH_RECORD_COUNT, pushRecords, pullRecords } from "@/api/sync-api";
 import { buildClient } from "@test/builders/clients";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildNextVersion, buildSyncRecord } from "@test/builders/sync-records";

@@ -5,6 +5,7 @@ import * as recordStorage from "@/database/record-storage";
 import * as syncQueue from "@/database/repositories/sync/sync-queue";
 import { syncedTables } from "@/database/schema/synced-tables";
 import * as recordVersions from "@/domain/sync/record-versions";
+import { PageStream } from "@/sync/page-stream";
 import * as push from "@/sync/push";
 
 import { commandSequence } from "./simulation/commands";
@@ -22,6 +23,13 @@ const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + inde
 function createSyncProperty(server: RestorableServer) {
   return fc.asyncProperty(commandSequence, (commands) => runSimulation(server, commands));
 }
+
+beforeEach(() => {
+  // A transaction must not wait for a suspended request. One page per transaction covers every
+  // outcome of several, and lets other steps run in between.
+  jest.spyOn(PageStream.prototype, "readPageWithin").mockResolvedValue(undefined);
+});
+afterEach(() => jest.restoreAllMocks());
 
 describe.each([
   ["fake backend", startRestorableFakeBackend],
@@ -47,7 +55,6 @@ describe("the property fails", () => {
   beforeAll(async () => {
     server = await startRestorableFakeBackend();
   });
-  afterEach(() => jest.restoreAllMocks());
   afterAll(() => server.close());
 
   async function expectViolatedInvariant() {

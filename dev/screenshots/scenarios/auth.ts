@@ -26,7 +26,7 @@ export const scenarios: Scenario[] = [
     name: "first-sync-offline",
     account: "signedOut",
     prepare: async (page) => {
-      await page.route("**/sync/pull*", (route) => route.abort());
+      await page.route("**/sync/bulk-pull*", (route) => route.abort());
       await pressButton(page, "Create an account");
       await fillField(page, "E-mail", `owner.${randomBytes(4).toString("hex")}@example.com`);
       await fillField(page, "Password", "valid-password");

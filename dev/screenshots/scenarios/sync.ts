@@ -5,7 +5,7 @@ import type { Page } from "@playwright/test";
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import { registerAccount } from "@/api/auth-api";
 import { createAuthenticatedClient, createMemoryTokenStorage } from "@/api/authenticated-client";
-import { pushRecords } from "@/api/sync-api";
+import { pushRecords, pullRecords } from "@/api/sync-api";
 import { calculateDocumentTotals } from "@/domain/document-totals";
 import type { SyncRecord } from "@/domain/records";
 import {
@@ -16,7 +16,6 @@ import {
   waitForText,
 } from "@dev/browser/page-actions";
 import { setOnline } from "@dev/browser/preview-page";
-import { pullRecords } from "@dev/pull-records";
 
 import type { Scenario } from "../scenario";
 import { createScenarioSession } from "../scenario-session";

@@ -77,7 +77,7 @@ it("gives an old file the records and projection rows of a current one", async (
 
 it("leaves an old file unchanged if a projection fails to rebuild", async () => {
   const expectedRows = await dumpRows(oldFile);
-  jest.spyOn(stockProjection, "refreshRows").mockRejectedValue(new Error("Disk is full"));
+  jest.spyOn(stockProjection, "writeRows").mockRejectedValue(new Error("Disk is full"));
 
   await expect(openDatabase(oldFile)).rejects.toThrow("Disk is full");
 
@@ -85,9 +85,9 @@ it("leaves an old file unchanged if a projection fails to rebuild", async () => 
 });
 
 it("rebuilds no projection of a current file", async () => {
-  const refreshRows = jest.spyOn(stockProjection, "refreshRows");
+  const writeRows = jest.spyOn(stockProjection, "writeRows");
 
   await openDatabase(currentFile);
 
-  expect(refreshRows).not.toHaveBeenCalled();
+  expect(writeRows).not.toHaveBeenCalled();
 });

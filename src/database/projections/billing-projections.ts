@@ -5,7 +5,10 @@ import {
   findInvoiceDetails,
   type InvoiceDetail,
 } from "@/database/repositories/billing/invoice-details";
-import { findQuoteInvoiceIds, listDeposits } from "@/database/repositories/billing/invoice-quotes";
+import {
+  findInvoiceIdsByQuoteId,
+  listDeposits,
+} from "@/database/repositories/billing/invoice-quotes";
 import { invoices, payments } from "@/database/schema/billing";
 import {
   invoiceQuotes,
@@ -19,7 +22,7 @@ import { createDepositAmounts } from "@/domain/reports/revenue";
 import { indexById } from "@/utils/collections";
 
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { deleteRows, insertRows } from "./projection-rows";
 import { buildRevenueEntries, type RevenueEntry } from "./revenue-entries";
 
 function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$inferInsert {
@@ -38,51 +41,22 @@ function buildInvoiceSummary(invoice: InvoiceDetail): typeof invoiceSummaries.$i
   };
 }
 
-/** Replaces the summaries and revenue of the invoices `keys` with those of `details`. */
-async function replaceInvoiceRows(
-  tx: Transaction,
-  keys: string[],
-  details: InvoiceDetail[],
-): Promise<void> {
-  const summaries = details.map(buildInvoiceSummary);
-  const entries = details.flatMap(buildRevenueEntries);
-  await replaceRows(
-    tx,
-    invoiceSummaries,
-    { keyColumn: invoiceSummaries.invoiceId, keys },
-    summaries,
-  );
-  await replaceRows(tx, revenueEntries, { keyColumn: revenueEntries.invoiceId, keys }, entries);
+function buildQuoteLinks(invoice: InvoiceDetail): (typeof invoiceQuotes.$inferInsert)[] {
+  if (invoice.status === "void") return [];
+  return [...new Set(invoice.data.quoteIds)].map((quoteId) => ({
+    quoteId,
+    invoiceId: invoice.id,
+    invoiceCreatedAt: invoice.createdAt,
+  }));
 }
 
-/** Rewrites the links of the invoices `keys`, and returns both the previous and the new ones. */
-async function refreshQuoteLinks(
-  tx: Transaction,
-  keys: string[],
-  details: InvoiceDetail[],
-): Promise<(typeof invoiceQuotes.$inferSelect)[]> {
-  const keyColumn = invoiceQuotes.invoiceId;
-  const previousLinks = await tx.select().from(invoiceQuotes).where(isOneOf(keyColumn, keys));
-  const links = details
-    .filter(({ status }) => status !== "void")
-    .flatMap(({ id, createdAt, data }) =>
-      [...new Set(data.quoteIds)].map((quoteId) => ({
-        quoteId,
-        invoiceId: id,
-        invoiceCreatedAt: createdAt,
-      })),
-    );
-  await replaceRows(tx, invoiceQuotes, { keyColumn, keys }, links);
-  return [...previousLinks, ...links];
+async function insertInvoiceRows(tx: Transaction, details: InvoiceDetail[]): Promise<void> {
+  await insertRows(tx, invoiceSummaries, details.map(buildInvoiceSummary));
+  await insertRows(tx, revenueEntries, details.flatMap(buildRevenueEntries));
 }
 
-/** Rewrites the revenue of the deposits on those of `quoteIds` that have no invoice. */
-async function refreshUninvoicedDeposits(tx: Transaction, quoteIds: string[]): Promise<void> {
-  const invoiceIdByQuoteId = await findQuoteInvoiceIds(tx, quoteIds);
-  const deposits = await listDeposits(
-    tx,
-    quoteIds.filter((id) => !invoiceIdByQuoteId.has(id)),
-  );
+async function insertDepositRows(tx: Transaction, quoteIds: string[]): Promise<void> {
+  const deposits = await listDeposits(tx, quoteIds);
   const depositQuoteIds = deposits.flatMap(({ data }) => data.quoteId ?? []);
   const quotesById = indexById(await findRecords(tx, "quote", depositQuoteIds));
   const entries = deposits.map(({ id, data: { quoteId, date, amountCents } }): RevenueEntry => ({
@@ -93,36 +67,46 @@ async function refreshUninvoicedDeposits(tx: Transaction, quoteIds: string[]): P
     date,
     ...createDepositAmounts(amountCents),
   }));
-  await replaceRows(
-    tx,
-    revenueEntries,
-    { keyColumn: revenueEntries.quoteId, keys: quoteIds },
-    entries,
-  );
+  await insertRows(tx, revenueEntries, entries);
 }
 
-/**
- * Maintains `invoiceSummaries`, `invoiceQuotes` and `revenueEntries`. A key is the id of an invoice
- * or of a quote, and matches no row when it is looked up as the other.
- */
-export const billingProjection: Projection = {
-  keyColumns: [invoices.id, payments.invoiceId, quotes.id, payments.quoteId],
-  rebuildColumns: [invoices.id, payments.quoteId],
-  async refreshRows(tx, keys) {
-    const details = await findInvoiceDetails(tx, keys);
-    const changedLinks = await refreshQuoteLinks(tx, keys, details);
-    const quoteIds = [...keys, ...changedLinks.map(({ quoteId }) => quoteId)];
-
-    // `details` has its deposits by the previous links. The new ones can move a deposit to
-    // or from any invoice that has, or had, the same quote.
-    const currentLinks = await tx
-      .select()
-      .from(invoiceQuotes)
-      .where(isOneOf(invoiceQuotes.quoteId, quoteIds));
-    const linkedInvoiceIds = [...changedLinks, ...currentLinks].map(({ invoiceId }) => invoiceId);
-    const linkedDetails = await findInvoiceDetails(tx, linkedInvoiceIds);
-    const detailsById = indexById([...details, ...linkedDetails]);
-    await replaceInvoiceRows(tx, [...keys, ...linkedInvoiceIds], [...detailsById.values()]);
-    await refreshUninvoicedDeposits(tx, quoteIds);
+/** Counts a quote's deposits on its earliest invoice, or on the quote until it has one. */
+const depositProjection: Projection = {
+  keyColumns: [quotes.id, payments.quoteId],
+  rebuildColumn: payments.quoteId,
+  outputColumns: [revenueEntries.quoteId],
+  async writeRows(tx, quoteIds) {
+    const invoiceIdsByQuoteId = await findInvoiceIdsByQuoteId(tx, quoteIds);
+    const invoiceIds = [...invoiceIdsByQuoteId.values()].flat();
+    if (invoiceIds.length > 0) {
+      await deleteRows(tx, invoiceProjection.outputColumns, invoiceIds);
+      await insertInvoiceRows(tx, await findInvoiceDetails(tx, invoiceIds));
+    }
+    const uninvoicedIds = quoteIds.filter((id) => !invoiceIdsByQuoteId.has(id));
+    await insertDepositRows(tx, uninvoicedIds);
   },
 };
+
+/** Builds an invoice's rows without its deposits, and leaves those to `depositProjection`. */
+const invoiceProjection: Projection = {
+  keyColumns: [invoices.id, payments.invoiceId],
+  rebuildColumn: invoices.id,
+  outputColumns: [invoiceSummaries.invoiceId, revenueEntries.invoiceId],
+  async writeRows(tx, invoiceIds) {
+    // Deleted first, so that `details` has no deposit of a quote that an invoice no longer bills.
+    const previousLinks = await tx
+      .delete(invoiceQuotes)
+      .where(isOneOf(invoiceQuotes.invoiceId, invoiceIds))
+      .returning();
+    const details = await findInvoiceDetails(tx, invoiceIds);
+    const links = details.flatMap(buildQuoteLinks);
+    await insertRows(tx, invoiceQuotes, links);
+    await insertInvoiceRows(tx, details);
+    for (const { quoteId } of [...previousLinks, ...links]) {
+      tx.staleKeys.get(depositProjection)?.add(quoteId);
+    }
+  },
+};
+
+/** Maintain `invoiceSummaries`, `invoiceQuotes` and `revenueEntries`. Must be refreshed in this order. */
+export const billingProjections = [invoiceProjection, depositProjection];

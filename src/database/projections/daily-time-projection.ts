@@ -2,14 +2,16 @@ import { dailyTime, timeEntries } from "@/database/schema/time";
 import { splitTimeEntry } from "@/domain/schedule/time-entries";
 
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 import { defineSourceQuery } from "./source-query";
 
 const findTimeEntries = defineSourceQuery("timeEntry");
 
 export const dailyTimeProjection: Projection = {
   keyColumns: [timeEntries.id],
-  async refreshRows(tx, timeEntryIds) {
+  rebuildColumn: timeEntries.id,
+  outputColumns: [dailyTime.timeEntryId],
+  async writeRows(tx, timeEntryIds) {
     const entries = await findTimeEntries(tx, timeEntryIds);
     const rows = entries.flatMap(({ id, data }) =>
       splitTimeEntry(data).map(({ date, minutes, laborCents }) => ({
@@ -20,11 +22,6 @@ export const dailyTimeProjection: Projection = {
         laborCents,
       })),
     );
-    await replaceRows(
-      tx,
-      dailyTime,
-      { keyColumn: dailyTime.timeEntryId, keys: timeEntryIds },
-      rows,
-    );
+    await insertRows(tx, dailyTime, rows);
   },
 };

@@ -10,13 +10,13 @@ import type { Projection } from "./projection";
  */
 export function defineDependency(
   projection: Projection,
-  idColumn: SQLiteColumn,
+  idColumns: SQLiteColumn[],
   listDependentKeys: (reader: Reader, values: { ids: string[] }) => Promise<{ key: string }[]>,
 ): Projection {
   return {
-    keyColumns: [idColumn],
-    rebuildColumns: [],
-    async refreshRows(tx, ids) {
+    keyColumns: idColumns,
+    outputColumns: [],
+    async writeRows(tx, ids) {
       for (const { key } of await listDependentKeys(tx, { ids })) {
         tx.staleKeys.get(projection)?.add(key);
       }

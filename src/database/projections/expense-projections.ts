@@ -10,7 +10,7 @@ import {
 } from "@/domain/expenses/expenses";
 
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 import { defineSourceQuery, type SourceRecord } from "./source-query";
 
 /**
@@ -27,9 +27,11 @@ function createExpenseProjection<Source extends ExpenseSource>(
   const findSources = defineSourceQuery(source, condition);
   return {
     keyColumns: [syncedTables[source].id],
-    async refreshRows(tx, ids) {
+    rebuildColumn: syncedTables[source].id,
+    outputColumns: [expenseEntries.id],
+    async writeRows(tx, ids) {
       const entries = (await findSources(tx, ids)).map(convertRecord);
-      await replaceRows(tx, expenseEntries, { keyColumn: expenseEntries.id, keys: ids }, entries);
+      await insertRows(tx, expenseEntries, entries);
     },
   };
 }

@@ -8,8 +8,9 @@ import type { Projection } from "./projection";
 
 export const jobVehiclesProjection: Projection = {
   keyColumns: [jobs.id],
-  async refreshRows(tx, jobIds) {
-    await tx.delete(jobVehicles).where(isOneOf(jobVehicles.jobId, jobIds));
+  rebuildColumn: jobs.id,
+  outputColumns: [jobVehicles.jobId],
+  async writeRows(tx, jobIds) {
     await tx.insert(jobVehicles).select(sql`
       select distinct ${jobs.id}, vehicle_ids.value
       from ${jobs}, json_each(${jobs.data}, '$.vehicleIds') as vehicle_ids

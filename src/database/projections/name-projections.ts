@@ -5,7 +5,7 @@ import type { EntityData } from "@/domain/records";
 import { buildSearchText, buildSortKey } from "@/domain/search";
 
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 
 function defineNameProjection<E extends NamedEntity>(
   entity: E,
@@ -13,7 +13,9 @@ function defineNameProjection<E extends NamedEntity>(
 ): Projection {
   return {
     keyColumns: [syncedTables[entity].id],
-    async refreshRows(tx, keys) {
+    rebuildColumn: syncedTables[entity].id,
+    outputColumns: [nameEntries.recordId],
+    async writeRows(tx, keys) {
       const records = await findRecords(tx, entity, keys);
       const entries = records
         .filter(({ deletedAt }) => !deletedAt)
@@ -23,7 +25,7 @@ function defineNameProjection<E extends NamedEntity>(
           sortKey: buildSortKey(getName(data)),
           searchText: buildSearchText([getName(data)]),
         }));
-      await replaceRows(tx, nameEntries, { keyColumn: nameEntries.recordId, keys }, entries);
+      await insertRows(tx, nameEntries, entries);
     },
   };
 }

@@ -1,12 +1,12 @@
-import { isNotNull, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
-import { scanTable } from "@/database/table-scan";
 import { splitIntoChunks } from "@/utils/collections";
 
 import type { Projection } from "./projection";
+import { deleteRows } from "./projection-rows";
 
 type SourceTable = SQLiteTable & { id: SQLiteColumn };
 
@@ -44,6 +44,15 @@ export async function markStaleKeys(
   }
 }
 
+export async function refreshRows(
+  tx: Transaction,
+  projection: Projection,
+  keys: string[],
+): Promise<void> {
+  await deleteRows(tx, projection.outputColumns, keys);
+  await projection.writeRows(tx, keys);
+}
+
 /**
  * Recomputes the stale projection rows. Every transaction ends with this; call it earlier only to
  * read a projection after writing its source in the same transaction.
@@ -51,29 +60,8 @@ export async function markStaleKeys(
 export async function refreshProjections(tx: Transaction): Promise<void> {
   for (const [projection, keys] of tx.staleKeys) {
     for (const keyChunk of splitIntoChunks([...keys], KEYS_PER_REFRESH)) {
-      await projection.refreshRows(tx, keyChunk);
+      await refreshRows(tx, projection, keyChunk);
     }
     keys.clear();
-  }
-}
-
-/** Reads in rowid order, in which the records of one chunk, and their children, share pages. */
-function refreshAllKeys(
-  tx: Transaction,
-  projection: Projection,
-  keyColumn: SQLiteColumn,
-): Promise<void> {
-  const scan = { table: keyColumn.table, columns: [keyColumn], condition: isNotNull(keyColumn) };
-  return scanTable<[key: string]>(tx, scan, (rows) =>
-    projection.refreshRows(tx, [...new Set(rows.map(([key]) => key))]),
-  );
-}
-
-/** Recomputes every projection row, after records were stored without marking their keys. */
-export async function rebuildProjections(tx: Transaction): Promise<void> {
-  for (const projection of tx.staleKeys.keys()) {
-    for (const keyColumn of projection.rebuildColumns ?? projection.keyColumns) {
-      await refreshAllKeys(tx, projection, keyColumn);
-    }
   }
 }

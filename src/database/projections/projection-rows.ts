@@ -5,20 +5,27 @@ import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
 import { selectJsonRows } from "@/database/json-rows";
 
-/**
- * Replaces the rows whose `keyColumn` is one of `keys` with `rows`. An absent field is stored as
- * NULL, not as a column default.
- */
-export async function replaceRows<T extends SQLiteTable>(
+/** An absent field is stored as NULL, not as a column default. */
+export async function insertRows<T extends SQLiteTable>(
   tx: Transaction,
   table: T,
-  { keyColumn, keys }: { keyColumn: SQLiteColumn; keys: readonly string[] },
   rows: readonly T["$inferInsert"][],
 ): Promise<void> {
-  await tx.delete(table).where(isOneOf(keyColumn, keys));
   if (rows.length === 0) {
     return;
   }
-  const fields = Object.keys(getTableColumns(table)).map((name) => `value ->> '$.${name}'`);
-  await tx.insert(table).select(sql`select ${sql.raw(fields.join())} from ${selectJsonRows(rows)}`);
+  const names = Object.keys(getTableColumns(table));
+  const values = rows.map((row: Record<string, unknown>) => names.map((name) => row[name]));
+  const fields = sql.raw(names.map((_, index) => `value ->> '$[${index}]'`).join());
+  await tx.insert(table).select(sql`select ${fields} from ${selectJsonRows(values)}`);
+}
+
+export async function deleteRows(
+  tx: Transaction,
+  keyColumns: readonly SQLiteColumn[],
+  keys: readonly string[],
+): Promise<void> {
+  for (const keyColumn of keyColumns) {
+    await tx.delete(keyColumn.table).where(isOneOf(keyColumn, keys));
+  }
 }

@@ -11,12 +11,14 @@ export interface Projection {
    */
   keyColumns: SQLiteColumn[];
   /**
-   * Those of `keyColumns` whose keys alone produce every row, such as `[invoices.id]`. A rebuild
-   * skips the others. The default is all of `keyColumns`.
+   * The one of `keyColumns` whose keys produce every row, such as `invoices.id`. Without it, a
+   * rebuild skips this projection.
    */
-  rebuildColumns?: SQLiteColumn[];
-  /** Recomputes the rows for `keys`. A key's record may be deleted, or may not have arrived yet. */
-  refreshRows(tx: Transaction, keys: string[]): Promise<void>;
+  rebuildColumn?: SQLiteColumn;
+  /** Columns of derived tables that hold the key. A key's rows are deleted before `writeRows`. */
+  outputColumns: SQLiteColumn[];
+  /** Stores the rows of `keys`. A key's record may be deleted, or may not have arrived yet. */
+  writeRows(tx: Transaction, keys: string[]): Promise<void>;
 }
 
 /** The keys that each projection must recompute before the transaction commits. */

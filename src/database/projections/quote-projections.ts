@@ -1,4 +1,7 @@
+import { sql } from "drizzle-orm";
+
 import { isOneOf } from "@/database/conditions";
+import { definePreparedQuery } from "@/database/prepared-query";
 import { findQuoteDetails, type QuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { invoices, payments } from "@/database/schema/billing";
 import { invoiceQuotes } from "@/database/schema/billing-projections";
@@ -7,8 +10,9 @@ import { quoteApprovals, quotes } from "@/database/schema/quotes";
 import { buildDocumentSearchText } from "@/domain/billing/documents";
 import { isPendingStage } from "@/domain/quotes/quotes";
 
+import { defineDependency } from "./dependency";
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 
 function buildQuoteSortKey({ issuedAt, createdAt, data }: QuoteDetail): string {
   return `${issuedAt} ${createdAt} ${data.number ?? ""}`;
@@ -44,39 +48,35 @@ function buildDeclinedWorkEntries(quote: QuoteDetail): (typeof declinedWorkEntri
   return vehicles.map(({ vehicleId }) => ({ ...entry, vehicleId }));
 }
 
-/** Maintains `quoteSummaries` and `declinedWorkEntries`. Reads `invoiceQuotes`. */
-export const quoteProjection: Projection = {
+const quoteProjection: Projection = {
   keyColumns: [quotes.id, quoteApprovals.quoteId, payments.quoteId],
-  rebuildColumns: [quotes.id],
-  async refreshRows(tx, keys) {
+  rebuildColumn: quotes.id,
+  outputColumns: [quoteSummaries.quoteId, declinedWorkEntries.quoteId],
+  async writeRows(tx, keys) {
     const details = await findQuoteDetails(tx, keys);
     const summaries = details.map(buildQuoteSummary);
     const entries = details.flatMap(buildDeclinedWorkEntries);
-    await replaceRows(tx, quoteSummaries, { keyColumn: quoteSummaries.quoteId, keys }, summaries);
-    await replaceRows(
-      tx,
-      declinedWorkEntries,
-      { keyColumn: declinedWorkEntries.quoteId, keys },
-      entries,
-    );
+    await insertRows(tx, quoteSummaries, summaries);
+    await insertRows(tx, declinedWorkEntries, entries);
   },
 };
 
-/** Refreshes the quotes that a changed invoice bills now, or billed before the change. */
-export const invoicedQuoteProjection: Projection = {
-  keyColumns: [invoices.id, payments.invoiceId],
-  rebuildColumns: [],
-  async refreshRows(tx, invoiceIds) {
-    const previouslyBilled = tx
-      .select({ quoteId: quoteSummaries.quoteId })
-      .from(quoteSummaries)
-      .where(isOneOf(quoteSummaries.invoiceId, invoiceIds));
-    const rows = await tx
-      .select({ quoteId: invoiceQuotes.quoteId })
-      .from(invoiceQuotes)
-      .where(isOneOf(invoiceQuotes.invoiceId, invoiceIds))
-      .union(previouslyBilled);
-    const quoteIds = rows.map(({ quoteId }) => quoteId);
-    if (quoteIds.length > 0) await quoteProjection.refreshRows(tx, quoteIds);
-  },
-};
+/** The quotes that one of the invoices `ids` bills now, or billed before a write. */
+const selectBilledQuotes = definePreparedQuery((reader) => {
+  const ids = sql.placeholder("ids");
+  const previouslyBilled = reader
+    .select({ key: quoteSummaries.quoteId })
+    .from(quoteSummaries)
+    .where(isOneOf(quoteSummaries.invoiceId, ids));
+  return reader
+    .select({ key: invoiceQuotes.quoteId })
+    .from(invoiceQuotes)
+    .where(isOneOf(invoiceQuotes.invoiceId, ids))
+    .union(previouslyBilled);
+});
+
+/** Must be refreshed in this order, after `billingProjections`. */
+export const quoteProjections = [
+  defineDependency(quoteProjection, [invoices.id, payments.invoiceId], selectBilledQuotes),
+  quoteProjection,
+];

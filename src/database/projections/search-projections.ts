@@ -19,7 +19,7 @@ import { buildSearchText, buildSortKey, getSearchablePhone } from "@/domain/sear
 import { formatUnitNumber } from "@/domain/vehicles/vehicles";
 
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 import { defineSourceQuery, type SourceRecord } from "./source-query";
 
 type SearchEntry = typeof searchEntries.$inferInsert;
@@ -97,10 +97,11 @@ function defineSearchProjection(
 ): Projection {
   return {
     keyColumns: [idColumn],
-    rebuildColumns: [idColumn],
-    async refreshRows(tx, keys) {
+    rebuildColumn: idColumn,
+    outputColumns: [searchEntries.recordId],
+    async writeRows(tx, keys) {
       const entries = await buildEntries(tx, keys);
-      await replaceRows(tx, searchEntries, { keyColumn: searchEntries.recordId, keys }, entries);
+      await insertRows(tx, searchEntries, entries);
     },
   };
 }
@@ -108,8 +109,8 @@ function defineSearchProjection(
 /** Copies a vehicle's changed text to the entries of its jobs. */
 const vehicleTextProjection: Projection = {
   keyColumns: [vehicles.id],
-  rebuildColumns: [],
-  async refreshRows(tx, vehicleIds) {
+  outputColumns: [],
+  async writeRows(tx, vehicleIds) {
     const jobIds = tx
       .select({ jobId: jobVehicles.jobId })
       .from(jobVehicles)
@@ -128,7 +129,7 @@ const jobSearchProjection: Projection = {
   keyColumns: [jobs.id, syncedTables.invoice.jobId],
 };
 
-/** Must be refreshed in this order, after `billingProjection` and `jobVehiclesProjection`. */
+/** Must be refreshed in this order, after `billingProjections` and `jobVehiclesProjection`. */
 export const searchProjections = [
   // A deleted client keeps its entry, because it is listed as archived if it has invoices.
   defineSearchProjection(clients.id, async (reader, ids) =>

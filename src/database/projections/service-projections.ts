@@ -16,7 +16,7 @@ import { isMatchingRecord } from "@/domain/maintenance/service-intervals";
 import { defineDependency } from "./dependency";
 import { buildLastServices, isActiveVehicle, isBooking, recordMatchFields } from "./last-services";
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 
 const ids = sql.placeholder("ids");
 
@@ -82,7 +82,9 @@ async function listRematchedVehicles(
 
 const serviceIntervalsProjection: Projection = {
   keyColumns: [maintenanceTemplates.id],
-  async refreshRows(tx, keys) {
+  rebuildColumn: maintenanceTemplates.id,
+  outputColumns: [serviceIntervals.templateId],
+  async writeRows(tx, keys) {
     const templates = await findRecords(tx, "maintenanceTemplate", keys);
     const rows = templates.map(({ id, deletedAt, data }) => ({
       templateId: id,
@@ -91,7 +93,7 @@ const serviceIntervalsProjection: Projection = {
       intervalMiles: data.intervalMiles || null,
       deletedAt,
     }));
-    await replaceRows(tx, serviceIntervals, { keyColumn: serviceIntervals.templateId, keys }, rows);
+    await insertRows(tx, serviceIntervals, rows);
   },
 };
 
@@ -103,18 +105,19 @@ const lastServicesProjection: Projection = {
     diagnosticScans.vehicleId,
     reminders.vehicleId,
   ],
-  rebuildColumns: [vehicles.id],
-  async refreshRows(tx, keys) {
+  rebuildColumn: vehicles.id,
+  outputColumns: [lastServices.vehicleId],
+  async writeRows(tx, keys) {
     const rows = await buildLastServices(tx, keys);
-    await replaceRows(tx, lastServices, { keyColumn: lastServices.vehicleId, keys }, rows);
+    await insertRows(tx, lastServices, rows);
   },
 };
 
 /** Must be refreshed in this order, after `jobVehiclesProjection`. */
 export const serviceProjections = [
-  defineDependency(lastServicesProjection, maintenanceTemplates.id, listRematchedVehicles),
-  defineDependency(lastServicesProjection, clients.id, selectToggledVehicles),
-  defineDependency(lastServicesProjection, jobs.id, selectBookedVehicles),
+  defineDependency(lastServicesProjection, [maintenanceTemplates.id], listRematchedVehicles),
+  defineDependency(lastServicesProjection, [clients.id], selectToggledVehicles),
+  defineDependency(lastServicesProjection, [jobs.id], selectBookedVehicles),
   serviceIntervalsProjection,
   lastServicesProjection,
 ];

@@ -6,7 +6,7 @@ import { multiplyCents } from "@/domain/money";
 import { buildSearchText, buildSortKey } from "@/domain/search";
 
 import type { Projection } from "./projection";
-import { replaceRows } from "./replace-rows";
+import { insertRows } from "./projection-rows";
 import { defineSourceQuery, type SourceRecord } from "./source-query";
 
 const findParts = defineSourceQuery("part");
@@ -28,11 +28,12 @@ function buildPartSummary(
 
 export const stockProjection: Projection = {
   keyColumns: [parts.id, purchases.partId, stockCounts.partId, jobParts.partId],
-  rebuildColumns: [parts.id],
-  async refreshRows(tx, keys) {
+  rebuildColumn: parts.id,
+  outputColumns: [partSummaries.partId],
+  async writeRows(tx, keys) {
     const partRecords = await findParts(tx, keys);
     const quantities = await calculateStockQuantities(tx, keys);
     const summaries = partRecords.map((part) => buildPartSummary(part, quantities.get(part.id)));
-    await replaceRows(tx, partSummaries, { keyColumn: partSummaries.partId, keys }, summaries);
+    await insertRows(tx, partSummaries, summaries);
   },
 };

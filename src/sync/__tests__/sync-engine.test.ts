@@ -1,8 +1,7 @@
 import { ApiError, ConnectionError } from "@/api/api-error";
-import { MAX_PUSH_RECORD_COUNT } from "@/api/sync-api";
+import { MAX_PUSH_RECORD_COUNT, pullRecords } from "@/api/sync-api";
 import { writeRecords } from "@/database/records";
 import { countUnsyncedRecords, listQueuedRecords } from "@/database/repositories/sync/sync-queue";
-import { pullRecords } from "@dev/pull-records";
 import { buildClient } from "@test/builders/clients";
 import { setUpSyncFixture } from "@test/fixtures/sync-fixture";
 

@@ -126,7 +126,7 @@ export class SimulatedDevice {
     const database: Database = {
       ...this.database,
       write: (action) => this.suspendStep(() => this.database.write(action)),
-      writeUnflushed: (action) => this.suspendStep(() => this.database.writeUnflushed(action)),
+      writeBulk: (action) => this.suspendStep(() => this.database.writeBulk(action)),
     };
     const apiClient: ApiClient = {
       sendRequest: (request) =>

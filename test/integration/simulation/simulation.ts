@@ -1,3 +1,4 @@
+import { pullRecords } from "@/api/sync-api";
 import {
   deleteRecord,
   findRecord,
@@ -11,7 +12,6 @@ import { deriveRecordId } from "@/domain/record-ids";
 import type { SyncRecord } from "@/domain/records";
 import { toSyncRecord } from "@/domain/sync/record-versions";
 import { indexById } from "@/utils/collections";
-import { pullRecords } from "@dev/pull-records";
 import { buildClient } from "@test/builders/clients";
 import { DEFAULT_TIMESTAMP } from "@test/builders/defaults";
 import { buildExpense } from "@test/builders/expenses";

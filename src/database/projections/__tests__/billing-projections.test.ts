@@ -12,8 +12,9 @@ import { buildLineItem } from "@test/builders/documents";
 import { buildQuote } from "@test/builders/quotes";
 import { openTestDatabase } from "@test/storage/test-database";
 
+import { rebuildProjections } from "../projection-rebuild";
+
 const SEED = 20270108;
-const RUN_COUNT = 60;
 
 // Few ids, so that writes often edit an existing record or refer to one that has not arrived.
 const invoiceId = fc.constantFrom("invoice1", "invoice2", "invoice3");
@@ -135,12 +136,13 @@ async function readProjectedRows(reader) {
   };
 }
 
-it("equals a full recomputation after every random transaction", async () => {
+/** Compares the rows with a full recomputation after each call of `runTransaction`. */
+function assertProjectedRows(runCount, runTransaction) {
   const property = fc.asyncProperty(transactions, async (writeGroups) => {
     const database = await openTestDatabase();
     try {
       for (const writes of writeGroups) {
-        await database.write((tx) => applyWrites(tx, writes));
+        await database.write((tx) => runTransaction(tx, writes));
         expect(await readProjectedRows(database.reader)).toEqual(
           await recomputeRows(database.reader),
         );
@@ -149,6 +151,14 @@ it("equals a full recomputation after every random transaction", async () => {
       await database.close();
     }
   });
+  return fc.assert(property, { seed: SEED, numRuns: runCount });
+}
 
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
-});
+it("equals a full recomputation after every random transaction", () =>
+  assertProjectedRows(60, applyWrites));
+
+it("equals a full recomputation after a rebuild", () =>
+  assertProjectedRows(20, async (tx, writes) => {
+    await applyWrites(tx, writes);
+    await rebuildProjections(tx);
+  }));

@@ -66,7 +66,8 @@ export async function findInvoiceDetails(
       invoice.data,
       invoicePayments.map(({ data }) => data),
     );
-    return { ...invoice, ...balance, payments: invoicePayments };
+    // Extended in place: a spread per invoice sets the peak memory of a projection rebuild.
+    return Object.assign(invoice, balance, { payments: invoicePayments });
   });
 }
 
