@@ -4,7 +4,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Reader } from "./database";
 
 /** Larger batches save little time, and raise the peak memory of a first sync. */
-const ROWS_PER_BATCH = 500;
+export const ROWS_PER_BATCH = 500;
 
 interface TableScan {
   table: SQLiteTable;

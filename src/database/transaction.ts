@@ -19,7 +19,8 @@ export async function runInTransaction<T>(
 
 /**
  * Like `runInTransaction`, but with a rollback journal, which writes each new page of the file once.
- * The write-ahead log writes it twice: to the log, and again at the checkpoint.
+ * The write-ahead log writes it twice: to the log, and again at the checkpoint. No other connection
+ * can open the file meanwhile.
  */
 export async function runInBulkTransaction<T>(
   connection: SqliteConnection,
@@ -33,7 +34,7 @@ export async function runInBulkTransaction<T>(
   }
 }
 
-/** A second connection or a full disk prevents the change, which affects only speed. */
+/** A full disk or a connection that is already open prevents the change, which costs only speed. */
 async function trySetJournalMode(
   connection: SqliteConnection,
   journalMode: "DELETE" | "WAL",

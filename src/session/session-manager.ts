@@ -39,13 +39,18 @@ export type SessionState =
   | { status: "failed"; error: unknown; retry: () => Promise<void> }
   | ({ status: "signedIn" } & ActiveSession);
 
+/**
+ * Shared by all managers: a recreated Android activity starts a new one, which must not open the
+ * database until the previous one has closed it.
+ */
+const transitionMutex = new Mutex();
+
 /** Owns the signed-in account's database, API client and sync. Transitions run one at a time. */
 export class SessionManager {
   readonly store: StoreApi<SessionState> = createStore<SessionState>(() => ({ status: "loading" }));
 
   private readonly adapters: SessionAdapters;
   private readonly queryClient: QueryClient;
-  private readonly transitionMutex = new Mutex();
 
   constructor(adapters: SessionAdapters, queryClient: QueryClient) {
     this.adapters = adapters;
@@ -54,7 +59,7 @@ export class SessionManager {
 
   /** Opens the stored session, if any, without waiting for the server. */
   restoreSession(): Promise<void> {
-    return this.transitionMutex.runExclusive(async () => {
+    return transitionMutex.runExclusive(async () => {
       await this.replaceState({ status: "loading" });
       try {
         const storedSession = await loadStoredSession(this.adapters.secureStore);
@@ -71,7 +76,7 @@ export class SessionManager {
 
   /** Releases the database and stops sync. The stored session stays for the next launch. */
   closeSession(): Promise<void> {
-    return this.transitionMutex.runExclusive(() => this.replaceState({ status: "loading" }));
+    return transitionMutex.runExclusive(() => this.replaceState({ status: "loading" }));
   }
 
   /** Resolves to false if the owner chooses to stay in the account that is open. */
@@ -92,7 +97,7 @@ export class SessionManager {
   }
 
   changeEmail(request: ChangeEmailRequest): Promise<void> {
-    return this.transitionMutex.runExclusive(async () => {
+    return transitionMutex.runExclusive(async () => {
       const session = this.requireActiveSession();
       await changeEmail(session.apiClient, request);
       await session.saveEmail(request.newEmail);
@@ -102,7 +107,7 @@ export class SessionManager {
 
   /** Removes the account's database, media and calendar events once the server has deleted it. */
   deleteAccount(password: string): Promise<void> {
-    return this.transitionMutex.runExclusive(async () => {
+    return transitionMutex.runExclusive(async () => {
       const session = this.requireActiveSession();
       await deleteAccount(session.apiClient, password);
       await this.stopRecording(session);
@@ -120,7 +125,7 @@ export class SessionManager {
 
   /** Works offline. The database file stays, so unsynced work is sent after the next sign-in. */
   signOut(): Promise<void> {
-    return this.transitionMutex.runExclusive(async () => {
+    return transitionMutex.runExclusive(async () => {
       const session = this.getActiveSession();
       if (session) {
         await this.stopRecording(session);
@@ -155,7 +160,7 @@ export class SessionManager {
   /** Saves `storedSession` for the next launch, and makes it the active one. */
   private storeSession(storedSession: StoredSession): Promise<void> {
     const { accountId } = storedSession;
-    return this.transitionMutex.runExclusive(async () => {
+    return transitionMutex.runExclusive(async () => {
       const session = this.getActiveSession();
       const isSameAccount = session?.accountId === accountId;
       const database = isSameAccount ? session.database : await this.openDatabase(accountId);

@@ -2,7 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import type { SqliteConnection } from "./sqlite-adapter";
 
-/** A recreated Android activity opens the file while the previous one is still closing it. */
+/** A reloaded JavaScript runtime can open the file while the previous one is still closing it. */
 const BUSY_TIMEOUT_MS = 5000;
 
 function getDatabaseName(accountId: string): string {

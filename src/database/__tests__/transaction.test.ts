@@ -6,6 +6,7 @@ import { openNodeSqlite } from "@test/storage/node-sqlite";
 
 import { runInBulkTransaction } from "../transaction";
 
+const openConnections = [];
 let directory;
 let connection;
 
@@ -18,11 +19,16 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await connection.close();
+  await Promise.all(openConnections.splice(0).map(({ close }) => close()));
   rmSync(directory, { recursive: true });
 });
 
-const openFile = (fileName) => openNodeSqlite(path.join(directory, fileName));
+function openFile(fileName) {
+  const fileConnection = openNodeSqlite(path.join(directory, fileName));
+  openConnections.push(fileConnection);
+  return fileConnection;
+}
+
 const updateNumber = () => connection.executeScript("UPDATE numbers SET value = 8");
 const readNumbers = (reader) => reader.executeStatement("SELECT value FROM numbers", []);
 const readJournalMode = () => connection.executeStatement("PRAGMA journal_mode", []);

@@ -32,8 +32,8 @@ function findLastWriters(projections: Iterable<Projection>): Map<SQLiteTable, Pr
 }
 
 /**
- * Empties and refills the derived tables, after records were stored without marking their keys. A
- * table has no secondary index until it is full.
+ * Recomputes every projection row, after records were stored without marking their keys. An emptied
+ * table has no secondary index until its last writer has filled it.
  */
 export async function rebuildProjections(tx: Transaction): Promise<void> {
   const emptiedTables: { lastWriter: Projection; indexes: DroppedIndex[] }[] = [];

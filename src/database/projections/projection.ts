@@ -12,7 +12,8 @@ export interface Projection {
   keyColumns: SQLiteColumn[];
   /**
    * The one of `keyColumns` whose keys produce every row, such as `invoices.id`. Without it, a
-   * rebuild skips this projection.
+   * rebuild skips this projection. If it is a primary key, a rebuild empties the tables of
+   * `outputColumns` first; otherwise it only refreshes the keys that the column holds.
    */
   rebuildColumn?: SQLiteColumn;
   /** Columns of derived tables that hold the key. A key's rows are deleted before `writeRows`. */

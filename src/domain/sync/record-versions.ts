@@ -1,4 +1,4 @@
-import type { EntityName, StoredRecord, SyncRecord } from "@/domain/records";
+import type { EntityName, StoredRecord, SyncRecord, SyncState } from "@/domain/records";
 
 type Version = Pick<SyncRecord, "revision" | "ancestorRevisions" | "updatedAt">;
 
@@ -9,7 +9,7 @@ type SyncRecordOf<E extends EntityName> = {
 
 export function toSyncRecord<E extends EntityName>(
   entity: E,
-  { syncState, ...version }: StoredRecord<E>,
+  { syncState, ...version }: Omit<StoredRecord<E>, "syncState"> & { syncState?: SyncState },
 ): SyncRecordOf<E> {
   return { entity, ...version };
 }

@@ -23,5 +23,5 @@ export function toVersionRow(version: RecordVersion): VersionRow {
 export function fromVersionRow(entity: EntityName, row: VersionRow): SyncRecord {
   const [id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, data] = row;
   const version = { id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, data };
-  return toSyncRecord(entity, { ...version, syncState: "synced" });
+  return toSyncRecord(entity, version);
 }

@@ -107,6 +107,16 @@ describe("launch", () => {
     expect(await findClient(id)).toMatchObject({ syncState: "pending" });
   });
 
+  it("waits for a previous manager that closes during a bulk write", async () => {
+    void getSession().database.writeBulk(() => new Promise((resolve) => setTimeout(resolve, 50)));
+    void manager.closeSession();
+
+    manager = new SessionManager(adapters, queryClient);
+    await manager.restoreSession();
+
+    expect(manager.store.getState().status).toBe("signedIn");
+  });
+
   it("sends a rejected record again", async () => {
     const client = await createClient();
     await getSession().database.write((tx) =>

@@ -116,6 +116,16 @@ it("is not complete if a projection fails to build", async () => {
   expect((await getSyncCheckpoint(database.reader)).lastSyncedAt).toBeNull();
 });
 
+it("rolls back every page of a transaction that fails", async () => {
+  const expectedRows = await readAllRows(database);
+  jest.spyOn(stockProjection, "writeRows").mockRejectedValue(new Error("Disk is full"));
+
+  await expect(syncPages(firstPage, lastPage)).rejects.toThrow("Disk is full");
+
+  expect(await readAllRows(database)).toEqual(expectedRows);
+  expect((await getSyncCheckpoint(database.reader)).cursor).toBeNull();
+});
+
 it("keeps a newer local change", async () => {
   const { id } = await database.write((tx) =>
     createRecord(tx, "client", buildClient({ name: "Dana" })),
