@@ -1,4 +1,5 @@
 import type { EntityName, SyncRecord } from "@/domain/records";
+import { groupBy } from "@/utils/collections";
 
 import type { ApiClient } from "./api-client";
 import type { BulkPageTrailer, PagePosition, PullResponse, PushResponse } from "./api-types";
@@ -9,8 +10,8 @@ export const MAX_PUSH_RECORD_COUNT = 1000;
 const TRANSFER_TIMEOUT_MS = 90_000;
 
 export interface BulkPage extends Omit<BulkPageTrailer, "entities"> {
-  /** `rowsJson` is an array of `VersionRow`, left as text for SQLite to parse. */
-  groups: { entity: EntityName; rowsJson: string }[];
+  /** Each of `arrayJsons` is an array of `VersionRow`, left as text for SQLite to parse. */
+  groups: { entity: EntityName; arrayJsons: string[] }[];
 }
 
 interface TypedTrailer extends BulkPageTrailer {
@@ -55,6 +56,10 @@ export async function pullBulkPage(client: ApiClient, cursor?: string): Promise<
   const lines = body.split("\n");
   const { entities, ...page }: TypedTrailer = JSON.parse(lines[lines.length - 1]);
   assertHasCursor(page);
-  const groups = entities.map((entity, index) => ({ entity, rowsJson: lines[index] }));
+  const lineIndexesByEntity = groupBy(entities.keys(), (index) => entities[index]);
+  const groups = [...lineIndexesByEntity].map(([entity, lineIndexes]) => ({
+    entity,
+    arrayJsons: lineIndexes.map((index) => lines[index]),
+  }));
   return { ...page, groups };
 }

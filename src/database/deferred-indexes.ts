@@ -6,6 +6,19 @@ import type { Transaction } from "./database";
 import { deferredIndexes } from "./schema/sync";
 import { syncedTables } from "./schema/synced-tables";
 
+/**
+ * Building an index parses every record of its table again. These tables have long records or
+ * indexes in time order, for which that costs more than updating the indexes row by row.
+ */
+const ALWAYS_INDEXED_TABLES: SQLiteTable[] = [
+  syncedTables.invoice,
+  syncedTables.job,
+  syncedTables.quote,
+  syncedTables.quoteApproval,
+  syncedTables.timeEntry,
+  syncedTables.trip,
+];
+
 export type DroppedIndex = typeof deferredIndexes.$inferSelect;
 
 /**
@@ -32,9 +45,12 @@ export async function createIndexes(tx: Transaction, indexes: DroppedIndex[]): P
   }
 }
 
-/** Drops the indexes of the synced tables until `restoreIndexes`, which may run after a restart. */
+/** Drops the indexes of most synced tables until `restoreIndexes`, which may run after a restart. */
 export async function deferIndexes(tx: Transaction): Promise<void> {
-  const indexes = await dropIndexes(tx, Object.values(syncedTables));
+  const tables = Object.values(syncedTables).filter(
+    (table) => !ALWAYS_INDEXED_TABLES.includes(table),
+  );
+  const indexes = await dropIndexes(tx, tables);
   if (indexes.length > 0) {
     await tx.insert(deferredIndexes).values(indexes);
   }

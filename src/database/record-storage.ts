@@ -9,13 +9,13 @@ import { markStaleKeys } from "./projections/projection-refresh";
 import { syncedTables } from "./schema/synced-tables";
 
 /**
- * Inserts or overwrites the versions in `rowsJson`, an array of `VersionRow`, in one statement.
+ * Inserts or overwrites the versions in `arrayJsons`, arrays of `VersionRow`, in one statement.
  * Projections are not updated.
  */
 export async function upsertVersionRows(
   tx: Transaction,
   entity: EntityName,
-  rowsJson: string,
+  arrayJsons: readonly string[],
   syncState: SyncState,
 ): Promise<void> {
   // SQLite's grammar needs a WHERE clause between a SELECT and ON CONFLICT.
@@ -24,7 +24,7 @@ export async function upsertVersionRows(
       (id, revision, ancestor_revisions, created_at, updated_at, deleted_at, data, sync_state)
     select value ->> '$[0]', value ->> '$[1]', value -> '$[2]', value ->> '$[3]', value ->> '$[4]',
       value ->> '$[5]', value -> '$[6]', ${syncState}
-    from ${selectJsonElements(rowsJson)} where true
+    from ${selectJsonElements(arrayJsons)} where true
     on conflict (id) do update set
       revision = excluded.revision, ancestor_revisions = excluded.ancestor_revisions,
       created_at = excluded.created_at, updated_at = excluded.updated_at,
@@ -49,6 +49,6 @@ export async function storeVersions(
   const table = syncedTables[entity];
   const ids = versions.map(({ id }) => id);
   await markStaleKeys(tx, table, ids);
-  await upsertVersionRows(tx, entity, JSON.stringify(versions.map(toVersionRow)), syncState);
+  await upsertVersionRows(tx, entity, [JSON.stringify(versions.map(toVersionRow))], syncState);
   await markStaleKeys(tx, table, ids);
 }

@@ -70,8 +70,8 @@ export async function storePage(tx: Transaction, page: PullResponse): Promise<vo
 }
 
 function parseBulkRecords({ groups }: BulkPage): SyncRecord[] {
-  return groups.flatMap(({ entity, rowsJson }) => {
-    const rows: VersionRow[] = JSON.parse(rowsJson);
+  return groups.flatMap(({ entity, arrayJsons }) => {
+    const rows: VersionRow[] = arrayJsons.flatMap((arrayJson) => JSON.parse(arrayJson));
     return rows.map((row) => fromVersionRow(entity, row));
   });
 }
@@ -82,8 +82,8 @@ export async function storeBulkPage(tx: Transaction, page: BulkPage): Promise<vo
   if (pending + rejected > 0) {
     await mergeRecords(tx, parseBulkRecords(page));
   } else {
-    for (const { entity, rowsJson } of page.groups) {
-      await upsertVersionRows(tx, entity, rowsJson, "synced");
+    for (const { entity, arrayJsons } of page.groups) {
+      await upsertVersionRows(tx, entity, arrayJsons, "synced");
     }
   }
   await advanceCheckpoint(tx, page, page.recordCount);

@@ -38,7 +38,7 @@ export function buildNextVersion(previous: ClientRecord, elapsedMs: number): Cli
 export function buildBulkPage(records: SyncRecord[], remainingCount: number): BulkPage {
   const groups = [...groupBy(records, ({ entity }) => entity)].map(([entity, group]) => ({
     entity,
-    rowsJson: JSON.stringify(group.map(toVersionRow)),
+    arrayJsons: [JSON.stringify(group.map(toVersionRow))],
   }));
   const position = {
     cursor: `before-${remainingCount}`,

@@ -27,8 +27,13 @@ describeBackends((getUrl) => {
   it("returns the same records as rows in a bulk page", async () => {
     const { groups } = await pullBulkPage(apiClient);
 
-    expect(new Map(groups.map(({ entity, rowsJson }) => [entity, JSON.parse(rowsJson)]))).toEqual(
-      new Map(records.map((record) => [record.entity, [toVersionRow(record)]])),
-    );
+    expect(
+      new Map(
+        groups.map(({ entity, arrayJsons }) => [
+          entity,
+          arrayJsons.flatMap((json) => JSON.parse(json)),
+        ]),
+      ),
+    ).toEqual(new Map(records.map((record) => [record.entity, [toVersionRow(record)]])));
   });
 });

@@ -1,7 +1,8 @@
 //! `GET /sync/bulk-pull`: the pages of `GET /sync/pull`, in a form that a new device hands to
 //! SQLite without parsing it.
 
-use std::io::Write;
+use std::collections::BTreeMap;
+use std::io::{self, Write};
 
 use axum::extract::State;
 use axum::http::header::CONTENT_TYPE;
@@ -10,7 +11,7 @@ use serde::Serialize;
 use sqlx::PgPool;
 use utoipa::ToSchema;
 
-use super::page::{PagePosition, PageQuery, PageReader, RecordOrder};
+use super::page::{PagePosition, PageQuery, PageReader};
 use super::record_version::RecordVersion;
 use crate::auth::Session;
 use crate::error::{ApiResult, ErrorBody};
@@ -18,11 +19,15 @@ use crate::http::ascii_json::write_ascii_json;
 use crate::http::extract::Query;
 use crate::http::streaming::stream_body;
 
-/// The last line of a bulk page. One line precedes it for each of `entities`: an array of that
-/// entity's records as `[id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, data]`.
+/// An entity's rows are written once they reach this size, so that gzip starts before the page ends.
+const LINE_BYTES: usize = 32 * 1024;
+
+/// The last line of a bulk page. Each line before it is an array of one entity's records, as
+/// `[id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, data]`.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BulkPageTrailer {
+    /// The entity of each line, in order. An entity can have several lines.
     entities: Vec<String>,
     record_count: usize,
     #[serde(flatten)]
@@ -57,21 +62,31 @@ pub async fn pull_bulk_page(
 
 async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::Result<()> {
     let mut entities = Vec::new();
+    let mut flush_line = |entity: &str, line: &mut Vec<u8>| -> io::Result<()> {
+        entities.push(entity.to_owned());
+        writer.write_all(line)?;
+        line.clear();
+        writer.write_all(b"]\n")
+    };
+
+    let mut open_lines = BTreeMap::<String, Vec<u8>>::new();
     let mut record_count = 0;
     reader
-        .read_records(RecordOrder::Entity, |version| {
-            if entities.last() == Some(&version.entity) {
-                writer.write_all(b",")?;
-            } else {
-                writer.write_all(if entities.is_empty() { b"[" } else { b"]\n[" })?;
-                entities.push(version.entity.clone());
-            }
+        .read_records(|version| {
+            let line = open_lines.entry(version.entity.clone()).or_default();
+            line.push(if line.is_empty() { b'[' } else { b',' });
+            write_row(line, &version)?;
             record_count += 1;
-            Ok(write_row(&mut writer, version)?)
+            if line.len() >= LINE_BYTES {
+                flush_line(&version.entity, line)?;
+            }
+            Ok(())
         })
         .await?;
-    if !entities.is_empty() {
-        writer.write_all(b"]\n")?;
+    for (entity, line) in &mut open_lines {
+        if !line.is_empty() {
+            flush_line(entity, line)?;
+        }
     }
 
     let trailer = BulkPageTrailer {
@@ -83,15 +98,15 @@ async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::R
     Ok(writer.flush()?)
 }
 
-fn write_row(writer: impl Write, version: RecordVersion) -> serde_json::Result<()> {
+fn write_row(line: &mut Vec<u8>, version: &RecordVersion) -> serde_json::Result<()> {
     let row = (
         version.id,
         version.revision,
-        version.ancestor_revisions,
+        &version.ancestor_revisions,
         version.created_at,
         version.updated_at,
         version.deleted_at,
-        version.data,
+        &version.data,
     );
-    write_ascii_json(writer, &row)
+    write_ascii_json(line, &row)
 }

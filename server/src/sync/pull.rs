@@ -9,7 +9,7 @@ use serde::Serialize;
 use sqlx::PgPool;
 use utoipa::ToSchema;
 
-use super::page::{PagePosition, PageQuery, PageReader, RecordOrder};
+use super::page::{PagePosition, PageQuery, PageReader};
 use super::record_version::RecordVersion;
 use crate::auth::Session;
 use crate::entities::SyncRecord;
@@ -67,7 +67,7 @@ async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::R
     writer.write_all(RESPONSE_PREFIX)?;
     let mut separator = "";
     reader
-        .read_records(RecordOrder::Sequence, |version| {
+        .read_records(|version| {
             writer.write_all(separator.as_bytes())?;
             separator = ",";
             Ok(write_ascii_json(&mut writer, &version)?)

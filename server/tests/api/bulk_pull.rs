@@ -47,7 +47,7 @@ async fn returns_only_the_trailer_for_a_new_account(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn writes_one_line_of_rows_per_entity(pool: PgPool) {
+async fn groups_rows_into_lines_by_entity(pool: PgPool) {
     let device = start_device(pool).await;
     let records = [build_client(), build_supplier(), build_client()];
     device.push_records(&records).await;
@@ -58,6 +58,21 @@ async fn writes_one_line_of_rows_per_entity(pool: PgPool) {
     assert_eq!(row_lines, [json!([rows[0], rows[2]]), json!([rows[1]])]);
     assert_eq!(trailer["entities"], json!(["client", "supplier"]));
     assert_eq!(trailer["recordCount"], 3);
+}
+
+#[sqlx::test]
+async fn starts_a_new_line_after_a_long_one(pool: PgPool) {
+    let device = start_device(pool).await;
+    let mut records = [build_client(), build_client()];
+    for record in &mut records {
+        record["data"]["notes"] = json!("x".repeat(100_000));
+    }
+    device.push_records(&records).await;
+
+    let (row_lines, trailer) = pull_bulk_page(&device, "").await;
+
+    assert_eq!(row_lines, records.map(|record| json!([to_row(&record)])));
+    assert_eq!(trailer["entities"], json!(["client", "client"]));
 }
 
 #[sqlx::test]
@@ -73,7 +88,7 @@ async fn keeps_text_with_a_line_break_on_one_line(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn ends_at_the_cursor_of_a_pull_although_it_reorders_the_page(pool: PgPool) {
+async fn ends_at_the_same_cursor_as_a_pull(pool: PgPool) {
     let device = start_device(pool).await;
     let records = [build_supplier(), build_client(), build_client()];
     device.push_records(&records).await;

@@ -10,18 +10,24 @@ it("rejects a captive portal's answer to a pull", async () => {
   await expect(pullRecords(createStubClient(CAPTIVE_PORTAL_BODY))).rejects.toThrow("cursor");
 });
 
-it("pairs each line of a bulk page with its entity", async () => {
+it("groups the lines of a bulk page by entity", async () => {
   const position = { cursor: "7", hasMore: true, remainingCount: 3 };
-  const trailer = JSON.stringify({ entities: ["client", "job"], recordCount: 2, ...position });
+  const trailer = JSON.stringify({
+    entities: ["client", "job", "client"],
+    recordCount: 3,
+    ...position,
+  });
 
-  const page = await pullBulkPage(createStubClient(`[["client1"]]\n[["job1"]]\n${trailer}`));
+  const page = await pullBulkPage(
+    createStubClient(`[["client1"]]\n[["job1"]]\n[["client2"]]\n${trailer}`),
+  );
 
   expect(page).toEqual({
     ...position,
-    recordCount: 2,
+    recordCount: 3,
     groups: [
-      { entity: "client", rowsJson: '[["client1"]]' },
-      { entity: "job", rowsJson: '[["job1"]]' },
+      { entity: "client", arrayJsons: ['[["client1"]]', '[["client2"]]'] },
+      { entity: "job", arrayJsons: ['[["job1"]]'] },
     ],
   });
 });
