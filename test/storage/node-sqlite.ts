@@ -1,10 +1,24 @@
 import BetterSqlite from "better-sqlite3";
 
 import type { SqliteConnection, SqliteValue } from "@/adapters/sqlite/sqlite-adapter";
+import { cacheStatements, type PreparedStatement } from "@/adapters/sqlite/statement-cache";
 
 /** Opens real SQLite under Node. `path` is a file, or ":memory:". */
 export function openNodeSqlite(path: string): SqliteConnection {
   return createSqliteConnection(new BetterSqlite(path));
+}
+
+function prepareStatement(database: BetterSqlite.Database, statement: string): PreparedStatement {
+  const nativeStatement = database.prepare<SqliteValue[], unknown[]>(statement);
+  return {
+    async execute(parameters) {
+      if (nativeStatement.reader) {
+        return nativeStatement.raw(true).all(...parameters);
+      }
+      nativeStatement.run(...parameters);
+      return [];
+    },
+  };
 }
 
 export function createSqliteConnection(database: BetterSqlite.Database): SqliteConnection {
@@ -12,14 +26,7 @@ export function createSqliteConnection(database: BetterSqlite.Database): SqliteC
     async executeScript(script) {
       database.exec(script);
     },
-    async executeStatement(statement, parameters) {
-      const preparedStatement = database.prepare<SqliteValue[], unknown[]>(statement);
-      if (preparedStatement.reader) {
-        return preparedStatement.raw(true).all(...parameters);
-      }
-      preparedStatement.run(...parameters);
-      return [];
-    },
+    executeStatement: cacheStatements(async (statement) => prepareStatement(database, statement)),
     async close() {
       database.close();
     },

@@ -1,6 +1,7 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 import type { SqliteConnection } from "./sqlite-adapter";
+import { cacheStatements, type PreparedStatement } from "./statement-cache";
 
 /** A reloaded JavaScript runtime can open the file while the previous one is still closing it. */
 const BUSY_TIMEOUT_MS = 5000;
@@ -19,6 +20,21 @@ export function deleteDeviceDatabase(accountId: string): Promise<void> {
   return deleteDatabaseAsync(getDatabaseName(accountId));
 }
 
+async function prepareStatement(
+  database: SQLiteDatabase,
+  statement: string,
+): Promise<PreparedStatement> {
+  const nativeStatement = await database.prepareAsync(statement);
+  return {
+    async execute(parameters) {
+      const result = await nativeStatement.executeForRawResultAsync<object>(parameters);
+      return result.getAllAsync();
+    },
+    // Finalizing only fails after a failed statement, whose own error is the one to report.
+    finalize: () => nativeStatement.finalizeAsync().catch(() => undefined),
+  };
+}
+
 export async function openExpoSqlite(databaseName: string): Promise<SqliteConnection> {
   // By default, handles to one file share a native connection, which Android destroys as soon as
   // any of them is garbage-collected.
@@ -26,16 +42,8 @@ export async function openExpoSqlite(databaseName: string): Promise<SqliteConnec
   await database.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
   return {
     executeScript: (script) => database.execAsync(script),
-    async executeStatement(statement, parameters) {
-      const preparedStatement = await database.prepareAsync(statement);
-      try {
-        const result = await preparedStatement.executeForRawResultAsync<object>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        // Finalizing only fails after a failed statement, whose own error is the one to report.
-        await preparedStatement.finalizeAsync().catch(() => undefined);
-      }
-    },
+    executeStatement: cacheStatements((statement) => prepareStatement(database, statement)),
+    // Closing also finalizes the cached statements.
     close: () => database.closeAsync(),
   };
 }
