@@ -8,15 +8,13 @@ use axum::http::{Method, Uri};
 use axum::middleware::Next;
 use axum::response::{IntoResponse, Response};
 use axum::{Router, middleware};
-use tower_http::CompressionLevel;
-use tower_http::compression::CompressionLayer;
-use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove};
 use tower_http::timeout::RequestBodyTimeoutLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::Level;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::{ApiError, ApiResult};
+use crate::http::compression::{build_compression_layer, merge_compressed_chunks};
 use crate::http::cors::build_cors_layer;
 use crate::http::openapi::build_base_document;
 use crate::http::schema_version::check_schema_version;
@@ -29,10 +27,6 @@ pub const DEFAULT_MAX_BODY_BYTES: usize = 64 * 1024;
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 /// From the request headers to the response headers, so it includes an upload on a slow link.
 const REQUEST_TIMEOUT: Duration = Duration::from_mins(10);
-/// Sync pages are mostly UUIDs, which higher levels compress little better at several times the cost.
-const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
-/// A smaller body fits in one packet, and an encoder allocates over 300 KiB for any body.
-const MIN_GZIP_BODY_SIZE: SizeAbove = SizeAbove::new(1024);
 
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(build_base_document())
@@ -46,9 +40,6 @@ fn collect_routes() -> OpenApiRouter<AppState> {
 }
 
 pub fn build_router(state: AppState) -> Router {
-    let compression_layer = CompressionLayer::new()
-        .quality(GZIP_LEVEL)
-        .compress_when(DefaultPredicate::new().and(MIN_GZIP_BODY_SIZE));
     let trace_layer = TraceLayer::new_for_http()
         .make_span_with(create_request_span)
         .on_response(DefaultOnResponse::new().level(Level::INFO));
@@ -60,7 +51,8 @@ pub fn build_router(state: AppState) -> Router {
         .layer(middleware::from_fn(enforce_request_timeout))
         .layer(middleware::map_request(check_schema_version))
         .layer(middleware::map_response(forbid_caching))
-        .layer(compression_layer)
+        .layer(build_compression_layer())
+        .layer(middleware::map_response(merge_compressed_chunks))
         .layer(build_cors_layer(&state.config.allowed_origins))
         .layer(trace_layer)
         .with_state(state)

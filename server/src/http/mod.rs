@@ -2,6 +2,7 @@
 
 pub mod ascii_json;
 pub mod client_address;
+pub mod compression;
 pub mod cors;
 pub mod extract;
 pub mod openapi;
