@@ -1,7 +1,7 @@
 import { getTableName, sql } from "drizzle-orm";
 
 import { createRecord, findRecord } from "@/database/records";
-import { isUnsynced } from "@/database/schema/record-columns";
+import { IS_UNSYNCED } from "@/database/schema/record-columns";
 import { syncedTables } from "@/database/schema/synced-tables";
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { openTestDatabase } from "@test/storage/test-database";
@@ -26,7 +26,7 @@ describe.each(Object.entries(syncedTables))("the %s table", (entity, table) => {
 
   it("finds unsynced rows through an index", async () => {
     const plan = await database.reader.all(
-      sql`explain query plan select * from ${table} where ${isUnsynced(table)}`,
+      sql`explain query plan select * from ${table} where ${sql.raw(IS_UNSYNCED)}`,
     );
 
     expect(JSON.stringify(plan)).toContain(`USING INDEX ${getTableName(table)}_unsynced`);

@@ -26,16 +26,16 @@ export function defineRecordColumns<E extends EntityName>() {
 }
 
 /** Matches the rows that no pull has confirmed. Queries that use it are served by the unsynced index. */
-export function isUnsynced(table: { syncState: SQLiteColumn }): SQL {
-  return sql`${table.syncState} <> 'synced'`;
-}
+export const IS_UNSYNCED = "sync_state <> 'synced'";
 
 /** The partial index that every synced table needs, so that its queue is read without a scan. */
 export function defineUnsyncedIndex(
   tableName: string,
   table: { syncState: SQLiteColumn; updatedAt: SQLiteColumn },
 ): IndexBuilder {
-  return index(`${tableName}_unsynced`).on(table.updatedAt).where(isUnsynced(table));
+  return index(`${tableName}_unsynced`)
+    .on(table.updatedAt)
+    .where(sql`${table.syncState} <> 'synced'`);
 }
 
 function extractField(fieldPath: string): SQL {

@@ -11,6 +11,7 @@ import {
 } from "@/database/records";
 import { findQuoteDetail } from "@/database/repositories/quotes/quote-details";
 import { syncConflicts } from "@/database/schema/conflicts";
+import { syncedTables } from "@/database/schema/synced-tables";
 import type { ConflictOutcome } from "@/domain/entities";
 import { isLockedStage } from "@/domain/quotes/quotes";
 import { deriveRecordId } from "@/domain/record-ids";
@@ -21,7 +22,6 @@ import { toSyncRecord } from "@/domain/sync/record-versions";
 import { compareVersions, type FieldDifference } from "@/domain/sync/version-comparison";
 
 import { type Conflict, findConflict, saveConflicts } from "./conflicts";
-import { unionSyncedTables } from "./sync-queue";
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
@@ -41,12 +41,11 @@ async function findReferencedNames(
   versions: SyncRecord[],
 ): Promise<Map<string, string>> {
   const ids = JSON.stringify(versions.map(({ data }) => data)).match(UUID_PATTERN) ?? [];
-  const entityRows = await reader.values<[EntityName]>(
-    unionSyncedTables(
-      (table, entity) =>
-        sql`select distinct ${entity} from ${table} where ${isOneOf(table.id, ids)}`,
-    ),
+  const selects = Object.entries(syncedTables).map(
+    ([entity, table]) =>
+      sql`select distinct ${entity} from ${table} where ${isOneOf(table.id, ids)}`,
   );
+  const entityRows = await reader.values<[EntityName]>(sql.join(selects, sql` union all `));
   const namesById = new Map<string, string>();
   for (const [entity] of entityRows) {
     for (const record of await findRecords(reader, entity, ids)) {

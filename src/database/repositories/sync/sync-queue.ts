@@ -1,11 +1,10 @@
-import { and, count, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableName, type SQL, sql } from "drizzle-orm";
 
 import { isOneOf } from "@/database/conditions";
 import type { Reader, Transaction } from "@/database/database";
 import type { Page } from "@/database/page";
-import { definePreparedQuery } from "@/database/prepared-query";
 import { getRecordColumns } from "@/database/records";
-import { isUnsynced } from "@/database/schema/record-columns";
+import { IS_UNSYNCED } from "@/database/schema/record-columns";
 import { type SyncedTable, syncedTables } from "@/database/schema/synced-tables";
 import type { EntityName, SyncRecord, SyncState } from "@/domain/records";
 import { toSyncRecord } from "@/domain/sync/record-versions";
@@ -21,40 +20,31 @@ export interface QueuedRecord {
   error: string | null;
 }
 
-function hasState(table: SyncedTable, state: UnsyncedState | Placeholder): SQL {
-  // SQLite uses a partial index only if the query repeats the index's condition.
-  return sql`${isUnsynced(table)} and ${table.syncState} = ${state}`;
+// SQLite uses a partial index only if the query repeats the index's condition.
+const STATE_CONDITIONS: Record<UnsyncedState, string> = {
+  pending: `${IS_UNSYNCED} and sync_state = 'pending'`,
+  rejected: `${IS_UNSYNCED} and sync_state = 'rejected'`,
+};
+
+const TABLE_NAMES = Object.entries(syncedTables).map(([entity, table]) => ({
+  entity,
+  tableName: getTableName(table),
+}));
+
+/** Joins one SELECT per synced table, as text: building them with Drizzle takes about 10 ms. */
+function unionSyncedTables(buildSelect: (tableName: string, entity: string) => string): SQL {
+  const selects = TABLE_NAMES.map(({ entity, tableName }) => buildSelect(tableName, entity));
+  return sql.raw(selects.join(" union all "));
 }
-
-/** Joins one SELECT per synced table into a single statement. */
-export function unionSyncedTables(buildSelect: (table: SyncedTable, entity: string) => SQL): SQL {
-  const selects = Object.entries(syncedTables).map(([entity, table]) => buildSelect(table, entity));
-  return sql.join(selects, sql` union all `);
-}
-
-const selectEntitiesWithState = definePreparedQuery((reader) => {
-  const state = sql.placeholder("state");
-  const entities = unionSyncedTables(
-    (table, entity) =>
-      sql`select ${entity} as entity where exists (select 1 from ${table} where ${hasState(table, state)})`,
-  );
-  return reader.select({ entity: sql<EntityName>`entity` }).from(sql`(${entities})`);
-});
-
-const selectCountsByState = definePreparedQuery((reader) => {
-  const states = unionSyncedTables(
-    (table) => sql`select ${table.syncState} as state from ${table} where ${isUnsynced(table)}`,
-  );
-  const state = sql<UnsyncedState>`state`;
-  return reader
-    .select({ state, recordCount: count() })
-    .from(sql`(${states})`)
-    .groupBy(state);
-});
 
 async function listEntitiesWithState(reader: Reader, state: UnsyncedState): Promise<EntityName[]> {
-  const rows = await selectEntitiesWithState(reader, { state });
-  return rows.map(({ entity }) => entity);
+  const rows = await reader.values<[EntityName]>(
+    unionSyncedTables(
+      (tableName, entity) =>
+        `select '${entity}' where exists (select 1 from "${tableName}" where ${STATE_CONDITIONS[state]})`,
+    ),
+  );
+  return rows.map(([entity]) => entity);
 }
 
 async function selectQueuedRecords(
@@ -82,9 +72,9 @@ export async function listQueuedRecords(
   state: UnsyncedState,
   limit: number,
 ): Promise<QueuedRecord[]> {
+  const condition = sql.raw(STATE_CONDITIONS[state]);
   const queuedRecords: QueuedRecord[] = [];
   for (const entity of await listEntitiesWithState(reader, state)) {
-    const condition = hasState(syncedTables[entity], state);
     const remainingCount = limit - queuedRecords.length;
     queuedRecords.push(...(await selectQueuedRecords(reader, entity, condition, remainingCount)));
   }
@@ -97,11 +87,11 @@ export async function listOldestQueuedRecords(
   { limit, offset }: Page,
 ): Promise<QueuedRecord[]> {
   const queuedKeys = unionSyncedTables(
-    (table, entity) =>
-      sql`select ${entity}, ${table.id}, ${table.updatedAt} as saved_at from ${table} where ${hasState(table, state)}`,
+    (tableName, entity) =>
+      `select '${entity}', id, updated_at from "${tableName}" where ${STATE_CONDITIONS[state]}`,
   );
   const keys = await reader.values<[EntityName, string]>(
-    sql`${queuedKeys} order by saved_at limit ${limit} offset ${offset}`,
+    sql`${queuedKeys} order by updated_at limit ${limit} offset ${offset}`,
   );
   const queuedRecords: QueuedRecord[] = [];
   for (const [entity, entityKeys] of groupBy(keys, ([entity]) => entity)) {
@@ -119,14 +109,20 @@ export async function findUnsyncedRecords(
   ids: readonly string[],
 ): Promise<SyncRecord[]> {
   const table = syncedTables[entity];
-  const condition = and(isUnsynced(table), isOneOf(table.id, ids));
+  const condition = and(sql.raw(IS_UNSYNCED), isOneOf(table.id, ids));
   const queuedRecords = await selectQueuedRecords(reader, entity, condition, ids.length);
   return queuedRecords.map(({ record }) => record);
 }
 
 export async function countUnsyncedRecords(reader: Reader): Promise<UnsyncedCounts> {
+  const states = unionSyncedTables(
+    (tableName) => `select sync_state from "${tableName}" where ${IS_UNSYNCED}`,
+  );
+  const rows = await reader.values<[UnsyncedState, number]>(
+    sql`select sync_state, count(*) from (${states}) group by sync_state`,
+  );
   const counts = { pending: 0, rejected: 0 };
-  for (const { state, recordCount } of await selectCountsByState(reader)) {
+  for (const [state, recordCount] of rows) {
     counts[state] = recordCount;
   }
   return counts;
@@ -151,7 +147,7 @@ export async function requeueRejectedRecords(tx: Transaction): Promise<void> {
     await tx
       .update(table)
       .set({ syncState: "pending", syncError: null })
-      .where(hasState(table, "rejected"));
+      .where(sql.raw(STATE_CONDITIONS.rejected));
   }
 }
 
