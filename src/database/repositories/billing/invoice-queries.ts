@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, type SQL } from "drizzle-orm";
+import { and, desc, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import { sumColumn } from "@/database/aggregates";
 import type { Reader } from "@/database/database";
@@ -97,10 +97,12 @@ export async function getAgingSummary(
 
 /** What the client owes on open invoices. */
 export async function getClientBalanceCents(reader: Reader, clientId: string): Promise<number> {
+  // The unary plus makes SQLite read the few open invoices, not every invoice of a fleet.
+  const isOfClient = sql`+${invoiceSummaries.clientId} = ${clientId}`;
   const [{ balanceCents }] = await reader
-    .select({ balanceCents: sumColumn(invoiceSummaries.balanceCents, isOpen) })
+    .select({ balanceCents: sumColumn(invoiceSummaries.balanceCents) })
     .from(invoiceSummaries)
-    .where(eq(invoiceSummaries.clientId, clientId));
+    .where(and(isOpen, isOfClient));
   return balanceCents;
 }
 

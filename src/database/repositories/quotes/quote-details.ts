@@ -2,7 +2,7 @@ import { and, eq, type SQL } from "drizzle-orm";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Reader } from "@/database/database";
-import { findRecords, getRecordColumns } from "@/database/records";
+import { findRecords, selectRecords } from "@/database/records";
 import {
   findInvoiceIdsByQuoteId,
   listDeposits,
@@ -54,11 +54,12 @@ async function findApprovalsByQuoteId(
   reader: Reader,
   quoteIds: readonly string[],
 ): Promise<Map<string, QuoteApproval>> {
-  const approvals = await reader
-    .select(getRecordColumns(quoteApprovals))
-    .from(quoteApprovals)
-    .where(and(isOneOf(quoteApprovals.quoteId, quoteIds), isNotDeleted(quoteApprovals)))
-    .orderBy(quoteApprovals.createdAt, quoteApprovals.id);
+  const approvals = await selectRecords(
+    reader,
+    "quoteApproval",
+    and(isOneOf(quoteApprovals.quoteId, quoteIds), isNotDeleted(quoteApprovals)),
+    [quoteApprovals.createdAt, quoteApprovals.id],
+  );
   const groups = groupBy(approvals, ({ data }) => data.quoteId);
   return new Map([...groups].map(([quoteId, [earliestApproval]]) => [quoteId, earliestApproval]));
 }

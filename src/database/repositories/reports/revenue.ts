@@ -21,11 +21,14 @@ export function matchRevenueRange(basis: RevenueBasis, range: DateRange): SQL | 
   );
 }
 
+/**
+ * A partial index names `basis`, so SQLite would compile a prepared query again on each call.
+ * The unary plus hides the value from the planner.
+ */
+const isOnBasis = sql`${revenueEntries.basis} = +${sql.placeholder("basis")}`;
+
 /** `matchRevenueRange` for a prepared query, with the placeholders `basis`, `startDate` and `endDate`. */
-export const isInRevenueRange = and(
-  eq(revenueEntries.basis, sql.placeholder("basis")),
-  isInDateRange(revenueEntries.date),
-);
+export const isInRevenueRange = and(isOnBasis, isInDateRange(revenueEntries.date));
 
 const selectRevenueTotals = definePreparedQuery((reader) =>
   reader
@@ -48,7 +51,7 @@ export async function getRevenueTotals(
 
 const rangeRevenueQuery = sql`
   select ${sumColumn(revenueEntries.revenueCents)} from ${revenueEntries}
-  where ${revenueEntries.basis} = ${sql.placeholder("basis")}
+  where ${isOnBasis}
     and ${revenueEntries.date} between value ->> '$.startDate' and value ->> '$.endDate'`;
 
 const selectRangeRevenues = defineBulkQuery(
