@@ -6,6 +6,46 @@ use uuid::Uuid;
 
 use super::record_version::RecordVersion;
 
+/// A version with another entity than its record has. A device has one table per entity, so it
+/// would keep both versions.
+#[derive(Debug, thiserror::Error)]
+#[error("entity of record {id} must stay {expected_entity}, got {entity}")]
+pub struct EntityChange {
+    pub id: Uuid,
+    pub revision: Uuid,
+    entity: String,
+    expected_entity: String,
+}
+
+/// Removes the versions of `incoming` whose entity differs from that of their record's version in
+/// `stored` or, for a new record, of its first version in `incoming`.
+pub fn remove_entity_changes(
+    stored: &[RecordVersion],
+    incoming: &mut Vec<RecordVersion>,
+) -> Vec<EntityChange> {
+    let mut entities_by_id: HashMap<Uuid, String> = stored
+        .iter()
+        .map(|version| (version.id, version.entity.clone()))
+        .collect();
+    let mut entity_changes = Vec::new();
+    incoming.retain(|version| {
+        let expected_entity = entities_by_id
+            .entry(version.id)
+            .or_insert_with(|| version.entity.clone());
+        let is_same_entity = *expected_entity == version.entity;
+        if !is_same_entity {
+            entity_changes.push(EntityChange {
+                id: version.id,
+                revision: version.revision,
+                entity: version.entity.clone(),
+                expected_entity: expected_entity.clone(),
+            });
+        }
+        is_same_entity
+    });
+    entity_changes
+}
+
 /// Merges `incoming`, in order, into `stored`, which holds the stored record for each incoming
 /// `id` and `revision` that has one.
 ///

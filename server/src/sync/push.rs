@@ -99,6 +99,11 @@ pub async fn push_records(
     if has_deactivations && let Some(payments) = &state.payments {
         payments.wake_worker();
     }
+    rejected_records.extend(outcome.entity_changes.iter().map(|change| RejectedRecord {
+        id: change.id.to_string(),
+        revision: change.revision.to_string(),
+        error: change.to_string(),
+    }));
     Ok(Json(PushResponse { rejected_records }))
 }
 

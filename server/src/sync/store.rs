@@ -4,7 +4,7 @@ use sqlx::types::Json;
 use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
-use super::merge::merge_versions;
+use super::merge::{EntityChange, merge_versions, remove_entity_changes};
 use super::record_version::{RawData, RecordVersion};
 use super::write_log;
 use crate::entities::{SyncRecord, Timestamp};
@@ -14,6 +14,8 @@ pub struct WriteOutcome {
     /// The versions that the incoming records had before the write.
     pub previous: Vec<RecordVersion>,
     pub written: Vec<RecordVersion>,
+    /// The incoming versions that were refused.
+    pub entity_changes: Vec<EntityChange>,
 }
 
 /// Writes records that the server itself creates, under the same rules as a push. They commit
@@ -27,8 +29,11 @@ pub async fn write_records(
         .iter()
         .map(RecordVersion::try_from)
         .collect::<Result<_, _>>()?;
-    write_versions(transaction, account_id, versions).await?;
-    Ok(())
+    let mut outcome = write_versions(transaction, account_id, versions).await?;
+    match outcome.entity_changes.pop() {
+        Some(entity_change) => Err(anyhow::Error::new(entity_change).into()),
+        None => Ok(()),
+    }
 }
 
 /// Holds the account's row lock until `transaction` ends. Sequences therefore commit in
@@ -36,7 +41,7 @@ pub async fn write_records(
 pub async fn write_versions(
     transaction: &mut PgTransaction<'_>,
     account_id: Uuid,
-    incoming: Vec<RecordVersion>,
+    mut incoming: Vec<RecordVersion>,
 ) -> ApiResult<WriteOutcome> {
     lock_account(transaction, account_id).await?;
 
@@ -46,6 +51,7 @@ pub async fn write_versions(
         .flat_map(|version| [version.id, version.revision])
         .collect();
     let previous = load_versions(transaction, account_id, &ids).await?;
+    let entity_changes = remove_entity_changes(&previous, &mut incoming);
     let written = merge_versions(previous.clone(), incoming)?;
     if !written.is_empty() {
         let latest_write = write_log::load_latest_entry(transaction, account_id).await?;
@@ -59,7 +65,11 @@ pub async fn write_versions(
         let last_sequence = latest_write.last_sequence + written.len() as i64;
         write_log::append_entry(transaction, account_id, last_sequence).await?;
     }
-    Ok(WriteOutcome { previous, written })
+    Ok(WriteOutcome {
+        previous,
+        written,
+        entity_changes,
+    })
 }
 
 /// `NO KEY` lets rows that reference the account, such as new sessions, be inserted meanwhile.

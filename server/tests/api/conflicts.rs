@@ -104,7 +104,7 @@ async fn never_overwrites_a_conflict_with_another_entity(pool: PgPool) {
     let mut newer_client = edit_record(&build_client(), 1);
     newer_client["id"] = conflict["id"].clone();
 
-    device.push_records([&conflict, &newer_client]).await;
+    device.post_push([&conflict, &newer_client]).await;
 
     assert_eq!(device.pull_records().await, [conflict]);
 }

@@ -179,6 +179,37 @@ async fn rejects_an_unknown_entity(pool: PgPool) {
     assert_error_contains(&rejection, "unknownEntity");
 }
 
+fn change_to_supplier(client: &Value) -> Value {
+    let mut record = edit_record(client, 60);
+    record["entity"] = json!("supplier");
+    record["data"] = json!({ "name": "Harbor Auto Parts" });
+    record
+}
+
+#[sqlx::test]
+async fn rejects_another_entity_for_a_stored_record(pool: PgPool) {
+    let device = start_device(pool).await;
+    let client = build_client();
+    device.push_records([&client]).await;
+
+    let response = device.post_push([&change_to_supplier(&client)]).await;
+
+    let rejection = &response.expect_success()["rejectedRecords"][0];
+    assert_error_contains(rejection, "must stay client, got supplier");
+    assert_eq!(device.pull_records().await, [client]);
+}
+
+#[sqlx::test]
+async fn keeps_the_first_entity_of_a_new_record_within_a_batch(pool: PgPool) {
+    let device = start_device(pool).await;
+    let client = build_client();
+    let supplier = change_to_supplier(&client);
+
+    device.post_push([&client, &supplier]).await;
+
+    assert_eq!(device.pull_records().await, [client]);
+}
+
 #[sqlx::test]
 async fn rejects_a_record_that_is_not_an_object(pool: PgPool) {
     let rejection = push_invalid_record(pool, "null").await;

@@ -1,8 +1,8 @@
 use jackstand_server::sync::write_records;
-use serde_json::Value;
+use serde_json::{Value, json};
 use sqlx::{PgPool, PgTransaction};
 
-use crate::support::{Device, build_client, start_device};
+use crate::support::{Device, build_client, build_record, start_device};
 
 /// Writes `record` to the device's account and returns the open transaction.
 async fn begin_write(pool: &PgPool, device: &Device, record: &Value) -> PgTransaction<'static> {
@@ -37,4 +37,19 @@ async fn discards_a_record_when_its_transaction_rolls_back(pool: PgPool) {
     transaction.rollback().await.unwrap();
 
     assert!(device.pull_records().await.is_empty());
+}
+
+#[sqlx::test]
+async fn fails_for_an_id_that_another_entity_has(pool: PgPool) {
+    let device = start_device(pool.clone()).await;
+    let client = build_client();
+    device.push_records([&client]).await;
+    let mut supplier = build_record("supplier", json!({ "name": "Harbor Auto Parts" }));
+    supplier["id"] = client["id"].clone();
+    let records = [serde_json::from_value(supplier).unwrap()];
+    let mut transaction = pool.begin().await.unwrap();
+
+    let result = write_records(&mut transaction, device.tokens.account_id, &records).await;
+
+    assert!(format!("{result:?}").contains("must stay client, got supplier"));
 }
