@@ -1,14 +1,13 @@
 import { type Request, Router } from "express";
 import { z } from "zod";
 
-import type { BulkPageTrailer, PullResponse, PushResponse, RejectedRecord } from "@/api/api-types";
+import type { PullResponse, PushResponse, RejectedRecord } from "@/api/api-types";
 import { MAX_PUSH_RECORD_COUNT } from "@/api/sync-api";
 import type { SyncRecord } from "@/domain/records";
 import { createConflictRecord, isConflicting, isNewerVersion } from "@/domain/sync/record-versions";
-import { toVersionRow } from "@/domain/sync/version-rows";
-import { groupBy } from "@/utils/collections";
 
 import { authenticateRequest } from "./auth";
+import { formatBulkPage } from "./bulk-page";
 import { HttpError } from "./http-error";
 import { deactivateOutdatedLinks } from "./payment-links";
 import { appendRecord, commitWrites } from "./record-store";
@@ -39,12 +38,9 @@ export function createSyncRouter(state: BackendState): Router {
     const previousSequence = account.lastSequence;
     const rejectedRecords: RejectedRecord[] = [];
     for (const candidate of records) {
-      const result = parseRecord(candidate);
-      if (result.success) {
-        mergeRecord(account, result.data);
-      } else {
-        const { id, revision } = candidate;
-        rejectedRecords.push({ id, revision, error: z.prettifyError(result.error) });
+      const error = storeCandidate(account, candidate);
+      if (error) {
+        rejectedRecords.push({ id: candidate.id, revision: candidate.revision, error });
       }
     }
     if (account.lastSequence > previousSequence) {
@@ -64,6 +60,20 @@ export function createSyncRouter(state: BackendState): Router {
   });
 
   return router;
+}
+
+/** Returns the reason if it rejects `candidate`. */
+function storeCandidate(account: Account, candidate: unknown): string | undefined {
+  const { data: record, error } = parseRecord(candidate);
+  if (error) {
+    return z.prettifyError(error);
+  }
+  const { entity } = account.records.get(record.id)?.record ?? record;
+  if (entity !== record.entity) {
+    return `entity of record ${record.id} must stay ${entity}, got ${record.entity}`;
+  }
+  mergeRecord(account, record);
+  return undefined;
 }
 
 function mergeRecord(account: Account, pushed: SyncRecord): void {
@@ -88,17 +98,6 @@ function parseCursor(account: Account, cursor: string): number {
     throw new HttpError(409, "cursor_invalid", "since is not a cursor of this account");
   }
   return Number(sequence);
-}
-
-function formatBulkPage({ records, ...position }: PullResponse): string {
-  const recordsByEntity = groupBy(records, ({ entity }) => entity);
-  const rowGroups = [...recordsByEntity.values()].map((group) => group.map(toVersionRow));
-  const trailer: BulkPageTrailer = {
-    entities: [...recordsByEntity.keys()],
-    recordCount: records.length,
-    ...position,
-  };
-  return [...rowGroups, trailer].map((line) => JSON.stringify(line)).join("\n");
 }
 
 function readPage(state: BackendState, request: Request): PullResponse {

@@ -9,13 +9,13 @@ export const MAX_PUSH_RECORD_COUNT = 1000;
 /** Long enough to transfer a full page or batch on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 90_000;
 
-export interface BulkPage extends Omit<BulkPageTrailer, "entities"> {
-  /** Each of `arrayJsons` is an array of `VersionRow`, left as text for SQLite to parse. */
-  groups: { entity: EntityName; arrayJsons: string[] }[];
+export interface BulkPage extends Omit<BulkPageTrailer, "lineEntities"> {
+  /** The `lines` hold the records of `entity`, left as text for SQLite to parse. */
+  groups: { entity: EntityName; lines: string[] }[];
 }
 
 interface TypedTrailer extends BulkPageTrailer {
-  entities: EntityName[];
+  lineEntities: EntityName[];
 }
 
 /** A captive portal answers any request with a success status and a body of its own. */
@@ -54,12 +54,12 @@ export async function pullBulkPage(client: ApiClient, cursor?: string): Promise<
     timeout: TRANSFER_TIMEOUT_MS,
   });
   const lines = body.split("\n");
-  const { entities, ...page }: TypedTrailer = JSON.parse(lines[lines.length - 1]);
+  const { lineEntities, ...page }: TypedTrailer = JSON.parse(lines[lines.length - 1]);
   assertHasCursor(page);
-  const lineIndexesByEntity = groupBy(entities.keys(), (index) => entities[index]);
+  const lineIndexesByEntity = groupBy(lineEntities.keys(), (index) => lineEntities[index]);
   const groups = [...lineIndexesByEntity].map(([entity, lineIndexes]) => ({
     entity,
-    arrayJsons: lineIndexes.map((index) => lines[index]),
+    lines: lineIndexes.map((index) => lines[index]),
   }));
   return { ...page, groups };
 }

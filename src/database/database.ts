@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
-import type { SqliteConnection } from "@/adapters/sqlite/sqlite-adapter";
+import type { SqliteConnection, SqliteValue } from "@/adapters/sqlite/sqlite-adapter";
 import type { SyncRecord } from "@/domain/records";
 
 import { restoreIndexes } from "./deferred-indexes";
@@ -26,6 +26,11 @@ export interface Transaction
     Reader,
     Pick<SqliteRemoteDatabase, "insert" | "update" | "delete" | "run">,
     Required<DatabaseOptions> {
+  /**
+   * Runs SQL text without Drizzle's slow builder. A write must start as `WRITTEN_TABLE_PATTERN`
+   * expects, or no `ChangeListener` learns of it.
+   */
+  executeStatement: SqliteConnection["executeStatement"];
   staleKeys: StaleKeys;
   /** While set, receives each version that a local write replaces. */
   onReplaceVersion?: (version: SyncRecord) => void;
@@ -78,19 +83,20 @@ export async function initializeDatabase(
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
 
-  // One builder serves every transaction, so that its prepared queries are reused.
   const writtenTableNames = new Set<string>();
   const staleKeys: StaleKeys = new Map(projections.map((projection) => [projection, new Set()]));
-  const tx: Transaction = Object.assign(
-    createDrizzle((statement, parameters) => {
-      const tableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
-      if (tableName) {
-        writtenTableNames.add(tableName);
-      }
-      return connection.executeStatement(statement, parameters);
-    }),
-    { createId, getNow, staleKeys },
-  );
+
+  function executeStatement(statement: string, parameters: SqliteValue[]): Promise<unknown[][]> {
+    const tableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
+    if (tableName) {
+      writtenTableNames.add(tableName);
+    }
+    return connection.executeStatement(statement, parameters);
+  }
+
+  // One builder serves every transaction, so that its prepared queries are reused.
+  const builder = createDrizzle(executeStatement);
+  const tx: Transaction = Object.assign(builder, { createId, getNow, executeStatement, staleKeys });
 
   async function runWrite<T>(
     action: (tx: Transaction) => Promise<T>,

@@ -1,36 +1,41 @@
-import { sql } from "drizzle-orm";
+import { getTableName } from "drizzle-orm";
 
-import type { EntityName, SyncState } from "@/domain/records";
-import { type RecordVersion, toVersionRow } from "@/domain/sync/version-rows";
+import type { SqliteValue } from "@/adapters/sqlite/sqlite-adapter";
+import type { EntityName, StoredRecord, SyncState } from "@/domain/records";
 
 import type { Transaction } from "./database";
-import { selectJsonElements } from "./json-rows";
+import { JSON_ROWS } from "./json-rows";
 import { markStaleKeys } from "./projections/projection-refresh";
+import { RECORD_ROW_COLUMNS } from "./record-rows";
 import { syncedTables } from "./schema/synced-tables";
 
-/**
- * Inserts or overwrites the versions in `arrayJsons`, arrays of `VersionRow`, in one statement.
- * Projections are not updated.
- */
-export async function upsertVersionRows(
+type RecordVersion = Omit<StoredRecord, "syncState">;
+
+/** Selects a `RecordRow` for each version. Its parameters are a sync state and the versions as JSON. */
+const VERSION_ROW_QUERY = `
+  select value ->> '$.id', value ->> '$.revision', value -> '$.ancestorRevisions',
+    value ->> '$.createdAt', value ->> '$.updatedAt', value ->> '$.deletedAt', ?, value -> '$.data'
+  from ${JSON_ROWS}
+`;
+
+/** Inserts or overwrites each `RecordRow` that `rowQuery` selects. Projections are not updated. */
+export async function upsertRecordRows(
   tx: Transaction,
   entity: EntityName,
-  arrayJsons: readonly string[],
-  syncState: SyncState,
+  rowQuery: string,
+  parameters: SqliteValue[],
 ): Promise<void> {
   // SQLite's grammar needs a WHERE clause between a SELECT and ON CONFLICT.
-  await tx.run(sql`
-    insert into ${syncedTables[entity]}
-      (id, revision, ancestor_revisions, created_at, updated_at, deleted_at, data, sync_state)
-    select value ->> '$[0]', value ->> '$[1]', value -> '$[2]', value ->> '$[3]', value ->> '$[4]',
-      value ->> '$[5]', value -> '$[6]', ${syncState}
-    from ${selectJsonElements(arrayJsons)} where true
+  const statement = `
+    insert into "${getTableName(syncedTables[entity])}" (${RECORD_ROW_COLUMNS})
+    select * from (${rowQuery}) where true
     on conflict (id) do update set
       revision = excluded.revision, ancestor_revisions = excluded.ancestor_revisions,
       created_at = excluded.created_at, updated_at = excluded.updated_at,
       deleted_at = excluded.deleted_at, sync_state = excluded.sync_state, sync_error = null,
       data = excluded.data
-  `);
+  `;
+  await tx.executeStatement(statement, parameters);
 }
 
 /**
@@ -49,6 +54,6 @@ export async function storeVersions(
   const table = syncedTables[entity];
   const ids = versions.map(({ id }) => id);
   await markStaleKeys(tx, table, ids);
-  await upsertVersionRows(tx, entity, [JSON.stringify(versions.map(toVersionRow))], syncState);
+  await upsertRecordRows(tx, entity, VERSION_ROW_QUERY, [syncState, JSON.stringify(versions)]);
   await markStaleKeys(tx, table, ids);
 }

@@ -1,26 +1,16 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
-import type { EntityData, EntityName, StoredRecord, SyncState } from "@/domain/records";
+import type { EntityData, EntityName, StoredRecord } from "@/domain/records";
 import { toSyncRecord } from "@/domain/sync/record-versions";
 import { indexById } from "@/utils/collections";
 
 import { isOneOf } from "./conditions";
 import type { Reader, Transaction } from "./database";
+import { parseRecordRow, RECORD_ROW_COLUMNS, type RecordRow } from "./record-rows";
 import { storeVersions } from "./record-storage";
 import { type SyncedTable, syncedTables } from "./schema/synced-tables";
 
 const MAX_ANCESTOR_REVISIONS = 100;
-
-type RecordRow = [
-  id: string,
-  revision: string,
-  ancestorRevisionsJson: string,
-  createdAt: string,
-  updatedAt: string,
-  deletedAt: string | null,
-  syncState: SyncState,
-  dataJson: string,
-];
 
 export interface RecordWrite<E extends EntityName> {
   id: string;
@@ -48,20 +38,10 @@ export async function selectRecords<E extends EntityName>(
   sortKeys: SQLWrapper[] = [],
 ): Promise<StoredRecord<E>[]> {
   const orderBy = sql`order by ${sql.join(sortKeys, sql`, `)}`.if(sortKeys.length > 0);
-  const rows = await reader.values<RecordRow>(sql`
-    select id, revision, ancestor_revisions, created_at, updated_at, deleted_at, sync_state, data
-    from ${syncedTables[entity]} where ${condition} ${orderBy}
-  `);
-  return rows.map((row) => ({
-    id: row[0],
-    revision: row[1],
-    ancestorRevisions: JSON.parse(row[2]),
-    createdAt: row[3],
-    updatedAt: row[4],
-    deletedAt: row[5],
-    syncState: row[6],
-    data: JSON.parse(row[7]),
-  }));
+  const rows = await reader.values<RecordRow>(
+    sql`select ${sql.raw(RECORD_ROW_COLUMNS)} from ${syncedTables[entity]} where ${condition} ${orderBy}`,
+  );
+  return rows.map(parseRecordRow<E>);
 }
 
 /** Returns the records that exist among `ids`, deleted ones included, in no particular order. */

@@ -8,7 +8,7 @@ import { storeBulkPage } from "./page-storage";
 import type { PageStream } from "./page-stream";
 
 /** Bounds how long a download blocks the database, and how much of it a killed app repeats. */
-export const COMMIT_INTERVAL_MS = 1000;
+export const COMMIT_INTERVAL_MS = 2000;
 
 /**
  * Stores `firstPage` and the pages that arrive within `COMMIT_INTERVAL_MS`, and returns the last.

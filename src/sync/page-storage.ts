@@ -1,7 +1,8 @@
 import type { PagePosition, PullResponse } from "@/api/api-types";
 import type { BulkPage } from "@/api/sync-api";
+import { parseBulkLines, storeBulkLines } from "@/database/bulk-lines";
 import type { Transaction } from "@/database/database";
-import { storeVersions, upsertVersionRows } from "@/database/record-storage";
+import { storeVersions } from "@/database/record-storage";
 import { saveConflicts } from "@/database/repositories/sync/conflicts";
 import { discardOutdatedNumberBlocks } from "@/database/repositories/sync/number-blocks";
 import {
@@ -11,7 +12,6 @@ import {
 import { countUnsyncedRecords, findUnsyncedRecords } from "@/database/repositories/sync/sync-queue";
 import type { EntityName, SyncRecord } from "@/domain/records";
 import { isConflicting, isNewerVersion } from "@/domain/sync/record-versions";
-import { fromVersionRow, type VersionRow } from "@/domain/sync/version-rows";
 import { groupBy, indexById } from "@/utils/collections";
 
 /** Stores the pulled versions of one entity. Returns the local changes that they overwrote. */
@@ -69,21 +69,22 @@ export async function storePage(tx: Transaction, page: PullResponse): Promise<vo
   await advanceCheckpoint(tx, page, page.records.length);
 }
 
-function parseBulkRecords({ groups }: BulkPage): SyncRecord[] {
-  return groups.flatMap(({ entity, arrayJsons }) => {
-    const rows: VersionRow[] = arrayJsons.flatMap((arrayJson) => JSON.parse(arrayJson));
-    return rows.map((row) => fromVersionRow(entity, row));
-  });
+async function mergeBulkPage(tx: Transaction, { groups }: BulkPage): Promise<void> {
+  const records: SyncRecord[] = [];
+  for (const { entity, lines } of groups) {
+    records.push(...(await parseBulkLines(tx, entity, lines)));
+  }
+  await mergeRecords(tx, records);
 }
 
 /** Like `storePage`, but may leave projections and number blocks outdated. */
 export async function storeBulkPage(tx: Transaction, page: BulkPage): Promise<void> {
   const { pending, rejected } = await countUnsyncedRecords(tx);
   if (pending + rejected > 0) {
-    await mergeRecords(tx, parseBulkRecords(page));
+    await mergeBulkPage(tx, page);
   } else {
-    for (const { entity, arrayJsons } of page.groups) {
-      await upsertVersionRows(tx, entity, arrayJsons, "synced");
+    for (const { entity, lines } of page.groups) {
+      await storeBulkLines(tx, entity, lines);
     }
   }
   await advanceCheckpoint(tx, page, page.recordCount);

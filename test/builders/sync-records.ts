@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { BulkPage } from "@/api/sync-api";
 import type { SyncRecord } from "@/domain/records";
-import { toVersionRow } from "@/domain/sync/version-rows";
 import { groupBy } from "@/utils/collections";
+import { formatBulkLine } from "@dev/fake-backend/bulk-page";
 
 import { buildClient } from "./clients";
 import { DEFAULT_TIMESTAMP } from "./defaults";
@@ -38,7 +38,7 @@ export function buildNextVersion(previous: ClientRecord, elapsedMs: number): Cli
 export function buildBulkPage(records: SyncRecord[], remainingCount: number): BulkPage {
   const groups = [...groupBy(records, ({ entity }) => entity)].map(([entity, group]) => ({
     entity,
-    arrayJsons: [JSON.stringify(group.map(toVersionRow))],
+    lines: [formatBulkLine(group)],
   }));
   const position = {
     cursor: `before-${remainingCount}`,

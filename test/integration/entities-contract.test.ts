@@ -1,8 +1,9 @@
 import { pullBulkPage, pullRecords, pushRecords } from "@/api/sync-api";
-import { toVersionRow } from "@/domain/sync/version-rows";
+import { parseBulkLines } from "@/database/bulk-lines";
 import { buildDataByEntity } from "@test/builders/all-entities";
 import { buildSyncConflict } from "@test/builders/conflicts";
 import { buildSyncRecord } from "@test/builders/sync-records";
+import { openTestDatabase } from "@test/storage/test-database";
 import { registerApiAccount } from "@test/sync/api-account";
 
 import { describeBackends } from "./describe-backends";
@@ -24,16 +25,15 @@ describeBackends((getUrl) => {
     expect(page.records).toEqual(records);
   });
 
-  it("returns the same records as rows in a bulk page", async () => {
+  it("returns the same records in a bulk page", async () => {
+    const database = await openTestDatabase();
+
     const { groups } = await pullBulkPage(apiClient);
 
-    expect(
-      new Map(
-        groups.map(({ entity, arrayJsons }) => [
-          entity,
-          arrayJsons.flatMap((json) => JSON.parse(json)),
-        ]),
-      ),
-    ).toEqual(new Map(records.map((record) => [record.entity, [toVersionRow(record)]])));
+    const recordGroups = await Promise.all(
+      groups.map(({ entity, lines }) => database.write((tx) => parseBulkLines(tx, entity, lines))),
+    );
+    await database.close();
+    expect(new Set(recordGroups.flat())).toEqual(new Set(records));
   });
 });

@@ -104,6 +104,17 @@ describeBackends((getUrl) => {
     expect(await listRecords()).toEqual([original]);
   });
 
+  it("rejects a version that changes its record's entity", async () => {
+    await pushRecords(apiClient, [original]);
+    const supplier = { ...newerEdit, entity: "supplier", data: { name: "Harbor Auto Parts" } };
+
+    const { rejectedRecords } = await pushRecords(apiClient, [supplier]);
+
+    const error = `entity of record ${original.id} must stay client, got supplier`;
+    expect(rejectedRecords).toEqual([{ id: original.id, revision: supplier.revision, error }]);
+    expect(await listRecords()).toEqual([original]);
+  });
+
   it("refuses a batch above the record limit", async () => {
     const records = Array.from({ length: MAX_PUSH_RECORD_COUNT + 1 }, () => buildSyncRecord());
 

@@ -5,7 +5,8 @@ use axum::http::{HeaderName, HeaderValue};
 
 use crate::error::{ApiError, ApiResult};
 
-/// Increment this, and the app's constant, when an entity, a field or an enum value is added.
+/// Increment this, and the app's constant, when an entity, a field or an enum value is added, or when
+/// a response that a released app reads changes its format.
 pub const SCHEMA_VERSION: u32 = 1;
 pub const SCHEMA_VERSION_HEADER: HeaderName = HeaderName::from_static("x-schema-version");
 

@@ -19,16 +19,17 @@ use crate::http::ascii_json::write_ascii_json;
 use crate::http::extract::Query;
 use crate::http::streaming::stream_body;
 
-/// An entity's rows are written once they reach this size, so that gzip starts before the page ends.
+/// An entity's records are written once they reach this size, so that gzip starts before the page ends.
 const LINE_BYTES: usize = 32 * 1024;
 
-/// The last line of a bulk page. Each line before it is an array of one entity's records, as
-/// `[id, revision, ancestorRevisions, createdAt, updatedAt, deletedAt, data]`.
+/// The last line of a bulk page. Each line before it is an object that maps the header of each of one
+/// entity's records to its `data`. A header is `id`, `revision`, `createdAt`, `updatedAt`, `deletedAt`
+/// if the record has one, and `ancestorRevisions` as JSON, with no separators.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BulkPageTrailer {
     /// The entity of each line, in order. An entity can have several lines.
-    entities: Vec<String>,
+    line_entities: Vec<String>,
     record_count: usize,
     #[serde(flatten)]
     position: PagePosition,
@@ -61,12 +62,12 @@ pub async fn pull_bulk_page(
 }
 
 async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::Result<()> {
-    let mut entities = Vec::new();
+    let mut line_entities = Vec::new();
     let mut flush_line = |entity: &str, line: &mut Vec<u8>| -> io::Result<()> {
-        entities.push(entity.to_owned());
+        line_entities.push(entity.to_owned());
         writer.write_all(line)?;
         line.clear();
-        writer.write_all(b"]\n")
+        writer.write_all(b"}\n")
     };
 
     let mut open_lines = BTreeMap::<String, Vec<u8>>::new();
@@ -74,8 +75,8 @@ async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::R
     reader
         .read_records(|version| {
             let line = open_lines.entry(version.entity.clone()).or_default();
-            line.push(if line.is_empty() { b'[' } else { b',' });
-            write_row(line, &version)?;
+            line.push(if line.is_empty() { b'{' } else { b',' });
+            write_member(line, &version)?;
             record_count += 1;
             if line.len() >= LINE_BYTES {
                 flush_line(&version.entity, line)?;
@@ -90,7 +91,7 @@ async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::R
     }
 
     let trailer = BulkPageTrailer {
-        entities,
+        line_entities,
         record_count,
         position: reader.close().await?,
     };
@@ -98,15 +99,24 @@ async fn write_page(mut reader: PageReader, mut writer: impl Write) -> anyhow::R
     Ok(writer.flush()?)
 }
 
-fn write_row(line: &mut Vec<u8>, version: &RecordVersion) -> serde_json::Result<()> {
-    let row = (
-        version.id,
-        version.revision,
-        &version.ancestor_revisions,
-        version.created_at,
-        version.updated_at,
-        version.deleted_at,
-        &version.data,
-    );
-    write_ascii_json(line, &row)
+fn write_member(line: &mut Vec<u8>, version: &RecordVersion) -> serde_json::Result<()> {
+    serde_json::to_writer(&mut *line, &format_header(version)?)?;
+    line.push(b':');
+    write_ascii_json(line, &version.data)
+}
+
+/// A UUID has 36 characters and a timestamp 24, so SQLite reads the fields at fixed offsets.
+fn format_header(version: &RecordVersion) -> serde_json::Result<String> {
+    let RecordVersion {
+        id,
+        revision,
+        created_at,
+        updated_at,
+        ..
+    } = version;
+    let deleted_at = version.deleted_at.map(String::from).unwrap_or_default();
+    let ancestors = serde_json::to_string(&version.ancestor_revisions)?;
+    Ok(format!(
+        "{id}{revision}{created_at}{updated_at}{deleted_at}{ancestors}"
+    ))
 }

@@ -77,7 +77,7 @@ it("gives an old file the records and projection rows of a current one", async (
 
 it("leaves an old file unchanged if a projection fails to rebuild", async () => {
   const expectedRows = await dumpRows(oldFile);
-  jest.spyOn(stockProjection, "writeRows").mockRejectedValue(new Error("Disk is full"));
+  jest.spyOn(stockProjection, "writeAllRows").mockRejectedValue(new Error("Disk is full"));
 
   await expect(openDatabase(oldFile)).rejects.toThrow("Disk is full");
 
@@ -85,7 +85,7 @@ it("leaves an old file unchanged if a projection fails to rebuild", async () => 
 });
 
 it("rebuilds no projection of a current file", async () => {
-  const writeRows = jest.spyOn(stockProjection, "writeRows");
+  const writeRows = jest.spyOn(stockProjection, "writeAllRows");
 
   await openDatabase(currentFile);
 

@@ -1,18 +1,13 @@
-import { dailyTime, timeEntries } from "@/database/schema/time";
+import { dailyTime } from "@/database/schema/time";
 import { splitTimeEntry } from "@/domain/schedule/time-entries";
 
-import type { Projection } from "./projection";
 import { insertRows } from "./projection-rows";
-import { defineSourceQuery } from "./source-query";
+import { defineRecordProjection } from "./record-projection";
 
-const findTimeEntries = defineSourceQuery("timeEntry");
-
-export const dailyTimeProjection: Projection = {
-  keyColumns: [timeEntries.id],
-  rebuildColumn: timeEntries.id,
-  outputColumns: [dailyTime.timeEntryId],
-  async writeRows(tx, timeEntryIds) {
-    const entries = await findTimeEntries(tx, timeEntryIds);
+export const dailyTimeProjection = defineRecordProjection({
+  entity: "timeEntry",
+  outputColumn: dailyTime.timeEntryId,
+  async writeRecordRows(tx, entries) {
     const rows = entries.flatMap(({ id, data }) =>
       splitTimeEntry(data).map(({ date, minutes, laborCents }) => ({
         timeEntryId: id,
@@ -24,4 +19,4 @@ export const dailyTimeProjection: Projection = {
     );
     await insertRows(tx, dailyTime, rows);
   },
-};
+});

@@ -11,7 +11,7 @@ import {
 
 import type { Projection } from "./projection";
 import { insertRows } from "./projection-rows";
-import { defineSourceQuery, type SourceRecord } from "./source-query";
+import { defineRecordProjection, type SourceRecord } from "./record-projection";
 
 /**
  * A part taken from stock was already counted when it was purchased. The unary plus stops the
@@ -24,16 +24,12 @@ function createExpenseProjection<Source extends ExpenseSource>(
   convertRecord: (record: SourceRecord<Source>) => ExpenseEntry,
   condition?: SQL,
 ): Projection {
-  const findSources = defineSourceQuery(source, condition);
-  return {
-    keyColumns: [syncedTables[source].id],
-    rebuildColumn: syncedTables[source].id,
-    outputColumns: [expenseEntries.id],
-    async writeRows(tx, ids) {
-      const entries = (await findSources(tx, ids)).map(convertRecord);
-      await insertRows(tx, expenseEntries, entries);
-    },
-  };
+  return defineRecordProjection({
+    entity: source,
+    condition,
+    outputColumn: expenseEntries.id,
+    writeRecordRows: (tx, records) => insertRows(tx, expenseEntries, records.map(convertRecord)),
+  });
 }
 
 export const expenseProjections: Projection[] = [

@@ -10,6 +10,7 @@ import { refreshRows } from "./projection-refresh";
 
 /** Reads in rowid order, in which the records of one batch, and their children, share pages. */
 async function writeAllRows(tx: Transaction, projection: Projection): Promise<void> {
+  if (projection.writeAllRows) return projection.writeAllRows(tx);
   const column = projection.rebuildColumn;
   if (!column) return;
   const scan = { table: column.table, columns: [column], condition: isNotNull(column) };

@@ -1,9 +1,9 @@
-import { getTableColumns, sql } from "drizzle-orm";
+import { getTableColumns, getTableName } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
-import { selectJsonRows } from "@/database/json-rows";
+import { JSON_ROWS } from "@/database/json-rows";
 
 /** An absent field is stored as NULL, not as a column default. */
 export async function insertRows<T extends SQLiteTable>(
@@ -14,10 +14,13 @@ export async function insertRows<T extends SQLiteTable>(
   if (rows.length === 0) {
     return;
   }
-  const names = Object.keys(getTableColumns(table));
+  const columns = getTableColumns(table);
+  const names = Object.keys(columns);
+  const columnNames = names.map((name) => `"${columns[name].name}"`).join();
   const values = rows.map((row: Record<string, unknown>) => names.map((name) => row[name]));
-  const fields = sql.raw(names.map((_, index) => `value ->> '$[${index}]'`).join());
-  await tx.insert(table).select(sql`select ${fields} from ${selectJsonRows(values)}`);
+  const fields = names.map((_, index) => `value ->> '$[${index}]'`).join();
+  const statement = `insert into "${getTableName(table)}" (${columnNames}) select ${fields} from ${JSON_ROWS}`;
+  await tx.executeStatement(statement, [JSON.stringify(values)]);
 }
 
 export async function deleteRows(

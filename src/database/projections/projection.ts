@@ -20,6 +20,8 @@ export interface Projection {
   outputColumns: SQLiteColumn[];
   /** Stores the rows of `keys`. A key's record may be deleted, or may not have arrived yet. */
   writeRows(tx: Transaction, keys: string[]): Promise<void>;
+  /** Equals `writeRows` for every key of `rebuildColumn`, but looks up no record by its key. */
+  writeAllRows?(tx: Transaction): Promise<void>;
 }
 
 /** The keys that each projection must recompute before the transaction commits. */

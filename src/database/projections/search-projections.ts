@@ -1,4 +1,4 @@
-import { and, inArray, type SQL, sql } from "drizzle-orm";
+import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { isNotDeleted, isOneOf } from "@/database/conditions";
@@ -20,13 +20,11 @@ import { formatUnitNumber } from "@/domain/vehicles/vehicles";
 
 import type { Projection } from "./projection";
 import { insertRows } from "./projection-rows";
-import { defineSourceQuery, type SourceRecord } from "./source-query";
+import { defineRecordProjection, type SourceRecord } from "./record-projection";
 
 type SearchEntry = typeof searchEntries.$inferInsert;
 
-const findVehicles = defineSourceQuery("vehicle");
-
-function selectVehicleText(jobId: SQLiteColumn): SQL<string | null> {
+function selectVehicleText(jobId: SQLWrapper): SQL<string | null> {
   return sql`(
     select group_concat(vehicle.search_text, ' ') from ${jobVehicles}
     join ${searchEntries} as vehicle on vehicle.record_id = ${jobVehicles.vehicleId}
@@ -111,16 +109,15 @@ const vehicleTextProjection: Projection = {
   keyColumns: [vehicles.id],
   outputColumns: [],
   async writeRows(tx, vehicleIds) {
-    const jobIds = tx
-      .select({ jobId: jobVehicles.jobId })
-      .from(jobVehicles)
-      .where(isOneOf(jobVehicles.vehicleId, vehicleIds));
-    const vehicleText = selectVehicleText(searchEntries.recordId);
-    const isChanged = sql`${searchEntries.vehicleText} is not ${vehicleText}`;
-    await tx
-      .update(searchEntries)
-      .set({ vehicleText })
-      .where(and(inArray(searchEntries.recordId, jobIds), isChanged));
+    await tx.run(sql`
+      update ${searchEntries} set vehicle_text = job.vehicle_text
+      from (
+        select job_id, ${selectVehicleText(sql`link.job_id`)} as vehicle_text
+        from ${jobVehicles} as link where ${isOneOf(sql`link.vehicle_id`, vehicleIds)}
+        group by job_id
+      ) as job
+      where record_id = job.job_id and ${searchEntries.vehicleText} is not job.vehicle_text
+    `);
   },
 };
 
@@ -135,9 +132,11 @@ export const searchProjections = [
   defineSearchProjection(clients.id, async (reader, ids) =>
     (await findRecords(reader, "client", ids)).map(buildClientEntry),
   ),
-  defineSearchProjection(vehicles.id, async (reader, ids) =>
-    (await findVehicles(reader, ids)).map(buildVehicleEntry),
-  ),
+  defineRecordProjection({
+    entity: "vehicle",
+    outputColumn: searchEntries.recordId,
+    writeRecordRows: (tx, records) => insertRows(tx, searchEntries, records.map(buildVehicleEntry)),
+  }),
   vehicleTextProjection,
   jobSearchProjection,
 ];

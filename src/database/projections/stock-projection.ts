@@ -1,3 +1,4 @@
+import type { Transaction } from "@/database/database";
 import { calculateStockQuantities } from "@/database/repositories/inventory/stock";
 import { jobParts, parts, purchases, stockCounts } from "@/database/schema/inventory";
 import { partSummaries } from "@/database/schema/inventory-projections";
@@ -7,9 +8,7 @@ import { buildSearchText, buildSortKey } from "@/domain/search";
 
 import type { Projection } from "./projection";
 import { insertRows } from "./projection-rows";
-import { defineSourceQuery, type SourceRecord } from "./source-query";
-
-const findParts = defineSourceQuery("part");
+import { defineRecordProjection, type SourceRecord } from "./record-projection";
 
 function buildPartSummary(
   { id, data }: SourceRecord<"part">,
@@ -26,14 +25,21 @@ function buildPartSummary(
   };
 }
 
+async function insertPartSummaries(
+  tx: Transaction,
+  records: SourceRecord<"part">[],
+): Promise<void> {
+  const partIds = records.map(({ id }) => id);
+  const quantities = await calculateStockQuantities(tx, partIds);
+  const summaries = records.map((part) => buildPartSummary(part, quantities.get(part.id)));
+  await insertRows(tx, partSummaries, summaries);
+}
+
 export const stockProjection: Projection = {
+  ...defineRecordProjection({
+    entity: "part",
+    outputColumn: partSummaries.partId,
+    writeRecordRows: insertPartSummaries,
+  }),
   keyColumns: [parts.id, purchases.partId, stockCounts.partId, jobParts.partId],
-  rebuildColumn: parts.id,
-  outputColumns: [partSummaries.partId],
-  async writeRows(tx, keys) {
-    const partRecords = await findParts(tx, keys);
-    const quantities = await calculateStockQuantities(tx, keys);
-    const summaries = partRecords.map((part) => buildPartSummary(part, quantities.get(part.id)));
-    await insertRows(tx, partSummaries, summaries);
-  },
 };

@@ -108,7 +108,7 @@ it("builds the same projection rows as later pulls of the same records", async (
 });
 
 it("is not complete if a projection fails to build", async () => {
-  jest.spyOn(stockProjection, "writeRows").mockRejectedValue(new Error("Disk is full"));
+  jest.spyOn(stockProjection, "writeAllRows").mockRejectedValue(new Error("Disk is full"));
   await syncUntilFailure(firstPage);
 
   await expect(syncPages(lastPage)).rejects.toThrow("Disk is full");
@@ -118,7 +118,7 @@ it("is not complete if a projection fails to build", async () => {
 
 it("rolls back every page of a transaction that fails", async () => {
   const expectedRows = await readAllRows(database);
-  jest.spyOn(stockProjection, "writeRows").mockRejectedValue(new Error("Disk is full"));
+  jest.spyOn(stockProjection, "writeAllRows").mockRejectedValue(new Error("Disk is full"));
 
   await expect(syncPages(firstPage, lastPage)).rejects.toThrow("Disk is full");
 

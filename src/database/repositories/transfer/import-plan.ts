@@ -1,7 +1,7 @@
-import { count, eq, min, sql } from "drizzle-orm";
+import { count, eq, getTableName, min } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/database";
-import { selectJsonRows } from "@/database/json-rows";
+import { JSON_ROWS } from "@/database/json-rows";
 import type { Page } from "@/database/page";
 import { duplicateKeys, plannedRecords, plannedRows } from "@/database/schema/import-plan";
 import {
@@ -34,11 +34,12 @@ export async function storePlannedRows(
   rows: readonly PlannedRow[],
 ): Promise<void> {
   const values = rows.map((row) => ({ statusIndex: ROW_STATUSES.indexOf(row.status), row }));
-  await tx.run(sql`
-    insert into ${plannedRows} (row_number, status_index, data)
+  const statement = `
+    insert into "${getTableName(plannedRows)}" (row_number, status_index, data)
     select value ->> '$.row.rowNumber', value ->> '$.statusIndex', value -> '$.row'
-    from ${selectJsonRows(values)}
-  `);
+    from ${JSON_ROWS}
+  `;
+  await tx.executeStatement(statement, [JSON.stringify(values)]);
 }
 
 /** Replaces the data of a record that is already planned. */
@@ -48,12 +49,13 @@ export async function storePlannedRecords<E extends ImportedEntity>(
   records: readonly KnownRecord<E>[],
 ): Promise<void> {
   // SQLite's grammar needs a WHERE clause between a SELECT and ON CONFLICT.
-  await tx.run(sql`
-    insert into ${plannedRecords} (id, entity, row_number, data)
-    select value ->> '$.id', ${entity}, value ->> '$.rowNumber', value -> '$.data'
-    from ${selectJsonRows(records)} where true
+  const statement = `
+    insert into "${getTableName(plannedRecords)}" (id, entity, row_number, data)
+    select value ->> '$.id', ?, value ->> '$.rowNumber', value -> '$.data'
+    from ${JSON_ROWS} where true
     on conflict (id) do update set data = excluded.data
-  `);
+  `;
+  await tx.executeStatement(statement, [entity, JSON.stringify(records)]);
 }
 
 export async function countPlannedRows(reader: Reader): Promise<ImportPlan["rowCounts"]> {
