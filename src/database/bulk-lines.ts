@@ -6,10 +6,10 @@ import { parseRecordRow, type RecordRow } from "./record-rows";
 import { upsertRecordRows } from "./record-storage";
 
 /**
- * The position of `ancestorRevisions`, with which a header ends. Before it are `id` and `revision`, of
- * 36 characters each, then `createdAt`, `updatedAt` and, if the record has one, `deletedAt`, of 24.
+ * A header has `id` and `revision`, of 36 characters each, then `createdAt`, `updatedAt` and, only in
+ * a deleted record, `deletedAt`, of 24 each. It ends with `ancestorRevisions` as a JSON array.
  */
-const ANCESTORS_START = "instr(header, cast('[' as blob))";
+const IS_DELETED = "substr(header, 121, 1) <> cast('[' as blob)";
 
 /**
  * Selects a `RecordRow` for each record in the lines of a bulk page, which are its parameters. A line
@@ -22,10 +22,10 @@ function buildRowQuery(lineCount: number): string {
     select
       cast(substr(header, 1, 36) as text) as id,
       cast(substr(header, 37, 36) as text) as revision,
-      cast(substr(header, ${ANCESTORS_START}) as text) as ancestor_revisions,
+      cast(substr(header, iif(${IS_DELETED}, 145, 121)) as text) as ancestor_revisions,
       cast(substr(header, 73, 24) as text) as created_at,
       cast(substr(header, 97, 24) as text) as updated_at,
-      iif(${ANCESTORS_START} > 121, cast(substr(header, 121, 24) as text), null) as deleted_at,
+      iif(${IS_DELETED}, cast(substr(header, 121, 24) as text), null) as deleted_at,
       'synced' as sync_state,
       data
     from (
