@@ -168,6 +168,17 @@ it("commits pages that arrive promptly together", async () => {
   expect(onCommit).toHaveBeenCalledTimes(1);
 });
 
+it("counts the records of every page of a transaction as progress", async () => {
+  const pages = [2, 1].map((remainingCount) => buildBulkPage([buildSyncRecord()], remainingCount));
+
+  await expect(syncPages(...pages)).rejects.toThrow("Signal lost");
+
+  expect(await getSyncCheckpoint(database.reader)).toMatchObject({
+    pulledCount: 2,
+    remainingCount: 1,
+  });
+});
+
 it("commits what it has when a download stalls", async () => {
   jest.useFakeTimers();
   void syncPages(firstPage, new Promise(() => undefined));
