@@ -20,7 +20,7 @@ use crate::http::extract::Query;
 use crate::http::streaming::stream_body;
 
 /// An entity's records are written once they reach this size, so that gzip starts before the page ends.
-const LINE_BYTES: usize = 32 * 1024;
+const LINE_BYTES: usize = 16 * 1024;
 
 /// The last line of a bulk page. Each line before it is an object that maps the header of each of one
 /// entity's records to its `data`. A header is `id`, `revision`, `createdAt`, `updatedAt`, `deletedAt`
@@ -107,16 +107,13 @@ fn write_member(line: &mut Vec<u8>, version: &RecordVersion) -> serde_json::Resu
 
 /// A UUID has 36 characters and a timestamp 24, so SQLite reads the fields at fixed offsets.
 fn format_header(version: &RecordVersion) -> serde_json::Result<String> {
-    let RecordVersion {
-        id,
-        revision,
-        created_at,
-        updated_at,
-        ..
-    } = version;
-    let deleted_at = version.deleted_at.map(String::from).unwrap_or_default();
-    let ancestors = serde_json::to_string(&version.ancestor_revisions)?;
-    Ok(format!(
-        "{id}{revision}{created_at}{updated_at}{deleted_at}{ancestors}"
-    ))
+    let fields = [
+        version.id.into(),
+        version.revision.into(),
+        version.created_at.into(),
+        version.updated_at.into(),
+        version.deleted_at.map(String::from).unwrap_or_default(),
+        serde_json::to_string(&version.ancestor_revisions)?,
+    ];
+    Ok(fields.concat())
 }
