@@ -67,7 +67,7 @@ describe("an open app", () => {
     await saveClient();
     await device.setStorageFull(true);
 
-    await expect(saveClient(LARGE_CLIENT)).rejects.toThrow();
+    await expect(saveClient(LARGE_CLIENT)).rejects.toMatchObject({ code: "SQLITE_FULL" });
 
     expect(await device.database.reader.$count(clients)).toBe(1);
   });
