@@ -163,11 +163,12 @@ export const scenarios: Scenario[] = [
       const { baseUrl } = await page.evaluate(() => ({ baseUrl: preview.standIns.server.baseUrl }));
       const session = await createScenarioSession(baseUrl, "demo");
       // The first page arrives, and then the signal drops.
-      await page.route(/\/sync\/pull$/, (route) =>
+      await page.route(/\/sync\/bulk-pull$/, (route) =>
         route.continue({ url: `${route.request().url()}?limit=60` }),
       );
-      await page.route(/\/sync\/pull\?since/, (route) => route.abort());
+      await page.route(/\/sync\/bulk-pull\?since/, (route) => route.abort());
       await page.evaluate((storedSession) => preview.restartApp(storedSession), session);
+      await waitForText(page, "60 records so far");
       await setOnline(page, false);
       await page.unrouteAll();
     },
