@@ -17,48 +17,24 @@ pub struct EntityChange {
     expected_entity: String,
 }
 
-/// Removes the versions of `incoming` whose entity differs from that of their record's version in
-/// `stored` or, for a new record, of its first version in `incoming`.
-pub fn remove_entity_changes(
-    stored: &[RecordVersion],
-    incoming: &mut Vec<RecordVersion>,
-) -> Vec<EntityChange> {
-    let mut entities_by_id: HashMap<Uuid, String> = stored
-        .iter()
-        .map(|version| (version.id, version.entity.clone()))
-        .collect();
-    let mut entity_changes = Vec::new();
-    incoming.retain(|version| {
-        let expected_entity = entities_by_id
-            .entry(version.id)
-            .or_insert_with(|| version.entity.clone());
-        let is_same_entity = *expected_entity == version.entity;
-        if !is_same_entity {
-            entity_changes.push(EntityChange {
-                id: version.id,
-                revision: version.revision,
-                entity: version.entity.clone(),
-                expected_entity: expected_entity.clone(),
-            });
-        }
-        is_same_entity
-    });
-    entity_changes
-}
-
 /// Merges `incoming`, in order, into `stored`, which holds the stored record for each incoming
 /// `id` and `revision` that has one.
 ///
-/// Returns the versions to write, in sequence order and with each id at most once.
+/// Returns the versions to write, in sequence order and with each id at most once, and the
+/// versions that were refused.
 pub fn merge_versions(
     stored: Vec<RecordVersion>,
     incoming: Vec<RecordVersion>,
-) -> anyhow::Result<Vec<RecordVersion>> {
+) -> anyhow::Result<(Vec<RecordVersion>, Vec<EntityChange>)> {
     let mut state = MergeState::new(stored);
+    let mut entity_changes = Vec::new();
     for version in incoming {
-        state.merge_version(version)?;
+        match state.find_entity_change(&version) {
+            Some(entity_change) => entity_changes.push(entity_change),
+            None => state.merge_version(version)?,
+        }
     }
-    Ok(state.into_writes())
+    Ok((state.into_writes(), entity_changes))
 }
 
 struct MergeState {
@@ -76,6 +52,16 @@ impl MergeState {
                 .collect(),
             written_ids: Vec::new(),
         }
+    }
+
+    fn find_entity_change(&self, incoming: &RecordVersion) -> Option<EntityChange> {
+        let current = self.versions_by_id.get(&incoming.id)?;
+        (current.entity != incoming.entity).then(|| EntityChange {
+            id: incoming.id,
+            revision: incoming.revision,
+            entity: incoming.entity.clone(),
+            expected_entity: current.entity.clone(),
+        })
     }
 
     fn merge_version(&mut self, incoming: RecordVersion) -> anyhow::Result<()> {

@@ -4,7 +4,7 @@ use sqlx::types::Json;
 use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
-use super::merge::{EntityChange, merge_versions, remove_entity_changes};
+use super::merge::{EntityChange, merge_versions};
 use super::record_version::{RawData, RecordVersion};
 use super::write_log;
 use crate::entities::{SyncRecord, Timestamp};
@@ -41,7 +41,7 @@ pub async fn write_records(
 pub async fn write_versions(
     transaction: &mut PgTransaction<'_>,
     account_id: Uuid,
-    mut incoming: Vec<RecordVersion>,
+    incoming: Vec<RecordVersion>,
 ) -> ApiResult<WriteOutcome> {
     lock_account(transaction, account_id).await?;
 
@@ -51,8 +51,7 @@ pub async fn write_versions(
         .flat_map(|version| [version.id, version.revision])
         .collect();
     let previous = load_versions(transaction, account_id, &ids).await?;
-    let entity_changes = remove_entity_changes(&previous, &mut incoming);
-    let written = merge_versions(previous.clone(), incoming)?;
+    let (written, entity_changes) = merge_versions(previous.clone(), incoming)?;
     if !written.is_empty() {
         let latest_write = write_log::load_latest_entry(transaction, account_id).await?;
         upsert_versions(
