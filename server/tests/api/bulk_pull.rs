@@ -1,4 +1,4 @@
-use std::collections::HashSet;
+use std::collections::HashMap;
 
 use reqwest::Method;
 use serde_json::{Value, json};
@@ -29,16 +29,16 @@ async fn pull_bulk_page(device: &Device, query: &str) -> (Vec<Value>, Value) {
     (lines, trailer)
 }
 
-/// The ids of the records in `line`. A header starts with its record's id.
-fn collect_ids(line: &Value) -> HashSet<&str> {
-    let headers = line.as_object().unwrap().keys();
-    headers
-        .map(|header| &header[..Hyphenated::LENGTH])
+/// Maps the id of each record in `line` to its `data`. A header starts with the id.
+fn index_data_by_id(line: &Value) -> HashMap<&str, &Value> {
+    let members = line.as_object().unwrap().iter();
+    members
+        .map(|(header, data)| (&header[..Hyphenated::LENGTH], data))
         .collect()
 }
 
-fn get_id(record: &Value) -> &str {
-    record["id"].as_str().unwrap()
+fn to_entry(record: &Value) -> (&str, &Value) {
+    (record["id"].as_str().unwrap(), &record["data"])
 }
 
 /// Pushes `record` alone, and returns its header in a bulk page.
@@ -75,9 +75,12 @@ async fn groups_records_into_lines_by_entity(pool: PgPool) {
 
     let (record_lines, trailer) = pull_bulk_page(&device, "").await;
 
-    let ids = records.each_ref().map(get_id);
-    let ids_by_line: Vec<_> = record_lines.iter().map(collect_ids).collect();
-    assert_eq!(ids_by_line, [[ids[0], ids[2]].into(), [ids[1]].into()]);
+    let entries = records.each_ref().map(to_entry);
+    let entries_by_line: Vec<_> = record_lines.iter().map(index_data_by_id).collect();
+    assert_eq!(
+        entries_by_line,
+        [[entries[0], entries[2]].into(), [entries[1]].into()]
+    );
     assert_eq!(trailer["lineEntities"], json!(["client", "supplier"]));
     assert_eq!(trailer["recordCount"], 3);
 }
@@ -114,9 +117,9 @@ async fn starts_a_new_line_after_a_long_one(pool: PgPool) {
 
     let (record_lines, trailer) = pull_bulk_page(&device, "").await;
 
-    let ids = records.each_ref().map(get_id);
-    let ids_by_line: Vec<_> = record_lines.iter().map(collect_ids).collect();
-    assert_eq!(ids_by_line, [[ids[0]].into(), [ids[1]].into()]);
+    let entries = records.each_ref().map(to_entry);
+    let entries_by_line: Vec<_> = record_lines.iter().map(index_data_by_id).collect();
+    assert_eq!(entries_by_line, [[entries[0]].into(), [entries[1]].into()]);
     assert_eq!(trailer["lineEntities"], json!(["client", "client"]));
 }
 
@@ -129,8 +132,8 @@ async fn keeps_text_with_a_line_break_on_one_line(pool: PgPool) {
 
     let (record_lines, _) = pull_bulk_page(&device, "").await;
 
-    let pulled_data = record_lines[0].as_object().unwrap().values().next();
-    assert_eq!(pulled_data, Some(&record["data"]));
+    let entries_by_line: Vec<_> = record_lines.iter().map(index_data_by_id).collect();
+    assert_eq!(entries_by_line, [[to_entry(&record)].into()]);
 }
 
 #[sqlx::test]

@@ -104,7 +104,9 @@ async fn never_overwrites_a_conflict_with_another_entity(pool: PgPool) {
     let mut newer_client = edit_record(&build_client(), 1);
     newer_client["id"] = conflict["id"].clone();
 
-    device.post_push([&conflict, &newer_client]).await;
+    let response = device.post_push([&conflict, &newer_client]).await;
 
+    let rejection = &response.expect_success()["rejectedRecords"][0];
+    assert_eq!(rejection["revision"], newer_client["revision"]);
     assert_eq!(device.pull_records().await, [conflict]);
 }

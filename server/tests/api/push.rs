@@ -205,8 +205,10 @@ async fn keeps_the_first_entity_of_a_new_record_within_a_batch(pool: PgPool) {
     let client = build_client();
     let supplier = change_to_supplier(&client);
 
-    device.post_push([&client, &supplier]).await;
+    let response = device.post_push([&client, &supplier]).await;
 
+    let rejection = &response.expect_success()["rejectedRecords"][0];
+    assert_eq!(rejection["revision"], supplier["revision"]);
     assert_eq!(device.pull_records().await, [client]);
 }
 
