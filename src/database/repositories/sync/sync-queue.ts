@@ -37,13 +37,24 @@ function unionSyncedTables(buildSelect: (tableName: string, entity: string) => s
   return sql.raw(selects.join(" union all "));
 }
 
-async function listEntitiesWithState(reader: Reader, state: UnsyncedState): Promise<EntityName[]> {
-  const rows = await reader.values<[EntityName]>(
-    unionSyncedTables(
-      (tableName, entity) =>
-        `select '${entity}' where exists (select 1 from "${tableName}" where ${STATE_CONDITIONS[state]})`,
-    ),
+function buildEntityQuery(state: UnsyncedState): SQL {
+  return unionSyncedTables(
+    (tableName, entity) =>
+      `select '${entity}' where exists (select 1 from "${tableName}" where ${STATE_CONDITIONS[state]})`,
   );
+}
+
+// Built once, because the queue is checked after every save.
+const ENTITY_QUERIES = {
+  pending: buildEntityQuery("pending"),
+  rejected: buildEntityQuery("rejected"),
+};
+const STATE_QUERY = unionSyncedTables(
+  (tableName) => `select sync_state from "${tableName}" where ${IS_UNSYNCED}`,
+);
+
+async function listEntitiesWithState(reader: Reader, state: UnsyncedState): Promise<EntityName[]> {
+  const rows = await reader.values<[EntityName]>(ENTITY_QUERIES[state]);
   return rows.map(([entity]) => entity);
 }
 
@@ -115,11 +126,8 @@ export async function findUnsyncedRecords(
 }
 
 export async function countUnsyncedRecords(reader: Reader): Promise<UnsyncedCounts> {
-  const states = unionSyncedTables(
-    (tableName) => `select sync_state from "${tableName}" where ${IS_UNSYNCED}`,
-  );
   const rows = await reader.values<[UnsyncedState, number]>(
-    sql`select sync_state, count(*) from (${states}) group by sync_state`,
+    sql`select sync_state, count(*) from (${STATE_QUERY}) group by sync_state`,
   );
   const counts = { pending: 0, rejected: 0 };
   for (const [state, recordCount] of rows) {
