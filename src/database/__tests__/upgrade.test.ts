@@ -85,9 +85,9 @@ it("leaves an old file unchanged if a projection fails to rebuild", async () => 
 });
 
 it("rebuilds no projection of a current file", async () => {
-  const writeRows = jest.spyOn(stockProjection, "writeAllRows");
+  const writeAllRows = jest.spyOn(stockProjection, "writeAllRows");
 
   await openDatabase(currentFile);
 
-  expect(writeRows).not.toHaveBeenCalled();
+  expect(writeAllRows).not.toHaveBeenCalled();
 });

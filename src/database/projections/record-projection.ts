@@ -1,7 +1,7 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
-import { isOneOf } from "@/database/conditions";
+import { isNotDeleted, isOneOf } from "@/database/conditions";
 import type { Transaction } from "@/database/database";
 import { syncedTables } from "@/database/schema/synced-tables";
 import { scanTable } from "@/database/table-scan";
@@ -35,7 +35,7 @@ export function defineRecordProjection<E extends EntityName>({
 }: RecordProjectionOptions<E>): Projection {
   const table = syncedTables[entity];
   const columns = [table.id, table.createdAt, table.data];
-  const isSource = sql`deleted_at is null and (${condition})`;
+  const isSource = sql`${isNotDeleted(table)} and (${condition})`;
   return {
     keyColumns: [table.id],
     rebuildColumn: table.id,
